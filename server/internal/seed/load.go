@@ -1,0 +1,207 @@
+package seed
+
+import (
+	"errors"
+	"io/fs"
+	"path"
+	"regexp"
+	"runtime"
+	"slices"
+	"strings"
+	"sync"
+
+	"golang.org/x/sync/errgroup"
+)
+
+var emptyLessonListPattern = regexp.MustCompile(`(?m)^lessons:\s*\[\s*\]`)
+
+// ReadFileFunc returns the seed file at a path within the content directory, or fs.ErrNotExist.
+type ReadFileFunc func(path string) ([]byte, error)
+
+// Load reads the published content of directory: the lessons that a course.yaml lists, and the banks
+// that are not drafts. Files that cannot be decoded are reported and left out of the result.
+func Load(directory fs.FS) (*Content, ErrorList) {
+	return loadDirectory(directory, false)
+}
+
+// LoadWithDrafts is Load with unlisted lessons and *.draft.yaml banks included.
+func LoadWithDrafts(directory fs.FS) (*Content, ErrorList) {
+	return loadDirectory(directory, true)
+}
+
+// LoadCourse reads one course and the lessons that it lists. The error is an ErrorList.
+func LoadCourse(readFile ReadFileFunc, language, name string) (*Course, error) {
+	l := newLoader(readFile, language)
+	course := &Course{Language: language, Name: name}
+	if l.decode(CoursePath(language, name), course) {
+		l.report(checkCourseStructure(course))
+		l.loadLessons(course, nil)
+	}
+	return course, l.errs.Err()
+}
+
+// LoadBank reads one published bank. The error is an ErrorList.
+func LoadBank(readFile ReadFileFunc, key BankKey) (*Bank, error) {
+	l := newLoader(readFile, key.Language)
+	bank := l.loadBank(key, key.Path())
+	return bank, l.errs.Err()
+}
+
+func loadDirectory(directory fs.FS, includeDrafts bool) (*Content, ErrorList) {
+	content := &Content{}
+	if _, err := fs.ReadDir(directory, "."); err != nil {
+		return content, ErrorList{newReadError(".", err)}
+	}
+	var errs ErrorList
+	for _, language := range Languages {
+		l := newLoader(func(path string) ([]byte, error) { return fs.ReadFile(directory, path) }, language)
+		content.Courses = append(content.Courses, l.loadCourses(directory, includeDrafts)...)
+		content.Banks = append(content.Banks, l.loadBanks(directory, ".yaml")...)
+		if includeDrafts {
+			content.Banks = append(content.Banks, l.loadBanks(directory, ".draft.yaml")...)
+		}
+		errs = append(errs, l.errs...)
+	}
+	return content, errs
+}
+
+// loader reads the files of one language. Its methods are safe for concurrent use.
+type loader struct {
+	readFile ReadFileFunc
+	language string
+	lexicon  *lexicon
+
+	mutex sync.Mutex
+	errs  ErrorList
+}
+
+func newLoader(readFile ReadFileFunc, language string) *loader {
+	l := &loader{readFile: readFile, language: language}
+	forms := map[string]locatedText{}
+	if _, err := readFile(PronunciationPath(language)); !errors.Is(err, fs.ErrNotExist) {
+		l.decode(PronunciationPath(language), &forms)
+	}
+	lexicon, errs := newLexicon(language, forms)
+	l.lexicon = lexicon
+	l.report(errs)
+	return l
+}
+
+func (l *loader) report(errs ErrorList) {
+	l.mutex.Lock()
+	defer l.mutex.Unlock()
+	l.errs = append(l.errs, errs...)
+}
+
+// decode reports whether file was read into target without an error.
+func (l *loader) decode(file string, target any) bool {
+	data, err := l.readFile(file)
+	if err != nil {
+		l.report(ErrorList{newReadError(file, err)})
+		return false
+	}
+	errs := decodeFile(file, data, target)
+	l.report(errs)
+	return len(errs) == 0
+}
+
+func newReadError(file string, err error) Error {
+	if pathError, isPathError := errors.AsType[*fs.PathError](err); isPathError {
+		err = pathError.Err
+	}
+	return Error{File: file, Line: 1, Message: "cannot read: " + err.Error()}
+}
+
+// listDirectory treats a missing directory as an empty one.
+func (l *loader) listDirectory(directory fs.FS, name string) []fs.DirEntry {
+	entries, err := fs.ReadDir(directory, name)
+	if err != nil && !errors.Is(err, fs.ErrNotExist) {
+		l.report(ErrorList{newReadError(name, err)})
+	}
+	return entries
+}
+
+func (l *loader) loadCourses(directory fs.FS, includeDrafts bool) []*Course {
+	return loadInParallel(l.listDirectory(directory, l.language), func(entry fs.DirEntry) *Course {
+		file := CoursePath(l.language, entry.Name())
+		if !entry.IsDir() || !includeDrafts && l.isUnpublishedCourse(file) {
+			return nil
+		}
+		course := &Course{Location: Location{File: file}, Language: l.language, Name: entry.Name()}
+		if l.decode(file, course) {
+			l.report(checkCourseStructure(course))
+		}
+		var draftNames []string
+		if includeDrafts {
+			draftNames = l.listDraftNames(directory, course)
+		}
+		l.loadLessons(course, draftNames)
+		return course
+	})
+}
+
+// isUnpublishedCourse reports whether file is absent or lists no lesson, whatever else is wrong in
+// it. A file in which the lessons key cannot be read counts as published, so that it is reported.
+func (l *loader) isUnpublishedCourse(file string) bool {
+	data, err := l.readFile(file)
+	return errors.Is(err, fs.ErrNotExist) || emptyLessonListPattern.Match(data)
+}
+
+func (l *loader) listDraftNames(directory fs.FS, course *Course) []string {
+	var names []string
+	for _, entry := range l.listDirectory(directory, path.Join(l.language, course.Name, "lessons")) {
+		if name, isYAML := strings.CutSuffix(entry.Name(), ".yaml"); isYAML && !slices.Contains(course.LessonNames, name) {
+			names = append(names, name)
+		}
+	}
+	return names
+}
+
+func (l *loader) loadLessons(course *Course, draftNames []string) {
+	// checkCourseStructure has reported the invalid names, which must not become paths.
+	listedNames := slices.DeleteFunc(slices.Clone(course.LessonNames), func(name string) bool { return !isValidName(name) })
+	course.Lessons = loadInParallel(slices.Concat(listedNames, draftNames), func(name string) *Lesson {
+		lesson := &Lesson{ID: course.ID() + "-" + name, IsDraft: slices.Contains(draftNames, name)}
+		if !l.decode(LessonPath(l.language, course.Name, name), lesson) {
+			return nil
+		}
+		l.report(checkLessonStructure(l.language, lesson))
+		lesson.assignClips(l.lexicon)
+		return lesson
+	})
+}
+
+func (l *loader) loadBanks(directory fs.FS, extension string) []*Bank {
+	return loadInParallel(ListBankKeys(l.language), func(key BankKey) *Bank {
+		file := strings.TrimSuffix(key.Path(), ".yaml") + extension
+		if _, err := fs.Stat(directory, file); errors.Is(err, fs.ErrNotExist) {
+			return nil
+		}
+		return l.loadBank(key, file)
+	})
+}
+
+func (l *loader) loadBank(key BankKey, file string) *Bank {
+	bank := &Bank{BankKey: key, IsDraft: file != key.Path()}
+	if !l.decode(file, bank) {
+		return nil
+	}
+	l.report(checkBankStructure(bank))
+	bank.assignClips(l.lexicon)
+	return bank
+}
+
+// loadInParallel returns the non-nil results of load in the order of inputs.
+func loadInParallel[Input, Result any](inputs []Input, load func(Input) *Result) []*Result {
+	results := make([]*Result, len(inputs))
+	var group errgroup.Group
+	group.SetLimit(runtime.GOMAXPROCS(0))
+	for index, input := range inputs {
+		group.Go(func() error {
+			results[index] = load(input)
+			return nil
+		})
+	}
+	_ = group.Wait() // No task returns an error.
+	return slices.DeleteFunc(results, func(result *Result) bool { return result == nil })
+}
