@@ -51,7 +51,6 @@ words:
     text: name
     tr: ad, isim
     en: What people call you, like Ali or Emma.
-    image: fluent-emoji-flat:name-badge
   - id: w7
     text: "yes"
     tr: evet

@@ -188,4 +188,4 @@ exercises:
     acceptedAnswers:
       - every day I wash my shirts
     tr: Gömleklerimi her gün yıkarım.
-    en: Say how often you clean your work tops.
+    en: Say how often you clean some of your clothes.
