@@ -104,8 +104,8 @@ grammar:
   tr: 'Geçmişte sürmekte olan iş was veya were ile fiilin -ing hâlinden oluşur; Türkçedeki "-yordu" gibidir. Araya giren kısa olay ise geçmiş zamanla söylenir: "I was pouring coffee when the ship moved." While, "-ken" ekinin karşılığıdır ve süren işin önüne gelir. I, he, she, it ile was; you, we, they ile were kullanılır.'
   en: 'Use was or were and the -ing form for an action that was in progress. Use the past simple for the short event that interrupted it: "I was pouring coffee when the ship moved." While comes before the longer action. Use was with I, he, she and it, and were with you, we and they.'
   examples:
-    - text: A child was running when he hit my tray.
-      tr: Bir çocuk koşarken tepsime çarptı.
+    - text: I was leaving the kitchen when a child hit my tray.
+      tr: Mutfaktan çıkarken bir çocuk tepsime çarptı.
     - text: A plate fell while we were clearing the table.
       tr: Biz boşları toplarken bir tabak düştü.
 exercises:
