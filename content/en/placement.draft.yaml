@@ -350,7 +350,7 @@ questions:
     distractors:
       - does the museum open
       - opens the museum
-      - is the museum open
+      - does the museum opens
     tr: "Dolaylı soruda düz cümle sırası kullanılır: önce özne, sonra fiil."
     en: "An indirect question has statement word order: subject, then verb."
   - id: q32
@@ -542,7 +542,7 @@ questions:
       - Even
       - Though
       - However
-    tr: '"Much as", "her ne kadar … olsa da" anlamında bir ödün kalıbıdır.'
+    tr: '"Much as", "her ne kadar … olsa da" anlamında bir karşıtlık kalıbıdır.'
     en: '"Much as I admire" means "although I greatly admire".'
   - id: q49
     level: C1
