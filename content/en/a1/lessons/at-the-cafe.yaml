@@ -28,7 +28,7 @@ words:
     text: water
     tr: su
     en: A drink with no color. It is in rivers, too.
-    image: fluent-emoji-flat:droplet
+    image: illustrations:water-glass
   - id: w4
     text: milk
     tr: süt

@@ -39,7 +39,7 @@ words:
   - id: w5
     text: swimming pool
     tr: yüzme havuzu
-    en: A big, blue box of water for sports or fun.
+    en: A place with clean water for sports or fun. Many hotels have one.
     image: illustrations:swimming-pool
   - id: w6
     text: stay
