@@ -200,9 +200,9 @@ exercises:
       en: Which note goes to the kitchen?
     answer: "Tisch 17: keine Erdnüsse"
     distractors:
-      - "Tisch 7: keine Erdnüsse"
-      - "Tisch 70: keine Erdnüsse"
       - "Tisch 17: keine Krebstiere"
+      - "Tisch 70: keine Krebstiere"
+      - "Tisch 70: keine Erdnüsse"
     tr: Siebzehn 17, siebzig 70 demektir. Alerjen yer fıstığıdır.
     en: Siebzehn is 17 and siebzig is 70. The allergen is peanuts.
   - id: "e8"

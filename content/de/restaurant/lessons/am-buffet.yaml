@@ -34,7 +34,7 @@ words:
     plural: die Schüsseln
     tr: kâse
     en: bowl
-    image: fluent-emoji-flat:bowl-with-spoon
+    image: illustrations:bowl
   - id: w4
     text: der Aufschnitt
     tr: dilimlenmiş şarküteri (salam, jambon)
@@ -142,7 +142,7 @@ exercises:
     distractors:
       - rechts, hinter dem Obst
       - links, vor dem Obst
-      - links, hinter dem Käse
+      - rechts, vor dem Obst
     tr: Links "solda", hinter dem Obst "meyvenin arkasında" demektir.
     en: Links is on the left, and hinter dem Obst is behind the fruit.
   - id: "e3"
@@ -188,7 +188,7 @@ exercises:
     distractors:
       - 12 Teller, 6 Schüsseln
       - 20 Teller, 16 Schüsseln
-      - 6 Teller, 20 Schüsseln
+      - 12 Teller, 16 Schüsseln
     tr: Zwanzig 20, sechs 6 demektir.
     en: Zwanzig is 20, and sechs is 6.
   - id: "e8"

@@ -140,7 +140,7 @@ exercises:
       en: Which drinks do you bring?
     answer: 2 Bier, 1 Apfelschorle
     distractors:
-      - 1 Bier, 2 Apfelschorlen
+      - 3 Bier, 1 Mineralwasser
       - 3 Bier, 1 Apfelschorle
       - 2 Bier, 1 Mineralwasser
     tr: Zwei Bier "iki bira" demektir. Siparişte Bier çoğu zaman çoğul eki almaz.

@@ -180,7 +180,7 @@ exercises:
       en: Which meals does table 9 get?
     answer: 2 × vegetarisch, 1 × laktosefrei
     distractors:
-      - 1 × vegetarisch, 2 × laktosefrei
+      - 2 × vegan, 1 × glutenfrei
       - 2 × vegetarisch, 1 × glutenfrei
       - 2 × vegan, 1 × laktosefrei
     tr: İki vejetaryen, bir laktozsuz menü isteniyor.

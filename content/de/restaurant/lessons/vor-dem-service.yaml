@@ -31,7 +31,7 @@ words:
     plural: die Bestecke
     tr: çatal bıçak takımı
     en: cutlery, silverware
-    image: fluent-emoji-flat:fork-and-knife
+    image: illustrations:cutlery
   - id: w4
     text: polieren
     tr: silip parlatmak
@@ -175,7 +175,7 @@ exercises:
       en: What do you have to get for station 3?
     answer: 2 Salzstreuer
     distractors:
-      - 2 Pfeffermühlen
+      - 3 Kerzen
       - 3 Salzstreuer
       - 2 Kerzen
     tr: Mumlar tamam; iki tuzluk daha gerekiyor.

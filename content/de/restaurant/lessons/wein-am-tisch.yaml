@@ -113,7 +113,7 @@ grammar:
     text: Der Komparativ
     tr: "Karşılaştırma: daha …"
     en: The comparative
-  tr: 'Türkçedeki "daha" yerine sıfata -er eklenir: mild → milder. "-den" anlamını als verir ve sıfattan sonra gelir: milder als der Riesling. Birçok kısa sıfatta ünlü noktalanır: kalt → kälter, alt → älter. Üç önemli istisna vardır: gut → besser, gern → lieber, viel → mehr.'
+  tr: 'Türkçedeki "daha" yerine sıfata -er eklenir: mild → milder. "-den" anlamını als verir ve sıfattan sonra gelir: milder als der Riesling. Birçok kısa sıfatta ünlü Umlaut alır: kalt → kälter, alt → älter. Üç önemli istisna vardır: gut → besser, gern → lieber, viel → mehr.'
   en: 'To compare, add -er to the adjective: mild → milder. "Than" is als: milder als der Riesling. Many short adjectives take an umlaut: kalt → kälter, alt → älter. Three important exceptions are gut → besser, gern → lieber and viel → mehr.'
   examples:
     - text: Der Rotwein ist älter als der Weißwein.
