@@ -143,6 +143,9 @@ questions:
       - am Sonntagabend
     tr: Lena cuma çalışıyor; cumartesi saat 19.00'da, yani akşam geliyor.
     en: Lena works on Friday. She is coming on Saturday at 7 p.m.
+    instruction:
+      tr: Lena ne zaman geliyor?
+      en: When is Lena coming?
   - id: q14
     level: A1
     skill: reading
@@ -155,6 +158,9 @@ questions:
       - Eier und Käse
     tr: Süt ve peynir var; ekmek kalmamış, yumurta da gerekiyor.
     en: They still have milk and cheese. They need bread and eggs.
+    instruction:
+      tr: Jonas ne almalı?
+      en: What should Jonas buy?
   - id: q15
     level: A1
     skill: reading
@@ -167,6 +173,9 @@ questions:
       - am Sonntag um 7 Uhr
     tr: Kafe pazartesi kapalı; diğer günler kahvaltı 8 ile 11 arasında.
     en: The café is closed on Monday. On other days, breakfast is from 8 to 11.
+    instruction:
+      tr: Kafede ne zaman kahvaltı edilebilir?
+      en: When can you have breakfast at the café?
   - id: q16
     level: A2
     skill: grammar
@@ -386,8 +395,8 @@ questions:
     prompt: Wer bekommt die Kursgebühr vollständig zurück?
     answer: wer regelmäßig teilnimmt und die Prüfung besteht
     distractors:
-      - wer sich rechtzeitig anmeldet und im Voraus bezahlt
-      - wer regelmäßig teilnimmt, aber durchfällt
+      - wer die Prüfung besteht, auch nach vielen Fehltagen
+      - wer nie fehlt, auch wenn er die Prüfung nicht macht
       - wer den Kurs in der Freizeit besucht
     tr: Düzenli katılana ücretin yarısı, sınavı da geçene kalanı ödeniyor.
     en: Regular attendance earns half the fee. Passing the exam as well earns the rest.
@@ -603,8 +612,8 @@ questions:
       - Sie hat den Betrieb gegen den Branchentrend saniert.
       - Sie hat ihren eigenen Anteil stets heruntergespielt.
       - Sie hat die Reformen ihres Vorgängers rückgängig gemacht.
-    tr: Yazara göre temeli selefi atmış, gerisini piyasa yapmış; onun payı abartılıyor.
-    en: The writer credits her predecessor and the economy, so her own share is overstated.
+    tr: Yazara göre temel o göreve gelmeden atılmış, gerisini canlanan ekonomi yapmış; onun payı abartılıyor.
+    en: The course was set before she arrived and the economy did the rest, so her own share is overstated.
   - id: q55
     level: C2
     skill: grammar
@@ -645,7 +654,7 @@ questions:
     answer: redet
     distractors:
       - erteilt
-      - führt
+      - entzieht
       - ergreift
     tr: '"Einer Sache das Wort reden" bir şeyi savunmak demektir.'
     en: '"Einer Sache das Wort reden" means to advocate something.'
