@@ -667,7 +667,7 @@ questions:
     en: Kennen takes the accusative, so er becomes ihn.
   - id: q64
     skill: grammar
-    prompt: Gestern ___ ich keine Zeit.
+    prompt: Ich war gestern nicht im Kino. Ich ___ leider keine Zeit.
     answer: hatte
     distractors:
       - war
