@@ -50,7 +50,7 @@ questions:
     answer: under the chair
     distractors:
       - on the table
-      - behind the chair
+      - on the chair
       - under the table
     tr: Masanın üstünde telefon var; anahtarlar sandalyenin altında.
     en: The phone is on the table. The keys are under the chair.
@@ -73,7 +73,7 @@ questions:
     distractors:
       - €4.15
       - €2.50
-      - €5.40
+      - €2.15
     tr: Üzüm için "four euros fifty" deniyor; 2,50 € portakalın fiyatı.
     en: The grapes are four euros fifty. The oranges are two euros fifty.
   - id: q8
@@ -95,7 +95,7 @@ questions:
     distractors:
       - a white dress and a blue hat
       - a blue jacket and a white hat
-      - a black dress and a red hat
+      - a white jacket and a blue hat
     tr: Elbisesi mavi, şapkası beyaz.
     en: Her dress is blue and her hat is white.
   - id: q10
@@ -139,7 +139,7 @@ questions:
     distractors:
       - 555 0128
       - 555 0982
-      - 555 0183
+      - 555 0928
     tr: "Son dört rakam: zero (0), one (1), eight (8), two (2)."
     en: The last four digits are zero, one, eight, two.
   - id: q14
@@ -149,8 +149,8 @@ questions:
     answer: two towels and a blanket
     distractors:
       - two blankets and a towel
-      - two towels and a toothbrush
-      - some soap and a blanket
+      - two towels and some soap
+      - two blankets and some soap
     tr: İki havlu ve bir battaniye istiyor; sabunu var.
     en: The guest asks for two towels and one blanket, and has soap.
   - id: q15
@@ -316,7 +316,7 @@ questions:
       - the food
       - the hotel room
       - the plane
-    tr: Otel ve yemekler güzeldi ama her gün yağmur yağdı.
+    tr: Oda büyük, yemekler harikaydı ama her gün yağmur yağdı.
     en: The room and the food were good, but it rained every day.
   - id: q30
     skill: reading
@@ -364,7 +364,7 @@ questions:
     en: He watches soccer, but he does not play it.
   - id: q34
     skill: reading
-    passage: From the station, go straight and turn right at the supermarket. My house is the white one next to the school. There's a park behind it. See you at six! Emma
+    passage: From the station, go straight and turn right at the supermarket. My house is white, and there's a park behind it. The school is next to my house. See you at six! Emma
     prompt: What is behind Emma's house?
     answer: a park
     distractors:
@@ -393,8 +393,8 @@ questions:
       - She wants to travel with her sister.
       - She needs money for a car.
       - She wants to learn to cook.
-    tr: Bilgisayar almak istiyor ama parası yok.
-    en: She wants a computer, but she has no money for it.
+    tr: Yeni bir bilgisayar istiyor ama bilgisayar çok pahalı; paraya ihtiyacı var.
+    en: She wants a new computer, and it is very expensive, so she needs money.
   - id: q37
     skill: grammar
     prompt: Omar and I ___ from the same village.
@@ -837,7 +837,7 @@ questions:
     en: The morning meal is breakfast.
   - id: q81
     skill: vocabulary
-    prompt: Wash your hands with water and ___.
+    prompt: Wash your hands with ___ and water.
     answer: soap
     distractors:
       - salt
