@@ -28,6 +28,7 @@ words:
     forms: isst, aß, hat gegessen
     tr: yemek (fiil)
     en: to eat
+    image: illustrations:eating
   - id: w3
     text: trinken
     forms: trinkt, trank, hat getrunken
@@ -177,7 +178,7 @@ exercises:
     distractors:
       - 40,50 €
       - 14,15 €
-      - 15,40 €
+      - 40,15 €
     tr: Vierzehn 14, fünfzig 50 demektir.
     en: Vierzehn is 14 and fünfzig is 50.
   - id: "e8"

@@ -128,7 +128,7 @@ exercises:
     answer: 2 Kaffee, 1 Saft
     distractors:
       - 3 Kaffee, 1 Saft
-      - 1 Kaffee, 2 Säfte
+      - 3 Kuchen, 1 Saft
       - 2 Kuchen, 1 Saft
     tr: İki (zwei) kahve ve bir meyve suyu isteniyor.
     en: The order is two (zwei) coffees and one juice.
@@ -180,7 +180,7 @@ exercises:
       en: How much is the cake?
     answer: 4,80 €
     distractors:
-      - 3,00 €
+      - 3,18 €
       - 4,18 €
       - 3,80 €
     tr: Kek "vier Euro achtzig", yani 4,80 €; üç avro olan çay.

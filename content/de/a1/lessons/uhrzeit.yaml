@@ -39,6 +39,7 @@ words:
     plural: die Viertel
     tr: çeyrek
     en: quarter
+    image: illustrations:quarter-hour
   - id: w5
     text: spät
     tr: geç

@@ -188,5 +188,6 @@ exercises:
     acceptedAnswers:
       - du bist traurig und müde
       - müde und traurig bist du
+      - traurig und müde bist du
     tr: Sen yorgun ve üzgünsün.
     en: You are tired and sad.

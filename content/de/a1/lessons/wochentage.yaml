@@ -176,7 +176,7 @@ exercises:
     distractors:
       - 9–16 Uhr
       - 10–14 Uhr
-      - 10–15 Uhr
+      - 10–16 Uhr
     tr: '"Von neun bis vierzehn Uhr" dokuzdan on dörde kadar demektir.'
     en: '"Von neun bis vierzehn Uhr" is from 9:00 to 14:00.'
   - id: "e8"

@@ -49,7 +49,7 @@ words:
     plural: die Sofas
     tr: kanepe
     en: sofa, couch
-    image: fluent-emoji-flat:couch-and-lamp
+    image: illustrations:sofa
   - id: w6
     text: groß
     tr: büyük

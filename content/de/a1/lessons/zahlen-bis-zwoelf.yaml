@@ -132,7 +132,7 @@ exercises:
     answer: "7209"
     distractors:
       - "7309"
-      - "6209"
+      - "7390"
       - "7290"
     tr: Sieben 7, zwei 2, null 0, neun 9 demektir.
     en: Sieben is 7, zwei is 2, null is 0 and neun is 9.
