@@ -17,7 +17,7 @@ questions:
     answer: 3 7 2 9
     distractors:
       - 2 7 3 9
-      - 3 6 2 9
+      - 2 7 3 5
       - 3 7 2 5
     tr: Drei 3, sieben 7, zwei 2, neun 9 demektir.
     en: Drei is 3, sieben is 7, zwei is 2 and neun is 9.
@@ -161,7 +161,7 @@ questions:
     distractors:
       - vier Messer
       - fünf Gabeln
-      - fünf Teller
+      - fünf Messer
     tr: Tabak ve bıçak var; dört çatal gerekiyor.
     en: They have plates and knives. They need four forks.
   - id: q16
@@ -193,7 +193,7 @@ questions:
     answer: geradeaus, dann links
     distractors:
       - geradeaus, dann rechts
-      - links, dann rechts
+      - links, dann geradeaus
       - rechts, dann geradeaus
     tr: Önce trafik ışığına kadar düz, sonra sola gidilir.
     en: Go straight to the traffic light, then left.
@@ -217,8 +217,8 @@ questions:
       - der Kopf
       - der Fuß
       - der Kopf und der Fuß
-    tr: Başı artık iyi; bugün karnı ağrıyor.
-    en: The head is fine again. Today the stomach hurts.
+    tr: Başı ağrımıyor; bugün karnı ağrıyor.
+    en: The head does not hurt today. The stomach does.
   - id: q21
     skill: listening
     audioText: Heute scheint die Sonne, aber es ist kalt. Morgen ist es warm, aber es regnet.
@@ -237,7 +237,7 @@ questions:
     answer: am 7. Mai
     distractors:
       - am 3. Mai
-      - am 17. Mai
+      - am 3. März
       - am 7. März
     tr: Doğum günü 3 Mayıs'ta ama kutlama 7 Mayıs'ta.
     en: The birthday is on May 3, but the party is on May 7.
@@ -336,8 +336,8 @@ questions:
     answer: um 15 Uhr Musik hören
     distractors:
       - um 23 Uhr Musik hören
-      - Fahrrad fahren
-      - mit dem Hund spielen
+      - um 15 Uhr Fahrrad fahren
+      - um 23 Uhr Fahrrad fahren
     tr: Müzik 20.00'ye kadar serbest; köpek ve bisiklet yasak.
     en: Music is allowed until 8 p.m. Dogs and bikes are not allowed.
   - id: q32
@@ -647,7 +647,7 @@ questions:
     en: The du imperative of helfen is hilf.
   - id: q62
     skill: grammar
-    prompt: Meine Tochter hat am ___ April Geburtstag.
+    prompt: Der Urlaub beginnt am ___ August.
     answer: ersten
     distractors:
       - eins
@@ -687,14 +687,14 @@ questions:
     en: A regular past participle has the form ge-…-t.
   - id: q66
     skill: grammar
-    prompt: Wir ___ am Montag nach Izmir geflogen.
+    prompt: Meine Kinder ___ gestern zum Strand gegangen.
     answer: sind
     distractors:
-      - habt
+      - haben
       - seid
       - hat
-    tr: Fliegen Perfekt'te sein alır; wir ile sind kullanılır.
-    en: Fliegen forms the perfect with sein, and wir takes sind.
+    tr: Gehen Perfekt'te sein alır; çoğul özneyle sind kullanılır.
+    en: Gehen forms the perfect with sein, and a plural subject takes sind.
   - id: q67
     skill: vocabulary
     prompt: Es ist 23 Uhr, und ich gehe ins Bett. ___!
