@@ -129,7 +129,7 @@ exercises:
     answer: am 13. März
     distractors:
       - am 30. März
-      - am 3. März
+      - am 30. Mai
       - am 13. Mai
     tr: Dreizehnten 13, dreißigsten ise 30 içindir.
     en: Dreizehnten is the 13th. The 30th is dreißigsten.

@@ -144,7 +144,7 @@ exercises:
     answer: 2 Tassen, 1 Löffel
     distractors:
       - 2 Taschen, 1 Löffel
-      - 3 Tassen, 1 Löffel
+      - 2 Taschen, 1 Gabel
       - 2 Tassen, 1 Gabel
     tr: Tassen fincanlar, Taschen ise çantalar demektir.
     en: Tassen are cups. Taschen are bags.

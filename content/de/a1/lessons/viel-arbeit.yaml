@@ -121,7 +121,7 @@ exercises:
       en: What does table eight need?
     answer: 3 Gabeln, 1 Messer
     distractors:
-      - 1 Gabel, 3 Messer
+      - 3 Gläser, 1 Teller
       - 3 Gläser, 1 Messer
       - 3 Gabeln, 1 Teller
     tr: Üç çatal (Gabeln) ve bir bıçak (Messer) gerekiyor.
