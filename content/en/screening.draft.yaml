@@ -177,8 +177,8 @@ questions:
     en: Nothing is written on the container, so nobody knows the date.
   - id: q17
     skill: listening
-    audioText: You already have four sea bass on order. Now I need three more for table eleven.
-    prompt: How many portions of sea bass must the cook prepare in total?
+    audioText: You already have four trout on order. Now I need three more for table eleven.
+    prompt: How many portions of trout must the cook prepare in total?
     answer: "7"
     distractors:
       - "4"
@@ -415,11 +415,11 @@ questions:
       - The whistle is missing.
       - One of the straps is torn.
       - It is the wrong size.
-    tr: Kayışlar ve düdük sağlam; ışık yanmıyor ("won't come on").
-    en: The straps and the whistle are fine, but the light won't come on.
+    tr: Kayışlar ve düdük sağlam; ışık yanmamış ("wouldn't come on").
+    en: The straps and the whistle are fine, but the light wouldn't come on.
   - id: q39
     skill: listening
-    audioText: Due to strong winds, we will not be calling at the island tomorrow and will spend the day at sea. Tonight's show will go ahead as planned.
+    audioText: Due to rough seas, we will not be calling at the island tomorrow and will spend the day on board. Tonight's show will go ahead as planned.
     prompt: What has the captain decided because of the weather?
     answer: to skip the next port
     distractors:
@@ -983,7 +983,7 @@ questions:
     en: Whose shows who something belongs to.
   - id: q95
     skill: grammar
-    prompt: Table twelve ___ for their starters since eight o'clock.
+    prompt: The man at table twelve ___ for his starter since eight o'clock.
     answer: has been waiting
     distractors:
       - has been waited
@@ -1396,9 +1396,9 @@ questions:
     prompt: Your schedule says that you start at 17:30. How do you say this time?
     answer: half past five
     distractors:
-      - half past seven
-      - half to six
       - half past six
+      - half past seven
+      - five past half
     tr: "17.30 akşam beş buçuktur: half past five."
     en: 17:30 is 5:30 p.m., or half past five.
   - id: q137
@@ -1522,7 +1522,7 @@ questions:
       - take one night off the bill
       - call the technician again
     tr: Önce misafir aranıp odanın serinleyip serinlemediği sorulacak; oda ancak sorun sürerse değişecek.
-    en: The receptionist must call the guest to check. A move is only for the case that the room is still warm.
+    en: The receptionist must call the guest to check. She moves only if the room is still warm.
   - id: q149
     skill: reading
     passage: "Memo on items left behind: If you find cash, jewelry, a passport or an electronic device after guests have checked out, do not move it. Call security from the cabin immediately. Open food and drinks should be thrown away. All other items, whether used or new, must be bagged, marked with the cabin number and taken to the housekeeping office by the end of your shift."
