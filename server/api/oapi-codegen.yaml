@@ -1,0 +1,11 @@
+package: api
+output: api.gen.go
+generate:
+  gin-server: true
+  models: true
+compatibility:
+  always-prefix-enum-values: true
+output-options:
+  name-normalizer: ToCamelCaseWithInitialisms
+  skip-prune: true
+  include-tags: [health, account]

@@ -1,0 +1,865 @@
+openapi: 3.0.3
+info:
+  title: Gangway API
+  version: 1.0.0
+  description: |
+    Errors are `{code, message}`; clients translate `code`. Media URLs are relative to the server.
+    A JSON body is at most 1 MB after decompression, and may be sent with `Content-Encoding: gzip`.
+
+    Outside this file: `GET /media/{sha256}.{extension}`, the public HTML pages under `/verify`, and
+    the WebSocket `/ws`. On `/ws` the client's first message is `{"token": "..."}`; the server answers
+    `{"type": "ready"}`, then sends `{"type": "entitlement" | "progress" | "certificates"}` as a hint
+    to refetch. A session gets no hint for its own sync. Close code 4401 means an invalid or revoked
+    session, with `unauthorized` or `account_deleted` as the reason.
+security:
+  - session: []
+paths:
+  /healthz:
+    get:
+      operationId: getHealth
+      tags: [health]
+      security: []
+      responses:
+        "200": { description: The server can serve. }
+        default: { $ref: "#/components/responses/Error" }
+  /auth/email/start:
+    post:
+      operationId: startEmailSignIn
+      tags: [account]
+      description: "Errors: 429 `rate_limited` with `retryAt`, 503 `mail_unavailable`."
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [email]
+              properties:
+                email: { type: string, maxLength: 320 }
+                explainLang: { $ref: "#/components/schemas/ExplainLang" }
+      responses:
+        "204": { description: "The code was sent, in `explainLang`." }
+        default: { $ref: "#/components/responses/Error" }
+  /auth/email/verify:
+    post:
+      operationId: verifyEmailSignIn
+      tags: [account]
+      description: "Errors: 401 `invalid_code` (wrong, expired, used or out of attempts)."
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [email, code]
+              properties:
+                email: { type: string, maxLength: 320 }
+                code: { type: string, maxLength: 32 }
+      responses:
+        "200": { $ref: "#/components/responses/Session" }
+        default: { $ref: "#/components/responses/Error" }
+  /auth/social:
+    post:
+      operationId: signInSocially
+      tags: [account]
+      description: "Errors: 401 `invalid_id_token`."
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [provider, idToken]
+              properties:
+                provider: { type: string, enum: [google] }
+                idToken: { type: string, maxLength: 8192 }
+      responses:
+        "200": { $ref: "#/components/responses/Session" }
+        default: { $ref: "#/components/responses/Error" }
+  /auth/session:
+    delete:
+      operationId: deleteSession
+      tags: [account]
+      responses:
+        "204": { description: The caller's session is revoked. }
+        default: { $ref: "#/components/responses/Error" }
+  /me:
+    get:
+      operationId: getMe
+      tags: [account]
+      responses:
+        "200": { $ref: "#/components/responses/User" }
+        default: { $ref: "#/components/responses/Error" }
+    patch:
+      operationId: updateMe
+      tags: [account]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: "#/components/schemas/UserSettings" }
+      responses:
+        "200": { $ref: "#/components/responses/User" }
+        default: { $ref: "#/components/responses/Error" }
+    delete:
+      operationId: deleteMe
+      tags: [account]
+      responses:
+        "204": { description: "Deleted. Every token of the account now gets 401 `account_deleted`." }
+        default: { $ref: "#/components/responses/Error" }
+  /courses:
+    get:
+      operationId: listCourses
+      tags: [catalog]
+      parameters:
+        - $ref: "#/components/parameters/StudyLangQuery"
+        - { name: If-None-Match, in: header, schema: { type: string } }
+      responses:
+        "200":
+          description: The published courses by `order`, the same for all learners.
+          headers:
+            ETag: { schema: { type: string } }
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [courses]
+                properties:
+                  courses: { type: array, items: { $ref: "#/components/schemas/Course" } }
+        "304": { description: The catalog matches `If-None-Match`. }
+        default: { $ref: "#/components/responses/Error" }
+  /lessons/{id}:
+    get:
+      operationId: getLesson
+      tags: [catalog]
+      description: "Errors: 403 `plan_required`, 404 `not_found`."
+      parameters: [$ref: "#/components/parameters/IdPath"]
+      responses:
+        "200":
+          description: The lesson.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/Lesson" }
+        default: { $ref: "#/components/responses/Error" }
+  /lessons/{id}/pack:
+    get:
+      operationId: getLessonPack
+      tags: [catalog]
+      description: "Errors: 403 `plan_required`, 404 `not_found`."
+      parameters: [$ref: "#/components/parameters/IdPath"]
+      responses:
+        "200":
+          description: A ZIP of `lesson.json` and `media/{sha256}.{extension}` for each URL in it.
+          headers:
+            X-Content-SHA256: { description: Hex digest of the ZIP., schema: { type: string } }
+          content:
+            application/zip:
+              schema: { type: string, format: binary }
+        default: { $ref: "#/components/responses/Error" }
+  /sync:
+    post:
+      operationId: syncProgress
+      tags: [progress]
+      description: |
+        Applies each event at most once and returns what changed since `cursor`. Every event that
+        is not in `rejectedEvents` is accepted.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: "#/components/schemas/SyncRequest" }
+      responses:
+        "200":
+          description: The changes.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/SyncResponse" }
+        default: { $ref: "#/components/responses/Error" }
+  /placements:
+    post:
+      operationId: startPlacement
+      tags: [assessment]
+      description: "Resumes an unfinished test. Errors: 409 `retry_not_available` with `retryAt`, 404 `test_unavailable`."
+      requestBody: { $ref: "#/components/requestBodies/StudyLangBody" }
+      responses:
+        "200":
+          description: Twenty questions, easiest first.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/Placement" }
+        default: { $ref: "#/components/responses/Error" }
+  /placements/{id}/submit:
+    post:
+      operationId: submitPlacement
+      tags: [assessment]
+      description: Sets the current level. A repeated submission returns the first result.
+      parameters: [$ref: "#/components/parameters/IdPath"]
+      requestBody: { $ref: "#/components/requestBodies/AnswersBody" }
+      responses:
+        "200":
+          description: The result.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/PlacementResult" }
+        default: { $ref: "#/components/responses/Error" }
+  /exams:
+    get:
+      operationId: listExams
+      tags: [assessment]
+      parameters: [$ref: "#/components/parameters/StudyLangQuery"]
+      responses:
+        "200":
+          description: The newest attempt of each level and of the screening test, without `questions`, `answers` and `mistakes`.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [attempts]
+                properties:
+                  attempts: { type: array, items: { $ref: "#/components/schemas/ExamAttempt" } }
+        default: { $ref: "#/components/responses/Error" }
+    post:
+      operationId: startExam
+      tags: [assessment]
+      description: |
+        Resumes an open attempt. Errors: 403 `lessons_incomplete` or `plan_required`,
+        409 `retry_not_available` with `retryAt`, 404 `test_unavailable`.
+      requestBody: { $ref: "#/components/requestBodies/LevelBody" }
+      responses:
+        "200": { $ref: "#/components/responses/ExamAttempt" }
+        default: { $ref: "#/components/responses/Error" }
+  /screenings:
+    post:
+      operationId: startScreening
+      tags: [assessment]
+      description: |
+        Starts or resumes a practice test of 50 questions in 30 minutes, which continues under
+        `/exams/{id}` and has no retry wait. Errors: 403 `plan_required`, 404 `test_unavailable`.
+      requestBody: { $ref: "#/components/requestBodies/StudyLangBody" }
+      responses:
+        "200": { $ref: "#/components/responses/ExamAttempt" }
+        default: { $ref: "#/components/responses/Error" }
+  /exams/{id}:
+    get:
+      operationId: getExam
+      tags: [assessment]
+      parameters: [$ref: "#/components/parameters/IdPath"]
+      responses:
+        "200": { $ref: "#/components/responses/ExamAttempt" }
+        default: { $ref: "#/components/responses/Error" }
+  /exams/{id}/answers/{questionIndex}:
+    put:
+      operationId: saveExamAnswer
+      tags: [assessment]
+      description: "Errors: 409 `exam_closed`."
+      parameters:
+        - $ref: "#/components/parameters/IdPath"
+        - { name: questionIndex, in: path, required: true, schema: { type: integer, minimum: 0, maximum: 49 } }
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [optionIndex]
+              properties:
+                optionIndex: { $ref: "#/components/schemas/OptionIndex" }
+      responses:
+        "204": { description: Saved. }
+        default: { $ref: "#/components/responses/Error" }
+  /exams/{id}/submit:
+    post:
+      operationId: submitExam
+      tags: [assessment]
+      description: |
+        `-1` keeps the saved answer. After the deadline, or once the attempt is closed, `answers`
+        is ignored and the result of the saved answers is returned.
+      parameters: [$ref: "#/components/parameters/IdPath"]
+      requestBody: { $ref: "#/components/requestBodies/AnswersBody" }
+      responses:
+        "200": { $ref: "#/components/responses/ExamAttempt" }
+        default: { $ref: "#/components/responses/Error" }
+  /certificates:
+    get:
+      operationId: listCertificates
+      tags: [certificate]
+      responses:
+        "200":
+          description: The learner's certificates.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/CertificateList" }
+        default: { $ref: "#/components/responses/Error" }
+    post:
+      operationId: issueCertificate
+      tags: [certificate]
+      description: "Returns the existing certificate, if any. Errors: 403 `exam_not_passed`, 409 `certificate_name_required`."
+      requestBody: { $ref: "#/components/requestBodies/LevelBody" }
+      responses:
+        "200":
+          description: The certificate.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/Certificate" }
+        default: { $ref: "#/components/responses/Error" }
+  /billing/plans:
+    get:
+      operationId: listPlans
+      tags: [billing]
+      responses:
+        "200":
+          description: The price list.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/PlanList" }
+        default: { $ref: "#/components/responses/Error" }
+  /billing/entitlement:
+    get:
+      operationId: getEntitlement
+      tags: [billing]
+      responses:
+        "200":
+          description: The learner's plan.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/Entitlement" }
+        default: { $ref: "#/components/responses/Error" }
+  /billing/checkouts:
+    post:
+      operationId: createCheckout
+      tags: [billing]
+      description: "Errors: 409 `purchases_unavailable`."
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [tier, planMonths]
+              properties:
+                tier: { $ref: "#/components/schemas/PaidTier" }
+                planMonths: { $ref: "#/components/schemas/PlanMonths" }
+      responses:
+        "200":
+          description: The provider's page.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/Checkout" }
+        default: { $ref: "#/components/responses/Error" }
+components:
+  securitySchemes:
+    session:
+      type: http
+      scheme: bearer
+      description: "Errors: 401 `unauthorized` or `account_deleted`."
+    admin:
+      type: http
+      scheme: bearer
+      description: The server's `ADMIN_TOKEN`.
+  parameters:
+    IdPath: { name: id, in: path, required: true, schema: { type: string, maxLength: 200 } }
+    StudyLangQuery: { name: studyLang, in: query, required: true, schema: { $ref: "#/components/schemas/StudyLang" } }
+  requestBodies:
+    StudyLangBody:
+      required: true
+      content:
+        application/json:
+          schema:
+            type: object
+            required: [studyLang]
+            properties:
+              studyLang: { $ref: "#/components/schemas/StudyLang" }
+    LevelBody:
+      required: true
+      content:
+        application/json:
+          schema: { $ref: "#/components/schemas/LanguageLevel" }
+    AnswersBody:
+      required: true
+      content:
+        application/json:
+          schema:
+            type: object
+            required: [answers]
+            properties:
+              answers:
+                description: One entry for each question.
+                type: array
+                maxItems: 50
+                items: { $ref: "#/components/schemas/OptionIndex" }
+  responses:
+    Error:
+      description: "Any call may give 400 `invalid_request`, 413 `payload_too_large`, 429 `rate_limited` or 503 `unavailable`."
+      content:
+        application/json:
+          schema: { $ref: "#/components/schemas/Error" }
+    Session:
+      description: A session.
+      content:
+        application/json:
+          schema: { $ref: "#/components/schemas/Session" }
+    User:
+      description: The signed-in user.
+      content:
+        application/json:
+          schema: { $ref: "#/components/schemas/User" }
+    ExamAttempt:
+      description: The attempt.
+      content:
+        application/json:
+          schema: { $ref: "#/components/schemas/ExamAttempt" }
+  schemas:
+    Error:
+      type: object
+      required: [code, message]
+      properties:
+        code: { type: string }
+        message: { type: string }
+        field: { type: string }
+        retryAt: { type: string, format: date-time }
+    StudyLang: { type: string, enum: [en, de] }
+    ExplainLang: { type: string, enum: [tr, en] }
+    Track: { type: string, enum: [river, ocean, hotel] }
+    Position: { type: string, enum: [restaurant, bar, galley, reception, cabin] }
+    Level: { type: string, enum: [A1, A2, B1, B2, C1, C2] }
+    Skill: { type: string, enum: [listening, reading, grammar, vocabulary, numbers] }
+    PaidTier: { type: string, enum: [premium, gold] }
+    PlanMonths: { type: integer, enum: [1, 3, 6] }
+    OptionIndex: { type: integer, minimum: -1, maximum: 3, description: "-1 is no answer." }
+    LocalDate:
+      type: string
+      format: date
+      description: A calendar date without a time zone.
+      x-go-type: civil.Date
+      x-go-type-import: { path: cloud.google.com/go/civil }
+    LanguageLevel:
+      type: object
+      required: [studyLang, level]
+      properties:
+        studyLang: { $ref: "#/components/schemas/StudyLang" }
+        level: { $ref: "#/components/schemas/Level" }
+    LocalizedText:
+      description: "`text` is in the study language. Where `en` is absent, English readers see `text`."
+      type: object
+      properties:
+        text: { type: string }
+        tr: { type: string }
+        en: { type: string }
+    Session:
+      type: object
+      required: [token, user]
+      properties:
+        token: { type: string }
+        user: { $ref: "#/components/schemas/User" }
+    UserSettings:
+      description: The editable User fields. Name lengths count code points after trimming and NFC.
+      type: object
+      additionalProperties: false
+      properties:
+        displayName: { type: string, description: At most 60 characters. }
+        certificateName: { type: string, description: 2 to 60 characters. }
+        studyLang: { $ref: "#/components/schemas/StudyLang" }
+        explainLang: { $ref: "#/components/schemas/ExplainLang" }
+        track: { $ref: "#/components/schemas/Track" }
+        position: { $ref: "#/components/schemas/Position" }
+        reminderTime:
+          type: string
+          nullable: true
+          pattern: '^([01]\d|2[0-3]):[0-5]\d$'
+          x-go-type: nullable.Nullable[string]
+          x-go-type-skip-optional-pointer: true
+        targetDate:
+          type: string
+          nullable: true
+          format: date
+          x-go-type: nullable.Nullable[civil.Date]
+          x-go-type-skip-optional-pointer: true
+        planStartDate:
+          description: The date on which the study plan was set.
+          type: string
+          nullable: true
+          format: date
+          x-go-type: nullable.Nullable[civil.Date]
+          x-go-type-skip-optional-pointer: true
+        targetKind: { $ref: "#/components/schemas/TargetKind" }
+    TargetKind: { type: string, enum: [interview, joining], description: What happens on the study plan's `targetDate`. }
+    User:
+      description: "`track` and `position` are absent until onboarding sets them. Unset names are empty."
+      type: object
+      required: [id, authId, email, displayName, certificateName, studyLang, explainLang, currentLevel, levels, placementRetryAt, points, streakDays, lastStudyDate, reminderTime, targetDate, planStartDate, targetKind, createdAt]
+      properties:
+        id: { type: string }
+        authId: { type: string }
+        email: { type: string }
+        displayName: { type: string }
+        certificateName: { type: string }
+        studyLang: { $ref: "#/components/schemas/StudyLang" }
+        explainLang: { $ref: "#/components/schemas/ExplainLang" }
+        track: { $ref: "#/components/schemas/Track" }
+        position: { $ref: "#/components/schemas/Position" }
+        currentLevel: { $ref: "#/components/schemas/Level" }
+        levels:
+          description: The current level of each study language.
+          type: object
+          required: [en, de]
+          properties:
+            en: { $ref: "#/components/schemas/Level" }
+            de: { $ref: "#/components/schemas/Level" }
+        placementRetryAt:
+          description: When the placement test reopens, for each study language in which it was taken.
+          type: object
+          properties:
+            en: { type: string, format: date-time }
+            de: { type: string, format: date-time }
+        points: { type: integer }
+        streakDays: { type: integer }
+        lastStudyDate: { type: string, format: date, nullable: true, x-go-type: civil.Date }
+        reminderTime: { type: string, nullable: true }
+        targetDate: { type: string, format: date, nullable: true, x-go-type: civil.Date }
+        planStartDate: { type: string, format: date, nullable: true, x-go-type: civil.Date }
+        targetKind: { $ref: "#/components/schemas/TargetKind" }
+        createdAt: { type: string, format: date-time }
+    Course:
+      type: object
+      required: [id, studyLang, kind, track, position, level, title, titleTr, titleEn, descriptionTr, descriptionEn, order, hasExam, lessons]
+      properties:
+        id: { type: string }
+        studyLang: { $ref: "#/components/schemas/StudyLang" }
+        kind: { type: string, enum: [life_board, life_hotel, position, level, interview] }
+        track: { type: string, nullable: true }
+        position: { type: string, nullable: true }
+        level: { type: string, nullable: true }
+        title: { type: string }
+        titleTr: { type: string }
+        titleEn: { type: string }
+        descriptionTr: { type: string }
+        descriptionEn: { type: string }
+        imageUrl: { type: string }
+        order: { type: integer }
+        hasExam: { type: boolean, description: The level's exam bank is published. }
+        lessons: { type: array, items: { $ref: "#/components/schemas/LessonSummary" } }
+    LessonSummary:
+      type: object
+      required: [id, courseId, order, title, titleTr, titleEn, objectiveTr, objectiveEn, freeTier, stepCount, exerciseCount, version]
+      properties:
+        id: { type: string }
+        courseId: { type: string }
+        order: { type: integer, description: Counts from 1. }
+        title: { type: string }
+        titleTr: { type: string }
+        titleEn: { type: string }
+        objectiveTr: { type: string }
+        objectiveEn: { type: string }
+        imageUrl: { type: string, description: The picture of the first word that has one. }
+        freeTier: { type: boolean }
+        stepCount: { type: integer, description: The number of items. }
+        exerciseCount: { type: integer }
+        version: { type: string, description: A short hash that changes with the lesson or its media. }
+        packBytes: { type: integer, description: The size of the pack. Only the catalog has it. }
+    Lesson:
+      allOf:
+        - $ref: "#/components/schemas/LessonSummary"
+        - type: object
+          required: [roles, items]
+          properties:
+            roles:
+              type: object
+              required: [learner, partner]
+              properties:
+                learner: { $ref: "#/components/schemas/LocalizedText" }
+                partner: { $ref: "#/components/schemas/LocalizedText" }
+            items:
+              description: Words, sentences, the grammar card and exercises, in this order.
+              type: array
+              items: { $ref: "#/components/schemas/Item" }
+    Item:
+      type: object
+      required: [id, lessonId, type, textTarget, explanationTr, explanationEn, imageUrl, audioUrl]
+      properties:
+        id: { type: string }
+        lessonId: { type: string }
+        type: { type: string, enum: [word, sentence, grammar, exercise] }
+        textTarget: { type: string, description: "The word, line, grammar title or exercise prompt (empty for `word_order`)." }
+        explanationTr: { type: string }
+        explanationEn: { type: string }
+        imageUrl: { type: string, nullable: true }
+        audioUrl: { type: string, nullable: true }
+        isRecording: { type: boolean, description: "`audioUrl` is an editor's recording." }
+        note: { $ref: "#/components/schemas/LocalizedText" }
+        plural: { type: string }
+        forms: { type: string }
+        speaker: { type: string, enum: [learner, partner] }
+        grammar: { $ref: "#/components/schemas/Grammar" }
+        exercise: { $ref: "#/components/schemas/Exercise" }
+    Grammar:
+      type: object
+      required: [title, examples]
+      properties:
+        title: { $ref: "#/components/schemas/LocalizedText" }
+        examples: { type: array, items: { $ref: "#/components/schemas/LocalizedText" } }
+    Exercise:
+      type: object
+      required: [format, options, answer]
+      properties:
+        format: { type: string, enum: [multiple_choice, fill_in, word_order, listen_and_pick] }
+        options:
+          description: The choices (answer included) or the tiles, sorted; empty for `fill_in`. The app shuffles them.
+          type: array
+          items: { type: string }
+        answer: { type: string }
+        acceptedAnswers: { type: array, items: { type: string } }
+        audioText: { type: string }
+        instruction: { $ref: "#/components/schemas/LocalizedText" }
+    SyncRequest:
+      type: object
+      required: [sentAt, localDate, events]
+      properties:
+        sentAt: { type: string, format: date-time }
+        localDate: { $ref: "#/components/schemas/LocalDate" }
+        cursor: { type: integer, format: int64, minimum: 0, description: Omitted in a device's first sync. }
+        events:
+          description: Each is a SyncEvent, validated on its own so that an invalid one blocks no other.
+          type: array
+          maxItems: 500
+          items: { nullable: true }
+          x-go-type: "[]json.RawMessage"
+    SyncEvent:
+      description: |
+        Fields by `type`:
+        - `lesson_step`: `lessonId`, `stepIndex`, `correctItemIds`, `retryItemIds`
+        - `lesson_finished`: `lessonId`, `correctItemIds`
+        - `card_reviewed`: `itemId`, `rating`
+        - `review_finished`: `studyLang`, `answeredCount`
+        - `settings_changed`: `settings` (last write per field)
+        - `phrase_saved`: `phraseId`, `studyLang`, `textTarget`, `explanation` (last write wins). The first save adds
+          a review card whose `itemId` is `phraseId`, due the next day.
+        - `phrase_deleted`: `phraseId` (final; removes the card)
+        - `favorite_changed`: `itemId` (of an item or a phrase), `isFavorite` (last write wins)
+      type: object
+      required: [id, type, occurredAt, localDate]
+      properties:
+        id: { type: string, minLength: 1, maxLength: 64 }
+        type: { type: string, enum: [lesson_step, lesson_finished, card_reviewed, review_finished, settings_changed, phrase_saved, phrase_deleted, favorite_changed] }
+        occurredAt: { type: string, format: date-time }
+        localDate: { $ref: "#/components/schemas/LocalDate" }
+        lessonId: { type: string }
+        stepIndex: { type: integer, minimum: 0, description: "The next item to show; `stepCount` while wrong exercises return." }
+        correctItemIds: { type: array, items: { type: string } }
+        retryItemIds: { type: array, items: { type: string } }
+        itemId: { type: string }
+        rating: { type: string, enum: [knew, forgot] }
+        studyLang: { $ref: "#/components/schemas/StudyLang" }
+        answeredCount: { type: integer, minimum: 0 }
+        settings: { $ref: "#/components/schemas/UserSettings" }
+        phraseId: { type: string, pattern: "^phrase-[0-9a-f-]{36}$" }
+        textTarget: { type: string, minLength: 1, maxLength: 200 }
+        explanation: { type: string, minLength: 1, maxLength: 200 }
+        isFavorite: { type: boolean }
+    SyncResponse:
+      description: The lists hold what changed since `cursor`. While `hasMore` is true, call again with the new `cursor`.
+      type: object
+      required: [cursor, hasMore, rejectedEvents, user, lessonProgress, reviewCards, studyDates, phrases, favorites]
+      properties:
+        cursor: { type: integer, format: int64 }
+        hasMore: { type: boolean }
+        isReset: { type: boolean, description: "The request's `cursor` was ahead of the server's (a restored backup), so the lists start from nothing." }
+        token: { type: string, description: A renewed session token that replaces the caller's. }
+        rejectedEvents: { type: array, items: { $ref: "#/components/schemas/RejectedEvent" } }
+        user: { $ref: "#/components/schemas/User" }
+        lessonProgress: { type: array, items: { $ref: "#/components/schemas/LessonProgress" } }
+        reviewCards: { type: array, items: { $ref: "#/components/schemas/ReviewCard" } }
+        studyDates: { type: array, items: { $ref: "#/components/schemas/LocalDate" } }
+        phrases: { type: array, items: { $ref: "#/components/schemas/Phrase" } }
+        favorites: { type: array, items: { $ref: "#/components/schemas/Favorite" } }
+    RejectedEvent:
+      type: object
+      required: [id, code]
+      properties:
+        id: { type: string }
+        code: { type: string, description: "`invalid_event`, `not_found` (lesson, card or item) or `plan_required`." }
+        field: { type: string, description: "The invalid field of an `invalid_event`." }
+    LessonProgress:
+      description: |
+        `stepIndex`, `correctItemIds` and `retryItemIds` describe the unfinished run, also in a replay. The event with the
+        newest `occurredAt` (kept as `updatedAt`; the later arrival wins a tie) sets them, and `lesson_finished` resets them.
+      type: object
+      required: [lessonId, status, stepIndex, correctItemIds, retryItemIds, score, completedAt, updatedAt]
+      properties:
+        lessonId: { type: string }
+        status: { type: string, enum: [not_started, in_progress, done] }
+        stepIndex: { type: integer }
+        correctItemIds: { type: array, items: { type: string } }
+        retryItemIds: { type: array, items: { type: string } }
+        score: { type: integer, description: Correct exercises in the newest finished run. }
+        completedAt: { type: string, format: date-time, nullable: true, description: The end of the earliest finished run. }
+        scoredAt: { type: string, format: date-time, description: The end of the run that `score` comes from. }
+        updatedAt: { type: string, format: date-time }
+    ReviewCard:
+      description: |
+        The item's fields (`textTarget` to `isRecording`) are sent only when they are new to a device at `cursor`.
+        The card of a learner's own phrase has none.
+      type: object
+      required: [itemId, studyLang, intervalDays, ease, dueDate, lapses, reviewCount, addedAt]
+      properties:
+        itemId: { type: string }
+        studyLang: { $ref: "#/components/schemas/StudyLang" }
+        intervalDays: { type: integer }
+        ease: { type: number, format: double }
+        dueDate: { $ref: "#/components/schemas/LocalDate" }
+        lapses: { type: integer }
+        reviewCount: { type: integer }
+        lastReviewDate: { $ref: "#/components/schemas/LocalDate" }
+        addedAt: { type: string, format: date-time, description: "`occurredAt` of the event that added the card." }
+        textTarget: { type: string }
+        explanationTr: { type: string }
+        explanationEn: { type: string }
+        imageUrl: { type: string }
+        audioUrl: { type: string }
+        isRecording: { type: boolean }
+    Phrase:
+      description: A deleted phrase has only `id`, `isDeleted` and `updatedAt`.
+      type: object
+      required: [id, isDeleted, updatedAt]
+      properties:
+        id: { type: string }
+        studyLang: { $ref: "#/components/schemas/StudyLang" }
+        textTarget: { type: string }
+        explanation: { type: string }
+        isDeleted: { type: boolean }
+        updatedAt: { type: string, format: date-time }
+    Favorite:
+      type: object
+      required: [itemId, isFavorite]
+      properties:
+        itemId: { type: string }
+        isFavorite: { type: boolean }
+    Question:
+      description: Holds neither the key nor a listening transcript.
+      type: object
+      required: [skill, prompt, options]
+      properties:
+        skill: { $ref: "#/components/schemas/Skill" }
+        prompt: { type: string }
+        instruction: { $ref: "#/components/schemas/LocalizedText" }
+        options: { type: array, items: { type: string } }
+        passage: { type: string }
+        audioUrl: { type: string }
+    Placement:
+      type: object
+      required: [id, questions]
+      properties:
+        id: { type: string }
+        questions: { type: array, items: { $ref: "#/components/schemas/Question" } }
+    PlacementResult:
+      type: object
+      required: [correct, level]
+      properties:
+        correct: { type: integer }
+        level: { $ref: "#/components/schemas/Level" }
+    ExamAttempt:
+      description: The result fields, from `scorePct` on, are present once `submittedAt` is set.
+      type: object
+      required: [id, kind, studyLang, startedAt, submittedAt, remainingSeconds, questionCount]
+      properties:
+        id: { type: string }
+        kind: { type: string, enum: [level, screening] }
+        studyLang: { $ref: "#/components/schemas/StudyLang" }
+        level: { $ref: "#/components/schemas/Level" }
+        startedAt: { type: string, format: date-time }
+        submittedAt: { type: string, format: date-time, nullable: true }
+        remainingSeconds: { type: integer }
+        questionCount: { type: integer }
+        questions: { type: array, items: { $ref: "#/components/schemas/Question" } }
+        answers: { type: array, items: { $ref: "#/components/schemas/OptionIndex" } }
+        scorePct: { type: integer }
+        correctCount: { type: integer }
+        passed: { type: boolean }
+        skillScores: { type: array, items: { $ref: "#/components/schemas/SkillScore" } }
+        certificate: { $ref: "#/components/schemas/Certificate" }
+        retryAt: { type: string, format: date-time, description: Absent when the learner may start again now. }
+        retrySeconds: { type: integer, description: "The time until `retryAt`, for a device whose clock is wrong." }
+        mistakes:
+          description: Only for a screening test.
+          type: array
+          items: { $ref: "#/components/schemas/Mistake" }
+    SkillScore:
+      type: object
+      required: [skill, correctCount, questionCount]
+      properties:
+        skill: { $ref: "#/components/schemas/Skill" }
+        correctCount: { type: integer }
+        questionCount: { type: integer }
+    Mistake:
+      type: object
+      required: [questionIndex, correctOptionIndex, explanationTr, explanationEn]
+      properties:
+        questionIndex: { type: integer }
+        correctOptionIndex: { type: integer }
+        audioText: { type: string }
+        explanationTr: { type: string }
+        explanationEn: { type: string }
+    Certificate:
+      type: object
+      required: [id, code, nameOnCertificate, studyLang, level, issuedAt, revoked, verificationUrl]
+      properties:
+        id: { type: string }
+        code: { type: string }
+        nameOnCertificate: { type: string }
+        studyLang: { $ref: "#/components/schemas/StudyLang" }
+        level: { $ref: "#/components/schemas/Level" }
+        issuedAt: { type: string, format: date-time }
+        revoked: { type: boolean }
+        verificationUrl: { type: string, description: Absolute. }
+    CertificateList:
+      type: object
+      required: [certificates, unissued]
+      properties:
+        certificates: { type: array, items: { $ref: "#/components/schemas/Certificate" } }
+        unissued:
+          description: Passed exams that wait for a `certificateName`.
+          type: array
+          items: { $ref: "#/components/schemas/LanguageLevel" }
+    Plan:
+      type: object
+      required: [tier, planMonths, priceMinorUnits]
+      properties:
+        tier: { $ref: "#/components/schemas/PaidTier" }
+        planMonths: { $ref: "#/components/schemas/PlanMonths" }
+        priceMinorUnits: { type: integer, description: The price in hundredths of `currency`. }
+    PlanList:
+      type: object
+      required: [purchasesAvailable, plans]
+      properties:
+        purchasesAvailable: { type: boolean, description: "False without a provider; `plans` is then empty." }
+        currency: { type: string, description: ISO 4217. }
+        plans: { type: array, items: { $ref: "#/components/schemas/Plan" } }
+    Checkout:
+      type: object
+      required: [id, url, returnUrl]
+      properties:
+        id: { type: string }
+        url: { type: string }
+        returnUrl: { type: string, description: "`gangway://checkout`. The provider adds `?status=completed`, `canceled` or `failed`." }
+    Entitlement:
+      type: object
+      required: [tier, planMonths, status, periodEnd, providerSubscriptionId, upcomingPeriods]
+      properties:
+        tier: { type: string, enum: [free, premium, gold] }
+        planMonths: { type: integer, nullable: true }
+        status: { type: string, enum: [active, past_due, canceled, expired] }
+        periodEnd: { type: string, format: date-time, nullable: true, description: "When `tier` ends, consecutive periods of it included." }
+        providerSubscriptionId: { type: string }
+        upcomingPeriods:
+          description: Paid time of another tier that follows `periodEnd`.
+          type: array
+          items: { $ref: "#/components/schemas/Period" }
+    Period:
+      type: object
+      required: [tier, startsAt, endsAt]
+      properties:
+        tier: { $ref: "#/components/schemas/PaidTier" }
+        startsAt: { type: string, format: date-time }
+        endsAt: { type: string, format: date-time }

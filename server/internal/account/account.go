@@ -1,0 +1,113 @@
+// Package account handles users, their settings, sign-in and sessions.
+package account
+
+import (
+	"context"
+	"errors"
+	"fmt"
+	"net/http"
+
+	"gorm.io/gorm"
+
+	"gangway/api"
+	"gangway/internal/apperror"
+	"gangway/internal/clock"
+	"gangway/internal/mail"
+	"gangway/internal/realtime"
+)
+
+// ErrAccountDeleted tells a device to erase its local data.
+var ErrAccountDeleted = apperror.New(http.StatusUnauthorized, "account_deleted", "the account was deleted")
+
+// Service implements the account operations.
+type Service struct {
+	DB              *gorm.DB
+	Clock           clock.Clock
+	Mailer          mail.Sender
+	IDTokenVerifier IDTokenVerifier
+	Hub             *realtime.Hub
+	// Secret signs session tokens and keys the hashes of sign-in codes.
+	Secret []byte
+	// BeforeDelete runs in the deletion's transaction, for data that must outlive the user row.
+	BeforeDelete []func(tx *gorm.DB, userID string) error
+}
+
+// FindUserByEmail returns apperror.ErrNotFound if no account has the address.
+func (s *Service) FindUserByEmail(ctx context.Context, rawEmail string) (*User, error) {
+	email, err := NormalizeEmail(rawEmail)
+	if err != nil {
+		return nil, err
+	}
+	var user User
+	err = s.DB.WithContext(ctx).Take(&user, "email = ?", email).Error
+	if errors.Is(err, gorm.ErrRecordNotFound) {
+		return nil, apperror.ErrNotFound.WithMessage("email: no account has this address")
+	}
+	if err != nil {
+		return nil, fmt.Errorf("find user by e-mail address: %w", err)
+	}
+	return &user, nil
+}
+
+// UpdateSettings writes the fields that settings holds.
+func (s *Service) UpdateSettings(ctx context.Context, userID string, settings api.UserSettings) (*User, error) {
+	if err := NormalizeSettings(&settings); err != nil {
+		return nil, err
+	}
+	var user *User
+	err := s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) (err error) {
+		if user, err = LockUser(tx, userID); err != nil {
+			return err
+		}
+		// An online edit must also win over events from a device whose clock runs ahead.
+		changedAt := s.Clock.Now()
+		for _, previous := range user.SettingsChangedAt {
+			if previous.After(changedAt) {
+				changedAt = previous
+			}
+		}
+		user.ApplySettings(settings, changedAt)
+		return tx.Save(user).Error
+	})
+	if err != nil {
+		return nil, fmt.Errorf("update settings: %w", err)
+	}
+	s.Hub.Publish(userID, realtime.TopicProgress)
+	return user, nil
+}
+
+// DeleteUser erases the user's personal data and ends every session.
+func (s *Service) DeleteUser(ctx context.Context, userID string) error {
+	err := s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		user, err := LockUser(tx, userID)
+		if err != nil {
+			return err
+		}
+		for _, hook := range s.BeforeDelete {
+			if err := hook(tx, userID); err != nil {
+				return err
+			}
+		}
+		if err := tx.Delete(&signInCode{}, "email = ?", user.Email).Error; err != nil {
+			return err
+		}
+		if err := tx.Exec("INSERT INTO deleted_users (id) VALUES (?)", userID).Error; err != nil {
+			return err
+		}
+		return tx.Delete(user).Error // Foreign keys cascade to the rest.
+	})
+	if err != nil {
+		return fmt.Errorf("delete user %s: %w", userID, err)
+	}
+	s.Hub.Publish(userID, realtime.TopicSessions)
+	return nil
+}
+
+// PurgeExpired deletes the sessions and sign-in codes that no longer have any effect.
+func (s *Service) PurgeExpired(ctx context.Context) error {
+	db, now := s.DB.WithContext(ctx), s.Clock.Now()
+	return errors.Join(
+		db.Delete(&signInCode{}, "created_at <= ?", now.Add(-codeRateInterval)).Error,
+		db.Delete(&sessionRow{}, "expires_at <= ?", now).Error,
+	)
+}

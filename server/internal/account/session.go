@@ -1,0 +1,144 @@
+package account
+
+import (
+	"context"
+	"fmt"
+	"time"
+
+	"cloud.google.com/go/civil"
+	"github.com/golang-jwt/jwt/v5"
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"gangway/api"
+	"gangway/internal/apperror"
+	"gangway/internal/realtime"
+)
+
+const (
+	sessionLifetime = 270 * 24 * time.Hour // Longer than a contract at sea.
+	tokenRenewalAge = 7 * 24 * time.Hour
+)
+
+// DefaultExplainLang applies when a sign-in does not name a language.
+const DefaultExplainLang = api.ExplainLangEn
+
+// Identity is a person whose control of Email has been verified.
+type Identity struct {
+	AuthID string
+	Email  string
+}
+
+// Session is an authenticated caller.
+type Session struct {
+	ID            string
+	TokenIssuedAt time.Time
+	User          *User
+	// ContentRevision is read with the session, so that content caches need no query of their own.
+	ContentRevision int64
+}
+
+type sessionRow struct {
+	ID        string
+	UserID    string
+	ExpiresAt time.Time
+}
+
+func (sessionRow) TableName() string { return "sessions" }
+
+// The no-op update makes RETURNING yield an existing row, and locks it against deletion.
+const upsertUserQuery = `
+	INSERT INTO users (auth_id, email, explain_lang, created_at) VALUES (?, ?, ?, ?)
+	ON CONFLICT (email) DO UPDATE SET email = excluded.email
+	RETURNING *`
+
+// signIn opens a session on the account with the identity's address, which it creates if necessary.
+func (s *Service) signIn(ctx context.Context, identity Identity, explainLang api.ExplainLang) (api.Session, error) {
+	now := s.Clock.Now()
+	var user User
+	sessionID := uuid.NewString()
+	err := s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		if err := tx.Raw(upsertUserQuery, identity.AuthID, identity.Email, explainLang, now).Scan(&user).Error; err != nil {
+			return err
+		}
+		return tx.Create(&sessionRow{ID: sessionID, UserID: user.ID, ExpiresAt: now.Add(sessionLifetime)}).Error
+	})
+	if err != nil {
+		return api.Session{}, fmt.Errorf("create session: %w", err)
+	}
+	token, err := SignToken(s.Secret, sessionID, user.ID, now)
+	return api.Session{Token: token, User: user.ToAPI(civil.DateOf(now))}, err
+}
+
+// SignToken returns the JWT that names a session row.
+func SignToken(secret []byte, sessionID, userID string, now time.Time) (string, error) {
+	return jwt.NewWithClaims(jwt.SigningMethodHS256, jwt.RegisteredClaims{
+		ID:        sessionID,
+		Subject:   userID,
+		IssuedAt:  jwt.NewNumericDate(now),
+		ExpiresAt: jwt.NewNumericDate(now.Add(sessionLifetime)),
+	}).SignedString(secret)
+}
+
+const loadSessionQuery = `
+	SELECT users.*, (SELECT revision FROM content_revision) AS current_content_revision
+	FROM sessions JOIN users ON users.id = sessions.user_id
+	WHERE sessions.id = ?`
+
+// Authenticate returns the session that token names, apperror.ErrUnauthorized or ErrAccountDeleted.
+func (s *Service) Authenticate(ctx context.Context, token string) (*Session, error) {
+	var claims jwt.RegisteredClaims
+	_, err := jwt.ParseWithClaims(token, &claims, func(*jwt.Token) (any, error) { return s.Secret, nil },
+		jwt.WithValidMethods([]string{jwt.SigningMethodHS256.Name}), jwt.WithExpirationRequired(), jwt.WithTimeFunc(s.Clock.Now))
+	if err != nil || claims.IssuedAt == nil {
+		return nil, apperror.ErrUnauthorized
+	}
+
+	var row struct {
+		User
+		CurrentContentRevision int64
+	}
+	result := s.DB.WithContext(ctx).Raw(loadSessionQuery, claims.ID).Find(&row)
+	if result.Error != nil {
+		return nil, fmt.Errorf("load session: %w", result.Error)
+	}
+	if result.RowsAffected == 0 {
+		return nil, s.explainMissingSession(ctx, claims.Subject)
+	}
+	return &Session{ID: claims.ID, TokenIssuedAt: claims.IssuedAt.Time, User: &row.User, ContentRevision: row.CurrentContentRevision}, nil
+}
+
+func (s *Service) explainMissingSession(ctx context.Context, userID string) error {
+	var rowCount int64
+	if err := s.DB.WithContext(ctx).Table("deleted_users").Where("id = ?", userID).Count(&rowCount).Error; err != nil {
+		return fmt.Errorf("look up deleted user: %w", err)
+	}
+	if rowCount > 0 {
+		return ErrAccountDeleted
+	}
+	return apperror.ErrUnauthorized
+}
+
+// RenewToken extends the session and returns a new token, or nil while the caller's token is
+// recent. The old token stays valid, since the response that carries the new one can be lost.
+func (s *Service) RenewToken(ctx context.Context, session *Session) (*string, error) {
+	now := s.Clock.Now()
+	if now.Sub(session.TokenIssuedAt) < tokenRenewalAge {
+		return nil, nil
+	}
+	err := s.DB.WithContext(ctx).Model(&sessionRow{ID: session.ID}).Update("expires_at", now.Add(sessionLifetime)).Error
+	if err != nil {
+		return nil, fmt.Errorf("extend session: %w", err)
+	}
+	token, err := SignToken(s.Secret, session.ID, session.User.ID, now)
+	return &token, err
+}
+
+// DeleteSession signs one device out.
+func (s *Service) DeleteSession(ctx context.Context, session *Session) error {
+	if err := s.DB.WithContext(ctx).Delete(&sessionRow{ID: session.ID}).Error; err != nil {
+		return fmt.Errorf("delete session: %w", err)
+	}
+	s.Hub.Publish(session.User.ID, realtime.TopicSessions)
+	return nil
+}

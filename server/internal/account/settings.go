@@ -1,0 +1,89 @@
+package account
+
+import (
+	"strings"
+	"time"
+	"unicode"
+
+	"github.com/oapi-codegen/nullable"
+
+	"gangway/api"
+	"gangway/internal/apperror"
+	"gangway/internal/usertext"
+)
+
+const (
+	minCertificateNameLength = 2
+	maxNameLength            = 60
+)
+
+// NormalizeSettings normalizes the names in settings and checks the rules that the OpenAPI schema
+// cannot express.
+func NormalizeSettings(settings *api.UserSettings) (err error) {
+	if name := settings.DisplayName; name != nil {
+		if *name, err = usertext.Normalize("displayName", *name, 0, maxNameLength); err != nil {
+			return err
+		}
+	}
+	if name := settings.CertificateName; name != nil {
+		if *name, err = usertext.Normalize("certificateName", *name, minCertificateNameLength, maxNameLength); err != nil {
+			return err
+		}
+		if !strings.ContainsFunc(*name, isVisible) {
+			return apperror.NewInvalidField("certificateName", "must contain a visible character")
+		}
+	}
+	return nil
+}
+
+func isVisible(character rune) bool {
+	return unicode.In(character, unicode.Letter, unicode.Number, unicode.Punct, unicode.Symbol)
+}
+
+// ApplySettings writes each field of settings unless a write after changedAt has set it.
+func (u *User) ApplySettings(settings api.UserSettings, changedAt time.Time) {
+	recordWrite := func(field string, isPresent bool) bool {
+		if !isPresent || u.SettingsChangedAt[field].After(changedAt) {
+			return false
+		}
+		u.SettingsChangedAt[field] = changedAt
+		return true
+	}
+	if recordWrite("displayName", settings.DisplayName != nil) {
+		u.DisplayName = *settings.DisplayName
+	}
+	if recordWrite("certificateName", settings.CertificateName != nil) {
+		u.CertificateName = *settings.CertificateName
+	}
+	if recordWrite("studyLang", settings.StudyLang != nil) {
+		u.StudyLang = *settings.StudyLang
+	}
+	if recordWrite("explainLang", settings.ExplainLang != nil) {
+		u.ExplainLang = *settings.ExplainLang
+	}
+	if recordWrite("track", settings.Track != nil) {
+		u.Track = settings.Track
+	}
+	if recordWrite("position", settings.Position != nil) {
+		u.Position = settings.Position
+	}
+	if recordWrite("reminderTime", settings.ReminderTime.IsSpecified()) {
+		u.ReminderTime = toPointer(settings.ReminderTime)
+	}
+	if recordWrite("targetDate", settings.TargetDate.IsSpecified()) {
+		u.TargetDate = toPointer(settings.TargetDate)
+	}
+	if recordWrite("planStartDate", settings.PlanStartDate.IsSpecified()) {
+		u.PlanStartDate = toPointer(settings.PlanStartDate)
+	}
+	if recordWrite("targetKind", settings.TargetKind != nil) {
+		u.TargetKind = *settings.TargetKind
+	}
+}
+
+func toPointer[T any](value nullable.Nullable[T]) *T {
+	if value.IsNull() {
+		return nil
+	}
+	return new(value.MustGet())
+}

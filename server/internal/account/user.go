@@ -1,0 +1,148 @@
+package account
+
+import (
+	"errors"
+	"fmt"
+	"time"
+
+	"cloud.google.com/go/civil"
+	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
+
+	"gangway/api"
+	"gangway/internal/access"
+	"gangway/internal/entitlement"
+	"gangway/internal/streak"
+)
+
+// User is a row of the users table, whose migration explains the columns.
+type User struct {
+	ID        string
+	AuthID    string
+	Email     string
+	CreatedAt time.Time
+
+	DisplayName       string
+	CertificateName   string
+	StudyLang         api.StudyLang
+	ExplainLang       api.ExplainLang
+	Track             *api.Track
+	Position          *api.Position
+	ReminderTime      *string
+	TargetDate        *civil.Date `gorm:"type:date"`
+	PlanStartDate     *civil.Date `gorm:"type:date"`
+	TargetKind        api.TargetKind
+	SettingsChangedAt map[string]time.Time `gorm:"serializer:json"`
+
+	LevelEn            api.Level
+	LevelDe            api.Level
+	PlacementRetryAtEn *time.Time
+	PlacementRetryAtDe *time.Time
+
+	Points          int
+	Streak          streak.Streak `gorm:"embedded;embeddedPrefix:streak_"`
+	Revision        int64
+	ContentRevision int64
+
+	PlanSchedule entitlement.Schedule `gorm:"serializer:json"`
+}
+
+// LockUser loads a user and locks the row until tx ends. Every transaction that writes a user's
+// data takes this lock first.
+func LockUser(tx *gorm.DB, userID string) (*User, error) {
+	var user User
+	err := tx.Clauses(clause.Locking{Strength: clause.LockingStrengthUpdate}).Take(&user, "id = ?", userID).Error
+	if errors.Is(err, gorm.ErrRecordNotFound) {
+		return nil, ErrAccountDeleted
+	}
+	if err != nil {
+		return nil, fmt.Errorf("lock user %s: %w", userID, err)
+	}
+	return &user, nil
+}
+
+// GetLevel returns the current level in studyLang.
+func (u *User) GetLevel(studyLang api.StudyLang) api.Level {
+	if studyLang == api.StudyLangDe {
+		return u.LevelDe
+	}
+	return u.LevelEn
+}
+
+// SetLevel sets the current level in studyLang.
+func (u *User) SetLevel(studyLang api.StudyLang, level api.Level) {
+	if studyLang == api.StudyLangDe {
+		u.LevelDe = level
+	} else {
+		u.LevelEn = level
+	}
+}
+
+// GetPlacementRetryAt returns when the placement test of studyLang reopens, or nil if it was never taken.
+func (u *User) GetPlacementRetryAt(studyLang api.StudyLang) *time.Time {
+	if studyLang == api.StudyLangDe {
+		return u.PlacementRetryAtDe
+	}
+	return u.PlacementRetryAtEn
+}
+
+// SetPlacementRetryAt sets when the placement test of studyLang reopens.
+func (u *User) SetPlacementRetryAt(studyLang api.StudyLang, retryAt time.Time) {
+	if studyLang == api.StudyLangDe {
+		u.PlacementRetryAtDe = &retryAt
+	} else {
+		u.PlacementRetryAtEn = &retryAt
+	}
+}
+
+// GetEntitlement returns the user's plan at now.
+func (u *User) GetEntitlement(now time.Time) entitlement.Entitlement {
+	return u.PlanSchedule.GetEntitlement(now)
+}
+
+// HasEverHadPlan stays true after a plan expires or is refunded.
+func (u *User) HasEverHadPlan() bool {
+	return u.PlanSchedule != nil
+}
+
+// CanOpenLesson applies the access rule to the user.
+func (u *User) CanOpenLesson(lesson access.Lesson, now time.Time) bool {
+	learner := access.Learner{
+		Level:       string(u.GetLevel(api.StudyLang(lesson.StudyLang))),
+		Entitlement: u.GetEntitlement(now),
+	}
+	if u.Track != nil {
+		learner.Track = string(*u.Track)
+	}
+	if u.Position != nil {
+		learner.Position = string(*u.Position)
+	}
+	return access.CanOpenLesson(learner, lesson, now)
+}
+
+// ToAPI returns the API's User, with the streak as of today.
+func (u *User) ToAPI(today civil.Date) api.User {
+	result := api.User{
+		ID:              u.ID,
+		AuthID:          u.AuthID,
+		Email:           u.Email,
+		CreatedAt:       u.CreatedAt,
+		DisplayName:     u.DisplayName,
+		CertificateName: u.CertificateName,
+		StudyLang:       u.StudyLang,
+		ExplainLang:     u.ExplainLang,
+		Track:           u.Track,
+		Position:        u.Position,
+		ReminderTime:    u.ReminderTime,
+		TargetDate:      u.TargetDate,
+		PlanStartDate:   u.PlanStartDate,
+		TargetKind:      u.TargetKind,
+		CurrentLevel:    u.GetLevel(u.StudyLang),
+		Points:          u.Points,
+		StreakDays:      u.Streak.CountDays(today),
+		LastStudyDate:   u.Streak.LastDate,
+	}
+	result.Levels.En, result.Levels.De = u.LevelEn, u.LevelDe
+	result.PlacementRetryAt.En, result.PlacementRetryAt.De = u.PlacementRetryAtEn, u.PlacementRetryAtDe
+	return result
+}

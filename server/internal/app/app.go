@@ -1,0 +1,61 @@
+// Package app wires the services into one server instance.
+package app
+
+import (
+	"log/slog"
+	"net/http"
+	"time"
+
+	"gorm.io/gorm"
+
+	"gangway/internal/account"
+	"gangway/internal/clock"
+	"gangway/internal/config"
+	"gangway/internal/httpapi"
+	"gangway/internal/mail"
+	"gangway/internal/ratelimit"
+	"gangway/internal/realtime"
+)
+
+// Dependencies are the parts that an entry point chooses.
+type Dependencies struct {
+	DB              *gorm.DB
+	Clock           clock.Clock
+	Logger          *slog.Logger
+	Mailer          mail.Sender
+	IDTokenVerifier account.IDTokenVerifier
+}
+
+// App is one server instance.
+type App struct {
+	*httpapi.Server
+	// Handler is what Serve serves. An entry point may wrap it first.
+	Handler http.Handler
+}
+
+// New builds an instance on a migrated database.
+func New(config config.Config, deps Dependencies) (*App, error) {
+	hub := realtime.NewHub(deps.DB, config.DatabaseURL, deps.Logger)
+	server := &httpapi.Server{
+		Config:        config,
+		Logger:        deps.Logger,
+		Clock:         deps.Clock,
+		DB:            deps.DB,
+		Hub:           hub,
+		SignInLimiter: ratelimit.New(deps.Clock, config.SignInsPerHour, time.Hour),
+	}
+	server.Accounts = &account.Service{
+		DB:              deps.DB,
+		Clock:           deps.Clock,
+		Mailer:          deps.Mailer,
+		IDTokenVerifier: deps.IDTokenVerifier,
+		Hub:             hub,
+		Secret:          []byte(config.JWTSecret),
+	}
+
+	handler, err := server.NewHandler()
+	if err != nil {
+		return nil, err
+	}
+	return &App{Server: server, Handler: handler}, nil
+}

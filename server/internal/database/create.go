@@ -1,0 +1,72 @@
+package database
+
+import (
+	"context"
+	"crypto/rand"
+	"errors"
+	"fmt"
+	"net/url"
+	"strings"
+
+	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/pgconn"
+)
+
+const (
+	maintenanceDatabase = "postgres"
+	codeUnknownDatabase = "3D000"
+)
+
+// CreateIfMissing creates the database that databaseURL names, unless it exists.
+func CreateIfMissing(ctx context.Context, databaseURL string) error {
+	config, err := parseURL(databaseURL)
+	if err != nil {
+		return err
+	}
+	conn, err := pgx.ConnectConfig(ctx, config)
+	if err == nil {
+		return conn.Close(ctx)
+	}
+	if pgErr, ok := errors.AsType[*pgconn.PgError](err); !ok || pgErr.Code != codeUnknownDatabase {
+		return describeConnectError(config, err)
+	}
+	return create(ctx, databaseURL)
+}
+
+// CreateTemporary creates an empty database on the server of serverURL and returns its URL.
+// The caller drops it.
+func CreateTemporary(ctx context.Context, serverURL string) (string, error) {
+	parsed, err := url.Parse(serverURL)
+	if err != nil || parsed.Scheme == "" {
+		return "", errors.New("DATABASE_URL must start with postgres://")
+	}
+	parsed.Path = "/gangway_tmp_" + strings.ToLower(rand.Text())
+	return parsed.String(), create(ctx, parsed.String())
+}
+
+// Drop ends the connections to the database that databaseURL names, and drops it.
+func Drop(ctx context.Context, databaseURL string) error {
+	return runMaintenanceStatement(ctx, databaseURL, "DROP DATABASE IF EXISTS %s WITH (FORCE)")
+}
+
+func create(ctx context.Context, databaseURL string) error {
+	return runMaintenanceStatement(ctx, databaseURL, "CREATE DATABASE %s TEMPLATE template0 ENCODING 'UTF8'")
+}
+
+func runMaintenanceStatement(ctx context.Context, databaseURL, statementFormat string) error {
+	config, err := parseURL(databaseURL)
+	if err != nil {
+		return err
+	}
+	statement := fmt.Sprintf(statementFormat, pgx.Identifier{config.Database}.Sanitize())
+	config.Database = maintenanceDatabase
+	conn, err := connect(ctx, config)
+	if err != nil {
+		return err
+	}
+	defer conn.Close(ctx)
+	if _, err := conn.Exec(ctx, statement); err != nil {
+		return fmt.Errorf("%s (DATABASE_URL): %w", statement, err)
+	}
+	return nil
+}

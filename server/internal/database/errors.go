@@ -1,0 +1,37 @@
+package database
+
+import (
+	"context"
+	"database/sql"
+	"database/sql/driver"
+	"errors"
+	"io"
+	"net"
+	"slices"
+	"strings"
+
+	"github.com/jackc/pgx/v5/pgconn"
+)
+
+// SQLSTATE classes: connection exception, insufficient resources, operator intervention.
+var unavailableClasses = []string{"08", "53", "57"}
+
+var connectionErrors = []error{
+	context.DeadlineExceeded, driver.ErrBadConn, sql.ErrConnDone, sql.ErrTxDone,
+	pgconn.ErrConnClosed, io.ErrUnexpectedEOF,
+}
+
+// IsUnavailable reports whether err means that PostgreSQL is down, overloaded or too slow, so that
+// a retry can succeed.
+func IsUnavailable(err error) bool {
+	if _, ok := errors.AsType[*pgconn.ConnectError](err); ok {
+		return true
+	}
+	if _, ok := errors.AsType[*net.OpError](err); ok {
+		return true
+	}
+	if pgErr, ok := errors.AsType[*pgconn.PgError](err); ok {
+		return slices.ContainsFunc(unavailableClasses, func(class string) bool { return strings.HasPrefix(pgErr.Code, class) })
+	}
+	return slices.ContainsFunc(connectionErrors, func(target error) bool { return errors.Is(err, target) })
+}

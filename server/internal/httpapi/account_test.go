@@ -1,0 +1,155 @@
+package httpapi_test
+
+import (
+	"net/http"
+	"strings"
+	"testing"
+	"time"
+
+	"github.com/golang-jwt/jwt/v5"
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"gangway/api"
+	"gangway/internal/app/apptest"
+)
+
+func TestUpdateMe_StoresEveryEditableField(t *testing.T) {
+	t.Parallel()
+	client := apptest.New(t).SignIn(signInEmail)
+	expected := apptest.JSON{
+		"displayName": "Deniz", "certificateName": "Deniz Kaya", "studyLang": "de", "explainLang": "tr",
+		"track": "river", "position": "bar", "reminderTime": "21:00",
+		"targetDate": "2027-03-01", "planStartDate": "2027-01-08", "targetKind": "joining",
+	}
+
+	client.Patch("/me", expected).RequireStatus(http.StatusOK)
+
+	assert.Subset(t, apptest.Decode[apptest.JSON](client.Get("/me")), expected)
+}
+
+func TestUpdateMe_ClearsNullFieldAndKeepsAbsentField(t *testing.T) {
+	t.Parallel()
+	client := apptest.New(t).SignIn(signInEmail)
+	client.Patch("/me", apptest.JSON{"displayName": "Deniz", "reminderTime": "21:00", "targetDate": "2027-03-01"})
+
+	client.Patch("/me", apptest.JSON{"displayName": "", "reminderTime": nil})
+
+	expected := apptest.JSON{"displayName": "", "reminderTime": nil, "targetDate": "2027-03-01"}
+	assert.Subset(t, apptest.Decode[apptest.JSON](client.Get("/me")), expected)
+}
+
+func TestUpdateMe_NormalizesCertificateName(t *testing.T) {
+	t.Parallel()
+	client := apptest.New(t).SignIn(signInEmail)
+	for name, expected := range map[string]string{
+		"Çağrı İşıköz":                "Çağrı İşıköz",
+		"A & B <C>":                   "A & B <C>",
+		"  Deniz \n Kaya ":            "Deniz Kaya",
+		strings.Repeat("o\u0308", 60): strings.Repeat("ö", 60),
+	} {
+		actual := apptest.Decode[api.User](client.Patch("/me", apptest.JSON{"certificateName": name}))
+
+		assert.Equal(t, expected, actual.CertificateName)
+	}
+}
+
+func TestUpdateMe_NamesInvalidField(t *testing.T) {
+	t.Parallel()
+	client := apptest.New(t).SignIn(signInEmail)
+	for field, values := range map[string][]any{
+		"certificateName": {" A ", strings.Repeat("a", 61), "A\x00B", "\u200b\u200b", "Deniz\u202eKaya", nil},
+		"displayName":     {strings.Repeat("a", 61), 7},
+		"studyLang":       {"fr"},
+		"reminderTime":    {"24:00"},
+		"targetDate":      {"2027-02-30", "0000-01-01"},
+	} {
+		for _, value := range values {
+			client.Patch("/me", apptest.JSON{field: value}).RequireInvalidField(field)
+		}
+	}
+}
+
+func TestUpdateMe_RejectsFieldsThatOnlyTheServerWrites(t *testing.T) {
+	t.Parallel()
+	client := apptest.New(t).SignIn(signInEmail)
+	for field, value := range (apptest.JSON{"points": 1000, "currentLevel": "C2", "tier": "gold", "email": "a@example.com"}) {
+		actual := client.Patch("/me", apptest.JSON{field: value}).RequireError(http.StatusBadRequest, "invalid_request")
+
+		assert.Contains(t, actual.Message, field)
+	}
+}
+
+func TestSession_RejectsForgedToken(t *testing.T) {
+	t.Parallel()
+	client := apptest.New(t).SignIn(signInEmail)
+	claims := jwt.MapClaims{}
+	_, _, err := jwt.NewParser().ParseUnverified(client.Token, claims)
+	require.NoError(t, err)
+	for method, key := range map[jwt.SigningMethod]any{
+		jwt.SigningMethodHS256: []byte("another-secret"),
+		jwt.SigningMethodHS512: []byte(apptest.JWTSecret),
+		jwt.SigningMethodNone:  jwt.UnsafeAllowNoneSignatureType,
+	} {
+		token, err := jwt.NewWithClaims(method, claims).SignedString(key)
+		require.NoError(t, err)
+
+		client.WithToken(token).Get("/me").RequireError(http.StatusUnauthorized, "unauthorized")
+	}
+}
+
+func TestSession_ExpiresAfter270Days(t *testing.T) {
+	t.Parallel()
+	server := apptest.New(t)
+	client := server.SignIn(signInEmail)
+
+	server.Clock.Advance(270*24*time.Hour - time.Second)
+	client.Get("/me").RequireStatus(http.StatusOK)
+
+	server.Clock.Advance(time.Second)
+	client.Get("/me").RequireError(http.StatusUnauthorized, "unauthorized")
+}
+
+func TestSession_IsUnauthorizedRatherThanDeletedWhenBackupLacksUser(t *testing.T) {
+	t.Parallel()
+	server := apptest.New(t)
+	client := server.SignIn(signInEmail)
+
+	require.NoError(t, server.DB.Exec("DELETE FROM users").Error)
+
+	client.Get("/me").RequireError(http.StatusUnauthorized, "unauthorized")
+}
+
+func TestDeleteSession_RevokesOnlyCallersSession(t *testing.T) {
+	t.Parallel()
+	server := apptest.New(t)
+	caller, otherDevice := server.SignIn(signInEmail), server.SignIn(signInEmail)
+
+	caller.Delete("/auth/session").RequireStatus(http.StatusNoContent)
+
+	caller.Get("/me").RequireError(http.StatusUnauthorized, "unauthorized")
+	otherDevice.Get("/me").RequireStatus(http.StatusOK)
+}
+
+func TestDeleteMe_StopsEveryTokenAtOnce(t *testing.T) {
+	t.Parallel()
+	server := apptest.New(t)
+	caller, otherDevice := server.SignIn(signInEmail), server.SignIn(signInEmail)
+
+	caller.Delete("/me").RequireStatus(http.StatusNoContent)
+
+	caller.Get("/me").RequireError(http.StatusUnauthorized, "account_deleted")
+	otherDevice.Get("/me").RequireError(http.StatusUnauthorized, "account_deleted")
+}
+
+func TestDeleteMe_FreesAddressForNewAccount(t *testing.T) {
+	t.Parallel()
+	server := apptest.New(t)
+	deleted := server.SignIn(signInEmail)
+	deleted.Delete("/me").RequireStatus(http.StatusNoContent)
+
+	created := server.SignIn(signInEmail)
+
+	assert.NotEqual(t, deleted.UserID, created.UserID)
+	deleted.Get("/me").RequireError(http.StatusUnauthorized, "account_deleted")
+}

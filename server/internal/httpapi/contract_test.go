@@ -1,0 +1,109 @@
+package httpapi_test
+
+import (
+	"bytes"
+	"compress/gzip"
+	"net/http"
+	"strings"
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"gangway/api"
+	"gangway/internal/app/apptest"
+)
+
+var oversizedSettings = []byte(`{"displayName": "` + strings.Repeat("a", 1<<20) + `"}`)
+
+func compressBody(t *testing.T, body []byte) []byte {
+	t.Helper()
+	var buffer bytes.Buffer
+	writer := gzip.NewWriter(&buffer)
+	_, err := writer.Write(body)
+	require.NoError(t, err)
+	require.NoError(t, writer.Close())
+	return buffer.Bytes()
+}
+
+func TestGetHealth_Returns200(t *testing.T) {
+	t.Parallel()
+	apptest.New(t).NewClient().Get("/healthz").RequireStatus(http.StatusOK)
+}
+
+func TestRouter_ReportsUnknownPathAndMethodAsJSON(t *testing.T) {
+	t.Parallel()
+	client := apptest.New(t).NewClient()
+
+	client.Get("/unknown").RequireError(http.StatusNotFound, "not_found")
+	client.Delete("/healthz").RequireError(http.StatusMethodNotAllowed, "method_not_allowed")
+}
+
+func TestContract_RejectsMalformedBody(t *testing.T) {
+	t.Parallel()
+	client := apptest.New(t).SignIn(signInEmail)
+	for _, body := range []string{"", "null", "[]", `{"displayName":`, "{} {}", "<html>", strings.Repeat("[", 100_000)} {
+		client.Patch("/me", []byte(body)).RequireInvalidField("body")
+	}
+}
+
+func TestContract_NamesMissingField(t *testing.T) {
+	t.Parallel()
+	apptest.New(t).NewClient().Post("/auth/email/verify", apptest.JSON{"email": signInEmail}).RequireInvalidField("code")
+}
+
+func TestContract_NamesFieldWithInvalidUTF8(t *testing.T) {
+	t.Parallel()
+	client := apptest.New(t).SignIn(signInEmail)
+
+	client.Patch("/me", []byte("{\"displayName\": \"a\xffb\"}")).RequireInvalidField("displayName")
+}
+
+func TestContract_IgnoresKeyThatDiffersFromFieldInCase(t *testing.T) {
+	t.Parallel()
+	server := apptest.New(t)
+
+	server.NewClient().Post("/auth/email/start", apptest.JSON{"email": signInEmail, "ExplainLang": "fr"})
+
+	session := apptest.Decode[api.Session](submitCode(server, server.Mail.GetSignInCode(signInEmail)))
+	assert.Equal(t, api.ExplainLangEn, session.User.ExplainLang)
+}
+
+func TestContract_RejectsBodyOverOneMegabyte(t *testing.T) {
+	t.Parallel()
+	client := apptest.New(t).SignIn(signInEmail)
+
+	actual := client.Patch("/me", oversizedSettings).RequireError(http.StatusRequestEntityTooLarge, "payload_too_large")
+
+	assert.Contains(t, actual.Message, "1048576 bytes")
+}
+
+func TestGzip_DecompressesRequest(t *testing.T) {
+	t.Parallel()
+	client := apptest.New(t).SignIn(signInEmail).WithHeader("Content-Encoding", "gzip")
+
+	actual := apptest.Decode[api.User](client.Patch("/me", compressBody(t, []byte(`{"displayName": "Deniz"}`))))
+
+	assert.Equal(t, "Deniz", actual.DisplayName)
+}
+
+func TestGzip_LimitsDecompressedSize(t *testing.T) {
+	t.Parallel()
+	client := apptest.New(t).SignIn(signInEmail).WithHeader("Content-Encoding", "gzip")
+
+	client.Patch("/me", compressBody(t, oversizedSettings)).RequireError(http.StatusRequestEntityTooLarge, "payload_too_large")
+}
+
+func TestGzip_RejectsCorruptRequest(t *testing.T) {
+	t.Parallel()
+	client := apptest.New(t).SignIn(signInEmail).WithHeader("Content-Encoding", "gzip")
+
+	client.Patch("/me", compressBody(t, []byte(`{"displayName": "Deniz"}`))[:20]).RequireInvalidField("body")
+}
+
+func TestGzip_CompressesResponse(t *testing.T) {
+	t.Parallel()
+	client := apptest.New(t).SignIn(signInEmail).WithHeader("Accept-Encoding", "gzip")
+
+	assert.Equal(t, "gzip", client.Get("/me").Header.Get("Content-Encoding"))
+}

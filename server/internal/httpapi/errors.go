@@ -1,0 +1,65 @@
+package httpapi
+
+import (
+	"context"
+	"errors"
+	"fmt"
+	"net/http"
+	"runtime/debug"
+
+	"github.com/gin-gonic/gin"
+
+	"gangway/api"
+	"gangway/internal/apperror"
+	"gangway/internal/database"
+)
+
+const statusClientClosedRequest = 499
+
+var (
+	errInternal = apperror.New(http.StatusInternalServerError, "internal", "internal server error")
+	errCanceled = apperror.New(statusClientClosedRequest, "canceled", "the client closed the connection")
+)
+
+// abort ends the request. writeErrorResponse reports err.
+func abort(c *gin.Context, err error) {
+	_ = c.Error(err)
+	c.Abort()
+}
+
+func abortWithPanic(c *gin.Context, recovered any) {
+	abort(c, fmt.Errorf("panic: %v\n%s", recovered, debug.Stack()))
+}
+
+func writeErrorResponse(c *gin.Context) {
+	c.Next()
+	if len(c.Errors) == 0 || c.Writer.Written() {
+		return
+	}
+	appErr := classifyError(c.Errors.Last().Err)
+	body := api.Error{Code: appErr.Code, Message: appErr.Message, RetryAt: appErr.RetryAt}
+	if appErr.Field != "" {
+		body.Field = &appErr.Field
+	}
+	if appErr.RetryAt != nil {
+		c.Header("Retry-After", appErr.RetryAt.Format(http.TimeFormat))
+	}
+	c.JSON(appErr.Status, body)
+}
+
+// classifyError hides the text of every error that was not written for clients.
+func classifyError(err error) *apperror.Error {
+	if appErr, ok := errors.AsType[*apperror.Error](err); ok {
+		return appErr
+	}
+	if sizeErr, ok := errors.AsType[*http.MaxBytesError](err); ok {
+		return apperror.ErrTooLarge.WithMessage(fmt.Sprintf("the request body exceeds the limit of %d bytes", sizeErr.Limit))
+	}
+	if errors.Is(err, context.Canceled) {
+		return errCanceled
+	}
+	if database.IsUnavailable(err) {
+		return apperror.ErrUnavailable
+	}
+	return errInternal
+}

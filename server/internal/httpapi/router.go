@@ -1,0 +1,57 @@
+package httpapi
+
+import (
+	"fmt"
+	"net/http"
+
+	"github.com/gin-gonic/gin"
+	"github.com/klauspost/compress/gzhttp"
+
+	"gangway/api"
+	"gangway/internal/apperror"
+)
+
+// Below this size the gzip header and trailer cost more than compression saves.
+const minCompressedBytes = 256
+
+var errMethodNotAllowed = apperror.New(http.StatusMethodNotAllowed, "method_not_allowed", "the path does not support this method")
+
+func init() {
+	gin.SetMode(gin.ReleaseMode)
+}
+
+// NewHandler returns the handler of every route.
+func (s *Server) NewHandler() (http.Handler, error) {
+	router := gin.New()
+	router.HandleMethodNotAllowed = true
+	router.RemoteIPHeaders = []string{"X-Forwarded-For"}
+	if err := router.SetTrustedProxies(s.Config.TrustedProxies); err != nil {
+		return nil, fmt.Errorf("parse TRUSTED_PROXIES: %w", err)
+	}
+	router.Use(s.logRequest, writeErrorResponse, gin.CustomRecoveryWithWriter(nil, abortWithPanic), setDefaultHeaders)
+	router.NoRoute(func(c *gin.Context) { abort(c, apperror.ErrNotFound) })
+	router.NoMethod(func(c *gin.Context) { abort(c, errMethodNotAllowed) })
+
+	router.GET("/ws", s.serveWebSocket)
+
+	api.RegisterHandlersWithOptions(router.Group("", s.enforceContract()), s, api.GinServerOptions{
+		ErrorHandler: func(c *gin.Context, err error, _ int) { abort(c, apperror.ErrInvalidRequest.WithMessage(err.Error())) },
+	})
+
+	compress, err := gzhttp.NewWrapper(
+		gzhttp.AllowCompressedRequests(true),
+		gzhttp.EnableZstd(false),
+		gzhttp.MinSize(minCompressedBytes),
+		gzhttp.ContentTypes([]string{gin.MIMEJSON, gin.MIMEHTML}),
+	)
+	if err != nil {
+		return nil, fmt.Errorf("configure compression: %w", err)
+	}
+	return compress(router), nil
+}
+
+// setDefaultHeaders keeps personal data out of shared caches. Cacheable routes replace Cache-Control.
+func setDefaultHeaders(c *gin.Context) {
+	c.Header("Cache-Control", "no-store")
+	c.Header("X-Content-Type-Options", "nosniff")
+}

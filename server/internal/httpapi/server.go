@@ -1,0 +1,27 @@
+// Package httpapi maps HTTP requests to the services. Handlers are thin: middleware authenticates
+// and validates each request as openapi.yaml declares, and turns errors into responses.
+package httpapi
+
+import (
+	"log/slog"
+
+	"gorm.io/gorm"
+
+	"gangway/internal/account"
+	"gangway/internal/clock"
+	"gangway/internal/config"
+	"gangway/internal/ratelimit"
+	"gangway/internal/realtime"
+)
+
+// Server implements api.ServerInterface.
+type Server struct {
+	Config        config.Config
+	Logger        *slog.Logger
+	Clock         clock.Clock
+	DB            *gorm.DB
+	Hub           *realtime.Hub
+	SignInLimiter *ratelimit.Limiter
+
+	Accounts *account.Service
+}

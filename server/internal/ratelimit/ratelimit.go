@@ -1,0 +1,50 @@
+// Package ratelimit limits request rates per key, in the memory of one instance.
+package ratelimit
+
+import (
+	"time"
+
+	lru "github.com/hashicorp/golang-lru/v2"
+	"golang.org/x/time/rate"
+
+	"gangway/internal/apperror"
+	"gangway/internal/clock"
+)
+
+const maxKeyCount = 50_000
+
+// Limiter holds one token bucket for each recently seen key.
+type Limiter struct {
+	clock         clock.Clock
+	burst         int
+	tokenInterval time.Duration
+	buckets       *lru.Cache[string, *rate.Limiter]
+}
+
+// New returns a limiter that gives each key count tokens per interval.
+func New(clock clock.Clock, count int, interval time.Duration) *Limiter {
+	buckets, _ := lru.New[string, *rate.Limiter](maxKeyCount) // Fails only for a size below 1.
+	return &Limiter{clock: clock, burst: count, tokenInterval: interval / time.Duration(count), buckets: buckets}
+}
+
+// Take consumes count tokens of key, or returns apperror.ErrRateLimited with the retry time.
+func (l *Limiter) Take(key string, count int) error {
+	bucket := l.getBucket(key)
+	now := l.clock.Now()
+	if bucket.AllowN(now, count) {
+		return nil
+	}
+	missingTokens := float64(count) - bucket.TokensAt(now)
+	return apperror.ErrRateLimited.WithRetryAt(now.Add(time.Duration(missingTokens * float64(l.tokenInterval))))
+}
+
+func (l *Limiter) getBucket(key string) *rate.Limiter {
+	if bucket, ok := l.buckets.Get(key); ok {
+		return bucket
+	}
+	bucket := rate.NewLimiter(rate.Every(l.tokenInterval), l.burst)
+	if concurrentBucket, ok, _ := l.buckets.PeekOrAdd(key, bucket); ok {
+		return concurrentBucket
+	}
+	return bucket
+}
