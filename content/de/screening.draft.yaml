@@ -108,7 +108,7 @@ questions:
       - Zitronen
       - Eiswürfel
     tr: Buz, limon ve su yeterli; yalnızca portakal suyu bitmiş ("ist alle").
-    en: There are enough ice, lemons and water. Only the orange juice has run out ("ist alle").
+    en: The bar has enough ice, lemons and water. Only the orange juice has run out ("ist alle").
   - id: q11
     skill: listening
     audioText: "Der Wein ist genau richtig, schön kühl. Aber schauen Sie mal hier am Rand: Das ist Lippenstift, und der ist nicht von mir."
@@ -123,7 +123,7 @@ questions:
   - id: q12
     skill: listening
     audioText: Der Herr am Klavier hat genug getrunken. Er kann gern bleiben, aber wenn er noch einen Whisky will, bietest du ihm Wasser oder Kaffee an.
-    prompt: Welche Anweisung gibt die Barchefin zu dem Herrn am Klavier?
+    prompt: Was soll das Barteam mit dem Herrn am Klavier tun?
     answer: ihm nur noch Alkoholfreies servieren
     distractors:
       - ihm ein letztes Glas Whisky einschenken
@@ -214,9 +214,9 @@ questions:
     prompt: Was soll der kranke Koch jetzt tun?
     answer: das Bordhospital anrufen
     distractors:
-      - mit Handschuhen weiterarbeiten
-      - in der Spülküche helfen
-      - bis morgen abwarten
+      - selbst ins Bordhospital gehen
+      - den Küchenchef anrufen
+      - selbst zum Küchenchef gehen
     tr: İshal olan çalışan mutfağa girmez ve hemen gemi revirine haber verir.
     en: A worker with diarrhea stays out of the galley and reports to the medical center at once.
   - id: q21
@@ -509,7 +509,7 @@ questions:
       - den
       - der
       - dessen
-    tr: Empfehlen'de tavsiye edilen kişi Dativ olur; eril ilgi zamiri dem'dir.
+    tr: Empfehlen ile kendisine tavsiyede bulunulan kişi Dativ olur; eril ilgi zamiri dem'dir.
     en: The person who gets a recommendation is in the dative, so the relative pronoun is dem.
   - id: q48
     skill: grammar
@@ -1310,7 +1310,7 @@ questions:
       - blinkt
       - brennt
     tr: Musluğun damlaması tropfen ile söylenir.
-    en: A faucet that drips tropft.
+    en: Tropfen means to drip.
   - id: q128
     skill: vocabulary
     prompt: Das Hemd ist sauber, hat aber viele Falten. Können Sie es ___?
