@@ -1,0 +1,937 @@
+questions:
+  - id: q1
+    skill: listening
+    audioText: Eigentlich wollten wir am Sonntag ein Boot mieten, aber es gab keins mehr. Zum Schwimmen war es zu kalt, deshalb sind wir drei Stunden durch den Wald gelaufen.
+    prompt: Was haben die Freunde am Sonntag wirklich gemacht?
+    answer: Sie sind gewandert.
+    distractors:
+      - Sie sind Boot gefahren.
+      - Sie haben gegrillt.
+      - Sie sind geschwommen.
+    tr: Tekne kalmamış, su da soğukmuş; bu yüzden ormanda yürümüşler.
+    en: No boat was free and the water was cold, so they walked through the forest.
+  - id: q2
+    skill: listening
+    audioText: Tut mir leid, Chef. Ich bin pünktlich aufgestanden und habe die Straßenbahn auch bekommen. Aber dann bin ich eingeschlafen und erst an der letzten Haltestelle ausgestiegen.
+    prompt: Warum kommt die Person zu spät zur Arbeit?
+    answer: Sie ist zu weit gefahren.
+    distractors:
+      - Sie ist zu spät aufgewacht.
+      - Sie hat die Bahn verpasst.
+      - Die Bahn war kaputt.
+    tr: Tramvayda uyuyakalmış ve ancak son durakta inmiş.
+    en: The speaker fell asleep on the tram and did not get off until the last stop.
+  - id: q3
+    skill: listening
+    audioText: Nein, der schwarze gehört mir nicht, meiner ist braun. Die Kreditkarte hatte ich zum Glück zu Hause gelassen, aber mein Ausweis ist noch darin.
+    prompt: Welchen Geldbeutel sucht die Person im Fundbüro?
+    answer: braun, mit Ausweis
+    distractors:
+      - braun, mit Kreditkarte
+      - schwarz, mit Ausweis
+      - schwarz, mit Kreditkarte
+    tr: Cüzdanı kahverengi; içinde kimliği var, kredi kartı ise evdeymiş.
+    en: The wallet is brown and contains an ID card. The credit card was at home.
+  - id: q4
+    skill: listening
+    audioText: Der Pullover passt mir gut, den nehme ich. Die Jacke gefällt mir auch, aber sie ist mir viel zu eng. Haben Sie noch eine andere Größe?
+    prompt: Was soll der Verkäufer im Kaufhaus bringen?
+    answer: eine größere Jacke
+    distractors:
+      - eine kleinere Jacke
+      - einen größeren Pullover
+      - einen kleineren Pullover
+    tr: Kazak olmuş, ama ceket dar (eng) geliyor.
+    en: The sweater fits, but the jacket is too tight (eng).
+  - id: q5
+    skill: listening
+    audioText: Das Zimmer zur Straße kostet neunzig Euro. Im Zimmer zum Garten hören Sie den Verkehr nicht, dafür zahlen Sie zwanzig Euro mehr.
+    prompt: Wie ist das Zimmer zum Garten im Vergleich?
+    answer: ruhiger und teurer
+    distractors:
+      - ruhiger und günstiger
+      - lauter und teurer
+      - lauter und günstiger
+    tr: Bahçe tarafında trafik duyulmuyor, ama oda yirmi avro daha pahalı.
+    en: You cannot hear the traffic there, but it costs twenty euros more.
+  - id: q6
+    skill: listening
+    audioText: Am berühmtesten ist die Burg, aber für zwei Stunden ist sie zu weit weg. Weil das Museum heute geschlossen ist, empfehle ich Ihnen den Turm hinter der Brücke.
+    prompt: Welche Sehenswürdigkeit sollen die Gäste heute besuchen?
+    answer: den Turm
+    distractors:
+      - die Burg
+      - das Museum
+      - die Brücke
+    tr: Kale çok uzak, müze kapalı; önerilen yer kule.
+    en: The castle is too far and the museum is closed, so the tower is recommended.
+  - id: q7
+    skill: listening
+    audioText: "Achtung an Gleis vier: Der Zug nach Bremen, Abfahrt neun Uhr, hat zwanzig Minuten Verspätung und fährt heute von Gleis sieben."
+    prompt: Wann und wo fährt der Zug nach Bremen heute ab?
+    answer: 9:20 Uhr, Gleis 7
+    distractors:
+      - 9:20 Uhr, Gleis 4
+      - 9:00 Uhr, Gleis 7
+      - 9:00 Uhr, Gleis 4
+    tr: Dokuz treni yirmi dakika gecikmeli ve yedinci perondan kalkıyor.
+    en: The nine o'clock train is twenty minutes late and leaves from track seven.
+  - id: q8
+    skill: listening
+    audioText: So streng waren meine Eltern nicht. Ich durfte allein auf den Spielplatz, auf Bäume klettern und auch Bonbons essen. Nur abends fernsehen durfte ich nie.
+    prompt: Was war für die Person als Kind verboten?
+    answer: abends fernsehen
+    distractors:
+      - auf Bäume klettern
+      - Bonbons essen
+      - allein draußen spielen
+    tr: '"Durfte ich nie" hiç izni olmadığını gösterir; söz konusu olan akşam televizyon izlemek.'
+    en: '"Durfte ich nie" means that it was never allowed, and it refers to watching TV in the evening.'
+  - id: q9
+    skill: listening
+    audioText: Könnten Sie mir gleich ein Bügeleisen bringen? Ich muss in zwanzig Minuten los. Ein Kissen und eine Decke hätte ich auch gern, aber erst heute Abend.
+    prompt: Was braucht der Hotelgast sofort?
+    answer: ein Bügeleisen
+    distractors:
+      - ein Kissen
+      - einen Kleiderbügel
+      - eine Decke
+    tr: Yastık ve battaniye akşama kadar bekleyebilir; ütü hemen lazım.
+    en: The pillow and blanket can wait until the evening. The iron is needed now.
+  - id: q10
+    skill: listening
+    audioText: Hier ist die Praxis Doktor Winter. Wir müssen Ihren Termin am Dienstagvormittag leider verschieben. Bitte kommen Sie zwei Tage später, um fünfzehn Uhr.
+    prompt: Wann ist der neue Termin in der Zahnarztpraxis?
+    answer: Donnerstagnachmittag
+    distractors:
+      - Donnerstagvormittag
+      - Dienstagnachmittag
+      - Dienstagvormittag
+    tr: Salı randevusu iki gün sonraya, saat 15.00'e alınıyor.
+    en: The Tuesday appointment moves to two days later, at 3 p.m.
+  - id: q11
+    skill: listening
+    audioText: Das Fieber ist seit gestern weg, und Hals und Kopf tun auch nicht mehr weh. Trotzdem schlafe ich schlecht, weil ich die ganze Nacht husten muss.
+    prompt: Welches Problem hat die Person in der Apotheke heute noch?
+    answer: Husten
+    distractors:
+      - Fieber
+      - Halsschmerzen
+      - Kopfschmerzen
+    tr: Ateşi ve ağrıları geçmiş; yalnızca öksürüğü sürüyor.
+    en: The fever and the pain are gone. Only the cough remains.
+  - id: q12
+    skill: listening
+    audioText: Das Foto von Herrn Sommer ist alt. Früher hatte er einen Bart, jetzt rasiert er sich jeden Tag. Aber seinen grauen Hut trägt er immer noch.
+    prompt: Wie sieht Herr Sommer heute aus?
+    answer: mit Hut, ohne Bart
+    distractors:
+      - mit Hut und Bart
+      - ohne Hut, mit Bart
+      - ohne Hut und ohne Bart
+    tr: Sakalı eskiden varmış; şapkayı ise her zaman takıyor.
+    en: He used to have a beard, and he always wears a hat.
+  - id: q13
+    skill: listening
+    audioText: Für die runde Vase möchte ich fünfzehn Euro, für das alte Radio zehn Euro mehr. Wenn Sie beides nehmen, zahlen Sie nur fünfunddreißig.
+    prompt: Was kostet das alte Radio auf dem Flohmarkt allein?
+    answer: 25 €
+    distractors:
+      - 15 €
+      - 35 €
+      - 52 €
+    tr: Radyo 25, vazo 15 avro; ikisi birlikte 35 avro.
+    en: The radio is 25 euros and the vase is 15. Together they cost 35.
+  - id: q14
+    skill: listening
+    audioText: Die Eier kommen erst zum Schluss in die Pfanne. Auch mit dem Knoblauch und den Tomaten wartest du noch. Die gibst du dazu, wenn die Pilze braun sind.
+    prompt: Was kommt bei diesem Rezept zuerst ins heiße Öl?
+    answer: die Pilze
+    distractors:
+      - der Knoblauch
+      - die Eier
+      - die Tomaten
+    tr: Önce mantarlar kızartılıyor; sarımsak ve domates sonra, yumurta en son ekleniyor.
+    en: The mushrooms are fried first. Garlic and tomatoes follow, and the eggs come last.
+  - id: q15
+    skill: listening
+    audioText: Hier ist Zimmer dreißig. Die Heizung geht wieder, danke. Aber im Bad bekomme ich keinen Strom. Der Föhn ist nicht kaputt, denn neben dem Fernseher funktioniert er.
+    prompt: Was soll der Techniker in Zimmer 30 reparieren?
+    answer: die Steckdose
+    distractors:
+      - den Föhn
+      - die Heizung
+      - den Fernseher
+    tr: Saç kurutma makinesi başka yerde çalışıyor; demek ki banyodaki priz bozuk.
+    en: The hair dryer works elsewhere, so the socket in the bathroom is broken.
+  - id: q16
+    skill: listening
+    audioText: Ihre Musik stört mich nicht, und der Kinderwagen darf gern im Keller stehen. Aber seit drei Tagen liegen Ihre Mülltüten auf der Treppe. Kümmern Sie sich bitte darum!
+    prompt: Worüber ärgert sich die Person im Haus?
+    answer: über den Müll auf der Treppe
+    distractors:
+      - über den Lärm am Abend
+      - über den Kinderwagen im Keller
+      - über die Kinder im Garten
+    tr: Müzik ve bebek arabası onu rahatsız etmiyor; sorun merdivendeki çöp.
+    en: The music and the stroller are no problem. The trash on the stairs is.
+  - id: q17
+    skill: listening
+    audioText: Fahren Sie rechts an der Kirche vorbei. Durch den Park dürfen Sie nicht, nehmen Sie deshalb die Brücke. Am anderen Ufer biegen Sie links ab.
+    prompt: Wie sollen die Radfahrer nach der Kirche fahren?
+    answer: über die Brücke, dann links
+    distractors:
+      - über die Brücke, dann rechts
+      - durch den Park, dann links
+      - durch den Park, dann rechts
+    tr: Parktan geçmek yasak; köprüden geçip karşı kıyıda sola dönülecek.
+    en: Cycling through the park is not allowed. They cross the bridge and turn left on the other bank.
+  - id: q18
+    skill: listening
+    audioText: Ich habe seit letzter Woche ein Konto bei Ihnen. Bargeld habe ich schon am Automaten geholt. Aber wie kommt meine Miete auf das Konto von meinem Vermieter?
+    prompt: Was möchte die Person heute in der Bank machen?
+    answer: Geld überweisen
+    distractors:
+      - Geld abheben
+      - ein Konto eröffnen
+      - Münzen wechseln
+    tr: Nakit parası var; kirayı ev sahibinin hesabına göndermek istiyor.
+    en: The speaker already has cash and wants to send the rent to the landlord's account.
+  - id: q19
+    skill: listening
+    audioText: Onkel Rainer wollte Pilot werden, und für seine Eltern war Polizist der beste Beruf. Aber nach einem Praktikum hat er gelernt, wie man Autos repariert. Das macht er bis heute.
+    prompt: Was ist Onkel Rainer von Beruf geworden?
+    answer: Mechaniker
+    distractors:
+      - Pilot
+      - Polizist
+      - Taxifahrer
+    tr: Pilot olmak istemiş, ama stajdan sonra tamircilik eğitimi almış.
+    en: He wanted to be a pilot, but after an internship he trained as a mechanic.
+  - id: q20
+    skill: listening
+    audioText: Guten Tag, Frau Kaya, hier ist die Firma Lenz. Heute Nachmittag erreichen Sie bei uns niemanden, wir haben eine Besprechung. Würden Sie morgen vor neun Uhr zurückrufen?
+    prompt: Was soll Frau Kaya nach dieser Nachricht tun?
+    answer: morgen früh anrufen
+    distractors:
+      - heute Nachmittag anrufen
+      - morgen früh vorbeikommen
+      - heute noch vorbeikommen
+    tr: Arayan kişi bugün toplantıda; yarın dokuzdan önce geri aranmak istiyor.
+    en: The caller is in a meeting today and wants a call back tomorrow before nine.
+  - id: q21
+    skill: listening
+    audioText: Letzten Sommer haben wir in den Bergen im Zelt übernachtet. Nie wieder! Diesmal fahren wir mit der Fähre, und das Doppelzimmer mit Frühstück ist schon gebucht.
+    prompt: Welchen Urlaub hat das Paar für dieses Jahr gebucht?
+    answer: Insel, im Hotel
+    distractors:
+      - Insel, im Zelt
+      - Berge, im Hotel
+      - Berge, im Zelt
+    tr: Dağlar ve çadır geçen yıldı; bu yıl feribotla adaya gidip odada kalacaklar.
+    en: The mountains and the tent were last year. This year they take a ferry to an island and stay in a room.
+  - id: q22
+    skill: listening
+    audioText: Mit dem Bildschirm und der Tastatur bin ich zufrieden. Aber schon nach zwei Stunden geht das Gerät aus, und ich brauche wieder das Ladekabel.
+    prompt: Warum möchte der Kunde das Handy umtauschen?
+    answer: Der Akku ist zu schwach.
+    distractors:
+      - Der Bildschirm ist zu klein.
+      - Das Ladekabel fehlt.
+      - Die Tastatur ist kaputt.
+    tr: Telefonu iki saatte bir şarj etmesi gerekiyor; yani batarya zayıf.
+    en: The phone needs charging every two hours, so the battery is weak.
+  - id: q23
+    skill: listening
+    audioText: Der Nebel ist bis Mittag weg, danach gibt es ein kurzes Gewitter. Am Abend regnet es nicht mehr. Trotzdem bleibt das Deck geschlossen, denn der Wind wird sehr stark.
+    prompt: Wie wird das Wetter auf dem Schiff am Abend?
+    answer: stürmisch, aber trocken
+    distractors:
+      - stürmisch und sehr nass
+      - ruhig, aber neblig
+      - ruhig und sonnig
+    tr: Akşam yağmur beklenmiyor, ama rüzgâr çok kuvvetli olacak.
+    en: No rain is expected in the evening, but the wind will be very strong.
+  - id: q24
+    skill: listening
+    audioText: Hallo Deniz, du musst doch keine Torte kaufen, die macht der Koch. Um Luftballons und Geschenk kümmere ich mich. Könntest du vielleicht Saft und Bier holen?
+    prompt: Was soll Deniz zur Abschiedsparty mitbringen?
+    answer: die Getränke
+    distractors:
+      - die Torte
+      - die Luftballons
+      - das Geschenk
+    tr: Pasta ve balonlar halledilmiş; Deniz'den meyve suyu ve bira isteniyor.
+    en: The cake and balloons are taken care of. Deniz is asked to get juice and beer.
+  - id: q25
+    skill: reading
+    passage: "Elif schreibt: Bis Februar war ich im Vormittagskurs, und er hat mir sehr gefallen. Seit März muss ich aber schon um sechs Uhr im Hotel anfangen, deshalb gehe ich jetzt abends in die Schule. Der Kurs ist leider teurer, und die Lehrerin ist strenger."
+    prompt: Warum lernt Elif jetzt am Abend Deutsch?
+    answer: Ihre Arbeitszeit hat sich geändert.
+    distractors:
+      - Der Kurs am Vormittag war zu schwierig.
+      - Der Abendkurs ist günstiger.
+      - Sie mag die neue Lehrerin lieber.
+    tr: Marttan beri sabahları çalıştığı için akşam kursuna geçmiş.
+    en: She changed courses because she has been working mornings since March.
+  - id: q26
+    skill: reading
+    passage: Jan hat für seine Mutter einen Schal ausgesucht. Dann hat er gehört, dass sie schon drei hat. Jetzt schenkt er ihn seiner Schwester, und der Mutter gibt er ein Parfüm. Dem Vater bringt er Schokolade mit, den Großeltern eine Kerze.
+    prompt: Was bekommt Jans Schwester von ihm?
+    answer: einen Schal
+    distractors:
+      - ein Parfüm
+      - Schokolade
+      - eine Kerze
+    tr: Atkı aslında annesi içindi, ama Jan onu kız kardeşine veriyor.
+    en: The scarf was meant for his mother, but Jan gives it to his sister.
+  - id: q27
+    skill: reading
+    passage: Liebe Helfer, ich komme erst um elf. Legt den Teppich bitte ins Wohnzimmer und lasst die Kartons im Flur. Das Regal sollte ins Schlafzimmer, aber dort ist nicht genug Platz. Tragt es deshalb nach unten in den Keller. Die Bilder hänge ich selbst an die Wand.
+    prompt: Was sollen die Helfer beim Umzug mit dem Regal machen?
+    answer: es in den Keller bringen
+    distractors:
+      - es ins Schlafzimmer stellen
+      - es im Flur lassen
+      - es an die Wand hängen
+    tr: Raf yatak odasına sığmıyor; bodruma götürülecek.
+    en: The shelf does not fit in the bedroom, so it goes to the basement.
+  - id: q28
+    skill: reading
+    passage: Am 14. Juni ist unser Sommerturnier! Alle Mannschaften aus dem Verein stehen schon auf der Liste und müssen nichts tun. Du hast noch kein Team, möchtest aber teilnehmen? Dann melde dich bis Freitag im Büro an. Kinder unter zwölf dürfen leider nur zuschauen.
+    prompt: Wer muss sich für das Turnier im Sportverein anmelden?
+    answer: nur Spieler ohne Mannschaft
+    distractors:
+      - alle Spieler aus dem Verein
+      - nur Kinder unter zwölf Jahren
+      - auch die Zuschauer
+    tr: Takımlar zaten listede; yalnızca takımı olmayanlar kaydolmalı.
+    en: The teams are already on the list. Only players without a team have to sign up.
+  - id: q29
+    skill: reading
+    passage: "Information für Fluggäste: Wenn Sie noch keine Bordkarte haben, benutzen Sie bitte unsere Automaten. Mit Bordkarte können Sie direkt zur Kontrolle gehen, aber nur, wenn Ihr Gepäck nicht mehr als acht Kilo wiegt. Alles andere geben Sie bitte vorher am Schalter ab."
+    prompt: Frau Demir hat ihre Bordkarte auf dem Handy und eine Tasche mit zehn Kilo. Wohin muss sie zuerst?
+    answer: zum Schalter
+    distractors:
+      - zum Automaten
+      - zur Kontrolle
+      - zum Flugzeug
+    tr: Çantası sekiz kilodan ağır olduğu için onu kontuarda teslim etmeli.
+    en: Her bag weighs more than eight kilos, so she has to hand it in at the counter.
+  - id: q30
+    skill: reading
+    passage: Ich habe mir im Salon Mia die Haare schneiden und färben lassen. Ich bin sofort an die Reihe gekommen und habe weniger bezahlt als bei meinem alten Friseur. Die Haare sind jetzt genau so kurz, wie ich wollte, aber leider viel dunkler als auf dem Foto.
+    prompt: Womit war die Kundin beim Friseur nicht zufrieden?
+    answer: mit der Farbe
+    distractors:
+      - mit der Länge
+      - mit dem Preis
+      - mit der Wartezeit
+    tr: Saçı istediğinden çok daha koyu olmuş; öteki her şeyden memnun.
+    en: Her hair turned out much darker than she wanted. Everything else was fine.
+  - id: q31
+    skill: reading
+    passage: "So arbeiten wir: Wäsche mit Flecken wird in den roten Korb gelegt und zuerst mit der Hand gewaschen. Alles andere kommt sofort in die Maschine und danach in den Trockner. Gebügelt werden nur Tischdecken und Hemden."
+    prompt: Was passiert in dieser Wäscherei mit Handtüchern ohne Flecken?
+    answer: Sie werden gewaschen und getrocknet.
+    distractors:
+      - Sie werden gewaschen und danach gebügelt.
+      - Sie kommen in den roten Korb.
+      - Sie werden mit der Hand gewaschen.
+    tr: Lekesiz çamaşır doğrudan makineye girer ve kurutulur; yalnızca masa örtüleri ve gömlekler ütülenir.
+    en: Laundry with no stains goes straight into the machine and is dried. Only tablecloths and shirts are ironed.
+  - id: q32
+    skill: reading
+    passage: "Herr Arslan erzählt: Mein Hähnchen war sehr gut und ist schnell gekommen. Dazu habe ich aber nicht meinen Wein bekommen, sondern das Bier vom Nachbartisch. Dem Kellner hat das sehr leidgetan, und ich musste den Nachtisch nicht bezahlen. Trinkgeld habe ich ihm trotzdem gegeben."
+    prompt: Welchen Fehler hat der Kellner bei Herrn Arslan gemacht?
+    answer: Er hat das Getränk verwechselt.
+    distractors:
+      - Er hat den Nachtisch vergessen.
+      - Er hat das falsche Essen gebracht.
+      - Er hat sich nicht entschuldigt.
+    tr: Bay Arslan şarap istemiş, ama garson bira getirmiş.
+    en: Mr. Arslan ordered wine, but the waiter brought beer.
+  - id: q33
+    skill: reading
+    passage: Liebe Oma, sonst bin ich ja jedes Jahr an Weihnachten bei Mama und Papa. Diesmal habe ich an den Feiertagen leider nicht frei. Aber wir schmücken hier an Bord einen Tannenbaum, und für die Crew gibt es ein Fest. Nächsten Monat besuche ich zuerst Paul in Wien und dann dich. Deine Nina
+    prompt: Wo feiert Nina dieses Jahr Weihnachten?
+    answer: an ihrem Arbeitsplatz
+    distractors:
+      - bei ihren Eltern
+      - bei ihrem Bruder in Wien
+      - allein in ihrer Wohnung
+    tr: Bu yıl izni yok; iş arkadaşlarıyla gemide kutlayacak.
+    en: She has no time off this year and will celebrate on the ship with her colleagues.
+  - id: q34
+    skill: reading
+    passage: Liebe Besucher, Brot und Obst von zu Hause machen unsere Tiere krank. Am Eingang können Sie aber Tüten mit dem richtigen Futter kaufen. Es ist nur für die Elefanten. Alle anderen Tiere, auch die Affen, werden von unseren Mitarbeitern gefüttert.
+    prompt: Was dürfen die Besucher in diesem Zoo tun?
+    answer: den Elefanten Zoofutter geben
+    distractors:
+      - den Elefanten eigenes Obst geben
+      - den Affen Zoofutter geben
+      - den Affen eigenes Obst geben
+    tr: Yalnızca filler, o da girişte satılan yemle beslenebilir.
+    en: Only the elephants may be fed, and only with the food sold at the entrance.
+  - id: q35
+    skill: reading
+    passage: "Helga erinnert sich: Karl und ich waren als Kinder in einer Klasse, aber ich habe ihn langweilig gefunden. Als ich in Köln studiert habe, haben wir uns plötzlich im Zug wiedergesehen. Verliebt haben wir uns erst auf der Hochzeit von meiner Freundin. Zwei Jahre später haben wir geheiratet."
+    prompt: Wo hat Helga ihren Mann zum ersten Mal gesehen?
+    answer: in der Schule
+    distractors:
+      - auf einer Hochzeit
+      - in einem Zug
+      - an der Universität
+    tr: Onu çocukken, aynı sınıftayken tanımış; âşık olmaları çok sonra.
+    en: She knew him as a child, when they were in the same class. They fell in love much later.
+  - id: q36
+    skill: reading
+    passage: Haben Sie etwas auf Ihrem Liegestuhl vergessen? Bis 20 Uhr finden Sie Ihre Sachen am gleichen Tag an der Poolbar. Danach bringen wir Badeanzüge, Mützen und andere Kleidung in die Wäscherei. Nach allen anderen Dingen fragen Sie bitte an der Rezeption.
+    prompt: Ein Gast hat gestern seine Kopfhörer auf dem Sonnendeck vergessen. Wo bekommt er sie zurück?
+    answer: an der Rezeption
+    distractors:
+      - an der Poolbar
+      - in der Wäscherei
+      - bei den Liegestühlen
+    tr: Eşyalar yalnızca aynı gün barda kalır; ertesi gün giysiler çamaşırhanede, öteki her şey resepsiyondadır.
+    en: Items stay at the bar only on the same day. After that, clothes are in the laundry and everything else is at reception.
+  - id: q37
+    skill: grammar
+    prompt: Am See haben wir zufällig unsere Lehrerin ___.
+    answer: getroffen
+    distractors:
+      - getrefft
+      - getreffen
+      - getrofft
+    tr: "Treffen düzensizdir: hat getroffen."
+    en: "Treffen is irregular: hat getroffen."
+  - id: q38
+    skill: grammar
+    prompt: Es war kalt, also habe ich zwei Pullover ___.
+    answer: angezogen
+    distractors:
+      - geanzogen
+      - angezieht
+      - anziehen
+    tr: "Ayrılabilen fiilde ge araya girer; ziehen düzensizdir: an-ge-zogen."
+    en: "In a separable verb, ge goes in the middle, and ziehen is irregular: an-ge-zogen."
+  - id: q39
+    skill: grammar
+    prompt: Wer hat gestern den Drucker ___?
+    answer: repariert
+    distractors:
+      - gerepariert
+      - reparieren
+      - regepariert
+    tr: -ieren ile biten fiiller Partizip'te ge almaz.
+    en: Verbs ending in -ieren take no ge in the participle.
+  - id: q40
+    skill: grammar
+    prompt: Tarek bleibt heute zu Hause, weil er für die Prüfung ___.
+    answer: üben muss
+    distractors:
+      - muss üben
+      - übt müssen
+      - muss übt
+    tr: Weil cümlesinde çekimli fiil en sonda, mastardan sonra gelir.
+    en: In a weil clause, the conjugated verb comes last, after the infinitive.
+  - id: q41
+    skill: grammar
+    prompt: Zum Geburtstag schenke ich ___ Bruder einen Rucksack.
+    answer: meinem
+    distractors:
+      - meinen
+      - meiner
+      - mein
+    tr: "Hediyeyi alan kişi Dativ olur: meinem Bruder."
+    en: "The person who receives the gift is in the dative: meinem Bruder."
+  - id: q42
+    skill: grammar
+    prompt: Anna probiert die Stiefel an, aber sie passen ___ nicht.
+    answer: ihr
+    distractors:
+      - sie
+      - ihn
+      - ihre
+    tr: Passen Dativ ister; sie (Anna) → ihr.
+    en: "Passen takes the dative: sie (Anna) → ihr."
+  - id: q43
+    skill: grammar
+    prompt: Wohin kommt der Spiegel? – Häng ihn bitte neben ___ Tür.
+    answer: die
+    distractors:
+      - der
+      - dem
+      - den
+    tr: '"Nereye?" sorusunda neben Akkusativ alır: neben die Tür.'
+    en: "For a destination, neben takes the accusative: neben die Tür."
+  - id: q44
+    skill: grammar
+    prompt: Kinder, ihr müsst ___ beeilen, der Bus kommt gleich!
+    answer: euch
+    distractors:
+      - sich
+      - ihr
+      - uns
+    tr: Ihr öznesinin dönüşlü zamiri euch'tur.
+    en: The reflexive pronoun for ihr is euch.
+  - id: q45
+    skill: grammar
+    prompt: Der Sessel ist genauso bequem ___ das Sofa.
+    answer: wie
+    distractors:
+      - als
+      - dass
+      - von
+    tr: Eşitlik "genauso … wie" ile, fark ise als ile anlatılır.
+    en: Use "genauso … wie" for things that are equal, and als for a difference.
+  - id: q46
+    skill: grammar
+    prompt: Von allen Städten hat mir Passau am ___ gefallen.
+    answer: besten
+    distractors:
+      - besser
+      - gutesten
+      - beste
+    tr: "Gut düzensizdir: gut, besser, am besten."
+    en: "Gut is irregular: gut, besser, am besten."
+  - id: q47
+    skill: grammar
+    prompt: Meine Frau findet, dass ___.
+    answer: die Luft hier besser ist
+    distractors:
+      - die Luft ist hier besser
+      - ist die Luft hier besser
+      - hier ist die Luft besser
+    tr: Dass cümlesinde çekimli fiil sona gider.
+    en: In a dass clause, the conjugated verb goes to the end.
+  - id: q48
+    skill: grammar
+    prompt: Wenn wir die Fähre verpassen, ___ im Hafen übernachten.
+    answer: müssen wir
+    distractors:
+      - wir müssen
+      - dann wir müssen
+      - wir dann müssen
+    tr: Wenn cümlesi başta ise ana cümle çekimli fiille başlar.
+    en: After an opening wenn clause, the main clause starts with the verb.
+  - id: q49
+    skill: grammar
+    prompt: Als ich klein war, ___ ich jeden Abend um sieben ins Bett gehen.
+    answer: musste
+    distractors:
+      - muss
+      - gemusst
+      - musstet
+    tr: Müssen'in geçmişi ich ile musste'dir.
+    en: The past of müssen with ich is musste.
+  - id: q50
+    skill: grammar
+    prompt: ___ Sie mich morgen bitte um halb sechs wecken?
+    answer: Würden
+    distractors:
+      - Hätten
+      - Wären
+      - Wurden
+    tr: Kibar rica würden + mastar ile kurulur.
+    en: A polite request uses würden with an infinitive.
+  - id: q51
+    skill: grammar
+    prompt: Ich warte schon seit ___ Monat auf einen Termin.
+    answer: einem
+    distractors:
+      - einen
+      - einer
+      - ein
+    tr: Seit Dativ ister; der Monat → einem Monat.
+    en: "Seit takes the dative: der Monat → einem Monat."
+  - id: q52
+    skill: grammar
+    prompt: Mit so einer Erkältung ___ du lieber im Bett bleiben.
+    answer: solltest
+    distractors:
+      - sollte
+      - solltet
+      - sollten
+    tr: Tavsiye sollte ile verilir; du ile solltest olur.
+    en: Advice uses sollte, which is solltest with du.
+  - id: q53
+    skill: grammar
+    prompt: Der Fahrer trägt einen ___ Anzug.
+    answer: blauen
+    distractors:
+      - blauer
+      - blaues
+      - blaue
+    tr: Eril Akkusativ'de einen'den sonra sıfat -en alır.
+    en: After einen, the masculine accusative adjective ends in -en.
+  - id: q54
+    skill: grammar
+    prompt: Was kostet das ___ Bild dort an der Wand?
+    answer: kleine
+    distractors:
+      - kleines
+      - kleinen
+      - kleiner
+    tr: Das'tan sonra sıfat yalın hâlde -e alır.
+    en: After das, the nominative adjective ends in -e.
+  - id: q55
+    skill: grammar
+    prompt: Die Nudeln gibt es heute mit einer ___ Soße.
+    answer: scharfen
+    distractors:
+      - scharfe
+      - scharfer
+      - scharfem
+    tr: Dativ'de artikelden sonra sıfat her zaman -en alır.
+    en: In the dative, an adjective after an article always ends in -en.
+  - id: q56
+    skill: grammar
+    prompt: ___ Brötchen möchten Sie? – Dieses hier, mit Sesam.
+    answer: Welches
+    distractors:
+      - Welcher
+      - Welchen
+      - Welchem
+    tr: Brötchen nötrdür; Akkusativ'de welches olur.
+    en: Brötchen is neuter, so the accusative is welches.
+  - id: q57
+    skill: grammar
+    prompt: Herr und Frau Koch suchen ___ Sohn. Er war gerade noch am Pool.
+    answer: ihren
+    distractors:
+      - ihrem
+      - ihr
+      - ihrer
+    tr: "\"Onların\" ihr'dir; Sohn eril Akkusativ nesne olduğu için -en alır."
+    en: Their is ihr, and it takes -en because Sohn is a masculine accusative object.
+  - id: q58
+    skill: grammar
+    prompt: Der Aufzug funktioniert nicht, ___ nehmen wir die Treppe.
+    answer: deshalb
+    distractors:
+      - denn
+      - weil
+      - sondern
+    tr: Deshalb sonucu bildirir ve hemen ardından fiil gelir.
+    en: Deshalb gives the result, and the verb follows it directly.
+  - id: q59
+    skill: grammar
+    prompt: Nächste Woche habe ich frei. Ich freue mich schon ___ den Urlaub.
+    answer: auf
+    distractors:
+      - an
+      - mit
+      - nach
+    tr: "Gelecekteki bir şeyi sevinçle beklemek: sich freuen auf."
+    en: To look forward to something is "sich freuen auf".
+  - id: q60
+    skill: grammar
+    prompt: ___ interessierst du dich? – Für alte Autos.
+    answer: Wofür
+    distractors:
+      - Worüber
+      - Dafür
+      - Für wen
+    tr: 'Bir şey sorulurken wo + edat kullanılır: wofür. "Für wen" kişiler içindir.'
+    en: 'To ask about a thing, use wo with the preposition: wofür. "Für wen" is for people.'
+  - id: q61
+    skill: grammar
+    prompt: Wissen Sie, ___ das Flugzeug aus Izmir schon gelandet ist oder noch nicht?
+    answer: ob
+    distractors:
+      - wenn
+      - dass
+      - als
+    tr: Dolaylı evet/hayır sorusu ob ile başlar.
+    en: An indirect yes/no question starts with ob.
+  - id: q62
+    skill: grammar
+    prompt: Du verstehst das Formular nicht? Warte, ich erkläre ___.
+    answer: es dir
+    distractors:
+      - ihn dir
+      - es dich
+      - dich ihm
+    tr: Formular nötrdür (es); kişi Dativ olur (dir). İki zamirden Akkusativ önce gelir.
+    en: Formular is neuter (es) and the person is in the dative (dir). The accusative pronoun comes first.
+  - id: q63
+    skill: grammar
+    prompt: Meine Cousine ist letztes Jahr Polizistin ___.
+    answer: geworden
+    distractors:
+      - gewerdet
+      - wurde
+      - werden
+    tr: Werden'in Perfekt'i "ist geworden"dır.
+    en: The perfect of werden is "ist geworden".
+  - id: q64
+    skill: grammar
+    prompt: Im Sommer fahren wir mit dem Zug ___ Schweiz.
+    answer: in die
+    distractors:
+      - nach
+      - an die
+      - zum
+    tr: Artikelli ülke adlarında yön "in + Akkusativ" ile söylenir.
+    en: For a country with an article, the destination takes in with the accusative.
+  - id: q65
+    skill: grammar
+    prompt: Die Hemden ___ jeden Morgen von zwei Kollegen gebügelt.
+    answer: werden
+    distractors:
+      - wird
+      - haben
+      - lassen
+    tr: Edilgen werden + Partizip ile kurulur; özne çoğuldur.
+    en: The passive is werden with the participle, and the subject is plural.
+  - id: q66
+    skill: grammar
+    prompt: ___ unsere Tochter 2015 geboren wurde, haben wir noch in Bursa gewohnt.
+    answer: Als
+    distractors:
+      - Wenn
+      - Wann
+      - Ob
+    tr: Geçmişte bir kez olan olay için als kullanılır.
+    en: Use als for a single event in the past.
+  - id: q67
+    skill: vocabulary
+    prompt: Wie sieht Ihr Koffer aus? Können Sie ihn genau ___?
+    answer: beschreiben
+    distractors:
+      - unterschreiben
+      - besuchen
+      - verlieren
+    tr: Bir şeyin görünüşünü anlatmak beschreiben'dir.
+    en: To say what something looks like is beschreiben.
+  - id: q68
+    skill: vocabulary
+    prompt: Du hast zehn Stunden gearbeitet. Leg dich aufs Sofa, du musst dich ___.
+    answer: ausruhen
+    distractors:
+      - beeilen
+      - verlieben
+      - ärgern
+    tr: "Dinlenmek: sich ausruhen."
+    en: To rest is "sich ausruhen".
+  - id: q69
+    skill: vocabulary
+    prompt: Meine Haare sind noch nass. Wo ist der ___? Ich möchte sie trocknen.
+    answer: Föhn
+    distractors:
+      - Kamm
+      - Helm
+      - Topf
+    tr: Saç, kurutma makinesiyle (Föhn) kurutulur.
+    en: You dry your hair with a hair dryer (Föhn).
+  - id: q70
+    skill: vocabulary
+    prompt: Nur 39 Euro für ein Doppelzimmer? Das ist wirklich ___.
+    answer: günstig
+    distractors:
+      - schlank
+      - streng
+      - dringend
+    tr: Fiyatı uygun olan şey günstig'dir.
+    en: Something with a low price is günstig.
+  - id: q71
+    skill: vocabulary
+    prompt: Diese Brücke kennt man auf der ganzen Welt. Sie ist sehr ___.
+    answer: berühmt
+    distractors:
+      - besetzt
+      - pünktlich
+      - zufrieden
+    tr: "Herkesin tanıdığı şey ünlüdür: berühmt."
+    en: "Something that everyone knows is famous: berühmt."
+  - id: q72
+    skill: vocabulary
+    prompt: So viele Autos und Busse! In der Stadt ist mir zu viel ___.
+    answer: Verkehr
+    distractors:
+      - Verein
+      - Gepäck
+      - Werkzeug
+    tr: Trafik Verkehr demektir.
+    en: Traffic is Verkehr.
+  - id: q73
+    skill: vocabulary
+    prompt: Wann kommt der nächste Bus? – Schau doch auf den ___.
+    answer: Fahrplan
+    distractors:
+      - Spielplatz
+      - Ausweis
+      - Geldschein
+    tr: Kalkış saatleri tarifede (Fahrplan) yazar.
+    en: Departure times are on the timetable (Fahrplan).
+  - id: q74
+    skill: vocabulary
+    prompt: Ich bin krank und kann nicht kommen. Ich muss den Termin leider ___.
+    answer: absagen
+    distractors:
+      - abheben
+      - abbiegen
+      - aussteigen
+    tr: "Randevuyu iptal etmek: den Termin absagen."
+    en: To cancel an appointment is "den Termin absagen".
+  - id: q75
+    skill: vocabulary
+    prompt: Ich habe mich in den Finger geschnitten. Hast du ein ___ für mich?
+    answer: Pflaster
+    distractors:
+      - Fieber
+      - Gewitter
+      - Gleis
+    tr: Kesiğe yara bandı (Pflaster) yapıştırılır.
+    en: You put an adhesive bandage (Pflaster) on a cut.
+  - id: q76
+    skill: vocabulary
+    prompt: Das Fahrrad ist nicht neu. Ich habe es ___ gekauft.
+    answer: gebraucht
+    distractors:
+      - gebraten
+      - geboren
+      - geschnitten
+    tr: İkinci el eşya için gebraucht denir.
+    en: A secondhand item is gebraucht.
+  - id: q77
+    skill: vocabulary
+    prompt: Sechs Brötchen und zwei Brezeln. Brauchen Sie eine ___ zum Tragen?
+    answer: Tüte
+    distractors:
+      - Münze
+      - Welle
+      - Locke
+    tr: Alınanlar poşette ya da kese kâğıdında (Tüte) taşınır.
+    en: You carry your shopping in a bag (Tüte).
+  - id: q78
+    skill: vocabulary
+    prompt: Ist das deine Sonnenbrille? – Nein, sie ___ meiner Kollegin.
+    answer: gehört
+    distractors:
+      - hört
+      - besitzt
+      - bekommt
+    tr: "Birine ait olmak: gehören + Dativ."
+    en: To belong to someone is gehören with the dative.
+  - id: q79
+    skill: vocabulary
+    prompt: Drei zu null! Unsere Mannschaft hat das Spiel ___.
+    answer: gewonnen
+    distractors:
+      - gewogen
+      - geworden
+      - teilgenommen
+    tr: "Maçı kazanmak gewinnen'dir: hat gewonnen."
+    en: "To win a game is gewinnen: hat gewonnen."
+  - id: q80
+    skill: vocabulary
+    prompt: Die Nachbarn feiern sehr laut. Bei diesem ___ kann ich nicht schlafen.
+    answer: Lärm
+    distractors:
+      - Nebel
+      - Fleck
+      - Wunsch
+    tr: Gürültü Lärm demektir.
+    en: Noise is Lärm.
+  - id: q81
+    skill: vocabulary
+    prompt: Das Boot liegt auf der anderen Seite vom Fluss, am linken ___.
+    answer: Ufer
+    distractors:
+      - Gleis
+      - Schalter
+      - Regal
+    tr: Nehrin kıyısı Ufer'dir.
+    en: The bank of a river is the Ufer.
+  - id: q82
+    skill: vocabulary
+    prompt: Ich brauche Bargeld. Wo kann ich hier hundert Euro ___?
+    answer: abheben
+    distractors:
+      - aufwachen
+      - einsteigen
+      - anziehen
+    tr: Hesaptan para çekmek abheben'dir.
+    en: To withdraw money is abheben.
+  - id: q83
+    skill: vocabulary
+    prompt: In ihrem neuen Beruf ___ Selma 2800 Euro im Monat.
+    answer: verdient
+    distractors:
+      - verpasst
+      - verbindet
+      - dauert
+    tr: Çalışarak para kazanmak verdienen'dir.
+    en: To earn money is verdienen.
+  - id: q84
+    skill: vocabulary
+    prompt: Ich habe dreimal im Büro angerufen, aber es war immer ___. Jemand hat lange telefoniert.
+    answer: besetzt
+    distractors:
+      - bequem
+      - gebucht
+      - gefährlich
+    tr: Telefon hattı meşgulse besetzt denir.
+    en: A busy phone line is besetzt.
+  - id: q85
+    skill: vocabulary
+    prompt: Die Reparatur kostet nichts, denn das Gerät hat noch ein Jahr ___.
+    answer: Garantie
+    distractors:
+      - Verspätung
+      - Ausbildung
+      - Größe
+    tr: Garanti süresi içinde onarım ücretsizdir.
+    en: Repairs are free while the device is under warranty (Garantie).
+  - id: q86
+    skill: vocabulary
+    prompt: Die Socken sind ganz ___. Sie müssen in die Waschmaschine.
+    answer: schmutzig
+    distractors:
+      - schwierig
+      - langweilig
+      - scharf
+    tr: Kirli çamaşır schmutzig olur.
+    en: Dirty laundry is schmutzig.
+  - id: q87
+    skill: vocabulary
+    prompt: Die zwei Brüder sehen fast gleich aus. Ich ___ sie immer.
+    answer: verwechsle
+    distractors:
+      - verschiebe
+      - überweise
+      - übernachte
+    tr: İki kişiyi ya da şeyi karıştırmak verwechseln'dir.
+    en: To mix up two people or things is verwechseln.
+  - id: q88
+    skill: vocabulary
+    prompt: Vor dem Fest ___ wir das Wohnzimmer mit Kerzen und Blumen.
+    answer: schmücken
+    distractors:
+      - schmecken
+      - füttern
+      - wecken
+    tr: Süslemek schmücken'dir; schmecken tatla ilgilidir.
+    en: To decorate is schmücken. Schmecken is about taste.
+  - id: q89
+    skill: vocabulary
+    prompt: Sag Marta nichts von der Party! Es soll eine ___ sein.
+    answer: Überraschung
+    distractors:
+      - Sehenswürdigkeit
+      - Kreuzung
+      - Besprechung
+    tr: "Önceden söylenmeyen güzel şey sürprizdir: Überraschung."
+    en: "Something nice that is kept secret is a surprise: Überraschung."
+  - id: q90
+    skill: vocabulary
+    prompt: Dein Vorschlag ist gut. Ich bin damit ___.
+    answer: einverstanden
+    distractors:
+      - eingeschlafen
+      - verstanden
+      - angekommen
+    tr: Bir öneriyi kabul eden kişi einverstanden olur.
+    en: When you agree to a suggestion, you are einverstanden.
