@@ -31,6 +31,7 @@ func newRootCommand() *cli.Command {
 		},
 		Commands: []*cli.Command{
 			newValidateCommand(),
+			newRenderAudioCommand(),
 		},
 	}
 }

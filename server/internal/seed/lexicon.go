@@ -9,7 +9,7 @@ import (
 	"unicode"
 )
 
-var phonemeFormPattern = regexp.MustCompile(`^/[^/<>]+/$`)
+var phonemeFormPattern = regexp.MustCompile(`^/[^/<>[:^ascii:]]+/$`)
 
 // PronunciationPath returns the path of a language's pronunciation.yaml within the content directory.
 func PronunciationPath(language string) string {
@@ -47,7 +47,9 @@ func newLexicon(language string, forms map[string]locatedText) (*lexicon, ErrorL
 			errs.addf(form.Location, "", "%q must start with a letter or a digit", phrase)
 		case form.text == "":
 			errs.addf(form.Location, "", "%q has no spoken form", phrase)
-		case strings.Contains(form.text, "/") && !phonemeFormPattern.MatchString(form.text):
+		case strings.Contains(form.text, "/") && language == English:
+			errs.addf(form.Location, "", "the form of %q must be a respelling, since the English voice does not read X-SAMPA", phrase)
+		case strings.ContainsAny(form.text, "/<>") && !phonemeFormPattern.MatchString(form.text):
 			errs.addf(form.Location, "", "the form of %q must be a respelling or /X-SAMPA/, not %q", phrase, form.text)
 		case index > 0 && slices.Equal(entries[index-1].phrase, entry.phrase) && entries[index-1].form.text != form.text:
 			errs.addf(form.Location, "", "%q has another form on line %d; matching ignores case", phrase, entries[index-1].form.Line)
