@@ -250,7 +250,7 @@ questions:
       - climb a hill
       - have a picnic
       - stay at the hotel
-    tr: Yağmur yağarsa otelde kalmayıp kaleye gidecekler.
+    tr: Hava kuru olmazsa otelde kalmayıp kaleye gidecekler.
     en: If it rains, they will go to the castle and not stay at the hotel.
   - id: q24
     skill: listening
@@ -394,7 +394,7 @@ questions:
       - work on a ship
       - take an exam
     tr: '"As soon as" ilk işi gösterir: otel kapanır kapanmaz ailesinin yanına gidecek.'
-    en: As soon as the hotel closes, Deniz is going to stay with her parents.
+    en: As soon as the hotel closes, Deniz is going to stay with family.
   - id: q37
     skill: grammar
     prompt: I ___ the answer now, so please don't tell me.
@@ -507,7 +507,7 @@ questions:
     en: Use will and the base form for an offer that you decide on now.
   - id: q48
     skill: grammar
-    prompt: The elevator was broken yesterday, so we ___ carry the boxes upstairs.
+    prompt: There was no elevator, so yesterday we ___ carry the boxes upstairs.
     answer: had to
     distractors:
       - must
