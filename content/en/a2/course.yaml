@@ -1,0 +1,11 @@
+kind: level
+level: A2
+title:
+  text: English A2
+  tr: İngilizce A2
+description:
+  tr: Günlük hayat, seyahat ve iş
+  en: Daily life, travel and work
+image: fluent-emoji-flat:herb
+order: 12
+lessons: []
