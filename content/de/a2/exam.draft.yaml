@@ -129,8 +129,8 @@ questions:
       - mit Hut und Bart
       - ohne Hut, mit Bart
       - ohne Hut und ohne Bart
-    tr: Sakalı eskiden varmış; şapkayı ise her zaman takıyor.
-    en: He used to have a beard, and he always wears a hat.
+    tr: Sakalı eskiden varmış; şapkayı ise hâlâ takıyor.
+    en: He used to have a beard, and he still wears his hat.
   - id: q13
     skill: listening
     audioText: Für die runde Vase möchte ich fünfzehn Euro, für das alte Radio zehn Euro mehr. Wenn Sie beides nehmen, zahlen Sie nur fünfunddreißig.
@@ -221,7 +221,7 @@ questions:
     en: The caller is in a meeting today and wants a call back tomorrow before nine.
   - id: q21
     skill: listening
-    audioText: Letzten Sommer haben wir in den Bergen im Zelt übernachtet. Nie wieder! Diesmal fahren wir mit der Fähre, und das Doppelzimmer mit Frühstück ist schon gebucht.
+    audioText: Letzten Sommer haben wir in den Bergen im Zelt übernachtet. Nie wieder! Diesmal fahren wir mit der Fähre übers Meer, und das Doppelzimmer mit Frühstück ist schon gebucht.
     prompt: Welchen Urlaub hat das Paar für dieses Jahr gebucht?
     answer: Insel, im Hotel
     distractors:
@@ -400,9 +400,9 @@ questions:
     prompt: Am See haben wir zufällig unsere Lehrerin ___.
     answer: getroffen
     distractors:
-      - getrefft
-      - getreffen
-      - getrofft
+      - treffen
+      - trafen
+      - trifft
     tr: "Treffen düzensizdir: hat getroffen."
     en: "Treffen is irregular: hat getroffen."
   - id: q38
@@ -410,8 +410,8 @@ questions:
     prompt: Es war kalt, also habe ich zwei Pullover ___.
     answer: angezogen
     distractors:
-      - geanzogen
-      - angezieht
+      - anzogen
+      - anzieht
       - anziehen
     tr: "Ayrılabilen fiilde ge araya girer; ziehen düzensizdir: an-ge-zogen."
     en: "In a separable verb, ge goes in the middle, and ziehen is irregular: an-ge-zogen."
@@ -420,9 +420,9 @@ questions:
     prompt: Wer hat gestern den Drucker ___?
     answer: repariert
     distractors:
-      - gerepariert
       - reparieren
-      - regepariert
+      - reparierte
+      - reparierten
     tr: -ieren ile biten fiiller Partizip'te ge almaz.
     en: Verbs ending in -ieren take no ge in the participle.
   - id: q40
@@ -491,7 +491,7 @@ questions:
     answer: besten
     distractors:
       - besser
-      - gutesten
+      - guten
       - beste
     tr: "Gut düzensizdir: gut, besser, am besten."
     en: "Gut is irregular: gut, besser, am besten."
@@ -660,7 +660,7 @@ questions:
     prompt: Meine Cousine ist letztes Jahr Polizistin ___.
     answer: geworden
     distractors:
-      - gewerdet
+      - worden
       - wurde
       - werden
     tr: Werden'in Perfekt'i "ist geworden"dır.
