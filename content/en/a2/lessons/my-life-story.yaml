@@ -158,6 +158,7 @@ exercises:
     answer: ago
     acceptedAnswers:
       - back
+      - earlier
     tr: Şimdiden geriye sayarken süreden sonra ago gelir.
     en: To count back from now, put ago after the length of time.
   - id: "e7"

@@ -27,7 +27,7 @@ words:
   - id: w3
     text: sweater
     tr: kazak
-    en: A warm top with long arms, often made of wool.
+    en: A warm top with long sleeves, often made of wool.
     image: illustrations:sweater
   - id: w4
     text: scarf

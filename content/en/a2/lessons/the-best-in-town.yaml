@@ -119,9 +119,9 @@ exercises:
     prompt: Saturday is ___ day at the market.
     answer: the most crowded
     distractors:
-      - the crowdest
-      - the most crowdest
-      - most crowd
+      - the most crowd
+      - the most crowding
+      - most crowded
     tr: Crowded uzun sıfatlar gibi "the most" alır.
     en: Crowded takes "the most", with no -est.
   - id: "e3"
