@@ -111,7 +111,7 @@ grammar:
       tr: Taksilerin nerede durduğunu biliyor musunuz?
       en: Do you know where the taxis are?
     - text: Er fragt, ob das Flugzeug pünktlich ist.
-      tr: Uçağın zamanında olup olmadığını soruyor.
+      tr: Uçağın zamanında gelip gelmediğini soruyor.
       en: He is asking whether the plane is on time.
 exercises:
   - id: "e1"

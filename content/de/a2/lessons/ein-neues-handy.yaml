@@ -42,7 +42,7 @@ words:
     plural: die Bildschirme
     tr: ekran
     en: screen
-    image: fluent-emoji-flat:desktop-computer
+    image: illustrations:screen
   - id: w5
     text: die Tastatur
     plural: die Tastaturen

@@ -123,7 +123,7 @@ exercises:
     prompt: Der Pullover wird mit der Hand ___.
     answer: gewaschen
     distractors:
-      - gewascht
+      - wasche
       - wäscht
       - wusch
     tr: "Edilgende Partizip gerekir; waschen düzensizdir: gewaschen."

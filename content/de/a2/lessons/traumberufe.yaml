@@ -131,7 +131,7 @@ exercises:
     answer: geworden
     distractors:
       - bekommen
-      - gewerdet
+      - werden
       - wurde
     tr: Werden'in Perfekt'i "ist geworden"dır.
     en: The perfect of werden is "ist geworden".
