@@ -100,6 +100,7 @@ sentences:
     text: There's a bank next door. Or use a card to pay.
     tr: Hemen yanda bir banka var. Ya da ödemek için kart kullanın.
     en: The bank is in the next building. You can also pay by card.
+    spokenText: There's a bank next door. Or yooz a card to pay.
 grammar:
   id: g1
   title:

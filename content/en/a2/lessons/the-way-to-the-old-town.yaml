@@ -41,10 +41,12 @@ words:
     text: corner
     tr: köşe
     en: The place where two streets meet.
+    image: illustrations:street-corner
   - id: w6
     text: entrance
     tr: giriş
     en: The door or gate where you go in.
+    image: illustrations:entrance
   - id: w7
     text: cross
     tr: karşıya geçmek
