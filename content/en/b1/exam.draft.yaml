@@ -1,0 +1,937 @@
+questions:
+  - id: q1
+    skill: listening
+    audioText: I've been with the company for three years. I spent over two of them in the restaurant, and I've been working in the bar for the last eight months.
+    prompt: How long has the speaker had the bar job?
+    answer: eight months
+    distractors:
+      - three years
+      - eighteen months
+      - two years
+    tr: Şirkette üç yıldır çalışıyor ama barda sekiz aydır.
+    en: The speaker has been with the company for three years, but in the bar for eight months.
+  - id: q2
+    skill: listening
+    audioText: I've been painting the walls all day, and there's still one to go. I've done the ceiling, but I haven't measured the windows for the curtains or ordered the carpet.
+    prompt: Which job in the apartment is finished?
+    answer: the ceiling
+    distractors:
+      - the walls
+      - the curtains
+      - the carpet
+    tr: "\"I've done the ceiling\" bitmiş işi, \"I've been painting\" süren işi anlatır."
+    en: "\"I've done the ceiling\" is a finished job. The walls are still in progress."
+  - id: q3
+    skill: listening
+    audioText: The roads were empty, and I reached the harbor at ten with all my luggage. Only then did I realize that they had moved the departure to nine thirty.
+    prompt: Why did the traveler miss the ferry?
+    answer: Its time had been changed.
+    distractors:
+      - She had lost her luggage.
+      - There had been a long traffic jam.
+      - She had gone to the wrong harbor.
+    tr: Limana zamanında varmış ama kalkış bir saat öne alınmış.
+    en: She arrived on time, but the departure had been moved an hour earlier.
+  - id: q4
+    skill: listening
+    audioText: We've booked two places on the waterfall tour, and I know that it's a long drive and we leave at eight. I was just wondering if lunch is included.
+    prompt: What does the passenger want to know about the excursion?
+    answer: whether the price covers a meal
+    distractors:
+      - whether there are still places available
+      - how far the waterfall is
+      - what time the bus leaves
+    tr: '"If lunch is included" öğle yemeğinin fiyata dahil olup olmadığını sorar.'
+    en: '"If lunch is included" asks whether the price covers it.'
+  - id: q5
+    skill: listening
+    audioText: I get along with Marco really well. He's cheerful, generous and completely reliable. But he snores so loudly that I hardly get any rest.
+    prompt: What is the speaker's problem with Marco?
+    answer: He is noisy at night.
+    distractors:
+      - He never shares his things.
+      - He is often in a bad mood.
+      - He is always late.
+    tr: Marco öyle yüksek sesle horluyor ki konuşan uyuyamıyor.
+    en: Marco snores so loudly that the speaker cannot sleep.
+  - id: q6
+    skill: listening
+    audioText: The landlord won't let us paint anything, and we aren't allowed to smoke, even outside. He doesn't mind cats, although he made our neighbor give away her puppy.
+    prompt: What does the landlord allow?
+    answer: keeping a cat
+    distractors:
+      - keeping a puppy
+      - painting the walls
+      - smoking on the balcony
+    tr: Ev sahibi kediye izin veriyor; köpeğe, boyaya ve sigaraya vermiyor.
+    en: The landlord does not mind cats. Everything else is forbidden.
+  - id: q7
+    skill: listening
+    audioText: There's no fee as long as you make the transfer online, unless it's less than five hundred dollars. At the counter, we always charge four dollars.
+    prompt: Which transfer is free?
+    answer: $600, sent online
+    distractors:
+      - $600, sent at the counter
+      - $300, sent online
+      - $300, sent at the counter
+    tr: Ücretsiz olması için havale internetten yapılmalı ve 500 doların altında olmamalı.
+    en: It must be online and not below five hundred dollars.
+  - id: q8
+    skill: listening
+    audioText: If my brother won the lottery, he'd quit his job and buy a yacht. I wouldn't. I'd stay at the restaurant and give most of it to the children's hospital.
+    prompt: What would the speaker do with the prize money?
+    answer: help a hospital
+    distractors:
+      - buy a luxury yacht
+      - stop working
+      - open a restaurant
+    tr: Parayı çocuk hastanesine bağışlardı; yat kardeşinin hayali.
+    en: The speaker would give it to a children's hospital. The yacht is the brother's dream.
+  - id: q9
+    skill: listening
+    audioText: A break would mean six weeks on crutches, but luckily the X-ray shows that it's only swollen. Still, you'd better stay off it for ten days.
+    prompt: What does the doctor say about the ankle?
+    answer: not broken, rest for ten days
+    distractors:
+      - not broken, rest for six weeks
+      - broken, rest for ten days
+      - broken, rest for six weeks
+    tr: Röntgende kırık yok; on gün üstüne basmaması gerekiyor.
+    en: The X-ray shows no break, and the patient should stay off it for ten days.
+  - id: q10
+    skill: listening
+    audioText: The palace was designed in eighteen ninety. Most of it was destroyed by fire in nineteen fifty. Ten years later it was restored and turned into a hotel.
+    prompt: What happened to the building in 1950?
+    answer: It was badly damaged.
+    distractors:
+      - It was opened as a hotel.
+      - It was restored.
+      - It was designed.
+    tr: 1950'de yangın binanın çoğunu yok etmiş; onarım on yıl sonra yapılmış.
+    en: A fire destroyed most of it in 1950. It was restored ten years later.
+  - id: q11
+    skill: listening
+    audioText: Solar panels will be installed next spring, and our glass should be recycled from June. The plastic straws have been replaced, but food waste must still be reduced.
+    prompt: Which change has the hotel already made?
+    answer: It has stopped using plastic straws.
+    distractors:
+      - It has put solar panels on the roof.
+      - It has started recycling all its glass.
+      - It has reduced its food waste.
+    tr: Yalnızca pipetler için "have been replaced" deniyor; ötekiler henüz yapılmadı.
+    en: Only the straws "have been replaced". The other changes are still to come.
+  - id: q12
+    skill: listening
+    audioText: Mrs. Owen called about her table for six on Friday. She said that they would come a day later, and she mentioned that two of her friends had canceled.
+    prompt: What is Mrs. Owen's reservation now?
+    answer: Saturday, for four
+    distractors:
+      - Saturday, for six
+      - Friday, for four
+      - Friday, for six
+    tr: Bir gün sonra, yani cumartesi gelecekler; altı kişiden ikisi iptal etti.
+    en: They are coming a day later, on Saturday, and two of the six have canceled.
+  - id: q13
+    skill: listening
+    audioText: I'd prepared answers about my strengths and my salary, and I had my certificates ready. But all she wanted to know was why I had left my last hotel.
+    prompt: What did the interviewer ask about?
+    answer: the reason for leaving a job
+    distractors:
+      - the salary that the speaker expected
+      - the speaker's main strengths
+      - the speaker's certificates
+    tr: Yalnızca önceki işinden neden ayrıldığı sorulmuş.
+    en: She only asked why the speaker had left the last hotel.
+  - id: q14
+    skill: listening
+    audioText: It can't be the previous guest's, because we checked the room after he left. And it's much too small for Mrs. Lee. It must be her daughter's.
+    prompt: Who does the speaker think owns the bracelet?
+    answer: Mrs. Lee's daughter
+    distractors:
+      - Mrs. Lee
+      - the previous guest
+      - one of the housekeepers
+    tr: "\"It must be her daughter's\" kesin bir çıkarımdır."
+    en: "\"It must be her daughter's\" shows that the speaker is sure."
+  - id: q15
+    skill: listening
+    audioText: I'm glad the engine is fine, but your estimate is more than I can afford. I'll have the brakes fixed now and get the tires changed next month.
+    prompt: What work does the customer want today?
+    answer: only the brakes
+    distractors:
+      - only the tires
+      - the brakes and the tires
+      - the tires and the engine
+    tr: Bugün yalnızca frenleri yaptırıyor; lastikleri gelecek ay değiştirtecek.
+    en: The brakes will be fixed today. The tires can wait until next month.
+  - id: q16
+    skill: listening
+    audioText: We weren't able to reach the cave, and I had to surface after twenty minutes. The dolphins were too fast for my camera, but I managed to get a turtle.
+    prompt: What did the diver succeed in doing?
+    answer: taking a picture of a turtle
+    distractors:
+      - taking a picture of some dolphins
+      - reaching the underwater cave
+      - staying down for an hour
+    tr: '"Managed to" başarılan işi gösterir: kaplumbağanın fotoğrafını çekmiş.'
+    en: '"Managed to" shows success: the diver photographed a turtle.'
+  - id: q17
+    skill: listening
+    audioText: The microwave arrived damaged. Although it's kind of you to offer another one and ten percent off, I've already bought one elsewhere, so I'd rather have a refund.
+    prompt: What does the caller want from the store?
+    answer: the money back
+    distractors:
+      - a new microwave
+      - a discount
+      - a faster delivery
+    tr: Değişim ve indirim teklifine rağmen para iadesi (refund) istiyor.
+    en: Despite the other offers, the caller wants a refund.
+  - id: q18
+    skill: listening
+    audioText: I've tried to drink less coffee, without success, and I keep staying up late and eating burgers. But at least I gave up cigarettes in May.
+    prompt: Which habit has the speaker already changed?
+    answer: smoking
+    distractors:
+      - drinking coffee
+      - going to bed late
+      - eating fast food
+    tr: Sigarayı mayısta bırakmış; ötekileri değiştirememiş.
+    en: The speaker gave up cigarettes in May, but has not changed the rest.
+  - id: q19
+    skill: listening
+    audioText: I used to get seasick, but not anymore. I'm used to my bunk bed now, and to all the accents. I just can't get used to having no privacy.
+    prompt: What does the waiter still find hard on board?
+    answer: never being alone
+    distractors:
+      - feeling seasick
+      - understanding accents
+      - sleeping in a bunk bed
+    tr: Mahremiyetin olmamasına hâlâ alışamamış.
+    en: He still cannot get used to having no privacy.
+  - id: q20
+    skill: listening
+    audioText: The river bridge is open again after last night's flood. However, lightning has cut the power in the north of town, and as a result the school there is closed.
+    prompt: Why is the school closed?
+    answer: It has no electricity.
+    distractors:
+      - It is under water.
+      - There was a fire inside.
+      - The road to it is blocked.
+    tr: Yıldırım elektriği kesmiş; okul bunun sonucunda kapalı. Sel köprüyü etkiledi.
+    en: Lightning cut the power, and the school is closed as a result. The flood affected the bridge.
+  - id: q21
+    skill: listening
+    audioText: A man with curly hair, in a uniform, tried to stop him. But the one who grabbed it had no hair at all and was wearing an expensive suit.
+    prompt: Who took the briefcase?
+    answer: a bald man in a suit
+    distractors:
+      - a bald man in a uniform
+      - a curly-haired man in a suit
+      - a curly-haired man in a uniform
+    tr: Çantayı kapan kel ve takım elbiseliydi; üniformalı adam onu durdurmaya çalıştı.
+    en: The man who grabbed it was bald and wore a suit. The man in uniform tried to stop him.
+  - id: q22
+    skill: listening
+    audioText: I serve my last lunch on Saturday. My flight lands at ten on Sunday morning, and then it's four hours by car to the coast. By three, I'll be sunbathing.
+    prompt: What will the speaker be doing at noon on Sunday?
+    answer: driving to the coast
+    distractors:
+      - lying on the beach
+      - serving lunch on the ship
+      - flying home
+    tr: Uçak onda iniyor, ardından dört saat araba yolculuğu var; öğlen yolda olacak.
+    en: The flight lands at ten and the drive takes four hours, so at noon the speaker is on the road.
+  - id: q23
+    skill: listening
+    audioText: The majority of guests loved the breakfast, and none of them complained about the staff. A few found the beds too hard. Unfortunately, very few were satisfied with the internet.
+    prompt: What did most guests criticize in the survey?
+    answer: the internet
+    distractors:
+      - the breakfast
+      - the staff
+      - the beds
+    tr: İnternetten memnun olan çok az (few); yani çoğu memnun değil.
+    en: Few guests were satisfied with the internet, so most were not.
+  - id: q24
+    skill: listening
+    audioText: I started as a dishwasher. If my old boss hadn't encouraged me, I would never have applied for that promotion, and I would have regretted it.
+    prompt: What really happened in the speaker's career?
+    answer: She applied because her boss supported her.
+    distractors:
+      - She applied although her boss was against it.
+      - She did not apply, and she regrets it.
+      - She was promoted without applying.
+    tr: "Üçüncü tip koşul gerçeğin tersini söyler: şefi cesaret vermiş, o da başvurmuş."
+    en: "The third conditional describes the opposite of the facts: her boss encouraged her and she applied."
+  - id: q25
+    skill: reading
+    passage: The volcano excursion includes a two-hour climb on narrow paths, so it is not suitable for wheelchairs. Children under twelve are not allowed to take part. Older children and teenagers may join as long as an adult comes with them. We recommend bringing a jacket in case the weather changes.
+    prompt: Who can go on the volcano excursion?
+    answer: a fit 14-year-old who is with a parent
+    distractors:
+      - a fit 10-year-old who is with both parents
+      - a fit 15-year-old who is alone
+      - an adult who uses a wheelchair
+    tr: 12 yaşından küçükler katılamaz; 12–17 yaş arası bir yetişkinle katılabilir.
+    en: Under-twelves cannot join, and teenagers can as long as an adult is with them.
+  - id: q26
+    skill: reading
+    passage: Hi Paul, I hate to let you down. I was going to drive over on Saturday, but my sister has the flu, and there's nobody else to babysit. Could we put it off until the 20th? I'm still really looking forward to seeing your cottage. Dana
+    prompt: Why is Dana writing to Paul?
+    answer: to suggest a later date for a visit
+    distractors:
+      - to ask him to babysit for her sister
+      - to say that she has caught the flu
+      - to cancel her visit completely
+    tr: Ziyareti iptal etmiyor; ayın yirmisine ertelemeyi öneriyor. Grip olan kız kardeşi.
+    en: She wants to put the visit off until the 20th. It is her sister who has the flu.
+  - id: q27
+    skill: reading
+    passage: Bright apartment with furniture in a peaceful neighborhood, $600 a month. The first month and a deposit of two months' rent must be paid before you get the keys. Electricity, about $50 a month, is not included and is charged at the end of each month.
+    prompt: What must a new tenant pay before moving in?
+    answer: $1,800
+    distractors:
+      - $600
+      - $1,200
+      - $1,850
+    tr: "İlk kira (600) ve iki kira tutarında depozito (1.200): toplam 1.800 dolar. Elektrik sonra ödenir."
+    en: The first month ($600) plus a deposit of two months ($1,200). Electricity is paid later.
+  - id: q28
+    skill: reading
+    passage: For three hundred pages, the plot was so fascinating that I couldn't put the book down. Then, in the final chapter, the detective solves the crime in an absolutely ridiculous way. Despite this, I'd recommend it, even though the author's earlier novels were better.
+    prompt: What is the reviewer's opinion of the novel?
+    answer: It is good, apart from the ending.
+    distractors:
+      - It is slow, but the ending is excellent.
+      - It is the author's best book so far.
+      - It is not worth reading.
+    tr: Kitabı sürükleyici buluyor ve öneriyor; yalnızca son bölümü saçma buluyor.
+    en: The reviewer recommends it, although the final chapter is ridiculous.
+  - id: q29
+    skill: reading
+    passage: Leyla was already on the airport bus when she looked for her credit card. She called her hotel in a panic and learned that a waiter had phoned them ten minutes earlier. She had left her purse in his café, and he had found the hotel's key card in it.
+    prompt: Which of these happened first?
+    answer: Leyla left her purse in a café.
+    distractors:
+      - Leyla got on the airport bus.
+      - A waiter called Leyla's hotel.
+      - Leyla looked for her credit card.
+    tr: '"Had left" daha önce olanı gösterir: çantayı otobüse binmeden önce kafede unutmuş.'
+    en: '"Had left" marks the earliest event. The waiter could only call after that.'
+  - id: q30
+    skill: reading
+    passage: To reduce waste, towels will no longer be replaced daily unless they have been left on the floor. Those that are hanging up should be changed every third day. When a guest checks out, everything must be sent to the laundry, whether it looks used or not.
+    prompt: What should housekeepers do with a towel that is hanging up in an occupied room?
+    answer: leave it, unless it has been there three days
+    distractors:
+      - replace it every day, unless the guest says no
+      - leave it until the guest checks out
+      - put it on the floor for the laundry
+    tr: Asılı havlular yalnızca üç günde bir değiştirilir; yerdekiler her gün.
+    en: Hanging towels are changed only every third day. Towels on the floor are changed daily.
+  - id: q31
+    skill: reading
+    passage: Since we moved out of the city, my commute has been much longer, and I do wish the trains ran more often. But the rent is slightly lower, and the longer we stay in the village, the more I enjoy the quiet. I wouldn't go back even if you paid me. Kemal
+    prompt: How does Kemal feel about his move?
+    answer: He is glad, despite one disadvantage.
+    distractors:
+      - He regrets it because of the long commute.
+      - He finds the village too quiet.
+      - He is worried about the rent.
+    tr: Yol uzun sürse de şehre dönmek istemiyor.
+    en: The commute is longer, but he would not go back.
+  - id: q32
+    skill: reading
+    passage: If your kettle stops working within two years of delivery, it will be repaired free of charge. However, the warranty does not include damage caused by dropping the product. It also ends immediately if you have the kettle repaired by anyone except our own service center.
+    prompt: Which repair does the warranty cover?
+    answer: a switch that fails after 18 months
+    distractors:
+      - a switch that fails after 30 months
+      - a lid that breaks in a fall after a month
+      - a fault after another shop's repair
+    tr: Garanti iki yıl geçerli; düşürme ve başka yerde yaptırılan tamir kapsam dışı.
+    en: The warranty lasts two years and excludes drops and repairs done elsewhere.
+  - id: q33
+    skill: reading
+    passage: On the first morning of the holiday, which lasts three days, families gather for a feast. Afterward, children call on older neighbors to show their respect and are given candy in return. Although many of the younger generation now travel instead, this custom is still alive in most districts.
+    prompt: What does the text say about the candy?
+    answer: Children get it when they visit older people.
+    distractors:
+      - Children take it to their older relatives as a gift.
+      - It is only eaten after the evening feast.
+      - It is no longer part of the holiday.
+    tr: Büyükleri ziyaret eden çocuklara şeker veriliyor; bu gelenek sürüyor.
+    en: Children are given candy on their visits, and that custom continues.
+  - id: q34
+    skill: reading
+    passage: Last year, 400 guests completed our questionnaire and gave us an average score of 7.9. This year's average is 8.4. However, we should be careful with this result, because the forms were not handed out in August, and we received only 250.
+    prompt: What do the survey results show?
+    answer: Ratings rose, although fewer guests replied.
+    distractors:
+      - Ratings fell, although more guests replied.
+      - Ratings rose, and more guests replied.
+      - Ratings fell, and fewer guests replied.
+    tr: Anketi dolduranlar 400'den 250'ye düşmüş; ortalama puan 7,9'dan 8,4'e çıkmış.
+    en: Replies fell from 400 to 250, while the average went from 7.9 to 8.4.
+  - id: q35
+    skill: reading
+    passage: "The college offers three options: full-time study, evening lectures or an online course. Nina missed the scholarship deadline, and anyway she would rather keep earning than borrow money. Since she often works late shifts, she can't attend in the evening. That leaves only one option, and she has just signed up for it."
+    prompt: What is Nina going to do?
+    answer: keep her job and study online
+    distractors:
+      - quit her job and study full time
+      - attend lectures in the evening
+      - apply for the scholarship again
+    tr: Çalışmayı sürdürmeyi tercih ediyor; vardiyaları yüzünden akşam dersleri olmuyor, geriye çevrim içi seçenek kalıyor.
+    en: She would rather keep earning, and her shifts rule out evening lectures, which leaves the online course.
+  - id: q36
+    skill: reading
+    passage: The Eagles had been leading by a single goal, the only one of the game, for over an hour when the Lions suddenly scored twice. In the last seconds, the Eagles got the ball past the goalkeeper again, but the referee had already blown the final whistle.
+    prompt: How did the final end?
+    answer: The Lions won 2–1.
+    distractors:
+      - The Eagles won 2–1.
+      - The Lions won 1–0.
+      - The teams tied 2–2.
+    tr: Eagles 1–0 öndeyken Lions iki gol atmış; Eagles'ın son golü sayılmamış.
+    en: The Eagles led 1–0, the Lions scored twice, and the Eagles' last goal did not count.
+  - id: q37
+    skill: grammar
+    prompt: Your eyes are red. How long ___ at that screen?
+    answer: have you been looking
+    distractors:
+      - are you looking
+      - do you look
+      - have you been looked
+    tr: Geçmişte başlayıp hâlâ süren eylemin süresi have been + -ing ile sorulur.
+    en: Use have been + -ing to ask how long an activity has been going on.
+  - id: q38
+    skill: grammar
+    prompt: So far today, Olga ___ eleven cabins, and she has three more to do.
+    answer: has cleaned
+    distractors:
+      - has been cleaned
+      - is cleaning
+      - was cleaning
+    tr: Tamamlanan miktar söylenirken present perfect simple kullanılır.
+    en: Use the present perfect simple for a completed number.
+  - id: q39
+    skill: grammar
+    prompt: I couldn't pay for the taxi because I ___ my wallet at the gym.
+    answer: had left
+    distractors:
+      - have left
+      - was left
+      - have been leaving
+    tr: Geçmişteki bir olaydan daha önce olan şey past perfect ile anlatılır.
+    en: Use the past perfect for something that happened before another past event.
+  - id: q40
+    skill: grammar
+    prompt: It was ___ long shift that I fell asleep in my uniform.
+    answer: such a
+    distractors:
+      - so
+      - such
+      - too
+    tr: Sıfat ve tekil isimden önce such a gelir.
+    en: Use such a before an adjective and a singular noun.
+  - id: q41
+    skill: grammar
+    prompt: Could you tell me where ___?
+    answer: the shuttle bus stops
+    distractors:
+      - does the shuttle bus stop
+      - stops the shuttle bus
+      - is the shuttle bus stopping
+    tr: Dolaylı soruda düz cümle sırası kullanılır.
+    en: An indirect question has the word order of a statement.
+  - id: q42
+    skill: grammar
+    prompt: Your niece hasn't been abroad before, ___?
+    answer: has she
+    distractors:
+      - hasn't she
+      - does she
+      - was she
+    tr: Olumsuz cümleye aynı yardımcı fiille olumlu soru eki gelir.
+    en: A negative sentence takes a positive tag with the same auxiliary.
+  - id: q43
+    skill: grammar
+    prompt: I didn't enjoy the second band. – ___ They were much too loud.
+    answer: Neither did I.
+    distractors:
+      - So did I.
+      - Neither didn't I.
+      - Either did I.
+    tr: Olumsuz bir cümleye katılırken neither ve olumlu yardımcı fiil kullanılır.
+    en: To agree with a negative sentence, use neither and a positive auxiliary.
+  - id: q44
+    skill: grammar
+    prompt: The chef made us ___ the whole fridge again.
+    answer: clean
+    distractors:
+      - to clean
+      - cleaning
+      - cleaned
+    tr: Make + kişi kalıbından sonra fiil to almaz.
+    en: After make and a person, use the base verb without to.
+  - id: q45
+    skill: grammar
+    prompt: The door won't open ___ you hold your card against the lock, so keep the card with you.
+    answer: unless
+    distractors:
+      - in case
+      - despite
+      - as a result
+    tr: 'Unless "-medikçe" demektir: kartı okutmadıkça kapı açılmaz.'
+    en: 'Unless means "if not": without the card, the door stays shut.'
+  - id: q46
+    skill: grammar
+    prompt: If we ___ closer to the sea, we would swim every morning.
+    answer: lived
+    distractors:
+      - would live
+      - are living
+      - will live
+    tr: Hayalî durumlarda if'ten sonra geçmiş zaman kullanılır.
+    en: In an imaginary situation, if is followed by the past simple.
+  - id: q47
+    skill: grammar
+    prompt: The manager is in a bad mood. You'd better ___ her for a day off now.
+    answer: not ask
+    distractors:
+      - not to ask
+      - don't ask
+      - not asking
+    tr: Had better'ın olumsuzu "had better not" ve yalın fiildir.
+    en: The negative is had better not with the base verb.
+  - id: q48
+    skill: grammar
+    prompt: Ana and I are old friends. I write to her, she writes to me, and we often visit ___.
+    answer: each other
+    distractors:
+      - ourselves
+      - themselves
+      - us
+    tr: Karşılıklı yapılan eylem each other ile anlatılır.
+    en: Use each other when two people do the same thing to one another.
+  - id: q49
+    skill: grammar
+    prompt: This bridge ___ by an Italian architect in 1880.
+    answer: was designed
+    distractors:
+      - designed
+      - has been designed
+      - was designing
+    tr: Geçmişte belli bir tarihteki edilgen eylem was ve üçüncü hâl ile kurulur.
+    en: For a passive at a finished past time, use was and the past participle.
+  - id: q50
+    skill: grammar
+    prompt: Used batteries must not ___ in the regular trash.
+    answer: be thrown
+    distractors:
+      - throw
+      - been thrown
+      - be throwing
+    tr: "Modal fiille edilgen: must + be + üçüncü hâl."
+    en: The passive after a modal is be and the past participle.
+  - id: q51
+    skill: grammar
+    prompt: The driver ___ us that the van was waiting outside.
+    answer: told
+    distractors:
+      - said
+      - spoke
+      - mentioned
+    tr: Kişi doğrudan nesne olarak geliyorsa tell kullanılır.
+    en: Only tell takes the person directly after it.
+  - id: q52
+    skill: grammar
+    prompt: At the interview, they asked me ___ work night shifts.
+    answer: if I could
+    distractors:
+      - that I could
+      - if could I
+      - what I could
+    tr: Evet/hayır sorusu if ve düz cümle sırasıyla aktarılır.
+    en: Report a yes/no question with if and statement word order.
+  - id: q53
+    skill: grammar
+    prompt: That ___ be Mr. Diaz at the bar. I know for a fact that he flew home yesterday.
+    answer: can't
+    distractors:
+      - must
+      - might
+      - has to
+    tr: Bir şeyin imkânsız olduğundan eminseniz can't kullanılır.
+    en: Use can't when you are sure that something is impossible.
+  - id: q54
+    skill: grammar
+    prompt: I don't know anything about cars, so I ___ at a garage twice a year.
+    answer: have the oil changed
+    distractors:
+      - have the oil changing
+      - get the oil change it
+      - am changed the oil
+    tr: Başkasına yaptırılan iş have + nesne + üçüncü hâl ile anlatılır.
+    en: For a service, use have, the object and the past participle.
+  - id: q55
+    skill: grammar
+    prompt: The lock was stuck, but in the end we ___ open it.
+    answer: managed to
+    distractors:
+      - could to
+      - were able
+      - succeeded to
+    tr: Zor bir işi bir kez başarmak managed to ile anlatılır.
+    en: Use managed to for success on one difficult occasion.
+  - id: q56
+    skill: grammar
+    prompt: ___ the heavy rain, the delivery arrived on time.
+    answer: Despite
+    distractors:
+      - Although
+      - However
+      - Even though
+    tr: İsimden önce despite gelir; although tam cümle ister.
+    en: Despite comes before a noun. Although needs a full clause.
+  - id: q57
+    skill: grammar
+    prompt: That's the woman ___ son owns the bakery.
+    answer: whose
+    distractors:
+      - who
+      - who's
+      - which
+    tr: Sahiplik whose ile gösterilir.
+    en: Whose shows possession.
+  - id: q58
+    skill: grammar
+    prompt: Please remember ___ the safe before you go home tonight.
+    answer: to lock
+    distractors:
+      - locking
+      - lock
+      - to locking
+    tr: Yapılması gereken bir işi hatırlamak remember to ile söylenir.
+    en: Use remember to for something that you still have to do.
+  - id: q59
+    skill: grammar
+    prompt: What's in this sauce? It tastes ___ lemon and mint.
+    answer: like
+    distractors:
+      - as
+      - as if
+      - likely
+    tr: İsimden önce taste like kullanılır; as if tam cümle ister.
+    en: Use taste like before a noun. As if needs a clause.
+  - id: q60
+    skill: grammar
+    prompt: After six months at sea, I'm used to ___ seven days a week.
+    answer: working
+    distractors:
+      - work
+      - worked
+      - be working
+    tr: "\"Alışkın olmak\" anlamındaki be used to'dan sonra -ing gelir."
+    en: Be used to is followed by the -ing form.
+  - id: q61
+    skill: grammar
+    prompt: Somebody called the police last night. Who ___ them?
+    answer: called
+    distractors:
+      - did called
+      - was called
+      - did they call
+    tr: Who özneyi soruyorsa did kullanılmaz.
+    en: When who is the subject, the question needs no did.
+  - id: q62
+    skill: grammar
+    prompt: Don't call me at nine tomorrow. I ___ breakfast to two hundred guests then.
+    answer: will be serving
+    distractors:
+      - will serving
+      - have been serving
+      - will be served
+    tr: Gelecekte belli bir anda sürecek eylem will be + -ing ile anlatılır.
+    en: Use will be + -ing for an action in progress at a future time.
+  - id: q63
+    skill: grammar
+    prompt: The earlier you book, ___ the tickets are.
+    answer: the cheaper
+    distractors:
+      - cheaper
+      - the cheapest
+      - the more cheap
+    tr: Kalıbın iki yarısında da the ve karşılaştırma sıfatı bulunur.
+    en: Both halves of the pattern have the and a comparative.
+  - id: q64
+    skill: grammar
+    prompt: Those photos are important, so don't forget to ___.
+    answer: back them up
+    distractors:
+      - back up them
+      - back it up
+      - up back them
+    tr: Ayrılabilen deyimsel fiillerde zamir araya girer; photos çoğuldur.
+    en: A pronoun goes between the verb and the particle, and photos is plural.
+  - id: q65
+    skill: grammar
+    prompt: This room is so hot. I wish it ___ air conditioning.
+    answer: had
+    distractors:
+      - has
+      - will have
+      - is having
+    tr: Şimdiki durumla ilgili dilekte wish'ten sonra geçmiş zaman gelir.
+    en: Use the past simple after wish for a present situation.
+  - id: q66
+    skill: grammar
+    prompt: If you had told me about the party last week, I ___ my shift.
+    answer: would have changed
+    distractors:
+      - will have changed
+      - had changed
+      - would have been changed
+    tr: Geçmişte gerçekleşmemiş sonuç would have ve üçüncü hâl ile anlatılır.
+    en: Use would have and the past participle for an unreal past result.
+  - id: q67
+    skill: vocabulary
+    prompt: Once Pete has decided something, nobody can change his mind. He's very ___.
+    answer: stubborn
+    distractors:
+      - generous
+      - cheerful
+      - homesick
+    tr: "Fikrini değiştirmeyen kişi inatçıdır: stubborn."
+    en: A stubborn person refuses to change their mind.
+  - id: q68
+    skill: vocabulary
+    prompt: I'd love a bigger apartment, but I can't ___ one on my salary.
+    answer: afford
+    distractors:
+      - owe
+      - invest
+      - withdraw
+    tr: Afford, bir şeye parası yetmek demektir.
+    en: To afford something is to have enough money for it.
+  - id: q69
+    skill: vocabulary
+    prompt: You paid for my lunch yesterday, so I ___ you twelve dollars.
+    answer: owe
+    distractors:
+      - borrow
+      - withdraw
+      - afford
+    tr: Owe borçlu olmak demektir.
+    en: To owe is to have to pay money back.
+  - id: q70
+    skill: vocabulary
+    prompt: He said that he was sorry, but she still can't ___ him for lying.
+    answer: forgive
+    distractors:
+      - apologize
+      - regret
+      - recover
+    tr: Forgive affetmek demektir; apologize özür dilemektir ve kişiyi nesne olarak almaz.
+    en: To forgive is to stop being angry. Apologize cannot take a person as its object.
+  - id: q71
+    skill: vocabulary
+    prompt: The pharmacy can't sell you this medicine without a ___ from your doctor.
+    answer: prescription
+    distractors:
+      - questionnaire
+      - warranty
+      - scholarship
+    tr: Doktorun yazdığı reçete prescription'dır.
+    en: A prescription is a doctor's written order for medicine.
+  - id: q72
+    skill: vocabulary
+    prompt: Please call the bank at once. They said that it's ___ and can't wait.
+    answer: urgent
+    distractors:
+      - available
+      - convenient
+      - reliable
+    tr: "Bekleyemeyecek iş acildir: urgent."
+    en: Something urgent cannot wait.
+  - id: q73
+    skill: vocabulary
+    prompt: More than fifty people have ___ for the receptionist's job.
+    answer: applied
+    distractors:
+      - attended
+      - achieved
+      - announced
+    tr: Bir işe başvurmak apply for ile söylenir.
+    en: You apply for a job.
+  - id: q74
+    skill: vocabulary
+    prompt: She has changed so much that I didn't ___ her until she said her name.
+    answer: recognize
+    distractors:
+      - realize
+      - figure
+      - remind
+    tr: Birini görünce tanımak recognize'dır; realize bir durumu fark etmektir.
+    en: You recognize a person. You realize a fact.
+  - id: q75
+    skill: vocabulary
+    prompt: Our bus ___ on the highway, and we waited two hours for a mechanic.
+    answer: broke down
+    distractors:
+      - let down
+      - caught up
+      - put off
+    tr: Araç bozulunca break down denir.
+    en: A vehicle that stops working breaks down.
+  - id: q76
+    skill: vocabulary
+    prompt: Take a deep ___ before you put your head under the water.
+    answer: breath
+    distractors:
+      - breathe
+      - lung
+      - surface
+    tr: İsim breath (nefes), fiil breathe'dir.
+    en: Breath is the noun. Breathe is the verb.
+  - id: q77
+    skill: vocabulary
+    prompt: Keep ___ the soup with a spoon so that it doesn't burn.
+    answer: stirring
+    distractors:
+      - slipping
+      - snoring
+      - decorating
+    tr: Stir kaşıkla karıştırmak demektir.
+    en: To stir is to move a liquid around with a spoon.
+  - id: q78
+    skill: vocabulary
+    prompt: Firefighters ___ a family from the roof during the flood.
+    answer: rescued
+    distractors:
+      - reduced
+      - restored
+      - avoided
+    tr: Tehlikeden kurtarmak rescue demektir.
+    en: To rescue is to take someone out of danger.
+  - id: q79
+    skill: vocabulary
+    prompt: The police want to speak to any ___ who saw the accident.
+    answer: witness
+    distractors:
+      - audience
+      - headline
+      - population
+    tr: "Olayı gören kişi tanıktır: witness."
+    en: A witness is a person who sees something happen.
+  - id: q80
+    skill: vocabulary
+    prompt: The trainer is sick, so we have to ___ the course until next month.
+    answer: put off
+    distractors:
+      - put up with
+      - run out of
+      - get along
+    tr: Put off ertelemek demektir.
+    en: To put off is to move to a later time.
+  - id: q81
+    skill: vocabulary
+    prompt: We've ___ clean napkins. Can you get some more from the laundry?
+    answer: run out of
+    distractors:
+      - put up with
+      - looked forward to
+      - caught up with
+    tr: Bir şeyin tükenmesi run out of ile anlatılır.
+    en: To run out of something is to have none left.
+  - id: q82
+    skill: vocabulary
+    prompt: I live in a suburb and ___ to the city by train every day.
+    answer: commute
+    distractors:
+      - adapt
+      - attend
+      - graduate
+    tr: Ev ile iş arasında her gün gidip gelmek commute'tur.
+    en: To commute is to travel regularly between home and work.
+  - id: q83
+    skill: vocabulary
+    prompt: These eagles are extremely ___. Only about forty are left in the country.
+    answer: rare
+    distractors:
+      - narrow
+      - average
+      - humid
+    tr: "Çok az bulunan şey nadirdir: rare."
+    en: Something rare exists only in small numbers.
+  - id: q84
+    skill: vocabulary
+    prompt: We wanted to share the bill, but my uncle ___ on paying for everyone.
+    answer: insisted
+    distractors:
+      - arranged
+      - volunteered
+      - encouraged
+    tr: Insist on ısrar etmek demektir; öteki fiiller on almaz.
+    en: Insist goes with on and means to say firmly that you will do it.
+  - id: q85
+    skill: vocabulary
+    prompt: The ___ for applications is May 31. Anything later will not be accepted.
+    answer: deadline
+    distractors:
+      - headline
+      - departure
+      - destination
+    tr: Son başvuru tarihi deadline'dır.
+    en: A deadline is the last date for doing something.
+  - id: q86
+    skill: vocabulary
+    prompt: A real silk scarf for five dollars? What a ___! I'll take two.
+    answer: bargain
+    distractors:
+      - budget
+      - deposit
+      - currency
+    tr: "Değerinden çok ucuza alınan şey kelepirdir: bargain."
+    en: A bargain costs much less than it is worth.
+  - id: q87
+    skill: vocabulary
+    prompt: Teaching small children takes a lot of ___, because you have to explain things again and again.
+    answer: patience
+    distractors:
+      - privacy
+      - pollution
+      - promotion
+    tr: Patience sabır demektir.
+    en: Patience is the ability to stay calm when things take time.
+  - id: q88
+    skill: vocabulary
+    prompt: After a fourteen-hour shift, I was so ___ that I could hardly stand.
+    answer: exhausted
+    distractors:
+      - jealous
+      - talented
+      - unexpected
+    tr: Exhausted bitkin demektir.
+    en: Exhausted means extremely tired.
+  - id: q89
+    skill: vocabulary
+    prompt: Let's ___ the wall first, to see if the wardrobe will fit.
+    answer: measure
+    distractors:
+      - increase
+      - mention
+      - transfer
+    tr: Measure ölçmek demektir.
+    en: To measure is to find the size of something.
+  - id: q90
+    skill: vocabulary
+    prompt: My English didn't improve overnight. It got better ___, month by month.
+    answer: gradually
+    distractors:
+      - lately
+      - immediately
+      - suddenly
+    tr: Gradually yavaş yavaş demektir.
+    en: Gradually means slowly, over a long time.
