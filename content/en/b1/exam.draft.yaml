@@ -30,8 +30,9 @@ questions:
       - She had lost her luggage.
       - There had been a long traffic jam.
       - She had gone to the wrong harbor.
-    tr: Limana zamanında varmış ama kalkış bir saat öne alınmış.
-    en: She arrived on time, but the departure had been moved an hour earlier.
+    tr: Limana onda varmış, ama kalkış dokuz buçuğa alınmış.
+    en: She arrived at ten, but the departure had been moved to nine thirty.
+    voice: female
   - id: q4
     skill: listening
     audioText: We've booked two places on the waterfall tour, and I know that it's a long drive and we leave at eight. I was just wondering if lunch is included.
@@ -263,6 +264,7 @@ questions:
       - She was promoted without applying.
     tr: "Üçüncü tip koşul gerçeğin tersini söyler: şefi cesaret vermiş, o da başvurmuş."
     en: "The third conditional describes the opposite of the facts: her boss encouraged her and she applied."
+    voice: female
   - id: q25
     skill: reading
     passage: The volcano excursion includes a two-hour climb on narrow paths, so it is not suitable for wheelchairs. Children under twelve are not allowed to take part. Older children and teenagers may join as long as an adult comes with them. We recommend bringing a jacket in case the weather changes.
@@ -453,7 +455,7 @@ questions:
       - hasn't she
       - does she
       - was she
-    tr: Olumsuz cümleye aynı yardımcı fiille olumlu soru eki gelir.
+    tr: Olumsuz cümleye aynı yardımcı fiille olumlu onay sorusu eklenir.
     en: A negative sentence takes a positive tag with the same auxiliary.
   - id: q43
     skill: grammar
