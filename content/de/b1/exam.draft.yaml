@@ -1,0 +1,937 @@
+questions:
+  - id: q1
+    skill: listening
+    audioText: Ich hatte mir so viel vorgenommen! Aber die Laufschuhe stehen noch im Karton, und ohne Zigaretten ging es nur drei Tage. Immerhin verzichte ich seit Januar auf Schokolade.
+    prompt: Welchen Vorsatz hat die Person bisher eingehalten?
+    answer: weniger Süßes zu essen
+    distractors:
+      - mit dem Rauchen aufzuhören
+      - regelmäßig zu joggen
+      - früher schlafen zu gehen
+    tr: Sigara ve koşu kararlarını tutamamış; yalnızca tatlıdan vazgeçebilmiş.
+    en: The speaker failed at smoking and jogging, but has given up sweets.
+  - id: q2
+    skill: listening
+    audioText: Das Auto musste abgeschleppt werden. Kurz nachdem ich getankt hatte, ging nämlich auf der Autobahn ein Reifen kaputt. Ich habe dann sofort die Werkstatt angerufen.
+    prompt: Was ist zuerst passiert?
+    answer: Die Person hat getankt.
+    distractors:
+      - Ein Reifen ist kaputtgegangen.
+      - Das Auto wurde abgeschleppt.
+      - Die Person hat die Werkstatt angerufen.
+    tr: '"Nachdem ich getankt hatte" yakıt almanın arızadan önce olduğunu gösterir.'
+    en: '"Nachdem ich getankt hatte" shows that refueling came before the breakdown.'
+  - id: q3
+    skill: listening
+    audioText: Liebe Gäste, wir legen heute nicht erst um neunzehn Uhr ab, sondern schon um achtzehn Uhr. Bitte seien Sie spätestens eine halbe Stunde vorher wieder an Bord.
+    prompt: Bis wann müssen die Passagiere zurück an Bord sein?
+    answer: bis 17:30 Uhr
+    distractors:
+      - bis 18:00 Uhr
+      - bis 18:30 Uhr
+      - bis 19:00 Uhr
+    tr: Gemi 18.00'de kalkıyor; yolcular yarım saat önce dönmüş olmalı.
+    en: The ship leaves at 6 p.m., and passengers must be back half an hour earlier.
+  - id: q4
+    skill: listening
+    audioText: Die Miete beträgt siebenhundert Euro, dazu kommen hundertfünfzig Euro Nebenkosten. Bevor Sie einziehen, zahlen Sie außerdem einmal tausendvierhundert Euro Kaution.
+    prompt: Wie viel kostet die Wohnung jeden Monat insgesamt?
+    answer: 850 Euro
+    distractors:
+      - 700 Euro
+      - 750 Euro
+      - 1.400 Euro
+    tr: 700 avro kiraya 150 avro yan gider eklenir; depozito bir kez ödenir.
+    en: The rent is 700 plus 150 for utilities. The deposit is paid only once.
+  - id: q5
+    skill: listening
+    audioText: Mein Bruder träumt von einer Weltreise mit dem eigenen Segelboot. Wenn ich reich wäre, würde ich ganz normal weiterarbeiten und das meiste spenden.
+    prompt: Was würde die Person mit viel Geld tun?
+    answer: anderen Menschen helfen
+    distractors:
+      - ein Segelboot kaufen
+      - eine Weltreise machen
+      - ihre Stelle kündigen
+    tr: Paranın büyük bölümünü bağışlayacağını (spenden) söylüyor.
+    en: The speaker would donate (spenden) most of it.
+  - id: q6
+    skill: listening
+    audioText: Dein Kollege nimmt also keine Rücksicht. An deiner Stelle würde ich in Ruhe mit ihm sprechen, bevor du zur Chefin gehst oder eine andere Kabine verlangst.
+    prompt: Welchen Ratschlag gibt die Person?
+    answer: zuerst mit dem Kollegen zu reden
+    distractors:
+      - sich sofort bei der Chefin zu beschweren
+      - die Kabine zu wechseln
+      - gar nichts zu sagen
+    tr: Şefe gitmeden önce iş arkadaşıyla sakince konuşmayı öneriyor.
+    en: The advice is to talk calmly to the coworker before going to the boss.
+  - id: q7
+    skill: listening
+    audioText: Wegen des Hochwassers können wir morgen nicht bis Bamberg fahren. Die Stadtführung findet trotzdem wie geplant statt. Ein Reisebus bringt Sie hin und zum Mittagessen wieder an Bord.
+    prompt: Was ändert sich morgen für die Gäste?
+    answer: Sie fahren mit dem Bus zur Führung.
+    distractors:
+      - Die Stadtführung findet nicht statt.
+      - Die Führung beginnt später.
+      - Sie essen mittags in der Stadt.
+    tr: Şehir turu aynı saatte yapılacak ama ulaşım otobüsle sağlanacak.
+    en: The tour takes place as planned, but the guests get there by coach.
+  - id: q8
+    skill: listening
+    audioText: Das Rathaus und seine berühmte Glocke wurden bei einem Feuer zerstört. Auch das Denkmal des Königs ist nur eine Kopie. Allein der Brunnen wurde nie beschädigt.
+    prompt: Was ist heute noch im Original erhalten?
+    answer: der Brunnen
+    distractors:
+      - das Rathaus
+      - die Glocke
+      - das Denkmal
+    tr: Yangında yalnızca çeşme zarar görmemiş.
+    en: Only the fountain was not damaged in the fire.
+  - id: q9
+    skill: listening
+    audioText: Mehr verdienen werde ich nach dem Kurs nicht, und ins Ausland will ich auch nicht. Ich mache ihn, damit ich endlich vom Restaurant an den Empfang wechseln kann.
+    prompt: Wozu macht die Person die Weiterbildung?
+    answer: um an der Rezeption arbeiten zu können
+    distractors:
+      - um ein höheres Gehalt zu bekommen
+      - um später ins Ausland zu gehen
+      - um sich selbstständig zu machen
+    tr: Amacı restorandan resepsiyona geçmek; maaşı artmayacak.
+    en: The goal is to move from the restaurant to reception. The pay will not rise.
+  - id: q10
+    skill: listening
+    audioText: Verpackungen kommen in die gelbe Tonne, und Pfandflaschen werden an der Bar gesammelt. Batterien dürfen nicht weggeworfen werden. Bringt sie bitte ins Büro.
+    prompt: Was soll mit den Batterien passieren?
+    answer: Sie werden im Büro abgegeben.
+    distractors:
+      - Sie kommen in die gelbe Tonne.
+      - Sie kommen in den Restmüll.
+      - Sie werden an der Bar gesammelt.
+    tr: Piller çöpe atılmayacak, ofise teslim edilecek.
+    en: Batteries must not be thrown away. They are handed in at the office.
+  - id: q11
+    skill: listening
+    audioText: Die Bäder sind schon im Winter renoviert worden, und letzte Woche wurden die Wände gestrichen und die Teppiche gereinigt. Nur auf die neuen Vorhänge warten wir noch.
+    prompt: Welche Arbeit ist noch nicht erledigt?
+    answer: Die Vorhänge müssen ersetzt werden.
+    distractors:
+      - Die Wände müssen gestrichen werden.
+      - Die Bäder müssen renoviert werden.
+      - Die Teppiche müssen gereinigt werden.
+    tr: Yeni perdeler hâlâ bekleniyor; öteki işler bitmiş.
+    en: They are still waiting for the new curtains. The other jobs are done.
+  - id: q12
+    skill: listening
+    audioText: Ich habe alles gesehen. Ein Motorrad musste wegen eines Fußgängers stark bremsen. Dem Fußgänger ist nichts passiert, aber der Fahrer ist gestürzt und kann den Arm nicht bewegen.
+    prompt: Wer wurde bei dem Unfall verletzt?
+    answer: der Motorradfahrer
+    distractors:
+      - der Fußgänger
+      - der Zeuge am Telefon
+      - ein Autofahrer
+    tr: Yayaya bir şey olmamış; motosiklet sürücüsü düşmüş ve kolunu oynatamıyor.
+    en: The pedestrian is unhurt. The motorcyclist fell and cannot move his arm.
+  - id: q13
+    skill: listening
+    audioText: Die Stadt kenne ich schon, und ich möchte weder tauchen noch auf den Vulkan steigen. Da fahre ich lieber zu den Delfinen hinaus, obwohl das Boot ziemlich teuer ist.
+    prompt: Welchen Ausflug wählt die Person?
+    answer: die Bootsfahrt
+    distractors:
+      - den Tauchkurs
+      - die Tour zum Vulkan
+      - die Stadtführung
+    tr: Ne dalışı ne yanardağı istiyor; yunuslara giden tekneyi seçiyor.
+    en: The speaker wants neither diving nor the volcano, and picks the boat.
+  - id: q14
+    skill: listening
+    audioText: Auch der zweite Lautsprecher war so stark beschädigt, dass er nicht funktioniert. Schicken Sie mir bitte keinen dritten. Ich möchte, dass Sie mir den vollen Preis erstatten.
+    prompt: Was verlangt die Person von der Firma?
+    answer: ihr Geld zurück
+    distractors:
+      - ein neues Gerät
+      - eine kostenlose Reparatur
+      - eine Ermäßigung
+    tr: Ücretin iade edilmesini (erstatten) istiyor.
+    en: The caller wants the price refunded (erstatten).
+  - id: q15
+    skill: listening
+    audioText: Ihr Pass ist gültig, und den Mietvertrag haben wir auch schon. Ein neues Foto brauchen Sie nicht mitzubringen. Uns fehlt nur noch der Vertrag mit Ihrem Arbeitgeber.
+    prompt: Was muss man noch zur Behörde bringen?
+    answer: den Arbeitsvertrag
+    distractors:
+      - ein neues Foto
+      - einen gültigen Pass
+      - den Mietvertrag
+    tr: Yalnızca iş sözleşmesi eksik; yeni fotoğraf gerekmiyor.
+    en: Only the employment contract is missing. No new photo is needed.
+  - id: q16
+    skill: listening
+    audioText: "Kurz zur Übergabe: Die Rechnungen sind gedruckt, der Keller ist abgeschlossen, und die Sauna ist ausgeschaltet. Das Taxi für Zimmer neun muss allerdings noch bestätigt werden."
+    prompt: Was muss die Nachtschicht noch tun?
+    answer: ein Taxi bestätigen
+    distractors:
+      - den Keller abschließen
+      - die Sauna ausschalten
+      - die Rechnungen drucken
+    tr: Öteki işler yapılmış; taksi henüz teyit edilmemiş.
+    en: The other jobs are done. The taxi has not been confirmed.
+  - id: q17
+    skill: listening
+    audioText: Am Anfang habe ich jeden Tag meine Eltern angerufen, aber danach war das Heimweh noch schlimmer. Erst seitdem ich mit den Kollegen Volleyball spiele, fühle ich mich nicht mehr einsam.
+    prompt: Was hat der Person gegen das Heimweh geholfen?
+    answer: der Sport mit Kollegen
+    distractors:
+      - die täglichen Anrufe zu Hause
+      - ein Besuch der Eltern
+      - das Essen aus der Heimat
+    tr: İş arkadaşlarıyla voleybol oynamaya başladığından beri kendini yalnız hissetmiyor.
+    en: The speaker has not felt lonely since starting volleyball with coworkers.
+  - id: q18
+    skill: listening
+    audioText: Wir standen direkt vor der Bühne, und das Publikum war begeistert. Aber die Sängerin verschwand schon nach vierzig Minuten, was mich wirklich enttäuscht hat.
+    prompt: Was hat die Person am Konzert gestört?
+    answer: Es war zu kurz.
+    distractors:
+      - Die Stimmung war schlecht.
+      - Die Bühne war zu weit weg.
+      - Das Mikrofon war kaputt.
+    tr: Şarkıcının kırk dakika sonra sahneden inmesi hayal kırıklığı yaratmış.
+    en: The speaker was disappointed that the singer left after forty minutes.
+  - id: q19
+    skill: listening
+    audioText: Die Suppe wird mit Ente zubereitet, der Salat enthält geräucherten Fisch, und in der Nudelpfanne sind Garnelen. Die Aubergine ist nur mit Reis und Kräutern gefüllt.
+    prompt: Welches Gericht passt für einen Gast, der vegetarisch isst?
+    answer: die Aubergine
+    distractors:
+      - die Suppe
+      - der Salat
+      - die Nudelpfanne
+    tr: Çorbada ördek, salatada balık, makarnada karides var; patlıcan etsiz.
+    en: The soup has duck, the salad fish and the pasta shrimp. The eggplant has none.
+  - id: q20
+    skill: listening
+    audioText: Gestohlen wurde der Ring bestimmt nicht. In der Handtasche und in der Schublade habe ich schon gesucht. Dann muss er wohl noch im Tresor liegen.
+    prompt: Wo ist der Ring nach Meinung der Person?
+    answer: im Tresor
+    distractors:
+      - in der Handtasche
+      - in der Schublade
+      - bei einem Dieb
+    tr: '"Er muss im Tresor liegen" güçlü bir tahmin bildirir.'
+    en: '"Er muss im Tresor liegen" expresses near certainty.'
+  - id: q21
+    skill: listening
+    audioText: Falls Sie innerhalb der Probezeit Überstunden machen, können Sie dafür an einem anderen Tag früher gehen. Bezahlt werden sie erst danach, also ab dem vierten Monat.
+    prompt: Was gilt während der Probezeit für Überstunden?
+    answer: Man bekommt dafür freie Zeit.
+    distractors:
+      - Sie werden extra bezahlt.
+      - Sie sind nicht erlaubt.
+      - Man bekommt dafür gar nichts.
+    tr: Deneme süresinde fazla mesai karşılığında izin veriliyor; ödeme daha sonra başlıyor.
+    en: During probation, overtime earns time off. It is paid only afterward.
+  - id: q22
+    skill: listening
+    audioText: Die Gäste loben Sie dafür, dass Sie so höflich sind, und Ihre Rechnungen stimmen immer. Bemühen Sie sich aber bitte darum, rechtzeitig zur Schicht zu kommen.
+    prompt: Worauf soll der Mitarbeiter in Zukunft achten?
+    answer: auf seine Pünktlichkeit
+    distractors:
+      - auf seinen Ton bei den Gästen
+      - auf seine Kleidung
+      - auf seine Rechnungen
+    tr: Yalnızca vardiyaya zamanında gelmesi isteniyor; ötekiler övülüyor.
+    en: He is asked to arrive on time. Everything else is praised.
+  - id: q23
+    skill: listening
+    audioText: Nach Angaben der Stadt fallen morgen wegen eines Streiks sowohl Busse als auch Straßenbahnen aus. Anders als zuerst berichtet, gilt das nicht für die Züge.
+    prompt: Welche Verkehrsmittel fahren morgen wie gewohnt?
+    answer: nur die Züge
+    distractors:
+      - nur die Busse
+      - Busse und Straßenbahnen
+      - Züge und Straßenbahnen
+    tr: Grev otobüs ve tramvayları etkiliyor; trenler etkilenmiyor.
+    en: The strike stops buses and trams, but does not affect trains.
+  - id: q24
+    skill: listening
+    audioText: Das Wetter war herrlich, und so steil war es gar nicht. Aber wir hatten uns im Tal verlaufen, sodass es für den Gipfel zu spät wurde.
+    prompt: Warum waren die Wanderer nicht auf dem Gipfel?
+    answer: Sie hatten den falschen Weg genommen.
+    distractors:
+      - Der Weg war ihnen zu steil und gefährlich.
+      - Das Wetter war zu schlecht.
+      - Jemand hatte sich verletzt.
+    tr: Yollarını kaybettikleri (sich verlaufen) için vakit yetmemiş.
+    en: They had got lost (sich verlaufen) and ran out of time.
+  - id: q25
+    skill: reading
+    passage: Nach ihrem Abschluss arbeitete Frau Tan sechs Jahre in einem kleinen Hotel in Graz. Obwohl sie das Team mochte und gut verdiente, kündigte sie schließlich. Sie wollte mehr Verantwortung übernehmen, doch alle leitenden Stellen waren mit Verwandten des Besitzers besetzt.
+    prompt: Warum verließ Frau Tan das Hotel in Graz?
+    answer: Sie konnte dort beruflich nicht weiterkommen.
+    distractors:
+      - Sie verstand sich mit ihren Kollegen nicht mehr.
+      - Das Hotel hatte ihr gekündigt.
+      - Ihr Gehalt war zu niedrig.
+    tr: Ekip ve maaş iyiydi ama daha fazla sorumluluk alma imkânı yoktu.
+    en: The team and pay were fine, but there was no chance of more responsibility.
+  - id: q26
+    skill: reading
+    passage: Möblierte Einzimmerwohnung in zentraler Lage für höchstens sechs Monate zu vermieten. Wegen einer Baustelle gegenüber ist es werktags von 8 bis 16 Uhr laut, deshalb ist die Miete besonders günstig. Haustiere sind nicht erlaubt.
+    prompt: Für wen passt diese Wohnung am besten?
+    answer: für jemanden ohne Möbel, der tagsüber arbeitet
+    distractors:
+      - für jemanden, der nachts arbeitet und tagsüber schläft
+      - für jemanden, der mehrere Jahre bleiben will
+      - für jemanden, der mit seinem Hund einziehen will
+    tr: Daire eşyalı ve altı aylık; gündüz inşaat gürültüsü var, evcil hayvan yasak.
+    en: It is furnished and for six months, noisy by day, and pets are not allowed.
+  - id: q27
+    skill: reading
+    passage: Wer die Probezeit beendet hat, kann sich bis Ende Mai für eine Weiterbildung anmelden. Die Kurse finden außerhalb der Arbeitszeit statt. Das Hotel übernimmt die Hälfte der Gebühr. Die andere Hälfte wird erstattet, falls Sie nach dem Kurs mindestens zwölf Monate bei uns weiterarbeiten.
+    prompt: Wann zahlt das Hotel die ganze Kursgebühr?
+    answer: wenn man danach noch ein Jahr bleibt
+    distractors:
+      - wenn der Kurs in der Arbeitszeit liegt
+      - wenn man sich bis Ende Mai anmeldet
+      - wenn man die Probezeit beendet hat
+    tr: Ücretin ikinci yarısı, kurstan sonra on iki ay daha çalışanlara iade ediliyor.
+    en: The second half is refunded to those who stay another twelve months.
+  - id: q28
+    skill: reading
+    passage: "Timo schreibt: Einen Monat lang habe ich abends gelesen oder Freunde getroffen, statt online zu sein. Die gelöschten Spiele habe ich inzwischen zwar wieder heruntergeladen, aber eine neue Gewohnheit ist geblieben: Sobald wir uns an den Tisch setzen, mache ich das Handy aus."
+    prompt: Was macht Timo seit seinem Versuch anders?
+    answer: Er lässt das Handy beim Essen ausgeschaltet.
+    distractors:
+      - Er verzichtet ganz auf Videospiele.
+      - Er benutzt das Internet nur noch bei der Arbeit.
+      - Er trifft seine Freunde seltener.
+    tr: Oyunları yeniden indirmiş; kalıcı olan tek şey sofrada telefonu kapatması.
+    en: He has downloaded the games again. The only lasting change is at meals.
+  - id: q29
+    skill: reading
+    passage: Sehr geehrter Herr Acar, Ihre Unterlagen sind vollständig, sodass Sie nichts mehr zu schicken brauchen. Sie können Ihre Aufenthaltserlaubnis am 14. Juni abholen und die Gebühr dann bei uns bezahlen. Teilen Sie uns bitte innerhalb einer Woche mit, ob Sie kommen. Sonst wird der Termin neu vergeben.
+    prompt: Was muss Herr Acar jetzt tun?
+    answer: den Termin bestätigen
+    distractors:
+      - die Gebühr überweisen
+      - einen neuen Antrag stellen
+      - seinen Pass schicken
+    tr: Randevuyu bir hafta içinde teyit etmeli; ücreti orada ödeyecek.
+    en: He must confirm the appointment within a week. He pays the fee there.
+  - id: q30
+    skill: reading
+    passage: "Elif erzählt: Bei uns ist es üblich, aus Höflichkeit zuerst Nein zu sagen, wenn man Essen angeboten bekommt. Deshalb füllte ich meiner deutschen Nachbarin dreimal den Teller, obwohl sie jedes Mal ablehnte. Erst später erfuhr ich, dass sie wirklich satt gewesen war. Das war mir sehr peinlich."
+    prompt: Warum war die Situation für Elif peinlich?
+    answer: Sie hatte eine Antwort falsch verstanden.
+    distractors:
+      - Sie hatte ihre Nachbarin aus Versehen geduzt.
+      - Sie war viel zu spät gekommen.
+      - Sie hatte zu wenig gekocht.
+    tr: Komşusunun "hayır" yanıtını nezaket sanmış; oysa kadın gerçekten doymuş.
+    en: She took the neighbor's no for politeness, but it was meant literally.
+  - id: q31
+    skill: reading
+    passage: Unsere Tochter wünscht sich ein Kaninchen. Einerseits würde sie so lernen, Verantwortung zu übernehmen, andererseits fehlt ihr oft die Geduld. Ganz überzeugt sind wir noch nicht. Bevor wir eins kaufen, kümmern wir uns deshalb in den Ferien um das Kaninchen der Nachbarn.
+    prompt: Wie hat sich die Familie entschieden?
+    answer: Sie betreut erst einmal ein fremdes Tier.
+    distractors:
+      - Sie kauft der Tochter sofort zwei Kaninchen.
+      - Sie will auf keinen Fall ein Haustier.
+      - Sie nimmt lieber einen Papagei.
+    tr: Karar vermeden önce tatilde komşunun tavşanına bakacaklar.
+    en: Before deciding, they will look after the neighbors' rabbit.
+  - id: q32
+    skill: reading
+    passage: Laut einer Umfrage unter Hotelangestellten steht ein zuverlässiger Dienstplan heute auf Platz eins der Wünsche. Vor fünf Jahren hatte dort noch die Bezahlung gestanden, die jetzt auf Platz zwei folgt. Die Bedeutung eines guten Teams hat sich dagegen nicht verändert.
+    prompt: Was zeigt die Umfrage?
+    answer: Planbare Arbeitszeiten sind wichtiger geworden als das Gehalt.
+    distractors:
+      - Das Gehalt ist für die meisten immer noch am allerwichtigsten.
+      - Ein gutes Team ist heute wichtiger als vor fünf Jahren.
+      - Die meisten möchten mehr Überstunden machen.
+    tr: Beş yıl önce maaş birinciydi; bugün güvenilir vardiya planı ilk sırada.
+    en: Pay came first five years ago. Now a reliable schedule does.
+  - id: q33
+    skill: reading
+    passage: "Hinweis für das Personal: Versuchen Sie nur dann, kleine Flammen zu löschen, wenn das ohne Gefahr möglich ist. Bevor Sie irgendetwas anderes tun, muss jedoch der Feuermelder gedrückt werden. Begleiten Sie danach die Gäste durch die Notausgänge zum Sammelplatz."
+    prompt: Was sollen Mitarbeitende als Erstes tun, wenn sie ein Feuer entdecken?
+    answer: den Alarm auslösen
+    distractors:
+      - den Feuerlöscher holen
+      - zum Sammelplatz gehen
+      - die Fenster öffnen
+    tr: Başka bir şey yapmadan önce alarm verilmelidir.
+    en: The alarm must be raised before anything else.
+  - id: q34
+    skill: reading
+    passage: Jede Nacht schrie der Drache so laut, dass im Dorf niemand schlief. Der König hatte ihm schon seine Krone angeboten und Soldaten geschickt, aber nichts half. Da stieg ein mutiges Mädchen auf den Felsen, sah einen spitzen Stein in seinem Fuß und zog ihn heraus. Der Drache dankte ihr und verschwand.
+    prompt: Wie rettete das Mädchen das Dorf?
+    answer: indem es dem Drachen half
+    distractors:
+      - indem es gegen den Drachen kämpfte
+      - indem es dem Drachen die Krone gab
+      - indem es den König holte
+    tr: Ejderhanın ayağındaki taşı çıkarmış; ejderha da uçup gitmiş.
+    en: She pulled a stone out of the dragon's foot, and it flew away.
+  - id: q35
+    skill: reading
+    passage: Früher mussten bei uns an Bord immer die Neuen den Müll sortieren, was oft zu Streit führte. Eine Firma dafür zu bezahlen, war der Leitung zu teuer, und mehr Gehalt gab es auch nicht. Seitdem wir uns alle wöchentlich abwechseln, ist die Zusammenarbeit viel besser.
+    prompt: Wie wurde der Streit in der Besatzung gelöst?
+    answer: Jeder übernimmt die Aufgabe einmal.
+    distractors:
+      - Die Neuen machen die Arbeit allein.
+      - Eine Firma erledigt die Arbeit.
+      - Für die Arbeit gibt es jetzt mehr Geld.
+    tr: Artık herkes sırayla (sich abwechseln) çöple ilgileniyor.
+    en: Everyone now takes turns (sich abwechseln).
+  - id: q36
+    skill: reading
+    passage: Lieber Herr Weiß, danke, dass Sie während meines Urlaubs nach dem Garten sehen! Es soll viel regnen, Sie brauchen also nur den Tomaten unter dem Dach Wasser zu geben. Um die Schnecken kümmert sich mein Enkel. Falls Sie Kirschen mögen, nehmen Sie sich gern welche. Jana
+    prompt: Worum bittet Jana ihren Nachbarn?
+    answer: die Tomaten zu gießen
+    distractors:
+      - die Kirschen für sie zu ernten
+      - die Schnecken zu sammeln
+      - alle Pflanzen zu gießen
+    tr: Yalnızca çatının altındaki domatesleri sulamasını istiyor.
+    en: She only asks him to water the tomatoes under the roof.
+  - id: q37
+    skill: grammar
+    prompt: Ich habe mir vorgenommen, jeden Tag früher ___.
+    answer: aufzustehen
+    distractors:
+      - zu aufstehen
+      - aufstehen
+      - aufgestanden
+    tr: Ayrılabilen fiillerde zu, ön ek ile kök arasına girer.
+    en: In a separable verb, zu goes between the prefix and the stem.
+  - id: q38
+    skill: grammar
+    prompt: Die Prinzessin öffnete die Tür und ___ in den Garten.
+    answer: lief
+    distractors:
+      - laufte
+      - gelaufen
+      - liefte
+    tr: Laufen düzensizdir; Präteritum biçimi lief'tir.
+    en: Laufen is irregular. Its simple past is lief.
+  - id: q39
+    skill: grammar
+    prompt: Nachdem die Gäste abgereist ___, putzten wir die Kabinen.
+    answer: waren
+    distractors:
+      - hatten
+      - wurden
+      - haben
+    tr: Önceki olay Plusquamperfekt ile anlatılır; abreisen sein alır.
+    en: The earlier event takes the past perfect, and abreisen uses sein.
+  - id: q40
+    skill: grammar
+    prompt: Bitte warten Sie so lange hier, ___ der Kapitän kommt.
+    answer: bis
+    distractors:
+      - seit
+      - nachdem
+      - als
+    tr: Bis, beklemenin ne zamana kadar süreceğini bildirir.
+    en: Bis gives the end point of the waiting.
+  - id: q41
+    skill: grammar
+    prompt: Wir nehmen die Wohnung, ___ die Miete ziemlich hoch ist.
+    answer: obwohl
+    distractors:
+      - deshalb
+      - trotz
+      - aber
+    tr: Fiili sonda olan karşıtlık cümlesi obwohl ile başlar.
+    en: A contrasting clause with the verb at the end starts with obwohl.
+  - id: q42
+    skill: grammar
+    prompt: Wenn ich jünger ___, würde ich auf einem Schiff arbeiten.
+    answer: wäre
+    distractors:
+      - hätte
+      - war
+      - sei
+    tr: Gerçek dışı koşulda sein fiili wäre olur.
+    en: In an unreal condition, sein becomes wäre.
+  - id: q43
+    skill: grammar
+    prompt: Dort sitzt der Gast, ___ ich gestern zum Bahnhof begleitet habe.
+    answer: den
+    distractors:
+      - der
+      - dem
+      - dessen
+    tr: Begleiten Akkusativ ister; eril ilgi zamiri den olur.
+    en: Begleiten takes the accusative, so the masculine relative pronoun is den.
+  - id: q44
+    skill: grammar
+    prompt: Sie ist eine Freundin, auf ___ ich mich immer verlassen kann.
+    answer: die
+    distractors:
+      - der
+      - sie
+      - denen
+    tr: Sich verlassen auf Akkusativ alır; dişil ilgi zamiri die'dir.
+    en: "Sich verlassen auf takes the accusative: auf die."
+  - id: q45
+    skill: grammar
+    prompt: Trotz ___ fand der Ausflug statt.
+    answer: des starken Regens
+    distractors:
+      - den starken Regen
+      - der starke Regen
+      - des starkem Regen
+    tr: "Trotz Genitiv alır: des starken Regens."
+    en: "Trotz takes the genitive: des starken Regens."
+  - id: q46
+    skill: grammar
+    prompt: Der Turm ___ Kirche ist über 500 Jahre alt.
+    answer: dieser
+    distractors:
+      - diese
+      - dieses
+      - diesem
+    tr: Dişil isimlerde Genitiv eki -er'dir.
+    en: The feminine genitive ending is -er.
+  - id: q47
+    skill: grammar
+    prompt: Ich spreche langsam, ___ mich alle Gäste verstehen.
+    answer: damit
+    distractors:
+      - um
+      - dafür
+      - deshalb
+    tr: Özneler farklı olduğunda amaç damit ile anlatılır.
+    en: With two different subjects, purpose is expressed with damit.
+  - id: q48
+    skill: grammar
+    prompt: Glas und Papier müssen immer ___.
+    answer: getrennt werden
+    distractors:
+      - trennen werden
+      - getrennt worden
+      - zu trennen werden
+    tr: "Modal fiille edilgen: Partizip II ve werden."
+    en: The passive with a modal verb is the participle plus werden.
+  - id: q49
+    skill: grammar
+    prompt: Der Speisesaal ist im letzten Winter renoviert ___.
+    answer: worden
+    distractors:
+      - geworden
+      - werden
+      - wurde
+    tr: Edilgenin Perfekt'inde geworden değil, worden kullanılır.
+    en: The perfect passive uses worden, not geworden.
+  - id: q50
+    skill: grammar
+    prompt: Die Polizei hat lange mit dem ___ gesprochen.
+    answer: Zeugen
+    distractors:
+      - Zeuge
+      - Zeuges
+      - Zeugem
+    tr: Zeuge yalın hâl dışında -n alır.
+    en: Zeuge is a weak noun and adds -n outside the nominative.
+  - id: q51
+    skill: grammar
+    prompt: Zum Frühstück gibt es Joghurt mit ___ Honig.
+    answer: türkischem
+    distractors:
+      - türkischen
+      - türkischer
+      - türkisches
+    tr: Artikel yoksa Dativ ekini sıfat alır; eril isimde -em.
+    en: With no article, the adjective carries the masculine dative ending -em.
+  - id: q52
+    skill: grammar
+    prompt: Je öfter du trainierst, desto ___.
+    answer: fitter wirst du
+    distractors:
+      - du wirst fitter
+      - fitter du wirst
+      - wirst du fitter
+    tr: Desto'dan sonra karşılaştırma sıfatı, ardından fiil gelir.
+    en: Desto is followed by the comparative and then the verb.
+  - id: q53
+    skill: grammar
+    prompt: Mein Mann isst ___ Fisch noch Fleisch.
+    answer: weder
+    distractors:
+      - entweder
+      - sowohl
+      - zwar
+    tr: '"Ne ... ne de" weder … noch ile söylenir.'
+    en: Weder … noch means neither … nor.
+  - id: q54
+    skill: grammar
+    prompt: Sie brauchen das Formular nur noch ___.
+    answer: zu unterschreiben
+    distractors:
+      - unterzuschreiben
+      - zu unterschrieben
+      - unterschreibt
+    tr: Nur brauchen, zu ve mastar alır; unterschreiben ayrılmaz.
+    en: Nur brauchen takes zu and the infinitive. Unterschreiben is inseparable.
+  - id: q55
+    skill: grammar
+    prompt: Er ist einfach gegangen, ___ sich zu verabschieden. Das war unhöflich.
+    answer: ohne
+    distractors:
+      - damit
+      - obwohl
+      - indem
+    tr: Ohne … zu, "-meden" anlamına gelir.
+    en: Ohne … zu means without doing something.
+  - id: q56
+    skill: grammar
+    prompt: Du musst nichts mehr tun. Die Tür ___ schon seit einer Stunde abgeschlossen.
+    answer: ist
+    distractors:
+      - hat
+      - wurde
+      - lässt
+    tr: Süren bir durum sein ve Partizip II ile anlatılır.
+    en: A resulting state is expressed with sein and the participle.
+  - id: q57
+    skill: grammar
+    prompt: Ich rufe dich sofort an, ___ das Schiff morgen im Hafen ist.
+    answer: sobald
+    distractors:
+      - seitdem
+      - als
+      - ob
+    tr: Sobald "-er -mez" demektir.
+    en: Sobald means as soon as.
+  - id: q58
+    skill: grammar
+    prompt: Man spart Wasser, ___ man die Pflanzen nur abends gießt.
+    answer: indem
+    distractors:
+      - dadurch
+      - deshalb
+      - um
+    tr: Indem bir işin hangi yolla yapıldığını bildirir.
+    en: Indem introduces the means of doing something.
+  - id: q59
+    skill: grammar
+    prompt: Das war das Schönste, ___ ich je gehört habe.
+    answer: was
+    distractors:
+      - wo
+      - dass
+      - wer
+    tr: İsimleşmiş üstünlük sıfatından sonra ilgi zamiri was olur.
+    en: After a superlative used as a noun, the relative pronoun is was.
+  - id: q60
+    skill: grammar
+    prompt: Ein ___ von mir wohnt seit Jahren in Linz.
+    answer: Verwandter
+    distractors:
+      - Verwandte
+      - Verwandten
+      - Verwandtem
+    tr: "İsimleşmiş sıfat, sıfat gibi çekimlenir: ein Verwandter."
+    en: "An adjective used as a noun keeps its ending: ein Verwandter."
+  - id: q61
+    skill: grammar
+    prompt: Bitte sei leise und weck das ___ Kind nicht.
+    answer: schlafende
+    distractors:
+      - geschlafene
+      - schlafend
+      - schlafendes
+    tr: Süren eylem Partizip I ile anlatılır; das'tan sonra -e alır.
+    en: An ongoing action takes the present participle, with -e after das.
+  - id: q62
+    skill: grammar
+    prompt: Als Vorspeise empfehle ich den ___ Lachs.
+    answer: geräucherten
+    distractors:
+      - räuchernden
+      - geräucherter
+      - geräuchert
+    tr: Yapılmış işlem Partizip II ile anlatılır; den'den sonra -en alır.
+    en: A completed process takes the past participle, with -en after den.
+  - id: q63
+    skill: grammar
+    prompt: Sie ist gestürzt und hat sich ___ Skifahren das Bein gebrochen.
+    answer: beim
+    distractors:
+      - zum
+      - ans
+      - fürs
+    tr: '"Bir şey yaparken" anlamı beim ve isimleşmiş mastarla verilir.'
+    en: Beim with an infinitive noun means while doing something.
+  - id: q64
+    skill: grammar
+    prompt: Bitte achten Sie ___, dass alle Gläser sauber sind.
+    answer: darauf
+    distractors:
+      - daran
+      - dafür
+      - worauf
+    tr: Achten auf yan cümleye darauf ile bağlanır.
+    en: Achten auf points to a following clause with darauf.
+  - id: q65
+    skill: grammar
+    prompt: Die beiden haben sich gestritten und sprechen nicht mehr ___.
+    answer: miteinander
+    distractors:
+      - gegenseitig
+      - einander
+      - aneinander
+    tr: Sprechen mit, karşılıklı anlamda miteinander olur.
+    en: Sprechen mit becomes miteinander for each other.
+  - id: q66
+    skill: grammar
+    prompt: Niemand öffnet die Tür. Die Gäste scheinen noch ___.
+    answer: zu schlafen
+    distractors:
+      - schlafen
+      - geschlafen
+      - zum Schlafen
+    tr: Scheinen, zu ve mastarla kullanılır.
+    en: Scheinen takes zu and the infinitive.
+  - id: q67
+    skill: vocabulary
+    prompt: Ein neues Auto kann ich mir nicht ___. Dafür verdiene ich zu wenig.
+    answer: leisten
+    distractors:
+      - lohnen
+      - spenden
+      - verzichten
+    tr: Sich etwas leisten, bir şeye parası yetmek demektir.
+    en: Sich etwas leisten means to afford something.
+  - id: q68
+    skill: vocabulary
+    prompt: Wir hatten auf der Autobahn eine ___ und mussten den Wagen abschleppen lassen.
+    answer: Panne
+    distractors:
+      - Pfanne
+      - Strecke
+      - Schleuse
+    tr: Panne araç arızası demektir.
+    en: A Panne is a breakdown.
+  - id: q69
+    skill: vocabulary
+    prompt: Wenn Sie ausziehen und nichts beschädigt ist, bekommen Sie die ___ zurück.
+    answer: Kaution
+    distractors:
+      - Ermäßigung
+      - Lieferung
+      - Lage
+    tr: "Taşınırken geri alınan para depozitodur: Kaution."
+    en: "The money that you get back when you move out is the deposit: Kaution."
+  - id: q70
+    skill: vocabulary
+    prompt: Mach die Musik leiser! Du musst auf deine Nachbarn ___ nehmen.
+    answer: Rücksicht
+    distractors:
+      - Aussicht
+      - Verständnis
+      - Geduld
+    tr: Rücksicht nehmen auf, birini düşünerek davranmak demektir.
+    en: Rücksicht nehmen auf means to show consideration for.
+  - id: q71
+    skill: vocabulary
+    prompt: Das Konzert muss leider ___, weil die Sängerin krank ist.
+    answer: ausfallen
+    distractors:
+      - stattfinden
+      - auftreten
+      - ablegen
+    tr: Ausfallen iptal olmak demektir.
+    en: Ausfallen means to be canceled.
+  - id: q72
+    skill: vocabulary
+    prompt: Wirf die Flasche nicht weg! Im Supermarkt bekommst du dafür 25 Cent ___ zurück.
+    answer: Pfand
+    distractors:
+      - Gehalt
+      - Miete
+      - Quittung
+    tr: Şişe depozitosuna Pfand denir.
+    en: The deposit on a bottle is Pfand.
+  - id: q73
+    skill: vocabulary
+    prompt: Mein Pass ist nur noch bis Ende März ___.
+    answer: gültig
+    distractors:
+      - üblich
+      - zuständig
+      - rechtzeitig
+    tr: Gültig geçerli demektir.
+    en: Gültig means valid.
+  - id: q74
+    skill: vocabulary
+    prompt: Für Reparaturen bin ich nicht ___. Bitte fragen Sie den Techniker.
+    answer: zuständig
+    distractors:
+      - zuverlässig
+      - selbstständig
+      - anstrengend
+    tr: Zuständig für, bir işten sorumlu ve yetkili demektir.
+    en: Zuständig für means responsible for.
+  - id: q75
+    skill: vocabulary
+    prompt: Am Anfang war die Nachtschicht schwer, aber jetzt habe ich mich daran ___.
+    answer: gewöhnt
+    distractors:
+      - gewohnt
+      - bemüht
+      - entschieden
+    tr: Sich gewöhnen an alışmak demektir; gewohnt, wohnen fiilindendir.
+    en: Sich gewöhnen an means to get used to. Gewohnt is from wohnen.
+  - id: q76
+    skill: vocabulary
+    prompt: Ich habe eine Allergie. ___ diese Soße Nüsse?
+    answer: Enthält
+    distractors:
+      - Verhält
+      - Unterhält
+      - Behält
+    tr: Enthalten içermek demektir.
+    en: Enthalten means to contain.
+  - id: q77
+    skill: vocabulary
+    prompt: "Der Weg zum Gipfel ist weit, aber er ___ sich: Die Aussicht ist wunderbar."
+    answer: lohnt
+    distractors:
+      - leistet
+      - lobt
+      - bewegt
+    tr: Sich lohnen, zahmetine değmek demektir.
+    en: Sich lohnen means to be worth it.
+  - id: q78
+    skill: vocabulary
+    prompt: Der Gast hat sich an der Rezeption über den Lärm ___.
+    answer: beschwert
+    distractors:
+      - beworben
+      - beschädigt
+      - beantragt
+    tr: Sich beschweren über, bir şeyden şikâyet etmek demektir.
+    en: Sich beschweren über means to complain about.
+  - id: q79
+    skill: vocabulary
+    prompt: Vergiss nicht, den Text zu ___, bevor du den Laptop ausschaltest. Sonst ist er weg.
+    answer: speichern
+    distractors:
+      - sparen
+      - löschen
+      - streichen
+    tr: Dosya kaydetmek speichern'dir; sparen para biriktirmektir.
+    en: Speichern is to save a file. Sparen is to save money.
+  - id: q80
+    skill: vocabulary
+    prompt: In den ersten drei Monaten, also in der ___, können beide Seiten schneller kündigen.
+    answer: Probezeit
+    distractors:
+      - Überstunde
+      - Übergabe
+      - Zukunft
+    tr: İşin ilk aylarındaki deneme süresine Probezeit denir.
+    en: The trial period of a job is the Probezeit.
+  - id: q81
+    skill: vocabulary
+    prompt: Die Ärztin hat mein Knie genau ___ und dann ein Röntgenbild gemacht.
+    answer: untersucht
+    distractors:
+      - unterstützt
+      - versucht
+      - überzeugt
+    tr: Untersuchen muayene etmek demektir.
+    en: Untersuchen means to examine.
+  - id: q82
+    skill: vocabulary
+    prompt: Ich habe den Namen unseres Stammgastes vergessen und bin ganz rot geworden. Das war mir so ___!
+    answer: peinlich
+    distractors:
+      - ehrlich
+      - wütend
+      - enttäuscht
+    tr: Peinlich utandırıcı demektir.
+    en: Peinlich means embarrassing.
+  - id: q83
+    skill: vocabulary
+    prompt: Es ___ hier nach Rauch. Brennt irgendwo etwas?
+    answer: riecht
+    distractors:
+      - atmet
+      - räuchert
+      - warnt
+    tr: Nach etwas riechen, bir şey kokmak demektir.
+    en: Nach etwas riechen means to smell of something.
+  - id: q84
+    skill: vocabulary
+    prompt: Als ___ zur Ente können Sie Reis oder Kartoffeln wählen.
+    answer: Beilage
+    distractors:
+      - Unterlage
+      - Ernährung
+      - Verpackung
+    tr: Ana yemeğin yanındaki garnitüre Beilage denir.
+    en: A side dish is a Beilage.
+  - id: q85
+    skill: vocabulary
+    prompt: "Alles wird teurer: Die Preise sind im letzten Jahr um fünf Prozent ___."
+    answer: gestiegen
+    distractors:
+      - gestürzt
+      - verlängert
+      - abgenommen
+    tr: Steigen yükselmek demektir.
+    en: Steigen means to rise.
+  - id: q86
+    skill: vocabulary
+    prompt: Wir hatten keine Karte dabei und haben uns im Wald ___. Erst nach Stunden fanden wir den Weg.
+    answer: verlaufen
+    distractors:
+      - verlassen
+      - vermieden
+      - verschwunden
+    tr: Sich verlaufen yolunu kaybetmek demektir.
+    en: Sich verlaufen means to get lost on foot.
+  - id: q87
+    skill: vocabulary
+    prompt: Dass die Deutschen keinen Humor haben, ist nur ein ___.
+    answer: Vorurteil
+    distractors:
+      - Vorsatz
+      - Vorhang
+      - Kompromiss
+    tr: Vorurteil ön yargı demektir.
+    en: A Vorurteil is a prejudice.
+  - id: q88
+    skill: vocabulary
+    prompt: Damit bin ich am Ende meines Vortrags. Vielen Dank für Ihre ___!
+    answer: Aufmerksamkeit
+    distractors:
+      - Verantwortung
+      - Gewohnheit
+      - Weiterbildung
+    tr: Sunum "Vielen Dank für Ihre Aufmerksamkeit" sözüyle bitirilir.
+    en: "A talk ends with thanks for the audience's attention: Aufmerksamkeit."
+  - id: q89
+    skill: vocabulary
+    prompt: Ich rufe morgen in der Praxis an, um einen Termin zu ___.
+    answer: vereinbaren
+    distractors:
+      - versprechen
+      - erstatten
+      - erziehen
+    tr: "Randevu almak: einen Termin vereinbaren."
+    en: Einen Termin vereinbaren means to make an appointment.
+  - id: q90
+    skill: vocabulary
+    prompt: Seit ich im Ausland arbeite, ___ ich meine Familie sehr. Ich habe oft Heimweh.
+    answer: vermisse
+    distractors:
+      - verpasse
+      - fehle
+      - verzichte
+    tr: Birini özlemek vermissen'dir; verpassen tren ya da fırsat kaçırmaktır.
+    en: Vermissen is to miss a person. Verpassen is to miss a train.
