@@ -21,8 +21,8 @@ words:
     image: fluent-emoji-flat:dolphin
   - id: w2
     text: turtle
-    tr: deniz kaplumbağası
-    en: A sea animal with four flat legs and a hard, round shell.
+    tr: kaplumbağa
+    en: An animal with a hard, round shell. Many kinds live in the sea.
     image: fluent-emoji-flat:turtle
   - id: w3
     text: mask

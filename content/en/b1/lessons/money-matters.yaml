@@ -104,8 +104,8 @@ grammar:
   examples:
     - text: The card won't work unless you activate it.
       tr: Kartı etkinleştirmezseniz çalışmaz.
-    - text: You can borrow fifty as long as you pay me back on Friday.
-      tr: Cuma günü geri ödemen şartıyla elli borç alabilirsin.
+    - text: You can borrow fifty dollars as long as you pay me back on Friday.
+      tr: Cuma günü geri ödemen şartıyla elli dolar borç alabilirsin.
     - text: Keep the receipt in case there's a problem.
       tr: Bir sorun çıkar diye fişi saklayın.
 exercises:
