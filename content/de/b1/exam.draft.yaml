@@ -126,9 +126,9 @@ questions:
     prompt: Wer wurde bei dem Unfall verletzt?
     answer: der Motorradfahrer
     distractors:
-      - der Fußgänger
-      - der Zeuge am Telefon
       - ein Autofahrer
+      - die Zeugin am Telefon
+      - der Fußgänger
     tr: Yayaya bir şey olmamış; motosiklet sürücüsü düşmüş ve kolunu oynatamıyor.
     en: The pedestrian is unhurt. The motorcyclist fell and cannot move his arm.
   - id: q13
@@ -371,13 +371,13 @@ questions:
       - indem es gegen den Drachen kämpfte
       - indem es dem Drachen die Krone gab
       - indem es den König holte
-    tr: Ejderhanın ayağındaki taşı çıkarmış; ejderha da uçup gitmiş.
-    en: She pulled a stone out of the dragon's foot, and it flew away.
+    tr: Ejderhanın ayağındaki taşı çıkarmış; ejderha da teşekkür edip gitmiş.
+    en: She pulled a stone out of the dragon's foot, and it thanked her and left.
   - id: q35
     skill: reading
     passage: Früher mussten bei uns an Bord immer die Neuen den Müll sortieren, was oft zu Streit führte. Eine Firma dafür zu bezahlen, war der Leitung zu teuer, und mehr Gehalt gab es auch nicht. Seitdem wir uns alle wöchentlich abwechseln, ist die Zusammenarbeit viel besser.
     prompt: Wie wurde der Streit in der Besatzung gelöst?
-    answer: Jeder übernimmt die Aufgabe einmal.
+    answer: Alle machen die Arbeit im Wechsel.
     distractors:
       - Die Neuen machen die Arbeit allein.
       - Eine Firma erledigt die Arbeit.
@@ -410,9 +410,9 @@ questions:
     prompt: Die Prinzessin öffnete die Tür und ___ in den Garten.
     answer: lief
     distractors:
-      - laufte
+      - liefen
+      - liefst
       - gelaufen
-      - liefte
     tr: Laufen düzensizdir; Präteritum biçimi lief'tir.
     en: Laufen is irregular. Its simple past is lief.
   - id: q39
@@ -532,7 +532,7 @@ questions:
     distractors:
       - Zeuge
       - Zeuges
-      - Zeugem
+      - Zeugin
     tr: Zeuge yalın hâl dışında -n alır.
     en: Zeuge is a weak noun and adds -n outside the nominative.
   - id: q51
