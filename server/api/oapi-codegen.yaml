@@ -8,4 +8,4 @@ compatibility:
 output-options:
   name-normalizer: ToCamelCaseWithInitialisms
   skip-prune: true
-  include-tags: [health, account]
+  include-tags: [catalog, content, progress, billing, health, account]

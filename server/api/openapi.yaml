@@ -349,6 +349,218 @@ paths:
             application/json:
               schema: { $ref: "#/components/schemas/Checkout" }
         default: { $ref: "#/components/responses/Error" }
+  /billing/webhook:
+    post:
+      operationId: receivePaymentEvent
+      tags: [billing]
+      description: |
+        Called by the payment provider with the Standard Webhooks headers `webhook-id`, `webhook-timestamp` and
+        `webhook-signature`. Errors: 401 `invalid_signature`, 404 `not_found`, 409 `price_mismatch` or `payment_conflict`.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: "#/components/schemas/PaymentEvent" }
+      responses:
+        "204": { description: "The event is recorded, or was already." }
+        default: { $ref: "#/components/responses/Error" }
+  /admin/entitlements:
+    post:
+      operationId: grantPlan
+      tags: [billing]
+      description: "Adds a free period. Errors: 404 `not_found`, 409 `payment_conflict`."
+      security: [admin: []]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: "#/components/schemas/GrantRequest" }
+      responses:
+        "200":
+          description: The grant.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/Grant" }
+        default: { $ref: "#/components/responses/Error" }
+  /admin/entitlements/{id}:
+    delete:
+      operationId: revokeGrant
+      tags: [billing]
+      description: "`id` is a `grantId`. Errors: 404 `not_found`."
+      security: [admin: []]
+      parameters: [$ref: "#/components/parameters/IdPath"]
+      responses:
+        "204": { description: The grant's unused time is removed. }
+        default: { $ref: "#/components/responses/Error" }
+  /admin/content:
+    get:
+      operationId: getContentManifest
+      tags: [content]
+      security: [admin: []]
+      responses:
+        "200":
+          description: The source hashes of everything published.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/ContentManifest" }
+        default: { $ref: "#/components/responses/Error" }
+  /admin/courses/{id}:
+    put:
+      operationId: importCourse
+      tags: [content]
+      description: "Publishes a course from its seed files, atomically, and retires the lessons that it no longer lists. Errors: 400 `invalid_content`, whose message has one `file:line: cause` line for each violation."
+      security: [admin: []]
+      x-max-body-bytes: 10485760
+      parameters: [$ref: "#/components/parameters/IdPath"]
+      requestBody:
+        required: true
+        content:
+          multipart/form-data:
+            schema:
+              type: object
+              required: [course, mediaNames]
+              properties:
+                course: { type: string, format: binary }
+                lessons: { type: array, items: { type: string, format: binary }, description: "Each is named `{name}.yaml`." }
+                pronunciation: { type: string, format: binary }
+                mediaNames: { $ref: "#/components/schemas/MediaNamesFile" }
+      responses:
+        "204": { description: Published. }
+        default: { $ref: "#/components/responses/Error" }
+    delete:
+      operationId: retireCourse
+      tags: [content]
+      security: [admin: []]
+      parameters: [$ref: "#/components/parameters/IdPath"]
+      responses:
+        "204": { description: Retired. Learners keep their history. }
+        default: { $ref: "#/components/responses/Error" }
+  /admin/banks/{id}:
+    put:
+      operationId: importBank
+      tags: [content]
+      description: "Publishes a question bank, such as `en-placement` or `de-a1-exam`. Errors: 400 `invalid_content`, whose message has one `file:line: cause` line for each violation."
+      security: [admin: []]
+      x-max-body-bytes: 10485760
+      parameters: [$ref: "#/components/parameters/IdPath"]
+      requestBody:
+        required: true
+        content:
+          multipart/form-data:
+            schema:
+              type: object
+              required: [bank, mediaNames]
+              properties:
+                bank: { type: string, format: binary }
+                pronunciation: { type: string, format: binary }
+                mediaNames: { $ref: "#/components/schemas/MediaNamesFile" }
+      responses:
+        "204": { description: Published. }
+        default: { $ref: "#/components/responses/Error" }
+    delete:
+      operationId: deleteBank
+      tags: [content]
+      security: [admin: []]
+      parameters: [$ref: "#/components/parameters/IdPath"]
+      responses:
+        "204": { description: Deleted. Attempts keep their questions. }
+        default: { $ref: "#/components/responses/Error" }
+  /admin/media:
+    post:
+      operationId: uploadMedia
+      tags: [content]
+      description: "A file is at most 10 MB of MP3, M4A, WAV, WebP, PNG or JPEG, judged by its bytes. Errors: 415 `unsupported_media_type`."
+      security: [admin: []]
+      x-max-body-bytes: 11534336
+      requestBody:
+        required: true
+        content:
+          multipart/form-data:
+            schema:
+              type: object
+              required: [files]
+              properties:
+                files: { type: array, items: { type: string, format: binary } }
+      responses:
+        "200":
+          description: The names of the stored files.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/MediaNameList" }
+        default: { $ref: "#/components/responses/Error" }
+  /admin/media/missing:
+    post:
+      operationId: listMissingMedia
+      tags: [content]
+      security: [admin: []]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: "#/components/schemas/MediaNameList" }
+      responses:
+        "200":
+          description: The given names that the server lacks.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/MediaNameList" }
+        default: { $ref: "#/components/responses/Error" }
+  /admin/items/{id}/{mediaKind}:
+    put:
+      operationId: setItemMedia
+      tags: [content]
+      description: "Replaces an item's rendered audio, for as long as its text stays the same, or a word's picture. Errors: 415 `unsupported_media_type`."
+      security: [admin: []]
+      x-max-body-bytes: 11534336
+      parameters:
+        - $ref: "#/components/parameters/IdPath"
+        - { name: mediaKind, in: path, required: true, schema: { $ref: "#/components/schemas/MediaKind" } }
+      requestBody:
+        required: true
+        content:
+          multipart/form-data:
+            schema:
+              type: object
+              required: [file]
+              properties:
+                file: { type: string, format: binary }
+      responses:
+        "200":
+          description: The item.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/Item" }
+        default: { $ref: "#/components/responses/Error" }
+    delete:
+      operationId: resetItemMedia
+      tags: [content]
+      security: [admin: []]
+      parameters:
+        - $ref: "#/components/parameters/IdPath"
+        - { name: mediaKind, in: path, required: true, schema: { $ref: "#/components/schemas/MediaKind" } }
+      responses:
+        "200":
+          description: The item with the audio or picture of its seed file.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/Item" }
+        default: { $ref: "#/components/responses/Error" }
+  /admin/audio:
+    get:
+      operationId: listItemAudio
+      tags: [content]
+      security: [admin: []]
+      parameters:
+        - { name: courseId, in: query, schema: { type: string, maxLength: 200 } }
+        - { name: status, in: query, schema: { $ref: "#/components/schemas/AudioStatus" } }
+      responses:
+        "200":
+          description: The published items that have audio.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/ItemAudioList" }
+        default: { $ref: "#/components/responses/Error" }
 components:
   securitySchemes:
     session:
@@ -613,6 +825,42 @@ components:
         acceptedAnswers: { type: array, items: { type: string } }
         audioText: { type: string }
         instruction: { $ref: "#/components/schemas/LocalizedText" }
+    ContentManifest:
+      type: object
+      required: [courses, banks]
+      properties:
+        courses: { type: object, additionalProperties: { $ref: "#/components/schemas/CourseManifest" } }
+        banks: { type: object, additionalProperties: { type: string }, description: The source hash of each bank id. }
+    CourseManifest:
+      type: object
+      required: [sourceHash, lessons]
+      properties:
+        sourceHash: { type: string, description: Covers the course and its lessons. }
+        lessons: { type: object, additionalProperties: { type: string }, description: The source hash of each lesson id. }
+    MediaKind: { type: string, enum: [audio, image] }
+    MediaNameList:
+      type: object
+      required: [names]
+      properties:
+        names: { type: array, items: { type: string }, description: "Each is `{sha256}.{extension}`." }
+    MediaNamesFile:
+      description: A JSON object from each media path in the content directory to the name of the uploaded file.
+      type: string
+      format: binary
+    AudioStatus: { type: string, enum: [missing, rendered, recorded], description: "`missing` means that the server lacks the file." }
+    ItemAudio:
+      type: object
+      required: [itemId, text, audioUrl, status]
+      properties:
+        itemId: { type: string }
+        text: { type: string }
+        audioUrl: { type: string }
+        status: { $ref: "#/components/schemas/AudioStatus" }
+    ItemAudioList:
+      type: object
+      required: [items]
+      properties:
+        items: { type: array, items: { $ref: "#/components/schemas/ItemAudio" } }
     SyncRequest:
       type: object
       required: [sentAt, localDate, events]
@@ -843,7 +1091,36 @@ components:
         id: { type: string }
         url: { type: string }
         returnUrl: { type: string, description: "`gangway://checkout`. The provider adds `?status=completed`, `canceled` or `failed`." }
+    PaymentStatus:
+      description: "`failed` is a declined or abandoned checkout. `canceled` is a paid plan that still runs to its end."
+      type: string
+      enum: [paid, failed, past_due, canceled, refunded]
+    PaymentEvent:
+      type: object
+      required: [checkoutId, paymentId, status, priceMinorUnits, currency, occurredAt]
+      properties:
+        checkoutId: { type: string, maxLength: 200 }
+        paymentId: { type: string, pattern: "^[!-~]{1,200}$", description: The provider's id of the payment. }
+        status: { $ref: "#/components/schemas/PaymentStatus" }
+        priceMinorUnits: { type: integer }
+        currency: { type: string }
+        occurredAt: { type: string, format: date-time }
+    GrantRequest:
+      type: object
+      required: [email, tier, planMonths]
+      properties:
+        email: { type: string, maxLength: 320 }
+        tier: { $ref: "#/components/schemas/PaidTier" }
+        planMonths: { $ref: "#/components/schemas/PlanMonths" }
+        grantId: { type: string, pattern: '^[\w-]{1,100}$', description: Makes a repeated request add nothing. }
+    Grant:
+      type: object
+      required: [grantId, entitlement]
+      properties:
+        grantId: { type: string }
+        entitlement: { $ref: "#/components/schemas/Entitlement" }
     Entitlement:
+      description: After the last period `tier` is `free`, `status` is `expired` and `periodEnd` is in the past.
       type: object
       required: [tier, planMonths, status, periodEnd, providerSubscriptionId, upcomingPeriods]
       properties:

@@ -57,9 +57,9 @@ CREATE TABLE items (
     is_recording   boolean NOT NULL DEFAULT false,
     -- The API's Item as the seed file defines it.
     source         jsonb NOT NULL,
-    -- An editor's uploads, each with the text that it was made for.
-    audio_upload   jsonb,
-    image_upload   jsonb,
+    -- An editor's uploads. The recording holds its URL and the text that it speaks.
+    recording      jsonb,
+    picture_url    text,
     -- The content revision that last changed the row.
     revision       bigint NOT NULL,
     is_retired     boolean NOT NULL DEFAULT false

@@ -32,6 +32,10 @@ func newRootCommand() *cli.Command {
 		Commands: []*cli.Command{
 			newValidateCommand(),
 			newRenderAudioCommand(),
+			newPublishCommand(),
+			newUploadCommand(),
+			newResetMediaCommand(),
+			newListAudioCommand(),
 		},
 	}
 }

@@ -9,10 +9,15 @@ import (
 	"gorm.io/gorm"
 
 	"gangway/internal/account"
+	"gangway/internal/billing"
+	"gangway/internal/catalog"
 	"gangway/internal/clock"
 	"gangway/internal/config"
 	"gangway/internal/httpapi"
+	"gangway/internal/jobs"
 	"gangway/internal/mail"
+	"gangway/internal/media"
+	"gangway/internal/progress"
 	"gangway/internal/ratelimit"
 	"gangway/internal/realtime"
 )
@@ -31,10 +36,16 @@ type App struct {
 	*httpapi.Server
 	// Handler is what Serve serves. An entry point may wrap it first.
 	Handler http.Handler
+
+	jobRunner *jobs.Runner
 }
 
 // New builds an instance on a migrated database.
 func New(config config.Config, deps Dependencies) (*App, error) {
+	mediaStore, err := media.NewStore(config.MediaDirectory)
+	if err != nil {
+		return nil, err
+	}
 	hub := realtime.NewHub(deps.DB, config.DatabaseURL, deps.Logger)
 	server := &httpapi.Server{
 		Config:        config,
@@ -44,6 +55,7 @@ func New(config config.Config, deps Dependencies) (*App, error) {
 		Hub:           hub,
 		SignInLimiter: ratelimit.New(deps.Clock, config.SignInsPerHour, time.Hour),
 	}
+	server.Catalog = catalog.NewService(deps.DB, mediaStore)
 	server.Accounts = &account.Service{
 		DB:              deps.DB,
 		Clock:           deps.Clock,
@@ -52,10 +64,19 @@ func New(config config.Config, deps Dependencies) (*App, error) {
 		Hub:             hub,
 		Secret:          []byte(config.JWTSecret),
 	}
+	server.Progress = progress.NewService(deps.DB, deps.Clock, hub)
+	server.Billing = &billing.Service{DB: deps.DB, Clock: deps.Clock, Hub: hub, Config: config.Billing}
 
+	jobRunner, err := jobs.NewRunner(config.RedisURL, config.JobInterval, deps.Logger, map[string]jobs.Job{
+		"accounts:purge_expired": server.Accounts.PurgeExpired,
+		"plans:expire":           server.Billing.ExpirePeriods,
+	})
+	if err != nil {
+		return nil, err
+	}
 	handler, err := server.NewHandler()
 	if err != nil {
 		return nil, err
 	}
-	return &App{Server: server, Handler: handler}, nil
+	return &App{Server: server, Handler: handler, jobRunner: jobRunner}, nil
 }

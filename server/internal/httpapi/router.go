@@ -33,6 +33,7 @@ func (s *Server) NewHandler() (http.Handler, error) {
 	router.NoMethod(func(c *gin.Context) { abort(c, errMethodNotAllowed) })
 
 	router.GET("/ws", s.serveWebSocket)
+	router.Match([]string{http.MethodGet, http.MethodHead}, "/media/:name", s.serveMedia)
 
 	api.RegisterHandlersWithOptions(router.Group("", s.enforceContract()), s, api.GinServerOptions{
 		ErrorHandler: func(c *gin.Context, err error, _ int) { abort(c, apperror.ErrInvalidRequest.WithMessage(err.Error())) },

@@ -8,8 +8,11 @@ import (
 	"gorm.io/gorm"
 
 	"gangway/internal/account"
+	"gangway/internal/billing"
+	"gangway/internal/catalog"
 	"gangway/internal/clock"
 	"gangway/internal/config"
+	"gangway/internal/progress"
 	"gangway/internal/ratelimit"
 	"gangway/internal/realtime"
 )
@@ -24,4 +27,7 @@ type Server struct {
 	SignInLimiter *ratelimit.Limiter
 
 	Accounts *account.Service
+	Catalog  *catalog.Service
+	Progress *progress.Service
+	Billing  *billing.Service
 }

@@ -56,6 +56,18 @@ func ListBankKeys(language string) []BankKey {
 	return keys
 }
 
+// ParseBankID is the inverse of BankKey.ID.
+func ParseBankID(id string) (key BankKey, isKnown bool) {
+	for _, language := range Languages {
+		for _, key := range ListBankKeys(language) {
+			if key.ID() == id {
+				return key, true
+			}
+		}
+	}
+	return BankKey{}, false
+}
+
 // ID returns the bank's stable identifier, such as "en-a1-exam" or "de-placement".
 func (key BankKey) ID() string {
 	return strings.ReplaceAll(strings.TrimSuffix(key.Path(), ".yaml"), "/", "-")

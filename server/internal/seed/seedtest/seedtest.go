@@ -12,6 +12,7 @@ import (
 	"hash/crc32"
 	"maps"
 	"os"
+	"slices"
 	"strings"
 	"sync"
 	"testing/fstest"
@@ -78,6 +79,19 @@ func NewFS() fstest.MapFS {
 	return maps.Clone(getSharedFS())
 }
 
+// NewSubsetFS is NewFS with only the seed files whose path starts with one of prefixes, such as
+// "en/bar" or "de/placement". It imports in a fraction of the time.
+func NewSubsetFS(prefixes ...string) fstest.MapFS {
+	directory := fstest.MapFS{}
+	for path, file := range getSharedFS() {
+		if slices.ContainsFunc(prefixes, func(prefix string) bool { return strings.HasPrefix(path, prefix) }) {
+			directory[path] = file
+		}
+	}
+	AddMedia(directory)
+	return directory
+}
+
 // WriteContent writes the fixture to directory.
 func WriteContent(directory string) error {
 	return os.CopyFS(directory, getSharedFS())
@@ -113,7 +127,7 @@ var getSharedFS = sync.OnceValue(func() fstest.MapFS {
 			directory[key.Path()] = renderFile("bank", listQuestions(key))
 		}
 	}
-	addMedia(directory)
+	AddMedia(directory)
 	return directory
 })
 
@@ -137,7 +151,8 @@ func listQuestions(key seed.BankKey) []seed.Question {
 	return questions
 }
 
-func addMedia(directory fstest.MapFS) {
+// AddMedia adds a file for each clip and picture of directory, whose seed files must be valid.
+func AddMedia(directory fstest.MapFS) {
 	content, errs := seed.Load(directory)
 	if len(errs) > 0 {
 		panic(errs)

@@ -1,0 +1,151 @@
+package catalog
+
+import (
+	"context"
+	"database/sql"
+	"fmt"
+	"slices"
+
+	"gorm.io/gorm"
+
+	"gangway/api"
+	"gangway/internal/access"
+	"gangway/internal/seed"
+)
+
+// Lesson is a published lesson, ready to send.
+type Lesson struct {
+	Access access.Lesson
+	Body   GzipJSON
+}
+
+// CourseList is the catalog of one study language, ready to send.
+type CourseList struct {
+	Version string
+	Body    GzipJSON
+}
+
+// GetLesson returns apperror.ErrNotFound for an unknown or retired lesson. revision is the content
+// revision that the caller has just read.
+func (s *Service) GetLesson(ctx context.Context, revision int64, lessonID string) (*Lesson, error) {
+	return getOrLoad(&s.getCache(revision).lessons, lessonID, func() (*Lesson, error) {
+		var row struct {
+			access.Lesson
+			GzipBody []byte
+		}
+		err := requireAffectedRow(s.db.WithContext(ctx).Raw(`
+			SELECT gzip_body, free_tier, study_lang, track, position, level
+			FROM lessons JOIN courses ON courses.id = course_id
+			WHERE lessons.id = ? AND NOT lessons.is_retired`, lessonID).Scan(&row))
+		if err != nil {
+			return nil, fmt.Errorf("read lesson: %w", err)
+		}
+		return &Lesson{Access: row.Lesson, Body: row.GzipBody}, nil
+	})
+}
+
+// GetCourseList returns the published courses of studyLang. revision is as in GetLesson.
+func (s *Service) GetCourseList(ctx context.Context, revision int64, studyLang api.StudyLang) (*CourseList, error) {
+	return getOrLoad(&s.getCache(revision).courseLists, string(studyLang), func() (*CourseList, error) {
+		var courses []api.Course
+		err := s.readSnapshot(ctx, func(tx *gorm.DB) (err error) {
+			courses, err = listCourses(tx, studyLang)
+			return err
+		})
+		if err != nil {
+			return nil, fmt.Errorf("list courses of %s: %w", studyLang, err)
+		}
+		body := encodeJSON(map[string]any{"courses": courses})
+		return &CourseList{Version: computeShortHash(body), Body: compressJSON(body)}, nil
+	})
+}
+
+// GetManifest returns the source hashes of everything published.
+func (s *Service) GetManifest(ctx context.Context) (api.ContentManifest, error) {
+	var courses []courseRow
+	var lessons []lessonRow
+	var banks []bankRow
+	err := s.readSnapshot(ctx, func(tx *gorm.DB) error {
+		if err := tx.Find(&courses, "NOT is_retired").Error; err != nil {
+			return err
+		}
+		if err := tx.Select("id", "course_id", "source_hash").Find(&lessons, "NOT is_retired").Error; err != nil {
+			return err
+		}
+		return tx.Select("id", "source_hash").Find(&banks).Error
+	})
+	if err != nil {
+		return api.ContentManifest{}, fmt.Errorf("read content manifest: %w", err)
+	}
+	manifest := api.ContentManifest{Courses: map[string]api.CourseManifest{}, Banks: map[string]string{}}
+	for _, course := range courses {
+		manifest.Courses[course.ID] = api.CourseManifest{SourceHash: course.SourceHash, Lessons: map[string]string{}}
+	}
+	for _, lesson := range lessons {
+		manifest.Courses[lesson.CourseID].Lessons[lesson.ID] = lesson.SourceHash
+	}
+	for _, bank := range banks {
+		manifest.Banks[bank.ID] = bank.SourceHash
+	}
+	return manifest, nil
+}
+
+// readSnapshot keeps an import that commits between two queries of read out of both.
+func (s *Service) readSnapshot(ctx context.Context, read func(tx *gorm.DB) error) error {
+	return s.db.WithContext(ctx).Transaction(read, &sql.TxOptions{Isolation: sql.LevelRepeatableRead, ReadOnly: true})
+}
+
+func listCourses(tx *gorm.DB, studyLang api.StudyLang) ([]api.Course, error) {
+	var rows []courseRow
+	if err := tx.Order("sort_order, id").Find(&rows, "study_lang = ? AND NOT is_retired", studyLang).Error; err != nil {
+		return nil, err
+	}
+	var bankIDs []string
+	if err := tx.Model(&bankRow{}).Pluck("id", &bankIDs).Error; err != nil {
+		return nil, err
+	}
+	lessonsByCourseID, err := listLessonSummaries(tx, studyLang)
+	if err != nil {
+		return nil, err
+	}
+	courses := make([]api.Course, len(rows))
+	for index, row := range rows {
+		hasExam := row.Level != nil &&
+			slices.Contains(bankIDs, seed.BankKey{Language: string(studyLang), Kind: seed.BankExam, Level: *row.Level}.ID())
+		courses[index] = api.Course{
+			ID:            row.ID,
+			StudyLang:     row.StudyLang,
+			Kind:          row.Kind,
+			Track:         row.Track,
+			Position:      row.Position,
+			Level:         row.Level,
+			Title:         row.Title,
+			TitleTr:       row.TitleTr,
+			TitleEn:       row.TitleEn,
+			DescriptionTr: row.DescriptionTr,
+			DescriptionEn: row.DescriptionEn,
+			ImageURL:      row.ImageURL,
+			Order:         row.SortOrder,
+			HasExam:       hasExam,
+			Lessons:       lessonsByCourseID[row.ID],
+		}
+	}
+	return courses, nil
+}
+
+func listLessonSummaries(tx *gorm.DB, studyLang api.StudyLang) (map[string][]api.LessonSummary, error) {
+	var rows []struct {
+		Header    api.LessonSummary `gorm:"serializer:json"`
+		PackBytes int
+	}
+	err := tx.Raw(`
+		SELECT header, pack_bytes FROM lessons JOIN courses ON courses.id = course_id
+		WHERE study_lang = ? AND NOT lessons.is_retired ORDER BY lessons.sort_order`, studyLang).Scan(&rows).Error
+	summariesByCourseID := map[string][]api.LessonSummary{}
+	for _, row := range rows {
+		summary := row.Header
+		summary.PackBytes = &row.PackBytes
+		summariesByCourseID[summary.CourseID] = append(summariesByCourseID[summary.CourseID], summary)
+	}
+	return summariesByCourseID, err
+}

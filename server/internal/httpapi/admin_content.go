@@ -1,0 +1,102 @@
+package httpapi
+
+import (
+	"encoding/json"
+	"io/fs"
+	"slices"
+	"strings"
+
+	"github.com/gin-gonic/gin"
+
+	"gangway/internal/apperror"
+	"gangway/internal/catalog"
+	"gangway/internal/seed"
+)
+
+// GetContentManifest handles GET /admin/content.
+func (s *Server) GetContentManifest(c *gin.Context) {
+	manifest, err := s.Catalog.GetManifest(c.Request.Context())
+	respond(c, manifest, err)
+}
+
+// ImportCourse handles PUT /admin/courses/{id}.
+func (s *Server) ImportCourse(c *gin.Context, id string) {
+	language, courseName, _ := strings.Cut(id, "-")
+	if !slices.Contains(seed.Languages, language) {
+		abort(c, apperror.NewInvalidField("id", "must start with en- or de-"))
+		return
+	}
+	upload, ok := bindSeedUpload(c, language, "course", seed.CoursePath(language, courseName))
+	if !ok {
+		return
+	}
+	for _, file := range upload.form["lessons"] {
+		upload.dataByPath[seed.LessonPath(language, courseName, strings.TrimSuffix(file.name, ".yaml"))] = file.data
+	}
+	course, err := seed.LoadCourse(upload.readFile, language, courseName)
+	if err != nil {
+		abort(c, catalog.ErrInvalidContent.WithMessage(err.Error()))
+		return
+	}
+	respondNoContent(c, s.Catalog.ImportCourse(c.Request.Context(), course, upload.mediaNames))
+}
+
+// RetireCourse handles DELETE /admin/courses/{id}.
+func (s *Server) RetireCourse(c *gin.Context, id string) {
+	respondNoContent(c, s.Catalog.RetireCourse(c.Request.Context(), id))
+}
+
+// ImportBank handles PUT /admin/banks/{id}.
+func (s *Server) ImportBank(c *gin.Context, id string) {
+	key, isKnown := seed.ParseBankID(id)
+	if !isKnown {
+		abort(c, apperror.NewInvalidField("id", "must be a bank id such as en-placement, en-screening or de-a1-exam"))
+		return
+	}
+	upload, ok := bindSeedUpload(c, key.Language, "bank", key.Path())
+	if !ok {
+		return
+	}
+	bank, err := seed.LoadBank(upload.readFile, key)
+	if err != nil {
+		abort(c, catalog.ErrInvalidContent.WithMessage(err.Error()))
+		return
+	}
+	respondNoContent(c, s.Catalog.ImportBank(c.Request.Context(), bank, upload.mediaNames))
+}
+
+// DeleteBank handles DELETE /admin/banks/{id}.
+func (s *Server) DeleteBank(c *gin.Context, id string) {
+	respondNoContent(c, s.Catalog.DeleteBank(c.Request.Context(), id))
+}
+
+// seedUpload presents an import request to the seed loader as a content directory.
+type seedUpload struct {
+	form       formFiles
+	dataByPath map[string][]byte
+	mediaNames catalog.MediaNames
+}
+
+// bindSeedUpload puts the file of field at path. If ok is false, the request is aborted.
+func bindSeedUpload(c *gin.Context, language, field, path string) (upload seedUpload, ok bool) {
+	if upload.form, ok = bindFormFiles(c, field, "mediaNames"); !ok {
+		return upload, false
+	}
+	if err := json.Unmarshal(upload.form["mediaNames"][0].data, &upload.mediaNames); err != nil {
+		abort(c, apperror.NewInvalidField("mediaNames", "must be a JSON object of strings"))
+		return upload, false
+	}
+	upload.dataByPath = map[string][]byte{path: upload.form[field][0].data}
+	for _, file := range upload.form["pronunciation"] {
+		upload.dataByPath[seed.PronunciationPath(language)] = file.data
+	}
+	return upload, true
+}
+
+func (upload seedUpload) readFile(path string) ([]byte, error) {
+	data, isUploaded := upload.dataByPath[path]
+	if !isUploaded {
+		return nil, fs.ErrNotExist
+	}
+	return data, nil
+}

@@ -1,0 +1,79 @@
+package httpapi
+
+import (
+	"crypto/sha256"
+	"fmt"
+	"net/http"
+	"strings"
+
+	"github.com/gin-gonic/gin"
+
+	"gangway/api"
+	"gangway/internal/access"
+	"gangway/internal/catalog"
+)
+
+// ListCourses handles GET /courses.
+func (s *Server) ListCourses(c *gin.Context, params api.ListCoursesParams) {
+	list, err := s.Catalog.GetCourseList(c.Request.Context(), getSession(c).ContentRevision, params.StudyLang)
+	if err != nil {
+		abort(c, err)
+		return
+	}
+	// The tag is weak because it covers the compressed and the plain body.
+	c.Header("ETag", `W/"`+list.Version+`"`)
+	if params.IfNoneMatch != nil && strings.Contains(*params.IfNoneMatch, list.Version) {
+		c.Status(http.StatusNotModified)
+		return
+	}
+	respondGzipJSON(c, list.Body)
+}
+
+// GetLesson handles GET /lessons/{id}.
+func (s *Server) GetLesson(c *gin.Context, id string) {
+	if lesson, ok := s.openLesson(c, id); ok {
+		respondGzipJSON(c, lesson.Body)
+	}
+}
+
+// GetLessonPack handles GET /lessons/{id}/pack.
+func (s *Server) GetLessonPack(c *gin.Context, id string) {
+	lesson, ok := s.openLesson(c, id)
+	if !ok {
+		return
+	}
+	pack, err := s.Catalog.BuildPack(lesson)
+	if err != nil {
+		abort(c, err)
+		return
+	}
+	c.Header("X-Content-SHA256", fmt.Sprintf("%x", sha256.Sum256(pack)))
+	c.Data(http.StatusOK, "application/zip", pack)
+}
+
+// openLesson applies the access rule. If ok is false, the request is aborted.
+func (s *Server) openLesson(c *gin.Context, id string) (lesson *catalog.Lesson, ok bool) {
+	lesson, err := s.Catalog.GetLesson(c.Request.Context(), getSession(c).ContentRevision, id)
+	if err == nil && !getUser(c).CanOpenLesson(lesson.Access, s.Clock.Now()) {
+		err = access.ErrPlanRequired
+	}
+	if err != nil {
+		abort(c, err)
+	}
+	return lesson, err == nil
+}
+
+func respondGzipJSON(c *gin.Context, body catalog.GzipJSON) {
+	const contentType = "application/json; charset=utf-8"
+	if strings.Contains(c.GetHeader("Accept-Encoding"), "gzip") {
+		c.Header("Content-Encoding", "gzip")
+		c.Data(http.StatusOK, contentType, body)
+		return
+	}
+	plainBody, err := body.Decompress()
+	if err != nil {
+		abort(c, err)
+		return
+	}
+	c.Data(http.StatusOK, contentType, plainBody)
+}

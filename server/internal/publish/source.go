@@ -1,0 +1,64 @@
+// Package publish brings a server's content in line with a content directory, sending only what differs.
+package publish
+
+import (
+	"fmt"
+	"io/fs"
+	"runtime"
+	"sync"
+
+	"golang.org/x/sync/errgroup"
+
+	"gangway/internal/catalog"
+	"gangway/internal/media"
+	"gangway/internal/seed"
+)
+
+// Source is a content directory whose published part is structurally valid and has all its media.
+type Source struct {
+	content    *seed.Content
+	directory  fs.FS
+	mediaNames catalog.MediaNames
+}
+
+// LoadSource reads the seed files and hashes their media. Violated rules give a seed.ErrorList.
+func LoadSource(directory fs.FS) (*Source, error) {
+	content, errs := seed.Load(directory)
+	if errs = append(errs, seed.CheckAssets(content, directory)...); len(errs) > 0 {
+		return nil, errs.Err()
+	}
+	source := &Source{content: content, directory: directory, mediaNames: catalog.MediaNames{}}
+	return source, source.hashMedia()
+}
+
+func (source *Source) hashMedia() error {
+	assetPaths := map[string]bool{}
+	for _, asset := range source.content.ListAssets() {
+		assetPaths[asset.Path] = true
+	}
+	var mutex sync.Mutex
+	var group errgroup.Group
+	group.SetLimit(runtime.GOMAXPROCS(0))
+	for assetPath := range assetPaths {
+		group.Go(func() error {
+			file, err := source.readMedia(assetPath)
+			mutex.Lock()
+			defer mutex.Unlock()
+			source.mediaNames[assetPath] = file.Name
+			return err
+		})
+	}
+	return group.Wait()
+}
+
+func (source *Source) readMedia(assetPath string) (media.File, error) {
+	data, err := fs.ReadFile(source.directory, assetPath)
+	if err != nil {
+		return media.File{}, err
+	}
+	file, err := media.NewFile(data)
+	if err != nil {
+		return media.File{}, fmt.Errorf("%s: %w", assetPath, err)
+	}
+	return file, nil
+}
