@@ -21,6 +21,7 @@ words:
     text: das Hochwasser
     tr: suların yükselmesi, taşkın
     en: high water, flood
+    image: illustrations:flood
   - id: w2
     text: die Schleuse
     plural: die Schleusen

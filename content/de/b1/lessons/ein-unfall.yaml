@@ -109,8 +109,8 @@ grammar:
     text: Die n-Deklination
     tr: -n alan eril isimler
     en: Weak masculine nouns
-  tr: Bazı eril isimler Nominativ dışındaki bütün hâllerde -n ya da -en alır. Bunların başında -e ile biten kişi adları (Kollege, Junge, Zeuge) ile -ist, -ent, -ant ile bitenler gelir. Herr, Mensch, Nachbar ve Name de bu gruptadır. Bu ek çoğul gibi görünür; tekil olduğunu artikelden anlarsınız.
-  en: Some masculine nouns add -n or -en in every case except the nominative. They include words for people that end in -e (Kollege, Junge, Zeuge) or in -ist, -ent or -ant. Herr, Mensch, Nachbar and Name also belong here. The ending looks like a plural, so check the article.
+  tr: "Bazı eril isimler tekil Nominativ dışındaki bütün hâllerde -n ya da -en alır. Bunların başında -e ile biten kişi adları (Kollege, Junge, Zeuge) ile -ist, -ent, -ant ile bitenler gelir. Herr, Mensch, Nachbar ve Name (Genitiv: des Namens) de bu gruptadır. Bu ek çoğul gibi görünür; tekil olduğunu artikelden anlarsınız."
+  en: "Some masculine nouns add -n or -en in every form except the nominative singular. They include words for people that end in -e (Kollege, Junge, Zeuge) or in -ist, -ent or -ant. Herr, Mensch, Nachbar and Name (genitive: des Namens) also belong here. The ending looks like a plural, so check the article."
   examples:
     - text: Der Student fragt den Polizisten.
       tr: Öğrenci polise soruyor.

@@ -38,6 +38,7 @@ words:
     plural: die Denkmäler
     tr: anıt
     en: monument
+    image: illustrations:monument
   - id: w5
     text: die Moschee
     plural: die Moscheen

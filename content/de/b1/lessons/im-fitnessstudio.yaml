@@ -177,3 +177,5 @@ exercises:
     answer: je mehr du trainierst desto stärker wirst du
     tr: Ne kadar çok antrenman yaparsan o kadar güçlenirsin.
     en: The more you train, the stronger you get.
+    acceptedAnswers:
+      - du wirst desto stärker je mehr du trainierst

@@ -180,3 +180,5 @@ exercises:
     answer: was würdest du an meiner Stelle tun
     tr: Benim yerimde olsan ne yapardın?
     en: What would you do in my place?
+    acceptedAnswers:
+      - was würdest du tun an meiner Stelle
