@@ -48,6 +48,7 @@ CREATE TABLE sessions (
     expires_at timestamptz NOT NULL
 );
 CREATE INDEX sessions_user_id_idx ON sessions (user_id);
+CREATE INDEX sessions_expires_at_idx ON sessions (expires_at);
 
 CREATE TABLE sign_in_codes (
     id            bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY,

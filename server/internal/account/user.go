@@ -45,6 +45,7 @@ type User struct {
 	ContentRevision int64
 
 	PlanSchedule entitlement.Schedule `gorm:"serializer:json"`
+	PeriodEndsAt *time.Time
 }
 
 // LockUser loads a user and locks the row until tx ends. Every transaction that writes a user's

@@ -4,6 +4,7 @@ import (
 	"errors"
 	"fmt"
 
+	standardwebhooks "github.com/standard-webhooks/standard-webhooks/libraries/go"
 	"golang.org/x/text/currency"
 )
 
@@ -25,6 +26,9 @@ func (b Billing) validate() error {
 		validateSecret("BILLING_WEBHOOK_SECRET", b.WebhookSecret),
 		validatePrices("BILLING_PREMIUM_PRICES", b.PremiumPrices),
 		validatePrices("BILLING_GOLD_PRICES", b.GoldPrices),
+	}
+	if _, err := standardwebhooks.NewWebhook(b.WebhookSecret); err != nil {
+		errs = append(errs, errors.New("BILLING_WEBHOOK_SECRET must be Base64, with an optional whsec_ prefix"))
 	}
 	if unit, err := currency.ParseISO(b.Currency); err != nil || unit.String() != b.Currency {
 		errs = append(errs, fmt.Errorf("BILLING_CURRENCY must be an ISO 4217 code such as EUR, got %q", b.Currency))

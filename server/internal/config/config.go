@@ -9,6 +9,7 @@ import (
 	"net/netip"
 	"net/url"
 	"strings"
+	"time"
 
 	"github.com/caarlos0/env/v11"
 )
@@ -17,21 +18,22 @@ const minSecretLength = 32
 
 // Config is documented in docs/deployment.md.
 type Config struct {
-	ListenHost             string     `env:"LISTEN_HOST"`
-	Port                   uint16     `env:"PORT" envDefault:"8080"`
-	PublicURL              string     `env:"PUBLIC_URL,notEmpty"`
-	TrustedProxies         []string   `env:"TRUSTED_PROXIES"`
-	LogLevel               slog.Level `env:"LOG_LEVEL" envDefault:"info"`
-	DatabaseURL            string     `env:"DATABASE_URL,notEmpty"`
-	DatabaseMaxConnections int        `env:"DATABASE_MAX_CONNECTIONS" envDefault:"20"`
-	RedisURL               string     `env:"REDIS_URL"`
-	MediaDirectory         string     `env:"MEDIA_DIRECTORY,notEmpty"`
-	JWTSecret              string     `env:"JWT_SECRET,notEmpty"`
-	AdminToken             string     `env:"ADMIN_TOKEN,notEmpty"`
-	GoogleClientIDs        []string   `env:"GOOGLE_CLIENT_IDS"`
-	SignInsPerHour         int        `env:"SIGN_IN_REQUESTS_PER_HOUR" envDefault:"3000"`
-	SMTP                   SMTP       `envPrefix:"SMTP_"`
-	Billing                Billing    `envPrefix:"BILLING_"`
+	ListenHost             string        `env:"LISTEN_HOST"`
+	Port                   uint16        `env:"PORT" envDefault:"8080"`
+	PublicURL              string        `env:"PUBLIC_URL,notEmpty"`
+	TrustedProxies         []string      `env:"TRUSTED_PROXIES"`
+	LogLevel               slog.Level    `env:"LOG_LEVEL" envDefault:"info"`
+	DatabaseURL            string        `env:"DATABASE_URL,notEmpty"`
+	DatabaseMaxConnections int           `env:"DATABASE_MAX_CONNECTIONS" envDefault:"20"`
+	RedisURL               string        `env:"REDIS_URL"`
+	JobInterval            time.Duration `env:"JOB_INTERVAL" envDefault:"30s"`
+	MediaDirectory         string        `env:"MEDIA_DIRECTORY,notEmpty"`
+	JWTSecret              string        `env:"JWT_SECRET,notEmpty"`
+	AdminToken             string        `env:"ADMIN_TOKEN,notEmpty"`
+	GoogleClientIDs        []string      `env:"GOOGLE_CLIENT_IDS"`
+	SignInsPerHour         int           `env:"SIGN_IN_REQUESTS_PER_HOUR" envDefault:"3000"`
+	SMTP                   SMTP          `envPrefix:"SMTP_"`
+	Billing                Billing       `envPrefix:"BILLING_"`
 }
 
 // SMTP is the outgoing mail server.
@@ -60,6 +62,7 @@ func (c Config) validate() error {
 		validateHTTPURL("PUBLIC_URL", c.PublicURL),
 		validateMinimum("DATABASE_MAX_CONNECTIONS", c.DatabaseMaxConnections, 2),
 		validateMinimum("SIGN_IN_REQUESTS_PER_HOUR", c.SignInsPerHour, 1),
+		validateMinimum("JOB_INTERVAL", c.JobInterval, time.Second),
 		c.Billing.validate(),
 	}
 	if _, err := mail.ParseAddress(c.SMTP.From); err != nil {
@@ -80,9 +83,9 @@ func validateSecret(name, value string) error {
 	return nil
 }
 
-func validateMinimum(name string, value, minimum int) error {
+func validateMinimum[T int | time.Duration](name string, value, minimum T) error {
 	if value < minimum {
-		return fmt.Errorf("%s must be at least %d, got %d", name, minimum, value)
+		return fmt.Errorf("%s must be at least %v, got %v", name, minimum, value)
 	}
 	return nil
 }

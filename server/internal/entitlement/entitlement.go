@@ -2,7 +2,6 @@
 package entitlement
 
 import (
-	"slices"
 	"time"
 
 	"gangway/api"
@@ -24,14 +23,13 @@ func (s Schedule) GetEntitlement(now time.Time) Entitlement {
 	if len(s) == 0 {
 		return result
 	}
-	index := slices.IndexFunc(s, func(period Period) bool { return period.EndsAt.After(now) })
-	if index < 0 {
+	_, unused := s.splitAt(now)
+	if len(unused) == 0 {
 		result.Status = api.EntitlementStatusExpired
 		result.PeriodEnd = &s[len(s)-1].EndsAt
 		return result
 	}
-	current := s[index]
-	merged := s[index:].mergeByTier()
+	current, merged := unused[0], unused.mergeByTier()
 	return Entitlement{
 		Tier:                   api.EntitlementTier(current.Tier),
 		Status:                 current.Status,

@@ -7,85 +7,101 @@ import (
 	"gangway/api"
 )
 
-// Payment buys PlanMonths of Tier. Status is active, canceled or past_due.
-type Payment struct {
-	ID         string
-	Tier       api.PaidTier
-	PlanMonths int
-	Status     api.EntitlementStatus
-	PaidAt     time.Time
-}
-
 // Period is the time that one payment covers, or one part of it.
 type Period struct {
 	api.Period
-	PaymentID  string                `json:"paymentId"`
-	PlanMonths int                   `json:"planMonths"`
-	Status     api.EntitlementStatus `json:"status"`
+	PaymentID  string `json:"paymentId"`
+	PlanMonths int    `json:"planMonths"`
+	// Status is active, canceled or past_due.
+	Status api.EntitlementStatus `json:"status"`
 }
 
-// Schedule lists periods that do not overlap, oldest first.
+// Schedule lists periods that do not overlap, oldest first. A change never moves the time before
+// its own instant, so no paid day is lost.
 type Schedule []Period
 
-// BuildSchedule lays out payments in the order of PaidAt. The result is never nil.
-func BuildSchedule(payments []Payment) Schedule {
-	payments = slices.SortedStableFunc(slices.Values(payments), func(a, b Payment) int { return a.PaidAt.Compare(b.PaidAt) })
-	schedule := Schedule{}
-	var pastDuePayments []Payment
-	for _, payment := range payments {
-		switch {
-		case payment.Status == api.EntitlementStatusPastDue:
-			pastDuePayments = append(pastDuePayments, payment)
-		case payment.Tier == api.PaidTierGold:
-			schedule = schedule.insertGoldPeriod(payment)
-		default:
-			schedule = schedule.appendPeriod(payment)
+// AddPayment returns the schedule with planMonths of tier bought at now.
+func (s Schedule) AddPayment(paymentID string, tier api.PaidTier, planMonths int, now time.Time) Schedule {
+	added := Period{Period: api.Period{Tier: tier}, PaymentID: paymentID, PlanMonths: planMonths, Status: api.EntitlementStatusActive}
+	used, unused := s.splitAt(now)
+	// The length of the months depends on when they start.
+	added.StartsAt = now
+	for _, period := range unused {
+		if period.getRank() <= added.getRank() {
+			added.StartsAt = added.StartsAt.Add(period.getDuration())
 		}
 	}
-	// Unpaid time goes last, so that it never delays paid time.
-	for _, payment := range pastDuePayments {
-		schedule = schedule.appendPeriod(payment)
-	}
-	return schedule
+	added.EndsAt = addMonths(added.StartsAt, planMonths)
+	return used.appendByRank(append(unused, added), now)
 }
 
-// appendPeriod starts the payment's period when the last one ends, or at PaidAt if that is later.
-func (s Schedule) appendPeriod(payment Payment) Schedule {
-	startsAt := payment.PaidAt
-	if len(s) > 0 && s[len(s)-1].EndsAt.After(startsAt) {
-		startsAt = s[len(s)-1].EndsAt
-	}
-	return append(s, Period{
-		Period:     api.Period{Tier: payment.Tier, StartsAt: startsAt, EndsAt: addMonths(startsAt, payment.PlanMonths)},
-		PaymentID:  payment.ID,
-		PlanMonths: payment.PlanMonths,
-		Status:     payment.Status,
-	})
+// RemovePayment returns the schedule without the payment's unused time. The result is never nil.
+func (s Schedule) RemovePayment(paymentID string, now time.Time) Schedule {
+	used, unused := s.splitAt(now)
+	unused = slices.DeleteFunc(unused, func(period Period) bool { return period.PaymentID == paymentID })
+	return used.appendByRank(unused, now)
 }
 
-// insertGoldPeriod puts the payment's period before the Premium time that is unused at PaidAt.
-func (s Schedule) insertGoldPeriod(payment Payment) Schedule {
-	var result, postponed Schedule
+// SetStatus returns the schedule with status on the payment's unused time.
+func (s Schedule) SetStatus(paymentID string, status api.EntitlementStatus, now time.Time) Schedule {
+	used, unused := s.splitAt(now)
+	for index := range unused {
+		if unused[index].PaymentID == paymentID {
+			unused[index].Status = status
+		}
+	}
+	return used.appendByRank(unused, now)
+}
+
+// GetNextChange returns the end of the period that runs at now, or nil if none does.
+func (s Schedule) GetNextChange(now time.Time) *time.Time {
+	if _, unused := s.splitAt(now); len(unused) > 0 {
+		return &unused[0].EndsAt
+	}
+	return nil
+}
+
+func (s Schedule) splitAt(now time.Time) (used, unused Schedule) {
+	used = Schedule{}
 	for _, period := range s {
 		switch {
-		case period.Tier == api.PaidTierGold || !period.EndsAt.After(payment.PaidAt):
-			result = append(result, period)
-		case period.StartsAt.Before(payment.PaidAt):
-			used, unused := period, period
-			used.EndsAt, unused.StartsAt = payment.PaidAt, payment.PaidAt
-			result, postponed = append(result, used), append(postponed, unused)
+		case !period.EndsAt.After(now):
+			used = append(used, period)
+		case period.StartsAt.Before(now):
+			before, after := period, period
+			before.EndsAt, after.StartsAt = now, now
+			used, unused = append(used, before), append(unused, after)
 		default:
-			postponed = append(postponed, period)
+			unused = append(unused, period)
 		}
 	}
-	result = result.appendPeriod(payment)
-	for _, period := range postponed {
-		duration := period.EndsAt.Sub(period.StartsAt)
-		period.StartsAt = result[len(result)-1].EndsAt
-		period.EndsAt = period.StartsAt.Add(duration)
-		result = append(result, period)
+	return used, unused
+}
+
+// appendByRank appends periods back to back from startsAt, each with its duration.
+func (s Schedule) appendByRank(periods Schedule, startsAt time.Time) Schedule {
+	slices.SortStableFunc(periods, func(a, b Period) int { return a.getRank() - b.getRank() })
+	for _, period := range periods {
+		period.StartsAt, period.EndsAt = startsAt, startsAt.Add(period.getDuration())
+		s, startsAt = append(s, period), period.EndsAt
 	}
-	return result
+	return s
+}
+
+// getRank orders unused time: Gold starts at once, Premium follows, and unpaid time delays neither.
+func (p Period) getRank() int {
+	switch {
+	case p.Status == api.EntitlementStatusPastDue:
+		return 2
+	case p.Tier == api.PaidTierPremium:
+		return 1
+	default:
+		return 0
+	}
+}
+
+func (p Period) getDuration() time.Duration {
+	return p.EndsAt.Sub(p.StartsAt)
 }
 
 // addMonths clamps to the end of a shorter month, where time.AddDate overflows into the next one.

@@ -36,3 +36,8 @@ func (s Streak) Extend(dates []civil.Date) Streak {
 	}
 	return s
 }
+
+// Contains reports whether date is one of the run's dates.
+func (s Streak) Contains(date civil.Date) bool {
+	return s.LastDate != nil && !date.After(*s.LastDate) && !s.StartsAfter(date)
+}

@@ -19,8 +19,7 @@ type WebSocket struct {
 
 // Hint is a message from /ws.
 type Hint struct {
-	Type   string `json:"type"`
-	Cursor int64  `json:"cursor"`
+	Type string `json:"type"`
 }
 
 // DialWebSocket connects to /ws and sends the client's token.

@@ -1,0 +1,109 @@
+package billing
+
+import (
+	"cmp"
+	"context"
+	"fmt"
+	"net/http"
+	"slices"
+	"time"
+
+	"gorm.io/gorm"
+
+	"gangway/api"
+	"gangway/internal/account"
+	"gangway/internal/apperror"
+	"gangway/internal/entitlement"
+	"gangway/internal/realtime"
+)
+
+// ErrPaymentConflict means that one id was used for two different purchases.
+var ErrPaymentConflict = apperror.New(http.StatusConflict, "payment_conflict", "the id is already used for another learner or plan")
+
+// Of two events with the same time, the status that comes later in this list wins.
+var statusOrder = []api.PaymentStatus{api.PaymentStatusPastDue, api.PaymentStatusPaid, api.PaymentStatusCanceled}
+
+var entitlementStatuses = map[api.PaymentStatus]api.EntitlementStatus{
+	api.PaymentStatusPaid:     api.EntitlementStatusActive,
+	api.PaymentStatusPastDue:  api.EntitlementStatusPastDue,
+	api.PaymentStatusCanceled: api.EntitlementStatusCanceled,
+}
+
+type payment struct {
+	ID              string
+	UserID          string
+	Tier            api.PaidTier
+	PlanMonths      api.PlanMonths
+	Status          api.PaymentStatus
+	StatusChangedAt time.Time
+	PaidAt          *time.Time
+}
+
+// recordPayment merges update into the stored payment and returns the user's plan. It is the only
+// code that changes a plan.
+func (s *Service) recordPayment(ctx context.Context, update payment) (entitlement.Entitlement, error) {
+	update.StatusChangedAt = update.StatusChangedAt.Truncate(time.Microsecond) // The precision of timestamptz.
+	var result entitlement.Entitlement
+	err := s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		user, err := account.LockUser(tx, update.UserID)
+		if err != nil {
+			return err
+		}
+		var stored payment
+		if err := tx.Attrs(update).FirstOrCreate(&stored, "id = ?", update.ID).Error; err != nil {
+			return err
+		}
+		if stored.UserID != update.UserID || stored.Tier != update.Tier || stored.PlanMonths != update.PlanMonths {
+			return ErrPaymentConflict
+		}
+		now := s.Clock.Now()
+		user.PlanSchedule = stored.applyUpdate(update, user.PlanSchedule, now)
+		result = user.GetEntitlement(now)
+		if err := tx.Save(&stored).Error; err != nil {
+			return err
+		}
+		return saveSchedule(tx, user, now)
+	})
+	if err != nil {
+		return result, fmt.Errorf("record payment %s: %w", update.ID, err)
+	}
+	s.Hub.Publish(update.UserID, realtime.TopicEntitlement)
+	return result, nil
+}
+
+// applyUpdate merges update into p and returns the schedule that results. Only a "paid" event adds
+// a period, whichever status arrives first.
+func (p *payment) applyUpdate(update payment, schedule entitlement.Schedule, now time.Time) entitlement.Schedule {
+	if update.supersedes(*p) {
+		p.Status, p.StatusChangedAt = update.Status, update.StatusChangedAt
+	}
+	if update.Status == api.PaymentStatusPaid && p.PaidAt == nil {
+		// The period counts from the event's arrival, so a delayed webhook costs the learner nothing.
+		p.PaidAt = &now
+		schedule = schedule.AddPayment(p.ID, p.Tier, int(p.PlanMonths), now)
+	}
+	switch {
+	case p.PaidAt == nil:
+		return schedule
+	case p.Status == api.PaymentStatusRefunded:
+		return schedule.RemovePayment(p.ID, now)
+	default:
+		return schedule.SetStatus(p.ID, entitlementStatuses[p.Status], now)
+	}
+}
+
+// supersedes reports whether p's status replaces that of stored. A refund is final.
+func (p *payment) supersedes(stored payment) bool {
+	if p.Status == api.PaymentStatusRefunded || stored.Status == api.PaymentStatusRefunded {
+		return stored.Status != api.PaymentStatusRefunded
+	}
+	return cmp.Or(
+		p.StatusChangedAt.Compare(stored.StatusChangedAt),
+		slices.Index(statusOrder, p.Status)-slices.Index(statusOrder, stored.Status),
+	) > 0
+}
+
+func saveSchedule(tx *gorm.DB, user *account.User, now time.Time) error {
+	user.PeriodEndsAt = user.PlanSchedule.GetNextChange(now)
+	return tx.Select("PlanSchedule", "PeriodEndsAt").Updates(user).Error
+}
