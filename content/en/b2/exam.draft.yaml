@@ -1,0 +1,937 @@
+questions:
+  - id: q1
+    skill: listening
+    audioText: It can't have been the pipes, since the plumber tested them, and rain couldn't have reached that far from the balcony. Whoever was staying upstairs must have left the water running.
+    prompt: What is the engineer's conclusion about the stain?
+    answer: A guest let the bathtub overflow.
+    distractors:
+      - A pipe in the wall was leaking.
+      - The balcony door was left open.
+      - A housekeeper spilled a bucket.
+    tr: "\"Must have\" vardığı sonucu, \"can't have\" elediği olasılıkları gösterir."
+    en: "\"Must have\" marks the conclusion, and \"can't have\" rules out the other causes."
+  - id: q2
+    skill: listening
+    audioText: You should have told me the campsite provided everything. I needn't have bought that sleeping bag, and I could have spent the money on a waterproof jacket.
+    prompt: What do we learn about the sleeping bag?
+    answer: It was bought but turned out to be unnecessary.
+    distractors:
+      - It was not bought, because it was unnecessary.
+      - It was bought and turned out to be essential.
+      - It was not bought, although it was essential.
+    tr: "\"Needn't have bought\" satın alındığını ama buna gerek olmadığını anlatır."
+    en: "\"Needn't have bought\" means that it was bought, but there was no need."
+  - id: q3
+    skill: listening
+    audioText: By the time you reopen in May, we'll have finished every guest room. The electricians will still be working in the lobby, though, and the spa phase has been postponed until the fall.
+    prompt: What will be complete when the hotel reopens?
+    answer: the guest rooms only
+    distractors:
+      - the guest rooms and the spa
+      - the spa and the lobby
+      - the guest rooms and the lobby
+    tr: Mayısa kadar odalar bitmiş olacak; lobide iş sürecek, spa ise ertelendi.
+    en: The rooms will have been finished. Work on the lobby will continue, and the spa is postponed.
+  - id: q4
+    skill: listening
+    audioText: If I hadn't dropped out, I'd probably be sitting behind a microscope today, on a much better salary. Still, I wouldn't swap my life for that one.
+    prompt: What is true of the speaker?
+    answer: left college early and is content
+    distractors:
+      - left college early and regrets it
+      - finished college and is content
+      - finished college and regrets it
+    tr: "\"If I hadn't dropped out\" okulu bıraktığını gösterir; bugünkü hayatını ötekine değişmeyeceğini söylüyor."
+    en: "\"If I hadn't dropped out\" shows that the speaker left, and would not swap lives."
+  - id: q5
+    skill: listening
+    audioText: According to legend, the prince was betrayed by his brother and lies in a tomb beneath this tower. However, he is now thought to have fled abroad and died of old age.
+    prompt: What do historians now believe about the prince?
+    answer: He escaped to another country.
+    distractors:
+      - He was killed by his brother.
+      - He was buried under the tower.
+      - He hid in the castle for years.
+    tr: Öldürülüp gömüldüğü efsanedir; tarihçilere göre yurt dışına kaçmıştır.
+    en: The murder is the legend. He is now thought to have fled abroad.
+  - id: q6
+    skill: listening
+    audioText: When we accused him of taking the bottles, he denied it, and he insisted that he'd never lent anyone his key. He did confess to having forgotten to lock up, though.
+    prompt: What did the bartender admit?
+    answer: leaving the cellar unlocked
+    distractors:
+      - taking the missing bottles
+      - lending his key to a friend
+      - changing the stock records
+    tr: Şişeleri aldığını ve anahtarı verdiğini reddetmiş; yalnızca mahzeni kilitlemediğini itiraf etmiş.
+    en: He denied the theft and lending his key, but confessed to not locking up.
+  - id: q7
+    skill: listening
+    audioText: Overtime isn't compulsory, and you needn't sign up again. You're entitled to a flight home provided that you stay the full eight months. Otherwise, it comes out of your wages.
+    prompt: When does the company pay for the flight home?
+    answer: only if the cook completes the contract
+    distractors:
+      - only if the cook works enough overtime
+      - even if the cook leaves early
+      - only if the cook signs a second contract
+    tr: '"Provided that" koşulu bildirir: sekiz ay tamamlanmalı.'
+    en: '"Provided that" gives the condition: staying the full eight months.'
+  - id: q8
+    skill: listening
+    audioText: Plastic bottles were banned years ago, and our route has already been moved away from the coral. Low-emission engines are being fitted across the fleet, and shore power is expected to be introduced later.
+    prompt: Which measure is in progress at the moment?
+    answer: fitting cleaner engines
+    distractors:
+      - banning plastic bottles
+      - changing the route near the reef
+      - connecting to power on shore
+    tr: '"Are being fitted" şu anda süren işi gösterir.'
+    en: '"Are being fitted" describes work that is happening now.'
+  - id: q9
+    skill: listening
+    audioText: Revenue soared last year and peaked in August. But our costs went up considerably too, so we ended up with a modest decline in profit.
+    prompt: What happened at the resort last year?
+    answer: Revenue rose sharply, and profit fell slightly.
+    distractors:
+      - Revenue rose slightly, and profit fell sharply.
+      - Revenue fell sharply, and profit rose slightly.
+      - Revenue fell slightly, and profit rose sharply.
+    tr: Soar hızla yükselmek, "a modest decline" ise küçük bir düşüş demektir.
+    en: To soar is to rise sharply, and a modest decline is a slight fall.
+  - id: q10
+    skill: listening
+    audioText: Everyone assumed the shark picture from our beach was a fake. Actually, it's genuine, but the post is still misleading. It turns out to have been taken in Australia.
+    prompt: What is the truth about the shark photo?
+    answer: It is real but was taken somewhere else.
+    distractors:
+      - It is real and was taken at the local beach.
+      - It was created on a computer.
+      - It shows a different animal.
+    tr: Fotoğraf gerçek (genuine), ama yıllar önce Avustralya'da çekildiği ortaya çıkmış.
+    en: The photo is genuine, but it turns out to have been taken in Australia.
+  - id: q11
+    skill: listening
+    audioText: I appreciate your letter, and the new room is fine. Nevertheless, a voucher is inadequate compensation. Having paid for two nights surrounded by mold, I expect that amount to be returned.
+    prompt: What is the guest asking for?
+    answer: money back for the two nights
+    distractors:
+      - a voucher for a future stay
+      - a move to another room
+      - a written apology from the manager
+    tr: Kuponu yetersiz buluyor; küflü odada geçen iki gecenin ücretini geri istiyor.
+    en: The guest calls the voucher inadequate and expects not to pay for those nights.
+  - id: q12
+    skill: listening
+    audioText: He denied ever having been in the bank, and nobody recalled seeing him. Even his partner defended him. He'd have gotten away with it if he'd worn gloves to handle those false contracts.
+    prompt: Why was the man found guilty?
+    answer: He had left fingerprints.
+    distractors:
+      - He confessed during the trial.
+      - A witness had seen him at the bank.
+      - His business partner accused him.
+    tr: Onu ele veren, sahte sözleşmelerdeki parmak izleri olmuş.
+    en: Without the fingerprints on the false contracts, he would have gotten away with it.
+  - id: q13
+    skill: listening
+    audioText: You're unlikely to break even in the first year, and there are bound to be setbacks. After that, though, the truck may well turn a decent profit, so I'm approving the loan.
+    prompt: What does the adviser expect of the food truck?
+    answer: It will lose money at first but may succeed later.
+    distractors:
+      - It will make a profit from the very first month.
+      - It is certain to go bankrupt within a year.
+      - It will do well at first and then decline.
+    tr: İlk yıl başa baş gelmesi pek olası değil, ama sonra pekâlâ kâr edebilir.
+    en: It is unlikely to break even in the first year, but may well be profitable afterward.
+  - id: q14
+    skill: listening
+    audioText: There's no point in increasing the dose, and lying in bed for longer won't help. I know you can't switch shifts. But it's definitely worth cutting down on all those espressos.
+    prompt: What does the doctor recommend?
+    answer: drinking less coffee
+    distractors:
+      - taking a higher dose
+      - going to bed earlier
+      - changing to day shifts
+    tr: "\"It's worth cutting down on\" önerilen şeyi, \"there's no point\" yararsız olanı gösterir."
+    en: "\"It's worth\" marks the advice, and \"there's no point\" marks what will not help."
+  - id: q15
+    skill: listening
+    audioText: I'm not afraid of being made redundant, and I can keep up with the software. The kiosks never even break down. What bothers me is that we hardly interact with people anymore.
+    prompt: What concerns the receptionist about the kiosks?
+    answer: having less contact with guests
+    distractors:
+      - being made redundant next year
+      - learning to use the software
+      - dealing with technical faults
+    tr: '"What bothers me is…" asıl kaygıyı vurgular: misafirlerle etkileşimin azalması.'
+    en: '"What bothers me is" highlights the real concern: hardly interacting with guests.'
+  - id: q16
+    skill: listening
+    audioText: On the whole, these guests tend not to complain, simply out of courtesy. So don't misinterpret their silence and take it for granted that they've enjoyed the meal.
+    prompt: What does the trainer say about the guests' silence?
+    answer: It may hide the fact that they are unhappy.
+    distractors:
+      - It usually shows that they are satisfied.
+      - It is meant to offend the staff.
+      - It shows that they do not understand.
+    tr: Bu misafirler nezaketten şikâyet etmeme eğiliminde; sessizliği memnuniyet sanmamak gerekir.
+    en: They tend not to complain out of courtesy, so silence should not be read as satisfaction.
+  - id: q17
+    skill: listening
+    audioText: If we're being diverted to Gothenburg, don't bother with accommodation or tomorrow's flight. I have to be in Oslo tonight, however late it is, so put me on the train.
+    prompt: How will the passenger get to Oslo?
+    answer: by train today, from another airport
+    distractors:
+      - by plane today, after a short stopover
+      - by plane tomorrow, after a hotel night
+      - by train tomorrow, after a hotel night
+    tr: Uçak Göteborg'a yönlendiriliyor; yolcu konaklamayı istemeyip bu akşam trenle devam edecek.
+    en: The flight is diverted to Gothenburg, and the passenger will continue by rail tonight.
+  - id: q18
+    skill: listening
+    audioText: The second house, the one on the outskirts, is nowhere near as expensive as the first, and yet it's almost as spacious. We'd need only half the mortgage.
+    prompt: How does the second house compare with the first?
+    answer: much cheaper and slightly smaller
+    distractors:
+      - much cheaper and much smaller
+      - slightly cheaper and much smaller
+      - slightly cheaper and slightly smaller
+    tr: '"Nowhere near as expensive" çok daha ucuz, "almost as spacious" biraz daha küçük demektir.'
+    en: '"Nowhere near as expensive" is a big difference, and "almost as spacious" is a small one.'
+  - id: q19
+    skill: listening
+    audioText: We're expecting two hundred delegates at the banquet, most of whom have gone for the lobster, and a handful of whom have yet to get back to us.
+    prompt: What does the manager say about the delegates' meals?
+    answer: Most want lobster, and a few have not chosen.
+    distractors:
+      - A few want lobster, and most have not chosen.
+      - All of them have asked for lobster.
+      - None of them has chosen a dish yet.
+    tr: '"Most of whom" çoğunun ıstakoz seçtiğini, "a handful of whom" birkaçının yanıt vermediğini söyler.'
+    en: Most have picked the lobster, and a handful have yet to reply.
+  - id: q20
+    skill: listening
+    audioText: Having reached the summit and rested there, I was heading for the hut when I heard the avalanche. Knocked off my feet, I lay unconscious for several minutes.
+    prompt: When did the avalanche hit the hiker?
+    answer: on the way down from the top
+    distractors:
+      - on the way up to the top
+      - while he was resting at the top
+      - after he had reached the hut
+    tr: '"Having reached the summit" zirveye daha önce varıldığını gösterir; çığ inişte gelmiş.'
+    en: '"Having reached the summit" comes first. He was heading back when it hit.'
+  - id: q21
+    skill: listening
+    audioText: I don't mind being told when I've mixed a cocktail wrong, and there's no need to involve the manager. I'd just rather you didn't bring it up in front of the guests.
+    prompt: What does the speaker want the colleague to do?
+    answer: give criticism in private
+    distractors:
+      - stop criticizing altogether
+      - speak to the bar manager
+      - help more with the cocktails
+    tr: Eleştiriye karşı değil; misafirlerin önünde değil, vardiyadan sonra söylenmesini istiyor.
+    en: The speaker accepts criticism but would rather hear it away from the guests.
+  - id: q22
+    skill: listening
+    audioText: Those of us who signed are actually in favor of the new road, and we want the vote to go ahead. We simply insist that the council build a tunnel instead of demolishing the market.
+    prompt: What does the petition demand?
+    answer: that the road be put underground
+    distractors:
+      - that the road project be canceled
+      - that the old market be demolished
+      - that the vote be postponed
+    tr: Yola karşı değiller; pazar yıkılmasın diye tünel yapılmasını istiyorlar.
+    en: They support the road, but want a tunnel so that the market is saved.
+  - id: q23
+    skill: listening
+    audioText: We were due to reach Malta at seven, but now anticipate arriving at noon. As a precaution, tonight's deck party has been called off, whereas the show and the captain's dinner are to go ahead.
+    prompt: Which event has been canceled?
+    answer: the deck party
+    distractors:
+      - the theater show
+      - the stop in Malta
+      - the captain's dinner
+    tr: Call off iptal etmek demektir; Malta'ya varış yalnızca gecikiyor.
+    en: '"Called off" means canceled. The arrival in Malta is only delayed.'
+  - id: q24
+    skill: listening
+    audioText: The oysters more than lived up to their reputation, the portions were far from small, and the lamb was remarkably tender. What a pity that what they poured over it was utterly bland.
+    prompt: Which part of the meal disappointed the critic?
+    answer: the sauce
+    distractors:
+      - the oysters
+      - the lamb
+      - the portions
+    tr: Sos "utterly bland", yani tamamen yavan bulunmuş; ötekiler övülüyor.
+    en: The sauce was "utterly bland". Everything else is praised.
+  - id: q25
+    skill: reading
+    passage: Both candidates are clearly competent. Mr. Silva has been with us considerably longer and came across better in the interview, whereas Ms. Rao has never supervised a team. What settled the matter, however, was the linen shortage in March. While others were waiting for instructions, she reorganized the entire system on her own initiative.
+    prompt: Why was Ms. Rao chosen for the post?
+    answer: She had solved a problem without being asked.
+    distractors:
+      - She had supervised a team for several years.
+      - She performed best in the interview.
+      - She had been with the company the longest.
+    tr: Belirleyici olan, kendi inisiyatifiyle çamaşır sistemini yeniden düzenlemesiydi.
+    en: What decided it was that she reorganized the linen system on her own initiative.
+  - id: q26
+    skill: reading
+    passage: "Clause 9: The employee shall receive a bonus on condition that the contract is completed in full. Employees who resign or are dismissed lose this right, even if proper notice has been given and regardless of any overtime worked. The sole exception is early departure on medical grounds, provided that these are confirmed by the ship's physician."
+    prompt: Who is entitled to the bonus?
+    answer: a cook who left early on a doctor's orders
+    distractors:
+      - a cook who left early for a better job, with notice
+      - a cook who was dismissed in the final week
+      - a cook who left early after a lot of overtime
+    tr: Erken ayrılanlar ikramiyeyi kaybeder; tek istisna doktorun belgelediği sağlık nedenidir.
+    en: Leaving early means losing the bonus, except on certified medical grounds.
+  - id: q27
+    skill: reading
+    passage: Regarding the noise, the construction site next door is beyond our control. Moreover, it was mentioned in your booking confirmation and reflected in your rate. Nevertheless, you should not have had to ask three times before being offered another room. This was unacceptable, and we enclose a voucher as a gesture of goodwill.
+    prompt: What does the hotel accept responsibility for?
+    answer: the slow response to the complaint
+    distractors:
+      - the noise from the building work
+      - the lack of warning about the work
+      - the price that the guest was charged
+    tr: Gürültü komşu inşaattan geliyordu ve önceden bildirilmişti; otel yalnızca geç yanıt verdiğini kabul ediyor.
+    en: The noise was outside its control and had been announced. It admits only the delay.
+  - id: q28
+    skill: reading
+    passage: "The article claims that shark attacks on this coast have doubled, and strictly speaking, that appears to be true: I was able to verify the data with the coast guard. What it fails to mention is that the number rose from two to four, in a year when there were three times as many swimmers as usual."
+    prompt: What is the writer's main criticism of the article?
+    answer: It presents accurate figures in a misleading way.
+    distractors:
+      - It is based on figures that were invented.
+      - It relies on a single anonymous source.
+      - It underestimates a serious danger.
+    tr: Rakamlar doğru; ama ikiden dörde çıkışı "iki katına çıktı" diye sunmak yanıltıcı.
+    en: The numbers are right, but "doubled" exaggerates a rise from two to four.
+  - id: q29
+    skill: reading
+    passage: The breakthrough is often described as pure coincidence, since it began when an assistant left some test tubes out overnight. Yet a number of laboratories had had the same accident and simply thrown the samples away. Dr. Okafor not only noticed that the germs had died but also carried out six years of experiments to learn why.
+    prompt: What does the text suggest about the discovery?
+    answer: Luck mattered, but so did careful work.
+    distractors:
+      - It was entirely a matter of luck.
+      - It was the planned result of the study.
+      - It was really made by an assistant.
+    tr: Başlangıç bir rastlantıydı, ama sonucu fark edip yıllarca sınamak gerekti.
+    en: It began with an accident, but it took attention and six years of tests.
+  - id: q30
+    skill: reading
+    passage: We may text you to ask about a suspicious payment or to say that your card has been blocked. Be aware that criminals can copy our logo and may know your full name, so neither proves that a message is genuine. Under no circumstances, however, will we ask you to transfer funds, whatever reason is given.
+    prompt: According to the bank, which message is certainly a scam?
+    answer: one that asks you to move money to a safe account
+    distractors:
+      - one that asks whether you made a certain payment
+      - one that addresses you by your full name
+      - one that tells you that your card was blocked
+    tr: Banka şüpheli ödemeyi sorabilir ve kartı bloke edebilir; ama asla para aktarmanızı istemez.
+    en: The bank may ask about a payment or block a card, but never asks for a transfer.
+  - id: q31
+    skill: reading
+    passage: Crowds gather around the huge abstract sculptures, which are widely considered to be the artist's masterpieces. To my eye, they are nowhere near as striking as the little pencil sketches hanging, largely overlooked, in the corridor. Drawn in minutes and never meant to be shown, these alone are worth the price of admission.
+    prompt: How does the reviewer feel about the exhibition?
+    answer: The minor works impress more than the famous ones.
+    distractors:
+      - The large sculptures fully deserve their reputation.
+      - None of the works justifies the ticket price.
+      - The sketches add little to the sculptures.
+    tr: Ünlü heykeller beklentiyi karşılamamış; asıl çarpıcı olan küçük eskizler.
+    en: The celebrated sculptures disappoint, while the small sketches are worth the ticket.
+  - id: q32
+    skill: reading
+    passage: Supermarkets like to claim that milk and eggs are kept at the back so as to be near the delivery doors. Their own planning documents tell a different story. The longer the walk, the more temptation the consumer meets along the way, and roughly a third of what ends up in the cart is bought on impulse.
+    prompt: Why do stores put everyday items at the back, according to the text?
+    answer: so that shoppers pass more products
+    distractors:
+      - so that deliveries are easier to handle
+      - so that the entrance is less crowded
+      - so that shoppers can find them quickly
+    tr: Teslimat mağazaların öne sürdüğü gerekçe; asıl amaç müşteriyi daha çok ürünün önünden geçirmek.
+    en: Deliveries are the stores' excuse. The real aim is to expose shoppers to temptation.
+  - id: q33
+    skill: reading
+    passage: I had assumed that I would be handing cardboard boxes to the homeless and the unemployed. Instead, half of the people in line had come straight from work, some still in uniform. With inflation pushing up rent and utilities, a wage is no longer enough to make ends meet. They pick their own items from well-stocked shelves, which helps protect their dignity.
+    prompt: What surprised the writer at the food bank?
+    answer: Many of the visitors had jobs.
+    distractors:
+      - Most of the visitors were homeless.
+      - Very little food had been donated.
+      - The visitors could not choose their food.
+    tr: Evsizleri ve işsizleri beklerken, çalıştığı hâlde geçinemeyen insanlarla karşılaşmış.
+    en: The writer expected the homeless and unemployed, but met people who came straight from work.
+  - id: q34
+    skill: reading
+    passage: A lawyer assured Elena that, having bought the desk with all its contents, she was under no obligation to mention the banknotes in the drawer. For a week she tried to justify keeping them; after all, the old man who had hidden them was dead. But her conscience would not let her sleep, and on Sunday his daughter received an unexpected envelope.
+    prompt: What did Elena finally do with the money, and why?
+    answer: She returned it because she felt uneasy.
+    distractors:
+      - She returned it because the law required it.
+      - She kept it because the law allowed it.
+      - She kept it because the owner had died.
+    tr: Yasal zorunluluğu yoktu; vicdanı rahat etmediği için parayı satıcıya götürdü.
+    en: She had no legal obligation, but her conscience made her take it back.
+  - id: q35
+    skill: reading
+    passage: Nobody could object to plastic straws being banned on board, and reusing towels does no harm either. But passengers should not be led to believe that their vacation has become green. By far the largest share of a ship's carbon footprint comes from its fuel, and on that subject the company's brochure has remarkably little to say.
+    prompt: What is the writer's view of the ship's environmental measures?
+    answer: They are welcome but miss the main problem.
+    distractors:
+      - They have greatly reduced its carbon footprint.
+      - They are harmful and should be dropped.
+      - They are too expensive for passengers.
+    tr: Plastik yasağını olumlu buluyor, ama asıl sorun olan yakıt emisyonlarına dokunulmadığını söylüyor.
+    en: The writer approves of the ban but says that fuel, the main issue, is not being addressed.
+  - id: q36
+    skill: reading
+    passage: Rarely did a day pass in my first year without Mr. Adler sending me back to redo a room. Never once did I hear him say "well done," and I would go home furious. Only when I had trainees of my own did I understand what he had given me. If anyone deserves my gratitude tonight, it is that impossible man.
+    prompt: What does the speaker of this farewell speech say about her first mentor?
+    answer: His strictness helped her, though she disliked it then.
+    distractors:
+      - His kindness made her first year very enjoyable.
+      - His criticism almost ended a promising career for good.
+      - His praise gave her the confidence to continue.
+    tr: O zamanlar kızdığı titizliğine bugün minnet duyuyor.
+    en: She was furious at the time, but is now grateful for his high standards.
+  - id: q37
+    skill: grammar
+    prompt: The floor is completely dry, so the water ___ from this bathroom last night.
+    answer: can't have come
+    distractors:
+      - mustn't come
+      - can't be coming
+      - needn't come
+    tr: Geçmişle ilgili "olmuş olamaz" çıkarımı can't have ve üçüncü hâl ile yapılır.
+    en: Use can't have and the past participle for something impossible in the past.
+  - id: q38
+    skill: grammar
+    prompt: We got soaked. We ___ the forecast before we set off, but nobody thought of it.
+    answer: should have checked
+    distractors:
+      - must have checked
+      - should be checking
+      - needn't have checked
+    tr: Yapılması gerekip de yapılmayan iş should have ile anlatılır.
+    en: Should have describes the right action that was not taken.
+  - id: q39
+    skill: grammar
+    prompt: By next June, Rosa ___ on this ship for exactly ten years.
+    answer: will have been working
+    distractors:
+      - will be working
+      - has been working
+      - would be worked
+    tr: Gelecekteki bir ana kadar geçen süre future perfect continuous ile anlatılır.
+    en: Use the future perfect continuous for a duration up to a future point.
+  - id: q40
+    skill: grammar
+    prompt: If I had accepted that offer in 2015, I ___ in Dubai now.
+    answer: would be living
+    distractors:
+      - will be living
+      - had been living
+      - will have lived
+    tr: Geçmişteki koşulun bugünkü sonucu would ve yalın ya da sürekli biçimle kurulur.
+    en: A past condition with a present result takes would, not will.
+  - id: q41
+    skill: grammar
+    prompt: I miss Grandpa. If only I ___ him more often while he was alive.
+    answer: had visited
+    distractors:
+      - have visited
+      - would visit
+      - was visiting
+    tr: Geçmişe dönük pişmanlık if only ve past perfect ile anlatılır.
+    en: Use if only with the past perfect for a regret about the past.
+  - id: q42
+    skill: grammar
+    prompt: The tower is believed ___ by Roman soldiers two thousand years ago.
+    answer: to have been built
+    distractors:
+      - to have built
+      - that it was built
+      - having been built
+    tr: Geçmişe ait edilgen iddia "to have been" ve üçüncü hâl ile kurulur.
+    en: A passive claim about the past takes to have been and the participle.
+  - id: q43
+    skill: grammar
+    prompt: The guest accused the porter ___ her suitcase.
+    answer: of damaging
+    distractors:
+      - for damaging
+      - to damage
+      - that he damaged
+    tr: Accuse, of ve -ing ile kullanılır.
+    en: The pattern is accuse someone of doing something.
+  - id: q44
+    skill: grammar
+    prompt: You must renew your medical certificate this week; ___, you won't be allowed to board.
+    answer: otherwise
+    distractors:
+      - provided
+      - even if
+      - whereas
+    tr: Otherwise "aksi takdirde" demektir.
+    en: Otherwise introduces what happens if you do not act.
+  - id: q45
+    skill: grammar
+    prompt: My grandparents ___ a farm near Kars, but they sold it years ago.
+    answer: used to own
+    distractors:
+      - would own
+      - were used to own
+      - were owning
+    tr: Geçmişteki durumlar için would değil, used to kullanılır.
+    en: For a past state, use used to. Would is only for repeated actions.
+  - id: q46
+    skill: grammar
+    prompt: You can't use the pool at the moment because it ___.
+    answer: is being repainted
+    distractors:
+      - is repainting
+      - has been repainting
+      - is been repainted
+    tr: Şu anda süren edilgen iş is being ve üçüncü hâl ile anlatılır.
+    en: The present continuous passive is "is being" and the participle.
+  - id: q47
+    skill: grammar
+    prompt: Occupancy went from 60 to 75 percent, so it rose ___ fifteen percentage points.
+    answer: by
+    distractors:
+      - to
+      - at
+      - of
+    tr: Değişimin miktarı by ile, varılan düzey to ile verilir.
+    en: By gives the size of a change. To gives the final level.
+  - id: q48
+    skill: grammar
+    prompt: The thief appears ___ through the kitchen window sometime last night.
+    answer: to have entered
+    distractors:
+      - to enter
+      - having entered
+      - that he entered
+    tr: Appear'dan sonra geçmişteki olay "to have" ve üçüncü hâl ile verilir.
+    en: After appear, an earlier event takes the perfect infinitive.
+  - id: q49
+    skill: grammar
+    prompt: Nobody likes ___ in front of their colleagues.
+    answer: being criticized
+    distractors:
+      - been criticized
+      - having criticized
+      - to criticized
+    tr: Edilgen -ing biçimi being ve üçüncü hâldir.
+    en: The passive -ing form is being and the past participle.
+  - id: q50
+    skill: grammar
+    prompt: With so many new staff, there are ___ to be a few mistakes on the first night.
+    answer: bound
+    distractors:
+      - probable
+      - possible
+      - surely
+    tr: '"Be bound to" kesin görülen bir sonucu anlatır; probable ve possible bu yapıda kullanılmaz.'
+    en: '"Be bound to" expresses certainty. Probable and possible do not take this pattern.'
+  - id: q51
+    skill: grammar
+    prompt: There's no point ___ for the bus. The last one left an hour ago.
+    answer: in waiting
+    distractors:
+      - to waiting
+      - for waiting
+      - of wait
+    tr: Kalıp "there's no point in" ve -ing biçimidir.
+    en: The pattern is "there's no point in" with -ing.
+  - id: q52
+    skill: grammar
+    prompt: ___ guests really want after a long flight is a friendly face.
+    answer: What
+    distractors:
+      - That
+      - Which
+      - It
+    tr: Vurgulu cümle "What … is" kalıbıyla kurulur.
+    en: This cleft sentence begins with what.
+  - id: q53
+    skill: grammar
+    prompt: Most of the paintings ___ in the robbery have never been found.
+    answer: stolen
+    distractors:
+      - stealing
+      - were stolen
+      - which stolen
+    tr: Kısaltılmış edilgen sıfat cümleciğinde yalnızca üçüncü hâl kalır.
+    en: A reduced passive relative clause keeps only the past participle.
+  - id: q54
+    skill: grammar
+    prompt: ___ carefully you plan a trip, something always goes wrong.
+    answer: However
+    distractors:
+      - Whatever
+      - No matter
+      - Although
+    tr: Sıfat ya da zarftan önce "ne kadar … olursa olsun" anlamında however gelir.
+    en: However comes before an adverb and means "no matter how".
+  - id: q55
+    skill: grammar
+    prompt: The new apartment is nearly twice ___ our old one.
+    answer: as big as
+    distractors:
+      - bigger as
+      - so big than
+      - as bigger as
+    tr: Kat bildirirken "twice as … as" kullanılır.
+    en: The pattern for multiples is twice as … as.
+  - id: q56
+    skill: grammar
+    prompt: We hired thirty extra waiters, none of ___ had worked at a banquet before.
+    answer: whom
+    distractors:
+      - them
+      - who
+      - whose
+    tr: Virgülle bağlanan cümlecikte edattan sonra kişiler için whom gelir.
+    en: After a preposition in a relative clause, use whom for people.
+  - id: q57
+    skill: grammar
+    prompt: ___ all the cabins, the stewards went for their break.
+    answer: Having cleaned
+    distractors:
+      - Having been cleaned
+      - Cleaned
+      - Have cleaned
+    tr: Öznenin daha önce bitirdiği iş having ve üçüncü hâl ile anlatılır.
+    en: Use having and the participle for something that the subject did first.
+  - id: q58
+    skill: grammar
+    prompt: We closed the door quietly so ___ wake the baby.
+    answer: as not to
+    distractors:
+      - that not to
+      - as to don't
+      - not that we
+    tr: Olumsuz amaç "so as not to" ile verilir.
+    en: A negative purpose is expressed with "so as not to".
+  - id: q59
+    skill: grammar
+    prompt: You've been avoiding him for weeks. It's high time you ___ the problem with him.
+    answer: discussed
+    distractors:
+      - will discuss
+      - have discussed
+      - are discussing
+    tr: "\"It's high time\"dan sonra geçmiş zaman biçimi kullanılır."
+    en: "\"It's high time\" is followed by a past form."
+  - id: q60
+    skill: grammar
+    prompt: The residents demanded that the old bridge ___ immediately.
+    answer: be repaired
+    distractors:
+      - to be repaired
+      - being repaired
+      - repairs
+    tr: Demand that'ten sonra fiil yalın kalır; edilgende be kullanılır.
+    en: 'After "demand that", use the base form: be repaired.'
+  - id: q61
+    skill: grammar
+    prompt: We were on the point of ___ when the captain announced the delay.
+    answer: sailing
+    distractors:
+      - sail
+      - to sail
+      - being sail
+    tr: '"On the point of"tan sonra -ing gelir.'
+    en: '"On the point of" is followed by -ing.'
+  - id: q62
+    skill: grammar
+    prompt: Poor Daniel ___ on the subway yesterday and had to cancel all his cards.
+    answer: had his wallet stolen
+    distractors:
+      - was stolen his wallet
+      - got stolen his wallet
+      - had his wallet stealing
+    tr: Başa gelen kötü olay have, nesne ve üçüncü hâl ile anlatılır.
+    en: For something bad that happens to you, use have, the object and the participle.
+  - id: q63
+    skill: grammar
+    prompt: I finally got the trainee ___ the checklist after every room.
+    answer: to use
+    distractors:
+      - use
+      - used
+      - that he uses
+    tr: '"Get + kişi"den sonra to gelir; have ise yalın fiil alır.'
+    en: Get someone takes to and the verb, unlike have someone.
+  - id: q64
+    skill: grammar
+    prompt: ___ you need any further help, please call the front desk.
+    answer: Should
+    distractors:
+      - Would
+      - Were
+      - Had
+    tr: Resmî koşul cümlesinde if yerine should başa gelebilir.
+    en: In a formal condition, should can replace if.
+  - id: q65
+    skill: grammar
+    prompt: Will the show start on time? – I'm afraid ___. The singer is stuck in traffic.
+    answer: not
+    distractors:
+      - "no"
+      - so not
+      - it isn't
+    tr: Olumsuz bir cümlenin yerini "I'm afraid not" tutar.
+    en: "\"I'm afraid not\" replaces a whole negative clause."
+  - id: q66
+    skill: grammar
+    prompt: Not only ___ our luggage, but they also refused to apologize.
+    answer: did they lose
+    distractors:
+      - they lost
+      - they did lose
+      - lost they
+    tr: Cümle not only ile başlayınca yardımcı fiil öznenin önüne geçer.
+    en: After an opening "not only", the auxiliary comes before the subject.
+  - id: q67
+    skill: vocabulary
+    prompt: I'm already managing two teams, so I can't ___ any more responsibility.
+    answer: take on
+    distractors:
+      - take after
+      - fall for
+      - own up
+    tr: Take on üstlenmek demektir.
+    en: To take on is to accept work or responsibility.
+  - id: q68
+    skill: vocabulary
+    prompt: We badly ___ how long the hike would take and were still walking after dark.
+    answer: underestimated
+    distractors:
+      - exaggerated
+      - postponed
+      - supervised
+    tr: Underestimate, olduğundan az tahmin etmek demektir.
+    en: To underestimate is to guess too low.
+  - id: q69
+    skill: vocabulary
+    prompt: She ___ the job because the wage was too low, and stayed where she was.
+    answer: turned down
+    distractors:
+      - dropped out
+      - paid off
+      - carried out
+    tr: Turn down bir teklifi reddetmek demektir.
+    en: To turn down an offer is to refuse it.
+  - id: q70
+    skill: vocabulary
+    prompt: He sent flowers to ___ forgetting their anniversary.
+    answer: make up for
+    distractors:
+      - live up to
+      - keep up with
+      - look up to
+    tr: Make up for telafi etmek demektir.
+    en: To make up for something is to do something good after a mistake.
+  - id: q71
+    skill: vocabulary
+    prompt: When her aunt died, Meral ___ the house and a pearl necklace, as the will stated.
+    answer: inherited
+    distractors:
+      - pursued
+      - anticipated
+      - launched
+    tr: Inherit miras olarak almak demektir.
+    en: To inherit is to receive property from someone who has died.
+  - id: q72
+    skill: vocabulary
+    prompt: The safety course is ___. You cannot join the ship without it.
+    answer: compulsory
+    distractors:
+      - controversial
+      - competent
+      - contemporary
+    tr: Compulsory zorunlu demektir.
+    en: Something compulsory is required by a rule.
+  - id: q73
+    skill: vocabulary
+    prompt: After two years of ___, the lake has almost dried up.
+    answer: drought
+    distractors:
+      - blizzard
+      - avalanche
+      - mold
+    tr: Drought kuraklık demektir.
+    en: A drought is a long period without rain.
+  - id: q74
+    skill: vocabulary
+    prompt: "The report is clearly ___: it gives only the company's side of the story."
+    answer: biased
+    distractors:
+      - thorough
+      - stranded
+      - redundant
+    tr: Biased taraflı demektir.
+    en: A biased report unfairly favors one side.
+  - id: q75
+    skill: vocabulary
+    prompt: He sold tickets for cruises that did not exist and was sent to prison for ___.
+    answer: fraud
+    distractors:
+      - grief
+      - poverty
+      - evidence
+    tr: Fraud dolandırıcılık demektir.
+    en: Fraud is the crime of deceiving people to get money.
+  - id: q76
+    skill: vocabulary
+    prompt: We made no profit in our first year, but no loss either. We just ___.
+    answer: broke even
+    distractors:
+      - went bankrupt
+      - fell behind
+      - dropped out
+    tr: Break even, ne kâr ne zarar etmek demektir.
+    en: To break even is to earn exactly as much as you spend.
+  - id: q77
+    skill: vocabulary
+    prompt: With three people off sick, we could barely ___ with the number of orders.
+    answer: cope
+    distractors:
+      - tolerate
+      - overcome
+      - assess
+    tr: Cope with başa çıkmak demektir; öteki fiiller with almaz.
+    en: Cope takes with and means to manage a difficult situation.
+  - id: q78
+    skill: vocabulary
+    prompt: The strike is expected to ___ flights all weekend, causing long delays.
+    answer: disrupt
+    distractors:
+      - demolish
+      - deceive
+      - donate
+    tr: Disrupt aksatmak demektir.
+    en: To disrupt is to stop something from running normally.
+  - id: q79
+    skill: vocabulary
+    prompt: To buy the house, they took out a twenty-five-year ___ from the bank.
+    answer: mortgage
+    distractors:
+      - pension
+      - revenue
+      - voucher
+    tr: Konut kredisine mortgage denir.
+    en: A mortgage is a loan for buying a home.
+  - id: q80
+    skill: vocabulary
+    prompt: We have a date for the wedding but no ___. Every hall in town is booked.
+    answer: venue
+    distractors:
+      - clause
+      - summit
+      - phase
+    tr: Bir etkinliğin yapıldığı mekân venue'dür.
+    en: A venue is the place where an event is held.
+  - id: q81
+    skill: vocabulary
+    prompt: Twelve dollars for a small bottle of water? That's a complete ___!
+    answer: rip-off
+    distractors:
+      - setback
+      - close call
+      - breakthrough
+    tr: Değerinden çok pahalı olan şeye rip-off (kazık) denir.
+    en: A rip-off costs far more than it should.
+  - id: q82
+    skill: vocabulary
+    prompt: This argument is between Ali and me, so please don't ___.
+    answer: interfere
+    distractors:
+      - conceal
+      - neglect
+      - verify
+    tr: Interfere, başkasının işine karışmak demektir.
+    en: To interfere is to get involved where you are not wanted.
+  - id: q83
+    skill: vocabulary
+    prompt: We hadn't planned to meet. It was pure ___ that we were on the same flight.
+    answer: coincidence
+    distractors:
+      - conscience
+      - courtesy
+      - compromise
+    tr: Coincidence rastlantı demektir.
+    en: A coincidence is something that happens by chance.
+  - id: q84
+    skill: vocabulary
+    prompt: The storm may miss us, but we are tying down the deck chairs as a ___.
+    answer: precaution
+    distractors:
+      - prospect
+      - privilege
+      - petition
+    tr: Precaution önlem demektir.
+    en: A precaution is something done in advance to prevent harm.
+  - id: q85
+    skill: vocabulary
+    prompt: The email looked so genuine that even our accountant ___ it and sent the money.
+    answer: fell for
+    distractors:
+      - called off
+      - brought up
+      - cut down on
+    tr: Fall for bir hileye kanmak demektir.
+    en: To fall for a trick is to be deceived by it.
+  - id: q86
+    skill: vocabulary
+    prompt: The meal was neither good nor terrible, just ___.
+    answer: mediocre
+    distractors:
+      - superb
+      - breathtaking
+      - severe
+    tr: Mediocre vasat demektir.
+    en: Mediocre means of only average quality.
+  - id: q87
+    skill: vocabulary
+    prompt: It was no accident. She ___ left my name off the list.
+    answer: deliberately
+    distractors:
+      - accidentally
+      - considerably
+      - carelessly
+    tr: Deliberately kasten demektir.
+    en: Deliberately means on purpose.
+  - id: q88
+    skill: vocabulary
+    prompt: We caught only a brief ___ of the leopard before it vanished into the grass.
+    answer: glimpse
+    distractors:
+      - gesture
+      - sketch
+      - herd
+    tr: '"Catch a glimpse" bir an için görmek demektir.'
+    en: To catch a glimpse is to see something for a moment.
+  - id: q89
+    skill: vocabulary
+    prompt: Our singer has lost her voice. Could you ___ for her tonight?
+    answer: fill in
+    distractors:
+      - own up
+      - pay off
+      - take after
+    tr: Fill in for, birinin yerine geçici olarak bakmak demektir.
+    en: To fill in for someone is to do their job while they are away.
+  - id: q90
+    skill: vocabulary
+    prompt: Despite all his awards, the chef is very ___ and never talks about his success.
+    answer: modest
+    distractors:
+      - furious
+      - demanding
+      - addicted
+    tr: Modest alçak gönüllü demektir.
+    en: A modest person does not boast.
