@@ -49,7 +49,7 @@ words:
     plural: die Lautsprecher
     tr: hoparlör
     en: loudspeaker
-    image: fluent-emoji-flat:speaker-high-volume
+    image: illustrations:loudspeaker
   - id: w7
     text: der Kunde
     plural: die Kunden

@@ -143,9 +143,9 @@ exercises:
     prompt: Ein Hund, der bellt, ist ein ___ Hund.
     answer: bellender
     distractors:
-      - gebellter
-      - bellenden
       - bellend
+      - bellendes
+      - bellenden
     tr: "İşi köpek yapıyor: Partizip I. Ein'den sonra eril yalın hâlde -er gelir."
     en: The dog does the action, so use the present participle, with -er after ein.
   - id: "e3"
@@ -179,9 +179,9 @@ exercises:
     prompt: Letzte Nacht hat es in einer Fabrik am Hafen ___.
     answer: gebrannt
     distractors:
-      - gebrennt
-      - brennend
       - gebrannten
+      - brennend
+      - brannte
     tr: Brennen fiilinin Perfekt biçimi "hat gebrannt"tır.
     en: The perfect of brennen is "hat gebrannt".
   - id: "e7"

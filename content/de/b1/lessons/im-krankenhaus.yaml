@@ -165,9 +165,9 @@ exercises:
     prompt: Die Ärztin hat meinen Rücken gründlich ___.
     answer: untersucht
     distractors:
-      - untergesucht
-      - geuntersucht
+      - untersuchen
       - versucht
+      - untersuchte
     tr: Untersuchen ayrılmaz; Partizip biçimi ge- almaz.
     en: Untersuchen is inseparable, so its participle has no ge-.
   - id: "e6"

@@ -30,6 +30,7 @@ words:
     note:
       tr: "Tekil fiil alır: Das Publikum klatscht."
       en: "It takes a singular verb: Das Publikum klatscht."
+    image: illustrations:audience
   - id: w3
     text: die Stimmung
     plural: die Stimmungen
