@@ -1,0 +1,937 @@
+questions:
+  - id: q1
+    skill: listening
+    audioText: Hätte ich damals die Stelle in Zürich angenommen, wäre ich vermutlich längst befördert worden. Im Nachhinein bereue ich meine Entscheidung allerdings keineswegs.
+    prompt: Wie denkt die Sprecherin heute über das Angebot aus Zürich?
+    answer: Sie hat es abgelehnt und ist froh darüber.
+    distractors:
+      - Sie hat es abgelehnt und ärgert sich darüber.
+      - Sie hat es angenommen und ist froh darüber.
+      - Sie hat es angenommen und ärgert sich darüber.
+    tr: '"Hätte ich … angenommen" işi kabul etmediğini, "bereue es keineswegs" pişman olmadığını gösterir.'
+    en: '"Hätte ich … angenommen" shows that she did not take the job, and she does not regret it at all.'
+  - id: q2
+    skill: listening
+    audioText: Die Familie war im Nachbarhaus gut untergebracht, und die Entschädigung war angemessen. Nur hätten wir sie vor der Anreise benachrichtigen müssen, anstatt sie hier vor vollendete Tatsachen zu stellen.
+    prompt: Welchen Fehler gibt die Empfangschefin zu?
+    answer: Die Familie wurde nicht vorab informiert.
+    distractors:
+      - Die Familie hat keine Entschädigung erhalten.
+      - Die Ersatzunterkunft war zu schlecht.
+      - Die Buchung wurde doppelt berechnet.
+    tr: '"Hätten benachrichtigen müssen", haber verilmesi gerektiği hâlde verilmediğini anlatır.'
+    en: '"Hätten benachrichtigen müssen" means that they should have told the family but did not.'
+  - id: q3
+    skill: listening
+    audioText: Die Temperaturlisten sind bis Monatsende nachzureichen, und für die defekte Dichtung gebe ich Ihnen eine Frist von einer Woche. Das Hackfleisch hingegen ist unverzüglich zu entsorgen.
+    prompt: Was muss die Küche sofort tun?
+    answer: das Hackfleisch wegwerfen
+    distractors:
+      - die Dichtung austauschen lassen
+      - die Temperaturlisten vorlegen
+      - das Hackfleisch kühler lagern
+    tr: '"Ist unverzüglich zu entsorgen", derhâl atılması gerektiği anlamına gelir; öteki işler için süre tanınıyor.'
+    en: '"Ist unverzüglich zu entsorgen" means that it must be thrown out at once. The other tasks have deadlines.'
+  - id: q4
+    skill: listening
+    audioText: Das Gerät lässt sich durchaus auseinandernehmen, und das Ersatzteil wäre sogar lieferbar. Der Aufwand stünde allerdings in keinem Verhältnis zum Wert der Maschine.
+    prompt: Warum rät die Sprecherin von der Reparatur ab?
+    answer: Sie würde zu viel Arbeit machen.
+    distractors:
+      - Das Ersatzteil gibt es nicht mehr.
+      - Das Gehäuse kann man nicht öffnen.
+      - Der Fehler ist nicht zu finden.
+    tr: Tamir mümkün, parça da var; ancak harcanacak emek (Aufwand) cihazın değeriyle orantısız.
+    en: The repair is possible and the part is available, but the effort (Aufwand) is out of proportion.
+  - id: q5
+    skill: listening
+    audioText: Der Mann erklärte, er sei in jener Nacht zwar an dem Geschäft vorbeigekommen, habe es aber nie betreten. Er bestreitet außerdem, etwas über die gestohlenen Uhren zu wissen.
+    prompt: Was gibt der Verdächtige dem Bericht nach zu?
+    answer: dass er in der Nähe des Tatorts war
+    distractors:
+      - dass er das Geschäft nachts betreten hat
+      - dass er die Uhren verkauft hat
+      - dass er den Täter kennt
+    tr: Adam yalnızca o gece dükkânın önünden geçtiğini kabul ediyor; içeri girdiğini reddediyor.
+    en: He admits only to walking past the store, and denies entering it.
+  - id: q6
+    skill: listening
+    audioText: Marco will ja früher Küchenchef in einem Luxushotel gewesen sein. Dabei wusste er gestern nicht einmal, wie man eine einfache Soße bindet.
+    prompt: Wie steht die Sprecherin zu Marcos Geschichte?
+    answer: Sie hält sie für wenig glaubwürdig.
+    distractors:
+      - Sie kann sie aus eigener Erfahrung bestätigen.
+      - Sie unterstützt seinen Berufswunsch.
+      - Sie hat sie selbst verbreitet.
+    tr: "\"Will … gewesen sein\" Marco'nun kendi iddiasını aktarır; konuşan buna kuşkuyla bakıyor."
+    en: "\"Will … gewesen sein\" reports Marco's own claim, and the speaker doubts it."
+  - id: q7
+    skill: listening
+    audioText: Infolge der anhaltenden Dürre mussten wir in diesem Jahr erstmals Futter zukaufen. Folglich ist auch unsere Milch teurer geworden, obwohl Löhne und Nachfrage gleich geblieben sind.
+    prompt: Worauf führt die Landwirtin den höheren Milchpreis zurück?
+    answer: auf fehlenden Regen
+    distractors:
+      - auf eine gestiegene Nachfrage
+      - auf höhere Löhne
+      - auf starke Überschwemmungen
+    tr: Kuraklık (Dürre) yüzünden yem satın almak zorunda kalmışlar; süt de bu nedenle pahalanmış.
+    en: Because of the drought (Dürre) they had to buy feed, which raised the price.
+  - id: q8
+    skill: listening
+    audioText: Sofern Sie Ihren Vertrag verlängern, bekommen Sie ab April die Gehaltserhöhung, es sei denn, unsere Auslastung geht bis dahin erheblich zurück. Der Nachtzuschlag bleibt davon unberührt.
+    prompt: In welchem Fall bekommt der Mitarbeiter im April nicht mehr Geld?
+    answer: wenn deutlich weniger Zimmer belegt sind
+    distractors:
+      - wenn er weiterhin Nachtschichten übernimmt
+      - wenn die Zahl der Gäste stark steigt
+      - wenn er seinen Vertrag verlängert
+    tr: '"Es sei denn" istisnayı bildirir: doluluk oranı ciddi biçimde düşerse zam yapılmayacak.'
+    en: '"Es sei denn" gives the exception: there is no raise if occupancy falls sharply.'
+  - id: q9
+    skill: listening
+    audioText: Mein Mann pendelt vor allem wegen des Austauschs mit den Kollegen, wohingegen ich darauf gut verzichten könnte. Ich bevorzuge das Büro nur, weil mich zu Hause ständig etwas ablenkt.
+    prompt: Warum fährt die Sprecherin lieber ins Büro?
+    answer: Sie kann sich dort besser konzentrieren.
+    distractors:
+      - Sie sucht den Kontakt zu ihren Kolleginnen.
+      - Sie hat einen sehr kurzen Arbeitsweg.
+      - Sie ist dort besser erreichbar.
+    tr: Sohbet için ofise giden eşi; kendisinin ise evde sürekli dikkati dağılıyor.
+    en: Her husband goes for the company, whereas she is constantly distracted at home.
+  - id: q10
+    skill: listening
+    audioText: Bei der Beschwerde heute blieb der Neue so gelassen, als hätte er nie etwas anderes gemacht. Dabei hat er bis vor Kurzem noch die Schulbank gedrückt.
+    prompt: Was erfährt man über den neuen Rezeptionisten?
+    answer: Er ist Anfänger, wirkt aber erfahren.
+    distractors:
+      - Er ist erfahren, wirkt aber unsicher.
+      - Er ist Anfänger und wirkt überheblich.
+      - Er ist erfahren und wirkt gelangweilt.
+    tr: '"Als hätte er nie etwas anderes gemacht" gerçek olmayan bir benzetmedir; aslında meslekteki ilk haftası.'
+    en: '"Als hätte er nie etwas anderes gemacht" is an unreal comparison: it is his first week in the job.'
+  - id: q11
+    skill: listening
+    audioText: Der Saal kommt für uns durchaus in Frage, und mit dem Ablauf bin ich einverstanden. Eine Entscheidung kann ich allerdings erst treffen, wenn mir Ihr Kostenvoranschlag vorliegt.
+    prompt: Was braucht die Kundin, bevor sie die Tagung fest bucht?
+    answer: eine Übersicht über die erwarteten Kosten
+    distractors:
+      - einen genauen Zeitplan für die ganze Veranstaltung
+      - einen größeren Saal mit Technik
+      - einen anderen Termin im Herbst
+    tr: Karar vermek için önce fiyat teklifini (Kostenvoranschlag) görmek istiyor.
+    en: She will decide only when she has the cost estimate (Kostenvoranschlag).
+  - id: q12
+    skill: listening
+    audioText: Sollte Ihre Gruppe am Sammelplatz nicht vollzählig sein, so verständigen Sie unverzüglich die Einsatzleitung. Machen Sie sich keinesfalls auf eigene Faust auf die Suche.
+    prompt: Was soll man tun, wenn am Sammelplatz jemand fehlt?
+    answer: es sofort melden und bei der Gruppe bleiben
+    distractors:
+      - es sofort melden und dann selbst suchen gehen
+      - zuerst selbst suchen und es danach melden
+      - noch etwas warten und erneut zählen
+    tr: Grup eksikse (nicht vollzählig) derhâl haber verilmeli; aramaya kendiniz çıkmamalısınız.
+    en: If the group is incomplete, report it immediately and do not search yourself.
+  - id: q13
+    skill: listening
+    audioText: Ich habe die vielen Schichten weder aus Mitleid noch aus Angst vor einer Kündigung übernommen, sondern aus reinem Ehrgeiz. Am Ende konnte ich vor Erschöpfung kaum noch schlafen.
+    prompt: Warum hat die Sprecherin die zusätzlichen Schichten übernommen?
+    answer: Sie wollte beruflich weiterkommen.
+    distractors:
+      - Sie hatte Mitleid mit ihren Kollegen.
+      - Sie fürchtete um ihre Stelle.
+      - Sie konnte nachts ohnehin nicht schlafen.
+    tr: '"Aus reinem Ehrgeiz" nedenin yükselme hırsı olduğunu gösterir.'
+    en: '"Aus reinem Ehrgeiz" shows that her motive was ambition.'
+  - id: q14
+    skill: listening
+    audioText: Über eine Mietminderung reden wir später, und beauftragen Sie bloß nicht selbst eine Firma. Zeigen Sie den Mangel zunächst per Brief an und setzen Sie eine angemessene Frist.
+    prompt: Was empfiehlt die Beraterin dem Mieter als ersten Schritt?
+    answer: dem Vermieter schriftlich einen Termin für die Beseitigung zu nennen
+    distractors:
+      - ab sofort nur noch einen Teil der vereinbarten Miete zu überweisen
+      - den Schimmel auf eigene Kosten von einer Fachfirma entfernen zu lassen
+      - den Mietvertrag schriftlich zu kündigen
+    tr: Önce kusuru yazılı bildirip süre (Frist) vermesini öneriyor; kira indirimi sonraki konu.
+    en: She advises reporting the defect in writing and setting a deadline (Frist) first.
+  - id: q15
+    skill: listening
+    audioText: Den Ärger über die laute Baustelle kann ich durchaus nachvollziehen. Unfreundlich war unser Team jedoch keineswegs, und der Vorwurf, die Zimmer seien schmutzig und überteuert, ist maßlos übertrieben.
+    prompt: Welchen Teil der Online-Kritik hält die Direktorin für berechtigt?
+    answer: die Klage über den Lärm
+    distractors:
+      - die Klage über die Sauberkeit
+      - die Klage über das Personal
+      - die Klage über den Preis
+    tr: İnşaat gürültüsüne duyulan öfkeyi anlayabiliyor (nachvollziehen); öteki suçlamaları reddediyor.
+    en: She can understand the annoyance about the construction site, but rejects the rest.
+  - id: q16
+    skill: listening
+    audioText: Am Automaten kann es nicht passiert sein, und Ihre Karte hatten Sie ja immer bei sich. Sie dürften Ihre Daten auf einer gefälschten Seite eingegeben haben.
+    prompt: Wie sind die Täter nach Ansicht der Bankangestellten wahrscheinlich an die Daten gekommen?
+    answer: über eine nachgemachte Internetseite
+    distractors:
+      - durch einen Diebstahl der Bankkarte
+      - über einen manipulierten Geldautomaten
+      - durch einen Anruf beim Kunden
+    tr: '"Dürften … eingegeben haben" güçlü bir tahmindir: bilgiler sahte bir siteye girilmiş olmalı.'
+    en: '"Dürften … eingegeben haben" marks the likely explanation: a fake website.'
+  - id: q17
+    skill: listening
+    audioText: Niemand will die Kreuzfahrtschiffe ganz aus dem Hafen verbannen. Doch selbst wenn uns dadurch Einnahmen entgehen, kommen wir nicht darum herum, ihre Zahl zu begrenzen.
+    prompt: Welche Position vertritt die Rednerin zu den Kreuzfahrtschiffen?
+    answer: Sie will weniger Schiffe, auch wenn das Geld kostet.
+    distractors:
+      - Sie will weniger Schiffe, aber nur ohne finanzielle Verluste.
+      - Sie will mehr Schiffe, weil die Stadt Geld braucht.
+      - Sie will Schiffe im Hafen ganz verbieten.
+    tr: Yasak istemiyor; ama gelir azalsa bile (selbst wenn) sayının sınırlanmasını savunuyor.
+    en: She wants no ban, but a limit even if (selbst wenn) income falls.
+  - id: q18
+    skill: listening
+    audioText: Die Teilnehmer durften mittags kurz schlafen, wodurch ihre Fehlerquote sank. Ein Einfluss auf das Arbeitstempo ließ sich nicht nachweisen, und die Daten zu den Krankheitstagen sind noch auszuwerten.
+    prompt: Was hat die Schlafstudie bisher belegt?
+    answer: Die Teilnehmer machten weniger Fehler.
+    distractors:
+      - Die Teilnehmer wurden deutlich seltener krank.
+      - Die Teilnehmer arbeiteten schneller.
+      - Die Teilnehmer schliefen nachts länger.
+    tr: Kanıtlanan tek sonuç hata oranının düşmesi; hastalık verileri henüz değerlendirilmemiş.
+    en: Only the lower error rate has been shown. The sickness data have not been analyzed.
+  - id: q19
+    skill: listening
+    audioText: Obwohl die Nachfrage stark geschwankt hat, konnten wir die durchschnittliche Auslastung gegenüber dem Vorjahr um sechs Prozentpunkte auf achtundsiebzig Prozent steigern.
+    prompt: Wie hoch war die Auslastung des Hotels im Vorjahr?
+    answer: 72 Prozent
+    distractors:
+      - 78 Prozent
+      - 84 Prozent
+      - 66 Prozent
+    tr: Doluluk altı puan (um) artarak yüzde 78'e (auf) çıkmış; önceki yıl yüzde 72 idi.
+    en: It rose by (um) six points to (auf) 78 percent, so it was 72 before.
+  - id: q20
+    skill: listening
+    audioText: An der Glaubwürdigkeit der Figuren habe ich nichts auszusetzen. Die Handlung war allerdings zu vorhersehbar, als dass sie mich hätte fesseln können.
+    prompt: Wie beurteilt die Leserin den Krimi?
+    answer: überzeugende Figuren, aber wenig Spannung
+    distractors:
+      - überzeugende Figuren und sehr viel Spannung
+      - unrealistische Figuren, aber viel Spannung
+      - unrealistische Figuren und wenig Spannung
+    tr: Karakterleri inandırıcı buluyor; ama olay örgüsü onu sürükleyemeyecek kadar tahmin edilebilirmiş.
+    en: The characters are believable, but the plot was too predictable to grip her.
+  - id: q21
+    skill: listening
+    audioText: Gegen drei habe ich eine Scheibe zerbrechen hören und gleich darauf jemanden zur Tür laufen sehen, einen jungen Mann. Vorher sollen sich zwei Gäste gestritten haben, sagt jedenfalls der Wachmann.
+    prompt: Was hat die Nachtportierin selbst beobachtet?
+    answer: wie ein Mann zum Ausgang rannte
+    distractors:
+      - wie eine Fensterscheibe zerbrach
+      - wie zwei Gäste miteinander stritten
+      - wie der Wachmann eingriff
+    tr: Camın kırıldığını yalnızca duymuş, kavgayı başkasından öğrenmiş; gördüğü tek şey koşan adam.
+    en: She only heard the glass and was told about the argument. What she saw was the man running.
+  - id: q22
+    skill: listening
+    audioText: Der Fisch war verdorben und ist bereits entsorgt. Anstatt dass Sie uns Ersatz schicken, erwarte ich bis Freitag eine Gutschrift. Andernfalls suchen wir uns einen anderen Lieferanten.
+    prompt: Was verlangt die Einkäuferin von dem Händler?
+    answer: dass er ihr den Betrag anrechnet
+    distractors:
+      - dass er noch heute frische Ware liefert
+      - dass er den Fisch wieder abholt
+      - dass er seine Preise senkt
+    tr: Yeni mal istemiyor; cumaya kadar tutarın hesabına alacak yazılmasını (Gutschrift) bekliyor.
+    en: She wants no replacement, but a credit note (Gutschrift) by Friday.
+  - id: q23
+    skill: listening
+    audioText: Grundsätzlich befürworte ich ja eine autofreie Innenstadt. Nur hätte erst das Busnetz ausgebaut werden müssen, bevor man sämtliche Parkplätze abschafft.
+    prompt: Was kritisiert die Geschäftsfrau an der Verkehrspolitik ihrer Stadt?
+    answer: die Reihenfolge der Maßnahmen
+    distractors:
+      - das Ziel einer autofreien Innenstadt
+      - die Kosten für die neuen Buslinien
+      - die große Zahl der Parkplätze
+    tr: Hedefi destekliyor; ama otoparklar kaldırılmadan önce otobüs ağının genişletilmesi gerektiğini söylüyor.
+    en: She supports the goal, but the buses should have been expanded before parking was removed.
+  - id: q24
+    skill: listening
+    audioText: Bis zum Auslaufen werden wir Kabinen und Küche fertiggestellt haben. Im Gegensatz zur Wartung der Maschinen dürften sich die Arbeiten im Theater allerdings bis in die erste Reise hinein verzögern.
+    prompt: Was wird bei der Abfahrt des Schiffes voraussichtlich noch nicht fertig sein?
+    answer: das Theater
+    distractors:
+      - die Maschinenwartung
+      - der Umbau der Kabinen
+      - die Küche
+    tr: Kabinler, mutfak ve bakım o zamana kadar bitmiş olacak; tiyatrodaki işler gecikiyor.
+    en: The cabins, galley and maintenance will be done by then. The theater is delayed.
+  - id: q25
+    skill: reading
+    passage: Stornierungen haben schriftlich zu erfolgen. Geht die Absage später als sieben Tage vor der Anreise ein, so sind 80 Prozent des vereinbarten Preises zu entrichten, es sei denn, das Zimmer lässt sich anderweitig vergeben. Persönliche Gründe, einschließlich Krankheit, können nicht berücksichtigt werden; Umbuchungen gelten als Stornierung.
+    prompt: Wann muss ein Gast nach diesen Bedingungen trotz später Absage nichts zahlen?
+    answer: wenn ein anderer Gast das Zimmer übernimmt
+    distractors:
+      - wenn er die Absage telefonisch begründet
+      - wenn er eine Erkrankung nachweisen kann
+      - wenn er gleichzeitig einen neuen Termin bucht
+    tr: Tek istisna ("es sei denn") odanın başkasına verilebilmesidir; hastalık istisna sayılmıyor.
+    en: The only exception ("es sei denn") is that the room is let to someone else. Illness is not one.
+  - id: q26
+    skill: reading
+    passage: Für unser Bordrestaurant suchen wir eine belastbare Persönlichkeit, die bereits Personalverantwortung getragen hat. Erfahrung auf Schiffen wäre wünschenswert, ist jedoch keineswegs Bedingung. Auch wer mit unserem Kassensystem nicht vertraut ist, wird gründlich eingearbeitet. Die Stelle ist ausnahmslos auf acht Monate befristet.
+    prompt: Wer erfüllt die Voraussetzungen dieser Stellenanzeige?
+    answer: eine Teamleiterin aus einem Stadthotel, die noch nie auf See war
+    distractors:
+      - ein Kellner mit viel Borderfahrung, der noch nie ein Team geführt hat
+      - ein Restaurantleiter, der nur einen unbefristeten Vertrag annimmt
+      - eine Berufsanfängerin, die das Kassensystem bestens kennt
+    tr: Yöneticilik deneyimi şart; gemi deneyimi ise yalnızca tercih sebebi. Sözleşme süreli.
+    en: Leadership experience is essential, ship experience only desirable, and the contract is fixed-term.
+  - id: q27
+    skill: reading
+    passage: Die Reederei soll den Verkauf zweier Schiffe planen. Ein ehemaliger Kapitän will sogar an Gesprächen mit Investoren teilgenommen haben. Eine Sprecherin bestätigte lediglich den Rückgang des Umsatzes gegenüber dem Vorjahr; von einem Stellenabbau könne keine Rede sein, und zu Gerüchten äußere man sich grundsätzlich nicht.
+    prompt: Was steht dem Artikel zufolge über die Reederei fest?
+    answer: Sie hat weniger eingenommen als im Vorjahr.
+    distractors:
+      - Sie wird zwei ihrer Schiffe verkaufen.
+      - Sie hat bereits mit Investoren verhandelt.
+      - Sie wird im Herbst zahlreiche Stellen streichen.
+    tr: Satış ve görüşmeler sollen/wollen ile söylenti olarak aktarılıyor; kesin olan yalnızca cirodaki düşüş.
+    en: The sale and talks are hearsay (sollen, wollen). Only the fall in revenue is confirmed.
+  - id: q28
+    skill: reading
+    passage: "Dass sich immer weniger Menschen ehrenamtlich engagierten, ist ein verbreiteter Irrtum. Gewandelt hat sich vielmehr die Form: Wer heute hilft, tut dies bevorzugt in zeitlich begrenzten Projekten. Für eine Aufräumaktion am Fluss finden sich folglich mühelos hundert Freiwillige, wohingegen das Amt des Kassenwarts oft jahrelang unbesetzt bleibt."
+    prompt: Worin sieht der Text das eigentliche Problem der Vereine?
+    answer: Kaum jemand möchte sich dauerhaft verpflichten.
+    distractors:
+      - Immer weniger Menschen wollen überhaupt helfen.
+      - Die Helfer erwarten eine Bezahlung für ihren Einsatz.
+      - Es fehlen Freiwillige für einzelne Aktionen.
+    tr: Gönüllü sayısı azalmıyor; ama kimse yıllarca sürecek bir göreve bağlanmak istemiyor.
+    en: Volunteers are not fewer, but they will not commit to a post for years.
+  - id: q29
+    skill: reading
+    passage: An Appellen, defekte Geräte reparieren zu lassen, mangelt es nicht, und auch Zuschüsse für Reparaturcafés sind gut gemeint. Doch was nützt der beste Wille, wenn sich ein verklebtes Gehäuse nicht öffnen lässt, ohne dass es zerbricht? Solange die Hersteller nicht verpflichtet werden, ihre Produkte zerlegbar zu konstruieren, bleibt all das wirkungslos.
+    prompt: Was fordert die Verfasserin des Kommentars zum Thema Reparieren?
+    answer: Vorschriften für die Bauweise von Geräten
+    distractors:
+      - mehr Aufklärung für die Verbraucher
+      - staatliches Geld für ehrenamtliche Werkstätten
+      - niedrigere Preise für Neugeräte
+    tr: Yazara göre üreticiler cihazları açılabilir yapmaya zorlanmadıkça hiçbir şey değişmez.
+    en: She says that nothing will change until makers are obliged to build devices that can be opened.
+  - id: q30
+    skill: reading
+    passage: Sehr geehrter Herr Seidel, Ihr Zimmer hätte selbstverständlich um 15 Uhr bezugsfertig sein müssen; dieses Versehen bedauern wir. Auf die Wartung des Schwimmbads hatten wir hingegen bereits bei Ihrer Buchung hingewiesen. Eine Erstattung kommt insofern nicht in Frage. Gern laden wir Sie stattdessen bei Ihrem nächsten Aufenthalt zum Abendessen ein.
+    prompt: Wie reagiert das Hotel auf die Bewertung von Herrn Seidel?
+    answer: Es räumt einen Fehler ein, zahlt aber kein Geld zurück.
+    distractors:
+      - Es weist sämtliche Vorwürfe als unbegründet zurück.
+      - Es räumt beide Fehler ein und erstattet den Zimmerpreis.
+      - Es entschuldigt sich für die Schließung des Schwimmbads.
+    tr: Otel yalnızca odanın geç hazırlandığını kabul ediyor; para iadesi yerine bir akşam yemeği sunuyor.
+    en: The hotel admits only that the room was late, and offers a dinner instead of a refund.
+  - id: q31
+    skill: reading
+    passage: "Beschäftigte in begrünten Büros sind einer Befragung zufolge zufriedener als andere. Die Forschenden warnen dennoch vor voreiligen Schlüssen: Dadurch, dass dieselben Firmen meist auch flexiblere Arbeitszeiten böten, lasse sich der Einfluss der Zimmerpflanzen nicht getrennt nachweisen. Dazu seien weitere Untersuchungen nötig."
+    prompt: Welchen Schluss ziehen die Forschenden aus ihrer Bürostudie?
+    answer: Ob die Pflanzen selbst die Ursache sind, bleibt offen.
+    distractors:
+      - Pflanzen steigern nachweislich die Zufriedenheit im Büro.
+      - Pflanzen lenken die Beschäftigten von der Arbeit ab.
+      - Flexible Arbeitszeiten spielen dabei keine Rolle.
+    tr: Bitkili ofislerde başka avantajlar da bulunduğu için nedensellik kanıtlanamamış.
+    en: Offices with plants had other advantages too, so cause could not be shown.
+  - id: q32
+    skill: reading
+    passage: Vor ihrer Abreise hatte Frau Aydemir vor allem die Behörden gefürchtet. Doch die Anerkennung ihres Diploms verlief ebenso reibungslos wie später die Einbürgerung, und selbst der Dialekt war eine Hürde, die sich rasch überwinden ließ. Völlig unterschätzt hatte sie dagegen, wie viele Jahre vergehen würden, bis aus netten Kollegen Menschen wurden, die sie auch einmal zu sich einluden.
+    prompt: Was fiel Frau Aydemir nach dem Auswandern am schwersten?
+    answer: private Kontakte zu knüpfen
+    distractors:
+      - ihren Abschluss anerkennen zu lassen
+      - den Dialekt zu verstehen
+      - eingebürgert zu werden
+    tr: Bürokrasiyi ve şiveyi beklediğinden kolay aşmış; hafife aldığı şey arkadaş edinmekmiş.
+    en: Paperwork and dialect were easier than feared. What she underestimated was making friends.
+  - id: q33
+    skill: reading
+    passage: Endlich widmet das Stadtmuseum einer Bildhauerin eine Ausstellung, deren beeindruckendes Werk viel zu lange übersehen wurde. Leider stehen die über achtzig aus ganz Europa zusammengetragenen Figuren zu dicht beieinander, als dass man auch nur eine in Ruhe betrachten könnte. Mit der Hälfte wäre der Künstlerin besser gedient gewesen.
+    prompt: Wie bewertet der Kritiker die Ausstellung der Bildhauerin?
+    answer: Die Werke überzeugen ihn, ihre Präsentation nicht.
+    distractors:
+      - Die Präsentation überzeugt ihn, die Werke selbst nicht.
+      - Er findet die Zahl der Werke zu gering.
+      - Er hält die Künstlerin für überschätzt.
+    tr: Eserleri etkileyici buluyor; ama tek tek incelenemeyecek kadar sık yerleştirilmişler.
+    en: He finds the works impressive, but they stand too close together to be viewed.
+  - id: q34
+    skill: reading
+    passage: Mit Ausnahme des Sonnendecks sind sämtliche Bereiche stufenlos zugänglich. Zwei rollstuhlgerechte Kabinen stellen wir ohne Zuschlag zur Verfügung. Eine Begleitperson ist nicht erforderlich, sofern Sie im Alltag ohne Hilfe zurechtkommen. Aufgrund schwankender Wasserstände lässt sich ein barrierefreier Ausstieg allerdings nicht an jeder Anlegestelle gewährleisten.
+    prompt: Was gilt auf diesem Flussschiff für Gäste im Rollstuhl?
+    answer: Sie können möglicherweise nicht überall an Land gehen.
+    distractors:
+      - Sie erreichen sämtliche Decks bequem mit dem Aufzug.
+      - Sie dürfen grundsätzlich nur mit einer Begleitperson reisen.
+      - Sie zahlen für eine geeignete Kabine mehr.
+    tr: Su seviyesine göre bazı iskelelerde engelsiz çıkış garanti edilemiyor.
+    en: Depending on the water level, step-free access ashore cannot be guaranteed.
+  - id: q35
+    skill: reading
+    passage: Nach eingehender Prüfung Ihres Konzepts halten wir die Zielgruppe für klar bestimmt und die erwarteten Umsätze trotz der starken Konkurrenz für realistisch. Der Gewährung des Darlehens in voller Höhe steht demnach nichts im Wege, vorausgesetzt, Sie legen uns bis Ende März den unterschriebenen Mietvertrag für das Ladenlokal vor.
+    prompt: Was teilt die Bank der Gründerin mit?
+    answer: Sie bekommt den Kredit unter einer Bedingung.
+    distractors:
+      - Sie bekommt den Kredit wegen der Konkurrenz nicht.
+      - Sie muss zuerst ihre Zielgruppe genauer bestimmen.
+      - Sie bekommt nur die Hälfte der Summe.
+    tr: '"Vorausgesetzt" bir koşul bildirir: kira sözleşmesi sunulursa kredinin tamamı verilecek.'
+    en: '"Vorausgesetzt" sets a condition: the full loan is granted if she submits the lease.'
+  - id: q36
+    skill: reading
+    passage: Auf den Würfel hat ein Kleeblatt in der Tasche natürlich keinerlei Einfluss. Dennoch wäre es voreilig, jeden Aberglauben als nutzlos abzutun. Wo es nämlich auf die eigene Leistung ankommt, treten diejenigen, die an ihren Glücksbringer glauben, oft zuversichtlicher und gelassener auf. Insofern kann er tatsächlich wirken, wenn auch anders, als sein Besitzer meint.
+    prompt: Welche Erklärung gibt der Text für die Wirkung von Glücksbringern?
+    answer: Sie stärken das Vertrauen in das eigene Können.
+    distractors:
+      - Sie erhöhen die Gewinnchancen bei Glücksspielen.
+      - Sie führen zu einer gründlicheren Vorbereitung.
+      - Sie machen die Gegner unsicher.
+    tr: Uğur eşyası şansı değiştirmiyor; kişiyi daha özgüvenli ve sakin kılıyor.
+    en: A charm does not change chance, but makes its owner more confident and calm.
+  - id: q37
+    skill: grammar
+    prompt: Ohne deinen Anruf ___ ich gestern bestimmt nicht rechtzeitig aufgewacht.
+    answer: wäre
+    distractors:
+      - hätte
+      - würde
+      - sei
+    tr: Geçmişteki gerçek dışı durum Konjunktiv II ister; aufwachen sein ile çekildiği için wäre olur.
+    en: "An unreal past needs Konjunktiv II, and aufwachen takes sein: wäre."
+  - id: q38
+    skill: grammar
+    prompt: "Der Fehler war vermeidbar: Wir hätten die Gästeliste vorher ___."
+    answer: kontrollieren sollen
+    distractors:
+      - kontrollieren gesollt
+      - kontrolliert sollen
+      - zu kontrollieren sollen
+    tr: Hätte ile modal fiil kullanılırken iki mastar yan yana gelir.
+    en: With hätte and a modal verb, use the double infinitive.
+  - id: q39
+    skill: grammar
+    prompt: Als kleiner Betrieb sind wir ___ zuverlässige Lieferanten angewiesen.
+    answer: auf
+    distractors:
+      - an
+      - für
+      - über
+    tr: Angewiesen sıfatı auf + Akkusativ ile kullanılır.
+    en: Angewiesen takes auf with the accusative.
+  - id: q40
+    skill: grammar
+    prompt: Die Winzerin, ___ Betrieb wir morgen besichtigen, hat mehrere Preise gewonnen.
+    answer: deren
+    distractors:
+      - dessen
+      - derer
+      - denen
+    tr: İlgi zamiri sahibine (die Winzerin) uyar; dişil Genitiv deren'dir.
+    en: The pronoun agrees with the owner, die Winzerin, so the genitive is deren.
+  - id: q41
+    skill: grammar
+    prompt: „Die Fluchtwege sind jederzeit freizuhalten.“ Welcher Satz bedeutet dasselbe?
+    answer: Sie müssen immer frei gehalten werden.
+    distractors:
+      - Sie sind immer frei gehalten worden.
+      - Sie werden angeblich immer frei gehalten.
+      - Sie dürften immer frei gehalten werden.
+    tr: Kurallarda sein + zu + mastar, müssen ile kurulan edilgen cümleye denktir.
+    en: In a rule, sein + zu + infinitive equals a passive with müssen.
+  - id: q42
+    skill: grammar
+    prompt: Der Fleck auf dem Teppich ___ sich leider nicht mehr entfernen.
+    answer: lässt
+    distractors:
+      - kann
+      - wird
+      - ist
+    tr: '"Sich lassen + mastar", "yapılabilir" anlamında edilgenin yerini tutar.'
+    en: '"Sich lassen + infinitive" replaces a passive with können.'
+  - id: q43
+    skill: grammar
+    prompt: Der Minister erklärte, er ___ von den Plänen nichts gewusst. (Konjunktiv I)
+    answer: habe
+    distractors:
+      - sei
+      - hatte
+      - werde
+    tr: Wissen, Perfekt'i haben ile kurar; Konjunktiv I biçimi "er habe"dir.
+    en: Wissen takes haben, and its Konjunktiv I form is "er habe".
+  - id: q44
+    skill: grammar
+    prompt: Der Zeuge behauptet von sich, alles gesehen zu haben. Er ___ alles gesehen haben.
+    answer: will
+    distractors:
+      - soll
+      - muss
+      - dürfte
+    tr: Kişinin kendisiyle ilgili iddiası wollen ile, başkalarının söylediği sollen ile aktarılır.
+    en: Wollen reports a person's claim about himself. Sollen reports what others say.
+  - id: q45
+    skill: grammar
+    prompt: ___ eines technischen Defekts blieb die Schleuse zwei Tage geschlossen.
+    answer: Infolge
+    distractors:
+      - Folglich
+      - Demnach
+      - Dadurch
+    tr: Genitiv alan ve neden bildiren edat infolge'dir; ötekiler zarftır.
+    en: Infolge is the preposition of cause with the genitive. The others are adverbs.
+  - id: q46
+    skill: grammar
+    prompt: Das Fest findet im Garten statt, ___, es gibt ein Gewitter; dann feiern wir im Saal.
+    answer: es sei denn
+    distractors:
+      - vorausgesetzt
+      - sofern
+      - selbst wenn
+    tr: İstisna "es sei denn" (meğerki) ile bildirilir; ardından düz cümle sırası gelir.
+    en: '"Es sei denn" (unless) introduces the exception, with main-clause order.'
+  - id: q47
+    skill: grammar
+    prompt: Im Sommer ist die Insel überfüllt, ___ im Winter kaum ein Hotel geöffnet hat.
+    answer: wohingegen
+    distractors:
+      - im Gegensatz
+      - dagegen
+      - stattdessen
+    tr: Fiili sona gönderen karşıtlık bağlacı wohingegen'dir.
+    en: Wohingegen is the contrast conjunction that sends the verb to the end.
+  - id: q48
+    skill: grammar
+    prompt: Er gibt Anweisungen, als ___.
+    answer: wäre er der Direktor
+    distractors:
+      - er der Direktor wäre
+      - ob wäre er der Direktor
+      - er wäre der Direktor
+    tr: Ob olmadan kullanılan als'tan hemen sonra çekimli fiil gelir.
+    en: After als without ob, the conjugated verb comes immediately.
+  - id: q49
+    skill: grammar
+    prompt: Für Ihre Tagung können wir Ihnen drei Räume zur Verfügung ___.
+    answer: stellen
+    distractors:
+      - stehen
+      - setzen
+      - bringen
+    tr: '"Birine bir şey tahsis etmek" zur Verfügung stellen kalıbıyla söylenir.'
+    en: To make something available is zur Verfügung stellen.
+  - id: q50
+    skill: grammar
+    prompt: Der im vergangenen Herbst von Hand ___ Riesling wird im Mai abgefüllt.
+    answer: geerntete
+    distractors:
+      - erntende
+      - geernteten
+      - zu erntende
+    tr: Bitmiş ve edilgen bir iş Partizip II ile anlatılır; der'den sonra ek -e olur.
+    en: A completed passive action takes the past participle, with -e after der.
+  - id: q51
+    skill: grammar
+    prompt: ___ der Alarm ertönen, so begeben Sie sich bitte zum Sammelplatz.
+    answer: Sollte
+    distractors:
+      - Falls
+      - Wenn
+      - Wäre
+    tr: Wenn'siz koşul cümlesi sollte ile başlar ve mastarla biter.
+    en: A condition without wenn starts with sollte and ends with the infinitive.
+  - id: q52
+    skill: grammar
+    prompt: Als sie das Ergebnis hörte, zitterte sie ___ Aufregung am ganzen Körper.
+    answer: vor
+    distractors:
+      - aus
+      - für
+      - an
+    tr: İstem dışı bedensel tepkilerin nedeni vor ile söylenir.
+    en: The cause of an involuntary physical reaction takes vor.
+  - id: q53
+    skill: grammar
+    prompt: ___ das Essen nicht schmeckt, der soll es dem Koch selbst sagen.
+    answer: Wem
+    distractors:
+      - Wer
+      - Wen
+      - Wessen
+    tr: "Schmecken kişiyi Dativ'de ister: wem."
+    en: "Schmecken takes the person in the dative: wem."
+  - id: q54
+    skill: grammar
+    prompt: In der Branche herrscht ein großer Mangel ___ ausgebildeten Köchen.
+    answer: an
+    distractors:
+      - auf
+      - nach
+      - zu
+    tr: Mangel ismi an + Dativ ile kullanılır.
+    en: The noun Mangel takes an with the dative.
+  - id: q55
+    skill: grammar
+    prompt: Die Tür ist unbeschädigt. Der Täter muss gestern Nacht einen Schlüssel ___.
+    answer: gehabt haben
+    distractors:
+      - haben gehabt
+      - gehabt zu haben
+      - gehabt sein
+    tr: Geçmişe yönelik tahmin modal fiil + Partizip + haben ile kurulur.
+    en: A guess about the past takes a modal verb, the participle and haben.
+  - id: q56
+    skill: grammar
+    prompt: ___ man mir das doppelte Gehalt anbieten würde, würde ich nicht in diese Firma zurückgehen.
+    answer: Selbst wenn
+    distractors:
+      - Dennoch
+      - Allerdings
+      - Trotzdem
+    tr: '"-se bile" anlamındaki varsayım selbst wenn ile kurulur.'
+    en: Selbst wenn means even if and introduces a hypothetical concession.
+  - id: q57
+    skill: grammar
+    prompt: Wir konnten Energie ___ sparen, dass wir alle Lampen ausgetauscht haben.
+    answer: dadurch
+    distractors:
+      - wodurch
+      - indem
+      - deswegen
+    tr: Yöntem "dadurch …, dass" kalıbıyla bildirilir.
+    en: The means is expressed with "dadurch …, dass".
+  - id: q58
+    skill: grammar
+    prompt: "„Als sie in Hamburg ankam, regnete es.“ Das heißt: ___ ihrer Ankunft in Hamburg regnete es."
+    answer: Bei
+    distractors:
+      - Seit
+      - Vor
+      - Bis zu
+    tr: Als ile anlatılan eş zamanlılık, isimle bei + Dativ olarak söylenir.
+    en: An als clause for the same moment becomes bei with a noun.
+  - id: q59
+    skill: grammar
+    prompt: Durch die neue Heizung hat das Hotel seine Kosten deutlich ___.
+    answer: gesenkt
+    distractors:
+      - gesunken
+      - gefallen
+      - zurückgegangen
+    tr: Nesne alan fiil senken'dir (düşürmek); sinken nesne almaz.
+    en: Senken takes an object (to lower). Sinken does not.
+  - id: q60
+    skill: grammar
+    prompt: Das Angebot ist zu gut, ___ wir es ablehnen könnten.
+    answer: als dass
+    distractors:
+      - sodass
+      - ohne dass
+      - als ob
+    tr: '"Zu + sıfat" kalıbından sonra çekimli yan cümle als dass ile gelir.'
+    en: After "zu + adjective", a full clause starts with als dass.
+  - id: q61
+    skill: grammar
+    prompt: Auf den Straßen ___ gestern bis in den Morgen getanzt und gesungen.
+    answer: wurde
+    distractors:
+      - wurden
+      - hat
+      - wurde es
+    tr: Öznesiz edilgende fiil tekildir; başta başka bir öğe varsa es düşer.
+    en: The impersonal passive is singular, and es is dropped when something else comes first.
+  - id: q62
+    skill: grammar
+    prompt: Die Direktorin hat das Schloss noch in derselben Nacht ___.
+    answer: austauschen lassen
+    distractors:
+      - ausgetauscht lassen
+      - auszutauschen gelassen
+      - lassen ausgetauscht
+    tr: Lassen başka bir mastarla Perfekt'te mastar olarak kalır.
+    en: With another infinitive, lassen forms the perfect as a double infinitive.
+  - id: q63
+    skill: grammar
+    prompt: Der Händler bestätigt, dass die beschädigte Ware bis Montag ___.
+    answer: zurückgegeben werden kann
+    distractors:
+      - kann zurückgegeben geworden
+      - zurückgeben werden kann
+      - zurückgegeben worden kann
+    tr: Yan cümlede sıra Partizip + werden + çekimli modal fiildir.
+    en: In a subordinate clause, the order is participle, werden, modal verb.
+  - id: q64
+    skill: grammar
+    prompt: In der Region wurden mehrere ___ Wölfe beobachtet.
+    answer: junge
+    distractors:
+      - jungen
+      - junger
+      - jungem
+    tr: "Mehrere'den sonra sıfat, artikel yokmuş gibi çekimlenir: mehrere junge Wölfe."
+    en: After mehrere, the adjective takes the ending that it has without an article.
+  - id: q65
+    skill: grammar
+    prompt: Die Hausdame hat den Plan sofort ___, dabei aber ein Detail ___.
+    answer: umgesetzt … übersehen
+    distractors:
+      - umsetzt … übersehen
+      - umgesetzt … übergesehen
+      - umsetzt … übergesehen
+    tr: Umsetzen ayrılır (umgesetzt); "gözden kaçırmak" anlamındaki übersehen ayrılmaz.
+    en: Umsetzen is separable (umgesetzt). Übersehen, to overlook, is not.
+  - id: q66
+    skill: grammar
+    prompt: "Keine Sorge: Bis die ersten Gäste eintreffen, werden die Handwerker längst ___."
+    answer: gegangen sein
+    distractors:
+      - gegangen haben
+      - gegangen worden
+      - zu gehen sein
+    tr: Futur II, werden + Partizip + sein/haben ile kurulur; gehen sein alır.
+    en: The future perfect is werden, the participle and sein or haben. Gehen takes sein.
+  - id: q67
+    skill: vocabulary
+    prompt: Die Verhandlungen sind an den hohen Forderungen ___; es gibt keinen Vertrag.
+    answer: gescheitert
+    distractors:
+      - gezögert
+      - verdorben
+      - ausgestorben
+    tr: An etwas scheitern, bir şey yüzünden başarısız olmak demektir.
+    en: An etwas scheitern means to fail because of something.
+  - id: q68
+    skill: vocabulary
+    prompt: Ich habe Ihre Nachricht nicht absichtlich gelöscht, es war ein ___.
+    answer: Versehen
+    distractors:
+      - Vorwurf
+      - Verdacht
+      - Anspruch
+    tr: İstemeden yapılan hata Versehen'dir.
+    en: An unintentional mistake is ein Versehen.
+  - id: q69
+    skill: vocabulary
+    prompt: Wer auch unter großem Zeitdruck ruhig und gut arbeitet, ist ___.
+    answer: belastbar
+    distractors:
+      - überfordert
+      - bedürftig
+      - befristet
+    tr: Belastbar, baskıya ve yoğunluğa dayanıklı demektir.
+    en: Belastbar means able to cope with pressure.
+  - id: q70
+    skill: vocabulary
+    prompt: Jeder Betrieb muss die gesetzlichen Vorschriften ___.
+    answer: einhalten
+    distractors:
+      - unterhalten
+      - aufhalten
+      - anhalten
+    tr: Kurallara uymak Vorschriften einhalten diye söylenir.
+    en: To comply with regulations is Vorschriften einhalten.
+  - id: q71
+    skill: vocabulary
+    prompt: Nach dem Einbruch ___ die Polizei gegen zwei frühere Angestellte.
+    answer: ermittelt
+    distractors:
+      - vermittelt
+      - bestreitet
+      - verständigt
+    tr: Gegen jemanden ermitteln, biri hakkında soruşturma yürütmek demektir.
+    en: Gegen jemanden ermitteln means to investigate someone.
+  - id: q72
+    skill: vocabulary
+    prompt: Nach nur zwei Jahren wurde sie zur Abteilungsleiterin ___.
+    answer: befördert
+    distractors:
+      - gefordert
+      - befürwortet
+      - gesteigert
+    tr: Terfi etmek "zu … befördert werden" ile söylenir.
+    en: To be promoted is "zu … befördert werden".
+  - id: q73
+    skill: vocabulary
+    prompt: Der milde Winter hatte schwere ___ auf den Skitourismus.
+    answer: Auswirkungen
+    distractors:
+      - Ausstattungen
+      - Voraussetzungen
+      - Ursachen
+    tr: Auswirkungen auf, bir şey üzerindeki etkiler demektir.
+    en: Auswirkungen auf means effects on.
+  - id: q74
+    skill: vocabulary
+    prompt: Für Arbeit an Feiertagen erhalten Sie zusätzlich zum Lohn einen ___ von 50 Prozent.
+    answer: Zuschlag
+    distractors:
+      - Zugriff
+      - Umschlag
+      - Anschlag
+    tr: Ücrete eklenen pay Zuschlag'dır.
+    en: An extra payment on top of the wage is ein Zuschlag.
+  - id: q75
+    skill: vocabulary
+    prompt: Wenn Sie zwanzig Zimmer buchen, können wir Ihnen beim Preis etwas ___.
+    answer: entgegenkommen
+    distractors:
+      - auseinandernehmen
+      - entgegennehmen
+      - unterbringen
+    tr: Jemandem entgegenkommen, pazarlıkta kolaylık göstermek demektir.
+    en: Jemandem entgegenkommen means to make someone a concession.
+  - id: q76
+    skill: vocabulary
+    prompt: Er hält sich für klüger als alle anderen und wirkt dadurch ziemlich ___.
+    answer: überheblich
+    distractors:
+      - bescheiden
+      - aufgeschlossen
+      - erheblich
+    tr: "Kendini üstün gören kişi kibirlidir: überheblich."
+    en: "Someone who thinks himself superior is arrogant: überheblich."
+  - id: q77
+    skill: vocabulary
+    prompt: An den steilen Hängen der Mosel wird seit der Römerzeit Wein ___.
+    answer: angebaut
+    distractors:
+      - aufgebaut
+      - umgebaut
+      - eingebaut
+    tr: Tarım ürünü yetiştirmek anbauen ile söylenir.
+    en: To grow a crop is anbauen.
+  - id: q78
+    skill: vocabulary
+    prompt: Mit regelmäßiger Bewegung kann man Rückenschmerzen ___, sodass sie gar nicht erst entstehen.
+    answer: vorbeugen
+    distractors:
+      - verbeugen
+      - nachgeben
+      - vorwerfen
+    tr: Bir hastalığı önlemek vorbeugen demektir; sich verbeugen eğilerek selam vermektir.
+    en: To prevent is vorbeugen. Sich verbeugen means to bow.
+  - id: q79
+    skill: vocabulary
+    prompt: Ihre Ideen haben wesentlich zum Erfolg des Projekts ___.
+    answer: beigetragen
+    distractors:
+      - übertragen
+      - vorgetragen
+      - beantragt
+    tr: Zu etwas beitragen, bir şeye katkıda bulunmak demektir.
+    en: Zu etwas beitragen means to contribute to something.
+  - id: q80
+    skill: vocabulary
+    prompt: Jeder Beschäftigte hat einen gesetzlichen ___ auf bezahlten Urlaub.
+    answer: Anspruch
+    distractors:
+      - Anteil
+      - Aufwand
+      - Ausgleich
+    tr: Anspruch auf, bir şey üzerinde hak demektir.
+    en: Anspruch auf means an entitlement to.
+  - id: q81
+    skill: vocabulary
+    prompt: Um das Café zu eröffnen, musste sie bei der Bank ein ___ aufnehmen.
+    answer: Darlehen
+    distractors:
+      - Stipendium
+      - Bedürfnis
+      - Gehalt
+    tr: Kredi çekmek "ein Darlehen aufnehmen" diye söylenir.
+    en: To take out a loan is "ein Darlehen aufnehmen".
+  - id: q82
+    skill: vocabulary
+    prompt: "Bleiben Sie in Ihrer Antwort ___: Nennen Sie Fakten und lassen Sie Gefühle beiseite."
+    answer: sachlich
+    distractors:
+      - sächlich
+      - ausgelassen
+      - gereizt
+    tr: Duygulara değil olgulara dayanan üslup sachlich'tir; sächlich dil bilgisinde nötr demektir.
+    en: Sachlich means objective. Sächlich is the grammatical term for neuter.
+  - id: q83
+    skill: vocabulary
+    prompt: Als der Anrufer nach meiner Geheimzahl fragte, wurde ich ___ und legte auf.
+    answer: misstrauisch
+    distractors:
+      - zuversichtlich
+      - glaubwürdig
+      - umstritten
+    tr: Kuşkulanan kişi misstrauisch olur.
+    en: Someone who starts to suspect something becomes misstrauisch.
+  - id: q84
+    skill: vocabulary
+    prompt: Die Fragebögen sind eingesammelt; nun müssen die Antworten statistisch ___ werden.
+    answer: ausgewertet
+    distractors:
+      - ausgebeutet
+      - ausgelöst
+      - ausgewandert
+    tr: Verileri değerlendirmek auswerten ile söylenir.
+    en: To analyze data is auswerten.
+  - id: q85
+    skill: vocabulary
+    prompt: Sie bekommt immer die schlechtesten Schichten und fühlt sich gegenüber den anderen ___.
+    answer: benachteiligt
+    distractors:
+      - benachrichtigt
+      - bevorzugt
+      - berücksichtigt
+    tr: Haksız yere geri planda bırakılan kişi benachteiligt'tir.
+    en: Someone who is treated worse than others is benachteiligt.
+  - id: q86
+    skill: vocabulary
+    prompt: Dass man zu Ostern Eier versteckt, ist ein alter ___.
+    answer: Brauch
+    distractors:
+      - Verbrauch
+      - Ablauf
+      - Vorrat
+    tr: Gelenek ve âdet Brauch demektir; Verbrauch tüketimdir.
+    en: A custom is ein Brauch. Verbrauch means consumption.
+  - id: q87
+    skill: vocabulary
+    prompt: Jeden Abend landet das halbe Buffet im Müll. Was für eine ___!
+    answer: Verschwendung
+    distractors:
+      - Einschränkung
+      - Herausforderung
+      - Entschädigung
+    tr: İsraf Verschwendung demektir.
+    en: Waste of something useful is Verschwendung.
+  - id: q88
+    skill: vocabulary
+    prompt: Wegen des Hafenstreiks gibt es einen ___ bei frischem Obst; wir bekommen nur die halbe Menge.
+    answer: Engpass
+    distractors:
+      - Vorsprung
+      - Überfluss
+      - Zusammenhalt
+    tr: Tedarikteki darboğaz Engpass'tır.
+    en: A shortage in supply is ein Engpass.
+  - id: q89
+    skill: vocabulary
+    prompt: Der Tee kann die Übelkeit nicht ganz beseitigen, aber immerhin etwas ___.
+    answer: lindern
+    distractors:
+      - hindern
+      - abschaffen
+      - entsorgen
+    tr: Bir rahatsızlığı hafifletmek lindern ile söylenir.
+    en: To ease a complaint is lindern.
+  - id: q90
+    skill: vocabulary
+    prompt: Die Kindheit auf dem Land hat ihren Charakter stark ___.
+    answer: geprägt
+    distractors:
+      - geerbt
+      - gedeutet
+      - gereift
+    tr: Prägen, kalıcı biçimde şekillendirmek demektir.
+    en: Prägen means to shape in a lasting way.
