@@ -107,8 +107,8 @@ questions:
       - Er ist erfahren, wirkt aber unsicher.
       - Er ist Anfänger und wirkt überheblich.
       - Er ist erfahren und wirkt gelangweilt.
-    tr: '"Als hätte er nie etwas anderes gemacht" gerçek olmayan bir benzetmedir; aslında meslekteki ilk haftası.'
-    en: '"Als hätte er nie etwas anderes gemacht" is an unreal comparison: it is his first week in the job.'
+    tr: '"Als hätte er nie etwas anderes gemacht" gerçek olmayan bir benzetmedir; aslında okuldan yeni çıkmış.'
+    en: '"Als hätte er nie etwas anderes gemacht" is an unreal comparison: he has only just left school.'
   - id: q11
     skill: listening
     audioText: Der Saal kommt für uns durchaus in Frage, und mit dem Ablauf bin ich einverstanden. Eine Entscheidung kann ich allerdings erst treffen, wenn mir Ihr Kostenvoranschlag vorliegt.
@@ -221,7 +221,7 @@ questions:
     en: The characters are believable, but the plot was too predictable to grip her.
   - id: q21
     skill: listening
-    audioText: Gegen drei habe ich eine Scheibe zerbrechen hören und gleich darauf jemanden zur Tür laufen sehen, einen jungen Mann. Vorher sollen sich zwei Gäste gestritten haben, sagt jedenfalls der Wachmann.
+    audioText: Gegen drei habe ich eine Scheibe zerbrechen hören und gleich darauf einen jungen Mann zur Tür laufen sehen. Vorher sollen sich zwei Gäste gestritten haben, sagt jedenfalls der Wachmann.
     prompt: Was hat die Nachtportierin selbst beobachtet?
     answer: wie ein Mann zum Ausgang rannte
     distractors:
@@ -234,7 +234,7 @@ questions:
     skill: listening
     audioText: Der Fisch war verdorben und ist bereits entsorgt. Anstatt dass Sie uns Ersatz schicken, erwarte ich bis Freitag eine Gutschrift. Andernfalls suchen wir uns einen anderen Lieferanten.
     prompt: Was verlangt die Einkäuferin von dem Händler?
-    answer: dass er ihr den Betrag anrechnet
+    answer: dass er den Betrag erstattet
     distractors:
       - dass er noch heute frische Ware liefert
       - dass er den Fisch wieder abholt
@@ -493,7 +493,7 @@ questions:
       - vorausgesetzt
       - sofern
       - selbst wenn
-    tr: İstisna "es sei denn" (meğerki) ile bildirilir; ardından düz cümle sırası gelir.
+    tr: İstisna "es sei denn" (… olmadıkça) ile bildirilir; ardından düz cümle sırası gelir.
     en: '"Es sei denn" (unless) introduces the exception, with main-clause order.'
   - id: q47
     skill: grammar
