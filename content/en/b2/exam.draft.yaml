@@ -3,11 +3,11 @@ questions:
     skill: listening
     audioText: It can't have been the pipes, since the plumber tested them, and rain couldn't have reached that far from the balcony. Whoever was staying upstairs must have left the water running.
     prompt: What is the engineer's conclusion about the stain?
-    answer: A guest let the bathtub overflow.
+    answer: A guest did not turn off a faucet.
     distractors:
-      - A pipe in the wall was leaking.
-      - The balcony door was left open.
+      - The balcony door was left open in a storm.
       - A housekeeper spilled a bucket.
+      - A pipe in the wall was leaking.
     tr: "\"Must have\" vardığı sonucu, \"can't have\" elediği olasılıkları gösterir."
     en: "\"Must have\" marks the conclusion, and \"can't have\" rules out the other causes."
   - id: q2
@@ -52,8 +52,8 @@ questions:
       - He was killed by his brother.
       - He was buried under the tower.
       - He hid in the castle for years.
-    tr: Öldürülüp gömüldüğü efsanedir; tarihçilere göre yurt dışına kaçmıştır.
-    en: The murder is the legend. He is now thought to have fled abroad.
+    tr: Kulenin altında gömülü olduğu efsanedir; bugün yurt dışına kaçtığı düşünülüyor.
+    en: The tomb under the tower is the legend. He is now thought to have fled abroad.
   - id: q6
     skill: listening
     audioText: When we accused him of taking the bottles, he denied it, and he insisted that he'd never lent anyone his key. He did confess to having forgotten to lock up, though.
@@ -107,7 +107,7 @@ questions:
       - It is real and was taken at the local beach.
       - It was created on a computer.
       - It shows a different animal.
-    tr: Fotoğraf gerçek (genuine), ama yıllar önce Avustralya'da çekildiği ortaya çıkmış.
+    tr: Fotoğraf gerçek (genuine), ama Avustralya'da çekildiği ortaya çıkmış.
     en: The photo is genuine, but it turns out to have been taken in Australia.
   - id: q11
     skill: listening
@@ -228,7 +228,7 @@ questions:
       - stop criticizing altogether
       - speak to the bar manager
       - help more with the cocktails
-    tr: Eleştiriye karşı değil; misafirlerin önünde değil, vardiyadan sonra söylenmesini istiyor.
+    tr: Eleştiriye karşı değil; yalnızca misafirlerin önünde söylenmemesini istiyor.
     en: The speaker accepts criticism but would rather hear it away from the guests.
   - id: q22
     skill: listening
@@ -320,15 +320,15 @@ questions:
     en: It began with an accident, but it took attention and six years of tests.
   - id: q30
     skill: reading
-    passage: We may text you to ask about a suspicious payment or to say that your card has been blocked. Be aware that criminals can copy our logo and may know your full name, so neither proves that a message is genuine. Under no circumstances, however, will we ask you to transfer funds, whatever reason is given.
+    passage: We may text you to ask about a suspicious payment or to say that your card has been blocked. Be aware that criminals can copy our logo and may know your full name, so neither proves that a message is genuine. Under no circumstances, however, do we quote your balance in a text, even if you have asked us to.
     prompt: According to the bank, which message is certainly a scam?
-    answer: one that asks you to move money to a safe account
+    answer: one that says how much is in your account
     distractors:
       - one that asks whether you made a certain payment
       - one that addresses you by your full name
       - one that tells you that your card was blocked
-    tr: Banka şüpheli ödemeyi sorabilir ve kartı bloke edebilir; ama asla para aktarmanızı istemez.
-    en: The bank may ask about a payment or block a card, but never asks for a transfer.
+    tr: Banka şüpheli ödemeyi sorabilir ve kartın bloke edildiğini bildirebilir; ama mesajda asla bakiye yazmaz.
+    en: The bank may ask about a payment or report a blocked card, but never states the balance in a text.
   - id: q31
     skill: reading
     passage: Crowds gather around the huge abstract sculptures, which are widely considered to be the artist's masterpieces. To my eye, they are nowhere near as striking as the little pencil sketches hanging, largely overlooked, in the corridor. Drawn in minutes and never meant to be shown, these alone are worth the price of admission.
@@ -342,15 +342,15 @@ questions:
     en: The celebrated sculptures disappoint, while the small sketches are worth the ticket.
   - id: q32
     skill: reading
-    passage: Supermarkets like to claim that milk and eggs are kept at the back so as to be near the delivery doors. Their own planning documents tell a different story. The longer the walk, the more temptation the consumer meets along the way, and roughly a third of what ends up in the cart is bought on impulse.
+    passage: Shoppers are often told that milk and eggs are kept at the back so as to lead them past as much temptation as possible. The stores' own planning documents tell a duller story. Impulse purchases are a welcome side effect, but what determines the layout is the need to move chilled goods from truck to shelf within minutes.
     prompt: Why do stores put everyday items at the back, according to the text?
-    answer: so that shoppers pass more products
+    answer: so that deliveries are easier to handle
     distractors:
-      - so that deliveries are easier to handle
       - so that the entrance is less crowded
       - so that shoppers can find them quickly
-    tr: Teslimat mağazaların öne sürdüğü gerekçe; asıl amaç müşteriyi daha çok ürünün önünden geçirmek.
-    en: Deliveries are the stores' excuse. The real aim is to expose shoppers to temptation.
+      - so that shoppers have to pass more products
+    tr: Plansız alışveriş yalnızca bir yan etki; asıl neden soğuk ürünleri kamyondan rafa hızla taşımak.
+    en: Impulse buying is only a side effect. The real reason is to move chilled goods quickly from the truck.
   - id: q33
     skill: reading
     passage: I had assumed that I would be handing cardboard boxes to the homeless and the unemployed. Instead, half of the people in line had come straight from work, some still in uniform. With inflation pushing up rent and utilities, a wage is no longer enough to make ends meet. They pick their own items from well-stocked shelves, which helps protect their dignity.
@@ -371,8 +371,8 @@ questions:
       - She returned it because the law required it.
       - She kept it because the law allowed it.
       - She kept it because the owner had died.
-    tr: Yasal zorunluluğu yoktu; vicdanı rahat etmediği için parayı satıcıya götürdü.
-    en: She had no legal obligation, but her conscience made her take it back.
+    tr: Yasal zorunluluğu yoktu; vicdanı rahat etmediği için parayı ölen adamın kızına gönderdi.
+    en: She had no legal obligation, but her conscience made her send it to the man's daughter.
   - id: q35
     skill: reading
     passage: Nobody could object to plastic straws being banned on board, and reusing towels does no harm either. But passengers should not be led to believe that their vacation has become green. By far the largest share of a ship's carbon footprint comes from its fuel, and on that subject the company's brochure has remarkably little to say.
