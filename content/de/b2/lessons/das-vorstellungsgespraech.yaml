@@ -147,6 +147,7 @@ exercises:
     answer: wofür waren Sie in Ihrer Abteilung verantwortlich
     acceptedAnswers:
       - wofür waren Sie verantwortlich in Ihrer Abteilung
+      - wofür in Ihrer Abteilung waren Sie verantwortlich
     tr: Bölümünüzde nelerden sorumluydunuz?
     en: What were you responsible for in your department?
   - id: "e5"

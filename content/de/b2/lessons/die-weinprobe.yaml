@@ -8,7 +8,7 @@ objective:
 roles:
   learner:
     text: Sommelier
-    tr: Someliye
+    tr: Şarap uzmanı
     en: Sommelier
     voice: male
   partner:
@@ -174,3 +174,5 @@ exercises:
     answer: wo ist die für uns reservierte Flasche
     tr: Bizim için ayrılmış olan şişe nerede?
     en: Where is the bottle that was reserved for us?
+    acceptedAnswers:
+      - wo ist die reservierte Flasche für uns

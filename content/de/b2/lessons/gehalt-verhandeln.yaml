@@ -7,7 +7,7 @@ objective:
   en: Negotiate pay and terms, and state your conditions.
 roles:
   learner:
-    text: Köchin
+    text: Postenchefin
     tr: Kısım şefi
     en: Chef de partie
     voice: female
