@@ -158,8 +158,8 @@ exercises:
     answer: "27"
     distractors:
       - "13"
-      - "10"
       - "40"
+      - "10"
     tr: Kırk kişiden on üçü bulunmuş; yirmi yedisi kaybolmuş.
     en: Thirteen of the forty were found, so twenty-seven vanished.
   - id: "e7"

@@ -96,7 +96,7 @@ grammar:
   id: g1
   title:
     text: More passive forms
-    tr: Süren, mastar ve -ing edilgenleri
+    tr: Diğer edilgen yapılar
   tr: 'Şu an süren edilgen iş is/are being + üçüncü hâl ile anlatılır: "is being cleaned" (temizleniyor). Geçmişte süren iş için was/were being kullanılır. To isteyen fiillerden sonra to be done, -ing isteyen fiillerden ve edatlardan sonra being done gelir. Türkçede tek bir "-il" eki yeter; İngilizcede be fiilini cümlenin istediği biçime sokarsınız.'
   en: For a passive action in progress, use is or are being with the past participle; in the past, use was or were being. After a verb that takes to, use to be done. After a preposition or a verb that takes -ing, use being done.
   examples:
