@@ -104,7 +104,7 @@ exercises:
     prompt: After the earthquake, ___ taken to a nearby school.
     answer: the injured were
     distractors:
-      - the injureds were
+      - the injuries were
       - injured was
       - the injury were
     tr: Grup adı the ve sıfatla kurulur; -s almaz, fiili çoğuldur.

@@ -90,7 +90,7 @@ grammar:
   title:
     text: When things happen to you
     tr: Başa gelenleri anlatmak
-  tr: "Konuşma dilinde beklenmedik ve çoğunlukla kötü olaylar get ve üçüncü hâlle anlatılır: I got robbed. Have, nesne ve üçüncü hâl de istemeden başa geleni anlatabilir; Türkçedeki \"cüzdanımı çaldırdım\" tam olarak budur. Need'den sonra gelen -ing edilgen anlam taşır: It needs changing, \"değiştirilmesi gerekiyor\" demektir."
+  tr: "Konuşma dilinde beklenmedik ve çoğunlukla kötü olaylar get ve üçüncü hâlle anlatılır: I got robbed. Have + nesne + üçüncü hâl de istemeden başa geleni anlatabilir: \"I had my wallet stolen\", tam olarak \"cüzdanımı çaldırdım\" demektir. Need'den sonra gelen -ing edilgen anlam taşır: It needs changing, \"değiştirilmesi gerekiyor\" demektir."
   en: 'In speech, get with a past participle describes unexpected and often bad events: I got robbed. Have with an object and a past participle can also describe bad luck: I had my wallet stolen. After need, an -ing form is passive: "it needs changing" means "it needs to be changed".'
   examples:
     - text: Her account got hacked last night.
