@@ -143,6 +143,7 @@ exercises:
     answer: warum bist du denn so gereizt
     acceptedAnswers:
       - warum denn bist du so gereizt
+      - warum bist denn du so gereizt
     tr: Neden bu kadar gerginsin ki?
     en: So why are you so irritable?
   - id: "e5"
