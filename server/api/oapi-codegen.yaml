@@ -8,4 +8,4 @@ compatibility:
 output-options:
   name-normalizer: ToCamelCaseWithInitialisms
   skip-prune: true
-  include-tags: [catalog, content, progress, billing, health, account]
+  include-tags: [assessment, certificate, catalog, content, progress, billing, health, account]

@@ -13,6 +13,7 @@ import (
 	"gangway/internal/account"
 	"gangway/internal/app"
 	"gangway/internal/apperror"
+	"gangway/internal/assessment/assessmenttest"
 )
 
 type devRoutes struct {
@@ -37,6 +38,7 @@ func newRouter(instance *app.App, clock *FakeClock, mailer *FakeMailer, localURL
 	router.GET("/dev/sign-in-codes", handleErrors(routes.getSignInCode))
 	router.POST("/dev/clock", handleErrors(routes.setClock))
 	router.POST("/dev/entitlements", handleErrors(routes.grantPlan))
+	router.GET("/dev/answer-keys/:id", handleErrors(routes.getAnswerKey))
 
 	provider := &FakeProvider{billing: instance.Billing, webhookURL: localURL + "/billing/webhook"}
 	router.GET(checkoutPagePath, handleErrors(provider.showPage))
@@ -83,6 +85,15 @@ func (r devRoutes) grantPlan(c *gin.Context) error {
 	}
 	_, err = r.app.Billing.GrantPlan(c.Request.Context(), user.ID, request)
 	return err
+}
+
+func (r devRoutes) getAnswerKey(c *gin.Context) error {
+	answers, err := assessmenttest.GetAnswerKey(c.Request.Context(), r.app.DB, c.Param("id"))
+	if err != nil {
+		return err
+	}
+	c.JSON(http.StatusOK, gin.H{"answers": answers})
+	return nil
 }
 
 func bindRequest[T any](c *gin.Context, format binding.Binding) (request T, err error) {

@@ -2,6 +2,7 @@
 package app
 
 import (
+	"context"
 	"log/slog"
 	"net/http"
 	"time"
@@ -9,8 +10,10 @@ import (
 	"gorm.io/gorm"
 
 	"gangway/internal/account"
+	"gangway/internal/assessment"
 	"gangway/internal/billing"
 	"gangway/internal/catalog"
+	"gangway/internal/certificate"
 	"gangway/internal/clock"
 	"gangway/internal/config"
 	"gangway/internal/httpapi"
@@ -63,12 +66,17 @@ func New(config config.Config, deps Dependencies) (*App, error) {
 		IDTokenVerifier: deps.IDTokenVerifier,
 		Hub:             hub,
 		Secret:          []byte(config.JWTSecret),
+		BeforeDelete:    []func(*gorm.DB, string) error{certificate.RevokeAll},
 	}
 	server.Progress = progress.NewService(deps.DB, deps.Clock, hub)
+	server.Certificates = &certificate.Service{DB: deps.DB, Clock: deps.Clock, Hub: hub, PublicURL: config.PublicURL}
+	server.Assessments = &assessment.Service{DB: deps.DB, Clock: deps.Clock, Hub: hub, Certificates: server.Certificates}
 	server.Billing = &billing.Service{DB: deps.DB, Clock: deps.Clock, Hub: hub, Config: config.Billing}
 
 	jobRunner, err := jobs.NewRunner(config.RedisURL, config.JobInterval, deps.Logger, map[string]jobs.Job{
 		"accounts:purge_expired": server.Accounts.PurgeExpired,
+		"certificates:send_mail": func(ctx context.Context) error { return server.Certificates.SendPendingMail(ctx, deps.Mailer) },
+		"exams:close_expired":    server.Assessments.CloseExpiredAttempts,
 		"plans:expire":           server.Billing.ExpirePeriods,
 	})
 	if err != nil {

@@ -9,6 +9,7 @@ import (
 
 	"gangway/api"
 	"gangway/internal/apperror"
+	"gangway/internal/web"
 )
 
 // Below this size the gzip header and trailer cost more than compression saves.
@@ -34,6 +35,7 @@ func (s *Server) NewHandler() (http.Handler, error) {
 
 	router.GET("/ws", s.serveWebSocket)
 	router.Match([]string{http.MethodGet, http.MethodHead}, "/media/:name", s.serveMedia)
+	web.RegisterRoutes(router, s.Certificates, s.Clock)
 
 	api.RegisterHandlersWithOptions(router.Group("", s.enforceContract()), s, api.GinServerOptions{
 		ErrorHandler: func(c *gin.Context, err error, _ int) { abort(c, apperror.ErrInvalidRequest.WithMessage(err.Error())) },

@@ -8,8 +8,10 @@ import (
 	"gorm.io/gorm"
 
 	"gangway/internal/account"
+	"gangway/internal/assessment"
 	"gangway/internal/billing"
 	"gangway/internal/catalog"
+	"gangway/internal/certificate"
 	"gangway/internal/clock"
 	"gangway/internal/config"
 	"gangway/internal/progress"
@@ -26,8 +28,10 @@ type Server struct {
 	Hub           *realtime.Hub
 	SignInLimiter *ratelimit.Limiter
 
-	Accounts *account.Service
-	Catalog  *catalog.Service
-	Progress *progress.Service
-	Billing  *billing.Service
+	Accounts     *account.Service
+	Catalog      *catalog.Service
+	Assessments  *assessment.Service
+	Certificates *certificate.Service
+	Progress     *progress.Service
+	Billing      *billing.Service
 }

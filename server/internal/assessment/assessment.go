@@ -1,0 +1,57 @@
+// Package assessment draws, times and scores placement tests, level exams and screening tests.
+package assessment
+
+import (
+	"context"
+	"errors"
+	"net/http"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"gangway/internal/account"
+	"gangway/internal/apperror"
+	"gangway/internal/certificate"
+	"gangway/internal/clock"
+	"gangway/internal/realtime"
+)
+
+var (
+	errTestUnavailable   = apperror.New(http.StatusNotFound, "test_unavailable", "this test is not published")
+	errRetryNotAvailable = apperror.New(http.StatusConflict, "retry_not_available", "the test cannot be taken again before retryAt")
+	errLessonsIncomplete = apperror.New(http.StatusForbidden, "lessons_incomplete", "every lesson of the level must be finished first")
+	errExamClosed        = apperror.New(http.StatusConflict, "exam_closed", "the attempt is submitted or past its deadline")
+)
+
+// Service implements the assessment operations.
+type Service struct {
+	DB           *gorm.DB
+	Clock        clock.Clock
+	Hub          *realtime.Hub
+	Certificates *certificate.Service
+}
+
+// runWithUserLock runs change in a transaction that holds the user's lock.
+func (s *Service) runWithUserLock(ctx context.Context, userID string, change func(tx *gorm.DB, user *account.User) error) error {
+	return s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		user, err := account.LockUser(tx, userID)
+		if err != nil {
+			return err
+		}
+		return change(tx, user)
+	})
+}
+
+// findAttempt returns apperror.ErrNotFound for another user's attempt too, which hides that it exists.
+func findAttempt[Attempt any](db *gorm.DB, userID, attemptID string) (*Attempt, error) {
+	id, err := uuid.Parse(attemptID)
+	if err != nil {
+		return nil, apperror.ErrNotFound
+	}
+	var attempt Attempt
+	err = db.Take(&attempt, "id = ? AND user_id = ?", id, userID).Error
+	if errors.Is(err, gorm.ErrRecordNotFound) {
+		return nil, apperror.ErrNotFound
+	}
+	return &attempt, err
+}

@@ -1,0 +1,75 @@
+{{- $texts := .Texts -}}
+<!doctype html>
+<html lang="{{$texts.Lang}}">
+<head>
+<meta charset="utf-8">
+<meta name="viewport" content="width=device-width, initial-scale=1">
+<meta name="robots" content="noindex, nofollow">
+<title>{{$texts.Title}} · Gangway</title>
+<link rel="icon" href="data:,">
+<style>{{template "verify.css"}}</style>
+</head>
+<body{{if gt (len .Results) 1}} class="wide"{{end}}>
+<header>
+	<a class="brand" href="{{.FormURL}}?lang={{$texts.Lang}}">Gangway</a>
+	<a class="language" href="{{.OtherLanguageURL}}" lang="{{$texts.OtherLang}}">{{$texts.OtherLanguageName}}</a>
+</header>
+<main>
+{{- if eq (len .Results) 1}}{{with index .Results 0}}{{$status := index $texts.Statuses .Status}}
+	<section class="verdict {{.Status}}">
+		<svg viewBox="0 0 24 24" aria-hidden="true">
+			<circle cx="12" cy="12" r="10"/>
+			{{- if .Certificate}}<path d="m7.5 12.5 3 3 6-7"/>
+			{{- else if eq .Status "revoked"}}<path d="m5 5 14 14"/>
+			{{- else}}<path d="M12 7v6m0 4v.01"/>{{end}}
+		</svg>
+		<div><h1>{{$status.Heading}}</h1><p>{{$status.Explanation}}</p>{{if not .Certificate}}<code>{{.Code}}</code>{{end}}</div>
+	</section>
+	{{- with .Certificate}}
+	<section class="certificate">
+		<svg viewBox="0 0 48 48" aria-hidden="true">
+			<path d="m15 28-6 13 7-1 4 6 4-11 4 11 4-6 7 1-6-13"/><circle cx="24" cy="18" r="14"/><circle cx="24" cy="18" r="7"/>
+		</svg>
+		<h2 dir="auto">{{.NameOnCertificate}}</h2>
+		<p class="level">{{$texts.GetLanguageName .StudyLang}} · {{.Level}}</p>
+		<dl>
+			<div><dt>{{$texts.Level}}</dt><dd>{{index $texts.LevelDescriptions .Level}}</dd></div>
+			<div><dt>{{$texts.IssueDate}}</dt><dd>{{$texts.FormatDate .IssuedAt}}</dd></div>
+			<div><dt>{{$texts.Code}}</dt><dd><code>{{.Code}}</code></dd></div>
+		</dl>
+	</section>
+	{{- end}}
+{{- end}}{{else}}
+	<h1>{{$texts.Title}}</h1>
+	{{- if .Results}}
+	<div class="card table" role="region" aria-label="{{$texts.Title}}" tabindex="0"><table>
+	<thead><tr><th>{{$texts.Code}}<th>{{$texts.Status}}<th>{{$texts.Name}}<th>{{$texts.Language}}<th>{{$texts.Level}}<th>{{$texts.IssueDate}}</thead>
+	<tbody>
+	{{- range .Results -}}
+		<tr><th scope="row">{{.Code}}<td><b class="{{.Status}}">{{(index $texts.Statuses .Status).Label}}</b>
+		{{- with .Certificate -}}
+			<td>{{.NameOnCertificate}}<td>{{$texts.GetLanguageName .StudyLang}}<td>{{.Level}}<td>{{$texts.FormatDate .IssuedAt}}
+		{{- else -}}
+			<td colspan="4">{{if eq .Status "revoked"}}{{(index $texts.Statuses .Status).Explanation}}{{end}}
+		{{- end}}
+	{{- end -}}
+	</tbody></table></div>
+	{{- else}}
+	<p>{{$texts.Introduction}}</p>
+	{{- end}}
+{{- end}}
+	{{- if .Results}}
+	<p class="note">{{$texts.Disclaimer}} {{$texts.CheckedOn}} {{$texts.FormatDate .CheckedAt}}.</p>
+	{{- end}}
+	<form class="card" action="{{.FormURL}}">
+		{{- if .Results}}<h2>{{$texts.AnotherHeading}}</h2>{{end}}
+		<input type="hidden" name="lang" value="{{$texts.Lang}}">
+		<label for="code">{{$texts.FieldLabel}}</label>
+		<textarea id="code" name="code" rows="3" required autocapitalize="characters" autocomplete="off" spellcheck="false" aria-describedby="hint">{{.Input}}</textarea>
+		{{- with .ErrorMessage}}<p class="error" role="alert">{{.}}</p>{{end}}
+		<p class="note" id="hint">{{$texts.FieldHint}}</p>
+		<button>{{$texts.SubmitLabel}}</button>
+	</form>
+</main>
+</body>
+</html>
