@@ -14,6 +14,7 @@ import (
 
 const (
 	maintenanceDatabase = "postgres"
+	emptyTemplate       = "template0"
 	codeUnknownDatabase = "3D000"
 )
 
@@ -30,18 +31,23 @@ func CreateIfMissing(ctx context.Context, databaseURL string) error {
 	if pgErr, ok := errors.AsType[*pgconn.PgError](err); !ok || pgErr.Code != codeUnknownDatabase {
 		return describeConnectError(config, err)
 	}
-	return create(ctx, databaseURL)
+	return create(ctx, databaseURL, emptyTemplate)
 }
 
 // CreateTemporary creates an empty database on the server of serverURL and returns its URL.
 // The caller drops it.
 func CreateTemporary(ctx context.Context, serverURL string) (string, error) {
-	parsed, err := url.Parse(serverURL)
-	if err != nil || parsed.Scheme == "" {
-		return "", errors.New("DATABASE_URL must start with postgres://")
+	return createTemporary(ctx, serverURL, emptyTemplate)
+}
+
+// CreateTemporaryCopy is CreateTemporary with the contents of the database of sourceURL, which must
+// have no connections.
+func CreateTemporaryCopy(ctx context.Context, sourceURL string) (string, error) {
+	source, err := parseURL(sourceURL)
+	if err != nil {
+		return "", err
 	}
-	parsed.Path = "/gangway_tmp_" + strings.ToLower(rand.Text())
-	return parsed.String(), create(ctx, parsed.String())
+	return createTemporary(ctx, sourceURL, source.Database)
 }
 
 // Drop ends the connections to the database that databaseURL names, and drops it.
@@ -49,8 +55,17 @@ func Drop(ctx context.Context, databaseURL string) error {
 	return runMaintenanceStatement(ctx, databaseURL, "DROP DATABASE IF EXISTS %s WITH (FORCE)")
 }
 
-func create(ctx context.Context, databaseURL string) error {
-	return runMaintenanceStatement(ctx, databaseURL, "CREATE DATABASE %s TEMPLATE template0 ENCODING 'UTF8'")
+func createTemporary(ctx context.Context, serverURL, templateName string) (string, error) {
+	parsed, err := url.Parse(serverURL)
+	if err != nil || parsed.Scheme == "" {
+		return "", errors.New("DATABASE_URL must start with postgres://")
+	}
+	parsed.Path = "/gangway_tmp_" + strings.ToLower(rand.Text())
+	return parsed.String(), create(ctx, parsed.String(), templateName)
+}
+
+func create(ctx context.Context, databaseURL, templateName string) error {
+	return runMaintenanceStatement(ctx, databaseURL, "CREATE DATABASE %s ENCODING 'UTF8' TEMPLATE "+pgx.Identifier{templateName}.Sanitize())
 }
 
 func runMaintenanceStatement(ctx context.Context, databaseURL, statementFormat string) error {

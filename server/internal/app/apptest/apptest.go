@@ -72,9 +72,15 @@ func GetEnvironment(databaseURL, mediaDirectory string, smtp config.SMTP) []stri
 // the test configuration.
 func New(t testing.TB, environment ...string) *Server {
 	t.Helper()
+	return newServer(t, migratedTemplate, environment)
+}
+
+func newServer(t testing.TB, template template, environment []string) *Server {
+	t.Helper()
+	databaseURL, mediaDirectory := template.copyStorage(t)
 	s := &Server{t: t, Clock: clocktest.NewFake(), Mail: mailtest.NewServer(t), Logs: &LogBuffer{}}
 	var err error
-	s.Config, err = config.Load(slices.Concat(GetEnvironment(databasetest.CreateEmpty(t), t.TempDir(), s.Mail.Config), environment))
+	s.Config, err = config.Load(slices.Concat(GetEnvironment(databaseURL, mediaDirectory, s.Mail.Config), environment))
 	require.NoError(t, err)
 	s.DB = databasetest.Open(t, s.Config.DatabaseURL)
 	require.NoError(t, database.Migrate(t.Context(), s.DB))

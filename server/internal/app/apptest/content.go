@@ -14,7 +14,7 @@ import (
 // NewWithContent is New with the fixture of package seedtest published.
 func NewWithContent(t testing.TB, environment ...string) *Server {
 	t.Helper()
-	s := New(t, environment...)
+	s := newServer(t, contentTemplate, environment)
 	require.NoError(t, catalogtest.ImportFixture(t.Context(), s.App.Catalog))
 	return s
 }

@@ -13,8 +13,8 @@ import (
 	"gangway/internal/database"
 )
 
-// Parallel tests of several packages share the server's max_connections.
-const maxConnections = 4
+// MaxConnections is small, because the parallel tests of several packages share one server.
+const MaxConnections = 4
 
 // GetServerURL returns DATABASE_URL. The default connects to the local socket as the OS user.
 func GetServerURL() string {
@@ -34,14 +34,27 @@ func CreateEmpty(t testing.TB) string {
 	t.Helper()
 	databaseURL, err := database.CreateTemporary(t.Context(), GetServerURL())
 	require.NoError(t, err)
-	t.Cleanup(func() { require.NoError(t, database.Drop(context.Background(), databaseURL)) })
+	dropAtCleanup(t, databaseURL)
 	return databaseURL
+}
+
+// CreateCopy is CreateEmpty with the contents of the database of sourceURL.
+func CreateCopy(t testing.TB, sourceURL string) string {
+	t.Helper()
+	databaseURL, err := database.CreateTemporaryCopy(t.Context(), sourceURL)
+	require.NoError(t, err)
+	dropAtCleanup(t, databaseURL)
+	return databaseURL
+}
+
+func dropAtCleanup(t testing.TB, databaseURL string) {
+	t.Cleanup(func() { require.NoError(t, database.Drop(context.Background(), databaseURL)) })
 }
 
 // Open returns a pool that is closed when the test ends.
 func Open(t testing.TB, databaseURL string) *gorm.DB {
 	t.Helper()
-	db, err := database.Open(t.Context(), databaseURL, maxConnections)
+	db, err := database.Open(t.Context(), databaseURL, MaxConnections)
 	require.NoError(t, err)
 	t.Cleanup(func() { database.Close(db) })
 	return db
