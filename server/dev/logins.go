@@ -3,6 +3,7 @@ package main
 import (
 	"context"
 	"encoding/json"
+	"errors"
 	"fmt"
 	"time"
 
@@ -12,6 +13,8 @@ import (
 	"gangway/internal/account"
 	"gangway/internal/account/accounttest"
 	"gangway/internal/app"
+	"gangway/internal/apperror"
+	"gangway/internal/assessment/assessmenttest"
 )
 
 const (
@@ -28,13 +31,20 @@ type testLogin struct {
 	name                string
 	tier                api.PaidTier
 	finishedLessonCount int
+	hasCertificate      bool
 }
 
 var testLogins = []testLogin{
 	{email: "new@example.com", description: "new learner"},
 	{email: "free@example.com", description: "free, with cards due", name: "Elif Yılmaz", finishedLessonCount: 2},
-	{email: "premium@example.com", description: "Premium, one A1 lesson before the exam", name: "Mert Demir", tier: api.PaidTierPremium, finishedLessonCount: 39},
-	{email: "gold@example.com", description: "Gold, with the A1 certificate", name: "Çağrı Işık", tier: api.PaidTierGold, finishedLessonCount: 40},
+	{
+		email: "premium@example.com", description: "Premium, with 39 of 40 A1 lessons done",
+		name: "Mert Demir", tier: api.PaidTierPremium, finishedLessonCount: 39,
+	},
+	{
+		email: "gold@example.com", description: "Gold, with the A1 certificate",
+		name: "Çağrı Işık", tier: api.PaidTierGold, finishedLessonCount: 40, hasCertificate: true,
+	},
 }
 
 func (l testLogin) create(ctx context.Context, instance *app.App) error {
@@ -56,7 +66,31 @@ func (l testLogin) create(ctx context.Context, instance *app.App) error {
 	if err != nil {
 		return err
 	}
-	return syncEvents(ctx, instance, session, events)
+	if err := syncEvents(ctx, instance, session, events); err != nil || !l.hasCertificate {
+		return err
+	}
+	return passExam(ctx, instance, session.User)
+}
+
+// passExam does nothing if the user has a certificate or the exam is not published.
+func passExam(ctx context.Context, instance *app.App, user *account.User) error {
+	list, err := instance.Certificates.ListCertificates(ctx, user)
+	if err != nil || len(list.Certificates) > 0 {
+		return err
+	}
+	attempt, err := instance.Assessments.StartExam(ctx, user, api.LanguageLevel{StudyLang: api.StudyLangEn, Level: api.LevelA1})
+	if _, isRefused := errors.AsType[*apperror.Error](err); isRefused {
+		return nil
+	}
+	if err != nil {
+		return err
+	}
+	answers, err := assessmenttest.GetAnswerKey(ctx, instance.DB, attempt.ID)
+	if err != nil {
+		return err
+	}
+	_, err = instance.Assessments.SubmitExam(ctx, user, attempt.ID, answers)
+	return err
 }
 
 // buildEvents returns the onboarding and a streak of lessons that ends yesterday.

@@ -34,8 +34,13 @@ type Session struct {
 	ID            string
 	TokenIssuedAt time.Time
 	User          *User
-	// ContentRevision is read with the session, so that content caches need no query of their own.
+
+	// These two are read with the session, which saves every request a round trip.
+
+	// ContentRevision is the key of the content caches.
 	ContentRevision int64
+	// ExamDeadlineAt is the earliest deadline of the user's open exams, or nil.
+	ExamDeadlineAt *time.Time
 }
 
 type sessionRow struct {
@@ -81,7 +86,9 @@ func SignToken(secret []byte, sessionID, userID string, now time.Time) (string, 
 }
 
 const loadSessionQuery = `
-	SELECT users.*, (SELECT revision FROM content_revision) AS current_content_revision
+	SELECT users.*,
+	    (SELECT revision FROM content_revision) AS current_content_revision,
+	    (SELECT min(deadline_at) FROM exam_attempts WHERE user_id = users.id AND submitted_at IS NULL) AS exam_deadline_at
 	FROM sessions JOIN users ON users.id = sessions.user_id
 	WHERE sessions.id = ?`
 
@@ -97,6 +104,7 @@ func (s *Service) Authenticate(ctx context.Context, token string) (*Session, err
 	var row struct {
 		User
 		CurrentContentRevision int64
+		ExamDeadlineAt         *time.Time
 	}
 	result := s.DB.WithContext(ctx).Raw(loadSessionQuery, claims.ID).Find(&row)
 	if result.Error != nil {
@@ -105,7 +113,13 @@ func (s *Service) Authenticate(ctx context.Context, token string) (*Session, err
 	if result.RowsAffected == 0 {
 		return nil, s.explainMissingSession(ctx, claims.Subject)
 	}
-	return &Session{ID: claims.ID, TokenIssuedAt: claims.IssuedAt.Time, User: &row.User, ContentRevision: row.CurrentContentRevision}, nil
+	return &Session{
+		ID:              claims.ID,
+		TokenIssuedAt:   claims.IssuedAt.Time,
+		User:            &row.User,
+		ContentRevision: row.CurrentContentRevision,
+		ExamDeadlineAt:  row.ExamDeadlineAt,
+	}, nil
 }
 
 func (s *Service) explainMissingSession(ctx context.Context, userID string) error {

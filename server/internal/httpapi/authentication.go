@@ -26,9 +26,7 @@ func (s *Server) authenticate(c *gin.Context, securityScheme string) error {
 		}
 		return nil
 	case "session":
-		ctx, cancel := context.WithTimeout(c.Request.Context(), defaultTimeout)
-		defer cancel()
-		session, err := s.Accounts.Authenticate(ctx, token)
+		session, err := s.loadSession(c.Request.Context(), token)
 		if err != nil {
 			return err
 		}
@@ -37,6 +35,21 @@ func (s *Server) authenticate(c *gin.Context, securityScheme string) error {
 	default:
 		return fmt.Errorf("unknown security scheme %q", securityScheme)
 	}
+}
+
+// loadSession first scores the user's overdue exams, so that the level and the certificates in a
+// response never depend on the background job.
+func (s *Server) loadSession(ctx context.Context, token string) (*account.Session, error) {
+	ctx, cancel := context.WithTimeout(ctx, defaultTimeout)
+	defer cancel()
+	session, err := s.Accounts.Authenticate(ctx, token)
+	if err != nil || session.ExamDeadlineAt == nil || session.ExamDeadlineAt.After(s.Clock.Now()) {
+		return session, err
+	}
+	if err := s.Assessments.CloseExpiredAttemptsOfUser(ctx, session.User.ID); err != nil {
+		return nil, err
+	}
+	return s.Accounts.Authenticate(ctx, token)
 }
 
 func getBearerToken(c *gin.Context) string {

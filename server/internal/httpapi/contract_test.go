@@ -4,6 +4,7 @@ import (
 	"bytes"
 	"compress/gzip"
 	"net/http"
+	"regexp"
 	"strings"
 	"testing"
 
@@ -37,6 +38,28 @@ func TestRouter_ReportsUnknownPathAndMethodAsJSON(t *testing.T) {
 
 	client.Get("/unknown").RequireError(http.StatusNotFound, "not_found")
 	client.Delete("/healthz").RequireError(http.StatusMethodNotAllowed, "method_not_allowed")
+}
+
+func TestContract_RejectsMissingTokenAndTokenOfOtherScheme(t *testing.T) {
+	t.Parallel()
+	server := apptest.New(t)
+	anonymous, learner, admin := server.NewClient(), server.SignIn(signInEmail), server.NewAdminClient()
+	parameterPattern := regexp.MustCompile(`\{\w+\}`)
+	for pathTemplate, pathItem := range api.GetSpec().Paths.Map() {
+		path := parameterPattern.ReplaceAllString(pathTemplate, "1")
+		for method, operation := range pathItem.Operations() {
+			otherScheme := admin
+			if operation.Security != nil {
+				if len(*operation.Security) == 0 {
+					assert.NotContains(t, path, "/admin/")
+					continue
+				}
+				otherScheme = learner
+			}
+			anonymous.Do(method, path, nil).RequireError(http.StatusUnauthorized, "unauthorized")
+			otherScheme.Do(method, path, nil).RequireError(http.StatusUnauthorized, "unauthorized")
+		}
+	}
 }
 
 func TestContract_RejectsMalformedBody(t *testing.T) {
