@@ -306,7 +306,7 @@ questions:
       - cutting prices outside the high season
       - moving the resort to a quieter location
     tr: Herkese değil, sessizlik arayan dar bir kitleye yönelmeyi öneriyor.
-    en: She wants the resort tailored to one niche, not to everyone.
+    en: The consultant wants the resort tailored to one niche, not to everyone.
   - id: q29
     skill: reading
     passage: Leyla Demir spent her savings on a debut album, only to see it vanish without a single review. For years she refused to play anything from it. She went on to win acclaim with a string of polished, eclectic records, yet she has come to regard those first rough accordion tunes as the most honest work she has done.
@@ -338,8 +338,8 @@ questions:
       - He could not afford the journey back home.
       - Political unrest made it dangerous to return.
       - His employer refused to end his contract.
-    tr: Parayı biriktirdiğinde köy boşalmış, dönecek bir şey kalmamıştı.
-    en: By the time he had the money, the village had emptied.
+    tr: Parayı biriktirdiğinde anne babası ölmüş, arkadaşları dağılmıştı; dönecek bir hayat kalmamıştı.
+    en: By the time he had the money, his parents had died and his friends had left.
   - id: q32
     skill: reading
     passage: Dear Mr. Hale, Keep the rooster if you must; I have stopped grumbling about it. But if you will persist in cutting through my hedge, despite three requests, you can hardly be surprised that we are at odds. I should much prefer an amicable solution, and I trust I shall not need to ask my lawyer what the alternative would be.
@@ -372,7 +372,7 @@ questions:
       - to pass the request to a senior colleague
       - to refuse the request and withdraw a benefit
     tr: Ücreti silmiyor ama bir sonraki konaklama için çatı katını öneriyor.
-    en: She will not waive the fee, but she offers the penthouse next time.
+    en: The manager will not waive the fee but offers the penthouse next time.
   - id: q35
     skill: reading
     passage: So this man walks in, says he's the insurer's appraiser. Flawless, his paperwork was, and he knows everyone at head office by name. I'm actually wrapping the gems for him to take away. Then he picks up my magnifying glass and holds it at arm's length, like someone reading a menu. Thirty years in the trade, he'd told me.
@@ -753,7 +753,7 @@ questions:
       - comply
       - relinquish
       - reassure
-    tr: Bir kusuru gidermek rectify'dır; comply with ister.
+    tr: Bir kusuru gidermek rectify'dır; comply ise "uymak" demektir ve with ile kullanılır.
     en: To rectify a fault is to put it right.
   - id: q73
     skill: vocabulary
@@ -910,7 +910,7 @@ questions:
     prompt: After years of hesitating, they finally took the ___ and opened their own hotel.
     answer: plunge
     distractors:
-      - dive
+      - splash
       - descent
       - outset
     tr: Büyük bir adımı göze almak "take the plunge" demektir.
