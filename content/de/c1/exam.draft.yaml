@@ -206,7 +206,7 @@ questions:
       - Sie macht sich ernste Sorgen um seinen Rücken.
       - Sie ist ihm für seine Hilfe dankbar.
       - Sie rät ihm, sich krankzumelden.
-    tr: '"Etwa" ve "ja wohl" kuşku bildirir; sırt ağrısını işten kaçma bahanesi sayıyor.'
+    tr: '"Etwa" ve "wohl" kuşku bildirir; sırt ağrısını işten kaçma bahanesi sayıyor.'
     en: "The particles signal suspicion: she takes the backache for an excuse to dodge work."
   - id: q20
     skill: listening
