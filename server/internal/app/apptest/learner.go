@@ -1,14 +1,18 @@
 package apptest
 
 import (
+	"fmt"
 	"maps"
 	"net/http"
+	"slices"
 	"time"
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
 
 	"gangway/api"
+	"gangway/internal/mail/mailtest"
+	"gangway/internal/seed/seedtest"
 )
 
 // NewEvent returns a sync event with a new id. Its localDate is the date in occurredAt's location.
@@ -50,6 +54,35 @@ func (s *Server) FinishLessons(client *Client, lessonIDs ...string) api.SyncResp
 // GrantPlan gives the client's learner a plan through the admin endpoint.
 func (s *Server) GrantPlan(client *Client, tier api.PaidTier, planMonths int) api.Grant {
 	s.t.Helper()
-	body := JSON{"email": Decode[api.User](client.Get("/me")).Email, "tier": tier, "planMonths": planMonths}
-	return Decode[api.Grant](s.NewAdminClient().Post("/admin/entitlements", body).RequireStatus(http.StatusOK))
+	return client.grantPlan(tier, planMonths)
+}
+
+func (c *Client) grantPlan(tier api.PaidTier, planMonths int) api.Grant {
+	c.t.Helper()
+	body := JSON{"email": Decode[api.User](c.Get("/me")).Email, "tier": tier, "planMonths": planMonths}
+	return Decode[api.Grant](c.WithToken(AdminToken).Post("/admin/entitlements", body))
+}
+
+// StartA1Exam grants a plan, finishes the fixture's English A1 course and starts its exam.
+func (c *Client) StartA1Exam(now time.Time) (attemptID string, correctAnswers []int) {
+	c.t.Helper()
+	c.grantPlan(api.PaidTierPremium, 1)
+	var events []JSON
+	for index := range 40 {
+		events = append(events, NewEvent("lesson_finished", now, JSON{"lessonId": fmt.Sprintf("en-a1-lesson-%d", index+1)}))
+	}
+	c.Post("/sync", NewSyncRequest(now, 0, events...)).RequireStatus(http.StatusOK)
+	attempt := Decode[api.ExamAttempt](c.Post("/exams", JSON{"studyLang": "en", "level": "A1"}))
+	for _, question := range *attempt.Questions {
+		correctAnswers = append(correctAnswers, slices.Index(question.Options, seedtest.CorrectOption))
+	}
+	return attempt.ID, correctAnswers
+}
+
+// SignInByEmail returns a client with a session from the code that mailServer receives.
+func (c *Client) SignInByEmail(mailServer *mailtest.Server, email string) *Client {
+	c.t.Helper()
+	c.Post("/auth/email/start", JSON{"email": email}).RequireStatus(http.StatusNoContent)
+	session := Decode[api.Session](c.Post("/auth/email/verify", JSON{"email": email, "code": mailServer.GetSignInCode(email)}))
+	return c.WithToken(session.Token)
 }
