@@ -46,7 +46,7 @@ words:
     text: sauna
     tr: sauna
     en: A small wooden room where people sit in dry heat.
-    image: fluent-emoji-flat:person-in-steamy-room
+    image: illustrations:sauna
   - id: w8
     text: peacock
     tr: tavus kuşu
