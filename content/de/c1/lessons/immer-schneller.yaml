@@ -95,7 +95,7 @@ grammar:
     tr: Zaman bağlaçları
     en: Conjunctions of time
   tr: Türkçede eklerle kurulan zaman ilişkilerinin her biri için ayrı bir bağlaç vardır. Kaum dass "-er -mez", ehe (bevor'un seçkin eşi) "-meden önce" demektir. Solange "-diği sürece", sooft "her -diğinde" anlamındadır; ikisi de bağlaç olarak bitişik yazılır. Hepsi fiili sona gönderir.
-  en: Kaum dass means no sooner than, and ehe is a more formal bevor. Solange means as long as, and sooft means every time that; as conjunctions, both are written as one word. All of them send the verb to the end.
+  en: Kaum dass means "no sooner had … than", and ehe is a more formal bevor. Solange means as long as, and sooft means every time that; as conjunctions, both are written as one word. All of them send the verb to the end.
   examples:
     - text: Kaum dass er lag, schlief er ein.
       tr: Yatar yatmaz uyudu.
@@ -173,3 +173,5 @@ exercises:
     answer: bleib solange du willst
     tr: İstediğin sürece kal.
     en: Stay as long as you want.
+    acceptedAnswers:
+      - solange du willst bleib
