@@ -164,3 +164,5 @@ exercises:
     answer: their insistence on secrecy worried the tenants
     tr: Gizlilikte ısrar etmeleri kiracıları endişelendirdi.
     en: Say that the renters grew anxious because the owners kept demanding that nothing be revealed.
+    acceptedAnswers:
+      - the insistence on secrecy worried their tenants

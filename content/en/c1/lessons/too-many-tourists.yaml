@@ -91,7 +91,7 @@ grammar:
   id: g1
   title:
     text: Concession with as, though and however
-    tr: "Ödünleme: much as, however, sıfat + as"
+    tr: "Karşıtlık: much as, however, sıfat + as"
   tr: 'Türkçedeki "her ne kadar … -se de" için although dışında daha vurgulu yapılar vardır. "Much as" like, admire, value gibi fiillerle kullanılır. Sıfat başa alınıp ardından as ya da though getirilebilir: "Tired as I was". "However + sıfat/zarf + özne + fiil" ise "ne kadar … olursa olsun" demektir. Ana cümleye ayrıca but eklenmez.'
   en: 'Several patterns concede a point more emphatically than although. "Much as" goes with verbs such as like, admire and value. An adjective can be fronted before as or though: "Tired as I was". "However" with an adjective or adverb, then subject and verb, means no matter how. Do not add but to the main clause.'
   examples:
@@ -172,3 +172,5 @@ exercises:
     answer: the town cannot cope with this influx
     tr: Kasaba bu akınla başa çıkamıyor.
     en: Say that so many new arrivals are more than the place can handle.
+    acceptedAnswers:
+      - this town cannot cope with the influx
