@@ -647,7 +647,7 @@ questions:
     en: In a prepositional passive, the preposition stays and the object is not repeated.
   - id: q62
     skill: grammar
-    prompt: The envoy was received with great ceremony, as ___ a man of his rank.
+    prompt: The dining room was paneled in walnut, as ___ the flagship of the line.
     answer: befitted
     distractors:
       - it befitted to
