@@ -1,0 +1,937 @@
+questions:
+  - id: q1
+    skill: listening
+    audioText: An übertriebenen Selbstzweifeln leidet unser neuer Direktor nicht gerade. Und dass er sich im Dienst verausgabte, wird ihm selbst sein ärgster Feind nicht nachsagen können.
+    prompt: Was hält die Sprecherin von dem neuen Direktor?
+    answer: Er ist eitel und leistet wenig.
+    distractors:
+      - Er ist bescheiden und leistet viel.
+      - Er ist eitel, leistet aber viel.
+      - Er ist bescheiden, leistet aber wenig.
+    tr: "İki ifade de ironiktir: kendinden hiç kuşku duymuyor ve iş yapmıyor."
+    en: "Both remarks are ironic understatement: he has no self-doubt and does no work."
+  - id: q2
+    skill: listening
+    audioText: Der bislang unbescholtene Prokurist ist der Untreue nicht bloß bezichtigt, sondern lückenlos überführt worden. Zu ahnden vermag das Gericht sie gleichwohl nicht, denn inzwischen ist Verjährung eingetreten.
+    prompt: Warum bleibt der Mann straffrei?
+    answer: Die Tat liegt zu lange zurück.
+    distractors:
+      - Die Beweise reichen nicht aus.
+      - Er wurde zu Unrecht beschuldigt.
+      - Er ist nicht vorbestraft.
+    tr: Suçu kanıtlanmış (überführt), ama zamanaşımı (Verjährung) dolmuş.
+    en: His guilt was proved, but the limitation period has expired.
+  - id: q3
+    skill: listening
+    audioText: Zum Eklat ist es gottlob nicht gekommen, von einem Einlenken kann indes ebenso wenig die Rede sein. Es steht zu befürchten, dass man drüben bis zur Wahl weiter laviert.
+    prompt: Wie verhält sich die Gegenseite nach Darstellung der Diplomatin?
+    answer: Sie vermeidet es, sich festzulegen.
+    distractors:
+      - Sie hat bereits nachgegeben.
+      - Sie hat die Gespräche abgebrochen.
+      - Sie sucht den offenen Streit.
+    tr: Lavieren, taraf tutmadan durumu idare etmek demektir.
+    en: Lavieren means to maneuver without committing yourself.
+  - id: q4
+    skill: listening
+    audioText: Als die Firma ins Schlingern geriet, dachte Petersen nicht daran, die Segel zu streichen. Ausgebootet haben ihn dann ausgerechnet jene, die er in der Flaute selbst angeheuert hatte.
+    prompt: Was ist dem Geschäftsführer widerfahren?
+    answer: Er wurde von anderen verdrängt.
+    distractors:
+      - Er gab aus freien Stücken auf.
+      - Er wechselte zu einer Reederei.
+      - Er rettete die Firma.
+    tr: Ausbooten birini saf dışı bırakmaktır; kendi isteğiyle pes etmemiş.
+    en: Ausbooten means to oust. He did not give up voluntarily.
+  - id: q5
+    skill: listening
+    audioText: Was sich zunächst wie Trödel ausnahm, hat sich als echtes, tadellos erhaltenes Kleinod entpuppt. Veräußern können wir die Uhr dennoch nicht, solange ihre Provenienz derart dubios anmutet.
+    prompt: Was spricht gegen den Verkauf der Uhr?
+    answer: ihre ungeklärte Herkunft
+    distractors:
+      - ihre zweifelhafte Echtheit
+      - ihr geringer Wert
+      - ihr schlechter Zustand
+    tr: Saat gerçek ve değerli; şüpheli olan kimlerin elinden geçtiği (Provenienz).
+    en: The watch is genuine and valuable. Its provenance is what is dubious.
+  - id: q6
+    skill: listening
+    audioText: Der Vorstand spricht von einem Jahr der Konsolidierung. Damit lässt sich freilich kaum kaschieren, wie schwer die Verbindlichkeiten zu Buche schlagen, und die Talsohle liegt erst noch vor uns.
+    prompt: Wie steht es tatsächlich um das Unternehmen?
+    answer: Es ist verschuldet, und es geht weiter bergab.
+    distractors:
+      - Es ist verschuldet, hat aber das Schlimmste hinter sich.
+      - Es ist schuldenfrei, doch es geht weiter bergab.
+      - Es ist schuldenfrei und erholt sich.
+    tr: Borçlar (Verbindlichkeiten) gizleniyor ve dip noktasına (Talsohle) henüz gelinmedi.
+    en: The liabilities are being disguised, and the bottom has not been reached.
+  - id: q7
+    skill: listening
+    audioText: Diesen Ton verbitte ich mir, und ich kann nicht umhin, Ihr Ansinnen zurückzuweisen. Ob Sie unter diesen Umständen weiterhin bei uns logieren möchten, stelle ich Ihnen anheim.
+    prompt: Was teilt die Direktorin dem Gast mit?
+    answer: Sie lehnt ab und überlässt ihm, ob er bleibt.
+    distractors:
+      - Sie lehnt ab und erteilt ihm Hausverbot.
+      - Sie gibt nach, verlangt aber seine Abreise.
+      - Sie gibt nach und bittet ihn zu bleiben.
+    tr: Talebi reddediyor; anheimstellen, kararı ona bırakmak demektir.
+    en: She rejects the request, and anheimstellen leaves the choice to him.
+  - id: q8
+    skill: listening
+    audioText: Hanebüchen nannten die Koryphäen ihre These seinerzeit. Inzwischen ist sie derart untermauert, dass vielmehr die Lehrbücher jener Herren obsolet geworden sind.
+    prompt: Wie wird die These der Forscherin heute beurteilt?
+    answer: Sie gilt als gut belegt.
+    distractors:
+      - Sie gilt als überholt.
+      - Sie gilt als grober Unsinn.
+      - Sie gilt als abgeschrieben.
+    tr: Eskiden saçma bulunan tez kanıtlanmış; geçerliliğini yitiren, karşıtlarının öğretisi.
+    en: Her thesis has been substantiated. It is her critics' doctrine that is obsolete.
+  - id: q9
+    skill: listening
+    audioText: Dass er mich beim Platzhirsch der Abteilung über den grünen Klee lobte, geschah in bester Absicht. Erwiesen hat er mir damit allerdings einen Bärendienst.
+    prompt: Wie wirkte sich die Fürsprache des Kollegen aus?
+    answer: Sie war gut gemeint, schadete aber.
+    distractors:
+      - Sie verschaffte ihr die Stelle.
+      - Sie blieb völlig folgenlos.
+      - Sie sollte ihr von Anfang an schaden.
+    tr: Bärendienst, iyi niyetle yapılıp zarar veren yardımdır.
+    en: A Bärendienst is well-meant help that does harm.
+  - id: q10
+    skill: listening
+    audioText: Ausweislich des Gutachtens haben Sie Ihren Obliegenheiten zuwidergehandelt und den Anspruch mithin verwirkt. Unbeschadet dessen erstatten wir der langen Geschäftsbeziehung halber nach eigenem Ermessen ein Drittel.
+    prompt: Warum zahlt die Versicherung einen Teil des Schadens?
+    answer: aus freiem Entgegenkommen
+    distractors:
+      - weil der Vertrag sie dazu verpflichtet
+      - weil eine Klausel nichtig ist
+      - weil ein Gericht es anordnete
+    tr: Hak yitirilmiş (verwirkt); ödeme yalnızca şirketin takdiriyle yapılıyor.
+    en: The claim is forfeited, and the payment is purely discretionary.
+  - id: q11
+    skill: listening
+    audioText: Zu gefallen suchte er nie, und Ämter wusste er sich vom Leibe zu halten. Ihn zu beugen aber vermochten weder Drohungen noch Schmeicheleien.
+    prompt: Welche Eigenschaft des Verstorbenen hebt die Rednerin hervor?
+    answer: seine Standhaftigkeit
+    distractors:
+      - seine Anpassungsfähigkeit
+      - seine Geselligkeit
+      - seinen Ehrgeiz
+    tr: Hiçbir şey onu eğememiş; beğenilmeye de çalışmamış.
+    en: Nothing could bend him, and he never sought to please.
+  - id: q12
+    skill: listening
+    audioText: "Über die Löhne wären wir uns, wiewohl zermürbt, längst einig. Zum Zankapfel wurde erst das Junktim, auf das die Gegenseite pocht: kein Abschluss ohne neue Pausenregelung."
+    prompt: Woran hängen die Verhandlungen fest?
+    answer: Zwei Fragen sollen nur gemeinsam gelöst werden.
+    distractors:
+      - Die Höhe der Löhne ist umstritten.
+      - Ein Schlichter wird abgelehnt.
+      - Beide Seiten sind zu erschöpft.
+    tr: Junktim, iki konunun birbirine şart koşulmasıdır.
+    en: A Junktim makes one issue conditional on another.
+  - id: q13
+    skill: listening
+    audioText: Betörend soll er sein? Zunächst verströmt er eine geradezu penetrante Süße, und hat die sich endlich verflüchtigt, bleibt nichts als ein Hauch von modrigem Keller.
+    prompt: Wie verändert sich der Duft mit der Zeit?
+    answer: von aufdringlich zu leicht muffig
+    distractors:
+      - von muffig zu verführerisch
+      - von zart zu aufdringlich
+      - von verführerisch zu völlig geruchlos
+    tr: Baştaki keskin (penetrant) tatlılık uçuyor, geriye küfümsü (modrig) bir koku kalıyor.
+    en: The overpowering sweetness evaporates and leaves something musty.
+  - id: q14
+    skill: listening
+    audioText: Gewiss, das Damoklesschwert der Räumung hängt nicht mehr über uns. Bedenkt man aber, was von Rücklagen und Ruf übrig ist, war das Urteil ein Pyrrhussieg.
+    prompt: Wie bewertet die Sprecherin den Ausgang des Prozesses?
+    answer: als einen zu teuer erkauften Erfolg
+    distractors:
+      - als eine verdiente Niederlage
+      - als eine weiterhin drohende Gefahr
+      - als einen glänzenden Triumph
+    tr: Pyrrhussieg, kazanana da ağır zarar veren zaferdir.
+    en: A Pyrrhic victory costs the winner too much.
+  - id: q15
+    skill: listening
+    audioText: Integer ist er, umtriebig obendrein, und von Dünkel keine Spur. Wäre er nur nicht so wankelmütig, ich gäbe ihm leichten Herzens meine Stimme.
+    prompt: Was spricht aus Sicht der Sprecherin gegen den Kandidaten?
+    answer: Er ändert ständig seine Meinung.
+    distractors:
+      - Er hält sich für etwas Besseres.
+      - Er ist bestechlich.
+      - Er ist träge.
+    tr: Wankelmütig, kararsız ve dönek demektir; kibir ve dürüstlük sorunu yok.
+    en: Wankelmütig means fickle. He is neither conceited nor dishonest.
+  - id: q16
+    skill: listening
+    audioText: Was die Drohnen kosten, ist mir einerlei. Aber ich hebe nicht eher die Hand dafür, als bis jeder einzelne Flug unter Richtervorbehalt steht. Alles andere leistete der Willkür Vorschub.
+    prompt: Unter welcher Voraussetzung will die Abgeordnete zustimmen?
+    answer: wenn ein Gericht jeden Einsatz genehmigen muss
+    distractors:
+      - wenn die Kosten gesenkt werden
+      - wenn die Bürger befragt werden
+      - unter gar keinen Umständen
+    tr: '"Nicht eher …, als bis" tek koşulu bildirir: hâkim onayı.'
+    en: "\"Nicht eher …, als bis\" names her one condition: a judge's approval."
+  - id: q17
+    skill: listening
+    audioText: Bin ich seit sechs am Malochen, kommt der Neue und verhunzt mir die ganze Soße. Und ich? Darf nicht mal aufmucken, weil, der ist ja der Neffe vom Chef.
+    prompt: Worüber ärgert sich die Köchin?
+    answer: Ihre Arbeit wurde verdorben, und sie soll schweigen.
+    distractors:
+      - Sie wurde für ihren Widerspruch bestraft.
+      - Ihr Werkzeug wurde billig verkauft.
+      - Ihr Kollege arbeitet ihr zu genau.
+    tr: Verhunzen berbat etmek, aufmucken karşı çıkmak demektir.
+    en: Verhunzen is to botch, and aufmucken is to protest.
+  - id: q18
+    skill: listening
+    audioText: Dass mir hier keiner eilt! Schön getragen, die Streicher, mit Inbrunst meinetwegen, aber werdet mir um Himmels willen nicht schwülstig.
+    prompt: Wie soll das Orchester die Stelle spielen?
+    answer: langsam und innig, aber ohne Pathos
+    distractors:
+      - langsam und mit möglichst großem Pathos
+      - rasch und innig, aber ohne Pathos
+      - rasch und mit großem Pathos
+    tr: Getragen ağır, Inbrunst içtenlik demektir; schwülstig (ağdalı) olmamalı.
+    en: Getragen is slow and Inbrunst is fervor, but it must not be bombastic.
+  - id: q19
+    skill: listening
+    audioText: Der Kameradschaft unter Tage entsinnen sich die Zeitzeugen hier ausgiebig. Indem die Schau aber sämtliche Entbehrungen ausblendet, verklärt sie, was aufzuarbeiten sie vorgibt.
+    prompt: Was wirft die Historikerin der Ausstellung vor?
+    answer: Sie beschönigt die Vergangenheit.
+    distractors:
+      - Sie übertreibt das Elend.
+      - Sie enthält gefälschte Stücke.
+      - Sie lässt keine Zeitzeugen zu Wort kommen.
+    tr: Verklären yüceltmek demektir; yoksunluklar görmezden geliniyor.
+    en: Verklären means to romanticize. The hardships are left out.
+  - id: q20
+    skill: listening
+    audioText: "Formal ist das Zeugnis tadellos, und das „stets bemüht“ ließe sich verschmerzen. Der eigentliche Makel ist eine Auslassung: Einem Kassierer attestiert man gemeinhin Ehrlichkeit."
+    prompt: Was ist an diesem Arbeitszeugnis am bedenklichsten?
+    answer: dass eine übliche Aussage fehlt
+    distractors:
+      - dass es offene Vorwürfe enthält
+      - dass es zu überschwänglich lobt
+      - dass es Formfehler aufweist
+    tr: Kasiyer için dürüstlüğün hiç anılmaması (Auslassung) asıl kusurdur.
+    en: For a cashier, the omission of honesty is the real blemish.
+  - id: q21
+    skill: listening
+    audioText: Anderswo frönt man der Effekthascherei und protzt mit Blattgold. Hier ist derlei verpönt; alles ist gediegen, und das lässt man sich freilich auch bezahlen.
+    prompt: Was schätzt die Sprecherin an dem Hotel?
+    answer: seine unaufdringliche Qualität
+    distractors:
+      - seine prachtvolle Ausstattung
+      - seine überraschenden Effekte
+      - seine niedrigen Preise
+    tr: Gediegen, gösterişsiz ama sağlam ve kaliteli demektir.
+    en: Gediegen means of solid, understated quality.
+  - id: q22
+    skill: listening
+    audioText: Dass der Landrat Gelder veruntreut habe, wird bislang bloß kolportiert; er selbst spricht von Verleumdung. Die Vetternwirtschaft hingegen, die im Frühjahr ruchbar wurde, ist aktenkundig.
+    prompt: Was betrachtet die Journalistin als erwiesen?
+    answer: die Begünstigung von Verwandten
+    distractors:
+      - die Unterschlagung von Geldern
+      - die Bestechung eines Richters
+      - eine gezielte Verleumdung
+    tr: Akraba kayırma belgelenmiş; zimmet yalnızca söylenti (kolportiert).
+    en: The nepotism is documented. The embezzlement is only rumored.
+  - id: q23
+    skill: listening
+    audioText: Ich sah uns schon mit Sack und Pack ausziehen und das Lokal sang- und klanglos verschwinden. Gestern haben wir den Pachtvertrag dann mit Ach und Krach unter Dach und Fach gebracht.
+    prompt: Wie kam der Pachtvertrag zustande?
+    answer: nur knapp und mit großer Mühe
+    distractors:
+      - rasch und völlig unbemerkt
+      - nach einem lautstarken öffentlichen Streit
+      - überhaupt nicht
+    tr: '"Mit Ach und Krach" güç bela, "unter Dach und Fach" sonuçlanmış demektir.'
+    en: '"Mit Ach und Krach" means barely, and "unter Dach und Fach" means concluded.'
+  - id: q24
+    skill: listening
+    audioText: Natürlich liebäugle ich damit, das Zepter abzugeben, und meine Tochter sträubt sich ja auch gar nicht. Aber so ein Schritt ist nun einmal unwiderruflich, da wird man ja wohl zaudern dürfen.
+    prompt: Wie steht die Seniorchefin zur Übergabe ihres Hotels?
+    answer: Sie spielt mit dem Gedanken, zögert aber.
+    distractors:
+      - Sie hat sie bereits endgültig vollzogen.
+      - Sie schließt sie grundsätzlich aus.
+      - Sie drängt darauf, doch die Tochter weigert sich.
+    tr: Liebäugeln aklından geçirmek, zaudern duraksamak demektir.
+    en: Liebäugeln is to toy with an idea, and zaudern is to hesitate.
+  - id: q25
+    skill: reading
+    passage: "Man wird diesem Debüt, einem Familienroman von achthundert Seiten, nicht eine schiefe Wendung nachweisen können. Der Duktus sitzt wie ein geerbter Frack: tadellos, nur eben auf einen anderen zugeschnitten. Wo der Verfasser feinsinnig ist, war es vor ihm schon ein Größerer, und so legt man das Buch mit dem dringenden Wunsch beiseite, wieder einmal die Vorbilder zu lesen."
+    prompt: Wie lautet das Gesamturteil über den Roman?
+    answer: Er ist handwerklich sicher, aber ohne Eigenständigkeit.
+    distractors:
+      - Er ist eigenwillig, aber sprachlich missraten.
+      - Er ist schwer zugänglich, aber bahnbrechend.
+      - Er ist zu knapp für seinen großen Stoff.
+    tr: Epigonal, ustaları taklit eden demektir; yazarın kendi sesi yok.
+    en: "The prose is assured but derivative: the author has no voice of his own."
+  - id: q26
+    skill: reading
+    passage: Wer aus der Bedingtheit unseres Wollens auf dessen Unfreiheit schließt, postuliert stillschweigend, frei sei allein das durch nichts Bestimmte. Ein solches Wollen aber wäre von Willkür nicht zu unterscheiden und niemandem zuzurechnen. Nicht die Befunde der Hirnforschung sind mithin zu beanstanden, sondern die Prämisse, unter der man sie liest.
+    prompt: Welchen Denkfehler rügt der Text?
+    answer: Freiheit mit Grundlosigkeit gleichzusetzen
+    distractors:
+      - die Ergebnisse der Hirnforschung zu leugnen
+      - Verantwortung aus Freiheit abzuleiten
+      - Gründe für wirksam zu halten
+    tr: Yanlış öncül, özgür eylemin nedensiz olması gerektiğidir; bu yalnızca keyfîlik olurdu.
+    en: The false premise is that a free act must be uncaused, which would be mere arbitrariness.
+  - id: q27
+    skill: reading
+    passage: Anzuprangern versteht sie wie keine Zweite, und den Untergang beschwört sie so markig, dass man ihn beinahe herbeisehnt, nur um ihr recht zu geben. Fragt man indes, was an die Stelle des Geschmähten treten solle, so versiegt der Strom zu einem Rinnsal von Floskeln. Sie schürt ein Feuer, auf dem sie nichts zu kochen gedenkt.
+    prompt: Was wird der Rednerin vorgehalten?
+    answer: Sie erzeugt Ängste, ohne Lösungen zu bieten.
+    distractors:
+      - Sie verharmlost die Missstände.
+      - Sie langweilt mit Einzelheiten.
+      - Sie redet dem politischen Gegner nach dem Mund.
+    tr: Korkuyu körüklüyor, ama çare sorulunca yalnızca kalıp sözler söylüyor.
+    en: She stirs up fear but offers only platitudes when asked for remedies.
+  - id: q28
+    skill: reading
+    passage: Des Hauses Glanz überdauerte zwei Kriege, und selbst nach dem Brande ward es prächtiger aufgebaut denn zuvor. Als aber die mondäne Welt der Sommerfrische überdrüssig wurde und südlicheren Gestaden huldigte, hielt der Zug zwar noch, doch entstieg ihm niemand mehr. So fiel, was den Flammen getrotzt hatte, dem Vergessen anheim.
+    prompt: Was führte dem Text zufolge zum Ende des Kurhotels?
+    answer: Die vornehme Kundschaft wandte sich anderen Zielen zu.
+    distractors:
+      - Ein Brand zerstörte das Gebäude.
+      - Der Krieg erzwang die Schließung.
+      - Die Bahnverbindung wurde eingestellt.
+    tr: Savaşı ve yangını atlatmış; seçkin müşteriler güneye yönelince unutulmuş.
+    en: It survived war and fire, but fashionable society moved south.
+  - id: q29
+    skill: reading
+    passage: Handelt der Versicherte seiner Anzeigeobliegenheit vorsätzlich zuwider, so verwirkt er den Anspruch; bei grober Fahrlässigkeit ist der Versicherer, unbeschadet etwaiger Regressrechte, zur Kürzung befugt. Beides gilt, den Fall der Arglist ausgenommen, nicht, soweit die Verletzung weder für die Feststellung noch für den Umfang des Schadens ursächlich war.
+    prompt: Was gilt, wenn der Versicherte einen Schaden grob fahrlässig zu spät meldet, ohne dass dies Folgen hat?
+    answer: Er behält seinen vollen Anspruch.
+    distractors:
+      - Die Leistung wird nach Ermessen gekürzt.
+      - Er verliert jeden Anspruch.
+      - Der Vertrag wird nichtig.
+    tr: "Son cümle istisnadır: ihmal sonucu etkilemediyse indirim yapılmaz; yalnızca hile bunun dışındadır."
+    en: The last sentence rules out a cut if the breach had no effect, unless there was deceit.
+  - id: q30
+    skill: reading
+    passage: Der Maulkorb hat der Satire selten geschadet; er nötigte sie zur Doppelbödigkeit und das Publikum zum Hinhören. Gefährlich wird ihr erst die Obrigkeit, die in der ersten Reihe sitzt und sich auf die Schenkel schlägt. Wo der Persiflierte um eine Zugabe bittet, ist auch die schärfste Pointe nur mehr ein Kalauer.
+    prompt: Welche These vertritt der Text über Satire?
+    answer: Duldung nimmt ihr mehr Kraft als Verbote.
+    distractors:
+      - Zensur hat sie stets zum Verstummen gebracht.
+      - Sie sollte auf Wortspiele verzichten.
+      - Sie wirkt am stärksten, wenn Mächtige mitlachen.
+    tr: Sansür hicvi keskinleştirmişti; iktidarın alkışı ise onu etkisiz kılıyor.
+    en: Censorship sharpened satire, while applause from the powerful disarms it.
+  - id: q31
+    skill: reading
+    passage: Man hatte sie also nicht eingeladen. Nun, umso besser! Was lag ihr schon an diesen Leuten? Morgen würde sie endlich einmal ausschlafen, und überhaupt, hatte sie Empfänge nicht von jeher verabscheut? Sie rückte die Vase zurecht und ging, es war das vierte Mal, zum Briefkasten hinunter.
+    prompt: Was geht in der Figur vor?
+    answer: Sie redet sich ein, nicht gekränkt zu sein.
+    distractors:
+      - Sie freut sich aufrichtig über den freien Abend.
+      - Sie bereut, die Einladung abgelehnt zu haben.
+      - Sie plant, sich bei den Gastgebern zu beschweren.
+    tr: Serbest dolaylı anlatım kendini avutmasını verir; posta kutusuna yine bakması gerçeği ele verir.
+    en: Free indirect speech gives her self-deception. Checking the mailbox again betrays her.
+  - id: q32
+    skill: reading
+    passage: Gegen den Verfall des Deutschen wird gewettert, seit es geschrieben wird; träfe auch nur die Hälfte zu, wir verständigten uns längst durch Grunzen. Was der Beckmesser von heute als ehernes Gesetz verficht, ist zumeist die Marotte von vorgestern, die sich, dem Zetern seiner Vorgänger zum Trotz, eingebürgert hat.
+    prompt: Wie steht der Verfasser zu den Klagen über den Sprachverfall?
+    answer: Er hält sie für ein wiederkehrendes Missverständnis des Wandels.
+    distractors:
+      - Er teilt sie, hält Widerstand aber für zwecklos.
+      - Er hält sie erst neuerdings für berechtigt.
+      - Er verlangt strengere Regeln.
+    tr: Her kuşağın savunduğu biçimler, bir önceki kuşağın yanlış saydıklarıdır.
+    en: What each generation defends is what the previous one condemned.
+  - id: q33
+    skill: reading
+    passage: Einbüßen wird das Gedicht in jedem Falle etwas; zu wählen hat der Übersetzer nur, was. Wer der Nachtigall um der Treue willen ihren Namen lässt und das, was in ihr mitschwingt, in die Fußnote verbannt, liefert einen ausgestopften Vogel. Mir ist ein anderer lieber, sofern er nur singt, und zwar nicht schöner, sondern ebenso.
+    prompt: Welche Übersetzung zieht die Verfasserin vor?
+    answer: eine, die vom Wortlaut abweicht, um die Wirkung zu retten
+    distractors:
+      - eine, die jedes Wort bewahrt, auch wenn sie holprig klingt
+      - eine, die alles Mitschwingende in Fußnoten erläutert
+      - eine, die das Original an Schönheit übertrifft
+    tr: Sözcüğe sadakat uğruna tınıyı yitirmektense imgeyi değiştirmeyi yeğliyor.
+    en: She would rather lose the literal image than what resonates in it.
+  - id: q34
+    skill: reading
+    passage: Um ihretwillen, damit ihr nichts aufgebürdet werde, hatte der Vater einst verfügt, man möge ihn nicht behandeln, wenn er die Seinen nicht mehr erkenne. Nun erkennt er niemanden, sitzt aber summend in der Sonne und verlangt nach Kuchen. Seither hadert sie mit dem Papier, das ihr die Entscheidung hatte abnehmen sollen.
+    prompt: Worin besteht der Konflikt der Tochter?
+    answer: Der frühere Wille des Vaters scheint seinem jetzigen Befinden zu widersprechen.
+    distractors:
+      - Die Ärzte weigern sich, die Verfügung anzuerkennen.
+      - Der Vater hat seinen Willen nie festgehalten.
+      - Die Geschwister bürden ihr die Pflegekosten auf.
+    tr: Baba vaktiyle böyle bir hayatı reddetmiş; şimdi ise hâlinden memnun görünüyor.
+    en: He once rejected such a life in writing, yet now he seems content.
+  - id: q35
+    skill: reading
+    passage: Frisch gewagt ist halb gewonnen, gewiss; doch erst wägen, dann wagen. Dass sich der Volksmund so zuverlässig bewahrheitet, verdankt er dem Umstand, dass er für jeden Ausgang vorgesorgt hat. Welche Binsenweisheit man hätte beherzigen sollen, erfährt man denn auch stets erst, wenn es zu spät ist.
+    prompt: Was besagt der Text über Sprichwörter?
+    answer: Sie rechtfertigen eher im Nachhinein, als dass sie anleiten.
+    distractors:
+      - Sie bewahrheiten sich, sofern man sie rechtzeitig und genau beherzigt.
+      - Sie verlieren durch Abwandlung ihren Sinn.
+      - Sie widersprechen einander nur selten.
+    tr: Her sonuca uyan bir atasözü bulunduğundan önceden yol göstermezler.
+    en: There is a proverb for every outcome, so they offer no guidance in advance.
+  - id: q36
+    skill: reading
+    passage: "Wenn ich, die ich aus freien Stücken gehe und der man heute mehr Tribut gezollt hat, als ihr gebührt, vierzig Jahre Revue passieren lasse, Jahre, deren Unwägbarkeiten die Meinen klaglos und, wie sie versichern, gern mitgetragen haben, so bleibt ein einziger Wermutstropfen: dass den Neubau, um den ich so lange gerungen habe, ein anderer auf Jungfernfahrt führen wird."
+    prompt: Was trübt den Abschied der Kapitänin?
+    answer: dass sie ein Vorhaben nicht mehr selbst vollenden kann
+    distractors:
+      - dass man ihr die Anerkennung versagt hat
+      - dass sie ihre Familie vernachlässigt hat
+      - dass sie gegen ihren Willen gehen muss
+    tr: Tek burukluk (Wermutstropfen), planladığı geminin ilk seferini başkasının yapacak olması.
+    en: Her one regret is that someone else will command the ship she helped to plan.
+  - id: q37
+    skill: grammar
+    prompt: Wir laufen morgen aus, ___, was wolle.
+    answer: komme
+    distractors:
+      - kommt
+      - käme
+      - gekommen
+    tr: "Kalıp Konjunktiv I ile kurulur: komme, was wolle."
+    en: "The formula uses Konjunktiv I: komme, was wolle."
+  - id: q38
+    skill: grammar
+    prompt: Man bezichtigte den Zahlmeister ___.
+    answer: des schweren Betrugs
+    distractors:
+      - dem schweren Betrug
+      - mit schwerem Betrug
+      - für schweren Betrug
+    tr: Bezichtigen suçu Genitiv'de alır.
+    en: Bezichtigen takes the offense in the genitive.
+  - id: q39
+    skill: grammar
+    prompt: Der Preis ging an das Spätwerk Ilse Brandts, ___ der Nachkriegslyrik.
+    answer: einer lange verkannten Meisterin
+    distractors:
+      - eine lange verkannte Meisterin
+      - einer lange verkannter Meisterin
+      - eines lange verkannten Meisterin
+    tr: Açıklayıcı öbek, bağlı olduğu isimle aynı hâlde (Genitiv) olur.
+    en: An apposition agrees in case with its noun, here the genitive.
+  - id: q40
+    skill: grammar
+    prompt: Nach diesem Eklat ___ zu befürchten, dass die Gespräche scheitern.
+    answer: steht
+    distractors:
+      - liegt
+      - sitzt
+      - hält
+    tr: Kalıp "es steht zu befürchten"dir.
+    en: The set phrase is "es steht zu befürchten".
+  - id: q41
+    skill: grammar
+    prompt: Mit dieser Bemerkung hat er ___ sich mit dem Kapitän endgültig verdorben.
+    answer: es
+    distractors:
+      - das
+      - ihn
+      - dessen
+    tr: "Deyimde değişmez bir es bulunur: es sich mit jemandem verderben."
+    en: "The idiom has a fixed es: es sich mit jemandem verderben."
+  - id: q42
+    skill: grammar
+    prompt: Der angebliche Graf entpuppte sich ___.
+    answer: als ein gewöhnlicher Hochstapler
+    distractors:
+      - für einen gewöhnlichen Hochstapler
+      - zu einem gewöhnlichen Hochstapler
+      - als eines gewöhnlichen Hochstaplers
+    tr: Sich entpuppen, als ve yalın hâlle kullanılır.
+    en: Sich entpuppen takes als with the nominative.
+  - id: q43
+    skill: grammar
+    prompt: Neben dem Palast nimmt sich unser Gasthof recht bescheiden ___.
+    answer: aus
+    distractors:
+      - an
+      - ab
+      - heraus
+    tr: Sich ausnehmen, "… görünmek" anlamındadır.
+    en: Sich ausnehmen means to look a certain way.
+  - id: q44
+    skill: grammar
+    prompt: Welche Form ist ein altertümliches Präteritum? „Er ritt davon und ___ nie mehr gesehen.“
+    answer: ward
+    distractors:
+      - würde
+      - worden
+      - werde
+    tr: Ward, wurde'nin eski biçimidir.
+    en: Ward is the archaic form of wurde.
+  - id: q45
+    skill: grammar
+    prompt: Die Zeitschrift erscheint ___, also alle zwei Wochen.
+    answer: zweiwöchentlich
+    distractors:
+      - zweiwöchig
+      - zweiwochenlang
+      - zweiwöchlich
+    tr: -lich tekrarı, -ig ise süreyi bildirir.
+    en: The suffix -lich marks repetition, and -ig marks duration.
+  - id: q46
+    skill: grammar
+    prompt: Was ___ es dem Dichter, wenn er allen Ruhm gewänne und darüber verstummte?
+    answer: hülfe
+    distractors:
+      - hölfe
+      - hielfe
+      - helfte
+    tr: Helfen'in eski Konjunktiv II biçimi hülfe'dir.
+    en: The old Konjunktiv II of helfen is hülfe.
+  - id: q47
+    skill: grammar
+    prompt: Die Direktorin hat sich jede Einmischung in ihre Angelegenheiten energisch ___.
+    answer: verbeten
+    distractors:
+      - verbittet
+      - verbat
+      - verbietet
+    tr: "Sich etwas verbitten: verbat, hat verbeten."
+    en: The forms of sich verbitten are verbat and hat verbeten.
+  - id: q48
+    skill: grammar
+    prompt: Wir verwahren uns entschieden ___ diese haltlosen Unterstellungen.
+    answer: gegen
+    distractors:
+      - vor
+      - über
+      - für
+    tr: Sich verwahren gegen, bir şeyi kesinlikle reddetmektir.
+    en: Sich verwahren gegen means to protest against.
+  - id: q49
+    skill: grammar
+    prompt: Die von den auf ihren Ruf ___ Gelehrten verworfene These erwies sich als richtig.
+    answer: bedachten
+    distractors:
+      - bedachte
+      - bedenkenden
+      - bedachter
+    tr: İçteki niteleme "von den … Gelehrten" öbeğine aittir; Dativ çoğulda -en alır.
+    en: The inner attribute belongs to "von den … Gelehrten" and takes dative plural -en.
+  - id: q50
+    skill: grammar
+    prompt: Der guten Ordnung ___ bestätigen wir den Eingang Ihres Schreibens.
+    answer: halber
+    distractors:
+      - kraft
+      - vermöge
+      - ausweislich
+    tr: Bu seçeneklerden yalnızca halber isimden sonra gelir.
+    en: Of these words, only halber follows its noun.
+  - id: q51
+    skill: grammar
+    prompt: ___ zuwider ließ der Pächter das Lager unverschlossen.
+    answer: Allen Anweisungen
+    distractors:
+      - Aller Anweisungen
+      - Alle Anweisungen
+      - Gegen alle Anweisungen
+    tr: Zuwider, Dativ isimden sonra gelir.
+    en: Zuwider follows a dative noun.
+  - id: q52
+    skill: grammar
+    prompt: Niemand vermochte den alten Herrn ___.
+    answer: umzustimmen
+    distractors:
+      - umstimmen
+      - umgestimmt
+      - zu umstimmen
+    tr: Vermögen, können'den farklı olarak zu ister.
+    en: Unlike können, vermögen takes zu.
+  - id: q53
+    skill: grammar
+    prompt: Die Rettung des Theaters ist allein ___ der Intendantin; Geld bekam sie dafür nicht.
+    answer: das Verdienst
+    distractors:
+      - der Verdienst
+      - die Verdienst
+      - den Verdienst
+    tr: Das Verdienst hizmet ve başarı, der Verdienst kazanç demektir.
+    en: Das Verdienst is merit, while der Verdienst is earnings.
+  - id: q54
+    skill: grammar
+    prompt: Geben Sie uns ein Zeichen des Entgegenkommens, und ___ es nur ein symbolisches.
+    answer: sei
+    distractors:
+      - ist
+      - werde
+      - habe
+    tr: 'Kalıp "und sei es nur"dur: hiç değilse.'
+    en: 'The set phrase is "und sei es nur": even if only.'
+  - id: q55
+    skill: grammar
+    prompt: ___ gab sie das Haus ihrer Eltern zum Verkauf frei.
+    answer: Schweren Herzens
+    distractors:
+      - Schweres Herzens
+      - Schwerem Herzen
+      - Schweren Herzes
+    tr: "Zarf görevindeki Genitiv kalıbı: schweren Herzens."
+    en: The adverbial genitive is "schweren Herzens".
+  - id: q56
+    skill: grammar
+    prompt: Ich gehe nicht eher, ___ bis man mich angehört hat.
+    answer: als
+    distractors:
+      - wie
+      - denn
+      - dass
+    tr: Kalıp "nicht eher …, als bis" biçimindedir.
+    en: The pattern is "nicht eher …, als bis".
+  - id: q57
+    skill: grammar
+    prompt: "Die Dirigentin mahnt das Orchester: „Dass ___ ja keiner zu früh einsetzt!“"
+    answer: mir
+    distractors:
+      - mich
+      - meiner
+      - ich
+    tr: Konuşanın ilgisini gösteren serbest Dativ kullanılır.
+    en: The free dative shows the speaker's personal concern.
+  - id: q58
+    skill: grammar
+    prompt: Der Konzern entledigte sich kurzerhand ___.
+    answer: seiner maroden Werke
+    distractors:
+      - seinen maroden Werken
+      - seine maroden Werke
+      - von seine maroden Werke
+    tr: Sich entledigen Genitiv alır.
+    en: Sich entledigen takes the genitive.
+  - id: q59
+    skill: grammar
+    prompt: Nach dem Schiffbruch verschlug ___ auf eine unwirtliche Insel.
+    answer: es ihn
+    distractors:
+      - er sich
+      - es ihm
+      - er es
+    tr: "Kişisiz kalıp Akkusativ alır: es verschlägt jemanden irgendwohin."
+    en: "The impersonal phrase takes an accusative: es verschlägt jemanden irgendwohin."
+  - id: q60
+    skill: grammar
+    prompt: Wie lautet das Sprichwort? „___ will Weile haben.“
+    answer: Gut Ding
+    distractors:
+      - Gutes Ding
+      - Ein gut Ding
+      - Das gute Ding
+    tr: Atasözünde artikel yoktur ve sıfat ek almaz.
+    en: The proverb has no article and an uninflected adjective.
+  - id: q61
+    skill: grammar
+    prompt: Um ___ willen verzichtete sie auf ihr Erbe.
+    answer: des lieben Friedens
+    distractors:
+      - dem lieben Frieden
+      - den lieben Frieden
+      - der liebe Frieden
+    tr: Um … willen Genitiv alır.
+    en: Um … willen takes the genitive.
+  - id: q62
+    skill: grammar
+    prompt: Er unterschrieb wider ___.
+    answer: besseres Wissen
+    distractors:
+      - besseren Wissens
+      - besserem Wissen
+      - besserer Wissen
+    tr: Wider, gegen gibi Akkusativ alır.
+    en: Like gegen, wider takes the accusative.
+  - id: q63
+    skill: grammar
+    prompt: Der Minister bestritt alles. Er habe nichts gewusst, und seine Beamten ___ ihn auch nie gewarnt.
+    answer: hätten
+    distractors:
+      - habe
+      - seien
+      - würden
+    tr: Çoğulda Konjunktiv I haber kipiyle aynı olduğundan hätten kullanılır.
+    en: The plural Konjunktiv I equals the indicative, so hätten replaces it.
+  - id: q64
+    skill: grammar
+    prompt: Das darf man mit ___ einen Skandal nennen.
+    answer: Fug und Recht
+    distractors:
+      - Recht und Fug
+      - dem Fug und dem Recht
+      - Fugen und Rechten
+    tr: İkilemenin sırası sabittir ve artikel almaz.
+    en: The twin formula has a fixed order and no article.
+  - id: q65
+    skill: grammar
+    prompt: Du wirst das Hotel ___ verkaufen wollen?
+    answer: doch nicht etwa
+    distractors:
+      - etwa doch nicht
+      - nicht doch etwa
+      - etwa nicht doch
+    tr: "Bu sözcüklerin sırası sabittir: doch nicht etwa."
+    en: "The order of the particles is fixed: doch nicht etwa."
+  - id: q66
+    skill: grammar
+    prompt: Welche Bildung drückt Überdruss aus? „Dieses ewige ___ mit dem Geld ist unerträglich.“
+    answer: Geprotze
+    distractors:
+      - Geprotzt
+      - Protzung
+      - Beprotzen
+    tr: Ge-…-e kalıbı, yinelenen bir eylemi küçümseyerek adlandırır.
+    en: The pattern Ge-…-e names a repeated action disparagingly.
+  - id: q67
+    skill: vocabulary
+    prompt: Mit plumpen Komplimenten versuchte er, sich bei der neuen Chefin ___.
+    answer: anzubiedern
+    distractors:
+      - einzubürgern
+      - zu mokieren
+      - zu mausern
+    tr: Sich anbiedern yaranmaya çalışmak demektir.
+    en: Sich anbiedern means to curry favor.
+  - id: q68
+    skill: vocabulary
+    prompt: Auf die lange Anklage antwortete sie ___ mit einem einzigen Wort.
+    answer: lakonisch
+    distractors:
+      - schwülstig
+      - ausufernd
+      - epigonal
+    tr: Lakonisch, kısa ve kuru demektir.
+    en: Lakonisch means terse.
+  - id: q69
+    skill: vocabulary
+    prompt: Dreißig Jahre lang lenkte sie die ___ der Reederei.
+    answer: Geschicke
+    distractors:
+      - Geschicklichkeiten
+      - Schicksale
+      - Schickungen
+    tr: "Bir kurumu yönetmek: die Geschicke lenken."
+    en: To guide an institution's fortunes is "die Geschicke lenken".
+  - id: q70
+    skill: vocabulary
+    prompt: Der Verkäufer hatte den Schaden bewusst verschwiegen; das Gericht sah darin ___.
+    answer: Arglist
+    distractors:
+      - Argwohn
+      - Inbrunst
+      - Wehmut
+    tr: Arglist hile ve kötü niyet, Argwohn ise kuşku demektir.
+    en: Arglist is intent to deceive. Argwohn is suspicion.
+  - id: q71
+    skill: vocabulary
+    prompt: Indem er den Handschlag verweigerte, ___ er den Botschafter vor aller Augen.
+    answer: brüskierte
+    distractors:
+      - goutierte
+      - kondolierte
+      - redigierte
+    tr: Brüskieren birini kabaca terslemektir.
+    en: Brüskieren means to snub.
+  - id: q72
+    skill: vocabulary
+    prompt: Jedem Abschied ___ eine gewisse Wehmut inne.
+    answer: wohnt
+    distractors:
+      - hält
+      - liegt
+      - lebt
+    tr: Innewohnen, özünde bulunmak demektir.
+    en: Innewohnen means to be inherent in.
+  - id: q73
+    skill: vocabulary
+    prompt: Der Ring ist kaum zehn Euro wert, hat für mich aber großen ___ Wert.
+    answer: ideellen
+    distractors:
+      - idealen
+      - ideologischen
+      - idyllischen
+    tr: "Manevi değer: ideeller Wert."
+    en: Non-material value is "ideeller Wert".
+  - id: q74
+    skill: vocabulary
+    prompt: Aus „nun“ wurde im Druck „nie“, ein ___ Fehler, der die Aussage ins Gegenteil verkehrt.
+    answer: sinnentstellender
+    distractors:
+      - sinnbildlicher
+      - sinnstiftender
+      - feinsinniger
+    tr: Sinnentstellend, anlamı bozan demektir.
+    en: Sinnentstellend means distorting the meaning.
+  - id: q75
+    skill: vocabulary
+    prompt: Der kleine Schönheitsfehler soll ihre Leistung keineswegs ___.
+    answer: schmälern
+    distractors:
+      - verengen
+      - einmotten
+      - abflauen
+    tr: Bir başarının değerini azaltmak schmälern ile söylenir.
+    en: To detract from an achievement is schmälern.
+  - id: q76
+    skill: vocabulary
+    prompt: "Er beschwert sich aus Prinzip und prozessiert gegen jeden: ein notorischer ___."
+    answer: Querulant
+    distractors:
+      - Scharlatan
+      - Weggefährte
+      - Platzhirsch
+    tr: Querulant, durmadan şikâyet edip dava açan kişidir.
+    en: A Querulant is a habitual complainer.
+  - id: q77
+    skill: vocabulary
+    prompt: Die Soldaten verstanden das französische Wort nicht und ___ es bis zur Unkenntlichkeit.
+    answer: verballhornten
+    distractors:
+      - verhökerten
+      - veruntreuten
+      - verwirkten
+    tr: Verballhornen bir sözcüğü bozarak değiştirmektir.
+    en: Verballhornen means to corrupt a word.
+  - id: q78
+    skill: vocabulary
+    prompt: Allen ___ zum Trotz wurde die Saison ein voller Erfolg.
+    answer: Unkenrufen
+    distractors:
+      - Bärendiensten
+      - Froschrufen
+      - Katzensprüngen
+    tr: Unkenrufe, felaket tellallığı demektir; kalıp "allen Unkenrufen zum Trotz"tur.
+    en: Unkenrufe are prophecies of doom, as in "allen Unkenrufen zum Trotz".
+  - id: q79
+    skill: vocabulary
+    prompt: Der Veranstalter versuchte, die Mehrkosten auf die Kunden ___.
+    answer: abzuwälzen
+    distractors:
+      - abzutrotzen
+      - abzuwandeln
+      - auszuloten
+    tr: "Bir yükü başkasının üstüne yıkmak: abwälzen auf."
+    en: To shift a burden onto someone is abwälzen auf.
+  - id: q80
+    skill: vocabulary
+    prompt: Nach zähem Ringen konnte die Gewerkschaft der Leitung zwei freie Tage ___.
+    answer: abtrotzen
+    distractors:
+      - aufbürden
+      - anprangern
+      - einbüßen
+    tr: Abtrotzen, direnerek koparmak demektir.
+    en: Abtrotzen means to wrest something from someone.
+  - id: q81
+    skill: vocabulary
+    prompt: "Kaum war das Leck gestopft, kam die nächste ___: Auch der Motor war hinüber."
+    answer: Hiobsbotschaft
+    distractors:
+      - Gretchenfrage
+      - Binsenweisheit
+      - Flaschenpost
+    tr: Hiobsbotschaft kara haber demektir.
+    en: A Hiobsbotschaft is a piece of terrible news.
+  - id: q82
+    skill: vocabulary
+    prompt: Unklare Regeln leisten dem Missbrauch ___.
+    answer: Vorschub
+    distractors:
+      - Vorschuss
+      - Nachschub
+      - Vorsprung
+    tr: "Kötü bir şeye zemin hazırlamak: Vorschub leisten."
+    en: To encourage something bad is "Vorschub leisten".
+  - id: q83
+    skill: vocabulary
+    prompt: Ihre Warnung ___ ungehört, und das Unglück nahm seinen Lauf.
+    answer: verhallte
+    distractors:
+      - verwelkte
+      - verströmte
+      - verjährte
+    tr: "Bir uyarının karşılıksız kalması: ungehört verhallen."
+    en: A warning that goes unheeded "verhallt ungehört".
+  - id: q84
+    skill: vocabulary
+    prompt: "Beide Lager ringen um die ___: Wer bestimmt, wie die Ereignisse zu verstehen sind?"
+    answer: Deutungshoheit
+    distractors:
+      - Verhältnismäßigkeit
+      - Obliegenheit
+      - Vergänglichkeit
+    tr: Deutungshoheit, olayları yorumlama tekeli demektir.
+    en: Deutungshoheit is the power to define how events are interpreted.
+  - id: q85
+    skill: vocabulary
+    prompt: Erst gegen Morgen ___ der Sturm ab, und die See beruhigte sich.
+    answer: flaute
+    distractors:
+      - ächzte
+      - toste
+      - blasste
+    tr: Rüzgârın dinmesi abflauen ile söylenir.
+    en: When wind dies down, it "flaut ab".
+  - id: q86
+    skill: vocabulary
+    prompt: Seit dem Unfall ___ er mit seinem Schicksal und fragt sich, warum es gerade ihn traf.
+    answer: hadert
+    distractors:
+      - liebäugelt
+      - zaudert
+      - wettert
+    tr: "Kaderine isyan etmek: mit dem Schicksal hadern."
+    en: To rail at your fate is "mit dem Schicksal hadern".
+  - id: q87
+    skill: vocabulary
+    prompt: Im Ruhestand kann sie endlich ungestört ihrer Sammelleidenschaft ___.
+    answer: frönen
+    distractors:
+      - schwelgen
+      - protzen
+      - pochen
+    tr: Frönen Dativ alır ve bir tutkuya kendini vermek demektir; schwelgen, in ister.
+    en: Frönen takes the dative and means to indulge. Schwelgen needs in.
+  - id: q88
+    skill: vocabulary
+    prompt: Hätte er den Rat seiner Ärztin ___, wäre ihm die Operation erspart geblieben.
+    answer: beherzigt
+    distractors:
+      - bewahrheitet
+      - beschworen
+      - bezichtigt
+    tr: "Bir öğüdü tutmak: einen Rat beherzigen."
+    en: To take advice to heart is beherzigen.
+  - id: q89
+    skill: vocabulary
+    prompt: Der Verkauf des Stammhauses war eine tiefe ___ in der Firmengeschichte; danach war nichts mehr wie zuvor.
+    answer: Zäsur
+    distractors:
+      - Zensur
+      - Partitur
+      - Nuance
+    tr: Zäsur dönüm noktası ve kopuş, Zensur ise sansür demektir.
+    en: A Zäsur is a decisive break. Zensur is censorship.
+  - id: q90
+    skill: vocabulary
+    prompt: Die vielen Ausnahmen ___ das Grundrecht nach und nach aus, bis nur die Hülle bleibt.
+    answer: höhlen
+    distractors:
+      - loten
+      - booten
+      - ufern
+    tr: Aushöhlen, içini boşaltmak demektir.
+    en: Aushöhlen means to hollow out.
