@@ -527,7 +527,7 @@ questions:
     en: '"Cannot but" takes the bare infinitive.'
   - id: q50
     skill: grammar
-    prompt: I need ___ remind you that this conversation never took place.
+    prompt: It need ___ be said that the duchess did not carry her own luggage.
     answer: hardly
     distractors:
       - hardly to
@@ -597,14 +597,14 @@ questions:
     en: '"Come what may" is the fixed phrase for whatever happens.'
   - id: q57
     skill: grammar
-    prompt: The speed with which the losses of the smaller regional banks were passed on to their creditors ___ still not fully understood.
+    prompt: The ease with which guests who have never held the necessary permits obtain cabins on our ships ___ now being investigated.
     answer: is
     distractors:
       - are
       - were
       - have
-    tr: Öznenin çekirdeği tekil speed sözcüğüdür; aradaki çoğul isimler fiili etkilemez.
-    en: The head of the subject is the singular speed, not the plural nouns after it.
+    tr: Öznenin çekirdeği tekil ease sözcüğüdür; aradaki çoğul isimler fiili etkilemez.
+    en: The head of the subject is the singular ease, not the plural nouns after it.
   - id: q58
     skill: grammar
     prompt: Short ___ the entire crew, there is little that the company can do to end the dispute.
@@ -697,7 +697,7 @@ questions:
     en: The literary "would that" means if only.
   - id: q67
     skill: vocabulary
-    prompt: The inspector gave the galley a ___ glance, signed the form and went to lunch.
+    prompt: After a ___ handshake and two words of welcome, our host forgot that we existed.
     answer: perfunctory
     distractors:
       - protracted
@@ -787,14 +787,14 @@ questions:
     en: An anachronism is something placed in the wrong period.
   - id: q76
     skill: vocabulary
-    prompt: Nothing was ever said, let alone written down, but there was a ___ agreement not to poach each other's staff.
+    prompt: The captain never authorized the crew's card games, but his silence was taken as ___ approval.
     answer: tacit
     distractors:
       - taciturn
       - verbatim
       - tactile
     tr: Tacit, dile getirilmeden anlaşılan demektir; taciturn az konuşan kişiyi niteler.
-    en: A tacit agreement is unspoken. Taciturn describes a person who says little.
+    en: Tacit approval is unspoken. Taciturn describes a person who says little.
   - id: q77
     skill: vocabulary
     prompt: With a recession looming, hotel groups are ___ down the hatches.
@@ -827,7 +827,7 @@ questions:
     en: To ingratiate oneself with someone is to seek favor by pleasing them.
   - id: q80
     skill: vocabulary
-    prompt: Convinced that they could never be wrong, the bankers were finally undone by their own ___.
+    prompt: To advertise the liner as unsinkable was an act of sheer ___ that fate soon punished.
     answer: hubris
     distractors:
       - aplomb
