@@ -8,10 +8,10 @@ import (
 	"path/filepath"
 	"runtime"
 
-	"github.com/google/renameio/v2/maybe"
 	"github.com/urfave/cli/v3"
 	"golang.org/x/sync/errgroup"
 
+	"gangway/internal/media"
 	"gangway/internal/seed"
 	"gangway/internal/speech"
 )
@@ -85,7 +85,7 @@ func writeClips(ctx context.Context, directory string, assets map[string]seed.As
 			if err := os.MkdirAll(filepath.Dir(path), 0o755); err != nil {
 				return err
 			}
-			if err := maybe.WriteFile(path, data, 0o644); err != nil {
+			if err := media.WriteFileAtomically(path, data); err != nil {
 				return err
 			}
 			return progressBar.Add(1)

@@ -10,19 +10,8 @@ import (
 	"gangway/internal/certificate"
 )
 
-// GetExam returns one of the user's attempts, scored if its deadline has passed.
-func (s *Service) GetExam(ctx context.Context, user *account.User, attemptID string) (api.ExamAttempt, error) {
-	if err := s.CloseExpiredAttemptsOfUser(ctx, user.ID); err != nil {
-		return api.ExamAttempt{}, err
-	}
-	return s.readExam(ctx, user, attemptID)
-}
-
 // ListExams summarizes the user's newest attempt of the screening test and of each level.
 func (s *Service) ListExams(ctx context.Context, user *account.User, studyLang api.StudyLang) ([]api.ExamAttempt, error) {
-	if err := s.CloseExpiredAttemptsOfUser(ctx, user.ID); err != nil {
-		return nil, err
-	}
 	var attempts []*examAttempt
 	err := s.DB.WithContext(ctx).Select("DISTINCT ON (level) *").Order("level, sequence_number DESC").
 		Find(&attempts, "user_id = ? AND study_lang = ?", user.ID, studyLang).Error
@@ -32,7 +21,8 @@ func (s *Service) ListExams(ctx context.Context, user *account.User, studyLang a
 	return s.summarizeAttempts(ctx, user, attempts...)
 }
 
-func (s *Service) readExam(ctx context.Context, user *account.User, attemptID string) (api.ExamAttempt, error) {
+// GetExam returns one of the user's attempts.
+func (s *Service) GetExam(ctx context.Context, user *account.User, attemptID string) (api.ExamAttempt, error) {
 	attempt, err := findAttempt[examAttempt](s.DB.WithContext(ctx), user.ID, attemptID)
 	if err != nil {
 		return api.ExamAttempt{}, err

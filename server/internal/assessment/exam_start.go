@@ -29,9 +29,6 @@ func (s *Service) StartScreening(ctx context.Context, user *account.User, studyL
 
 // startAttempt takes an attempt that has only its Kind, StudyLang and Level.
 func (s *Service) startAttempt(ctx context.Context, user *account.User, bankKey seed.BankKey, attempt examAttempt) (api.ExamAttempt, error) {
-	if err := s.CloseExpiredAttemptsOfUser(ctx, user.ID); err != nil {
-		return api.ExamAttempt{}, err
-	}
 	err := s.runWithUserLock(ctx, user.ID, func(tx *gorm.DB, user *account.User) (err error) {
 		previousAttempts := tx.Model(&examAttempt{}).
 			Where("user_id = ? AND study_lang = ? AND level = ?", user.ID, attempt.StudyLang, attempt.Level).
@@ -63,7 +60,7 @@ func (s *Service) startAttempt(ctx context.Context, user *account.User, bankKey 
 	if err != nil {
 		return api.ExamAttempt{}, fmt.Errorf("start attempt on %s: %w", bankKey.ID(), err)
 	}
-	return s.readExam(ctx, user, attempt.ID)
+	return s.GetExam(ctx, user, attempt.ID)
 }
 
 func checkEligibility(tx *gorm.DB, user *account.User, attempt examAttempt, now time.Time) error {

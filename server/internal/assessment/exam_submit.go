@@ -55,7 +55,7 @@ func (s *Service) SubmitExam(ctx context.Context, user *account.User, attemptID 
 	if err != nil {
 		return api.ExamAttempt{}, err
 	}
-	return s.readExam(ctx, user, attemptID)
+	return s.GetExam(ctx, user, attemptID)
 }
 
 // CloseExpiredAttempts scores the saved answers of every attempt that is past its deadline.
@@ -63,7 +63,7 @@ func (s *Service) CloseExpiredAttempts(ctx context.Context) error {
 	return s.closeExpiredAttempts(ctx, s.DB)
 }
 
-// CloseExpiredAttemptsOfUser lets a read enforce deadlines itself, so that its answer is correct
+// CloseExpiredAttemptsOfUser runs when a request is authenticated, so that every response is correct
 // while the background job is not running.
 func (s *Service) CloseExpiredAttemptsOfUser(ctx context.Context, userID string) error {
 	return s.closeExpiredAttempts(ctx, s.DB.Where("user_id = ?", userID))

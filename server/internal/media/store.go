@@ -3,13 +3,14 @@
 package media
 
 import (
+	"bytes"
 	"errors"
 	"fmt"
 	"io/fs"
 	"os"
 	"path/filepath"
 
-	"github.com/google/renameio/v2/maybe"
+	"github.com/natefinch/atomic"
 	"golang.org/x/sync/errgroup"
 
 	"gangway/internal/apperror"
@@ -31,16 +32,24 @@ func NewStore(directory string) (*Store, error) {
 	return &Store{directory: directory}, nil
 }
 
-// Save writes each file that the store lacks. A reader never sees a partial file.
+// Save writes each file that the store lacks.
 func (s *Store) Save(files ...File) error {
 	var group errgroup.Group
 	group.SetLimit(maxConcurrentWrites)
 	for _, file := range files {
 		if !s.Contains(file.Name) {
-			group.Go(func() error { return maybe.WriteFile(filepath.Join(s.directory, file.Name), file.Data, 0o644) })
+			group.Go(func() error { return WriteFileAtomically(filepath.Join(s.directory, file.Name), file.Data) })
 		}
 	}
 	return group.Wait()
+}
+
+// WriteFileAtomically leaves no partial file at path, even after a crash.
+func WriteFileAtomically(path string, data []byte) error {
+	if err := atomic.WriteFile(path, bytes.NewReader(data)); err != nil {
+		return err
+	}
+	return os.Chmod(path, 0o644)
 }
 
 // Contains reports whether the store has the file. name may be any text.

@@ -24,11 +24,16 @@ type Source struct {
 // LoadSource reads the seed files and hashes their media. Violated rules give a seed.ErrorList.
 func LoadSource(directory fs.FS) (*Source, error) {
 	content, errs := seed.Load(directory)
-	if errs = append(errs, seed.CheckAssets(content, directory)...); len(errs) > 0 {
+	source := &Source{content: content, directory: directory, mediaNames: catalog.MediaNames{}}
+	mediaErr := source.hashMedia()
+	if mediaErr != nil {
+		// Hashing reports one file; this names every missing one with the line that needs it.
+		errs = append(errs, seed.CheckAssets(content, directory)...)
+	}
+	if len(errs) > 0 {
 		return nil, errs.Err()
 	}
-	source := &Source{content: content, directory: directory, mediaNames: catalog.MediaNames{}}
-	return source, source.hashMedia()
+	return source, mediaErr
 }
 
 func (source *Source) hashMedia() error {

@@ -85,7 +85,7 @@ func (key BankKey) Quotas() []Quota {
 
 // Bank is an exam.yaml, placement.yaml or screening.yaml.
 type Bank struct {
-	Location  `json:"-"`
+	Location
 	Questions []Question `yaml:"questions"`
 
 	BankKey
@@ -95,7 +95,7 @@ type Bank struct {
 
 // Question is a multiple-choice question of a bank.
 type Question struct {
-	Location    `json:"-"`
+	Location
 	ID          string       `yaml:"id"`
 	Level       string       `yaml:"level"`
 	Skill       string       `yaml:"skill"`

@@ -24,15 +24,15 @@ type Content struct {
 
 // Explanation is a text in both explanation languages.
 type Explanation struct {
-	Location `json:"-"`
-	Tr       string `yaml:"tr"`
-	En       string `yaml:"en"`
+	Location
+	Tr string `yaml:"tr"`
+	En string `yaml:"en"`
 }
 
 // TranslatedText is a text in the study language with its translations. English content omits En.
 type TranslatedText struct {
-	Location `json:"-"`
-	Text     string `yaml:"text"`
-	Tr       string `yaml:"tr"`
-	En       string `yaml:"en"`
+	Location
+	Text string `yaml:"text"`
+	Tr   string `yaml:"tr"`
+	En   string `yaml:"en"`
 }

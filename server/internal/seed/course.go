@@ -13,7 +13,7 @@ const (
 
 // Course is a course.yaml with its lessons.
 type Course struct {
-	Location    `json:"-"`
+	Location
 	Kind        string         `yaml:"kind"`
 	Track       string         `yaml:"track"`
 	Position    string         `yaml:"position"`
@@ -28,7 +28,7 @@ type Course struct {
 	// Name is the name of the course's directory.
 	Name string
 	// Lessons follows the order of LessonNames. Drafts, when loaded, come last.
-	Lessons []*Lesson `json:"-"`
+	Lessons []*Lesson
 }
 
 // ID returns the course's stable identifier, such as "en-restaurant".

@@ -24,7 +24,7 @@ var (
 
 // Lesson is one lesson file.
 type Lesson struct {
-	Location  `json:"-"`
+	Location
 	Title     TranslatedText `yaml:"title"`
 	Objective Explanation    `yaml:"objective"`
 	Roles     Roles          `yaml:"roles"`
@@ -41,18 +41,18 @@ type Lesson struct {
 
 // Roles are the two people of a dialogue.
 type Roles struct {
-	Location `json:"-"`
-	Learner  Role `yaml:"learner"`
-	Partner  Role `yaml:"partner"`
+	Location
+	Learner Role `yaml:"learner"`
+	Partner Role `yaml:"partner"`
 }
 
 // Role is the title and the voice of one speaker.
 type Role struct {
-	Location `json:"-"`
-	Text     string `yaml:"text"`
-	Tr       string `yaml:"tr"`
-	En       string `yaml:"en"`
-	Voice    string `yaml:"voice"`
+	Location
+	Text  string `yaml:"text"`
+	Tr    string `yaml:"tr"`
+	En    string `yaml:"en"`
+	Voice string `yaml:"voice"`
 }
 
 // Title returns the role without its voice.
@@ -62,7 +62,7 @@ func (role Role) Title() TranslatedText {
 
 // Word is a word or set phrase that a lesson teaches.
 type Word struct {
-	Location   `json:"-"`
+	Location
 	ID         string       `yaml:"id"`
 	Text       string       `yaml:"text"`
 	Plural     string       `yaml:"plural"`
@@ -78,7 +78,7 @@ type Word struct {
 
 // Sentence is one line of a dialogue.
 type Sentence struct {
-	Location   `json:"-"`
+	Location
 	ID         string       `yaml:"id"`
 	Speaker    string       `yaml:"speaker"`
 	Text       string       `yaml:"text"`
@@ -92,7 +92,7 @@ type Sentence struct {
 
 // Grammar is a lesson's grammar card.
 type Grammar struct {
-	Location `json:"-"`
+	Location
 	ID       string           `yaml:"id"`
 	Title    TranslatedText   `yaml:"title"`
 	Tr       string           `yaml:"tr"`
@@ -102,7 +102,7 @@ type Grammar struct {
 
 // Exercise is one graded step of a lesson. Format decides which fields apply.
 type Exercise struct {
-	Location        `json:"-"`
+	Location
 	ID              string       `yaml:"id"`
 	Format          string       `yaml:"format"`
 	AudioText       string       `yaml:"audioText"`

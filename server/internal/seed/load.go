@@ -140,8 +140,8 @@ func (l *loader) loadCourses(directory fs.FS, includeDrafts bool) []*Course {
 	})
 }
 
-// isUnpublishedCourse reports whether file is absent or lists no lesson, whatever else is wrong in
-// it. A file in which the lessons key cannot be read counts as published, so that it is reported.
+// isUnpublishedCourse reports whether file is absent or says "lessons: []", even if it is not valid
+// YAML. Any other broken file counts as published, so that it is reported instead of dropped.
 func (l *loader) isUnpublishedCourse(file string) bool {
 	data, err := l.readFile(file)
 	return errors.Is(err, fs.ErrNotExist) || emptyLessonListPattern.Match(data)

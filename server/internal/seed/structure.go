@@ -54,6 +54,9 @@ func checkCourseStructure(course *Course) ErrorList {
 	if course.Order < 1 {
 		c.errs.addf(course.Location, "order", "order is required and must be at least 1")
 	}
+	if course.LessonNames == nil {
+		c.errs.addf(course.Location, "lessons", `lessons is required; an unpublished course has "lessons: []"`)
+	}
 	for index, name := range course.LessonNames {
 		c.checkName(course.Location, "lessons", name)
 		if slices.Contains(course.LessonNames[:index], name) {

@@ -13,16 +13,20 @@ import (
 
 type rewriteRule func(text string) string
 
-// newRule replaces pattern in the texts that contain one of triggerCharacters. That test spares most
-// of the thousands of clips from every regular expression.
-func newRule(triggerCharacters, pattern, replacement string) rewriteRule {
-	expression := regexp.MustCompile(pattern)
+// limitRule applies rule only to the texts that contain one of triggerCharacters. That test spares
+// most of the thousands of clips from most regular expressions.
+func limitRule(triggerCharacters string, rule rewriteRule) rewriteRule {
 	return func(text string) string {
 		if !strings.ContainsAny(text, triggerCharacters) {
 			return text
 		}
-		return expression.ReplaceAllString(text, replacement)
+		return rule(text)
 	}
+}
+
+func newRule(triggerCharacters, pattern, replacement string) rewriteRule {
+	expression := regexp.MustCompile(pattern)
+	return limitRule(triggerCharacters, func(text string) string { return expression.ReplaceAllString(text, replacement) })
 }
 
 const digits = "0123456789"
@@ -53,7 +57,7 @@ var englishRules = []rewriteRule{
 	newRule(digits, `(?i)\b(cabin|room|stateroom|suite|extension) (\d?)(\d)(\d)(\d)(\d)\b`, "$1 $2 $3 $4 $5 $6"),
 	newRule(digits, `(?i)\b(in|since|until) (1\d)([1-9]\d)\b`, "$1 $2 $3"),
 	newRule("–", `(\d)–(\d)`, "$1 to $2"),
-	newLetterJoiner(`\b(?:ABV|ATM|CEO|ETA|EU|IPA|PPE|UK|USA|USB|VIP)\b`, "-"),
+	limitRule("AEUV", newLetterJoiner(`\b(?:ABV|ATM|CEO|ETA|EU|IPA|PPE|UK|USA|USB|VIP)\b`, "-")),
 	strings.NewReplacer("ş", "sh", "Ş", "Sh", "ç", "ch", "Ç", "Ch", "ğ", "", "ı", "i", "ß", "ss").Replace,
 	removeDiacritics,
 }
@@ -73,7 +77,7 @@ var punctuationRules = []rewriteRule{
 }
 
 // spelledWordRule separates the letters of K-A-Y-A, which both engines would run together.
-var spelledWordRule = []rewriteRule{newLetterJoiner(`\p{Lu}(?:-\p{Lu}){2,}`, ", ")}
+var spelledWordRule = []rewriteRule{limitRule("-", newLetterJoiner(`\p{Lu}(?:-\p{Lu}){2,}`, ", "))}
 
 var rulesByLanguage = map[string][]rewriteRule{
 	English: slices.Concat(spelledWordRule, englishRules, punctuationRules),

@@ -1,0 +1,140 @@
+package seed_test
+
+import (
+	"encoding/json"
+	"strings"
+	"testing"
+	"testing/fstest"
+
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+	"golang.org/x/text/encoding"
+	"golang.org/x/text/encoding/charmap"
+	"golang.org/x/text/encoding/unicode"
+	"golang.org/x/text/unicode/norm"
+
+	"gangway/internal/seed"
+	"gangway/internal/seed/seedtest"
+)
+
+const (
+	courseFile = "en/bar/course.yaml"
+	lessonFile = "en/bar/lessons/lesson-1.yaml"
+)
+
+// editFile returns the course or the bank of file, with one replacement made in file.
+func editFile(file, oldText, newText string) fstest.MapFS {
+	files := seedtest.NewSubsetFS(file[:len("en/bar")])
+	seedtest.ReplaceText(files, file, oldText, newText)
+	return files
+}
+
+func convertLessonFile(convert func(string) string) fstest.MapFS {
+	files := editFile(lessonFile, "tr: Kibarca istemek için would", "tr: >-\n    Kibarca istemek için\n    would")
+	files[lessonFile] = &fstest.MapFile{Data: []byte(convert(string(files[lessonFile].Data)))}
+	return files
+}
+
+func loadValidContent(t *testing.T, files fstest.MapFS) *seed.Content {
+	t.Helper()
+	content, errs := seed.Load(files)
+	require.NoError(t, errs.Err())
+	return content
+}
+
+func loadFirstLesson(t *testing.T, files fstest.MapFS) *seed.Lesson {
+	t.Helper()
+	return loadValidContent(t, files).Courses[0].Lessons[0]
+}
+
+func getLoadError(files fstest.MapFS) error {
+	_, errs := seed.Load(files)
+	return errs.Err()
+}
+
+func TestLoad_ReadsEveryFormOfAUTF8FileAlike(t *testing.T) {
+	expected := loadFirstLesson(t, convertLessonFile(strings.Clone))
+
+	for name, convert := range map[string]func(string) string{
+		"BOM":              func(text string) string { return "\ufeff" + text },
+		"CRLF":             strings.NewReplacer("\n", "\r\n").Replace,
+		"NFD":              norm.NFD.String,
+		"trailing spaces":  strings.NewReplacer("\n", "  \n").Replace,
+		"no final newline": strings.TrimSpace,
+	} {
+		t.Run(name, func(t *testing.T) {
+			assert.Equal(t, expected, loadFirstLesson(t, convertLessonFile(convert)))
+		})
+	}
+}
+
+func TestLoad_ReadsUnquotedScalarsAsWritten(t *testing.T) {
+	for _, expected := range []string{"no", "007", "12:30", "null", "True", "1.50", "0x1F", "1e3", "2027-01-08", "~", "3,50 €"} {
+		lesson := loadFirstLesson(t, editFile(lessonFile, "answer: juice", "answer: "+expected))
+		assert.Equal(t, expected, lesson.Exercises[0].Answer)
+	}
+}
+
+func TestLoad_RefusesOtherEncodings(t *testing.T) {
+	for _, otherEncoding := range []encoding.Encoding{
+		charmap.Windows1254,
+		unicode.UTF16(unicode.LittleEndian, unicode.UseBOM),
+		unicode.UTF16(unicode.BigEndian, unicode.IgnoreBOM),
+	} {
+		files := convertLessonFile(func(text string) string {
+			encoded, err := otherEncoding.NewEncoder().String(text)
+			require.NoError(t, err)
+			return encoded
+		})
+		assert.ErrorContains(t, getLoadError(files), "save it as UTF-8")
+	}
+}
+
+func TestLoad_RefusesAmbiguousYAML(t *testing.T) {
+	for newText, expected := range map[string]string{
+		"text: cabin #12":           `:18: text is followed by "#12", which YAML reads as a comment`,
+		"text: &more wine":          ":18: text starts with a YAML anchor",
+		"text: !good wine":          ":18: text starts with a YAML anchor, alias or tag",
+		"text: [red] ":              ":18: text must be a text",
+		"text: Listen: wine":        ":18: invalid YAML",
+		`text: "a\0b"`:              ":18: text contains a control",
+		"text: wine\n    text: tea": `:19: duplicate key "text" (first on line 18)`,
+		"txt: wine":                 `:18: unknown key "txt"`,
+		"text: wine\n---":           "one YAML document",
+	} {
+		assert.ErrorContains(t, getLoadError(editFile(lessonFile, "text: wine", newText)), expected)
+	}
+}
+
+func TestLoad_RefusesUnquotedTextsInBrackets(t *testing.T) {
+	files := editFile(lessonFile, "acceptedAnswers:\n      - I will", "acceptedAnswers: [3,50 €]")
+
+	assert.ErrorContains(t, getLoadError(files), "acceptedAnswers is a list in brackets")
+}
+
+// FuzzLoad requires that any bytes give either errors with a position, or content that PostgreSQL can store.
+func FuzzLoad(f *testing.F) {
+	baseFiles := editFile(courseFile, "  - lesson-2\n  - lesson-3\n  - lesson-4\n", "")
+	paths := []string{lessonFile, courseFile, "en/pronunciation.yaml", "en/screening.yaml"}
+	f.Add(uint8(0), baseFiles[lessonFile].Data)
+	f.Add(uint8(1), baseFiles[courseFile].Data)
+	f.Add(uint8(2), []byte("wine: whine\nà la carte: ah lah cart"))
+	f.Add(uint8(3), seedtest.NewFS()[paths[3]].Data[:600])
+
+	f.Fuzz(func(t *testing.T, pathIndex uint8, data []byte) {
+		files := fstest.MapFS{courseFile: baseFiles[courseFile], lessonFile: baseFiles[lessonFile]}
+		files[paths[int(pathIndex)%len(paths)]] = &fstest.MapFile{Data: data}
+
+		content, errs := seed.LoadWithDrafts(files)
+
+		for _, err := range append(seed.CheckEditorialRules(content), errs...) {
+			require.NotEmpty(t, err.File, err.Message)
+			require.Positive(t, err.Line, err.Message)
+		}
+		if len(errs) == 0 {
+			encoded, err := json.Marshal(content)
+			require.NoError(t, err)
+			require.NotContains(t, strings.ReplaceAll(string(encoded), `\\`, ""), `\u0000`)
+		}
+	})
+}
