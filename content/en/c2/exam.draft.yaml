@@ -57,7 +57,7 @@ questions:
   - id: q6
     skill: listening
     audioText: I grant that she didn't put a finger wrong, and at fifteen, too. But I was none the more moved for that, and all the swaying struck me as more histrionic than heartfelt.
-    prompt: What is the judge's opinion of the cellist?
+    prompt: What is the judge's opinion of the young musician?
     answer: Her playing was flawless but left him cold.
     distractors:
       - Her playing was moving despite its flaws.
@@ -206,8 +206,8 @@ questions:
       - The goods were inspected by the wrong authority.
       - The permit was applied for after the deadline.
       - The same fee has been demanded by two offices.
-    tr: Muayene için izin, izin için muayene gerekiyor; bu tam bir kısır döngüdür.
-    en: "Inspection needs a permit and the permit needs an inspection: a catch-22."
+    tr: Boşaltma için muayene, muayene için de yükün boşaltılmış olması gerekiyor; bu tam bir kısır döngüdür.
+    en: "Unloading requires an inspection, and inspection requires unloading: a catch-22."
   - id: q20
     skill: listening
     audioText: He who spills the wine may be forgiven, as may he who forgets it. But to hover, to fawn, to be seen to serve, is to present the guest with a bill for gratitude.
@@ -233,7 +233,7 @@ questions:
   - id: q22
     skill: listening
     audioText: Rebalance the blood? Clinically proven, my foot. Not that it'll do your guests any injury, other than in the region of the wallet, but so much for your medical spa.
-    prompt: What is the doctor's view of the bracelet?
+    prompt: What is the doctor's view of the product?
     answer: It is useless but harmless.
     distractors:
       - It is useless and dangerous.
@@ -245,7 +245,7 @@ questions:
     skill: listening
     audioText: Mom's better, since you ask. Not that you did. And no, I don't begrudge you the vacation. I'd have told you about her fall, had you called. Even once.
     prompt: What is the brother's real grievance?
-    answer: His sister did not ask about their mother or offer help.
+    answer: His sister never called to ask about their mother.
     distractors:
       - His sister visited their mother without telling him.
       - His sister refused when he begged her for money.
@@ -383,7 +383,7 @@ questions:
       - the freer one, because it explains the poem's allusions
       - the literal one, because it keeps the poem's brevity
     tr: Sözcüğü sözcüğüne çeviri her şeyi aktarıp şiiri yitirmiş; serbest çeviri ise aynı etkiyi uyandırıyor.
-    en: The verbatim version keeps everything but the poem, while the free one recreates its ache.
+    en: The verbatim version keeps everything but the poem, while the free one recreates its effect.
   - id: q36
     skill: reading
     passage: The location is nothing short of superb, and demand in the region anything but meager. Even the conference wing, white elephant though it is, could be borne. I have looked for an external cause commensurate with losses on this scale, and should have been glad to find one. There is, in short, nothing wrong with the Bellevue that would survive the appointment of a general manager with a different surname from yours.
@@ -393,8 +393,8 @@ questions:
       - The hotel is beyond saving and should be demolished.
       - The hotel needs little more than a new conference wing.
       - The hotel is suffering mainly from a weak local market.
-    tr: Bina, konum ve pazar sağlam; sorun yalnızca yönetimde, yani aynı soyadını taşıyanlarda.
-    en: The site and market are sound. The one untenable thing is that every manager is a family member.
+    tr: Konum ve talep iyi; sorun, genel müdürün aileden biri olması.
+    en: The site and market are sound. The problems would end with a manager from outside the family.
   - id: q37
     skill: grammar
     prompt: She rang the supplier nine times before lunch; she is nothing ___ persistent.
@@ -430,9 +430,9 @@ questions:
     prompt: The balance shall be paid by March 1, ___ which the booking shall be deemed canceled.
     answer: failing
     distractors:
-      - lacking
-      - wanting
+      - missing
       - save
+      - defaulting
     tr: Hukuk dilinde "aksi takdirde" failing which ile söylenir.
     en: In legal English, "failing which" means if that does not happen.
   - id: q41
@@ -450,9 +450,9 @@ questions:
     prompt: I read the manual twice and was ___ the wiser for it.
     answer: none
     distractors:
-      - nothing
-      - "no"
       - neither
+      - "no"
+      - nor
     tr: '"None the + karşılaştırma", "hiç de daha ... değil" demektir.'
     en: The pattern is "none the" with a comparative.
   - id: q43
