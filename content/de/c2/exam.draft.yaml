@@ -162,7 +162,7 @@ questions:
       - Er hält sich für etwas Besseres.
       - Er ist bestechlich.
       - Er ist träge.
-    tr: Wankelmütig, kararsız ve dönek demektir; kibir ve dürüstlük sorunu yok.
+    tr: Wankelmütig, sık sık fikir değiştiren demektir; aday dürüst ve kibirsiz.
     en: Wankelmütig means fickle. He is neither conceited nor dishonest.
   - id: q16
     skill: listening
@@ -272,7 +272,7 @@ questions:
       - Er ist eigenwillig, aber sprachlich missraten.
       - Er ist schwer zugänglich, aber bahnbrechend.
       - Er ist zu knapp für seinen großen Stoff.
-    tr: Epigonal, ustaları taklit eden demektir; yazarın kendi sesi yok.
+    tr: Üslup, miras kalmış bir frak gibi kusursuz ama başkasına ait; yazarın kendi sesi yok.
     en: "The prose is assured but derivative: the author has no voice of his own."
   - id: q26
     skill: reading
@@ -393,8 +393,8 @@ questions:
       - dass man ihr die Anerkennung versagt hat
       - dass sie ihre Familie vernachlässigt hat
       - dass sie gegen ihren Willen gehen muss
-    tr: Tek burukluk (Wermutstropfen), planladığı geminin ilk seferini başkasının yapacak olması.
-    en: Her one regret is that someone else will command the ship she helped to plan.
+    tr: Tek burukluk (Wermutstropfen), uğruna yıllarca mücadele ettiği yeni gemiyi ilk seferine başkasının çıkaracak olması.
+    en: Her one regret is that someone else will take the new ship she fought for on its maiden voyage.
   - id: q37
     skill: grammar
     prompt: Wir laufen morgen aus, ___, was wolle.
@@ -481,8 +481,8 @@ questions:
     answer: zweiwöchentlich
     distractors:
       - zweiwöchig
-      - zweiwochenlang
-      - zweiwöchlich
+      - wochenlang
+      - halbwöchentlich
     tr: -lich tekrarı, -ig ise süreyi bildirir.
     en: The suffix -lich marks repetition, and -ig marks duration.
   - id: q46
@@ -490,9 +490,9 @@ questions:
     prompt: Was ___ es dem Dichter, wenn er allen Ruhm gewänne und darüber verstummte?
     answer: hülfe
     distractors:
-      - hölfe
-      - hielfe
-      - helfte
+      - geholfen
+      - half
+      - hülfest
     tr: Helfen'in eski Konjunktiv II biçimi hülfe'dir.
     en: The old Konjunktiv II of helfen is hülfe.
   - id: q47
@@ -582,7 +582,7 @@ questions:
     distractors:
       - Schweres Herzens
       - Schwerem Herzen
-      - Schweren Herzes
+      - Schweres Herz
     tr: "Zarf görevindeki Genitiv kalıbı: schweren Herzens."
     en: The adverbial genitive is "schweren Herzens".
   - id: q56
@@ -691,8 +691,8 @@ questions:
     answer: Geprotze
     distractors:
       - Geprotzt
-      - Protzung
-      - Beprotzen
+      - Protzende
+      - Protzigste
     tr: Ge-…-e kalıbı, yinelenen bir eylemi küçümseyerek adlandırır.
     en: The pattern Ge-…-e names a repeated action disparagingly.
   - id: q67
