@@ -139,6 +139,7 @@ exercises:
     answer: was ist nun des Rätsels Lösung
     acceptedAnswers:
       - was nun ist des Rätsels Lösung
+      - nun was ist des Rätsels Lösung
     tr: Peki bilmecenin çözümü nedir?
     en: So what is the answer to the riddle?
   - id: "e5"
