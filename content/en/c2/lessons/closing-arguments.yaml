@@ -44,7 +44,7 @@ words:
   - id: w7
     text: footprints
     tr: ayak izleri
-    en: The marks that shoes leave on the ground.
+    en: The marks that feet or shoes leave on the ground.
     image: fluent-emoji-flat:footprints
   - id: w8
     text: crowbar

@@ -173,3 +173,5 @@ exercises:
     answer: we expect sales to more than triple
     tr: Satışların üç katından fazlasına çıkmasını bekliyoruz.
     en: Forecast that your company will sell over three times as much, using a split infinitive.
+    acceptedAnswers:
+      - we expect to more than triple sales
