@@ -109,6 +109,7 @@ func (b *batch) finishLesson(event api.SyncEvent, lesson *lessonOutline, progres
 	for _, item := range lesson.CardItems {
 		if b.rows.Cards[item.ID] == nil {
 			b.addCard(event, item.ID, lesson.StudyLang)
+			b.addedItems[item.ID] = item
 		}
 	}
 }

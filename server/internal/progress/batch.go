@@ -38,6 +38,7 @@ type batch struct {
 
 	acceptedEventIDs   []string
 	rejectedEvents     []api.RejectedEvent
+	addedItems         map[string]*item
 	addedStudyDates    []*studyDate
 	deletedCardIDs     []string
 	hasChangedSettings bool
@@ -56,7 +57,13 @@ func (b *batch) load(tx *gorm.DB, userID string) (err error) {
 			return fmt.Errorf("find cards of edited items: %w", err)
 		}
 	}
+	if len(b.events) == 0 && len(b.editedItemIDs) == 0 {
+		return nil
+	}
+	return b.loadRows(tx)
+}
 
+func (b *batch) loadRows(tx *gorm.DB) error {
 	var eventIDs, phraseIDs, favoriteIDs []string
 	cardIDs := slices.Clone(b.editedItemIDs)
 	for _, event := range b.events {
@@ -77,7 +84,7 @@ func (b *batch) load(tx *gorm.DB, userID string) (err error) {
 		default:
 		}
 	}
-	err = queryJSON(tx, &b.rows, loadRowsQuery, userID, removeDuplicates(eventIDs), slices.Collect(maps.Keys(b.lessons)),
+	err := queryJSON(tx, &b.rows, loadRowsQuery, b.user.ID, removeDuplicates(eventIDs), slices.Collect(maps.Keys(b.lessons)),
 		removeDuplicates(cardIDs), removeDuplicates(phraseIDs), removeDuplicates(favoriteIDs))
 	if err != nil {
 		return fmt.Errorf("load rows: %w", err)

@@ -29,12 +29,27 @@ func (b *batch) readChanges(tx *gorm.DB, cursor int64) (api.SyncResponse, error)
 	nextCursor := min(cursor+revisionsPerPage, b.user.Revision)
 
 	var changes page
-	if err := queryJSON(tx, &changes, readChangesQuery, b.user.ID, cursor, nextCursor); err != nil {
+	if cursor == b.baseRevision && nextCursor == b.user.Revision && len(b.editedItemIDs) == 0 {
+		changes = b.listOwnChanges()
+	} else if err := queryJSON(tx, &changes, readChangesQuery, b.user.ID, cursor, nextCursor); err != nil {
 		return api.SyncResponse{}, fmt.Errorf("read changes after cursor %d: %w", cursor, err)
 	}
 	response := changes.toAPI(nextCursor)
 	response.HasMore, response.IsReset = nextCursor < b.user.Revision, isReset
 	return response, nil
+}
+
+// listOwnChanges saves a query in the usual case: a device that lacks only what its batch changed.
+func (b *batch) listOwnChanges() page {
+	return page{
+		LessonProgress: listRowsAfter(b.baseRevision, b.rows.LessonProgress),
+		Cards: convertRows(listRowsAfter(b.baseRevision, b.rows.Cards), func(changed *card) *cardWithItem {
+			return &cardWithItem{card: *changed, Item: b.addedItems[changed.ItemID]}
+		}),
+		StudyDates: b.addedStudyDates,
+		Phrases:    listRowsAfter(b.baseRevision, b.rows.Phrases),
+		Favorites:  listRowsAfter(b.baseRevision, b.rows.Favorites),
+	}
 }
 
 func (p page) toAPI(nextCursor int64) api.SyncResponse {
