@@ -682,12 +682,14 @@ components:
           nullable: true
           pattern: '^([01]\d|2[0-3]):[0-5]\d$'
           x-go-type: nullable.Nullable[string]
+          x-omitempty: true
           x-go-type-skip-optional-pointer: true
         targetDate:
           type: string
           nullable: true
           format: date
           x-go-type: nullable.Nullable[civil.Date]
+          x-omitempty: true
           x-go-type-skip-optional-pointer: true
         planStartDate:
           description: The date on which the study plan was set.
@@ -695,6 +697,7 @@ components:
           nullable: true
           format: date
           x-go-type: nullable.Nullable[civil.Date]
+          x-omitempty: true
           x-go-type-skip-optional-pointer: true
         targetKind: { $ref: "#/components/schemas/TargetKind" }
     TargetKind: { type: string, enum: [interview, joining], description: What happens on the study plan's `targetDate`. }

@@ -47,6 +47,15 @@ var testLogins = []testLogin{
 	},
 }
 
+func createTestLogins(ctx context.Context, instance *app.App) error {
+	for _, login := range testLogins {
+		if err := login.create(ctx, instance); err != nil {
+			return fmt.Errorf("create test login %s: %w", login.email, err)
+		}
+	}
+	return nil
+}
+
 func (l testLogin) create(ctx context.Context, instance *app.App) error {
 	signIn, err := instance.Accounts.SignInSocially(ctx, accounttest.FakeTokenPrefix+l.email)
 	if err != nil || l.name == "" {

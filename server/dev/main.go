@@ -105,11 +105,11 @@ func loadContentAndLogins(ctx context.Context, instance *app.App) error {
 	if err := publish.ImportDirectory(ctx, instance.Catalog, os.DirFS(contentDirectory)); err != nil {
 		return fmt.Errorf("load %s: %w", contentDirectory, err)
 	}
+	if err := createTestLogins(ctx, instance); err != nil {
+		return err
+	}
 	fmt.Println("Test logins (the sign-in code appears here):")
 	for _, login := range testLogins {
-		if err := login.create(ctx, instance); err != nil {
-			return fmt.Errorf("create test login %s: %w", login.email, err)
-		}
 		fmt.Printf("  %-21s%s\n", login.email, login.description)
 	}
 	return nil
