@@ -154,7 +154,7 @@ exercises:
     distractors:
       - abgebüßt
       - verbüßt
-      - nachgebüßt
+      - eingebürgert
     tr: Yitirmek einbüßen'dir; verbüßen ve abbüßen ceza çekmektir.
     en: To lose is einbüßen. Verbüßen and abbüßen are to serve a sentence.
   - id: "e6"
@@ -179,3 +179,5 @@ exercises:
     answer: wer hat dieses Bild dem Original nachempfunden
     tr: Bu imgeyi özgün metni örnek alarak kim yeniden yarattı?
     en: Who modeled this image on the original?
+    acceptedAnswers:
+      - wer hat dem Original dieses Bild nachempfunden
