@@ -52,6 +52,9 @@ func Load(environment []string) (Config, error) {
 		return Config{}, err
 	}
 	config.PublicURL = strings.TrimRight(config.PublicURL, "/")
+	for index, clientID := range config.GoogleClientIDs {
+		config.GoogleClientIDs[index] = strings.TrimSpace(clientID)
+	}
 	return config, config.validate()
 }
 

@@ -1,7 +1,8 @@
-// Package ratelimit limits request rates per key, in the memory of one instance.
+// Package ratelimit limits request rates per client address, in the memory of one instance.
 package ratelimit
 
 import (
+	"net/netip"
 	"time"
 
 	lru "github.com/hashicorp/golang-lru/v2"
@@ -11,9 +12,12 @@ import (
 	"gangway/internal/clock"
 )
 
-const maxKeyCount = 50_000
+const (
+	maxKeyCount     = 50_000
+	ipv6NetworkBits = 64
+)
 
-// Limiter holds one token bucket for each recently seen key.
+// Limiter holds one token bucket for each recently seen client.
 type Limiter struct {
 	clock         clock.Clock
 	burst         int
@@ -21,21 +25,30 @@ type Limiter struct {
 	buckets       *lru.Cache[string, *rate.Limiter]
 }
 
-// New returns a limiter that gives each key count tokens per interval.
+// New returns a limiter that gives each client count tokens per interval.
 func New(clock clock.Clock, count int, interval time.Duration) *Limiter {
 	buckets, _ := lru.New[string, *rate.Limiter](maxKeyCount) // Fails only for a size below 1.
 	return &Limiter{clock: clock, burst: count, tokenInterval: interval / time.Duration(count), buckets: buckets}
 }
 
-// Take consumes count tokens of key, or returns apperror.ErrRateLimited with the retry time.
-func (l *Limiter) Take(key string, count int) error {
-	bucket := l.getBucket(key)
+// Take consumes count tokens of clientIP, or returns apperror.ErrRateLimited with the retry time.
+func (l *Limiter) Take(clientIP string, count int) error {
+	bucket := l.getBucket(getBucketKey(clientIP))
 	now := l.clock.Now()
 	if bucket.AllowN(now, count) {
 		return nil
 	}
 	missingTokens := float64(count) - bucket.TokensAt(now)
 	return apperror.ErrRateLimited.WithRetryAt(now.Add(time.Duration(missingTokens * float64(l.tokenInterval))))
+}
+
+// getBucketKey groups IPv6 addresses by network, because one client can use every address of a /64.
+func getBucketKey(clientIP string) string {
+	address, err := netip.ParseAddr(clientIP)
+	if err != nil || address.Unmap().Is4() {
+		return clientIP
+	}
+	return netip.PrefixFrom(address, ipv6NetworkBits).Masked().String()
 }
 
 func (l *Limiter) getBucket(key string) *rate.Limiter {

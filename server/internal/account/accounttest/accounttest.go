@@ -8,7 +8,7 @@ import (
 	"gangway/internal/account"
 )
 
-// FakeTokenPrefix, followed by an e-mail address, is an ID token that FakeIDTokenVerifier accepts.
+// FakeTokenPrefix followed by an e-mail address is an ID token that FakeIDTokenVerifier accepts.
 const FakeTokenPrefix = "fake:"
 
 // FakeIDTokenVerifier implements account.IDTokenVerifier without a provider.
