@@ -1,0 +1,11 @@
+kind: position
+position: bar
+title:
+  text: Bar
+  tr: Bar
+description:
+  tr: İlk siparişten kapanışa kadar
+  en: From first order to last call
+image: fluent-emoji-flat:cocktail-glass
+order: 5
+lessons: []
