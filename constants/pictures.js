@@ -1,0 +1,23 @@
+/** The pictures that ship with the app. scripts/renderAppAssets.mjs renders them. */
+export const PICTURES = {
+	bar: require("../assets/pictures/bar.webp"),
+	cabin: require("../assets/pictures/cabin.webp"),
+	certificate: require("../assets/pictures/certificate.webp"),
+	dialogue: require("../assets/pictures/dialogue.webp"),
+	download: require("../assets/pictures/download.webp"),
+	error: require("../assets/pictures/error.webp"),
+	exam: require("../assets/pictures/exam.webp"),
+	galley: require("../assets/pictures/galley.webp"),
+	hotel: require("../assets/pictures/hotel.webp"),
+	logo: require("../assets/pictures/logo.webp"),
+	ocean: require("../assets/pictures/ocean.webp"),
+	offline: require("../assets/pictures/offline.webp"),
+	placement: require("../assets/pictures/placement.webp"),
+	plan: require("../assets/pictures/plan.webp"),
+	reception: require("../assets/pictures/reception.webp"),
+	restaurant: require("../assets/pictures/restaurant.webp"),
+	review: require("../assets/pictures/review.webp"),
+	river: require("../assets/pictures/river.webp"),
+	search: require("../assets/pictures/search.webp"),
+	success: require("../assets/pictures/success.webp"),
+};
