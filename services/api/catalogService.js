@@ -1,0 +1,48 @@
+import { DOWNLOAD_TIMEOUT_MS, hasField } from "./httpClient";
+
+/** @import { Course, Lesson } from "./schema" */
+
+const BINARY_CONTENT_TYPE = /^(application\/zip|audio\/|image\/)/;
+
+/** Creates the calls that read courses, lessons and media. */
+export function createCatalogService(sendRequest) {
+	async function downloadBytes(path, params) {
+		const { data, response } = await sendRequest("GET", path, {
+			params,
+			parseAs: "arrayBuffer",
+			timeoutMs: DOWNLOAD_TIMEOUT_MS,
+			isExpected: (reply) =>
+				reply.response.ok && BINARY_CONTENT_TYPE.test(reply.response.headers.get("Content-Type")),
+		});
+		return { bytes: new Uint8Array(data), headers: response.headers };
+	}
+
+	return {
+		/** @returns {Promise<{courses: Course[], etag: string} | null>} Null while `etag` is current. */
+		async getCatalog(studyLang, etag) {
+			const { data, response } = await sendRequest("GET", "/courses", {
+				params: { query: { studyLang }, header: { "If-None-Match": etag } },
+				timeoutMs: DOWNLOAD_TIMEOUT_MS,
+				isExpected: (reply) => reply.response.status === 304 || hasField("courses")(reply),
+			});
+			return data ? { courses: data.courses, etag: response.headers.get("ETag") } : null;
+		},
+
+		/** @returns {Promise<Lesson>} */
+		async getLesson(id) {
+			const options = { params: { path: { id } }, isExpected: hasField("items") };
+			return (await sendRequest("GET", "/lessons/{id}", options)).data;
+		},
+
+		/** @returns {Promise<{bytes: Uint8Array, sha256: string}>} */
+		async downloadPack(id) {
+			const { bytes, headers } = await downloadBytes("/lessons/{id}/pack", { path: { id } });
+			return { bytes, sha256: headers.get("X-Content-SHA256") };
+		},
+
+		/** @returns {Promise<Uint8Array>} */
+		async downloadMedia(url) {
+			return (await downloadBytes(url)).bytes;
+		},
+	};
+}

@@ -1,0 +1,42 @@
+import { computeRetryDelayMs } from "../../src/domain/backoff";
+
+/** Creates the subscription to the server's hints that something changed. */
+export function createLiveUpdateService({ baseUrl, getToken }) {
+	const socketUrl = `${baseUrl.replace(/^http/, "ws")}/ws`;
+
+	return {
+		/**
+		 * Connects, and reconnects with backoff, until the returned function is called.
+		 *
+		 * @param {(topic: "entitlement" | "progress" | "certificates") => void} onChange
+		 */
+		subscribe(onChange) {
+			let socket;
+			let retryTimer;
+			let failureCount = 0;
+
+			function openSocket() {
+				socket = new WebSocket(socketUrl);
+				socket.onopen = () => socket.send(JSON.stringify({ token: getToken() }));
+				socket.onmessage = ({ data }) => {
+					const { type } = JSON.parse(data);
+					if (type === "ready") failureCount = 0;
+					else onChange(type);
+				};
+				// Every error is followed by a close event, which schedules the retry.
+				socket.onerror = () => {};
+				socket.onclose = () => {
+					failureCount += 1;
+					retryTimer = setTimeout(openSocket, computeRetryDelayMs(failureCount));
+				};
+			}
+
+			openSocket();
+			return function unsubscribe() {
+				clearTimeout(retryTimer);
+				socket.onclose = null;
+				socket.close();
+			};
+		},
+	};
+}

@@ -1,0 +1,28 @@
+/** @import { Entitlement, PlanList } from "./api/schema" */
+
+/**
+ * @typedef {object} Billing
+ * @property {() => Promise<PlanList>} getPlans
+ * @property {(tier: string, months: number) => Promise<"completed" | "canceled" | "failed">} startCheckout
+ *   The outcome is only a hint: the plan changes when the provider tells the server.
+ * @property {() => Promise<Entitlement>} restore
+ * @property {() => Promise<Entitlement>} getEntitlement
+ */
+
+/** @returns {Billing} */
+export function createBilling({ api, webSheet }) {
+	return {
+		getPlans: api.billing.listPlans,
+		getEntitlement: api.billing.getEntitlement,
+		// Purchases belong to the account, so restoring them is reading the server's record.
+		restore: api.billing.getEntitlement,
+
+		async startCheckout(tier, months) {
+			const { url, returnUrl } = await api.billing.createCheckout(tier, months);
+			const finalUrl = await webSheet.open({ url, returnUrl });
+			if (finalUrl === null) return "canceled";
+			const status = new URL(finalUrl).searchParams.get("status");
+			return status === "canceled" || status === "failed" ? status : "completed";
+		},
+	};
+}

@@ -1,0 +1,50 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { getLocales } from "expo-localization";
+import { createApi } from "./api/createApi";
+import { createBilling } from "./billing";
+import { createAudio } from "./device/audio";
+import { clock } from "./device/clock";
+import { credentials } from "./device/credentials";
+import { crypto } from "./device/crypto";
+import { files } from "./device/files";
+import { foreground } from "./device/foreground";
+import { createGoogleSignIn } from "./device/googleSignIn";
+import { haptics } from "./device/haptics";
+import { links } from "./device/links";
+import { createNetwork } from "./device/network";
+import { pdf } from "./device/pdf";
+import { reminders } from "./device/reminders";
+import { speech } from "./device/speech";
+import { useRecorder } from "./device/useRecorder";
+import { createWebSheet } from "./webSheet";
+
+/**
+ * Builds the phone's real services. All of the app's I/O goes through this object.
+ *
+ * @param {ReturnType<typeof import("../src/config/appConfig").readAppConfig>} config
+ */
+export function createServices({ apiUrl, appVersion, google }) {
+	const webSheet = createWebSheet(links);
+	return {
+		appVersion,
+		deviceLanguage: getLocales()[0].languageCode,
+		createApi: (options) => createApi({ ...options, baseUrl: apiUrl, fetch }),
+		createBilling: (api) => createBilling({ api, webSheet }),
+		audio: createAudio(),
+		clock,
+		credentials,
+		crypto,
+		files,
+		foreground,
+		googleSignIn: createGoogleSignIn(google),
+		haptics,
+		keyValue: AsyncStorage,
+		links,
+		network: createNetwork(),
+		pdf,
+		reminders,
+		speech,
+		useRecorder,
+		webSheet,
+	};
+}

@@ -1,0 +1,39 @@
+import { createAudioPlayer, setAudioModeAsync } from "expo-audio";
+import { AppError } from "../../src/domain/appError";
+
+export const PLAYBACK_AUDIO_MODE = { playsInSilentMode: true, allowsRecording: false };
+
+/** Creates the clip player. It reuses one native player, since Android allows only a few. */
+export function createAudio() {
+	const player = createAudioPlayer(null);
+	const audioModeReady = setAudioModeAsync(PLAYBACK_AUDIO_MODE);
+	let playback = null;
+
+	player.addListener("playbackStatusUpdate", ({ didJustFinish, error }) => {
+		if (error) playback?.reject(new AppError("playback_failed", `audio player: ${error}`));
+		else if (didJustFinish) playback?.resolve();
+	});
+
+	function stop() {
+		player.pause();
+		playback?.resolve();
+		playback = null;
+	}
+
+	return {
+		stop,
+
+		/** Plays the file at `uri` from its start. Resolves when it ends, is stopped or is replaced. */
+		async play(uri, { rate }) {
+			await audioModeReady;
+			stop();
+			return new Promise((resolve, reject) => {
+				playback = { resolve, reject };
+				player.replace({ uri });
+				player.shouldCorrectPitch = true;
+				player.setPlaybackRate(rate, "high");
+				player.play();
+			});
+		},
+	};
+}

@@ -1,0 +1,19 @@
+/** An expected failure. `code` is stable and has a translation under `errors` in the locales. */
+export class AppError extends Error {
+	/**
+	 * @param {string} code `offline`, `storage_failed`, `corrupt_download`, or a code of the API.
+	 * @param {string} message
+	 * @param {{cause?: unknown, retryAt?: string}} [details]
+	 */
+	constructor(code, message, { cause, retryAt } = {}) {
+		super(message, { cause });
+		this.name = "AppError";
+		this.code = code;
+		this.retryAt = retryAt;
+	}
+}
+
+/** A rejection handler for work whose failure needs no action. Programming errors still surface. */
+export function ignoreAppError(error) {
+	if (!(error instanceof AppError)) throw error;
+}

@@ -1,0 +1,22 @@
+export const NO_ANSWER = -1;
+export const PASS_MARK_PCT = 70;
+
+/** What each introduction announces. The server draws the questions and owns the deadline. */
+export const TEST_FORMATS = {
+	level: { questionCount: 30, durationMinutes: 40 },
+	screening: { questionCount: 50, durationMinutes: 30 },
+};
+
+/** @typedef {{wallMs: number, monotonicMs: number}} ClockReading */
+
+/**
+ * Counts down from the server's `remainingSeconds`. It takes the larger of the two elapsed times,
+ * since the wall clock can be set back and the monotonic clock can pause while the device sleeps.
+ *
+ * @param {ClockReading & {remainingSeconds: number}} anchor Taken when the server's value arrived.
+ * @param {ClockReading} now
+ */
+export function computeRemainingSeconds(anchor, now) {
+	const elapsedMs = Math.max(now.wallMs - anchor.wallMs, now.monotonicMs - anchor.monotonicMs, 0);
+	return Math.max(anchor.remainingSeconds - Math.floor(elapsedMs / 1000), 0);
+}

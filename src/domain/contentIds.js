@@ -1,0 +1,11 @@
+// Content ids nest: course `en-bar`, lesson `en-bar-wine`, item `en-bar-wine.w1`.
+
+/** Returns the study language of a course, lesson or item id. */
+export function getStudyLang(contentId) {
+	return contentId.slice(0, 2);
+}
+
+/** Returns the id of the lesson that holds `itemId`. */
+export function getLessonId(itemId) {
+	return itemId.slice(0, itemId.lastIndexOf("."));
+}

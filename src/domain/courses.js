@@ -1,0 +1,73 @@
+import { isOwnCourse } from "./access";
+import { compareTimestamps } from "./dates";
+
+/** @import { Course, LessonSummary, User } from "../../services/api/schema" */
+/** @typedef {import("./progressState").Progress["lessons"]} LessonProgressById */
+
+const STUDY_ORDER = ["position", "life_board", "life_hotel", "level"];
+
+/** Reports whether the lesson with `lessonId` was finished at least once. */
+export function isLessonDone(lessonProgress, lessonId) {
+	return lessonProgress.get(lessonId)?.status === "done";
+}
+
+/**
+ * @param {Course} course
+ * @param {LessonProgressById} lessonProgress
+ */
+export function countDoneLessons(course, lessonProgress) {
+	return course.lessons.filter(({ id }) => isLessonDone(lessonProgress, id)).length;
+}
+
+/**
+ * Sorts the catalog into the sections of the Courses tab. Other tracks' courses are left out.
+ *
+ * @param {Course[]} courses
+ * @param {User} user
+ */
+export function groupCourses(courses, user) {
+	return {
+		jobCourses: courses.filter((course) => course.kind !== "level" && isOwnCourse(course, user)),
+		levelCourses: courses.filter(({ kind }) => kind === "level"),
+		interviewCourse: courses.find(({ kind }) => kind === "interview"),
+		otherPositionCourses: courses.filter(
+			({ kind, position }) => kind === "position" && position !== user.position,
+		),
+	};
+}
+
+/**
+ * Chooses the lesson of Home's Continue card. It prefers an interrupted lesson, then the course
+ * studied last, then the learner's own courses. A locked lesson is returned only when none is open.
+ *
+ * @param {{courses: Course[], user: User, lessonProgress: LessonProgressById, canPlay: (lesson: LessonSummary, course: Course) => boolean}} context
+ * @returns {{course: Course, lesson: LessonSummary} | undefined}
+ */
+export function findNextLesson({ courses, user, lessonProgress, canPlay }) {
+	const latest = findLatestLesson(courses, lessonProgress);
+	const ownCourses = STUDY_ORDER.flatMap((kind) =>
+		courses.filter((course) => course.kind === kind && isOwnCourse(course, user)),
+	);
+	const candidates = [
+		...(latest ? [latest, ...listLessons([latest.course])] : []),
+		...listLessons(ownCourses),
+	].filter(({ lesson }) => !isLessonDone(lessonProgress, lesson.id));
+	return candidates.find(({ lesson, course }) => canPlay(lesson, course)) ?? candidates[0];
+}
+
+/** @param {{packBytes: number}[]} lessons */
+export function sumPackBytes(lessons) {
+	return lessons.reduce((sum, { packBytes }) => sum + packBytes, 0);
+}
+
+function listLessons(courses) {
+	return courses.flatMap((course) => course.lessons.map((lesson) => ({ course, lesson })));
+}
+
+function findLatestLesson(courses, lessonProgress) {
+	const getUpdatedAt = ({ lesson }) => lessonProgress.get(lesson.id)?.updatedAt;
+	return listLessons(courses)
+		.filter(getUpdatedAt)
+		.sort((first, second) => compareTimestamps(getUpdatedAt(first), getUpdatedAt(second)))
+		.at(-1);
+}

@@ -1,0 +1,56 @@
+import Joi from "joi";
+
+// Each message is a translation key.
+
+/** Builds a rule for one line of text, counted in code points as the server counts it. */
+function createTextRule({ minLength, maxLength, messageKey }) {
+	return Joi.string()
+		.normalize("NFC")
+		.replace(/[\s\p{Cc}]+/gu, " ")
+		.custom((text, { error }) => {
+			const trimmed = text.trim();
+			const length = [...trimmed].length;
+			return length >= minLength && length <= maxLength ? trimmed : error("any.invalid");
+		})
+		.messages({ "*": messageKey });
+}
+
+const phraseTextRule = createTextRule({
+	minLength: 1,
+	maxLength: 200,
+	messageKey: "validation.phrase",
+});
+
+export const emailSchema = Joi.object({
+	email: Joi.string()
+		.trim()
+		.max(254)
+		.email({ tlds: { allow: false }, allowUnicode: false })
+		.messages({ "*": "validation.email" }),
+});
+
+export const signInCodeSchema = Joi.object({
+	code: Joi.string()
+		.replace(/\s/g, "")
+		.pattern(/^\d{6}$/)
+		.messages({ "*": "validation.code" }),
+});
+
+export const nameSchemas = {
+	displayName: Joi.object({
+		displayName: createTextRule({
+			minLength: 0,
+			maxLength: 60,
+			messageKey: "validation.displayName",
+		}).allow(""),
+	}),
+	certificateName: Joi.object({
+		certificateName: createTextRule({
+			minLength: 2,
+			maxLength: 60,
+			messageKey: "validation.certificateName",
+		}),
+	}),
+};
+
+export const phraseSchema = Joi.object({ textTarget: phraseTextRule, explanation: phraseTextRule });

@@ -1,0 +1,26 @@
+import { nameSchemas, signInCodeSchema } from "./formSchemas";
+
+const validateName = (certificateName) => nameSchemas.certificateName.validate({ certificateName });
+
+it.each([
+	["60 characters outside the basic plane", "𠮷".repeat(60)],
+	["60 decomposed letters", "s\u0327".repeat(60)],
+	["2 characters", "Li"],
+])("accepts a certificate name of %s", (_, name) => {
+	expect(validateName(name).error).toBeUndefined();
+});
+
+it.each(["", "   ", " A ", "s\u0327", "a".repeat(61)])(
+	"rejects the certificate name %j",
+	(name) => {
+		expect(validateName(name).error.message).toBe("validation.certificateName");
+	},
+);
+
+it("turns line breaks and runs of spaces into one space", () => {
+	expect(validateName(" Ayşe \n\t Öz ").value.certificateName).toBe("Ayşe Öz");
+});
+
+it("accepts a pasted code with a space", () => {
+	expect(signInCodeSchema.validate({ code: "123 456" })).toEqual({ value: { code: "123456" } });
+});

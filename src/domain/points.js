@@ -1,0 +1,8 @@
+export const EXERCISE_POINTS = 10;
+export const LESSON_POINTS = 50;
+export const REVIEW_POINTS = 20;
+
+/** Returns the points of a finished lesson with `correctCount` correct first answers. */
+export function computeLessonPoints(correctCount) {
+	return LESSON_POINTS + correctCount * EXERCISE_POINTS;
+}

@@ -1,0 +1,16 @@
+import { createInstance } from "i18next";
+import en from "./en.json";
+import tr from "./tr.json";
+
+/** Creates the translator of the interface text, starting in `language`. */
+export function createI18n(language) {
+	const i18n = createInstance();
+	i18n.init({
+		lng: language,
+		resources: { en: { translation: en }, tr: { translation: tr } },
+		initAsync: false,
+		// React Native renders values as text, and the PDF template escapes its own.
+		interpolation: { escapeValue: false },
+	});
+	return i18n;
+}

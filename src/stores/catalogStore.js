@@ -1,0 +1,41 @@
+import { createStore } from "zustand/vanilla";
+import { STUDY_LANGS } from "../domain/options";
+
+/** @returns {import("../../services/api/schema").Course[]} The courses of every study language. */
+export function listAllCourses(catalogs) {
+	return STUDY_LANGS.flatMap((studyLang) => catalogs[studyLang]?.courses ?? []);
+}
+
+/** Loads the store of course lists. It keeps every language, so that switching works offline. */
+export async function openCatalogStore({ storage, api }) {
+	const getPath = (studyLang) => `catalog-${studyLang}.json`;
+	const storedCatalogs = {};
+	for (const studyLang of STUDY_LANGS) {
+		storedCatalogs[studyLang] = await storage.readJsonFile(getPath(studyLang));
+	}
+
+	return createStore((set, get) => {
+		async function refreshLanguage(studyLang) {
+			const catalog = await api.catalog.getCatalog(studyLang, get().catalogs[studyLang]?.etag);
+			if (!catalog) return;
+			await storage.writeFile(getPath(studyLang), JSON.stringify(catalog));
+			set({ catalogs: { ...get().catalogs, [studyLang]: catalog } });
+		}
+
+		return {
+			/** `{courses, etag}` by study language; null before the first download. */
+			catalogs: storedCatalogs,
+			error: null,
+
+			async refresh() {
+				set({ error: null });
+				try {
+					await Promise.all(STUDY_LANGS.map(refreshLanguage));
+				} catch (error) {
+					set({ error });
+					throw error;
+				}
+			},
+		};
+	});
+}

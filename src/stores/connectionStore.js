@@ -1,0 +1,32 @@
+import { createStore } from "zustand/vanilla";
+
+/** A link alone proves nothing behind a captive portal, so the last request's outcome counts too. */
+export function selectIsOnline({ isConnected, isReachable }) {
+	return isConnected && isReachable;
+}
+
+/** Reports whether background requests should run. */
+export function selectIsActive({ isConnected, isForeground }) {
+	return isConnected && isForeground;
+}
+
+/** Creates the store of the network link, the API's reachability and the app's visibility. */
+export function createConnectionStore({ network, foreground }) {
+	return createStore((set) => ({
+		isConnected: true,
+		isReachable: true,
+		isForeground: true,
+
+		setReachable: (isReachable) => set({ isReachable }),
+
+		/** Follows the device's state until the returned function is called. */
+		watchDevice() {
+			const unsubscribeNetwork = network.subscribe((isConnected) => set({ isConnected }));
+			const unsubscribeForeground = foreground.subscribe((isForeground) => set({ isForeground }));
+			return () => {
+				unsubscribeNetwork();
+				unsubscribeForeground();
+			};
+		},
+	}));
+}

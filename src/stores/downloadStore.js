@@ -1,0 +1,79 @@
+import { createStore } from "zustand/vanilla";
+import { sumPackBytes } from "../domain/courses";
+import { listAllCourses } from "./catalogStore";
+import { createMutex } from "./mutex";
+
+const QUEUE_KEY = "downloads";
+const AUTOMATIC_UPDATE_LIMIT_BYTES = 1_000_000;
+// A retry cannot fix these, so the lesson leaves the queue.
+const SKIPPED_ERROR_CODES = ["plan_required", "not_found"];
+// These pass without the learner's help, so background sync retries them.
+const TRANSIENT_ERROR_CODES = ["offline", "unavailable", "rate_limited"];
+
+/** Returns the catalog's lessons of which the device holds an older version. */
+export function listOutdatedLessons(catalogs, index) {
+	return listAllCourses(catalogs)
+		.flatMap((course) => course.lessons)
+		.filter(({ id, version }) => index[id] && index[id].version !== version);
+}
+
+/** Loads the store of the download queue, which survives a restart. */
+export async function openDownloadStore({ storage, lessons, catalog }) {
+	const storedQueue = await storage.readValue(QUEUE_KEY);
+	const runWorker = createMutex();
+
+	return createStore((set, get) => {
+		async function writeQueue(queuedIds) {
+			set({ queuedIds, error: null });
+			await storage.writeValue(QUEUE_KEY, queuedIds);
+		}
+
+		async function downloadLesson(lessonId) {
+			try {
+				await lessons.getState().installLesson(lessonId);
+			} catch (error) {
+				if (!SKIPPED_ERROR_CODES.includes(error.code)) throw error;
+			}
+			await get().dequeue([lessonId]);
+		}
+
+		return {
+			/** @type {string[]} The first lesson is the one in progress. */
+			queuedIds: storedQueue ?? [],
+			/** A failure that pauses the queue until the learner retries or cancels. */
+			error: null,
+			/** Background sync watches this counter. */
+			requestCount: 0,
+
+			async enqueue(lessonIds) {
+				await writeQueue([...new Set([...get().queuedIds, ...lessonIds])]);
+				set({ requestCount: get().requestCount + 1 });
+			},
+
+			dequeue: (lessonIds) => writeQueue(get().queuedIds.filter((id) => !lessonIds.includes(id))),
+
+			retry: () => get().enqueue([]),
+
+			/** Queues changed lessons if they are small. Larger updates wait on the Downloads screen. */
+			async enqueueSmallUpdates() {
+				const outdated = listOutdatedLessons(catalog.getState().catalogs, lessons.getState().index);
+				if (outdated.length > 0 && sumPackBytes(outdated) <= AUTOMATIC_UPDATE_LIMIT_BYTES) {
+					await get().enqueue(outdated.map(({ id }) => id));
+				}
+			},
+
+			/** Downloads the queue one lesson at a time, so that a dropped link costs one lesson. */
+			processQueue: () =>
+				runWorker(async () => {
+					try {
+						while (get().queuedIds.length > 0 && !get().error) {
+							await downloadLesson(get().queuedIds[0]);
+						}
+					} catch (error) {
+						if (TRANSIENT_ERROR_CODES.includes(error.code)) throw error;
+						set({ error });
+					}
+				}),
+		};
+	});
+}

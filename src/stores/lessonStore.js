@@ -1,0 +1,92 @@
+import { createStore } from "zustand/vanilla";
+import { ignoreAppError } from "../domain/appError";
+import { isLessonDone } from "../domain/courses";
+import { listMediaUrls } from "../domain/lessonItems";
+import { listAllCourses } from "./catalogStore";
+import { createMutex } from "./mutex";
+
+/** @import { Lesson } from "../../services/api/schema" */
+
+const INDEX_KEY = "lessons";
+
+/** Loads the store of the lessons that the device holds. */
+export async function openLessonStore({ storage, api, media, lessonFiles, catalog, progress }) {
+	const storedIndex = await storage.readValue(INDEX_KEY);
+	const runIndexUpdate = createMutex();
+
+	return createStore((set, get) => {
+		function updateIndex(changeIndex) {
+			return runIndexUpdate(async () => {
+				const index = { ...get().index };
+				changeIndex(index);
+				await storage.writeValue(INDEX_KEY, index);
+				set({ index });
+			});
+		}
+
+		function indexLesson({ id, version }, { hasMedia }) {
+			return updateIndex((index) => {
+				index[id] = { version, hasMedia };
+			});
+		}
+
+		async function fetchMedia(lesson) {
+			await media.fetchAll(listMediaUrls(lesson));
+			await indexLesson(lesson, { hasMedia: true });
+		}
+
+		return {
+			/** @type {Record<string, {version: string, hasMedia: boolean}>} By lesson id. */
+			index: storedIndex ?? {},
+
+			readLesson: lessonFiles.readLesson,
+
+			/**
+			 * Resolves to the device's copy, or else after one request. Missing media follows in the
+			 * background, so a lesson that was played online is complete offline.
+			 *
+			 * @returns {Promise<Lesson>}
+			 */
+			async openLesson(lessonId) {
+				let lesson = await lessonFiles.readLesson(lessonId);
+				if (!lesson) {
+					lesson = await api.catalog.getLesson(lessonId);
+					await lessonFiles.writeLesson(lesson);
+					await indexLesson(lesson, { hasMedia: false });
+				}
+				if (!get().index[lessonId]?.hasMedia) fetchMedia(lesson).catch(ignoreAppError);
+				return lesson;
+			},
+
+			/** Installs the lesson's pack. An update fetches only the body and the changed media. */
+			async installLesson(lessonId) {
+				let lesson;
+				if (get().index[lessonId]?.hasMedia) {
+					lesson = await api.catalog.getLesson(lessonId);
+					await media.fetchAll(listMediaUrls(lesson));
+					await lessonFiles.writeLesson(lesson);
+				} else {
+					lesson = await lessonFiles.installPack(lessonId);
+				}
+				await indexLesson(lesson, { hasMedia: true });
+			},
+
+			/** Frees the lessons' media. A finished lesson keeps its text, so it stays playable. */
+			async removeLessons(lessonIds) {
+				const lessonProgress = progress.getState().progress.lessons;
+				const unfinishedIds = lessonIds.filter((id) => !isLessonDone(lessonProgress, id));
+				await updateIndex((index) => {
+					for (const id of lessonIds) index[id] = { ...index[id], hasMedia: false };
+					for (const id of unfinishedIds) delete index[id];
+				});
+				await Promise.all(unfinishedIds.map(lessonFiles.removeLesson));
+
+				const { index } = get();
+				await lessonFiles.removeUnusedMedia({
+					keptLessonIds: Object.keys(index).filter((id) => index[id].hasMedia),
+					keptUrls: listAllCourses(catalog.getState().catalogs).map(({ imageUrl }) => imageUrl),
+				});
+			},
+		};
+	});
+}

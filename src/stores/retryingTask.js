@@ -1,0 +1,55 @@
+import { ignoreAppError } from "../domain/appError";
+import { computeRetryDelayMs } from "../domain/backoff";
+
+/**
+ * Wraps `work` so that it runs once at a time and retries with backoff after a failure. A trigger
+ * during a run causes one more run.
+ *
+ * @param {() => Promise<unknown>} work
+ */
+export function createRetryingTask(work) {
+	let retryTimer = null;
+	let failureCount = 0;
+	let isRunning = false;
+	let isRerunRequested = false;
+	let isStopped = false;
+
+	function cancelRetry() {
+		clearTimeout(retryTimer);
+		retryTimer = null;
+	}
+
+	function scheduleRetry() {
+		if (isStopped || retryTimer) return;
+		failureCount += 1;
+		retryTimer = setTimeout(trigger, computeRetryDelayMs(failureCount));
+	}
+
+	async function trigger() {
+		if (isStopped) return;
+		cancelRetry();
+		isRerunRequested = isRunning;
+		if (isRunning) return;
+
+		isRunning = true;
+		try {
+			await work();
+			failureCount = 0;
+		} catch (error) {
+			scheduleRetry();
+			ignoreAppError(error);
+		} finally {
+			isRunning = false;
+		}
+		if (isRerunRequested) await trigger();
+	}
+
+	return {
+		trigger,
+		scheduleRetry,
+		stop() {
+			isStopped = true;
+			cancelRetry();
+		},
+	};
+}

@@ -1,0 +1,80 @@
+import { createStore } from "zustand/vanilla";
+import { ignoreAppError } from "../domain/appError";
+import { openLearnerStores } from "./learnerStores";
+
+/** Creates the store that signs in and out, and holds the signed-in learner's stores. */
+export function createSessionStore(services, connection) {
+	const onReachabilityChange = connection.getState().setReachable;
+	const { account } = services.createApi({ onReachabilityChange });
+
+	return createStore((set, get) => {
+		/** Opens the learner's local data. It makes no request. */
+		async function openSession({ token, user }) {
+			let currentToken = token;
+			const api = services.createApi({
+				onReachabilityChange,
+				getToken: () => currentToken,
+				onUnauthorized: (code) => get().learner?.api === api && closeSession(code),
+			});
+
+			async function saveToken(renewedToken) {
+				await services.credentials.write({ token: renewedToken, user });
+				currentToken = renewedToken;
+			}
+
+			const learner = await openLearnerStores({ services, api, user, saveToken });
+			set({ learner, endReason: null, lastEmail: user.email });
+		}
+
+		async function startSession(session) {
+			await services.credentials.write(session);
+			await openSession(session);
+		}
+
+		/** The queue and the downloads stay on the device unless the account is gone. */
+		async function closeSession(endReason) {
+			const { storage } = get().learner;
+			storage.close();
+			set({ learner: null, endReason });
+			if (endReason === "account_deleted") await storage.erase();
+			await services.credentials.remove();
+			await services.reminders.cancel();
+		}
+
+		return {
+			/** @type {Awaited<ReturnType<typeof openLearnerStores>> | null} */
+			learner: null,
+			/** @type {"unauthorized" | "account_deleted" | null} */
+			endReason: null,
+			lastEmail: "",
+
+			async restore() {
+				const session = await services.credentials.read();
+				if (session) await openSession(session);
+			},
+
+			sendSignInCode: account.sendSignInCode,
+
+			async signInWithCode(email, code) {
+				await startSession(await account.verifySignInCode(email, code));
+			},
+
+			async signInWithGoogle() {
+				const idToken = await services.googleSignIn.requestIdToken();
+				if (idToken) await startSession(await account.verifyGoogleToken(idToken));
+			},
+
+			async signOut() {
+				// Not awaited: signing out must work without a connection.
+				get().learner.api.account.revokeSession().catch(ignoreAppError);
+				await closeSession(null);
+			},
+
+			async deleteAccount() {
+				await get().learner.api.account.deleteAccount();
+				// A concurrent request may have closed the session already.
+				if (get().learner) await closeSession("account_deleted");
+			},
+		};
+	});
+}
