@@ -1,0 +1,73 @@
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import AboutScreen from "../components/screens/AboutScreen";
+import CertificateScreen from "../components/screens/CertificateScreen";
+import CertificatesScreen from "../components/screens/CertificatesScreen";
+import CourseScreen from "../components/screens/CourseScreen";
+import DownloadsScreen from "../components/screens/DownloadsScreen";
+import ExamIntroScreen from "../components/screens/ExamIntroScreen";
+import ExamResultScreen from "../components/screens/ExamResultScreen";
+import ExamScreen from "../components/screens/ExamScreen";
+import LessonScreen from "../components/screens/LessonScreen";
+import OnboardingScreen from "../components/screens/OnboardingScreen";
+import PaywallScreen from "../components/screens/PaywallScreen";
+import PhraseEditorScreen from "../components/screens/PhraseEditorScreen";
+import PlacementScreen from "../components/screens/PlacementScreen";
+import ReviewScreen from "../components/screens/ReviewScreen";
+import RolePlayScreen from "../components/screens/RolePlayScreen";
+import SettingsScreen from "../components/screens/SettingsScreen";
+import StudyPlanScreen from "../components/screens/StudyPlanScreen";
+import SubscriptionScreen from "../components/screens/SubscriptionScreen";
+import { useAccountLanguage } from "../hooks/useAccountLanguage";
+import { useAppStore } from "../hooks/useAppContext";
+import { useBackgroundSync } from "../hooks/useBackgroundSync";
+import { usePhoneVoices } from "../hooks/usePhoneVoices";
+import { useReminderSchedule } from "../hooks/useReminderSchedule";
+import { useIsOnboarded } from "../hooks/useUser";
+import TabNavigator from "./TabNavigator";
+
+const Stack = createNativeStackNavigator();
+
+// Frozen screens do not render, so an answer never recomputes the lists underneath it.
+const SCREEN_OPTIONS = { headerShown: false, freezeOnBlur: true };
+const SESSION_OPTIONS = { animation: "fade_from_bottom", gestureEnabled: false };
+
+export default function LearnerNavigator() {
+	const isOnboarded = useIsOnboarded();
+	useAccountLanguage();
+	useBackgroundSync();
+	useReminderSchedule();
+	usePhoneVoices(useAppStore("settings", (state) => state.values.voice === "phone"));
+
+	return (
+		<Stack.Navigator
+			initialRouteName={isOnboarded ? "Tabs" : "Onboarding"}
+			screenOptions={SCREEN_OPTIONS}
+		>
+			<Stack.Screen
+				name="Onboarding"
+				component={OnboardingScreen}
+				initialParams={{ stepIndex: 0 }}
+			/>
+			<Stack.Screen name="Tabs" component={TabNavigator} />
+			<Stack.Screen name="Course" component={CourseScreen} />
+			<Stack.Screen name="ExamIntro" component={ExamIntroScreen} />
+			<Stack.Screen name="ExamResult" component={ExamResultScreen} />
+			<Stack.Screen name="Certificates" component={CertificatesScreen} />
+			<Stack.Screen name="Certificate" component={CertificateScreen} />
+			<Stack.Screen name="PhraseEditor" component={PhraseEditorScreen} />
+			<Stack.Screen name="StudyPlan" component={StudyPlanScreen} />
+			<Stack.Screen name="Downloads" component={DownloadsScreen} />
+			<Stack.Screen name="Subscription" component={SubscriptionScreen} />
+			<Stack.Screen name="Settings" component={SettingsScreen} />
+			<Stack.Screen name="About" component={AboutScreen} />
+			<Stack.Group screenOptions={SESSION_OPTIONS}>
+				<Stack.Screen name="Lesson" component={LessonScreen} />
+				<Stack.Screen name="RolePlay" component={RolePlayScreen} />
+				<Stack.Screen name="Review" component={ReviewScreen} />
+				<Stack.Screen name="Placement" component={PlacementScreen} />
+				<Stack.Screen name="Exam" component={ExamScreen} />
+				<Stack.Screen name="Paywall" component={PaywallScreen} />
+			</Stack.Group>
+		</Stack.Navigator>
+	);
+}

@@ -1,0 +1,45 @@
+import { useNavigation } from "@react-navigation/native";
+import { PICTURES } from "../../constants/pictures";
+import { useLevelCertificate } from "../../hooks/useLevelCertificate";
+import { useLocale } from "../../hooks/useLocale";
+import { TEST_FORMATS } from "../../src/domain/assessments";
+import LinkCard from "../ui/LinkCard";
+import PictureTile from "../ui/PictureTile";
+
+export default function ExamRow({ course, remainingCount }) {
+	const navigation = useNavigation();
+	const { t } = useLocale();
+	const certificate = useLevelCertificate(course);
+	const { studyLang, level } = course;
+	const rowProps = {
+		title: t("exam.titles.level", { level }),
+		leading: <PictureTile source={PICTURES.certificate} />,
+	};
+
+	if (certificate) {
+		return (
+			<LinkCard
+				{...rowProps}
+				tone="correct"
+				icon="ribbon"
+				subtitle={t("course.examPassed")}
+				onPress={() => navigation.navigate("Certificate", { certificate })}
+			/>
+		);
+	}
+	const isLocked = remainingCount > 0;
+	return (
+		<LinkCard
+			{...rowProps}
+			tone={isLocked ? undefined : "accent"}
+			subtitle={
+				isLocked
+					? t("course.examLocked", { count: remainingCount })
+					: t("exam.format", TEST_FORMATS.level)
+			}
+			isLocked={isLocked}
+			disabled={isLocked}
+			onPress={() => navigation.navigate("ExamIntro", { kind: "level", studyLang, level })}
+		/>
+	);
+}

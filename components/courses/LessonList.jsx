@@ -1,0 +1,56 @@
+import { useState } from "react";
+import { useAccess } from "../../hooks/useAccess";
+import { useCourseDownload } from "../../hooks/useCourseDownload";
+import { countDoneLessons, isLessonDone } from "../../src/domain/courses";
+import CardList from "../ui/CardList";
+import Stack from "../ui/Stack";
+import CourseHeader from "./CourseHeader";
+import ExamRow from "./ExamRow";
+import FinishedLessonSheet from "./FinishedLessonSheet";
+import LessonRow from "./LessonRow";
+
+export default function LessonList({ course, lessonProgress }) {
+	const { canPlay, openLesson } = useAccess();
+	const download = useCourseDownload(course);
+	const doneCount = countDoneLessons(course, lessonProgress);
+	const nextLesson = course.lessons.find(({ id }) => !isLessonDone(lessonProgress, id));
+	const [finishedLesson, setFinishedLesson] = useState(null);
+
+	function selectLesson(lesson) {
+		if (isLessonDone(lessonProgress, lesson.id) && canPlay(lesson, course))
+			setFinishedLesson(lesson);
+		else openLesson(lesson, course);
+	}
+
+	function renderLesson({ item: lesson }) {
+		return (
+			<LessonRow
+				lesson={lesson}
+				progress={lessonProgress.get(lesson.id)}
+				isNext={lesson === nextLesson}
+				isLocked={!canPlay(lesson, course)}
+				downloadState={download.getLessonState(lesson)}
+				onPress={() => selectLesson(lesson)}
+				onDownload={() => download.downloadLesson(lesson)}
+			/>
+		);
+	}
+
+	// The exam stands above the 40 lessons, where the learner sees the goal without scrolling.
+	const header = (
+		<Stack gap="sm">
+			<CourseHeader course={course} doneCount={doneCount} download={download} />
+			{course.hasExam && (
+				<ExamRow course={course} remainingCount={course.lessons.length - doneCount} />
+			)}
+		</Stack>
+	);
+	return (
+		<>
+			<CardList data={course.lessons} renderItem={renderLesson} ListHeaderComponent={header} />
+			{finishedLesson && (
+				<FinishedLessonSheet lesson={finishedLesson} onClose={() => setFinishedLesson(null)} />
+			)}
+		</>
+	);
+}

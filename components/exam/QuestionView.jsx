@@ -1,0 +1,32 @@
+import { useLocale } from "../../hooks/useLocale";
+import { useSound } from "../../hooks/useSound";
+import SoundControls from "../audio/SoundControls";
+import OptionList from "../lesson/OptionList";
+import Prompt from "../lesson/Prompt";
+import Card from "../ui/Card";
+import Label from "../ui/Label";
+import StudyText from "../ui/StudyText";
+
+/** A question of a test. The other props go to its OptionList. */
+export default function QuestionView({ question, ...optionProps }) {
+	const { t } = useLocale();
+	const sound = useSound(question);
+
+	return (
+		<>
+			<Label>{t(`skills.${question.skill}`)}</Label>
+			{question.audioUrl && (
+				<Card>
+					<SoundControls sound={sound} />
+				</Card>
+			)}
+			{question.passage && (
+				<Card>
+					<StudyText>{question.passage}</StudyText>
+				</Card>
+			)}
+			<Prompt text={question.prompt} instruction={question.instruction} />
+			<OptionList options={question.options} {...optionProps} />
+		</>
+	);
+}

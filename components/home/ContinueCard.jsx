@@ -1,0 +1,53 @@
+import { StyleSheet } from "react-native";
+import { PICTURES } from "../../constants/pictures";
+import { RADIUS, SPACING } from "../../constants/theme";
+import { useIsCompact } from "../../hooks/useIsCompact";
+import { useLocale } from "../../hooks/useLocale";
+import AppText from "../ui/AppText";
+import Button from "../ui/Button";
+import CountBar from "../ui/CountBar";
+import Gradient from "../ui/Gradient";
+import Label from "../ui/Label";
+import MediaTile from "../ui/MediaTile";
+import Row from "../ui/Row";
+import Stack from "../ui/Stack";
+import StudyText from "../ui/StudyText";
+
+export default function ContinueCard({ next: { course, lesson, doneCount, isLocked }, onPress }) {
+	const { t, translateField } = useLocale();
+	const isCompact = useIsCompact();
+
+	return (
+		<Stack style={styles.card}>
+			<Gradient name="highlight" />
+			<Row>
+				<Stack fill gap="xs">
+					<Label color="onPrimary">
+						{t("home.lessonPosition", {
+							course: translateField(course, "title"),
+							order: lesson.order,
+						})}
+					</Label>
+					<StudyText variant="cardTitle" color="onPrimary">
+						{lesson.title}
+					</StudyText>
+				</Stack>
+				{!isCompact && <MediaTile url={lesson.imageUrl} fallback={PICTURES.logo} size={64} />}
+			</Row>
+			<AppText variant="small" color="onPrimary">
+				{translateField(lesson, "objective")}
+			</AppText>
+			<CountBar value={doneCount} max={course.lessons.length} color="onPrimary" />
+			<Button
+				variant="dark"
+				icon={isLocked ? "lock-closed" : "play"}
+				label={t(isLocked ? "home.unlock" : "home.continue")}
+				onPress={onPress}
+			/>
+		</Stack>
+	);
+}
+
+const styles = StyleSheet.create({
+	card: { padding: SPACING.xl, borderRadius: RADIUS.xl, overflow: "hidden" },
+});

@@ -1,0 +1,36 @@
+import { useAppStore } from "../../hooks/useAppContext";
+import { useLocale } from "../../hooks/useLocale";
+import { selectIsOnline } from "../../src/stores/connectionStore";
+import Button from "../ui/Button";
+import Notice from "../ui/Notice";
+import Pill from "../ui/Pill";
+import Row from "../ui/Row";
+
+/** A quiet indicator of the offline state and of unsynced work. It shows nothing when all is well. */
+export default function SyncStatus() {
+	const { t } = useLocale();
+	const isOnline = useAppStore("connection", selectIsOnline);
+	const { pendingCount, rejectedCount, clearRejections } = useAppStore("progress");
+	const parts = [!isOnline && t("sync.offline"), pendingCount > 0 && t("sync.pending")].filter(
+		Boolean,
+	);
+
+	return (
+		<>
+			{parts.length > 0 && (
+				<Row>
+					<Pill
+						tone="information"
+						icon={isOnline ? "cloud-upload-outline" : "cloud-offline-outline"}
+						label={parts.join(" · ")}
+					/>
+				</Row>
+			)}
+			{rejectedCount > 0 && (
+				<Notice tone="wrong" message={t("sync.rejected", { count: rejectedCount })}>
+					<Button variant="link" label={t("common.dismiss")} onPress={clearRejections} />
+				</Notice>
+			)}
+		</>
+	);
+}

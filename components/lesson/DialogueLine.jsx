@@ -1,0 +1,47 @@
+import { StyleSheet } from "react-native";
+import { SPACING } from "../../constants/theme";
+import { useLocale } from "../../hooks/useLocale";
+import { SLOW_RATE, useSound } from "../../hooks/useSound";
+import PlayButton from "../audio/PlayButton";
+import AppText from "../ui/AppText";
+import Card from "../ui/Card";
+import IconButton from "../ui/IconButton";
+import Label from "../ui/Label";
+import Row from "../ui/Row";
+import Stack from "../ui/Stack";
+import StudyText from "../ui/StudyText";
+
+/** One line of a dialogue. The current line plays when it appears. */
+export default function DialogueLine({ line, roles, isCurrent }) {
+	const { t, language, translateField, formatNumber } = useLocale();
+	const sound = useSound(line, { autoPlay: isCurrent });
+	const role = roles[line.speaker];
+
+	return (
+		<Card tone={isCurrent ? "accent" : undefined} style={[styles.line, styles[line.speaker]]}>
+			<Row gap="xs" style={styles.header}>
+				<Stack fill>
+					<Label>{role[language] ?? role.text}</Label>
+				</Stack>
+				<IconButton
+					caption={`${formatNumber(SLOW_RATE)}×`}
+					label={t("audio.playSlowly")}
+					disabled={!sound.isReady}
+					onPress={() => sound.play(SLOW_RATE)}
+				/>
+				<PlayButton sound={sound} />
+			</Row>
+			<StudyText variant="strong">{line.textTarget}</StudyText>
+			<AppText variant="small" color="secondaryText">
+				{translateField(line, "explanation")}
+			</AppText>
+		</Card>
+	);
+}
+
+const styles = StyleSheet.create({
+	line: { gap: SPACING.xs, paddingTop: 0 },
+	learner: { marginLeft: "10%", borderBottomRightRadius: SPACING.xs },
+	partner: { marginRight: "10%", borderBottomLeftRadius: SPACING.xs },
+	header: { marginRight: -SPACING.md, marginBottom: -SPACING.sm },
+});

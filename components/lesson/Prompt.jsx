@@ -1,0 +1,19 @@
+import { useLocale } from "../../hooks/useLocale";
+import AppText from "../ui/AppText";
+import Stack from "../ui/Stack";
+import FittedText from "./FittedText";
+
+/** The question of an exercise or a test, with its translated instruction. */
+export default function Prompt({ text, instruction }) {
+	const { language } = useLocale();
+	return (
+		<Stack gap="xs">
+			<FittedText role="heading" text={text} maxVariant="prompt" />
+			{instruction?.[language] && (
+				<AppText variant="small" color="secondaryText">
+					{instruction[language]}
+				</AppText>
+			)}
+		</Stack>
+	);
+}

@@ -1,0 +1,4 @@
+/** Returns the name of the status colour, and of the feedback text, of a grade. */
+export function getGradeTone({ isCorrect }) {
+	return isCorrect ? "correct" : "wrong";
+}

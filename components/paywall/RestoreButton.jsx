@@ -1,0 +1,28 @@
+import { useAction } from "../../hooks/useAction";
+import { useAppContext } from "../../hooks/useAppContext";
+import { useLocale } from "../../hooks/useLocale";
+import { useToast } from "../../hooks/useToast";
+import { hasPlan } from "../../src/domain/access";
+import Button from "../ui/Button";
+
+export default function RestoreButton() {
+	const { t } = useLocale();
+	const { showToast } = useToast();
+	const { entitlement } = useAppContext().stores;
+	const [restorePurchases, isPending] = useAction(async () => {
+		await entitlement.getState().restore();
+		const { cached } = entitlement.getState();
+		if (hasPlan(cached.entitlement, cached.refreshedAtMs))
+			showToast("correct", t("paywall.outcomes.confirmed"));
+		else showToast("information", t("paywall.nothingToRestore"));
+	});
+
+	return (
+		<Button
+			variant="link"
+			label={t("paywall.restore")}
+			isPending={isPending}
+			onPress={restorePurchases}
+		/>
+	);
+}

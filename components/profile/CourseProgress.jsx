@@ -1,0 +1,28 @@
+import { useCourses } from "../../hooks/useCourses";
+import { useLocale } from "../../hooks/useLocale";
+import { useUser } from "../../hooks/useUser";
+import { isOwnCourse } from "../../src/domain/access";
+import { countDoneLessons } from "../../src/domain/courses";
+import CountBarList from "../ui/CountBarList";
+import Section from "../ui/Section";
+
+/** Progress in the learner's own courses and in every other course that they have begun. */
+export default function CourseProgress() {
+	const { t, translateField } = useLocale();
+	const user = useUser();
+	const { courses, lessonProgress } = useCourses();
+	if (!courses) return null;
+
+	const rows = courses
+		.filter((course) => isOwnCourse(course, user) || countDoneLessons(course, lessonProgress) > 0)
+		.map((course) => ({
+			label: translateField(course, "title"),
+			value: countDoneLessons(course, lessonProgress),
+			max: course.lessons.length,
+		}));
+	return (
+		<Section title={t("profile.courseProgress")}>
+			<CountBarList rows={rows} />
+		</Section>
+	);
+}

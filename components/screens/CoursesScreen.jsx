@@ -1,0 +1,18 @@
+import { useCourses } from "../../hooks/useCourses";
+import { useLocale } from "../../hooks/useLocale";
+import CourseSections from "../courses/CourseSections";
+import LoadingView from "../ui/LoadingView";
+import PageTitle from "../ui/PageTitle";
+import Screen from "../ui/Screen";
+
+export default function CoursesScreen() {
+	const { t } = useLocale();
+	const catalog = useCourses();
+
+	return (
+		<Screen>
+			<PageTitle title={t("tabs.Courses")} />
+			{catalog.courses ? <CourseSections {...catalog} /> : <LoadingView resource={catalog} />}
+		</Screen>
+	);
+}

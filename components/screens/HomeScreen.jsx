@@ -1,0 +1,65 @@
+import { PICTURES } from "../../constants/pictures";
+import { useHome } from "../../hooks/useHome";
+import { useLocale } from "../../hooks/useLocale";
+import { useStreakStat } from "../../hooks/useStreakStat";
+import ContinueCard from "../home/ContinueCard";
+import ReviewShortcut from "../home/ReviewShortcut";
+import SyncStatus from "../home/SyncStatus";
+import WeekCard from "../home/WeekCard";
+import AppText from "../ui/AppText";
+import LinkCard from "../ui/LinkCard";
+import LoadingView from "../ui/LoadingView";
+import PageTitle from "../ui/PageTitle";
+import PictureTile from "../ui/PictureTile";
+import Screen from "../ui/Screen";
+import Stack from "../ui/Stack";
+import StatTiles from "../ui/StatTiles";
+
+export default function HomeScreen({ navigation }) {
+	const { t, formatNumber } = useLocale();
+	const { user, dayPeriod, catalog, dueCount, next, openNextLesson } = useHome();
+	const stats = [
+		useStreakStat(),
+		{
+			icon: "star",
+			color: "information",
+			value: formatNumber(user.points),
+			label: t("stats.points"),
+		},
+		{ icon: "albums", color: "correct", value: dueCount, label: t("stats.toReview") },
+	];
+	const summary = [
+		t(`positions.${user.position}`),
+		t(`tracks.${user.track}`),
+		`${t(`languages.${user.studyLang}`)} ${user.currentLevel}`,
+	];
+	const [firstName] = user.displayName.split(" ");
+
+	return (
+		<Screen>
+			<Stack gap="xs">
+				<AppText variant="caption" color="secondaryText">
+					{summary.join(" · ")}
+				</AppText>
+				<PageTitle
+					title={[t(`home.greetings.${dayPeriod}`), firstName].filter(Boolean).join(", ")}
+				/>
+				<SyncStatus />
+			</Stack>
+			<StatTiles stats={stats} />
+			{!catalog.courses && <LoadingView resource={catalog} heights={[240]} />}
+			{next && <ContinueCard next={next} onPress={openNextLesson} />}
+			{catalog.courses && !next && (
+				<LinkCard
+					tone="accent"
+					leading={<PictureTile source={PICTURES.success} />}
+					title={t("home.allDone")}
+					subtitle={t("home.allDoneHint")}
+					onPress={() => navigation.navigate("Courses")}
+				/>
+			)}
+			<ReviewShortcut dueCount={dueCount} />
+			<WeekCard />
+		</Screen>
+	);
+}

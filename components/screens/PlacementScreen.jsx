@@ -1,0 +1,12 @@
+import { usePlacementTest } from "../../hooks/usePlacement";
+import PlacementTest from "../exam/PlacementTest";
+import LoadingScreen from "../ui/LoadingScreen";
+
+export default function PlacementScreen() {
+	const placement = usePlacementTest();
+	return placement.data ? (
+		<PlacementTest placement={placement.data} />
+	) : (
+		<LoadingScreen resource={placement} />
+	);
+}

@@ -1,0 +1,50 @@
+import { useAppStore } from "../../hooks/useAppContext";
+import { useLocale } from "../../hooks/useLocale";
+import { useSheet } from "../../hooks/useSheet";
+import { hasPlan } from "../../src/domain/access";
+import ConfirmSheet from "../modals/ConfirmSheet";
+import IconText from "../ui/IconText";
+import ListRow from "../ui/ListRow";
+
+export default function DeleteAccountRow() {
+	const { t, formatDate } = useLocale();
+	const deleteAccount = useAppStore("session", (state) => state.deleteAccount);
+	const { entitlement, refreshedAtMs } = useAppStore("entitlement", (state) => state.cached);
+	const certificateCount = useAppStore(
+		"certificates",
+		({ list }) => list?.certificates.length ?? 0,
+	);
+	const sheet = useSheet();
+
+	const losses = [
+		t("account.losses.progress"),
+		hasPlan(entitlement, refreshedAtMs) &&
+			t("account.losses.plan", {
+				tier: t(`tiers.${entitlement.tier}`),
+				date: formatDate(entitlement.periodEnd),
+			}),
+		certificateCount > 0 && t("account.losses.certificates", { count: certificateCount }),
+	].filter(Boolean);
+
+	return (
+		<>
+			<ListRow icon="trash" iconColor="wrong" title={t("account.delete")} onPress={sheet.open} />
+			{sheet.isOpen && (
+				<ConfirmSheet
+					isDestructive
+					title={t("account.deleteTitle")}
+					message={t("account.deleteMessage")}
+					confirmLabel={t("account.deleteConfirm")}
+					onConfirm={deleteAccount}
+					onClose={sheet.close}
+				>
+					{losses.map((loss) => (
+						<IconText key={loss} icon="close-circle" color="wrong">
+							{loss}
+						</IconText>
+					))}
+				</ConfirmSheet>
+			)}
+		</>
+	);
+}

@@ -1,0 +1,30 @@
+import { useLocale } from "../../hooks/useLocale";
+import { useSheet } from "../../hooks/useSheet";
+import { useUpdateUser, useUser } from "../../hooks/useUser";
+import NameSheet from "../modals/NameSheet";
+import ListRow from "../ui/ListRow";
+
+export default function NameSetting({ field, icon }) {
+	const { t } = useLocale();
+	const user = useUser();
+	const updateUser = useUpdateUser();
+	const sheet = useSheet();
+
+	return (
+		<>
+			<ListRow
+				icon={icon}
+				title={t(`names.${field}.title`)}
+				subtitle={user[field] || t("settings.notSet")}
+				onPress={sheet.open}
+			/>
+			{sheet.isOpen && (
+				<NameSheet
+					field={field}
+					onSave={(name) => updateUser({ [field]: name })}
+					onClose={sheet.close}
+				/>
+			)}
+		</>
+	);
+}

@@ -1,0 +1,53 @@
+import { Switch } from "react-native";
+import { useAction } from "../../hooks/useAction";
+import { useLocale } from "../../hooks/useLocale";
+import { useReminderSetting } from "../../hooks/useReminderSetting";
+import { useSheet } from "../../hooks/useSheet";
+import { useTheme } from "../../hooks/useTheme";
+import TimeSheet from "../modals/TimeSheet";
+import ListGroup from "../ui/ListGroup";
+import ListRow from "../ui/ListRow";
+import PermissionNotice from "../ui/PermissionNotice";
+
+const DEFAULT_TIME = "20:00";
+
+export default function ReminderSetting() {
+	const { t } = useLocale();
+	const { colors } = useTheme();
+	const { reminderTime, isBlocked, setReminderTime } = useReminderSetting();
+	const sheet = useSheet();
+	const [disableReminder] = useAction(() => setReminderTime(null));
+
+	return (
+		<>
+			<ListGroup>
+				<ListRow icon="notifications" title={t("reminder.title")}>
+					<Switch
+						aria-label={t("reminder.title")}
+						value={reminderTime !== null}
+						trackColor={{ false: colors.secondaryText, true: colors.primary }}
+						thumbColor={colors.onGradient}
+						onValueChange={(isOn) => (isOn ? sheet.open() : disableReminder())}
+					/>
+				</ListRow>
+				{reminderTime && (
+					<ListRow
+						icon="time"
+						title={t("reminder.time")}
+						subtitle={reminderTime}
+						onPress={sheet.open}
+					/>
+				)}
+			</ListGroup>
+			{isBlocked && <PermissionNotice message={t("reminder.denied")} />}
+			{sheet.isOpen && (
+				<TimeSheet
+					title={t("reminder.time")}
+					initialValue={reminderTime ?? DEFAULT_TIME}
+					onSave={setReminderTime}
+					onClose={sheet.close}
+				/>
+			)}
+		</>
+	);
+}

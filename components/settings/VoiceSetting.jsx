@@ -1,0 +1,15 @@
+import { useLocale } from "../../hooks/useLocale";
+import { useVoiceSample } from "../../hooks/useVoiceSample";
+import Section from "../ui/Section";
+import VoiceChoice from "./VoiceChoice";
+
+export default function VoiceSetting() {
+	const { t } = useLocale();
+	const sample = useVoiceSample();
+	return (
+		<Section title={t("settings.voice")}>
+			<VoiceChoice voice="clips" sample={sample} />
+			<VoiceChoice voice="phone" sample={sample} />
+		</Section>
+	);
+}

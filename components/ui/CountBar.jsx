@@ -1,0 +1,17 @@
+import { useLocale } from "../../hooks/useLocale";
+import AppText from "./AppText";
+import ProgressBar from "./ProgressBar";
+import Row from "./Row";
+
+/** A progress bar followed by "6 of 20". */
+export default function CountBar({ value, max, color }) {
+	const { t } = useLocale();
+	return (
+		<Row>
+			<ProgressBar value={value} max={max} color={color} />
+			<AppText variant="label" color={color ?? "secondaryText"}>
+				{t("common.countOfTotal", { value, max })}
+			</AppText>
+		</Row>
+	);
+}

@@ -1,0 +1,31 @@
+import { useController } from "react-hook-form";
+import { useLocale } from "../../hooks/useLocale";
+import AppText from "./AppText";
+import Label from "./Label";
+import Stack from "./Stack";
+import TextField from "./TextField";
+
+/** A labelled field of a form from `useValidatedForm`, with its error beneath it. */
+export default function FormField({ control, name, label, ...inputProps }) {
+	const { t } = useLocale();
+	const { field, fieldState } = useController({ control, name });
+	const { error } = fieldState;
+
+	return (
+		<Stack gap="sm">
+			<Label>{label}</Label>
+			<TextField
+				label={label}
+				value={field.value}
+				onChangeText={field.onChange}
+				tone={error && "wrong"}
+				{...inputProps}
+			/>
+			{error && (
+				<AppText role="alert" aria-live="polite" variant="small" color="wrong">
+					{t([error.message, "errors.unknown"])}
+				</AppText>
+			)}
+		</Stack>
+	);
+}

@@ -1,0 +1,16 @@
+import { StyleSheet } from "react-native";
+import { useLocale } from "../../hooks/useLocale";
+import { toUpperCase } from "../../src/domain/text";
+import AppText from "./AppText";
+
+/** Small capitals. `textTransform` is not used, since it follows the phone's locale and not the text's. */
+export default function Label({ children, language, color = "secondaryText", ...props }) {
+	const locale = useLocale();
+	return (
+		<AppText variant="label" color={color} language={language} style={styles.label} {...props}>
+			{toUpperCase(children, language ?? locale.language)}
+		</AppText>
+	);
+}
+
+const styles = StyleSheet.create({ label: { letterSpacing: 0.8 } });

@@ -1,0 +1,36 @@
+import { StyleSheet, View } from "react-native";
+import { SPACING } from "../../constants/theme";
+import { useIsCompact } from "../../hooks/useIsCompact";
+import Icon from "./Icon";
+import TitledText from "./TitledText";
+import Touchable from "./Touchable";
+
+/** A row of a ListGroup. `onPress` makes it a control; otherwise `children` may hold one. */
+export default function ListRow({
+	icon,
+	iconColor = "accent",
+	title,
+	subtitle,
+	onPress,
+	children,
+}) {
+	const isCompact = useIsCompact();
+	const Container = onPress ? Touchable : View;
+	return (
+		<Container onPress={onPress} style={styles.row}>
+			{icon && !isCompact && <Icon name={icon} color={iconColor} />}
+			<TitledText title={title} subtitle={subtitle} />
+			{onPress ? <Icon name="chevron-forward" size={20} color="secondaryText" /> : children}
+		</Container>
+	);
+}
+
+const styles = StyleSheet.create({
+	row: {
+		minHeight: 56,
+		flexDirection: "row",
+		alignItems: "center",
+		gap: SPACING.md,
+		paddingVertical: SPACING.md,
+	},
+});

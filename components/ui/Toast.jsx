@@ -1,0 +1,43 @@
+import { useEffect } from "react";
+import { AccessibilityInfo, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useAppStore } from "../../hooks/useAppContext";
+import { useStyles, useTheme } from "../../hooks/useTheme";
+import Notice from "./Notice";
+
+const VISIBLE_MS = 5_000;
+
+export default function Toast() {
+	const styles = useStyles(createStyles);
+	const { colors } = useTheme();
+	const { top } = useSafeAreaInsets();
+	const { toast, dismiss } = useAppStore("toast");
+
+	useEffect(() => {
+		if (!toast) return;
+		AccessibilityInfo.announceForAccessibility(toast.message);
+		const timer = setTimeout(dismiss, VISIBLE_MS);
+		return () => clearTimeout(timer);
+	}, [toast, dismiss]);
+
+	if (!toast) return null;
+	return (
+		<View role="alert" style={[styles.toast, { top, borderColor: colors[toast.tone] }]}>
+			<Notice tone={toast.tone} message={toast.message} />
+		</View>
+	);
+}
+
+function createStyles({ radius, spacing }) {
+	return StyleSheet.create({
+		toast: {
+			position: "absolute",
+			left: 0,
+			right: 0,
+			margin: spacing.md,
+			borderWidth: 1,
+			borderRadius: radius.md + 1,
+			pointerEvents: "none",
+		},
+	});
+}

@@ -1,0 +1,36 @@
+import { Asset } from "expo-asset";
+import { createFakeReminders } from "../fakeReminders";
+import { createBrowserFiles } from "./browserFiles";
+import { useBrowserRecorder } from "./useBrowserRecorder";
+
+const SESSION_KEY = "session";
+
+/** Creates stand-ins for the native modules that the browser preview lacks. */
+export function createBrowserServices({ links }) {
+	// The app draws its own focus border around a text box.
+	document.head.insertAdjacentHTML("beforeend", "<style>input, textarea { outline: none }</style>");
+
+	return {
+		files: createBrowserFiles(),
+		reminders: createFakeReminders(),
+		useRecorder: useBrowserRecorder,
+		credentials: {
+			read: async () => JSON.parse(localStorage.getItem(SESSION_KEY)),
+			write: async (session) => localStorage.setItem(SESSION_KEY, JSON.stringify(session)),
+			remove: async () => localStorage.removeItem(SESSION_KEY),
+		},
+		links: {
+			...links,
+			shareText: (message) => navigator.clipboard.writeText(message),
+			openSystemSettings: () =>
+				window.alert("Change the permission in the browser's site settings."),
+		},
+		pdf: {
+			getFontUrl: async (fontModule) =>
+				new URL(Asset.fromModule(fontModule).uri, window.location).href,
+			// Opens the printable page in a new tab.
+			share: async ({ html }) =>
+				window.open(URL.createObjectURL(new Blob([html], { type: "text/html" }))),
+		},
+	};
+}

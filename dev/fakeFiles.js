@@ -1,0 +1,15 @@
+/** Creates the file service on a Map of contents by path. */
+export function createFakeFiles(contentsByPath) {
+	const listPaths = (directory) =>
+		[...contentsByPath.keys()].filter((path) => path.startsWith(`${directory}/`));
+
+	return {
+		findUri: (path) => (contentsByPath.has(path) ? `file:///documents/${path}` : null),
+		readText: async (path) => contentsByPath.get(path) ?? null,
+		write: async (path, content) => contentsByPath.set(path, content),
+		remove: async (path) => contentsByPath.delete(path),
+		listNames: async (directory) => listPaths(directory).map((path) => path.split("/").at(-1)),
+		removeDirectory: async (directory) =>
+			listPaths(directory).forEach((path) => contentsByPath.delete(path)),
+	};
+}

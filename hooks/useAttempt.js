@@ -1,0 +1,33 @@
+import { useCallback } from "react";
+import { useAppContext } from "./useAppContext";
+import { useResource } from "./useResource";
+
+/** Loads the newest attempt of a test. `data.attempt` is undefined when there is none. */
+export function useLatestAttempt({ kind, studyLang, level }) {
+	const { assessments } = useAppContext().learner.api;
+	return useAttemptResource(
+		useCallback(async () => {
+			const attempts = await assessments.listAttempts(studyLang);
+			return attempts.find((attempt) => attempt.kind === kind && attempt.level === level);
+		}, [assessments, kind, studyLang, level]),
+	);
+}
+
+/** Loads the attempt with `attemptId`, with its result. */
+export function useAttempt(attemptId) {
+	const { assessments } = useAppContext().learner.api;
+	return useAttemptResource(
+		useCallback(() => assessments.getAttempt(attemptId), [assessments, attemptId]),
+	);
+}
+
+function useAttemptResource(fetchAttempt) {
+	const { clock } = useAppContext().services;
+	return useResource(
+		useCallback(async () => {
+			const attempt = await fetchAttempt();
+			const retryAnchor = { remainingSeconds: attempt?.retrySeconds ?? 0, ...clock.takeReading() };
+			return { attempt, retryAnchor };
+		}, [fetchAttempt, clock]),
+	);
+}

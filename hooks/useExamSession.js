@@ -1,0 +1,57 @@
+import { useNavigation } from "@react-navigation/native";
+import { useEffect, useState } from "react";
+import { useStore } from "zustand";
+import { ignoreAppError } from "../src/domain/appError";
+import { NO_ANSWER } from "../src/domain/assessments";
+import { selectIsActive } from "../src/stores/connectionStore";
+import { createRetryingTask } from "../src/stores/retryingTask";
+import { useAppContext, useAppStore } from "./useAppContext";
+import { useCountdown } from "./useCountdown";
+import { useToast } from "./useToast";
+
+/** Returns the state and actions of the open attempt in `store`, and opens its result at the end. */
+export function useExamSession(store) {
+	const navigation = useNavigation();
+	const { showError } = useToast();
+	const exam = useStore(store);
+	const [questionIndex, setQuestionIndex] = useState(Math.max(exam.answers.indexOf(NO_ANSWER), 0));
+	const remainingSeconds = useCountdown(exam.anchor);
+	const isTimeUp = remainingSeconds === 0;
+	const isActive = useAppStore("connection", selectIsActive);
+	const { progress, certificates } = useAppContext().stores;
+
+	useServerTask(exam.sendAnswers, isActive && exam.answers);
+	useServerTask(exam.refresh, isActive);
+	useServerTask(exam.submitIfExpired, isActive && isTimeUp);
+
+	const closedAttemptId = exam.result?.id;
+	useEffect(() => {
+		if (!closedAttemptId) return;
+		// A pass changes the current level and the certificates.
+		progress.getState().requestSync();
+		certificates.getState().refresh().catch(ignoreAppError);
+		navigation.replace("ExamResult", { attemptId: closedAttemptId });
+	}, [closedAttemptId, progress, certificates, navigation]);
+
+	return {
+		questions: exam.questions,
+		answers: exam.answers,
+		isClosed: Boolean(closedAttemptId),
+		questionIndex,
+		setQuestionIndex,
+		remainingSeconds,
+		isTimeUp,
+		chooseOption: (optionIndex) => exam.chooseOption(questionIndex, optionIndex).catch(showError),
+		submitExam: exam.submit,
+	};
+}
+
+/** Runs `work`, with retries, whenever `trigger` changes to a truthy value. */
+function useServerTask(work, trigger) {
+	useEffect(() => {
+		if (!trigger) return;
+		const task = createRetryingTask(work);
+		task.trigger();
+		return task.stop;
+	}, [work, trigger]);
+}

@@ -1,0 +1,38 @@
+import { useEffect, useMemo, useState } from "react";
+import { selectIsOnline } from "../src/stores/connectionStore";
+import { useAppContext, useAppStore } from "./useAppContext";
+
+const SLOW_DOWNLOAD_MS = 4_000;
+
+/**
+ * Returns the local URI of a media `url`, and downloads the file when the device lacks it.
+ *
+ * @returns {{uri: string | null, isUnavailable: boolean}} `isUnavailable` is true when there is no
+ *   `url`, or its download has failed or is slow.
+ */
+export function useMediaUri(url) {
+	const { media } = useAppContext().learner;
+	const isOnline = useAppStore("connection", selectIsOnline);
+	const storedUri = useMemo(() => (url ? media.findUri(url) : null), [media, url]);
+	const [download, setDownload] = useState(null);
+
+	// `isOnline` is a dependency so that a failed download restarts on reconnection.
+	useEffect(() => {
+		if (!url || storedUri) return;
+		let isCurrent = true;
+		const timer = setTimeout(() => saveOutcome(null), SLOW_DOWNLOAD_MS);
+		function saveOutcome(uri) {
+			clearTimeout(timer);
+			if (isCurrent) setDownload({ url, uri });
+		}
+		media.fetchUri(url).then(saveOutcome, () => saveOutcome(null));
+		return () => {
+			isCurrent = false;
+			clearTimeout(timer);
+		};
+	}, [media, url, storedUri, isOnline]);
+
+	const hasOutcome = download !== null && download.url === url;
+	const uri = storedUri ?? (hasOutcome ? download.uri : null);
+	return { uri, isUnavailable: !uri && (!url || hasOutcome) };
+}

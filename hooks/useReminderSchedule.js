@@ -1,0 +1,27 @@
+import { useEffect } from "react";
+import { useAppContext, useAppStore } from "./useAppContext";
+import { useLocale } from "./useLocale";
+
+/**
+ * Keeps the phone's reminder at the account's `reminderTime`, without asking for permission. It
+ * schedules again in the foreground, since Android keeps the old instant after a time zone change.
+ */
+export function useReminderSchedule() {
+	const { reminders } = useAppContext().services;
+	const { t } = useLocale();
+	const time = useAppStore("progress", (state) => state.progress.user.reminderTime);
+	const isForeground = useAppStore("connection", (state) => state.isForeground);
+	const title = t("reminder.notificationTitle");
+	const body = t("reminder.notificationBody");
+	const channelName = t("reminder.title");
+
+	useEffect(() => {
+		async function updateSchedule() {
+			const hasPermission = await reminders.hasPermission();
+			await (time && hasPermission
+				? reminders.schedule({ time, title, body, channelName })
+				: reminders.cancel());
+		}
+		if (isForeground) updateSchedule();
+	}, [reminders, isForeground, time, title, body, channelName]);
+}

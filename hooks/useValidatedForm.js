@@ -1,0 +1,28 @@
+import { joiResolver } from "@hookform/resolvers/joi";
+import { useForm } from "react-hook-form";
+
+/**
+ * Sets up a form whose rules come from a joi `schema`. When `onSubmit` fails, the typed text stays
+ * and the error appears beside the last field.
+ */
+export function useValidatedForm({ schema, defaultValues, onSubmit }) {
+	const { control, handleSubmit, setError, formState } = useForm({
+		defaultValues,
+		resolver: joiResolver(schema),
+	});
+	const { isSubmitting, isDirty } = formState;
+
+	const validateAndSubmit = handleSubmit(async (values) => {
+		try {
+			await onSubmit(values);
+		} catch (error) {
+			setError(Object.keys(defaultValues).at(-1), { message: `errors.${error.code}` });
+		}
+	});
+
+	function submitForm() {
+		if (!isSubmitting) validateAndSubmit();
+	}
+
+	return { control, submitForm, isSubmitting, isDirty };
+}
