@@ -22,7 +22,7 @@ words:
     plural: die Nachrichten
     tr: mesaj
     en: message
-    image: fluent-emoji-flat:speech-balloon
+    image: illustrations:text-message
   - id: w2
     text: Angst haben
     tr: korkmak

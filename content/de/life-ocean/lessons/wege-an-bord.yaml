@@ -59,6 +59,7 @@ words:
     note:
       tr: "Numarayla artikelsiz söylenir: auf Deck fünf."
       en: "With a number it has no article: auf Deck fünf."
+    image: illustrations:ship-decks
   - id: w6
     text: die Treppe
     plural: die Treppen
