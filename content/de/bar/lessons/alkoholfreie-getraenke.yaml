@@ -59,7 +59,7 @@ words:
     text: die Kohlensäure
     tr: (içecekteki) gaz
     en: carbonation, fizz
-    image: fluent-emoji-flat:bubbles
+    image: illustrations:carbonation
   - id: w7
     text: alkoholfrei
     tr: alkolsüz

@@ -55,6 +55,7 @@ words:
     note:
       tr: Alkolsüz değildir. Kuzey Almanya'da "Alster" denir.
       en: It is not alcohol-free. In northern Germany it is called "Alster".
+    image: illustrations:shandy
   - id: w6
     text: der Schaum
     tr: köpük

@@ -54,6 +54,7 @@ words:
     note:
       tr: Schütteln (çalkalamak) ile karıştırmayın.
       en: Do not confuse it with schütteln (to shake).
+    image: fluent-emoji-flat:pouring-liquid
   - id: w6
     text: verwechseln
     tr: birbiriyle karıştırmak, şaşırmak

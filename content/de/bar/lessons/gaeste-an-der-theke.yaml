@@ -28,7 +28,7 @@ words:
     plural: die Getränkekarten
     tr: içecek menüsü
     en: drinks menu
-    image: illustrations:menu
+    image: illustrations:drinks-menu
     note:
       tr: Kısaca "die Karte" denir. "Das Menü" ise birkaç tabaktan oluşan set yemektir.
       en: The short word is "die Karte". "Das Menü" is a set meal.

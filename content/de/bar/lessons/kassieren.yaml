@@ -185,7 +185,7 @@ exercises:
     audioText: Schreiben Sie das bitte auf Kabine dreihundertsiebenundzwanzig.
     prompt: Auf welche Kabine buchen Sie die Getränke?
     instruction:
-      tr: İçecekleri hangi kabine yazarsınız?
+      tr: İçecekleri hangi kamaranın hesabına yazarsınız?
       en: Which cabin do you charge the drinks to?
     answer: "327"
     distractors:
