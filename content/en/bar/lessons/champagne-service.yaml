@@ -36,6 +36,7 @@ words:
     text: foil
     tr: folyo
     en: The thin metal paper around the top of a bottle.
+    image: illustrations:bottle-foil
   - id: w5
     text: vintage
     tr: rekolte (hasat yılı)

@@ -41,7 +41,7 @@ words:
     text: pour
     tr: (içecek) koymak, doldurmak
     en: To let a drink run from a bottle into a glass.
-    image: fluent-emoji-flat:pouring-liquid
+    image: illustrations:pouring-wine
   - id: w6
     text: stir
     tr: kaşıkla karıştırmak

@@ -35,7 +35,7 @@ words:
   - id: w4
     text: cream
     tr: krema
-    en: The thick, fat part of milk.
+    en: The thick, fatty part of milk.
     image: illustrations:cream
   - id: w5
     text: ginger
@@ -105,6 +105,7 @@ sentences:
     text: I'll also use a clean shaker for your drink.
     tr: Ayrıca içeceğiniz için temiz bir çalkalayıcı kullanacağım.
     en: Promise also to use a clean shaker for her drink.
+    spokenText: I'll also yooz a clean shaker for your drink.
 grammar:
   id: g1
   title:

@@ -104,7 +104,7 @@ sentences:
     tr: Elbette. Ben müdürümü ararken lütfen oturun.
     en: Agree, and politely ask him to sit while you call your manager.
     note:
-      tr: Gemide sarhoş bir misafiri yalnız göndermeyin; güvenlik kabinine kadar eşlik eder.
+      tr: Gemide sarhoş bir misafiri yalnız göndermeyin; güvenlik görevlisinden ona eşlik etmesini isteyin.
       en: On a ship, never send a drunk guest off alone. Ask security to walk with him.
 grammar:
   id: g1

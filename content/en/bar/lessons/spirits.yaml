@@ -2,7 +2,7 @@ title:
   text: Spirits
   tr: Sert içkiler
 objective:
-  tr: Sert içki siparişinde ölçüyü ve servis biçimini sorun; içkinin neden yapıldığını söyleyin.
+  tr: Sert içki siparişinde ölçüyü ve servis biçimini sorun; içkinin ham maddesini söyleyin.
   en: Ask how a guest wants a spirit and say what it is made from.
 roles:
   learner:
@@ -104,7 +104,7 @@ grammar:
   id: g1
   title:
     text: Made from and made in
-    tr: Neden ve nerede yapıldığını söylemek
+    tr: Ham maddeyi ve üretim yerini söylemek
   tr: Bir içkinin ham maddesi "is made from" ile söylenir; Türkçedeki "-den yapılır" gibi. Üretildiği yer için "is made in" kullanılır. Kokteylin içindekileri sayarken "is made with" denir. Cümlede is ya da are atlanmaz.
   en: Use "is made from" for the plant or fruit that becomes the drink. Use "is made in" for the country. For the things in a cocktail, say "is made with". Do not leave out is or are.
   examples:
