@@ -69,7 +69,7 @@ func findLANAddress() string {
 		}
 		addresses, _ := networkInterface.Addrs()
 		for _, address := range addresses {
-			if network, ok := address.(*net.IPNet); ok && network.IP.To4() != nil && network.IP.IsPrivate() {
+			if network, ok := address.(*net.IPNet); ok && network.IP.To4() != nil && network.IP.IsGlobalUnicast() {
 				return network.IP.String()
 			}
 		}
