@@ -107,6 +107,7 @@ sentences:
     text: Don't use a towel. The pots have to air-dry.
     tr: Havlu kullanma. Tencereler kendi kendine kurumak zorunda.
     en: Tell her not to use a towel, because it is necessary for the pots to dry by themselves.
+    spokenText: Don't yooz a towel. The pots have to air-dry.
 grammar:
   id: g1
   title:

@@ -102,6 +102,7 @@ sentences:
     text: Don't use your apron. Use a paper towel.
     tr: Önlüğünü kullanma. Kâğıt havlu kullan.
     en: "Tell him what to use for drying: not his apron, but a paper towel."
+    spokenText: Don't yooz your apron. Yooz a paper towel.
 grammar:
   id: g1
   title:
