@@ -56,8 +56,8 @@ words:
     en: burned, scorched
     image: illustrations:burnt-toast
     note:
-      tr: Yemek için kullanılır; insan için verbrannt denir.
-      en: It is used for food. A person is verbrannt.
+      tr: Yalnızca yemek için kullanılır. Tamamen yanmış yemeğe ve yanan cilde verbrannt denir.
+      en: It is only used for food. Completely burned food, or burned skin, is verbrannt.
   - id: w7
     text: zäh
     tr: (et için) sert, kayış gibi

@@ -127,7 +127,7 @@ grammar:
   examples:
     - text: Lebensmittel dürfen nicht auf dem Boden stehen.
       tr: Gıdalar yerde durmamalıdır.
-      en: Food must not stand on the floor.
+      en: Food must not be left on the floor.
     - text: Darf ich diese Zange nehmen?
       tr: Bu maşayı alabilir miyim?
       en: May I take these tongs?

@@ -34,7 +34,7 @@ words:
     image: illustrations:refrigerator
     note:
       tr: ABD'ye giden gemilerde sınır 5 °C'dir. Almanya'da çoğu ürün için 7 °C; kıyma, kanatlı ve balıkta daha düşük.
-      en: The limit is 5 °C on ships that call in the US. In Germany it is mostly 7 °C, and lower for ground meat, poultry and fish.
+      en: The limit is 5 °C on ships that call at US ports. In Germany it is mostly 7 °C, and lower for ground meat, poultry and fish.
   - id: w3
     text: der Tiefkühler
     plural: die Tiefkühler
