@@ -185,7 +185,7 @@ exercises:
     distractors:
       - €110
       - €104
-      - €120
+      - €114
     tr: Deniz manzarası için "one hundred forty" (140) deniyor. 110, bahçe manzarasının fiyatı.
     en: The sea view is one hundred forty. The first price, 110, is for the garden view.
   - id: "e8"
