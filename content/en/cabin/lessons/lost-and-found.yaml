@@ -49,6 +49,7 @@ words:
     note:
       tr: İngilizler "lost property" der.
       en: British guests say "lost property".
+    image: illustrations:lost-and-found-box
   - id: w7
     text: valuables
     tr: değerli eşyalar

@@ -29,6 +29,7 @@ words:
     note:
       tr: 'U okunmaz: "gest". Gemide "passenger" (yolcu) sözcüğünü de duyarsınız.'
       en: The u is silent. On a ship, you also hear "passenger".
+    image: illustrations:hotel-guest
   - id: w3
     text: suitcase
     tr: bavul

@@ -21,7 +21,7 @@ words:
     image: illustrations:luggage-cart
   - id: w2
     text: gangway
-    tr: gemi iskelesi (iniş biniş köprüsü)
+    tr: borda iskelesi (iniş biniş köprüsü)
     en: The narrow bridge between the ship and the land.
     image: illustrations:gangway
   - id: w3
