@@ -61,6 +61,7 @@ words:
     note:
       tr: Kissenbezug yastık kılıfı, Bettbezug nevresimdir.
       en: A Kissenbezug is a pillowcase, and a Bettbezug a duvet cover.
+    image: illustrations:pillowcase
   - id: w7
     text: beziehen
     forms: bezieht, bezog, hat bezogen

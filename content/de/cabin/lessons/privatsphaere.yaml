@@ -56,6 +56,7 @@ words:
     forms: schließt auf, schloss auf, hat aufgeschlossen
     tr: kilidini açmak
     en: to unlock
+    image: fluent-emoji-flat:unlocked
   - id: w7
     text: die Auskunft
     plural: die Auskünfte
