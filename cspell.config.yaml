@@ -40,7 +40,7 @@ flagWords:
   - Frühstucks
 ignoreRegExpList:
   # Identifiers and the keys that are not words.
-  - '/^[ -]*(image|format|kind):.*$/gm'
+  - "/^[ -]*(image|format|kind):.*$/gm"
   - '/^lessons:.*(\r?\n\s*- .*)*/gm'
   # An ending that a grammar card cites, such as -ing.
   - '/(?<![\p{L}\p{N}])-[\p{L}\/-]+/gu'

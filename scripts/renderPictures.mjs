@@ -48,7 +48,8 @@ function readSvg({ set, name }) {
 		const svgPath = path.join(contentDirectory, "illustrations", `${name}.svg`);
 		return fs.existsSync(svgPath) ? fs.readFileSync(svgPath, "utf8") : null;
 	}
-	const icon = ICON_SETS.includes(set) && getIconData(require(`@iconify-json/${set}/icons.json`), name);
+	const icon =
+		ICON_SETS.includes(set) && getIconData(require(`@iconify-json/${set}/icons.json`), name);
 	if (!icon) {
 		return null;
 	}
@@ -88,7 +89,9 @@ async function renderPicture(picture) {
 }
 
 const pictures = findPictures();
-const previousCacheKeys = fs.existsSync(cachePath) ? JSON.parse(fs.readFileSync(cachePath, "utf8")) : {};
+const previousCacheKeys = fs.existsSync(cachePath)
+	? JSON.parse(fs.readFileSync(cachePath, "utf8"))
+	: {};
 const cacheKeys = {};
 let renderedCount = 0;
 
@@ -104,7 +107,9 @@ await Promise.all(
 		} catch (error) {
 			// A draft must not stop the app from starting. For a published lesson, the missing file is an
 			// error of `content validate`.
-			console.warn(`${path.relative(".", picture.seedPath)}: cannot render ${picture.id}: ${error.message}`);
+			console.warn(
+				`${path.relative(".", picture.seedPath)}: cannot render ${picture.id}: ${error.message}`,
+			);
 			fs.rmSync(picture.outputPath, { force: true });
 		}
 	}),

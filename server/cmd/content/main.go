@@ -6,6 +6,7 @@ import (
 	"fmt"
 	"os"
 	"os/signal"
+	"strings"
 
 	"github.com/urfave/cli/v3"
 )
@@ -38,4 +39,12 @@ func newRootCommand() *cli.Command {
 			newListAudioCommand(),
 		},
 	}
+}
+
+// checkArgumentCount requires one argument for each word of the command's ArgsUsage.
+func checkArgumentCount(ctx context.Context, command *cli.Command) (context.Context, error) {
+	if expected := len(strings.Fields(command.ArgsUsage)); command.NArg() != expected {
+		return ctx, fmt.Errorf("%s takes %d arguments, got %d; see --help", command.Name, expected, command.NArg())
+	}
+	return ctx, nil
 }

@@ -24,8 +24,9 @@ type audioSummary struct {
 
 func newRenderAudioCommand() *cli.Command {
 	return &cli.Command{
-		Name:  "render-audio",
-		Usage: "render the missing clips of the published content and remove the unused ones",
+		Name:   "render-audio",
+		Usage:  "render the missing clips of the published content and remove the unused ones",
+		Before: checkArgumentCount,
 		Action: func(ctx context.Context, command *cli.Command) error {
 			summary, err := renderAudio(ctx, command.String(directoryFlag), speech.RenderClip)
 			if err != nil {

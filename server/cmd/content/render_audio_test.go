@@ -59,3 +59,9 @@ func TestRenderAudio_NamesTheLineWhoseClipFails(t *testing.T) {
 
 	assert.ErrorContains(t, err, barLessonFile+`:22: render "counter": no engine`)
 }
+
+func TestRenderAudio_RefusesAPathArgument(t *testing.T) {
+	_, err := runCommand(t, "render-audio", "--directory", t.TempDir(), "en/bar")
+
+	assert.ErrorContains(t, err, "render-audio takes 0 arguments")
+}

@@ -3,10 +3,8 @@ package main
 import (
 	"context"
 	"errors"
-	"fmt"
 	"net/url"
 	"os"
-	"strings"
 
 	"github.com/urfave/cli/v3"
 
@@ -15,15 +13,12 @@ import (
 
 type serverAction func(ctx context.Context, command *cli.Command, client *publish.Client) error
 
-// newServerCommand completes a command that calls the admin endpoints and takes one argument for
-// each word of its ArgsUsage.
+// newServerCommand completes a command that calls the admin endpoints.
 func newServerCommand(command *cli.Command, action serverAction) *cli.Command {
 	command.Description = "The environment variable ADMIN_TOKEN must hold the server's admin token."
 	command.Flags = append(command.Flags, &cli.StringFlag{Name: "server", Usage: "the server's `URL`", Required: true, Validator: validateServerURL})
+	command.Before = checkArgumentCount
 	command.Action = func(ctx context.Context, command *cli.Command) error {
-		if expected := len(strings.Fields(command.ArgsUsage)); command.NArg() != expected {
-			return fmt.Errorf("%s takes %d arguments, got %d; see --help", command.Name, expected, command.NArg())
-		}
 		// A flag would leave the token in the shell's history and the process list.
 		adminToken := os.Getenv("ADMIN_TOKEN")
 		if adminToken == "" {

@@ -10,6 +10,7 @@ import (
 
 	"github.com/urfave/cli/v3"
 
+	"gangway/internal/catalog"
 	"gangway/internal/seed"
 )
 
@@ -33,7 +34,7 @@ func runValidate(_ context.Context, command *cli.Command) error {
 	}
 	// Rules span files, so everything is checked and the paths only select the errors to show.
 	content, errs := load(os.DirFS(directory))
-	errs = slices.Concat(errs, seed.CheckEditorialRules(content), seed.CheckAssets(content, os.DirFS(directory)))
+	errs = slices.Concat(errs, seed.CheckEditorialRules(content), catalog.CheckLessonSizes(content), seed.CheckAssets(content, os.DirFS(directory)))
 	if command.Bool("complete") {
 		errs = append(errs, seed.CheckCompleteness(content)...)
 	}

@@ -1,6 +1,7 @@
 package catalog
 
 import (
+	"cmp"
 	"context"
 	"fmt"
 	"maps"
@@ -140,17 +141,22 @@ func findItemsByID(tx *gorm.DB, lessons []api.Lesson) (map[string]itemRow, error
 	return itemsByID, nil
 }
 
-// buildLessonRow serializes the lesson that learners get: header with items in place of its own.
-func (s *Service) buildLessonRow(header api.Lesson, items []itemRow, sourceHash string) (lessonRow, error) {
-	header.Items, header.Version, header.ImageURL = nil, "", nil
-	lesson := header
-	for _, item := range items {
-		lesson.Items = append(lesson.Items, item.toAPI())
-		if lesson.ImageURL == nil {
-			lesson.ImageURL = item.ImageURL
-		}
+// deriveLessonFields sets the fields that follow from the lesson's final items.
+func deriveLessonFields(lesson *api.Lesson) {
+	lesson.Version, lesson.ImageURL = "", nil
+	for _, item := range lesson.Items {
+		lesson.ImageURL = cmp.Or(lesson.ImageURL, item.ImageURL)
 	}
 	lesson.Version = computeShortHash(encodeJSON(lesson))
+}
+
+// buildLessonRow serializes lesson as learners get it, with items in place of its own.
+func (s *Service) buildLessonRow(lesson api.Lesson, items []itemRow, sourceHash string) (lessonRow, error) {
+	lesson.Items = make([]api.Item, len(items))
+	for index, item := range items {
+		lesson.Items[index] = item.toAPI()
+	}
+	deriveLessonFields(&lesson)
 	body := encodeJSON(lesson)
 	pack, err := s.buildPack(body)
 	if err != nil {

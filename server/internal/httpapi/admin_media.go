@@ -23,7 +23,8 @@ func (s *Server) UploadMedia(c *gin.Context) {
 // ListMissingMedia handles POST /admin/media/missing.
 func (s *Server) ListMissingMedia(c *gin.Context) {
 	if body, ok := bindJSON[api.MediaNameList](c); ok {
-		respond(c, api.MediaNameList{Names: s.Catalog.Media.ListMissing(body.Names)}, nil)
+		names, err := s.Catalog.Media.ListMissing(body.Names)
+		respond(c, api.MediaNameList{Names: names}, err)
 	}
 }
 

@@ -9,6 +9,7 @@ import (
 	"io/fs"
 	"os"
 	"path/filepath"
+	"slices"
 
 	"github.com/natefinch/atomic"
 	"golang.org/x/sync/errgroup"
@@ -61,15 +62,18 @@ func (s *Store) Contains(name string) bool {
 	return err == nil
 }
 
-// ListMissing returns the names that the store lacks.
-func (s *Store) ListMissing(names []string) []string {
-	missingNames := []string{}
-	for _, name := range names {
-		if !s.Contains(name) {
-			missingNames = append(missingNames, name)
-		}
+// ListMissing returns the names that the store lacks. It suits thousands of names, since it reads
+// the directory once.
+func (s *Store) ListMissing(names []string) ([]string, error) {
+	entries, err := os.ReadDir(s.directory)
+	if err != nil {
+		return nil, fmt.Errorf("list MEDIA_DIRECTORY: %w", err)
 	}
-	return missingNames
+	isStored := make(map[string]bool, len(entries))
+	for _, entry := range entries {
+		isStored[entry.Name()] = true
+	}
+	return slices.DeleteFunc(slices.Clone(names), func(name string) bool { return isStored[name] }), nil
 }
 
 // Open returns apperror.ErrNotFound unless the store has the file. name may be any text.

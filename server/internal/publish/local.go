@@ -31,7 +31,7 @@ type localTarget struct {
 }
 
 func (target localTarget) ListMissingMedia(_ context.Context, names []string) ([]string, error) {
-	return target.Media.ListMissing(names), nil
+	return target.Media.ListMissing(names)
 }
 
 func (target localTarget) UploadMedia(_ context.Context, files []media.File) error {

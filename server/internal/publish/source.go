@@ -4,7 +4,9 @@ package publish
 import (
 	"fmt"
 	"io/fs"
+	"maps"
 	"runtime"
+	"slices"
 	"sync"
 
 	"golang.org/x/sync/errgroup"
@@ -37,20 +39,24 @@ func LoadSource(directory fs.FS) (*Source, error) {
 }
 
 func (source *Source) hashMedia() error {
-	assetPaths := map[string]bool{}
 	for _, asset := range source.content.ListAssets() {
-		assetPaths[asset.Path] = true
+		source.mediaNames[asset.Path] = ""
 	}
+	assetPaths := slices.Collect(maps.Keys(source.mediaNames))
 	var mutex sync.Mutex
 	var group errgroup.Group
-	group.SetLimit(runtime.GOMAXPROCS(0))
-	for assetPath := range assetPaths {
+	for batch := range slices.Chunk(assetPaths, len(assetPaths)/runtime.GOMAXPROCS(0)+1) {
 		group.Go(func() error {
-			file, err := source.readMedia(assetPath)
-			mutex.Lock()
-			defer mutex.Unlock()
-			source.mediaNames[assetPath] = file.Name
-			return err
+			for _, assetPath := range batch {
+				file, err := source.readMedia(assetPath)
+				if err != nil {
+					return err
+				}
+				mutex.Lock()
+				source.mediaNames[assetPath] = file.Name
+				mutex.Unlock()
+			}
+			return nil
 		})
 	}
 	return group.Wait()

@@ -22,6 +22,13 @@ const maxFileBytes = 1 << 20
 
 var syntaxErrorPattern = regexp.MustCompile(`(?s)^(?:yaml: )?(?:line (\d+): )?(.*)$`)
 
+// syntaxHints names the usual causes of the parser's least helpful messages.
+var syntaxHints = map[string]string{
+	"found character that cannot start any token":    "; indent with spaces, not tabs, and quote a text that starts with @, % or `",
+	"mapping values are not allowed in this context": `; quote a text that contains ": ", and check the line above for a missing or no-break space after its key`,
+	"did not find expected key":                      "; check the indentation below, and put single quotes around a text that starts with a quotation mark",
+}
+
 // decoder fills seed structs from YAML nodes. The library's own struct decoding does not fit: it
 // reads the German word "null" as no value, and it keeps no line numbers for later rules.
 type decoder struct {
@@ -59,7 +66,7 @@ func (d *decoder) parseDocument(data []byte) *yaml.Node {
 	} else if err != nil {
 		match := syntaxErrorPattern.FindStringSubmatch(err.Error())
 		line, _ := strconv.Atoi(match[1])
-		d.addErrorf(line, "invalid YAML: %s", match[2])
+		d.addErrorf(line, "invalid YAML: %s%s", match[2], syntaxHints[match[2]])
 		return nil
 	}
 	if err := parser.Decode(&nextDocument); !errors.Is(err, io.EOF) {

@@ -96,7 +96,7 @@ func TestLoad_RefusesAmbiguousYAML(t *testing.T) {
 		"text: &more wine":          ":18: text starts with a YAML anchor",
 		"text: !good wine":          ":18: text starts with a YAML anchor, alias or tag",
 		"text: [red] ":              ":18: text must be a text",
-		"text: Listen: wine":        ":18: invalid YAML",
+		"text: Listen: wine":        `:18: invalid YAML: mapping values are not allowed in this context; quote a text that contains ": "`,
 		`text: "a\0b"`:              ":18: text contains a control",
 		"text: wine\n    text: tea": `:19: duplicate key "text" (first on line 18)`,
 		"txt: wine":                 `:18: unknown key "txt"`,

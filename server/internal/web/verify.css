@@ -63,6 +63,7 @@ main .not-found { color: var(--accent); }
 	text-align: center;
 }
 .certificate svg { width: 56px; fill: #b45309; stroke: #fff7e8; stroke-width: 2; }
+.certificate h2 { font-size: clamp(1.25rem, 7vw, 2rem); }
 .level { margin: 8px 0 24px; color: #b45309; font-size: 1.25rem; font-weight: 600; }
 dl { display: flex; flex-wrap: wrap; justify-content: space-evenly; gap: 16px 24px; }
 dt { color: #475569; }
@@ -72,6 +73,7 @@ dd { font-weight: 600; }
 .table { overflow-x: auto; }
 table { width: 100%; border-collapse: collapse; overflow-wrap: normal; }
 th, td { padding: 12px 16px; text-align: left; }
+th, td:nth-child(6) { white-space: nowrap; }
 tbody tr { border-top: 1px solid var(--border); }
 td b { padding: 3px 10px; border: 1px solid; border-radius: 14px; font-size: .8125rem; white-space: nowrap; }
 

@@ -85,7 +85,7 @@ func (h *verifyHandler) servePage(c *gin.Context) {
 		data.FormURL = "../verify"
 	}
 	codes := parseCodes(input)
-	data.OtherLanguageURL = data.FormURL + "?" + url.Values{"lang": {string(texts.OtherLang)}, "code": {strings.Join(codes, ",")}}.Encode()
+	data.OtherLanguageURL = data.FormURL + "?" + url.Values{"lang": {string(texts.OtherLang)}, "code": {strings.Join(codes, "\n")}}.Encode()
 	status := h.lookUpCodes(c, codes, data)
 
 	var body bytes.Buffer
