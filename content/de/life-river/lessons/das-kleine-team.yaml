@@ -69,6 +69,7 @@ words:
     note:
       tr: Turları düzenler ve misafirlere günün programını duyurur.
       en: This person organizes the excursions and announces the day's program.
+    image: illustrations:cruise-director
   - id: w8
     text: die Besatzung
     plural: die Besatzungen

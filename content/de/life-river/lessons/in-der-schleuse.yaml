@@ -52,7 +52,7 @@ words:
     plural: die Mauern
     tr: duvar
     en: wall (outdoors)
-    image: illustrations:wall
+    image: fluent-emoji-flat:brick
   - id: w6
     text: gefährlich
     tr: tehlikeli

@@ -65,7 +65,6 @@ words:
     forms: zieht ab, zog ab, hat abgezogen
     tr: (paradan) kesmek
     en: to deduct
-    image: fluent-emoji-flat:minus
     note:
       tr: Kesintiler sözleşmeye ve işverenin bulunduğu ülkeye göre değişir.
       en: Deductions depend on your contract and your employer's country.

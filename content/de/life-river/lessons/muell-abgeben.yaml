@@ -59,7 +59,6 @@ words:
     plural: die Frittieröle
     tr: kızartma yağı
     en: frying oil
-    image: illustrations:deep-fryer
     note:
       tr: Kullanılmış yağ ayrı bir kapta toplanır; lavaboya veya nehre dökülmez.
       en: Used oil is collected separately. It never goes down the sink or into the river.

@@ -22,7 +22,7 @@ words:
     plural: die Brücken
     tr: köprü
     en: bridge
-    image: illustrations:low-bridge
+    image: illustrations:stone-bridge
   - id: w2
     text: der Liegestuhl
     plural: die Liegestühle
