@@ -1,0 +1,10 @@
+kind: interview
+title:
+  text: Job Interview
+  tr: İş Görüşmesi
+description:
+  tr: Kendini tanıtmaktan sözleşmeye kadar
+  en: From introductions to the contract
+image: fluent-emoji-flat:handshake
+order: 9
+lessons: []
