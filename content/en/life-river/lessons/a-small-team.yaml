@@ -44,7 +44,6 @@ words:
     text: restaurant manager
     tr: restoran müdürü
     en: The leader of the waiters.
-    image: fluent-emoji-flat:person-in-tuxedo
   - id: w6
     text: hotel manager
     tr: otel müdürü
