@@ -140,8 +140,8 @@ exercises:
     answer: €1,600
     distractors:
       - €2,000
-      - €3,600
-      - €1,060
+      - €1,000
+      - €2,600
     tr: Hesaba net maaş yatar. Gross, kesintilerden önceki tutardır.
     en: You receive the net pay. Gross is the amount before tax and insurance.
   - id: "e3"

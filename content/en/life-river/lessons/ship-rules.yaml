@@ -146,8 +146,8 @@ exercises:
     answer: "4:15"
     distractors:
       - "4:45"
-      - "4:50"
       - "5:15"
+      - "5:45"
     tr: '"Be back" dönüş saatini verir. 4.45 kalkış saatidir; o saatte gelirseniz geç kalırsınız.'
     en: '"Be back" gives your time. The ship leaves at 4:45, and that is too late to return.'
   - id: "e3"

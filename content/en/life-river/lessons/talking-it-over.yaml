@@ -142,9 +142,9 @@ exercises:
       tr: "Dinleyin: İş arkadaşınız neden kırgın?"
     answer: You shouted at him.
     distractors:
-      - You gave him extra work.
       - A guest shouted at him.
-      - You were late.
+      - You gave him extra work.
+      - A guest gave him extra work.
     tr: "\"Not upset about\" ilk nedeni eler; asıl neden because'dan sonra gelir."
     en: '"Not upset about" rules out the work. The real reason follows because.'
   - id: "e3"
