@@ -4,7 +4,7 @@ import "sync"
 
 // revisionCache holds the responses that were read at one content revision, or later. Each request
 // brings the database's current revision, so no instance serves stale content after a change. The
-// whole curriculum takes about 4 MB, so nothing is evicted.
+// whole curriculum takes about 7 MB, so nothing is evicted.
 type revisionCache struct {
 	revision    int64
 	lessons     sync.Map

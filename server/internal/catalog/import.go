@@ -171,7 +171,7 @@ func (s *Service) buildLessonRow(lesson api.Lesson, items []itemRow, sourceHash 
 		StepCount:  lesson.StepCount,
 		PackBytes:  len(pack),
 		Header:     lesson,
-		GzipBody:   compressJSON(body),
+		GzipBody:   compressGzip(body),
 		SourceHash: sourceHash,
 	}, nil
 }

@@ -16,13 +16,13 @@ import (
 // Lesson is a published lesson, ready to send.
 type Lesson struct {
 	Access access.Lesson
-	Body   GzipJSON
+	Body   *Body
 }
 
 // CourseList is the catalog of one study language, ready to send.
 type CourseList struct {
 	Version string
-	Body    GzipJSON
+	Body    *Body
 }
 
 // GetLesson returns apperror.ErrNotFound for an unknown or retired lesson. revision is the content
@@ -40,7 +40,7 @@ func (s *Service) GetLesson(ctx context.Context, revision int64, lessonID string
 		if err != nil {
 			return nil, fmt.Errorf("read lesson: %w", err)
 		}
-		return &Lesson{Access: row.Lesson, Body: row.GzipBody}, nil
+		return &Lesson{Access: row.Lesson, Body: newBody(row.GzipBody)}, nil
 	})
 }
 
@@ -56,7 +56,7 @@ func (s *Service) GetCourseList(ctx context.Context, revision int64, studyLang a
 			return nil, fmt.Errorf("list courses of %s: %w", studyLang, err)
 		}
 		body := encodeJSON(map[string]any{"courses": courses})
-		return &CourseList{Version: computeShortHash(body), Body: compressJSON(body)}, nil
+		return &CourseList{Version: computeShortHash(body), Body: newBody(compressGzip(body))}, nil
 	})
 }
 

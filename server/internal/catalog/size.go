@@ -17,7 +17,12 @@ func CheckLessonSizes(content *seed.Content) seed.ErrorList {
 	for _, course := range content.Courses {
 		for index, lesson := range convertCourse(course, newPlaceholderMediaNames(course)).lessons {
 			deriveLessonFields(&lesson)
-			if size := len(compressJSON(encodeJSON(lesson))); size > maxLessonBytes {
+			body := encodeJSON(lesson)
+			// Apps get Brotli. Its size is below that of gzip, which is much faster to compute.
+			if len(compressGzip(body)) <= maxLessonBytes {
+				continue
+			}
+			if size := len(compressBrotli(body)); size > maxLessonBytes {
 				message := fmt.Sprintf("the lesson compresses to %d bytes; the limit is %d, so shorten its notes or explanations", size, maxLessonBytes)
 				errs = append(errs, seed.Error{File: course.Lessons[index].File, Line: 1, Message: message})
 			}

@@ -26,13 +26,13 @@ func (s *Server) ListCourses(c *gin.Context, params api.ListCoursesParams) {
 		c.Status(http.StatusNotModified)
 		return
 	}
-	respondGzipJSON(c, list.Body)
+	respondPrecompressed(c, list.Body)
 }
 
 // GetLesson handles GET /lessons/{id}.
 func (s *Server) GetLesson(c *gin.Context, id string) {
 	if lesson, ok := s.openLesson(c, id); ok {
-		respondGzipJSON(c, lesson.Body)
+		respondPrecompressed(c, lesson.Body)
 	}
 }
 
@@ -63,17 +63,23 @@ func (s *Server) openLesson(c *gin.Context, id string) (lesson *catalog.Lesson, 
 	return lesson, err == nil
 }
 
-func respondGzipJSON(c *gin.Context, body catalog.GzipJSON) {
-	const contentType = "application/json; charset=utf-8"
-	if strings.Contains(c.GetHeader("Accept-Encoding"), "gzip") {
-		c.Header("Content-Encoding", "gzip")
-		c.Data(http.StatusOK, contentType, body)
-		return
-	}
-	plainBody, err := body.Decompress()
+func respondPrecompressed(c *gin.Context, body *catalog.Body) {
+	coding := selectContentCoding(c.GetHeader("Accept-Encoding"))
+	data, err := body.Encode(coding)
 	if err != nil {
 		abort(c, err)
 		return
 	}
-	c.Data(http.StatusOK, contentType, plainBody)
+	c.Header("Content-Encoding", coding) // Gin omits an empty header.
+	c.Data(http.StatusOK, "application/json; charset=utf-8", data)
+}
+
+// selectContentCoding returns the most compact coding that the client lists, or "" for none.
+func selectContentCoding(acceptEncoding string) string {
+	for _, coding := range []string{"br", "gzip"} {
+		if strings.Contains(acceptEncoding, coding) {
+			return coding
+		}
+	}
+	return ""
 }

@@ -5,10 +5,12 @@ import (
 	"bytes"
 	"crypto/sha256"
 	"fmt"
+	"io"
 	"io/fs"
 	"net/http"
 	"testing"
 
+	"github.com/andybalholm/brotli"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
@@ -95,6 +97,18 @@ func TestGetLesson_CompressesOnlyForAClientThatAcceptsGzip(t *testing.T) {
 
 	assert.Equal(t, "gzip", compressed.Header.Get("Content-Encoding"))
 	assert.Equal(t, "şarap", apptest.Decode[api.Lesson](plain).Items[0].ExplanationTr)
+}
+
+func TestGetLesson_PrefersBrotli(t *testing.T) {
+	t.Parallel()
+	_, client := newBartender(t)
+
+	response := client.WithHeader("Accept-Encoding", "zstd, br, gzip").Get(barLessonPath)
+
+	assert.Equal(t, "br", response.Header.Get("Content-Encoding"))
+	actual, err := io.ReadAll(brotli.NewReader(bytes.NewReader(response.Body)))
+	require.NoError(t, err)
+	assert.Equal(t, client.Get(barLessonPath).Body, actual)
 }
 
 func TestGetLesson_GivesAFreeLearnerThreeLessonsOfTheirOwnCourses(t *testing.T) {
