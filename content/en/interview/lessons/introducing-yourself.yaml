@@ -39,9 +39,9 @@ words:
     text: graduate
     tr: mezun
     en: A person who has finished a school or university.
-    image: fluent-emoji-flat:graduation-cap
+    image: fluent-emoji-flat:student
     note:
-      tr: "Bölüm önüne gelir: a tourism graduate (turizm mezunu)."
+      tr: "Bölümün adı bu kelimenin önüne gelir: a tourism graduate (turizm mezunu)."
       en: Put your subject before it, such as tourism.
   - id: w5
     text: apply for

@@ -195,3 +195,6 @@ exercises:
     answer: I can carry a tray with eight plates
     tr: Sekiz tabaklı bir tepsiyi taşıyabilirim.
     en: Say that you are able to take 8 dishes on one tray.
+    acceptedAnswers:
+      - I can carry eight plates with a tray
+      - with a tray I can carry eight plates

@@ -26,7 +26,6 @@ words:
     text: abroad
     tr: yurt dışında, yurt dışına
     en: In or to another country.
-    image: fluent-emoji-flat:globe-showing-europe-africa
     note:
       tr: "Önüne to ya da in gelmez: work abroad, go abroad."
       en: Do not put to or in before it.
