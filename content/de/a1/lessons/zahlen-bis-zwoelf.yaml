@@ -172,7 +172,7 @@ exercises:
     distractors:
       - eins, neun, drei
       - eins, null, zwei
-      - sieben, null, drei
+      - eins, neun, zwei
     tr: 1 eins, 0 null, 3 drei diye okunur.
     en: 1 is eins, 0 is null and 3 is drei.
   - id: "e6"
@@ -186,7 +186,7 @@ exercises:
     distractors:
       - "553"
       - "841"
-      - "815"
+      - "535"
     tr: '"Handy" sözünden sonra acht (8), eins (1), vier (4) deniyor.'
     en: After "Handy" you hear acht (8), eins (1), vier (4).
   - id: "e7"
