@@ -3,12 +3,4 @@ const appConfig = require("../app.config");
 // Icons, locales and plugins only matter to a native build, and their paths start at the root.
 const { icon, locales, plugins, android, ...sharedConfig } = appConfig;
 
-module.exports = {
-	...sharedConfig,
-	platforms: [...appConfig.platforms, "web"],
-	extra: {
-		...appConfig.extra,
-		apiPort: process.env.PORT ?? "8080",
-		checkoutOutcome: process.env.CHECKOUT_OUTCOME ?? "completed",
-	},
-};
+module.exports = { ...sharedConfig, platforms: [...appConfig.platforms, "web"] };

@@ -7,16 +7,16 @@ import { createBrowserServices } from "./browser/browserServices";
 import { createFakeBilling } from "./fakeBilling";
 import { createFakeGoogleSignIn } from "./fakeGoogleSignIn";
 
-const { hostUri, extra } = Constants.expoConfig;
 // On a phone, localhost is the phone itself. The API runs on the machine that serves the bundle.
-const apiHost = hostUri?.split(":")[0] ?? "localhost";
+const apiHost = Constants.expoConfig.hostUri?.split(":")[0] ?? "localhost";
 const config = readAppConfig();
-const apiUrl = config.apiUrl ?? `http://${apiHost}:${extra.apiPort}`;
+const apiUrl = config.apiUrl ?? `http://${apiHost}:${process.env.EXPO_PUBLIC_API_PORT}`;
+const outcome = process.env.EXPO_PUBLIC_CHECKOUT_OUTCOME ?? "completed";
 const services = createServices({ ...config, apiUrl });
 
 registerApp({
 	...services,
-	createBilling: (api) => createFakeBilling({ api, apiUrl, outcome: extra.checkoutOutcome }),
+	createBilling: (api) => createFakeBilling({ api, apiUrl, outcome }),
 	googleSignIn: createFakeGoogleSignIn("free@example.com"),
 	...(Platform.OS === "web" && createBrowserServices(services)),
 });

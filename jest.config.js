@@ -1,0 +1,33 @@
+// These packages ship ES modules only, so Babel must transform them.
+const TRANSFORMED_PACKAGES = [
+	"(jest-)?react-native",
+	"@react-native",
+	"@react-navigation",
+	"expo",
+	"@expo",
+	"standard-navigation",
+];
+
+function createProject(platform) {
+	return {
+		displayName: platform,
+		preset: `jest-expo/${platform}`,
+		roots: ["components", "constants", "services", "src", "tests/screens", "tests/stores"].map(
+			(name) => `<rootDir>/${name}`,
+		),
+		testMatch: ["**/*.test.{js,jsx}"],
+		testEnvironment: "<rootDir>/tests/support/environment.js",
+		setupFilesAfterEnv: ["<rootDir>/tests/support/setup.js"],
+		transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join("|")})`],
+	};
+}
+
+module.exports = {
+	globalSetup: "<rootDir>/tests/support/buildServer.js",
+	projects: [
+		createProject("ios"),
+		createProject("android"),
+		{ displayName: "content", roots: ["<rootDir>/tests/content"] },
+	],
+	testTimeout: 120_000,
+};

@@ -1,0 +1,68 @@
+import {
+	expectText,
+	launchApp,
+	openProfileLink,
+	pressButton,
+	typeText,
+} from "../support/appDriver";
+import { createExamCandidate, takeExam } from "../support/examSetup";
+import { setUpServer } from "../support/testServer";
+
+const server = setUpServer();
+
+async function launchWithPass(settings) {
+	const { account, device } = await createExamCandidate(server, settings);
+	const { certificate } = await takeExam(server, account, 30);
+	launchApp(device);
+	await openProfileLink("Certificates");
+	await pressButton(/^English · Level A1/);
+	return { account, device, certificate };
+}
+
+async function saveName(name) {
+	await typeText("Full name", name);
+	await pressButton("Save");
+}
+
+it("issues the certificate of an earlier pass once a name is given", async () => {
+	const { account } = await launchWithPass({ certificateName: undefined });
+	await saveName("  A & B <C> ");
+	await expectText("A & B <C>");
+	const { certificates } = await account.request("GET", "/certificates");
+	expect(certificates).toMatchObject([{ nameOnCertificate: "A & B <C>" }]);
+});
+
+it("refuses a name of one character", async () => {
+	await launchWithPass({ certificateName: undefined });
+	await saveName("A");
+	await expectText("Use 2 to 60 characters.");
+});
+
+it("asks for a connection to issue a certificate", async () => {
+	const { device } = await launchWithPass({ certificateName: undefined });
+	device.setConnected(false);
+	await saveName("Deniz Kaya");
+	await expectText("Connect to continue.");
+});
+
+it("shares the verification link", async () => {
+	const { device, certificate } = await launchWithPass();
+	await pressButton("Share link");
+	expect(device.services.links.shareText).toHaveBeenCalledWith(
+		expect.stringContaining(certificate.verificationUrl),
+	);
+});
+
+it("sends Premium to the Paywall for a PDF", async () => {
+	await launchWithPass();
+	await pressButton("Export PDF with Gold");
+	await expectText("Get Gold for 6 months");
+});
+
+it("exports a PDF for Gold, with the name as text", async () => {
+	const { device } = await launchWithPass({ tier: "gold", certificateName: "A & B <C>" });
+	await pressButton("Export PDF");
+	expect(device.services.pdf.share.mock.calls).toMatchObject([
+		[{ html: expect.stringContaining(">A &amp; B &lt;C&gt;</p>") }],
+	]);
+});

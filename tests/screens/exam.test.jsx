@@ -1,0 +1,127 @@
+import { screen, waitFor } from "@testing-library/react-native";
+import { NO_ANSWER } from "../../src/domain/assessments";
+import { DAY_MS, HOUR_MS } from "../../src/domain/dates";
+import {
+	answerQuestions,
+	chooseOption,
+	expectText,
+	launchApp,
+	openCourse,
+	pressButton,
+	restartApp,
+	runInBackground,
+} from "../support/appDriver";
+import { createExamCandidate, takeExam } from "../support/examSetup";
+import { setUpServer } from "../support/testServer";
+
+const server = setUpServer();
+const MINUTE_MS = 60_000;
+
+async function openExamIntroduction() {
+	await openCourse("A1, current level");
+	await pressButton(/^A1 exam/);
+}
+
+async function startExam() {
+	const learner = await createExamCandidate(server);
+	launchApp(learner.device);
+	await openExamIntroduction();
+	await pressButton("Start");
+	await screen.findByText("1/30");
+	return learner;
+}
+
+it("issues a verifiable certificate for 23 of 30 correct answers", async () => {
+	await startExam();
+	await answerQuestions({ questionCount: 30, correctCount: 23 });
+	await pressButton("Submit answers");
+	await pressButton("View certificate");
+
+	const code = (await screen.findByText(/^[A-Z2-9]{10}$/)).props.children;
+	const page = await server.getVerificationPage(code);
+	expect(page).toContain("Çağrı İşıköz");
+	expect(page).toContain("A1");
+});
+
+it("shows Premium a 24-hour wait after a score of 60%", async () => {
+	await startExam();
+	await answerQuestions({ questionCount: 30, correctCount: 18 });
+	await pressButton("Submit answers");
+	await expectText("60%");
+	await pressButton("Close");
+	await pressButton(/^A1 exam/);
+
+	await expectText(/You can try again in (24:00:00|23:59:\d\d)/);
+	expect(screen.queryByRole("button", { name: "Start" })).toBeNull();
+});
+
+it("lets Gold retry at once", async () => {
+	const { account, device } = await createExamCandidate(server, { tier: "gold" });
+	await takeExam(server, account, 18);
+	launchApp(device);
+	await openExamIntroduction();
+	await pressButton("Start");
+	await expectText("1/30");
+});
+
+it("lets a learner whose plan has ended sit the current level's exam", async () => {
+	const { device } = await createExamCandidate(server);
+	await server.advanceClock(40 * DAY_MS);
+	launchApp(device);
+	await openExamIntroduction();
+	await pressButton("Start");
+	await expectText("1/30");
+});
+
+it("leaves 10 minutes after 30 minutes have passed and the clock was set back", async () => {
+	const { device } = await startExam();
+	device.setConnected(false);
+	await runInBackground(device, async () => {
+		await server.advanceClock(30 * MINUTE_MS);
+		device.clockErrorMs = -HOUR_MS;
+	});
+	await expectText(/^(10:0\d|09:[45]\d)$/);
+});
+
+it("keeps the attempt open when the clock is set forward", async () => {
+	const { device } = await startExam();
+	await runInBackground(device, () => Object.assign(device, { clockErrorMs: HOUR_MS }));
+	await expectText(/^39:\d\d$/);
+});
+
+it("scores the saved answers when the time runs out", async () => {
+	const { account } = await startExam();
+	await chooseOption("correct option");
+	const [{ id }] = (await account.request("GET", "/exams?studyLang=en")).attempts;
+	await waitFor(async () =>
+		expect((await account.request("GET", `/exams/${id}`)).answers[0]).not.toBe(NO_ANSWER),
+	);
+
+	await server.advanceClock(41 * MINUTE_MS);
+	await expectText("1 of 30 correct");
+});
+
+it("counts an answer that was given offline before a restart", async () => {
+	const { device } = await startExam();
+	device.setConnected(false);
+	await chooseOption("correct option");
+	await expectText(/You are offline/);
+
+	restartApp(device);
+	device.setConnected(true);
+	await openExamIntroduction();
+	await pressButton("Resume");
+	await pressButton("All questions");
+	await pressButton("Submit answers");
+	await expectText("1 of 30 correct");
+});
+
+it("asks for a connection when offline", async () => {
+	const { device } = await createExamCandidate(server);
+	launchApp(device);
+	await screen.findByLabelText("2,000 points");
+	await openCourse("A1, current level");
+	device.setConnected(false);
+	await pressButton(/^A1 exam/);
+	await expectText("Connect to continue.");
+});

@@ -1,0 +1,74 @@
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { createBilling } from "../../services/billing";
+import { chooseOption, expectLabel, expectText, launchApp, openCourse, openProfileLink, pressButton } from "../support/appDriver";
+import { createLearner } from "../support/fakeDevice";
+import { setUpServer } from "../support/testServer";
+
+const server = setUpServer();
+
+async function buyPremium(device) {
+	launchApp(device);
+	await openCourse("C2, locked");
+	await chooseOption(/^3 months/);
+	// pressButton would wait for the checkout to end.
+	fireEvent.press(screen.getByRole("button", { name: "Get Premium for 3 months" }));
+}
+
+function installRealBilling({ services }) {
+	services.createBilling = (api) => createBilling({ api, webSheet: services.webSheet });
+}
+
+it("unlocks every position and level after a 3-month Premium checkout", async () => {
+	await buyPremium((await createLearner(server)).device);
+	await screen.findByLabelText("C2, open", {}, { timeout: 10_000 });
+	expect(screen.queryAllByLabelText(/locked/)).toEqual([]);
+});
+
+it.each([
+	["canceled", "Checkout was cancelled."],
+	["failed", /The payment did not go through/],
+])("returns to the Paywall unchanged when the checkout is %s", async (outcome, expectedText) => {
+	const { account, device } = await createLearner(server);
+	device.checkoutOutcome = outcome;
+	await buyPremium(device);
+	await expectText(expectedText);
+	await expectText("Get Premium for 3 months");
+	expect((await account.request("GET", "/billing/entitlement")).tier).toBe("free");
+});
+
+it("unlocks through the real Billing when the web sheet reaches the return link", async () => {
+	const { device } = await createLearner(server);
+	installRealBilling(device);
+	await buyPremium(device);
+	await screen.findByText("Payment");
+
+	const { source, onShouldStartLoadWithRequest } = screen.UNSAFE_getByType("WebView").props;
+	const url = await server.payOnProviderPage(source.uri);
+	await act(async () => onShouldStartLoadWithRequest({ url }));
+	await expectLabel("C2, open");
+});
+
+it("treats closing the web sheet as a cancelled checkout", async () => {
+	const { device } = await createLearner(server);
+	installRealBilling(device);
+	await buyPremium(device);
+	await pressButton("Cancel payment");
+	await expectText("Checkout was cancelled.");
+});
+
+it("confirms the account's plan on restore", async () => {
+	launchApp((await createLearner(server, { tier: "gold" })).device);
+	await openProfileLink("Manage subscription");
+	await pressButton("Restore purchases");
+	await expectText("Your plan is active.");
+	await expectText(/^Active until/);
+});
+
+it("asks for a connection when offline", async () => {
+	const { device } = await createLearner(server);
+	device.setConnected(false);
+	launchApp(device);
+	await openProfileLink("Manage subscription");
+	await pressButton("See plans");
+	await expectText("Connect to continue.");
+});

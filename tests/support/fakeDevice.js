@@ -1,0 +1,107 @@
+import { createHash, randomUUID } from "node:crypto";
+import { fn as createMock } from "jest-mock";
+import { createFakeBilling } from "../../dev/fakeBilling";
+import { createFakeFiles } from "../../dev/fakeFiles";
+import { createFakeReminders } from "../../dev/fakeReminders";
+import { createApi } from "../../services/api/createApi";
+import { createWebSheet } from "../../services/webSheet";
+import { createFakeKeyValue } from "./fakeKeyValue";
+import { refuseConnection } from "./transports";
+
+/** Creates a `subscribe` service whose `emit` calls the listeners. */
+function createEmitter(initialValue) {
+	const listeners = new Set();
+	let lastValue = initialValue;
+	return {
+		subscribe(listener) {
+			listeners.add(listener);
+			if (initialValue !== undefined) listener(lastValue);
+			return () => listeners.delete(listener);
+		},
+		emit(value) {
+			lastValue = value;
+			listeners.forEach((listener) => listener(value));
+		},
+	};
+}
+
+/**
+ * Creates a phone whose storage outlives the app. It makes real requests to `server`, through
+ * `device.transport`, and shares the server's clock.
+ */
+export function createFakeDevice(server, session = null) {
+	const links = {
+		...createEmitter(),
+		openUrl: createMock(),
+		openSystemSettings: createMock(),
+		shareText: createMock(),
+	};
+	const network = createEmitter(true);
+	const getWallMs = () => server.getNow().getTime() + device.clockErrorMs;
+
+	function sendRequest(request) {
+		device.requestedPaths.push(new URL(request.url).pathname);
+		return device.transport(request);
+	}
+
+	const device = {
+		session,
+		transport: fetch,
+		requestedPaths: [],
+		clockErrorMs: 0,
+		checkoutOutcome: "completed",
+		fileContents: new Map(),
+		recorder: {
+			requestPermission: createMock(async () => true),
+			start: createMock(),
+			stop: async () => "file:///recording.m4a",
+		},
+
+		setConnected(isConnected) {
+			device.transport = isConnected ? fetch : refuseConnection;
+			network.emit(isConnected);
+		},
+	};
+
+	device.services = {
+		appVersion: "1.0.0",
+		deviceLanguage: "en",
+		createApi: (options) => createApi({ ...options, baseUrl: server.url, fetch: sendRequest }),
+		createBilling: (api) =>
+			createFakeBilling({ api, apiUrl: server.url, outcome: device.checkoutOutcome }),
+		audio: { play: createMock(), stop: createMock() },
+		clock: {
+			now: () => new Date(getWallMs()),
+			takeReading: () => ({ wallMs: getWallMs(), monotonicMs: server.getNow().getTime() }),
+		},
+		credentials: {
+			read: async () => device.session,
+			write: async (newSession) => Object.assign(device, { session: newSession }),
+			remove: async () => Object.assign(device, { session: null }),
+		},
+		crypto: {
+			createUuid: randomUUID,
+			computeSha256: async (bytes) => createHash("sha256").update(bytes).digest("hex"),
+		},
+		files: createFakeFiles(device.fileContents),
+		foreground: createEmitter(),
+		googleSignIn: { isAvailable: false },
+		haptics: { signalAnswer: createMock() },
+		keyValue: createFakeKeyValue(),
+		links,
+		network,
+		pdf: { getFontUrl: async () => "font.ttf", share: createMock() },
+		reminders: createFakeReminders(),
+		speech: { listLanguages: async () => [], speak: createMock(), stop: createMock() },
+		useRecorder: () => device.recorder,
+		webSheet: createWebSheet(links),
+	};
+	return device;
+}
+
+/** Creates an onboarded account with `settings` and an optional `tier`, and a phone signed in to it. */
+export async function createLearner(server, { tier, ...settings } = {}) {
+	const account = await server.createAccount(settings);
+	if (tier) await account.grantPlan(tier);
+	return { account, device: createFakeDevice(server, await account.createSession()) };
+}

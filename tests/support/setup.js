@@ -1,0 +1,18 @@
+import { configure } from "@testing-library/react-native";
+import { WebSocket } from "ws";
+
+jest.mock("react-native-worklets", () => jest.requireActual("react-native-worklets/src/mock"));
+jest.mock(
+	"react-native-safe-area-context",
+	() => jest.requireActual("react-native-safe-area-context/jest/mock").default,
+);
+jest.mock("react-native-webview", () => ({ WebView: "WebView" }));
+
+Object.assign(global, global.nodeFetchGlobals, { WebSocket });
+configure({ asyncUtilTimeout: 15_000 });
+
+beforeEach(() => {
+	global.setTimeZone("UTC");
+	// Replies of the real server arrive at any time, so no act() scope can contain every update.
+	global.IS_REACT_ACT_ENVIRONMENT = false;
+});

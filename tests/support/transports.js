@@ -1,0 +1,34 @@
+// A transport stands between a fake device and the server, in the place of `fetch`.
+
+export async function refuseConnection() {
+	throw new TypeError("Network request failed");
+}
+
+export async function loseResponse(request) {
+	await (await fetch(request)).arrayBuffer();
+	return refuseConnection();
+}
+
+export async function duplicateRequest(request) {
+	await (await fetch(request.clone())).arrayBuffer();
+	return fetch(request);
+}
+
+export async function replyWithPortalPage() {
+	return new Response("<html>Buy Wi-Fi</html>", { headers: { "Content-Type": "text/html" } });
+}
+
+export async function replyWithRedirect() {
+	return new Response(null, { status: 302, headers: { Location: "/portal" } });
+}
+
+export function neverReply(request) {
+	return new Promise((resolve, reject) =>
+		request.signal.addEventListener("abort", () => reject(request.signal.reason)),
+	);
+}
+
+/** Sends the requests whose URL contains `urlPart` through `transport`, and the others as usual. */
+export function routeRequests(urlPart, transport) {
+	return (request) => (request.url.includes(urlPart) ? transport(request) : fetch(request));
+}
