@@ -43,7 +43,7 @@ words:
     image: illustrations:human-back
     note:
       tr: Yükü kaldırırken dizlerinizi bükün, sırtınızı düz tutun.
-      en: Bend your knees and keep it straight when you lift.
+      en: Bend your knees and keep your back straight when you lift.
   - id: w5
     text: der Gästewechsel
     plural: die Gästewechsel
@@ -58,14 +58,14 @@ words:
     tr: taşımak
     en: to carry
     note:
-      tr: "Du ve er ile a, ä olur: du trägst."
-      en: "The a becomes ä with du and er: du trägst."
+      tr: '"Du" ve "er/sie" ile kökteki a, ä olur: du trägst.'
+      en: 'With "du" and "er/sie", "a" becomes "ä": du trägst.'
   - id: w7
     text: schwer
     tr: ağır
     en: heavy
     note:
-      tr: '"Zor" anlamına da gelir. Zıttı "leicht"tir.'
+      tr: '"Zor" anlamına da gelir. Zıddı "leicht"tır.'
       en: It also means difficult. The opposite is "leicht".
   - id: w8
     text: zu zweit
