@@ -1,18 +1,18 @@
 questions:
   - id: q1
     skill: listening
-    audioText: I heard my alarm and caught the usual bus, but there were so many cars on the road that the trip took an hour.
+    audioText: Sorry! There were so many cars on the road that the trip took an hour. I heard my alarm and caught the usual bus.
     prompt: Why was the speaker late this morning?
     answer: There was a lot of traffic.
     distractors:
       - The alarm clock didn't ring.
       - The bus left early.
       - The car didn't start.
-    tr: Saat çalmış, otobüse de yetişmiş; ama yol arabalarla doluymuş.
+    tr: Alarmı duymuş, otobüse de yetişmiş ama yol arabalarla doluymuş.
     en: The speaker woke up and caught the bus, but the road was full of cars.
   - id: q2
     skill: listening
-    audioText: That bicycle isn't mine, and my son keeps his on the balcony. It belongs to the woman who lives in the next apartment.
+    audioText: That bicycle belongs to the woman who lives in the next apartment. Mine is in the garage, and my son keeps his on the balcony.
     prompt: Who does the bicycle belong to?
     answer: a neighbor
     distractors:
@@ -23,7 +23,7 @@ questions:
     en: It belongs to the woman in the next apartment, so she is a neighbor.
   - id: q3
     skill: listening
-    audioText: Leo cut the bread and opened the jam with no problem. Then, while he was washing a glass, it broke and cut his finger.
+    audioText: Leo hurt his finger while he was washing a glass. So I had to cut the bread and open the jar of jam for him.
     prompt: What was Leo doing when he hurt himself?
     answer: washing a glass
     distractors:
@@ -34,7 +34,7 @@ questions:
     en: '"While he was washing" tells you what was happening at that moment.'
   - id: q4
     skill: listening
-    audioText: We have a few eggs and a little oil, and that's enough. There's a lot of garlic, too. But there isn't much flour left.
+    audioText: We have a few eggs and a little oil, and that's enough. There isn't much flour left, but there's a lot of garlic.
     prompt: What does the cook need to buy?
     answer: flour
     distractors:
@@ -100,26 +100,26 @@ questions:
     en: The fog and the sun come in the morning. A storm will probably come after lunch.
   - id: q10
     skill: listening
-    audioText: I'm sorry, sir. The mirror and the lamp will have to wait until tomorrow, but I'll send someone for the toilet right away.
+    audioText: I'll send someone to fix the lamp right away, sir. I'm afraid the mirror and the television will have to wait until tomorrow.
     prompt: What will the hotel fix today?
-    answer: the toilet
+    answer: the lamp
     distractors:
       - the mirror
-      - the lamp
+      - the door
       - the television
-    tr: Tuvalet için hemen ("right away") biri gelecek; ayna ve lamba yarına kalıyor.
-    en: Someone will come for the toilet right away. The mirror and the lamp must wait.
+    tr: Lamba için hemen ("right away") biri gelecek; ayna ve televizyon yarına kalıyor.
+    en: "\"Right away\" means now, so the lamp is today's job. The mirror and the television must wait."
   - id: q11
     skill: listening
-    audioText: You have to be here by seven, even on Sundays. Everyone wears a uniform, but you don't have to put on a tie.
+    audioText: You have to be here by seven, but you don't have to work on Sundays. Everyone must wear a uniform and a tie.
     prompt: What is not necessary in this job?
-    answer: wearing a tie
+    answer: working on Sundays
     distractors:
       - wearing a uniform
       - arriving by seven
-      - working Sundays
-    tr: "\"Don't have to\" zorunlu olmayan şeyi gösterir: kravat."
-    en: "\"Don't have to\" shows what is not necessary: the tie."
+      - wearing a tie
+    tr: "\"Don't have to\" zorunlu olmayan şeyi gösterir: pazar günleri çalışmak. \"Have to\" ve \"must\" ise zorunluluk bildirir."
+    en: "\"Don't have to\" shows what is not necessary: Sunday work. \"Have to\" and \"must\" give the rules."
   - id: q12
     skill: listening
     audioText: Take one pill in the morning and another at night. You shouldn't take them on an empty stomach, so eat something first.
@@ -163,7 +163,7 @@ questions:
       - chef
       - lawyer
     tr: '"Learn to fly planes" pilot olmak istediğini gösterir.'
-    en: She has decided to learn to fly planes.
+    en: She has decided to learn to fly planes, and that is a pilot's job. Being a lawyer was her parents' idea.
   - id: q16
     skill: listening
     audioText: I've been on two cruises, and I've ridden an elephant. I saw camels in the desert once, but I was too afraid to get on one.
@@ -200,18 +200,18 @@ questions:
   - id: q19
     skill: listening
     audioText: I've lived in this city for eight years. I worked in a factory for five, and then I started at this office three years ago.
-    prompt: How long has the speaker had the present job?
+    prompt: How long has the speaker worked at this office?
     answer: for three years
     distractors:
       - for eight years
       - for five years
       - for thirteen years
     tr: Şimdiki ofiste üç yıl önce başlamış; sekiz yıl şehirde yaşadığı süredir.
-    en: The speaker started at this office three years ago.
+    en: '"Started three years ago" means "for three years". Eight years is his time in the city.'
   - id: q20
     skill: listening
     audioText: I bought my son a wooden toy. My daughter already has a lot of rings, so I got her a necklace. It's made of silver.
-    prompt: What did the speaker buy for the daughter?
+    prompt: What did the speaker buy for his daughter?
     answer: a silver necklace
     distractors:
       - a wooden necklace
@@ -258,7 +258,7 @@ questions:
     prompt: What does the manager want Omar to improve?
     answer: the way he speaks
     distractors:
-      - the way he carries trays
+      - the way he walks
       - his speed
       - his uniform
     tr: 'Yönetici yalnızca daha anlaşılır konuşmasını istiyor: "more clearly".'
@@ -325,7 +325,7 @@ questions:
     answer: The food was better than the service.
     distractors:
       - The service was better than the food.
-      - The dessert was the worst part of the meal.
+      - The dessert was the worst part.
       - The prices were too high.
     tr: Yemekleri beğenmiş, ama çok beklemiş ve garson kibar değilmiş.
     en: The writer liked the food but waited a long time, and the waiter wasn't polite.
@@ -357,9 +357,9 @@ questions:
     prompt: Pia bought boots ten days ago and has lost the receipt. She hasn't worn them. What can she do?
     answer: exchange them for another pair
     distractors:
-      - get all of her money back in cash
+      - get all of her money back
       - get half of her money back
-      - nothing, because it is too late
+      - nothing, because it's too late
     tr: Fiş olmadan para iadesi yok, ama 30 gün içinde değişim yapılabiliyor.
     en: Without a receipt she can't get money back, but she can exchange them within 30 days.
   - id: q34
@@ -379,7 +379,7 @@ questions:
     prompt: Who has to take a test before the course?
     answer: people who have studied English before
     distractors:
-      - people who have never studied any English
+      - people who have never studied English
       - people who don't have a dictionary
       - all new students
     tr: Yeni başlayanlar doğrudan birinci seviyeye girer; diğer herkes önce sınava girer.
@@ -404,17 +404,17 @@ questions:
       - knowing
       - am know
     tr: Know bir durum fiilidir; şu an için de -ing almaz.
-    en: Know is a state verb, so it has no continuous form here.
+    en: '"Know" describes a state, not an action, so it has no -ing form here.'
   - id: q38
     skill: grammar
     prompt: Our towels are blue. The green ones are ___.
     answer: theirs
     distractors:
       - their
-      - there is
+      - there's
       - they
     tr: Arkasından isim gelmediği için theirs (onlarınki) gerekir.
-    en: With no noun after it, use the possessive pronoun theirs.
+    en: 'There is no noun after the gap, so use "theirs". "Their" needs a noun: their towels.'
   - id: q39
     skill: grammar
     prompt: The last bus didn't come, ___ we had to walk home.
@@ -423,8 +423,8 @@ questions:
       - because of
       - if
       - that
-    tr: Sonuç so ile bağlanır.
-    en: So introduces a result.
+    tr: Sonuç "so" (bu yüzden) ile bağlanır. "Because of" ise neden bildirir ve ardından isim gelir.
+    en: '"So" introduces a result. "Because of" gives a reason and needs a noun.'
   - id: q40
     skill: grammar
     prompt: Where ___ your grandparents born?
@@ -434,7 +434,7 @@ questions:
       - was
       - have
     tr: Doğum için was/were born kullanılır; özne çoğuldur.
-    en: Use was or were with born. The subject is plural.
+    en: Use "was" or "were" with "born". "Grandparents" is plural, so it takes "were".
   - id: q41
     skill: grammar
     prompt: We ___ dinner when the lights suddenly went out.
@@ -444,10 +444,10 @@ questions:
       - have had
       - was having
     tr: Geçmişte süren iş was/were + -ing ile anlatılır; we ile were kullanılır.
-    en: Use were with -ing for an action in progress in the past.
+    en: Use "was" or "were" + -ing for an action in progress in the past. "We" takes "were".
   - id: q42
     skill: grammar
-    prompt: This tea needs ___ honey. Just half a spoon, please.
+    prompt: This tea needs ___ honey. Just half a teaspoon, please.
     answer: a little
     distractors:
       - a few
@@ -464,7 +464,7 @@ questions:
       - more bad
       - bad
     tr: "Bad düzensizdir: bad, worse, the worst."
-    en: The comparative of bad is worse.
+    en: '"Than" needs a comparative, and "bad" is irregular: bad, worse, the worst.'
   - id: q44
     skill: grammar
     prompt: August is ___ month of the year on this island.
@@ -484,7 +484,7 @@ questions:
       - too much old
       - as old
     tr: Enough sıfattan sonra gelir.
-    en: Enough comes after the adjective.
+    en: '"Enough" comes after an adjective: old enough.'
   - id: q46
     skill: grammar
     prompt: How about ___ a boat on the river this afternoon?
@@ -504,7 +504,7 @@ questions:
       - I'll closing
       - I closing
     tr: O anda verilen karar ve teklif will + yalın fiille söylenir.
-    en: Use will and the base form for an offer that you decide on now.
+    en: Use "will" + the base form for an offer that you decide to make now.
   - id: q48
     skill: grammar
     prompt: There was no elevator, so yesterday we ___ carry the boxes upstairs.
@@ -514,17 +514,17 @@ questions:
       - have to
       - must to
     tr: Geçmişteki zorunluluk had to ile anlatılır.
-    en: The past of have to and must is had to.
+    en: For something that was necessary in the past, use "had to". "Must" has no past form.
   - id: q49
     skill: grammar
     prompt: You ___ swim here. It's very dangerous, and it's against the rules.
     answer: must not
     distractors:
       - don't must
-      - haven't to
+      - don't have to
       - must not to
-    tr: Yasak must not + yalın fiille anlatılır.
-    en: Must not and the base form say that something is forbidden.
+    tr: Yasak "must not" + yalın fiille anlatılır. "Don't have to" yalnızca "gerek yok" demektir.
+    en: "\"Must not\" + the base form means that something is forbidden. \"Don't have to\" only means that it isn't necessary."
   - id: q50
     skill: grammar
     prompt: You have a fever. I think you should ___ in bed.
@@ -534,7 +534,7 @@ questions:
       - staying
       - stayed
     tr: Should'dan sonra fiil yalın hâlde gelir.
-    en: Should is followed by the base form.
+    en: '"Should" is followed by the base form, without "to".'
   - id: q51
     skill: grammar
     prompt: My roommate is very good at ___ people's names.
@@ -543,7 +543,7 @@ questions:
       - remember
       - to remember
       - remembers
-    tr: At edatından sonra fiil -ing alır.
+    tr: '"Good at" kalıbından sonra fiil -ing alır.'
     en: After "good at", use the -ing form.
   - id: q52
     skill: grammar
@@ -554,7 +554,7 @@ questions:
       - open
       - for opening
     tr: Decide'dan sonra to + fiil gelir.
-    en: Decide is followed by to and the verb.
+    en: '"Decide" is followed by "to" + the verb, not by the -ing form.'
   - id: q53
     skill: grammar
     prompt: Has your brother ever ___ in a helicopter?
@@ -574,7 +574,7 @@ questions:
       - ago
       - never
     tr: Olumsuz cümlenin sonunda "henüz" anlamını yet verir.
-    en: Yet goes at the end of a negative present perfect sentence.
+    en: '"Yet" means "until now" and usually goes at the end of a negative sentence.'
   - id: q55
     skill: grammar
     prompt: Somebody ___ my bicycle last Saturday.
@@ -593,8 +593,8 @@ questions:
       - for
       - from
       - during
-    tr: Başlangıç noktası since ile verilir.
-    en: Since gives the time when something started.
+    tr: Başlangıç noktası "since" ile, süre ise "for" ile verilir.
+    en: '"Since" gives the time when something started. "For" gives a length of time.'
   - id: q57
     skill: grammar
     prompt: I went to the bank ___ some dollars.
@@ -604,7 +604,7 @@ questions:
       - for to get
       - get
     tr: Amaç to + fiil ile anlatılır.
-    en: Use to and the verb to say why you do something.
+    en: Use "to" + the verb to say why you do something. Do not add "for".
   - id: q58
     skill: grammar
     prompt: The sofa isn't as comfortable ___ my bed.
@@ -621,10 +621,10 @@ questions:
     answer: don't leave
     distractors:
       - won't leaving
-      - didn't left
+      - didn't leave
       - not leave
     tr: Gelecekle ilgili koşulda if'ten sonra geniş zaman gelir.
-    en: In the first conditional, if takes the present simple.
+    en: For a real future condition, use the present simple after "if".
   - id: q60
     skill: grammar
     prompt: My father ___ have a beard, but now he doesn't.
@@ -634,7 +634,7 @@ questions:
       - was used to
       - use to
     tr: Artık sürmeyen geçmiş durum used to ile anlatılır.
-    en: Used to describes something that was true in the past but isn't now.
+    en: "\"Used to\" describes something that was true in the past but isn't now."
   - id: q61
     skill: grammar
     prompt: Do you know anyone ___ can fix a washing machine?
@@ -644,7 +644,7 @@ questions:
       - he
       - what
     tr: Kişiyi tanımlayan yan cümle who ile başlar.
-    en: Use who to say which person you mean.
+    en: Use "who" for people. "Which" is for things.
   - id: q62
     skill: grammar
     prompt: A lot of tea ___ near the Black Sea.
@@ -654,7 +654,7 @@ questions:
       - are grown
       - grown
     tr: Edilgen yapı is + üçüncü hâldir; tea sayılamadığı için is kullanılır.
-    en: The passive is "is" and the past participle. Tea is uncountable.
+    en: The passive is a form of "be" + the past participle. "Tea" is uncountable, so it takes "is".
   - id: q63
     skill: grammar
     prompt: The boss wants ___ early tomorrow.
@@ -673,8 +673,8 @@ questions:
       - will arrive
       - arrived
       - arriving
-    tr: When'den sonra gelecek için geniş zaman kullanılır.
-    en: After when, use the present simple for the future.
+    tr: Zaman bildiren "when" yan cümlesinde gelecek için "will" değil, geniş zaman kullanılır.
+    en: After "when" in a time clause, use the present simple for the future, not "will".
   - id: q65
     skill: grammar
     prompt: The radio is too loud. Please turn ___.
@@ -684,7 +684,7 @@ questions:
       - it of
       - off them
     tr: "Zamir, fiil ile off arasına girer: turn it off."
-    en: A pronoun goes between the verb and off.
+    en: A pronoun such as "it" goes between the verb and "off".
   - id: q66
     skill: grammar
     prompt: The speech was so ___ that I fell asleep.
@@ -710,9 +710,9 @@ questions:
     prompt: There's only one pizza for the three of us, so we'll have to ___ it.
     answer: share
     distractors:
-      - belong
-      - invite
-      - agree
+      - borrow
+      - join
+      - spend
     tr: Share paylaşmak demektir.
     en: To share is to give each person a part.
   - id: q69
@@ -744,15 +744,15 @@ questions:
       - pack
       - fit
     tr: Weigh "ağırlığında olmak" demektir.
-    en: Weigh tells you how heavy something is.
+    en: Use "weigh" to ask or say how heavy something is.
   - id: q72
     skill: vocabulary
     prompt: Our train is late. There is a ___ of forty minutes.
     answer: delay
     distractors:
-      - speed
+      - late
       - degree
-      - gate
+      - speed
     tr: Delay gecikme, rötar demektir.
     en: A delay is the time that you wait when something is late.
   - id: q73
@@ -770,9 +770,9 @@ questions:
     prompt: I can't see the road because the ___ is so thick this morning.
     answer: fog
     distractors:
-      - wave
+      - wind
       - temperature
-      - path
+      - sun
     tr: Fog sis demektir.
     en: Fog is low cloud that makes it hard to see.
   - id: q75
@@ -790,9 +790,9 @@ questions:
     prompt: You can get this medicine at the ___ on the corner.
     answer: pharmacy
     distractors:
-      - playground
-      - fountain
-      - statue
+      - bakery
+      - library
+      - farm
     tr: Pharmacy eczane demektir.
     en: A pharmacy is a store that sells medicine.
   - id: q77
@@ -810,11 +810,11 @@ questions:
     prompt: I've never left my own country, but I'd love to work ___.
     answer: abroad
     distractors:
-      - upstairs
+      - foreign
       - local
-      - twice
-    tr: Abroad "yurt dışında" demektir.
-    en: Abroad means in another country.
+      - stranger
+    tr: '"Abroad" yurt dışında demektir. "Foreign" (yabancı) ise sıfattır ve bir isimle kullanılır.'
+    en: '"Abroad" means in another country. "Foreign" is an adjective: a foreign country.'
   - id: q79
     skill: vocabulary
     prompt: Stop that man! He's a ___! He took my handbag!
@@ -840,8 +840,8 @@ questions:
     prompt: This warm sweater is made of ___ from our own sheep.
     answer: wool
     distractors:
-      - silver
-      - metal
+      - cotton
+      - silk
       - wood
     tr: Wool yün demektir; wood (tahta) ile karıştırmayın.
     en: Wool is the soft hair of sheep.
@@ -852,7 +852,7 @@ questions:
     distractors:
       - tight
       - lost
-      - crowded
+      - lose
     tr: Loose bol, tight dar demektir.
     en: Loose clothes are too big for you.
   - id: q83
@@ -861,8 +861,8 @@ questions:
     answer: plug in
     distractors:
       - download
-      - grow up
-      - sign
+      - fill in
+      - turn off
     tr: Plug in fişe takmak demektir.
     en: To plug in is to connect something to electricity.
   - id: q84
@@ -891,7 +891,7 @@ questions:
     answer: mistake
     distractors:
       - wrong
-      - accident
+      - "false"
       - surprise
     tr: Hata yapmak "make a mistake" kalıbıyla söylenir.
     en: To make a mistake is to do or say something wrong.
@@ -901,8 +901,8 @@ questions:
     answer: ladder
     distractors:
       - hammer
-      - bucket
-      - tray
+      - letter
+      - floor
     tr: Ladder taşınabilir merdivendir.
     en: A ladder has steps and helps you reach high places.
   - id: q88
@@ -931,7 +931,7 @@ questions:
     answer: save
     distractors:
       - miss
-      - hurry
-      - follow
+      - spend
+      - lose
     tr: Save para biriktirmek demektir.
     en: To save money is to keep it for later.
