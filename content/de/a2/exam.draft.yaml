@@ -8,15 +8,15 @@ questions:
       - Sie sind Boot gefahren.
       - Sie haben gegrillt.
       - Sie sind geschwommen.
-    tr: Tekne kalmamış, su da soğukmuş; bu yüzden ormanda yürümüşler.
-    en: No boat was free and the water was cold, so they walked through the forest.
+    tr: Kiralık tekne kalmamış, hava da yüzmek için fazla soğukmuş; bu yüzden ormanda yürüyüş yapmışlar.
+    en: No boat was left and it was too cold for swimming, so they walked through the forest.
   - id: q2
     skill: listening
     audioText: Tut mir leid, Chef. Ich bin pünktlich aufgestanden und habe die Straßenbahn auch bekommen. Aber dann bin ich eingeschlafen und erst an der letzten Haltestelle ausgestiegen.
     prompt: Warum kommt die Person zu spät zur Arbeit?
     answer: Sie ist zu weit gefahren.
     distractors:
-      - Sie ist zu spät aufgewacht.
+      - Sie ist zu spät aufgestanden.
       - Sie hat die Bahn verpasst.
       - Die Bahn war kaputt.
     tr: Tramvayda uyuyakalmış ve ancak son durakta inmiş.
@@ -41,7 +41,7 @@ questions:
       - eine kleinere Jacke
       - einen größeren Pullover
       - einen kleineren Pullover
-    tr: Kazak olmuş, ama ceket dar (eng) geliyor.
+    tr: Kazağın bedeni uygun, ama ceket dar (eng) geliyor; yani daha büyük bir ceket gerekiyor.
     en: The sweater fits, but the jacket is too tight (eng).
   - id: q5
     skill: listening
@@ -78,14 +78,14 @@ questions:
     en: The nine o'clock train is twenty minutes late and leaves from track seven.
   - id: q8
     skill: listening
-    audioText: So streng waren meine Eltern nicht. Ich durfte allein auf den Spielplatz, auf Bäume klettern und auch Bonbons essen. Nur abends fernsehen durfte ich nie.
+    audioText: Abends durfte ich nie fernsehen. Sonst waren meine Eltern nicht so streng. Ich durfte allein auf den Spielplatz, auf Bäume klettern und auch Bonbons essen.
     prompt: Was war für die Person als Kind verboten?
     answer: abends fernsehen
     distractors:
       - auf Bäume klettern
       - Bonbons essen
       - allein draußen spielen
-    tr: '"Durfte ich nie" hiç izni olmadığını gösterir; söz konusu olan akşam televizyon izlemek.'
+    tr: '"Durfte ich nie" hiç izin verilmediğini gösterir; yasak olan, akşamları televizyon izlemekti.'
     en: '"Durfte ich nie" means that it was never allowed, and it refers to watching TV in the evening.'
   - id: q9
     skill: listening
@@ -96,22 +96,22 @@ questions:
       - ein Kissen
       - einen Kleiderbügel
       - eine Decke
-    tr: Yastık ve battaniye akşama kadar bekleyebilir; ütü hemen lazım.
-    en: The pillow and blanket can wait until the evening. The iron is needed now.
+    tr: Ütü hemen (gleich) lazım; yastık ve battaniye akşama kadar bekleyebilir (erst heute Abend).
+    en: The iron is needed right away ("gleich"). The pillow and blanket can wait until the evening ("erst heute Abend").
   - id: q10
     skill: listening
     audioText: Hier ist die Praxis Doktor Winter. Wir müssen Ihren Termin am Dienstagvormittag leider verschieben. Bitte kommen Sie zwei Tage später, um fünfzehn Uhr.
-    prompt: Wann ist der neue Termin in der Zahnarztpraxis?
+    prompt: Wann ist der neue Termin in der Praxis?
     answer: Donnerstagnachmittag
     distractors:
       - Donnerstagvormittag
       - Dienstagnachmittag
       - Dienstagvormittag
-    tr: Salı randevusu iki gün sonraya, saat 15.00'e alınıyor.
-    en: The Tuesday appointment moves to two days later, at 3 p.m.
+    tr: Salı günkü randevu iki gün sonraya, yani perşembe saat 15.00'e alınıyor.
+    en: The Tuesday appointment moves by two days, to Thursday at 3 p.m.
   - id: q11
     skill: listening
-    audioText: Das Fieber ist seit gestern weg, und Hals und Kopf tun auch nicht mehr weh. Trotzdem schlafe ich schlecht, weil ich die ganze Nacht husten muss.
+    audioText: Ich schlafe schlecht, weil ich die ganze Nacht husten muss. Das Fieber ist zum Glück seit gestern weg, und Hals und Kopf tun auch nicht mehr weh.
     prompt: Welches Problem hat die Person in der Apotheke heute noch?
     answer: Husten
     distractors:
@@ -134,18 +134,18 @@ questions:
   - id: q13
     skill: listening
     audioText: Für die runde Vase möchte ich fünfzehn Euro, für das alte Radio zehn Euro mehr. Wenn Sie beides nehmen, zahlen Sie nur fünfunddreißig.
-    prompt: Was kostet das alte Radio auf dem Flohmarkt allein?
+    prompt: Was kostet das alte Radio ohne die Vase?
     answer: 25 €
     distractors:
       - 15 €
       - 35 €
-      - 52 €
-    tr: Radyo 25, vazo 15 avro; ikisi birlikte 35 avro.
-    en: The radio is 25 euros and the vase is 15. Together they cost 35.
+      - 10 €
+    tr: Vazo 15 avro; radyo on avro daha pahalı (zehn Euro mehr), yani 25 avro. 35 avro, ikisinin indirimli fiyatı.
+    en: The vase is 15 euros, and the radio is "zehn Euro mehr", so 25. The reduced price for both is 35.
   - id: q14
     skill: listening
     audioText: Die Eier kommen erst zum Schluss in die Pfanne. Auch mit dem Knoblauch und den Tomaten wartest du noch. Die gibst du dazu, wenn die Pilze braun sind.
-    prompt: Was kommt bei diesem Rezept zuerst ins heiße Öl?
+    prompt: Was kommt bei diesem Rezept zuerst in die Pfanne?
     answer: die Pilze
     distractors:
       - der Knoblauch
@@ -155,7 +155,7 @@ questions:
     en: The mushrooms are fried first. Garlic and tomatoes follow, and the eggs come last.
   - id: q15
     skill: listening
-    audioText: Hier ist Zimmer dreißig. Die Heizung geht wieder, danke. Aber im Bad bekomme ich keinen Strom. Der Föhn ist nicht kaputt, denn neben dem Fernseher funktioniert er.
+    audioText: Hier ist Zimmer dreißig. Die Heizung geht wieder, danke. Aber im Bad habe ich keinen Strom für den Föhn. Er ist nicht kaputt, denn neben dem Fernseher funktioniert er.
     prompt: Was soll der Techniker in Zimmer 30 reparieren?
     answer: die Steckdose
     distractors:
@@ -167,12 +167,12 @@ questions:
   - id: q16
     skill: listening
     audioText: Ihre Musik stört mich nicht, und der Kinderwagen darf gern im Keller stehen. Aber seit drei Tagen liegen Ihre Mülltüten auf der Treppe. Kümmern Sie sich bitte darum!
-    prompt: Worüber ärgert sich die Person im Haus?
+    prompt: Worüber ärgert sich die Nachbarin?
     answer: über den Müll auf der Treppe
     distractors:
-      - über den Lärm am Abend
-      - über den Kinderwagen im Keller
-      - über die Kinder im Garten
+      - über die laute Musik
+      - über den Kinderwagen
+      - über den Schmutz im Keller
     tr: Müzik ve bebek arabası onu rahatsız etmiyor; sorun merdivendeki çöp.
     en: The music and the stroller are no problem. The trash on the stairs is.
   - id: q17
@@ -200,7 +200,7 @@ questions:
   - id: q19
     skill: listening
     audioText: Onkel Rainer wollte Pilot werden, und für seine Eltern war Polizist der beste Beruf. Aber nach einem Praktikum hat er gelernt, wie man Autos repariert. Das macht er bis heute.
-    prompt: Was ist Onkel Rainer von Beruf geworden?
+    prompt: Was ist Onkel Rainer heute von Beruf?
     answer: Mechaniker
     distractors:
       - Pilot
@@ -217,59 +217,59 @@ questions:
       - heute Nachmittag anrufen
       - morgen früh vorbeikommen
       - heute noch vorbeikommen
-    tr: Arayan kişi bugün toplantıda; yarın dokuzdan önce geri aranmak istiyor.
+    tr: Bugün öğleden sonra firmada herkes toplantıda; Bayan Kaya'nın yarın dokuzdan önce araması isteniyor.
     en: The caller is in a meeting today and wants a call back tomorrow before nine.
   - id: q21
     skill: listening
-    audioText: Letzten Sommer haben wir in den Bergen im Zelt übernachtet. Nie wieder! Diesmal fahren wir mit der Fähre übers Meer, und das Doppelzimmer mit Frühstück ist schon gebucht.
+    audioText: Letzten Sommer haben wir in den Bergen im Zelt übernachtet. Nie wieder! Diesmal fahren wir mit der Fähre auf eine Insel, und das Doppelzimmer mit Frühstück ist schon gebucht.
     prompt: Welchen Urlaub hat das Paar für dieses Jahr gebucht?
     answer: Insel, im Hotel
     distractors:
       - Insel, im Zelt
       - Berge, im Hotel
       - Berge, im Zelt
-    tr: Dağlar ve çadır geçen yıldı; bu yıl feribotla adaya gidip odada kalacaklar.
-    en: The mountains and the tent were last year. This year they take a ferry to an island and stay in a room.
+    tr: Dağda, çadırda geçen yaz kalmışlar; bu yıl feribotla adaya gidip otel odasında kalacaklar.
+    en: The mountains and the tent were last summer. This year they are taking a ferry to an island and have booked a hotel room.
   - id: q22
     skill: listening
     audioText: Mit dem Bildschirm und der Tastatur bin ich zufrieden. Aber schon nach zwei Stunden geht das Gerät aus, und ich brauche wieder das Ladekabel.
-    prompt: Warum möchte der Kunde das Handy umtauschen?
+    prompt: Warum ist die Kundin mit dem Gerät nicht zufrieden?
     answer: Der Akku ist zu schwach.
     distractors:
-      - Der Bildschirm ist zu klein.
+      - Der Bildschirm ist klein.
       - Das Ladekabel fehlt.
       - Die Tastatur ist kaputt.
-    tr: Telefonu iki saatte bir şarj etmesi gerekiyor; yani batarya zayıf.
-    en: The phone needs charging every two hours, so the battery is weak.
+    tr: Cihaz iki saat sonra kapanıyor ve şarj edilmesi gerekiyor; yani batarya zayıf.
+    en: The device turns off after only two hours and needs charging, so the battery is weak.
   - id: q23
     skill: listening
     audioText: Der Nebel ist bis Mittag weg, danach gibt es ein kurzes Gewitter. Am Abend regnet es nicht mehr. Trotzdem bleibt das Deck geschlossen, denn der Wind wird sehr stark.
     prompt: Wie wird das Wetter auf dem Schiff am Abend?
     answer: stürmisch, aber trocken
     distractors:
-      - stürmisch und sehr nass
-      - ruhig, aber neblig
-      - ruhig und sonnig
+      - stürmisch und nass
+      - ruhig, aber nass
+      - ruhig und trocken
     tr: Akşam yağmur beklenmiyor, ama rüzgâr çok kuvvetli olacak.
     en: No rain is expected in the evening, but the wind will be very strong.
   - id: q24
     skill: listening
-    audioText: Hallo Deniz, du musst doch keine Torte kaufen, die macht der Koch. Um Luftballons und Geschenk kümmere ich mich. Könntest du vielleicht Saft und Bier holen?
+    audioText: Hallo Deniz, könntest du vielleicht Saft und Bier holen? Du musst doch keine Torte kaufen, die macht der Koch. Um die Luftballons und das Geschenk kümmere ich mich.
     prompt: Was soll Deniz zur Abschiedsparty mitbringen?
     answer: die Getränke
     distractors:
       - die Torte
       - die Luftballons
       - das Geschenk
-    tr: Pasta ve balonlar halledilmiş; Deniz'den meyve suyu ve bira isteniyor.
-    en: The cake and balloons are taken care of. Deniz is asked to get juice and beer.
+    tr: Deniz'den meyve suyu ve bira isteniyor. Pastayı aşçı yapacak; balonlarla hediyeyi de konuşan kişi alacak.
+    en: Deniz is asked to get juice and beer. The cook is making the cake, and the speaker is getting the balloons and the gift.
   - id: q25
     skill: reading
     passage: "Elif schreibt: Bis Februar war ich im Vormittagskurs, und er hat mir sehr gefallen. Seit März muss ich aber schon um sechs Uhr im Hotel anfangen, deshalb gehe ich jetzt abends in die Schule. Der Kurs ist leider teurer, und die Lehrerin ist strenger."
     prompt: Warum lernt Elif jetzt am Abend Deutsch?
     answer: Ihre Arbeitszeit hat sich geändert.
     distractors:
-      - Der Kurs am Vormittag war zu schwierig.
+      - Der alte Kurs war zu schwierig.
       - Der Abendkurs ist günstiger.
       - Sie mag die neue Lehrerin lieber.
     tr: Marttan beri sabahları çalıştığı için akşam kursuna geçmiş.
@@ -302,15 +302,15 @@ questions:
     prompt: Wer muss sich für das Turnier im Sportverein anmelden?
     answer: nur Spieler ohne Mannschaft
     distractors:
-      - alle Spieler aus dem Verein
-      - nur Kinder unter zwölf Jahren
+      - alle Spieler im Verein
+      - nur Kinder unter zwölf
       - auch die Zuschauer
     tr: Takımlar zaten listede; yalnızca takımı olmayanlar kaydolmalı.
     en: The teams are already on the list. Only players without a team have to sign up.
   - id: q29
     skill: reading
     passage: "Information für Fluggäste: Wenn Sie noch keine Bordkarte haben, benutzen Sie bitte unsere Automaten. Mit Bordkarte können Sie direkt zur Kontrolle gehen, aber nur, wenn Ihr Gepäck nicht mehr als acht Kilo wiegt. Alles andere geben Sie bitte vorher am Schalter ab."
-    prompt: Frau Demir hat ihre Bordkarte auf dem Handy und eine Tasche mit zehn Kilo. Wohin muss sie zuerst?
+    prompt: Frau Demir hat schon eine Bordkarte. Ihre Tasche wiegt zehn Kilo. Wohin muss sie zuerst?
     answer: zum Schalter
     distractors:
       - zum Automaten
@@ -335,7 +335,7 @@ questions:
     prompt: Was passiert in dieser Wäscherei mit Handtüchern ohne Flecken?
     answer: Sie werden gewaschen und getrocknet.
     distractors:
-      - Sie werden gewaschen und danach gebügelt.
+      - Sie werden gewaschen und gebügelt.
       - Sie kommen in den roten Korb.
       - Sie werden mit der Hand gewaschen.
     tr: Lekesiz çamaşır doğrudan makineye girer ve kurutulur; yalnızca masa örtüleri ve gömlekler ütülenir.
@@ -358,10 +358,10 @@ questions:
     answer: an ihrem Arbeitsplatz
     distractors:
       - bei ihren Eltern
-      - bei ihrem Bruder in Wien
-      - allein in ihrer Wohnung
-    tr: Bu yıl izni yok; iş arkadaşlarıyla gemide kutlayacak.
-    en: She has no time off this year and will celebrate on the ship with her colleagues.
+      - bei Paul in Wien
+      - bei ihrer Oma
+    tr: Bu Noel'de izinli değil; iş arkadaşlarıyla gemide kutlayacak.
+    en: She has no time off this Christmas and will celebrate on the ship with her colleagues.
   - id: q34
     skill: reading
     passage: Liebe Besucher, Brot und Obst von zu Hause machen unsere Tiere krank. Am Eingang können Sie aber Tüten mit dem richtigen Futter kaufen. Es ist nur für die Elefanten. Alle anderen Tiere, auch die Affen, werden von unseren Mitarbeitern gefüttert.
@@ -371,7 +371,7 @@ questions:
       - den Elefanten eigenes Obst geben
       - den Affen Zoofutter geben
       - den Affen eigenes Obst geben
-    tr: Yalnızca filler, o da girişte satılan yemle beslenebilir.
+    tr: Ziyaretçiler yalnızca filleri, o da girişte satılan yemle besleyebilir.
     en: Only the elephants may be fed, and only with the food sold at the entrance.
   - id: q35
     skill: reading
@@ -386,7 +386,7 @@ questions:
     en: She knew him as a child, when they were in the same class. They fell in love much later.
   - id: q36
     skill: reading
-    passage: Haben Sie etwas auf Ihrem Liegestuhl vergessen? Bis 20 Uhr finden Sie Ihre Sachen am gleichen Tag an der Poolbar. Danach bringen wir Badeanzüge, Mützen und andere Kleidung in die Wäscherei. Nach allen anderen Dingen fragen Sie bitte an der Rezeption.
+    passage: Haben Sie etwas auf Ihrem Liegestuhl vergessen? Am selben Tag finden Sie Ihre Sachen bis 20 Uhr an der Poolbar. Danach bringen wir Badeanzüge, Mützen und andere Kleidung in die Wäscherei. Nach allen anderen Dingen fragen Sie bitte an der Rezeption.
     prompt: Ein Gast hat gestern seine Kopfhörer auf dem Sonnendeck vergessen. Wo bekommt er sie zurück?
     answer: an der Rezeption
     distractors:
@@ -403,8 +403,8 @@ questions:
       - treffen
       - trafen
       - trifft
-    tr: "Treffen düzensizdir: hat getroffen."
-    en: "Treffen is irregular: hat getroffen."
+    tr: 'Perfekt, "haben" ve Partizip ile kurulur. "Treffen" düzensizdir: hat getroffen.'
+    en: 'The perfect needs "haben" and the participle. "Treffen" is irregular: hat getroffen.'
   - id: q38
     skill: grammar
     prompt: Es war kalt, also habe ich zwei Pullover ___.
@@ -413,8 +413,8 @@ questions:
       - anzogen
       - anzieht
       - anziehen
-    tr: "Ayrılabilen fiilde ge araya girer; ziehen düzensizdir: an-ge-zogen."
-    en: "In a separable verb, ge goes in the middle, and ziehen is irregular: an-ge-zogen."
+    tr: "Ayrılabilen fiilin Partizip'inde -ge- araya girer; \"ziehen\" düzensizdir: an-ge-zogen."
+    en: 'In the participle of a separable verb, -ge- goes in the middle, and "ziehen" is irregular: an-ge-zogen.'
   - id: q39
     skill: grammar
     prompt: Wer hat gestern den Drucker ___?
@@ -423,8 +423,8 @@ questions:
       - reparieren
       - reparierte
       - reparierten
-    tr: -ieren ile biten fiiller Partizip'te ge almaz.
-    en: Verbs ending in -ieren take no ge in the participle.
+    tr: "\"Hat\" ile Partizip gerekir. -ieren ile biten fiillerin Partizip'i \"ge-\" almaz ve -t ile biter."
+    en: '"Hat" needs the participle. For verbs ending in -ieren, it ends in -t and has no "ge-".'
   - id: q40
     skill: grammar
     prompt: Tarek bleibt heute zu Hause, weil er für die Prüfung ___.
@@ -434,7 +434,7 @@ questions:
       - übt müssen
       - muss übt
     tr: Weil cümlesinde çekimli fiil en sonda, mastardan sonra gelir.
-    en: In a weil clause, the conjugated verb comes last, after the infinitive.
+    en: In a clause with "weil", the conjugated verb comes last, after the infinitive.
   - id: q41
     skill: grammar
     prompt: Zum Geburtstag schenke ich ___ Bruder einen Rucksack.
@@ -474,7 +474,7 @@ questions:
       - ihr
       - uns
     tr: Ihr öznesinin dönüşlü zamiri euch'tur.
-    en: The reflexive pronoun for ihr is euch.
+    en: The reflexive pronoun for "ihr" is "euch".
   - id: q45
     skill: grammar
     prompt: Der Sessel ist genauso bequem ___ das Sofa.
@@ -484,7 +484,7 @@ questions:
       - dass
       - von
     tr: Eşitlik "genauso … wie" ile, fark ise als ile anlatılır.
-    en: Use "genauso … wie" for things that are equal, and als for a difference.
+    en: Use "genauso … wie" for things that are equal, and "als" for a difference.
   - id: q46
     skill: grammar
     prompt: Von allen Städten hat mir Passau am ___ gefallen.
@@ -493,8 +493,8 @@ questions:
       - besser
       - guten
       - beste
-    tr: "Gut düzensizdir: gut, besser, am besten."
-    en: "Gut is irregular: gut, besser, am besten."
+    tr: '"Von allen" en üstünlük derecesini gerektirir. "Gut" düzensizdir: gut, besser, am besten.'
+    en: '"Von allen" calls for the superlative. "Gut" is irregular: gut, besser, am besten.'
   - id: q47
     skill: grammar
     prompt: Meine Frau findet, dass ___.
@@ -504,7 +504,7 @@ questions:
       - ist die Luft hier besser
       - hier ist die Luft besser
     tr: Dass cümlesinde çekimli fiil sona gider.
-    en: In a dass clause, the conjugated verb goes to the end.
+    en: In a clause with "dass", the conjugated verb goes to the end.
   - id: q48
     skill: grammar
     prompt: Wenn wir die Fähre verpassen, ___ im Hafen übernachten.
@@ -513,8 +513,8 @@ questions:
       - wir müssen
       - dann wir müssen
       - wir dann müssen
-    tr: Wenn cümlesi başta ise ana cümle çekimli fiille başlar.
-    en: After an opening wenn clause, the main clause starts with the verb.
+    tr: '"Wenn" cümlesi baştaysa ana cümlede çekimli fiil özneden önce gelir.'
+    en: After an opening clause with "wenn", the conjugated verb of the main clause comes before its subject.
   - id: q49
     skill: grammar
     prompt: Als ich klein war, ___ ich jeden Abend um sieben ins Bett gehen.
@@ -523,8 +523,8 @@ questions:
       - muss
       - gemusst
       - musstet
-    tr: Müssen'in geçmişi ich ile musste'dir.
-    en: The past of müssen with ich is musste.
+    tr: '"Als ich klein war" geçmişi anlatır; "müssen" fiilinin geçmiş biçimi "ich musste" olur.'
+    en: '"Als ich klein war" is about the past, and the past of "ich muss" is "ich musste".'
   - id: q50
     skill: grammar
     prompt: ___ Sie mich morgen bitte um halb sechs wecken?
@@ -533,8 +533,8 @@ questions:
       - Hätten
       - Wären
       - Wurden
-    tr: Kibar rica würden + mastar ile kurulur.
-    en: A polite request uses würden with an infinitive.
+    tr: Kibar rica "würden" ve mastarla kurulur. Noktasız "wurden" ise "werden" fiilinin geçmiş zamanıdır.
+    en: A polite request uses "würden" with an infinitive. "Wurden", without the umlaut, is the past of "werden".
   - id: q51
     skill: grammar
     prompt: Ich warte schon seit ___ Monat auf einen Termin.
@@ -554,7 +554,7 @@ questions:
       - solltet
       - sollten
     tr: Tavsiye sollte ile verilir; du ile solltest olur.
-    en: Advice uses sollte, which is solltest with du.
+    en: Advice uses "sollte", which becomes "solltest" with "du".
   - id: q53
     skill: grammar
     prompt: Der Fahrer trägt einen ___ Anzug.
@@ -564,7 +564,7 @@ questions:
       - blaues
       - blaue
     tr: Eril Akkusativ'de einen'den sonra sıfat -en alır.
-    en: After einen, the masculine accusative adjective ends in -en.
+    en: After "einen", the masculine accusative adjective ends in -en.
   - id: q54
     skill: grammar
     prompt: Was kostet das ___ Bild dort an der Wand?
@@ -573,8 +573,8 @@ questions:
       - kleines
       - kleinen
       - kleiner
-    tr: Das'tan sonra sıfat yalın hâlde -e alır.
-    en: After das, the nominative adjective ends in -e.
+    tr: '"Das" artikelinden sonra sıfat -e alır. "Kleines" ise "ein" ile kullanılır: ein kleines Bild.'
+    en: 'After "das", the adjective ends in -e. "Kleines" goes with "ein": ein kleines Bild.'
   - id: q55
     skill: grammar
     prompt: Die Nudeln gibt es heute mit einer ___ Soße.
@@ -604,7 +604,7 @@ questions:
       - ihr
       - ihrer
     tr: "\"Onların\" ihr'dir; Sohn eril Akkusativ nesne olduğu için -en alır."
-    en: Their is ihr, and it takes -en because Sohn is a masculine accusative object.
+    en: '"Their" is "ihr", and it takes -en because "Sohn" is a masculine accusative object.'
   - id: q58
     skill: grammar
     prompt: Der Aufzug funktioniert nicht, ___ nehmen wir die Treppe.
@@ -613,8 +613,8 @@ questions:
       - denn
       - weil
       - sondern
-    tr: Deshalb sonucu bildirir ve hemen ardından fiil gelir.
-    en: Deshalb gives the result, and the verb follows it directly.
+    tr: '"Deshalb" sonucu bildirir ve hemen ardından fiil gelir. "Denn" ve "weil" ise neden bildirir.'
+    en: '"Deshalb" gives the result, and the verb follows it directly. "Denn" and "weil" give a reason.'
   - id: q59
     skill: grammar
     prompt: Nächste Woche habe ich frei. Ich freue mich schon ___ den Urlaub.
@@ -634,7 +634,7 @@ questions:
       - Dafür
       - Für wen
     tr: 'Bir şey sorulurken wo + edat kullanılır: wofür. "Für wen" kişiler içindir.'
-    en: 'To ask about a thing, use wo with the preposition: wofür. "Für wen" is for people.'
+    en: 'To ask about a thing, join "wo" to the preposition: wofür. "Für wen" is for people.'
   - id: q61
     skill: grammar
     prompt: Wissen Sie, ___ das Flugzeug aus Izmir schon gelandet ist oder noch nicht?
@@ -643,8 +643,8 @@ questions:
       - wenn
       - dass
       - als
-    tr: Dolaylı evet/hayır sorusu ob ile başlar.
-    en: An indirect yes/no question starts with ob.
+    tr: Dolaylı evet/hayır sorusu "ob" ile başlar. "Wenn" ise koşul bildirir.
+    en: An indirect yes/no question starts with "ob". "Wenn" is for conditions.
   - id: q62
     skill: grammar
     prompt: Du verstehst das Formular nicht? Warte, ich erkläre ___.
@@ -663,8 +663,8 @@ questions:
       - worden
       - wurde
       - werden
-    tr: Werden'in Perfekt'i "ist geworden"dır.
-    en: The perfect of werden is "ist geworden".
+    tr: "\"Werden\" (olmak) fiilinin Perfekt'i \"ist geworden\" biçimindedir. \"Worden\" yalnızca edilgen yapıda kullanılır."
+    en: The perfect of "werden" (to become) is "ist geworden". "Worden" is only used in the passive.
   - id: q64
     skill: grammar
     prompt: Im Sommer fahren wir mit dem Zug ___ Schweiz.
@@ -674,7 +674,7 @@ questions:
       - an die
       - zum
     tr: Artikelli ülke adlarında yön "in + Akkusativ" ile söylenir.
-    en: For a country with an article, the destination takes in with the accusative.
+    en: For a country with an article, the destination takes "in" with the accusative, not "nach".
   - id: q65
     skill: grammar
     prompt: Die Hemden ___ jeden Morgen von zwei Kollegen gebügelt.
@@ -684,7 +684,7 @@ questions:
       - haben
       - lassen
     tr: Edilgen werden + Partizip ile kurulur; özne çoğuldur.
-    en: The passive is werden with the participle, and the subject is plural.
+    en: The passive is "werden" with the participle, and the subject "die Hemden" is plural.
   - id: q66
     skill: grammar
     prompt: ___ unsere Tochter 2015 geboren wurde, haben wir noch in Bursa gewohnt.
@@ -693,36 +693,36 @@ questions:
       - Wenn
       - Wann
       - Ob
-    tr: Geçmişte bir kez olan olay için als kullanılır.
-    en: Use als for a single event in the past.
+    tr: Geçmişte bir kez olan olay için "als" kullanılır; "wenn" tekrarlanan olaylar içindir.
+    en: Use "als" for a single event in the past. For the past, "wenn" means "whenever".
   - id: q67
     skill: vocabulary
     prompt: Wie sieht Ihr Koffer aus? Können Sie ihn genau ___?
     answer: beschreiben
     distractors:
       - unterschreiben
-      - besuchen
-      - verlieren
-    tr: Bir şeyin görünüşünü anlatmak beschreiben'dir.
-    en: To say what something looks like is beschreiben.
+      - erzählen
+      - bestellen
+    tr: Bir şeyin görünüşünü tarif etmek "beschreiben", bir olayı anlatmak ise "erzählen" fiiliyle söylenir.
+    en: '"Beschreiben" is to say what something looks like. "Erzählen" is to tell a story.'
   - id: q68
     skill: vocabulary
     prompt: Du hast zehn Stunden gearbeitet. Leg dich aufs Sofa, du musst dich ___.
     answer: ausruhen
     distractors:
       - beeilen
-      - verlieben
+      - bewegen
       - ärgern
-    tr: "Dinlenmek: sich ausruhen."
-    en: To rest is "sich ausruhen".
+    tr: '"Sich ausruhen" dinlenmek, "sich beeilen" ise acele etmek demektir.'
+    en: '"Sich ausruhen" is to rest. "Sich beeilen" is to hurry.'
   - id: q69
     skill: vocabulary
     prompt: Meine Haare sind noch nass. Wo ist der ___? Ich möchte sie trocknen.
     answer: Föhn
     distractors:
       - Kamm
-      - Helm
-      - Topf
+      - Spiegel
+      - Ofen
     tr: Saç, kurutma makinesiyle (Föhn) kurutulur.
     en: You dry your hair with a hair dryer (Föhn).
   - id: q70
@@ -730,19 +730,19 @@ questions:
     prompt: Nur 39 Euro für ein Doppelzimmer? Das ist wirklich ___.
     answer: günstig
     distractors:
-      - schlank
-      - streng
+      - teuer
+      - kostenlos
       - dringend
-    tr: Fiyatı uygun olan şey günstig'dir.
-    en: Something with a low price is günstig.
+    tr: '"Nur" (yalnızca) fiyatın düşük olduğunu gösterir: günstig. "Kostenlos" ise ücretsiz demektir.'
+    en: '"Nur" (only) shows that the price is low: günstig. "Kostenlos" means free of charge.'
   - id: q71
     skill: vocabulary
     prompt: Diese Brücke kennt man auf der ganzen Welt. Sie ist sehr ___.
     answer: berühmt
     distractors:
       - besetzt
-      - pünktlich
-      - zufrieden
+      - fremd
+      - bequem
     tr: "Herkesin tanıdığı şey ünlüdür: berühmt."
     en: "Something that everyone knows is famous: berühmt."
   - id: q72
@@ -751,38 +751,38 @@ questions:
     answer: Verkehr
     distractors:
       - Verein
+      - Fahrt
       - Gepäck
-      - Werkzeug
-    tr: Trafik Verkehr demektir.
-    en: Traffic is Verkehr.
+    tr: '"Verkehr" trafik demektir; "Fahrt" ise tek bir yolculuktur.'
+    en: '"Verkehr" is traffic. "Fahrt" is a single ride or trip.'
   - id: q73
     skill: vocabulary
     prompt: Wann kommt der nächste Bus? – Schau doch auf den ___.
     answer: Fahrplan
     distractors:
-      - Spielplatz
+      - Stadtplan
       - Ausweis
-      - Geldschein
-    tr: Kalkış saatleri tarifede (Fahrplan) yazar.
-    en: Departure times are on the timetable (Fahrplan).
+      - Führerschein
+    tr: Kalkış saatleri tarifede (Fahrplan) yazar; "Stadtplan" şehir haritasıdır.
+    en: Departure times are on the timetable ("Fahrplan"). A "Stadtplan" is a city map.
   - id: q74
     skill: vocabulary
     prompt: Ich bin krank und kann nicht kommen. Ich muss den Termin leider ___.
     answer: absagen
     distractors:
       - abheben
-      - abbiegen
-      - aussteigen
-    tr: "Randevuyu iptal etmek: den Termin absagen."
-    en: To cancel an appointment is "den Termin absagen".
+      - zusagen
+      - ausfallen
+    tr: 'Randevuyu iptal etmek: den Termin absagen. "Ausfallen" nesne almaz: Der Termin fällt aus.'
+    en: 'To cancel an appointment is "den Termin absagen". "Ausfallen" takes no object: Der Termin fällt aus.'
   - id: q75
     skill: vocabulary
     prompt: Ich habe mich in den Finger geschnitten. Hast du ein ___ für mich?
     answer: Pflaster
     distractors:
       - Fieber
-      - Gewitter
-      - Gleis
+      - Kissen
+      - Messer
     tr: Kesiğe yara bandı (Pflaster) yapıştırılır.
     en: You put an adhesive bandage (Pflaster) on a cut.
   - id: q76
@@ -790,19 +790,19 @@ questions:
     prompt: Das Fahrrad ist nicht neu. Ich habe es ___ gekauft.
     answer: gebraucht
     distractors:
-      - gebraten
-      - geboren
-      - geschnitten
-    tr: İkinci el eşya için gebraucht denir.
-    en: A secondhand item is gebraucht.
+      - gebracht
+      - gebucht
+      - gebaut
+    tr: İkinci el eşya için "gebraucht" denir. "Gebracht" ise "bringen" (getirmek) fiilinden gelir.
+    en: A secondhand item is "gebraucht". "Gebracht" comes from "bringen" (to bring).
   - id: q77
     skill: vocabulary
     prompt: Sechs Brötchen und zwei Brezeln. Brauchen Sie eine ___ zum Tragen?
     answer: Tüte
     distractors:
+      - Tasse
+      - Torte
       - Münze
-      - Welle
-      - Locke
     tr: Alınanlar poşette ya da kese kâğıdında (Tüte) taşınır.
     en: You carry your shopping in a bag (Tüte).
   - id: q78
@@ -833,16 +833,16 @@ questions:
       - Nebel
       - Fleck
       - Wunsch
-    tr: Gürültü Lärm demektir.
-    en: Noise is Lärm.
+    tr: '"Lärm" gürültü demektir; "Nebel" sis, "Fleck" ise lekedir.'
+    en: '"Lärm" is noise. "Nebel" is fog, and "Fleck" is a stain.'
   - id: q81
     skill: vocabulary
     prompt: Das Boot liegt auf der anderen Seite vom Fluss, am linken ___.
     answer: Ufer
     distractors:
       - Gleis
+      - Meer
       - Schalter
-      - Regal
     tr: Nehrin kıyısı Ufer'dir.
     en: The bank of a river is the Ufer.
   - id: q82
@@ -850,31 +850,31 @@ questions:
     prompt: Ich brauche Bargeld. Wo kann ich hier hundert Euro ___?
     answer: abheben
     distractors:
-      - aufwachen
-      - einsteigen
-      - anziehen
-    tr: Hesaptan para çekmek abheben'dir.
-    en: To withdraw money is abheben.
+      - einzahlen
+      - überweisen
+      - abgeben
+    tr: Hesaptan para çekmek "abheben", hesaba para yatırmak "einzahlen", havale yapmak "überweisen" ile söylenir.
+    en: '"Abheben" is to withdraw money. "Einzahlen" is to deposit it, and "überweisen" is to transfer it.'
   - id: q83
     skill: vocabulary
     prompt: In ihrem neuen Beruf ___ Selma 2800 Euro im Monat.
     answer: verdient
     distractors:
-      - verpasst
-      - verbindet
+      - gewinnt
+      - kostet
       - dauert
-    tr: Çalışarak para kazanmak verdienen'dir.
-    en: To earn money is verdienen.
+    tr: Çalışarak para kazanmak "verdienen", maç ya da ödül kazanmak ise "gewinnen" ile söylenir.
+    en: '"Verdienen" is to earn money by working. "Gewinnen" is to win a game or a prize.'
   - id: q84
     skill: vocabulary
     prompt: Ich habe dreimal im Büro angerufen, aber es war immer ___. Jemand hat lange telefoniert.
     answer: besetzt
     distractors:
-      - bequem
+      - beschäftigt
       - gebucht
-      - gefährlich
-    tr: Telefon hattı meşgulse besetzt denir.
-    en: A busy phone line is besetzt.
+      - bequem
+    tr: Telefon hattı meşgulse "besetzt" denir; "beschäftigt" kişiler için kullanılır.
+    en: A busy phone line is "besetzt". A busy person is "beschäftigt".
   - id: q85
     skill: vocabulary
     prompt: Die Reparatur kostet nichts, denn das Gerät hat noch ein Jahr ___.
@@ -882,7 +882,7 @@ questions:
     distractors:
       - Verspätung
       - Ausbildung
-      - Größe
+      - Rechnung
     tr: Garanti süresi içinde onarım ücretsizdir.
     en: Repairs are free while the device is under warranty (Garantie).
   - id: q86
@@ -890,21 +890,21 @@ questions:
     prompt: Die Socken sind ganz ___. Sie müssen in die Waschmaschine.
     answer: schmutzig
     distractors:
-      - schwierig
-      - langweilig
+      - sauber
+      - bequem
       - scharf
-    tr: Kirli çamaşır schmutzig olur.
-    en: Dirty laundry is schmutzig.
+    tr: 'Yıkanması gereken çamaşır kirlidir: schmutzig. "Sauber" bunun tersidir.'
+    en: Laundry that needs washing is "schmutzig" (dirty). "Sauber" is the opposite.
   - id: q87
     skill: vocabulary
     prompt: Die zwei Brüder sehen fast gleich aus. Ich ___ sie immer.
     answer: verwechsle
     distractors:
-      - verschiebe
+      - wechsle
+      - mische
       - überweise
-      - übernachte
-    tr: İki kişiyi ya da şeyi karıştırmak verwechseln'dir.
-    en: To mix up two people or things is verwechseln.
+    tr: İki kişiyi birbiriyle karıştırmak "verwechseln" ile söylenir. "Mischen" malzemeleri karıştırmak, "wechseln" değiştirmek demektir.
+    en: '"Verwechseln" is to mistake one for the other. "Mischen" is to mix things together, and "wechseln" is to change.'
   - id: q88
     skill: vocabulary
     prompt: Vor dem Fest ___ wir das Wohnzimmer mit Kerzen und Blumen.
@@ -920,8 +920,8 @@ questions:
     prompt: Sag Marta nichts von der Party! Es soll eine ___ sein.
     answer: Überraschung
     distractors:
-      - Sehenswürdigkeit
-      - Kreuzung
+      - Überweisung
+      - Erinnerung
       - Besprechung
     tr: "Önceden söylenmeyen güzel şey sürprizdir: Überraschung."
     en: "Something nice that is kept secret is a surprise: Überraschung."
@@ -930,8 +930,8 @@ questions:
     prompt: Dein Vorschlag ist gut. Ich bin damit ___.
     answer: einverstanden
     distractors:
-      - eingeschlafen
+      - eingeladen
       - verstanden
-      - angekommen
-    tr: Bir öneriyi kabul eden kişi einverstanden olur.
-    en: When you agree to a suggestion, you are einverstanden.
+      - interessiert
+    tr: Bir öneriyi kabul etmek "einverstanden sein" ile söylenir. "Verstanden" ise "verstehen" (anlamak) fiilinden gelir.
+    en: '"Einverstanden sein" is to agree to something. "Verstanden" only means understood.'
