@@ -1,14 +1,14 @@
 questions:
   - id: q1
     skill: listening
-    audioText: I've been with the company for three years. I spent over two of them in the restaurant, and I've been working in the bar for the last eight months.
+    audioText: I've been working in the bar for the last eight months. Before that, I spent over two years in the restaurant, so I've been with the company for three years now.
     prompt: How long has the speaker had the bar job?
     answer: eight months
     distractors:
       - three years
       - eighteen months
       - two years
-    tr: Şirkette üç yıldır çalışıyor ama barda sekiz aydır.
+    tr: Üç yıldır bu şirkette, ama yalnızca sekiz aydır barda çalışıyor.
     en: The speaker has been with the company for three years, but in the bar for eight months.
   - id: q2
     skill: listening
@@ -25,12 +25,12 @@ questions:
     skill: listening
     audioText: The roads were empty, and I reached the harbor at ten with all my luggage. Only then did I realize that they had moved the departure to nine thirty.
     prompt: Why did the traveler miss the ferry?
-    answer: Its time had been changed.
+    answer: The departure time had changed.
     distractors:
       - She had lost her luggage.
-      - There had been a long traffic jam.
-      - She had gone to the wrong harbor.
-    tr: Limana onda varmış, ama kalkış dokuz buçuğa alınmış.
+      - There had been a traffic jam.
+      - She had gone to the wrong port.
+    tr: Limana saat onda varmış, ama kalkış dokuz buçuğa alınmış.
     en: She arrived at ten, but the departure had been moved to nine thirty.
     voice: female
   - id: q4
@@ -39,11 +39,11 @@ questions:
     prompt: What does the passenger want to know about the excursion?
     answer: whether the price covers a meal
     distractors:
-      - whether there are still places available
+      - whether any places are left
       - how far the waterfall is
       - what time the bus leaves
-    tr: '"If lunch is included" öğle yemeğinin fiyata dahil olup olmadığını sorar.'
-    en: '"If lunch is included" asks whether the price covers it.'
+    tr: '"I was just wondering if lunch is included", öğle yemeğinin fiyata dâhil olup olmadığını kibarca sorar.'
+    en: '"I was just wondering if lunch is included" is a polite question about the meal. The passenger already knows the rest.'
   - id: q5
     skill: listening
     audioText: I get along with Marco really well. He's cheerful, generous and completely reliable. But he snores so loudly that I hardly get any rest.
@@ -53,7 +53,7 @@ questions:
       - He never shares his things.
       - He is often in a bad mood.
       - He is always late.
-    tr: Marco öyle yüksek sesle horluyor ki konuşan uyuyamıyor.
+    tr: Marco öyle yüksek sesle horluyor (snores) ki konuşan kişi uyuyamıyor.
     en: Marco snores so loudly that the speaker cannot sleep.
   - id: q6
     skill: listening
@@ -79,15 +79,15 @@ questions:
     en: It must be online and not below five hundred dollars.
   - id: q8
     skill: listening
-    audioText: If my brother won the lottery, he'd quit his job and buy a yacht. I wouldn't. I'd stay at the restaurant and give most of it to the children's hospital.
+    audioText: If I won the lottery, I'd give most of the money to the children's hospital and stay at the restaurant. My brother would quit his job and buy a yacht.
     prompt: What would the speaker do with the prize money?
     answer: help a hospital
     distractors:
-      - buy a luxury yacht
+      - buy a yacht
       - stop working
       - open a restaurant
-    tr: Parayı çocuk hastanesine bağışlardı; yat kardeşinin hayali.
-    en: The speaker would give it to a children's hospital. The yacht is the brother's dream.
+    tr: Paranın çoğunu çocuk hastanesine bağışlardı; işi bırakıp yat almak ise kardeşinin hayali.
+    en: The speaker would give most of the money to a children's hospital. Quitting and buying a yacht is the brother's dream.
   - id: q9
     skill: listening
     audioText: A break would mean six weeks on crutches, but luckily the X-ray shows that it's only swollen. Still, you'd better stay off it for ten days.
@@ -97,8 +97,8 @@ questions:
       - not broken, rest for six weeks
       - broken, rest for ten days
       - broken, rest for six weeks
-    tr: Röntgende kırık yok; on gün üstüne basmaması gerekiyor.
-    en: The X-ray shows no break, and the patient should stay off it for ten days.
+    tr: Röntgende kırık yok; hastanın on gün ayağının üstüne basmaması gerekiyor.
+    en: The X-ray shows no break, and the patient should not walk on the ankle for ten days.
   - id: q10
     skill: listening
     audioText: The palace was designed in eighteen ninety. Most of it was destroyed by fire in nineteen fifty. Ten years later it was restored and turned into a hotel.
@@ -112,13 +112,13 @@ questions:
     en: A fire destroyed most of it in 1950. It was restored ten years later.
   - id: q11
     skill: listening
-    audioText: Solar panels will be installed next spring, and our glass should be recycled from June. The plastic straws have been replaced, but food waste must still be reduced.
+    audioText: Solar panels will be installed next spring, and our glass will be recycled starting in June. The plastic straws have been replaced, but food waste must still be reduced.
     prompt: Which change has the hotel already made?
     answer: It has stopped using plastic straws.
     distractors:
-      - It has put solar panels on the roof.
-      - It has started recycling all its glass.
       - It has reduced its food waste.
+      - It has installed solar panels.
+      - It has started recycling its glass.
     tr: Yalnızca pipetler için "have been replaced" deniyor; ötekiler henüz yapılmadı.
     en: Only the straws "have been replaced". The other changes are still to come.
   - id: q12
@@ -138,22 +138,22 @@ questions:
     prompt: What did the interviewer ask about?
     answer: the reason for leaving a job
     distractors:
-      - the salary that the speaker expected
-      - the speaker's main strengths
+      - the expected salary
+      - the speaker's strengths
       - the speaker's certificates
     tr: Yalnızca önceki işinden neden ayrıldığı sorulmuş.
     en: She only asked why the speaker had left the last hotel.
   - id: q14
     skill: listening
-    audioText: It can't be the previous guest's, because we checked the room after he left. And it's much too small for Mrs. Lee. It must be her daughter's.
+    audioText: It's much too small for Mrs. Lee, so it must be her daughter's. It can't be the previous guest's, because we checked the room after he left.
     prompt: Who does the speaker think owns the bracelet?
     answer: Mrs. Lee's daughter
     distractors:
-      - Mrs. Lee
+      - Mrs. Lee herself
       - the previous guest
-      - one of the housekeepers
-    tr: "\"It must be her daughter's\" kesin bir çıkarımdır."
-    en: "\"It must be her daughter's\" shows that the speaker is sure."
+      - a housekeeper
+    tr: "\"It must be her daughter's\" (kızının olmalı) güçlü bir çıkarımdır; \"can't be\" ise önceki misafiri eler."
+    en: "\"It must be her daughter's\" shows that the speaker is almost sure. \"Can't be\" rules out the previous guest."
   - id: q15
     skill: listening
     audioText: I'm glad the engine is fine, but your estimate is more than I can afford. I'll have the brakes fixed now and get the tires changed next month.
@@ -167,12 +167,12 @@ questions:
     en: The brakes will be fixed today. The tires can wait until next month.
   - id: q16
     skill: listening
-    audioText: We weren't able to reach the cave, and I had to surface after twenty minutes. The dolphins were too fast for my camera, but I managed to get a turtle.
+    audioText: We weren't able to reach the cave, and I had to surface after twenty minutes. The dolphins were too fast for my camera, but I managed to get a photo of a turtle.
     prompt: What did the diver succeed in doing?
     answer: taking a picture of a turtle
     distractors:
-      - taking a picture of some dolphins
-      - reaching the underwater cave
+      - taking a picture of dolphins
+      - reaching the cave
       - staying down for an hour
     tr: '"Managed to" başarılan işi gösterir: kaplumbağanın fotoğrafını çekmiş.'
     en: '"Managed to" shows success: the diver photographed a turtle.'
@@ -185,7 +185,7 @@ questions:
       - a new microwave
       - a discount
       - a faster delivery
-    tr: Değişim ve indirim teklifine rağmen para iadesi (refund) istiyor.
+    tr: Ürün değişimi ve indirim teklif edilse de arayan kişi para iadesi (refund) istiyor.
     en: Despite the other offers, the caller wants a refund.
   - id: q18
     skill: listening
@@ -216,9 +216,9 @@ questions:
     answer: It has no electricity.
     distractors:
       - It is under water.
-      - There was a fire inside.
-      - The road to it is blocked.
-    tr: Yıldırım elektriği kesmiş; okul bunun sonucunda kapalı. Sel köprüyü etkiledi.
+      - There was a fire.
+      - The bridge is closed.
+    tr: Yıldırım yüzünden elektrik kesilmiş; okul bu yüzden kapalı. Sel ise köprüyü etkilemiş.
     en: Lightning cut the power, and the school is closed as a result. The flood affected the bridge.
   - id: q21
     skill: listening
@@ -240,7 +240,7 @@ questions:
       - lying on the beach
       - serving lunch on the ship
       - flying home
-    tr: Uçak onda iniyor, ardından dört saat araba yolculuğu var; öğlen yolda olacak.
+    tr: Uçak saat onda iniyor, ardından dört saatlik araba yolculuğu var; öğlen yolda olacak.
     en: The flight lands at ten and the drive takes four hours, so at noon the speaker is on the road.
   - id: q23
     skill: listening
@@ -252,16 +252,16 @@ questions:
       - the staff
       - the beds
     tr: İnternetten memnun olan çok az (few); yani çoğu memnun değil.
-    en: Few guests were satisfied with the internet, so most were not.
+    en: '"Very few" guests were satisfied with the internet, so most were not. Only "a few" disliked the beds.'
   - id: q24
     skill: listening
     audioText: I started as a dishwasher. If my old boss hadn't encouraged me, I would never have applied for that promotion, and I would have regretted it.
     prompt: What really happened in the speaker's career?
     answer: She applied because her boss supported her.
     distractors:
-      - She applied although her boss was against it.
+      - She applied although her boss said no.
       - She did not apply, and she regrets it.
-      - She was promoted without applying.
+      - She did not apply, and she is glad.
     tr: "Üçüncü tip koşul gerçeğin tersini söyler: şefi cesaret vermiş, o da başvurmuş."
     en: "The third conditional describes the opposite of the facts: her boss encouraged her and she applied."
     voice: female
@@ -269,10 +269,10 @@ questions:
     skill: reading
     passage: The volcano excursion includes a two-hour climb on narrow paths, so it is not suitable for wheelchairs. Children under twelve are not allowed to take part. Older children and teenagers may join as long as an adult comes with them. We recommend bringing a jacket in case the weather changes.
     prompt: Who can go on the volcano excursion?
-    answer: a fit 14-year-old who is with a parent
+    answer: a 13-year-old who is with an aunt
     distractors:
-      - a fit 10-year-old who is with both parents
-      - a fit 15-year-old who is alone
+      - an 11-year-old with both parents
+      - a 17-year-old who is alone
       - an adult who uses a wheelchair
     tr: 12 yaşından küçükler katılamaz; 12–17 yaş arası bir yetişkinle katılabilir.
     en: Under-twelves cannot join, and teenagers can as long as an adult is with them.
@@ -289,7 +289,7 @@ questions:
     en: She wants to put the visit off until the 20th. It is her sister who has the flu.
   - id: q27
     skill: reading
-    passage: Bright apartment with furniture in a peaceful neighborhood, $600 a month. The first month and a deposit of two months' rent must be paid before you get the keys. Electricity, about $50 a month, is not included and is charged at the end of each month.
+    passage: Bright, furnished apartment in a peaceful neighborhood, $600 a month. The first month's rent and a deposit of two months' rent must be paid before you get the keys. Electricity, about $50 a month, is not included and is charged at the end of each month.
     prompt: What must a new tenant pay before moving in?
     answer: $1,800
     distractors:
@@ -304,22 +304,22 @@ questions:
     prompt: What is the reviewer's opinion of the novel?
     answer: It is good, apart from the ending.
     distractors:
-      - It is slow, but the ending is excellent.
+      - It is slow, but the ending is good.
       - It is the author's best book so far.
-      - It is not worth reading.
+      - It is exciting, but much too long.
     tr: Kitabı sürükleyici buluyor ve öneriyor; yalnızca son bölümü saçma buluyor.
     en: The reviewer recommends it, although the final chapter is ridiculous.
   - id: q29
     skill: reading
     passage: Leyla was already on the airport bus when she looked for her credit card. She called her hotel in a panic and learned that a waiter had phoned them ten minutes earlier. She had left her purse in his café, and he had found the hotel's key card in it.
-    prompt: Which of these happened first?
-    answer: Leyla left her purse in a café.
+    prompt: What had happened before Leyla called her hotel?
+    answer: A waiter had contacted the hotel.
     distractors:
-      - Leyla got on the airport bus.
-      - A waiter called Leyla's hotel.
-      - Leyla looked for her credit card.
-    tr: '"Had left" daha önce olanı gösterir: çantayı otobüse binmeden önce kafede unutmuş.'
-    en: '"Had left" marks the earliest event. The waiter could only call after that.'
+      - She had gone back to the café.
+      - The hotel had found her purse.
+      - She had arrived at the airport.
+    tr: "\"Had phoned\" daha önce olanı gösterir: Garson oteli Leyla'dan on dakika önce aramış. Çantayı bulan da otel değil, garson."
+    en: '"Had phoned" marks the earlier event: the waiter called ten minutes before Leyla did. He, not the hotel, found the purse.'
   - id: q30
     skill: reading
     passage: To reduce waste, towels will no longer be replaced daily unless they have been left on the floor. Those that are hanging up should be changed every third day. When a guest checks out, everything must be sent to the laundry, whether it looks used or not.
@@ -335,35 +335,35 @@ questions:
     skill: reading
     passage: Since we moved out of the city, my commute has been much longer, and I do wish the trains ran more often. But the rent is slightly lower, and the longer we stay in the village, the more I enjoy the quiet. I wouldn't go back even if you paid me. Kemal
     prompt: How does Kemal feel about his move?
-    answer: He is glad, despite one disadvantage.
+    answer: He is glad, despite the longer commute.
     distractors:
-      - He regrets it because of the long commute.
-      - He finds the village too quiet.
-      - He is worried about the rent.
-    tr: Yol uzun sürse de şehre dönmek istemiyor.
-    en: The commute is longer, but he would not go back.
+      - He is glad, despite the higher rent.
+      - He regrets it, despite the lower rent.
+      - He regrets it, despite the quiet.
+    tr: İşe gidiş gelişi uzasa da şehre dönmek istemiyor. Kira ise artmamış, biraz azalmış.
+    en: The commute is longer, but he would not go back. The rent is lower, not higher.
   - id: q32
     skill: reading
-    passage: If your kettle stops working within two years of delivery, it will be repaired free of charge. However, the warranty does not include damage caused by dropping the product. It also ends immediately if you have the kettle repaired by anyone except our own service center.
+    passage: If your kettle stops working within two years of delivery, it will be repaired free of charge. However, the warranty does not include the cable or any damage caused by dropping the product. It also ends immediately if you have the kettle repaired by anyone except our own service center.
     prompt: Which repair does the warranty cover?
     answer: a switch that fails after 18 months
     distractors:
-      - a switch that fails after 30 months
-      - a lid that breaks in a fall after a month
-      - a fault after another shop's repair
-    tr: Garanti iki yıl geçerli; düşürme ve başka yerde yaptırılan tamir kapsam dışı.
-    en: The warranty lasts two years and excludes drops and repairs done elsewhere.
+      - a heater that fails after 30 months
+      - a lid that breaks in a fall
+      - a cable that fails after 6 months
+    tr: Garanti iki yıl geçerli; kablo ve düşürmeden kaynaklanan hasar kapsam dışı.
+    en: The warranty lasts two years. It excludes the cable and damage from a fall.
   - id: q33
     skill: reading
     passage: On the first morning of the holiday, which lasts three days, families gather for a feast. Afterward, children call on older neighbors to show their respect and are given candy in return. Although many of the younger generation now travel instead, this custom is still alive in most districts.
-    prompt: What does the text say about the candy?
-    answer: Children get it when they visit older people.
+    prompt: According to the text, when are children given candy?
+    answer: on visits after the family meal
     distractors:
-      - Children take it to their older relatives as a gift.
-      - It is only eaten after the evening feast.
-      - It is no longer part of the holiday.
-    tr: Büyükleri ziyaret eden çocuklara şeker veriliyor; bu gelenek sürüyor.
-    en: Children are given candy on their visits, and that custom continues.
+      - on visits before the family meal
+      - at home after the family meal
+      - at home before the family meal
+    tr: '"Afterward" yemekten sonrasını gösterir; "call on" ise ziyaret etmek demektir. Şeker bu ziyaretlerde verilir.'
+    en: '"Afterward" means after the feast, and to "call on" people is to visit them. The candy is given on those visits.'
   - id: q34
     skill: reading
     passage: Last year, 400 guests completed our questionnaire and gave us an average score of 7.9. This year's average is 8.4. However, we should be careful with this result, because the forms were not handed out in August, and we received only 250.
@@ -389,7 +389,7 @@ questions:
   - id: q36
     skill: reading
     passage: The Eagles had been leading by a single goal, the only one of the game, for over an hour when the Lions suddenly scored twice. In the last seconds, the Eagles got the ball past the goalkeeper again, but the referee had already blown the final whistle.
-    prompt: How did the final end?
+    prompt: How did the game end?
     answer: The Lions won 2–1.
     distractors:
       - The Eagles won 2–1.
@@ -406,7 +406,7 @@ questions:
       - do you look
       - have you been looked
     tr: Geçmişte başlayıp hâlâ süren eylemin süresi have been + -ing ile sorulur.
-    en: Use have been + -ing to ask how long an activity has been going on.
+    en: Use "have been" with -ing to ask how long an activity has been going on.
   - id: q38
     skill: grammar
     prompt: So far today, Olga ___ eleven cabins, and she has three more to do.
@@ -436,7 +436,7 @@ questions:
       - such
       - too
     tr: Sıfat ve tekil isimden önce such a gelir.
-    en: Use such a before an adjective and a singular noun.
+    en: Use "such a" before an adjective and a singular countable noun. "So" goes before an adjective alone.
   - id: q41
     skill: grammar
     prompt: Could you tell me where ___?
@@ -466,7 +466,7 @@ questions:
       - Neither didn't I.
       - Either did I.
     tr: Olumsuz bir cümleye katılırken neither ve olumlu yardımcı fiil kullanılır.
-    en: To agree with a negative sentence, use neither and a positive auxiliary.
+    en: To agree with a negative sentence, use "neither" and a positive auxiliary.
   - id: q44
     skill: grammar
     prompt: The chef made us ___ the whole fridge again.
@@ -476,7 +476,7 @@ questions:
       - cleaning
       - cleaned
     tr: Make + kişi kalıbından sonra fiil to almaz.
-    en: After make and a person, use the base verb without to.
+    en: After "make" and a person, use the base verb without "to".
   - id: q45
     skill: grammar
     prompt: The door won't open ___ you hold your card against the lock, so keep the card with you.
@@ -486,7 +486,7 @@ questions:
       - despite
       - as a result
     tr: 'Unless "-medikçe" demektir: kartı okutmadıkça kapı açılmaz.'
-    en: 'Unless means "if not": without the card, the door stays shut.'
+    en: '"Unless" means "if not": without the card, the door stays shut.'
   - id: q46
     skill: grammar
     prompt: If we ___ closer to the sea, we would swim every morning.
@@ -496,7 +496,7 @@ questions:
       - are living
       - will live
     tr: Hayalî durumlarda if'ten sonra geçmiş zaman kullanılır.
-    en: In an imaginary situation, if is followed by the past simple.
+    en: In an imaginary situation, "if" is followed by the past simple.
   - id: q47
     skill: grammar
     prompt: The manager is in a bad mood. You'd better ___ her for a day off now.
@@ -506,7 +506,7 @@ questions:
       - don't ask
       - not asking
     tr: Had better'ın olumsuzu "had better not" ve yalın fiildir.
-    en: The negative is had better not with the base verb.
+    en: The negative is "had better not" with the base verb.
   - id: q48
     skill: grammar
     prompt: Ana and I are old friends. I write to her, she writes to me, and we often visit ___.
@@ -516,7 +516,7 @@ questions:
       - themselves
       - us
     tr: Karşılıklı yapılan eylem each other ile anlatılır.
-    en: Use each other when two people do the same thing to one another.
+    en: Use "each other" when two people do the same thing to one another. "Ourselves" would mean that each visits herself.
   - id: q49
     skill: grammar
     prompt: This bridge ___ by an Italian architect in 1880.
@@ -526,7 +526,7 @@ questions:
       - has been designed
       - was designing
     tr: Geçmişte belli bir tarihteki edilgen eylem was ve üçüncü hâl ile kurulur.
-    en: For a passive at a finished past time, use was and the past participle.
+    en: For a passive at a finished past time, use "was" and the past participle.
   - id: q50
     skill: grammar
     prompt: Used batteries must not ___ in the regular trash.
@@ -536,7 +536,7 @@ questions:
       - been thrown
       - be throwing
     tr: "Modal fiille edilgen: must + be + üçüncü hâl."
-    en: The passive after a modal is be and the past participle.
+    en: The passive after a modal is "be" and the past participle.
   - id: q51
     skill: grammar
     prompt: The driver ___ us that the van was waiting outside.
@@ -546,7 +546,7 @@ questions:
       - spoke
       - mentioned
     tr: Kişi doğrudan nesne olarak geliyorsa tell kullanılır.
-    en: Only tell takes the person directly after it.
+    en: 'Of these verbs, only "tell" takes the listener directly after it: told us, but said to us.'
   - id: q52
     skill: grammar
     prompt: At the interview, they asked me ___ work night shifts.
@@ -556,7 +556,7 @@ questions:
       - if could I
       - what I could
     tr: Evet/hayır sorusu if ve düz cümle sırasıyla aktarılır.
-    en: Report a yes/no question with if and statement word order.
+    en: Report a yes/no question with "if" and statement word order.
   - id: q53
     skill: grammar
     prompt: That ___ be Mr. Diaz at the bar. I know for a fact that he flew home yesterday.
@@ -566,17 +566,17 @@ questions:
       - might
       - has to
     tr: Bir şeyin imkânsız olduğundan eminseniz can't kullanılır.
-    en: Use can't when you are sure that something is impossible.
+    en: Use "can't" when you are sure that something is impossible.
   - id: q54
     skill: grammar
     prompt: I don't know anything about cars, so I ___ at a garage twice a year.
     answer: have the oil changed
     distractors:
       - have the oil changing
-      - get the oil change it
+      - make change the oil
       - am changed the oil
     tr: Başkasına yaptırılan iş have + nesne + üçüncü hâl ile anlatılır.
-    en: For a service, use have, the object and the past participle.
+    en: For a job that someone else does for you, use "have", the object and the past participle.
   - id: q55
     skill: grammar
     prompt: The lock was stuck, but in the end we ___ open it.
@@ -586,7 +586,7 @@ questions:
       - were able
       - succeeded to
     tr: Zor bir işi bir kez başarmak managed to ile anlatılır.
-    en: Use managed to for success on one difficult occasion.
+    en: Use "managed to" for success on one difficult occasion. "Were able" would need "to", and "succeed" takes "in" with -ing.
   - id: q56
     skill: grammar
     prompt: ___ the heavy rain, the delivery arrived on time.
@@ -596,7 +596,7 @@ questions:
       - However
       - Even though
     tr: İsimden önce despite gelir; although tam cümle ister.
-    en: Despite comes before a noun. Although needs a full clause.
+    en: '"Despite" comes before a noun. "Although" needs a subject and a verb.'
   - id: q57
     skill: grammar
     prompt: That's the woman ___ son owns the bakery.
@@ -606,7 +606,7 @@ questions:
       - who's
       - which
     tr: Sahiplik whose ile gösterilir.
-    en: Whose shows possession.
+    en: "\"Whose\" shows possession. \"Who's\" means \"who is\" or \"who has\"."
   - id: q58
     skill: grammar
     prompt: Please remember ___ the safe before you go home tonight.
@@ -616,7 +616,7 @@ questions:
       - lock
       - to locking
     tr: Yapılması gereken bir işi hatırlamak remember to ile söylenir.
-    en: Use remember to for something that you still have to do.
+    en: Use "remember to" for something that you still have to do. "Remember" with -ing looks back at the past.
   - id: q59
     skill: grammar
     prompt: What's in this sauce? It tastes ___ lemon and mint.
@@ -626,7 +626,7 @@ questions:
       - as if
       - likely
     tr: İsimden önce taste like kullanılır; as if tam cümle ister.
-    en: Use taste like before a noun. As if needs a clause.
+    en: Use "taste like" before a noun. "As if" needs a clause.
   - id: q60
     skill: grammar
     prompt: After six months at sea, I'm used to ___ seven days a week.
@@ -636,17 +636,17 @@ questions:
       - worked
       - be working
     tr: "\"Alışkın olmak\" anlamındaki be used to'dan sonra -ing gelir."
-    en: Be used to is followed by the -ing form.
+    en: '"Be used to" is followed by the -ing form.'
   - id: q61
     skill: grammar
-    prompt: Somebody called the police last night. Who ___ them?
+    prompt: The police are in the lobby. Who ___ them?
     answer: called
     distractors:
       - did called
       - was called
       - did they call
     tr: Who özneyi soruyorsa did kullanılmaz.
-    en: When who is the subject, the question needs no did.
+    en: When "who" is the subject, the question does not need "did".
   - id: q62
     skill: grammar
     prompt: Don't call me at nine tomorrow. I ___ breakfast to two hundred guests then.
@@ -656,7 +656,7 @@ questions:
       - have been serving
       - will be served
     tr: Gelecekte belli bir anda sürecek eylem will be + -ing ile anlatılır.
-    en: Use will be + -ing for an action in progress at a future time.
+    en: Use "will be" with -ing for an action in progress at a future time.
   - id: q63
     skill: grammar
     prompt: The earlier you book, ___ the tickets are.
@@ -666,7 +666,7 @@ questions:
       - the cheapest
       - the more cheap
     tr: Kalıbın iki yarısında da the ve karşılaştırma sıfatı bulunur.
-    en: Both halves of the pattern have the and a comparative.
+    en: Both halves of the pattern have "the" and a comparative.
   - id: q64
     skill: grammar
     prompt: Those photos are important, so don't forget to ___.
@@ -674,9 +674,9 @@ questions:
     distractors:
       - back up them
       - back it up
-      - up back them
+      - back up it
     tr: Ayrılabilen deyimsel fiillerde zamir araya girer; photos çoğuldur.
-    en: A pronoun goes between the verb and the particle, and photos is plural.
+    en: A pronoun goes between "back" and "up", and "photos" is plural, so use "them".
   - id: q65
     skill: grammar
     prompt: This room is so hot. I wish it ___ air conditioning.
@@ -686,7 +686,7 @@ questions:
       - will have
       - is having
     tr: Şimdiki durumla ilgili dilekte wish'ten sonra geçmiş zaman gelir.
-    en: Use the past simple after wish for a present situation.
+    en: Use the past simple after "wish" for a present situation.
   - id: q66
     skill: grammar
     prompt: If you had told me about the party last week, I ___ my shift.
@@ -694,9 +694,9 @@ questions:
     distractors:
       - will have changed
       - had changed
-      - would have been changed
+      - would had changed
     tr: Geçmişte gerçekleşmemiş sonuç would have ve üçüncü hâl ile anlatılır.
-    en: Use would have and the past participle for an unreal past result.
+    en: Use "would have" and the past participle for an unreal past result.
   - id: q67
     skill: vocabulary
     prompt: Once Pete has decided something, nobody can change his mind. He's very ___.
@@ -714,7 +714,7 @@ questions:
     distractors:
       - owe
       - invest
-      - withdraw
+      - spend
     tr: Afford, bir şeye parası yetmek demektir.
     en: To afford something is to have enough money for it.
   - id: q69
@@ -723,10 +723,10 @@ questions:
     answer: owe
     distractors:
       - borrow
-      - withdraw
+      - own
       - afford
-    tr: Owe borçlu olmak demektir.
-    en: To owe is to have to pay money back.
+    tr: '"Owe" borçlu olmak demektir. "Borrow" ödünç almak, "own" ise sahip olmaktır.'
+    en: To owe is to have to pay money back. To borrow is to take it in the first place.
   - id: q70
     skill: vocabulary
     prompt: He said that he was sorry, but she still can't ___ him for lying.
@@ -736,17 +736,17 @@ questions:
       - regret
       - recover
     tr: Forgive affetmek demektir; apologize özür dilemektir ve kişiyi nesne olarak almaz.
-    en: To forgive is to stop being angry. Apologize cannot take a person as its object.
+    en: To forgive is to stop being angry. "Apologize" cannot take a person directly after it.
   - id: q71
     skill: vocabulary
     prompt: The pharmacy can't sell you this medicine without a ___ from your doctor.
     answer: prescription
     distractors:
-      - questionnaire
+      - recipe
+      - description
       - warranty
-      - scholarship
-    tr: Doktorun yazdığı reçete prescription'dır.
-    en: A prescription is a doctor's written order for medicine.
+    tr: Doktorun yazdığı reçeteye "prescription" denir; "recipe" yemek tarifidir.
+    en: A prescription is a doctor's written order for medicine. A recipe is for cooking.
   - id: q72
     skill: vocabulary
     prompt: Please call the bank at once. They said that it's ___ and can't wait.
@@ -766,10 +766,10 @@ questions:
       - achieved
       - announced
     tr: Bir işe başvurmak apply for ile söylenir.
-    en: You apply for a job.
+    en: To "apply for" a job is to ask for it officially. The other verbs do not go with "for a job".
   - id: q74
     skill: vocabulary
-    prompt: She has changed so much that I didn't ___ her until she said her name.
+    prompt: She had changed so much that I didn't ___ her until she said her name.
     answer: recognize
     distractors:
       - realize
@@ -796,15 +796,15 @@ questions:
       - lung
       - surface
     tr: İsim breath (nefes), fiil breathe'dir.
-    en: Breath is the noun. Breathe is the verb.
+    en: '"Breath" is the noun. "Breathe" is the verb.'
   - id: q77
     skill: vocabulary
     prompt: Keep ___ the soup with a spoon so that it doesn't burn.
     answer: stirring
     distractors:
-      - slipping
-      - snoring
-      - decorating
+      - steering
+      - staring
+      - shaking
     tr: Stir kaşıkla karıştırmak demektir.
     en: To stir is to move a liquid around with a spoon.
   - id: q78
@@ -812,7 +812,7 @@ questions:
     prompt: Firefighters ___ a family from the roof during the flood.
     answer: rescued
     distractors:
-      - reduced
+      - escaped
       - restored
       - avoided
     tr: Tehlikeden kurtarmak rescue demektir.
@@ -852,9 +852,9 @@ questions:
     prompt: I live in a suburb and ___ to the city by train every day.
     answer: commute
     distractors:
-      - adapt
+      - transport
       - attend
-      - graduate
+      - adapt
     tr: Ev ile iş arasında her gün gidip gelmek commute'tur.
     en: To commute is to travel regularly between home and work.
   - id: q83
@@ -862,21 +862,21 @@ questions:
     prompt: These eagles are extremely ___. Only about forty are left in the country.
     answer: rare
     distractors:
-      - narrow
+      - seldom
       - average
-      - humid
-    tr: "Çok az bulunan şey nadirdir: rare."
-    en: Something rare exists only in small numbers.
+      - narrow
+    tr: 'Çok az bulunan şey nadirdir: rare. "Seldom" (nadiren) ise zarftır.'
+    en: Something rare exists only in small numbers. "Seldom" is an adverb that means not often.
   - id: q84
     skill: vocabulary
-    prompt: We wanted to share the bill, but my uncle ___ on paying for everyone.
+    prompt: We wanted to split the bill, but my uncle ___ on paying for everyone.
     answer: insisted
     distractors:
       - arranged
       - volunteered
       - encouraged
-    tr: Insist on ısrar etmek demektir; öteki fiiller on almaz.
-    en: Insist goes with on and means to say firmly that you will do it.
+    tr: '"Insist on" ısrar etmek demektir; öteki fiiller bu anlamda "on" edatını almaz.'
+    en: To "insist on" doing something is to say firmly that you will do it. The other verbs do not take "on".
   - id: q85
     skill: vocabulary
     prompt: The ___ for applications is May 31. Anything later will not be accepted.
@@ -902,21 +902,21 @@ questions:
     prompt: Teaching small children takes a lot of ___, because you have to explain things again and again.
     answer: patience
     distractors:
+      - patient
       - privacy
-      - pollution
-      - promotion
-    tr: Patience sabır demektir.
+      - permission
+    tr: '"Patience" sabır demektir; "patient" ise sıfattır: sabırlı.'
     en: Patience is the ability to stay calm when things take time.
   - id: q88
     skill: vocabulary
     prompt: After a fourteen-hour shift, I was so ___ that I could hardly stand.
     answer: exhausted
     distractors:
+      - exhausting
       - jealous
-      - talented
       - unexpected
-    tr: Exhausted bitkin demektir.
-    en: Exhausted means extremely tired.
+    tr: '"Exhausted" bitkin demektir; "exhausting" (çok yorucu) ise vardiyanın kendisini niteler.'
+    en: '"Exhausted" means extremely tired. "Exhausting" would describe the shift.'
   - id: q89
     skill: vocabulary
     prompt: Let's ___ the wall first, to see if the wardrobe will fit.
