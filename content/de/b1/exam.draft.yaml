@@ -1,15 +1,15 @@
 questions:
   - id: q1
     skill: listening
-    audioText: Ich hatte mir so viel vorgenommen! Aber die Laufschuhe stehen noch im Karton, und ohne Zigaretten ging es nur drei Tage. Immerhin verzichte ich seit Januar auf Schokolade.
+    audioText: Immerhin verzichte ich seit Januar auf Schokolade. Dabei hatte ich mir viel mehr vorgenommen! Die Laufschuhe stehen noch im Karton, und ohne Zigaretten ging es nur drei Tage.
     prompt: Welchen Vorsatz hat die Person bisher eingehalten?
     answer: weniger Süßes zu essen
     distractors:
       - mit dem Rauchen aufzuhören
       - regelmäßig zu joggen
       - früher schlafen zu gehen
-    tr: Sigara ve koşu kararlarını tutamamış; yalnızca tatlıdan vazgeçebilmiş.
-    en: The speaker failed at smoking and jogging, but has given up sweets.
+    tr: '"Verzichten auf" vazgeçmek demektir: ocaktan beri çikolata yemiyor. Koşuya hiç başlamamış, sigarasız da yalnızca üç gün dayanmış.'
+    en: '"Verzichten auf" means to do without: no chocolate since January. The speaker never started jogging and lasted only three days without cigarettes.'
   - id: q2
     skill: listening
     audioText: Das Auto musste abgeschleppt werden. Kurz nachdem ich getankt hatte, ging nämlich auf der Autobahn ein Reifen kaputt. Ich habe dann sofort die Werkstatt angerufen.
@@ -58,11 +58,11 @@ questions:
     skill: listening
     audioText: Dein Kollege nimmt also keine Rücksicht. An deiner Stelle würde ich in Ruhe mit ihm sprechen, bevor du zur Chefin gehst oder eine andere Kabine verlangst.
     prompt: Welchen Ratschlag gibt die Person?
-    answer: zuerst mit dem Kollegen zu reden
+    answer: mit dem Kollegen zu reden
     distractors:
-      - sich sofort bei der Chefin zu beschweren
-      - die Kabine zu wechseln
-      - gar nichts zu sagen
+      - die Chefin zu informieren
+      - um eine andere Kabine zu bitten
+      - in Ruhe abzuwarten
     tr: Şefe gitmeden önce iş arkadaşıyla sakince konuşmayı öneriyor.
     en: The advice is to talk calmly to the coworker before going to the boss.
   - id: q7
@@ -71,22 +71,22 @@ questions:
     prompt: Was ändert sich morgen für die Gäste?
     answer: Sie fahren mit dem Bus zur Führung.
     distractors:
-      - Die Stadtführung findet nicht statt.
-      - Die Führung beginnt später.
       - Sie essen mittags in der Stadt.
+      - Die Führung beginnt später.
+      - Die Führung findet an Bord statt.
     tr: Şehir turu aynı saatte yapılacak ama ulaşım otobüsle sağlanacak.
     en: The tour takes place as planned, but the guests get there by coach.
   - id: q8
     skill: listening
-    audioText: Das Rathaus und seine berühmte Glocke wurden bei einem Feuer zerstört. Auch das Denkmal des Königs ist nur eine Kopie. Allein der Brunnen wurde nie beschädigt.
+    audioText: Der Brunnen wurde nie beschädigt. Das Rathaus und seine berühmte Glocke wurden dagegen bei einem Feuer zerstört, und das Denkmal des Königs ist nur eine Kopie.
     prompt: Was ist heute noch im Original erhalten?
     answer: der Brunnen
     distractors:
       - das Rathaus
       - die Glocke
       - das Denkmal
-    tr: Yangında yalnızca çeşme zarar görmemiş.
-    en: Only the fountain was not damaged in the fire.
+    tr: Çeşme hiç zarar görmemiş ("nie beschädigt"). Belediye binası ve çanı yanmış; anıt ise bir kopya.
+    en: The fountain was never damaged ("nie beschädigt"). A fire destroyed the town hall and its bell, and the monument is a copy.
   - id: q9
     skill: listening
     audioText: Mehr verdienen werde ich nach dem Kurs nicht, und ins Ausland will ich auch nicht. Ich mache ihn, damit ich endlich vom Restaurant an den Empfang wechseln kann.
@@ -100,7 +100,7 @@ questions:
     en: The goal is to move from the restaurant to reception. The pay will not rise.
   - id: q10
     skill: listening
-    audioText: Verpackungen kommen in die gelbe Tonne, und Pfandflaschen werden an der Bar gesammelt. Batterien dürfen nicht weggeworfen werden. Bringt sie bitte ins Büro.
+    audioText: Batterien dürfen nicht weggeworfen werden. Bringt sie bitte ins Büro. Verpackungen kommen in die gelbe Tonne, und Pfandflaschen werden an der Bar gesammelt.
     prompt: Was soll mit den Batterien passieren?
     answer: Sie werden im Büro abgegeben.
     distractors:
@@ -111,7 +111,7 @@ questions:
     en: Batteries must not be thrown away. They are handed in at the office.
   - id: q11
     skill: listening
-    audioText: Die Bäder sind schon im Winter renoviert worden, und letzte Woche wurden die Wände gestrichen und die Teppiche gereinigt. Nur auf die neuen Vorhänge warten wir noch.
+    audioText: Die Bäder sind schon im Winter renoviert worden. Auf die neuen Vorhänge warten wir noch. Letzte Woche wurden die Wände gestrichen und die Teppiche gereinigt.
     prompt: Welche Arbeit ist noch nicht erledigt?
     answer: Die Vorhänge müssen ersetzt werden.
     distractors:
@@ -127,7 +127,7 @@ questions:
     answer: der Motorradfahrer
     distractors:
       - ein Autofahrer
-      - die Zeugin am Telefon
+      - die Zeugin
       - der Fußgänger
     tr: Yayaya bir şey olmamış; motosiklet sürücüsü düşmüş ve kolunu oynatamıyor.
     en: The pedestrian is unhurt. The motorcyclist fell and cannot move his arm.
@@ -144,7 +144,7 @@ questions:
     en: The speaker wants neither diving nor the volcano, and picks the boat.
   - id: q14
     skill: listening
-    audioText: Auch der zweite Lautsprecher war so stark beschädigt, dass er nicht funktioniert. Schicken Sie mir bitte keinen dritten. Ich möchte, dass Sie mir den vollen Preis erstatten.
+    audioText: Ich möchte, dass Sie mir den vollen Preis erstatten. Auch der zweite Lautsprecher ist so stark beschädigt, dass er nicht funktioniert. Schicken Sie mir bitte keinen dritten.
     prompt: Was verlangt die Person von der Firma?
     answer: ihr Geld zurück
     distractors:
@@ -159,14 +159,14 @@ questions:
     prompt: Was muss man noch zur Behörde bringen?
     answer: den Arbeitsvertrag
     distractors:
-      - ein neues Foto
-      - einen gültigen Pass
+      - den Reisepass
       - den Mietvertrag
+      - ein neues Foto
     tr: Yalnızca iş sözleşmesi eksik; yeni fotoğraf gerekmiyor.
     en: Only the employment contract is missing. No new photo is needed.
   - id: q16
     skill: listening
-    audioText: "Kurz zur Übergabe: Die Rechnungen sind gedruckt, der Keller ist abgeschlossen, und die Sauna ist ausgeschaltet. Das Taxi für Zimmer neun muss allerdings noch bestätigt werden."
+    audioText: "Kurz zur Übergabe: Die Rechnungen sind gedruckt, und das Taxi für Zimmer neun muss noch bestätigt werden. Der Keller ist abgeschlossen, und die Sauna ist ausgeschaltet."
     prompt: Was muss die Nachtschicht noch tun?
     answer: ein Taxi bestätigen
     distractors:
@@ -181,9 +181,9 @@ questions:
     prompt: Was hat der Person gegen das Heimweh geholfen?
     answer: der Sport mit Kollegen
     distractors:
-      - die täglichen Anrufe zu Hause
       - ein Besuch der Eltern
-      - das Essen aus der Heimat
+      - die Anrufe zu Hause
+      - ein Urlaub daheim
     tr: İş arkadaşlarıyla voleybol oynamaya başladığından beri kendini yalnız hissetmiyor.
     en: The speaker has not felt lonely since starting volleyball with coworkers.
   - id: q18
@@ -199,15 +199,15 @@ questions:
     en: The speaker was disappointed that the singer left after forty minutes.
   - id: q19
     skill: listening
-    audioText: Die Suppe wird mit Ente zubereitet, der Salat enthält geräucherten Fisch, und in der Nudelpfanne sind Garnelen. Die Aubergine ist nur mit Reis und Kräutern gefüllt.
+    audioText: Die Aubergine ist mit Hackfleisch gefüllt. In der Nudelpfanne sind nur Pilze und Kräuter. Die Suppe wird mit Ente zubereitet, und der Salat enthält geräucherten Fisch.
     prompt: Welches Gericht passt für einen Gast, der vegetarisch isst?
-    answer: die Aubergine
+    answer: die Nudelpfanne
     distractors:
-      - die Suppe
+      - die Aubergine
       - der Salat
-      - die Nudelpfanne
-    tr: Çorbada ördek, salatada balık, makarnada karides var; patlıcan etsiz.
-    en: The soup has duck, the salad fish and the pasta shrimp. The eggplant has none.
+      - die Suppe
+    tr: Patlıcanda kıyma, çorbada ördek, salatada balık var; makarnada ise yalnızca mantar ve taze ot bulunuyor.
+    en: The eggplant has ground meat, the soup duck and the salad fish. The pasta has only mushrooms and herbs.
   - id: q20
     skill: listening
     audioText: Gestohlen wurde der Ring bestimmt nicht. In der Handtasche und in der Schublade habe ich schon gesucht. Dann muss er wohl noch im Tresor liegen.
@@ -228,17 +228,17 @@ questions:
       - Sie werden extra bezahlt.
       - Sie sind nicht erlaubt.
       - Man bekommt dafür gar nichts.
-    tr: Deneme süresinde fazla mesai karşılığında izin veriliyor; ödeme daha sonra başlıyor.
+    tr: Deneme süresinde fazla mesai yapan, başka bir gün erken çıkabiliyor; ödeme ancak dördüncü aydan itibaren başlıyor.
     en: During probation, overtime earns time off. It is paid only afterward.
   - id: q22
     skill: listening
-    audioText: Die Gäste loben Sie dafür, dass Sie so höflich sind, und Ihre Rechnungen stimmen immer. Bemühen Sie sich aber bitte darum, rechtzeitig zur Schicht zu kommen.
+    audioText: "Bemühen Sie sich bitte darum, rechtzeitig zur Schicht zu kommen. Sonst bin ich zufrieden: Die Gäste loben Sie dafür, dass Sie so höflich sind, und Ihre Rechnungen stimmen immer."
     prompt: Worauf soll der Mitarbeiter in Zukunft achten?
     answer: auf seine Pünktlichkeit
     distractors:
-      - auf seinen Ton bei den Gästen
-      - auf seine Kleidung
+      - auf seine Höflichkeit
       - auf seine Rechnungen
+      - auf seine Kleidung
     tr: Yalnızca vardiyaya zamanında gelmesi isteniyor; ötekiler övülüyor.
     en: He is asked to arrive on time. Everything else is praised.
   - id: q23
@@ -258,20 +258,20 @@ questions:
     prompt: Warum waren die Wanderer nicht auf dem Gipfel?
     answer: Sie hatten den falschen Weg genommen.
     distractors:
-      - Der Weg war ihnen zu steil und gefährlich.
-      - Das Wetter war zu schlecht.
       - Jemand hatte sich verletzt.
+      - Der Weg war ihnen zu steil.
+      - Sie waren zu spät losgegangen.
     tr: Yollarını kaybettikleri (sich verlaufen) için vakit yetmemiş.
-    en: They had got lost (sich verlaufen) and ran out of time.
+    en: They had lost their way (sich verlaufen) and ran out of time.
   - id: q25
     skill: reading
     passage: Nach ihrem Abschluss arbeitete Frau Tan sechs Jahre in einem kleinen Hotel in Graz. Obwohl sie das Team mochte und gut verdiente, kündigte sie schließlich. Sie wollte mehr Verantwortung übernehmen, doch alle leitenden Stellen waren mit Verwandten des Besitzers besetzt.
     prompt: Warum verließ Frau Tan das Hotel in Graz?
     answer: Sie konnte dort beruflich nicht weiterkommen.
     distractors:
-      - Sie verstand sich mit ihren Kollegen nicht mehr.
-      - Das Hotel hatte ihr gekündigt.
       - Ihr Gehalt war zu niedrig.
+      - Das Hotel hatte ihr gekündigt.
+      - Die Verantwortung wurde ihr zu groß.
     tr: Ekip ve maaş iyiydi ama daha fazla sorumluluk alma imkânı yoktu.
     en: The team and pay were fine, but there was no chance of more responsibility.
   - id: q26
@@ -302,9 +302,9 @@ questions:
     prompt: Was macht Timo seit seinem Versuch anders?
     answer: Er lässt das Handy beim Essen ausgeschaltet.
     distractors:
-      - Er verzichtet ganz auf Videospiele.
-      - Er benutzt das Internet nur noch bei der Arbeit.
       - Er trifft seine Freunde seltener.
+      - Er geht abends nie mehr ins Internet.
+      - Er verzichtet ganz auf Videospiele.
     tr: Oyunları yeniden indirmiş; kalıcı olan tek şey sofrada telefonu kapatması.
     en: He has downloaded the games again. The only lasting change is at meals.
   - id: q29
@@ -335,9 +335,9 @@ questions:
     prompt: Wie hat sich die Familie entschieden?
     answer: Sie betreut erst einmal ein fremdes Tier.
     distractors:
-      - Sie kauft der Tochter sofort zwei Kaninchen.
-      - Sie will auf keinen Fall ein Haustier.
-      - Sie nimmt lieber einen Papagei.
+      - Sie kauft den Nachbarn ihr Kaninchen ab.
+      - Sie kauft noch vor den Ferien ein Tier.
+      - Sie wartet, bis die Tochter etwas älter ist.
     tr: Karar vermeden önce tatilde komşunun tavşanına bakacaklar.
     en: Before deciding, they will look after the neighbors' rabbit.
   - id: q32
@@ -354,17 +354,17 @@ questions:
   - id: q33
     skill: reading
     passage: "Hinweis für das Personal: Versuchen Sie nur dann, kleine Flammen zu löschen, wenn das ohne Gefahr möglich ist. Bevor Sie irgendetwas anderes tun, muss jedoch der Feuermelder gedrückt werden. Begleiten Sie danach die Gäste durch die Notausgänge zum Sammelplatz."
-    prompt: Was sollen Mitarbeitende als Erstes tun, wenn sie ein Feuer entdecken?
-    answer: den Alarm auslösen
+    prompt: Was sollen Mitarbeitende laut Hinweis nach dem Alarm auf jeden Fall tun?
+    answer: mit den Gästen zum Sammelplatz gehen
     distractors:
-      - den Feuerlöscher holen
-      - zum Sammelplatz gehen
-      - die Fenster öffnen
-    tr: Başka bir şey yapmadan önce alarm verilmelidir.
-    en: The alarm must be raised before anything else.
+      - am Sammelplatz auf die Gäste warten
+      - kleine Flammen selbst löschen
+      - an den Notausgängen stehen bleiben
+    tr: '"Begleiten" eşlik etmek demektir: alarmdan sonra misafirlerle birlikte gidilir. Alevler ise yalnızca tehlike yoksa söndürülür.'
+    en: '"Begleiten" means to accompany, so staff go with the guests after raising the alarm. They put out flames only if that is safe.'
   - id: q34
     skill: reading
-    passage: Jede Nacht schrie der Drache so laut, dass im Dorf niemand schlief. Der König hatte ihm schon seine Krone angeboten und Soldaten geschickt, aber nichts half. Da stieg ein mutiges Mädchen auf den Felsen, sah einen spitzen Stein in seinem Fuß und zog ihn heraus. Der Drache dankte ihr und verschwand.
+    passage: Jede Nacht schrie der Drache so laut, dass im Dorf niemand schlief. Der König hatte ihm schon seine Krone angeboten und Soldaten geschickt, aber nichts half. Da stieg ein mutiges Mädchen auf den Felsen, sah einen spitzen Stein im Fuß des Tieres und zog ihn heraus. Der Drache bedankte sich und verschwand.
     prompt: Wie rettete das Mädchen das Dorf?
     answer: indem es dem Drachen half
     distractors:
@@ -410,9 +410,9 @@ questions:
     prompt: Die Prinzessin öffnete die Tür und ___ in den Garten.
     answer: lief
     distractors:
-      - liefen
-      - liefst
       - gelaufen
+      - liefen
+      - laufte
     tr: Laufen düzensizdir; Präteritum biçimi lief'tir.
     en: Laufen is irregular. Its simple past is lief.
   - id: q39
@@ -464,7 +464,7 @@ questions:
       - dem
       - dessen
     tr: Begleiten Akkusativ ister; eril ilgi zamiri den olur.
-    en: Begleiten takes the accusative, so the masculine relative pronoun is den.
+    en: '"Begleiten" takes the accusative, so the masculine relative pronoun is "den".'
   - id: q44
     skill: grammar
     prompt: Sie ist eine Freundin, auf ___ ich mich immer verlassen kann.
@@ -534,7 +534,7 @@ questions:
       - Zeuges
       - Zeugin
     tr: Zeuge yalın hâl dışında -n alır.
-    en: Zeuge is a weak noun and adds -n outside the nominative.
+    en: '"Zeuge" is a weak noun and adds -n everywhere except in the nominative singular.'
   - id: q51
     skill: grammar
     prompt: Zum Frühstück gibt es Joghurt mit ___ Honig.
@@ -573,8 +573,8 @@ questions:
       - unterzuschreiben
       - zu unterschrieben
       - unterschreibt
-    tr: Nur brauchen, zu ve mastar alır; unterschreiben ayrılmaz.
-    en: Nur brauchen takes zu and the infinitive. Unterschreiben is inseparable.
+    tr: '"Brauchen", "nur" ya da "nicht" ile birlikte "zu" + mastar alır. "Unterschreiben" ayrılmadığı için "zu" önde durur.'
+    en: With "nur" or "nicht", "brauchen" takes "zu" and the infinitive. "Unterschreiben" is inseparable, so "zu" goes before it.
   - id: q55
     skill: grammar
     prompt: Er ist einfach gegangen, ___ sich zu verabschieden. Das war unhöflich.
@@ -623,8 +623,8 @@ questions:
       - wo
       - dass
       - wer
-    tr: İsimleşmiş üstünlük sıfatından sonra ilgi zamiri was olur.
-    en: After a superlative used as a noun, the relative pronoun is was.
+    tr: Nötr isim olarak kullanılan en üstünlük sıfatından (das Schönste) sonra ilgi zamiri "was" olur.
+    en: After a superlative used as a neuter noun, the relative pronoun is "was".
   - id: q60
     skill: grammar
     prompt: Ein ___ von mir wohnt seit Jahren in Linz.
@@ -653,7 +653,7 @@ questions:
       - räuchernden
       - geräucherter
       - geräuchert
-    tr: Yapılmış işlem Partizip II ile anlatılır; den'den sonra -en alır.
+    tr: Yapılmış işlem Partizip II ile anlatılır; "den" artikelinden sonra sıfat -en alır.
     en: A completed process takes the past participle, with -en after den.
   - id: q63
     skill: grammar
@@ -664,7 +664,7 @@ questions:
       - ans
       - fürs
     tr: '"Bir şey yaparken" anlamı beim ve isimleşmiş mastarla verilir.'
-    en: Beim with an infinitive noun means while doing something.
+    en: '"Beim" with an infinitive used as a noun means "while doing something".'
   - id: q64
     skill: grammar
     prompt: Bitte achten Sie ___, dass alle Gläser sauber sind.
@@ -684,7 +684,7 @@ questions:
       - einander
       - aneinander
     tr: Sprechen mit, karşılıklı anlamda miteinander olur.
-    en: Sprechen mit becomes miteinander for each other.
+    en: The verb is "sprechen mit", and "with each other" is the single word "miteinander".
   - id: q66
     skill: grammar
     prompt: Niemand öffnet die Tür. Die Gäste scheinen noch ___.
@@ -710,9 +710,9 @@ questions:
     prompt: Wir hatten auf der Autobahn eine ___ und mussten den Wagen abschleppen lassen.
     answer: Panne
     distractors:
-      - Pfanne
       - Strecke
-      - Schleuse
+      - Pause
+      - Umleitung
     tr: Panne araç arızası demektir.
     en: A Panne is a breakdown.
   - id: q69
