@@ -166,9 +166,9 @@ exercises:
     prompt: Wo geht die Stadtführung nach der Pause weiter?
     answer: vor dem Rathaus
     distractors:
-      - an dem großen Denkmal
+      - am Denkmal
       - in der Kirche
-      - hinter dem Rathaus
+      - am Brunnen
     tr: Buluşma yeri belediye binasının girişi.
     en: They meet at the entrance of the town hall.
   - id: "e8"

@@ -105,10 +105,10 @@ grammar:
     tr: "Zaman bağlaçları: bevor, während, bis"
     en: Before, while, until
   tr: 'Bevor "-meden önce", während "-ken", bis "-ene kadar" demektir. Üçü de yan cümle başlatır; çekimli fiil sona gider. Türkçedeki "-meden" olumsuz gibi görünse de bevor cümlesine nicht eklenmez. İsimle bevor değil, vor kullanılır: vor dem Essen.'
-  en: "Bevor means before, während means while, and bis means until. All three start a subordinate clause, so the conjugated verb goes last. With a noun, use vor and not bevor: vor dem Essen."
+  en: '"Bevor" means "before", "während" means "while", and "bis" means "until". All three start a subordinate clause, so the conjugated verb goes last. With a noun, use "vor" and not "bevor": vor dem Essen.'
   examples:
-    - text: Bevor ich schlafe, stelle ich den Wecker.
-      tr: Uyumadan önce saati kurarım.
+    - text: Bevor ich schlafen gehe, stelle ich den Wecker.
+      tr: Yatmadan önce çalar saati kurarım.
       en: Before I go to sleep, I set the alarm.
     - text: Während die Gäste essen, putzen wir die Kabinen.
       tr: Misafirler yemek yerken biz kamaraları temizleriz.

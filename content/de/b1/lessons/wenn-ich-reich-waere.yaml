@@ -110,7 +110,7 @@ grammar:
     tr: "Gerçek dışı koşullar: Konjunktiv II"
     en: Unreal conditions
   tr: 'Türkçedeki "olsa … yapardım" anlamı Konjunktiv II ile verilir. Çoğu fiilde würde + mastar kullanılır; sein için wäre, haben için hätte, können için könnte denir. Hem wenn cümlesi hem ana cümle bu kipte olur. Noktalara dikkat edin: hatte ve wurde geçmişi, hätte ve würde hayali anlatır.'
-  en: "Use Konjunktiv II for imagined situations. Most verbs use würde + infinitive, but say wäre for sein, hätte for haben and könnte for können. Both the wenn clause and the main clause take these forms. Mind the umlaut: hatte and wurde are past, while hätte and würde are unreal."
+  en: 'Use Konjunktiv II for imagined situations. Most verbs use "würde" + infinitive, but "sein" becomes "wäre", "haben" becomes "hätte" and "können" becomes "könnte". Both the "wenn" clause and the main clause take these forms. Mind the umlaut: "hatte" and "wurde" are past, while "hätte" and "würde" are unreal.'
   examples:
     - text: Wenn ich Zeit hätte, würde ich mitkommen.
       tr: Vaktim olsa ben de gelirdim.
