@@ -1,13 +1,13 @@
 questions:
   - id: q1
     skill: listening
-    audioText: It can't have been the pipes, since the plumber tested them, and rain couldn't have reached that far from the balcony. Whoever was staying upstairs must have left the water running.
-    prompt: What is the engineer's conclusion about the stain?
+    audioText: Whoever was staying upstairs must have left the water running. It can't have been the pipes, since the plumber tested them, and rain couldn't have reached that far from the balcony.
+    prompt: What does the engineer think caused the water damage?
     answer: A guest did not turn off a faucet.
     distractors:
-      - The balcony door was left open in a storm.
-      - A housekeeper spilled a bucket.
       - A pipe in the wall was leaking.
+      - The plumber left the water on.
+      - Rain came in from the balcony.
     tr: "\"Must have\" vardığı sonucu, \"can't have\" elediği olasılıkları gösterir."
     en: "\"Must have\" marks the conclusion, and \"can't have\" rules out the other causes."
   - id: q2
@@ -36,17 +36,17 @@ questions:
     skill: listening
     audioText: If I hadn't dropped out, I'd probably be sitting behind a microscope today, on a much better salary. Still, I wouldn't swap my life for that one.
     prompt: What is true of the speaker?
-    answer: left college early and is content
+    answer: He left college early and is content.
     distractors:
-      - left college early and regrets it
-      - finished college and is content
-      - finished college and regrets it
+      - He finished college and regrets it.
+      - He left college early and regrets it.
+      - He finished college and is content.
     tr: "\"If I hadn't dropped out\" okulu bıraktığını gösterir; bugünkü hayatını ötekine değişmeyeceğini söylüyor."
-    en: "\"If I hadn't dropped out\" shows that the speaker left, and would not swap lives."
+    en: "\"If I hadn't dropped out\" shows that he did leave, and \"I wouldn't swap my life\" shows that he is content."
   - id: q5
     skill: listening
     audioText: According to legend, the prince was betrayed by his brother and lies in a tomb beneath this tower. However, he is now thought to have fled abroad and died of old age.
-    prompt: What do historians now believe about the prince?
+    prompt: What is now believed about the prince?
     answer: He escaped to another country.
     distractors:
       - He was killed by his brother.
@@ -56,24 +56,24 @@ questions:
     en: The tomb under the tower is the legend. He is now thought to have fled abroad.
   - id: q6
     skill: listening
-    audioText: When we accused him of taking the bottles, he denied it, and he insisted that he'd never lent anyone his key. He did confess to having forgotten to lock up, though.
+    audioText: When we questioned him, he did confess to having forgotten to lock up. He denied taking the bottles, though, and he insisted that he'd never lent anyone his key.
     prompt: What did the bartender admit?
-    answer: leaving the cellar unlocked
+    answer: leaving a door unlocked
     distractors:
-      - taking the missing bottles
-      - lending his key to a friend
-      - changing the stock records
-    tr: Şişeleri aldığını ve anahtarı verdiğini reddetmiş; yalnızca mahzeni kilitlemediğini itiraf etmiş.
+      - taking some bottles
+      - losing his key
+      - lending someone his key
+    tr: '"Confess to" itiraf etmek, "deny" inkâr etmek demektir. Yalnızca kapıyı kilitlemeyi unuttuğunu kabul etmiş.'
     en: He denied the theft and lending his key, but confessed to not locking up.
   - id: q7
     skill: listening
     audioText: Overtime isn't compulsory, and you needn't sign up again. You're entitled to a flight home provided that you stay the full eight months. Otherwise, it comes out of your wages.
-    prompt: When does the company pay for the flight home?
-    answer: only if the cook completes the contract
+    prompt: What does the manager say about the flight home?
+    answer: It is free after a complete contract.
     distractors:
-      - only if the cook works enough overtime
-      - even if the cook leaves early
-      - only if the cook signs a second contract
+      - It is free only with a second contract.
+      - It is always paid out of the wages.
+      - It is free for those who do overtime.
     tr: '"Provided that" koşulu bildirir: sekiz ay tamamlanmalı.'
     en: '"Provided that" gives the condition: staying the full eight months.'
   - id: q8
@@ -119,32 +119,32 @@ questions:
       - a move to another room
       - a written apology from the manager
     tr: Kuponu yetersiz buluyor; küflü odada geçen iki gecenin ücretini geri istiyor.
-    en: The guest calls the voucher inadequate and expects not to pay for those nights.
+    en: The guest calls the voucher inadequate and expects the amount paid for the two nights to be returned.
   - id: q12
     skill: listening
     audioText: He denied ever having been in the bank, and nobody recalled seeing him. Even his partner defended him. He'd have gotten away with it if he'd worn gloves to handle those false contracts.
-    prompt: Why was the man found guilty?
+    prompt: What gave the man away in the end?
     answer: He had left fingerprints.
     distractors:
       - He confessed during the trial.
       - A witness had seen him at the bank.
       - His business partner accused him.
-    tr: Onu ele veren, sahte sözleşmelerdeki parmak izleri olmuş.
-    en: Without the fingerprints on the false contracts, he would have gotten away with it.
+    tr: "\"If he'd worn gloves\" eldiven takmadığını gösterir; demek ki sahte sözleşmelerde parmak izi bırakmış."
+    en: "\"If he'd worn gloves\" shows that he wore none, so he must have left fingerprints on the false contracts."
   - id: q13
     skill: listening
     audioText: You're unlikely to break even in the first year, and there are bound to be setbacks. After that, though, the truck may well turn a decent profit, so I'm approving the loan.
     prompt: What does the adviser expect of the food truck?
-    answer: It will lose money at first but may succeed later.
+    answer: It will start badly but may do well later.
     distractors:
-      - It will make a profit from the very first month.
-      - It is certain to go bankrupt within a year.
-      - It will do well at first and then decline.
+      - It will start well but may struggle later.
+      - It will start badly and may never recover.
+      - It will start well and may keep growing.
     tr: İlk yıl başa baş gelmesi pek olası değil, ama sonra pekâlâ kâr edebilir.
     en: It is unlikely to break even in the first year, but may well be profitable afterward.
   - id: q14
     skill: listening
-    audioText: There's no point in increasing the dose, and lying in bed for longer won't help. I know you can't switch shifts. But it's definitely worth cutting down on all those espressos.
+    audioText: There's no point in increasing the dose. It's definitely worth cutting down on all those espressos. Lying in bed for longer won't help, and I know you can't switch shifts.
     prompt: What does the doctor recommend?
     answer: drinking less coffee
     distractors:
@@ -155,7 +155,7 @@ questions:
     en: "\"It's worth\" marks the advice, and \"there's no point\" marks what will not help."
   - id: q15
     skill: listening
-    audioText: I'm not afraid of being made redundant, and I can keep up with the software. The kiosks never even break down. What bothers me is that we hardly interact with people anymore.
+    audioText: What bothers me is that we hardly interact with people anymore. It's not that I'm afraid of being made redundant or can't keep up with the software. The kiosks never even break down.
     prompt: What concerns the receptionist about the kiosks?
     answer: having less contact with guests
     distractors:
@@ -170,9 +170,9 @@ questions:
     prompt: What does the trainer say about the guests' silence?
     answer: It may hide the fact that they are unhappy.
     distractors:
-      - It usually shows that they are satisfied.
-      - It is meant to offend the staff.
-      - It shows that they do not understand.
+      - It may be their way of praising the meal.
+      - It may mean that they have not understood.
+      - It may show that they want to be left alone.
     tr: Bu misafirler nezaketten şikâyet etmeme eğiliminde; sessizliği memnuniyet sanmamak gerekir.
     en: They tend not to complain out of courtesy, so silence should not be read as satisfaction.
   - id: q17
@@ -254,35 +254,35 @@ questions:
     en: '"Called off" means canceled. The arrival in Malta is only delayed.'
   - id: q24
     skill: listening
-    audioText: The oysters more than lived up to their reputation, the portions were far from small, and the lamb was remarkably tender. What a pity that what they poured over it was utterly bland.
+    audioText: The lamb was remarkably tender. What a pity that what they poured over it was utterly bland. The portions were far from small, and the oysters more than lived up to their reputation.
     prompt: Which part of the meal disappointed the critic?
     answer: the sauce
     distractors:
       - the oysters
       - the lamb
       - the portions
-    tr: Sos "utterly bland", yani tamamen yavan bulunmuş; ötekiler övülüyor.
-    en: The sauce was "utterly bland". Everything else is praised.
+    tr: '"What they poured over it" (üzerine döktükleri) sostur ve "utterly bland", yani tamamen yavan bulunmuş. Ötekiler övülüyor.'
+    en: '"What they poured over it" is the sauce, and it was "utterly bland". Everything else is praised.'
   - id: q25
     skill: reading
     passage: Both candidates are clearly competent. Mr. Silva has been with us considerably longer and came across better in the interview, whereas Ms. Rao has never supervised a team. What settled the matter, however, was the linen shortage in March. While others were waiting for instructions, she reorganized the entire system on her own initiative.
     prompt: Why was Ms. Rao chosen for the post?
     answer: She had solved a problem without being asked.
     distractors:
-      - She had supervised a team for several years.
-      - She performed best in the interview.
-      - She had been with the company the longest.
+      - She had supervised a team during a shortage.
+      - She had made the better impression when interviewed.
+      - She had followed instructions well in a crisis.
     tr: Belirleyici olan, kendi inisiyatifiyle çamaşır sistemini yeniden düzenlemesiydi.
     en: What decided it was that she reorganized the linen system on her own initiative.
   - id: q26
     skill: reading
     passage: "Clause 9: The employee shall receive a bonus on condition that the contract is completed in full. Employees who resign or are dismissed lose this right, even if proper notice has been given and regardless of any overtime worked. The sole exception is early departure on medical grounds, provided that these are confirmed by the ship's physician."
     prompt: Who is entitled to the bonus?
-    answer: a cook who left early on a doctor's orders
+    answer: a cook whom the ship's doctor sent home early
     distractors:
-      - a cook who left early for a better job, with notice
-      - a cook who was dismissed in the final week
-      - a cook who left early after a lot of overtime
+      - a cook who left early to care for a sick parent
+      - a cook who resigned early with proper notice
+      - a cook who made up the missing weeks in overtime
     tr: Erken ayrılanlar ikramiyeyi kaybeder; tek istisna doktorun belgelediği sağlık nedenidir.
     en: Leaving early means losing the bonus, except on certified medical grounds.
   - id: q27
@@ -302,22 +302,22 @@ questions:
     prompt: What is the writer's main criticism of the article?
     answer: It presents accurate figures in a misleading way.
     distractors:
-      - It is based on figures that were invented.
-      - It relies on a single anonymous source.
-      - It underestimates a serious danger.
+      - It presents doubtful figures as proven facts.
+      - It uses accurate figures to play down a real danger.
+      - It quotes official figures that are out of date.
     tr: Rakamlar doğru; ama ikiden dörde çıkışı "iki katına çıktı" diye sunmak yanıltıcı.
     en: The numbers are right, but "doubled" exaggerates a rise from two to four.
   - id: q29
     skill: reading
     passage: The breakthrough is often described as pure coincidence, since it began when an assistant left some test tubes out overnight. Yet a number of laboratories had had the same accident and simply thrown the samples away. Dr. Okafor not only noticed that the germs had died but also carried out six years of experiments to learn why.
     prompt: What does the text suggest about the discovery?
-    answer: Luck mattered, but so did careful work.
+    answer: It owed more to careful work than to luck.
     distractors:
-      - It was entirely a matter of luck.
-      - It was the planned result of the study.
-      - It was really made by an assistant.
-    tr: Başlangıç bir rastlantıydı, ama sonucu fark edip yıllarca sınamak gerekti.
-    en: It began with an accident, but it took attention and six years of tests.
+      - It owed more to luck than to careful work.
+      - It owed more to the assistant than to Dr. Okafor.
+      - It owed a lot to results from other laboratories.
+    tr: Aynı kaza başka laboratuvarlarda da yaşanmış; farkı yaratan, sonucu fark edip altı yıl boyunca araştırmak olmuş.
+    en: Other laboratories had the same accident. What made the difference was noticing the result and studying it for six years.
   - id: q30
     skill: reading
     passage: We may text you to ask about a suspicious payment or to say that your card has been blocked. Be aware that criminals can copy our logo and may know your full name, so neither proves that a message is genuine. Under no circumstances, however, do we quote your balance in a text, even if you have asked us to.
@@ -379,9 +379,9 @@ questions:
     prompt: What is the writer's view of the ship's environmental measures?
     answer: They are welcome but miss the main problem.
     distractors:
-      - They have greatly reduced its carbon footprint.
-      - They are harmful and should be dropped.
-      - They are too expensive for passengers.
+      - They are small but cut most of its emissions.
+      - They are effective but poorly advertised.
+      - They are well meant but annoy passengers.
     tr: Plastik yasağını olumlu buluyor, ama asıl sorun olan yakıt emisyonlarına dokunulmadığını söylüyor.
     en: The writer approves of the ban but says that fuel, the main issue, is not being addressed.
   - id: q36
@@ -390,9 +390,9 @@ questions:
     prompt: What does the speaker of this farewell speech say about her first mentor?
     answer: His strictness helped her, though she disliked it then.
     distractors:
-      - His kindness made her first year very enjoyable.
-      - His criticism almost ended a promising career for good.
-      - His praise gave her the confidence to continue.
+      - His advice was useless, though she trusted it then.
+      - His praise was rare, but it meant a great deal to her.
+      - His strictness hurt her, and she has not forgiven him.
     tr: O zamanlar kızdığı titizliğine bugün minnet duyuyor.
     en: She was furious at the time, but is now grateful for his high standards.
   - id: q37
@@ -404,7 +404,7 @@ questions:
       - can't be coming
       - needn't come
     tr: Geçmişle ilgili "olmuş olamaz" çıkarımı can't have ve üçüncü hâl ile yapılır.
-    en: Use can't have and the past participle for something impossible in the past.
+    en: Use "can't have" and the past participle when you are sure that something did not happen.
   - id: q38
     skill: grammar
     prompt: We got soaked. We ___ the forecast before we set off, but nobody thought of it.
@@ -414,7 +414,7 @@ questions:
       - should be checking
       - needn't have checked
     tr: Yapılması gerekip de yapılmayan iş should have ile anlatılır.
-    en: Should have describes the right action that was not taken.
+    en: '"Should have" describes the right action that was not taken.'
   - id: q39
     skill: grammar
     prompt: By next June, Rosa ___ on this ship for exactly ten years.
@@ -434,7 +434,7 @@ questions:
       - had been living
       - will have lived
     tr: Geçmişteki koşulun bugünkü sonucu would ve yalın ya da sürekli biçimle kurulur.
-    en: A past condition with a present result takes would, not will.
+    en: An unreal past condition with a present result takes "would", not "will".
   - id: q41
     skill: grammar
     prompt: I miss Grandpa. If only I ___ him more often while he was alive.
@@ -444,7 +444,7 @@ questions:
       - would visit
       - was visiting
     tr: Geçmişe dönük pişmanlık if only ve past perfect ile anlatılır.
-    en: Use if only with the past perfect for a regret about the past.
+    en: Use "if only" with the past perfect for a regret about the past.
   - id: q42
     skill: grammar
     prompt: The tower is believed ___ by Roman soldiers two thousand years ago.
@@ -454,7 +454,7 @@ questions:
       - that it was built
       - having been built
     tr: Geçmişe ait edilgen iddia "to have been" ve üçüncü hâl ile kurulur.
-    en: A passive claim about the past takes to have been and the participle.
+    en: A passive claim about the past takes "to have been" and the participle.
   - id: q43
     skill: grammar
     prompt: The guest accused the porter ___ her suitcase.
@@ -464,7 +464,7 @@ questions:
       - to damage
       - that he damaged
     tr: Accuse, of ve -ing ile kullanılır.
-    en: The pattern is accuse someone of doing something.
+    en: The pattern is "accuse someone of doing something".
   - id: q44
     skill: grammar
     prompt: You must renew your medical certificate this week; ___, you won't be allowed to board.
@@ -474,7 +474,7 @@ questions:
       - even if
       - whereas
     tr: Otherwise "aksi takdirde" demektir.
-    en: Otherwise introduces what happens if you do not act.
+    en: '"Otherwise" introduces what happens if you do not act.'
   - id: q45
     skill: grammar
     prompt: My grandparents ___ a farm near Kars, but they sold it years ago.
@@ -484,7 +484,7 @@ questions:
       - were used to own
       - were owning
     tr: Geçmişteki durumlar için would değil, used to kullanılır.
-    en: For a past state, use used to. Would is only for repeated actions.
+    en: A past state takes "used to". For past habits, "would" works only with repeated actions.
   - id: q46
     skill: grammar
     prompt: You can't use the pool at the moment because it ___.
@@ -504,7 +504,7 @@ questions:
       - at
       - of
     tr: Değişimin miktarı by ile, varılan düzey to ile verilir.
-    en: By gives the size of a change. To gives the final level.
+    en: '"By" gives the size of a change. "To" gives the final level.'
   - id: q48
     skill: grammar
     prompt: The thief appears ___ through the kitchen window sometime last night.
@@ -524,7 +524,7 @@ questions:
       - having criticized
       - to criticized
     tr: Edilgen -ing biçimi being ve üçüncü hâldir.
-    en: The passive -ing form is being and the past participle.
+    en: The passive -ing form is "being" and the past participle.
   - id: q50
     skill: grammar
     prompt: With so many new staff, there are ___ to be a few mistakes on the first night.
@@ -540,9 +540,9 @@ questions:
     prompt: There's no point ___ for the bus. The last one left an hour ago.
     answer: in waiting
     distractors:
-      - to waiting
-      - for waiting
+      - on waiting
       - of wait
+      - for waiting
     tr: Kalıp "there's no point in" ve -ing biçimidir.
     en: The pattern is "there's no point in" with -ing.
   - id: q52
@@ -554,7 +554,7 @@ questions:
       - Which
       - It
     tr: Vurgulu cümle "What … is" kalıbıyla kurulur.
-    en: This cleft sentence begins with what.
+    en: '"What" means "the thing that" here and puts the stress on the end of the sentence.'
   - id: q53
     skill: grammar
     prompt: Most of the paintings ___ in the robbery have never been found.
@@ -574,7 +574,7 @@ questions:
       - No matter
       - Although
     tr: Sıfat ya da zarftan önce "ne kadar … olursa olsun" anlamında however gelir.
-    en: However comes before an adverb and means "no matter how".
+    en: Before an adjective or adverb, "however" means "no matter how".
   - id: q55
     skill: grammar
     prompt: The new apartment is nearly twice ___ our old one.
@@ -584,7 +584,7 @@ questions:
       - so big than
       - as bigger as
     tr: Kat bildirirken "twice as … as" kullanılır.
-    en: The pattern for multiples is twice as … as.
+    en: The pattern for multiples is "twice as … as".
   - id: q56
     skill: grammar
     prompt: We hired thirty extra waiters, none of ___ had worked at a banquet before.
@@ -594,7 +594,7 @@ questions:
       - who
       - whose
     tr: Virgülle bağlanan cümlecikte edattan sonra kişiler için whom gelir.
-    en: After a preposition in a relative clause, use whom for people.
+    en: After a preposition in a relative clause, use "whom" for people. "None of them" would need "and" or a new sentence.
   - id: q57
     skill: grammar
     prompt: ___ all the cabins, the stewards went for their break.
@@ -604,7 +604,7 @@ questions:
       - Cleaned
       - Have cleaned
     tr: Öznenin daha önce bitirdiği iş having ve üçüncü hâl ile anlatılır.
-    en: Use having and the participle for something that the subject did first.
+    en: Use "having" and the participle for something that the subject did first.
   - id: q58
     skill: grammar
     prompt: We closed the door quietly so ___ wake the baby.
@@ -654,7 +654,7 @@ questions:
       - got stolen his wallet
       - had his wallet stealing
     tr: Başa gelen kötü olay have, nesne ve üçüncü hâl ile anlatılır.
-    en: For something bad that happens to you, use have, the object and the participle.
+    en: For something bad that happens to you, use "have", the object and the participle.
   - id: q63
     skill: grammar
     prompt: I finally got the trainee ___ the checklist after every room.
@@ -664,7 +664,7 @@ questions:
       - used
       - that he uses
     tr: '"Get + kişi"den sonra to gelir; have ise yalın fiil alır.'
-    en: Get someone takes to and the verb, unlike have someone.
+    en: The pattern is "get someone to do", whereas "have someone do" has no "to".
   - id: q64
     skill: grammar
     prompt: ___ you need any further help, please call the front desk.
@@ -674,7 +674,7 @@ questions:
       - Were
       - Had
     tr: Resmî koşul cümlesinde if yerine should başa gelebilir.
-    en: In a formal condition, should can replace if.
+    en: In a formal condition, "should" can replace "if".
   - id: q65
     skill: grammar
     prompt: Will the show start on time? – I'm afraid ___. The singer is stuck in traffic.
@@ -804,7 +804,7 @@ questions:
       - overcome
       - assess
     tr: Cope with başa çıkmak demektir; öteki fiiller with almaz.
-    en: Cope takes with and means to manage a difficult situation.
+    en: '"Cope with" means to manage a difficult situation. The other verbs take a direct object.'
   - id: q78
     skill: vocabulary
     prompt: The strike is expected to ___ flights all weekend, causing long delays.
