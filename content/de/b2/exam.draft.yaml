@@ -8,7 +8,7 @@ questions:
       - Sie hat es abgelehnt und ärgert sich darüber.
       - Sie hat es angenommen und ist froh darüber.
       - Sie hat es angenommen und ärgert sich darüber.
-    tr: '"Hätte ich … angenommen" işi kabul etmediğini, "bereue es keineswegs" pişman olmadığını gösterir.'
+    tr: '"Hätte ich … angenommen" işi kabul etmediğini, "bereue … keineswegs" ise hiç pişman olmadığını gösterir.'
     en: '"Hätte ich … angenommen" shows that she did not take the job, and she does not regret it at all.'
   - id: q2
     skill: listening
@@ -16,22 +16,22 @@ questions:
     prompt: Welchen Fehler gibt die Empfangschefin zu?
     answer: Die Familie wurde nicht vorab informiert.
     distractors:
-      - Die Familie hat keine Entschädigung erhalten.
+      - Die Familie wurde zu spät abgeholt.
       - Die Ersatzunterkunft war zu schlecht.
-      - Die Buchung wurde doppelt berechnet.
+      - Die Entschädigung war zu niedrig.
     tr: '"Hätten benachrichtigen müssen", haber verilmesi gerektiği hâlde verilmediğini anlatır.'
     en: '"Hätten benachrichtigen müssen" means that they should have told the family but did not.'
   - id: q3
     skill: listening
-    audioText: Die Temperaturlisten sind bis Monatsende nachzureichen, und für die defekte Dichtung gebe ich Ihnen eine Frist von einer Woche. Das Hackfleisch hingegen ist unverzüglich zu entsorgen.
+    audioText: Für die defekte Dichtung gebe ich Ihnen eine Frist von einer Woche. Die Temperaturlisten hingegen sind unverzüglich vorzulegen, und die Filter sind bis Monatsende zu reinigen.
     prompt: Was muss die Küche sofort tun?
-    answer: das Hackfleisch wegwerfen
+    answer: die Temperaturlisten zeigen
     distractors:
-      - die Dichtung austauschen lassen
-      - die Temperaturlisten vorlegen
-      - das Hackfleisch kühler lagern
-    tr: '"Ist unverzüglich zu entsorgen", derhâl atılması gerektiği anlamına gelir; öteki işler için süre tanınıyor.'
-    en: '"Ist unverzüglich zu entsorgen" means that it must be thrown out at once. The other tasks have deadlines.'
+      - die Dichtung austauschen
+      - die Filter sauber machen
+      - die Temperatur senken
+    tr: '"Sind unverzüglich vorzulegen", listelerin derhâl gösterilmesi gerektiği anlamına gelir; öteki işler için süre tanınıyor.'
+    en: '"Sind unverzüglich vorzulegen" means that the logs must be shown at once. The other tasks have later deadlines.'
   - id: q4
     skill: listening
     audioText: Das Gerät lässt sich durchaus auseinandernehmen, und das Ersatzteil wäre sogar lieferbar. Der Aufwand stünde allerdings in keinem Verhältnis zum Wert der Maschine.
@@ -49,9 +49,9 @@ questions:
     prompt: Was gibt der Verdächtige dem Bericht nach zu?
     answer: dass er in der Nähe des Tatorts war
     distractors:
-      - dass er das Geschäft nachts betreten hat
-      - dass er die Uhren verkauft hat
       - dass er den Täter kennt
+      - dass er von den Uhren wusste
+      - dass er nachts im Geschäft war
     tr: Adam yalnızca o gece dükkânın önünden geçtiğini kabul ediyor; içeri girdiğini reddediyor.
     en: He admits only to walking past the store, and denies entering it.
   - id: q6
@@ -79,12 +79,12 @@ questions:
   - id: q8
     skill: listening
     audioText: Sofern Sie Ihren Vertrag verlängern, bekommen Sie ab April die Gehaltserhöhung, es sei denn, unsere Auslastung geht bis dahin erheblich zurück. Der Nachtzuschlag bleibt davon unberührt.
-    prompt: In welchem Fall bekommt der Mitarbeiter im April nicht mehr Geld?
+    prompt: In welchem Fall bekommt der Mitarbeiter im April keine Gehaltserhöhung?
     answer: wenn deutlich weniger Zimmer belegt sind
     distractors:
-      - wenn er weiterhin Nachtschichten übernimmt
-      - wenn die Zahl der Gäste stark steigt
+      - wenn die Kosten deutlich steigen
       - wenn er seinen Vertrag verlängert
+      - wenn er den Nachtzuschlag behält
     tr: '"Es sei denn" istisnayı bildirir: doluluk oranı ciddi biçimde düşerse zam yapılmayacak.'
     en: '"Es sei denn" gives the exception: there is no raise if occupancy falls sharply.'
   - id: q9
@@ -96,8 +96,8 @@ questions:
       - Sie sucht den Kontakt zu ihren Kolleginnen.
       - Sie hat einen sehr kurzen Arbeitsweg.
       - Sie ist dort besser erreichbar.
-    tr: Sohbet için ofise giden eşi; kendisinin ise evde sürekli dikkati dağılıyor.
-    en: Her husband goes for the company, whereas she is constantly distracted at home.
+    tr: İş arkadaşlarıyla görüşmek için ofise giden kişi eşidir. Kendisi ise evde sürekli dikkati dağıldığı (ablenken) için ofisi tercih ediyor.
+    en: It is her husband who wants contact with colleagues. She prefers the office because she is constantly distracted (ablenken) at home.
   - id: q10
     skill: listening
     audioText: Bei der Beschwerde heute blieb der Neue so gelassen, als hätte er nie etwas anderes gemacht. Dabei hat er bis vor Kurzem noch die Schulbank gedrückt.
@@ -111,13 +111,13 @@ questions:
     en: '"Als hätte er nie etwas anderes gemacht" is an unreal comparison: he has only just left school.'
   - id: q11
     skill: listening
-    audioText: Der Saal kommt für uns durchaus in Frage, und mit dem Ablauf bin ich einverstanden. Eine Entscheidung kann ich allerdings erst treffen, wenn mir Ihr Kostenvoranschlag vorliegt.
+    audioText: Eine Entscheidung kann ich erst treffen, wenn mir Ihr Kostenvoranschlag vorliegt. Der Saal kommt für uns jedenfalls durchaus in Frage, und mit dem Ablauf bin ich einverstanden.
     prompt: Was braucht die Kundin, bevor sie die Tagung fest bucht?
     answer: eine Übersicht über die erwarteten Kosten
     distractors:
-      - einen genauen Zeitplan für die ganze Veranstaltung
+      - die Zustimmung ihrer Geschäftsleitung
       - einen größeren Saal mit Technik
-      - einen anderen Termin im Herbst
+      - einen neuen Vorschlag für den Ablauf
     tr: Karar vermek için önce fiyat teklifini (Kostenvoranschlag) görmek istiyor.
     en: She will decide only when she has the cost estimate (Kostenvoranschlag).
   - id: q12
@@ -146,11 +146,11 @@ questions:
     skill: listening
     audioText: Über eine Mietminderung reden wir später, und beauftragen Sie bloß nicht selbst eine Firma. Zeigen Sie den Mangel zunächst per Brief an und setzen Sie eine angemessene Frist.
     prompt: Was empfiehlt die Beraterin dem Mieter als ersten Schritt?
-    answer: dem Vermieter schriftlich einen Termin für die Beseitigung zu nennen
+    answer: dem Vermieter schriftlich einen Termin für die Reparatur zu setzen
     distractors:
-      - ab sofort nur noch einen Teil der vereinbarten Miete zu überweisen
-      - den Schimmel auf eigene Kosten von einer Fachfirma entfernen zu lassen
-      - den Mietvertrag schriftlich zu kündigen
+      - den Mangel auf eigene Kosten von einer Firma beheben zu lassen
+      - dem Vermieter schriftlich eine Mietminderung anzukündigen
+      - den Mangel bei einem Termin mit dem Vermieter zu besprechen
     tr: Önce kusuru yazılı bildirip süre (Frist) vermesini öneriyor; kira indirimi sonraki konu.
     en: She advises reporting the defect in writing and setting a deadline (Frist) first.
   - id: q15
@@ -166,13 +166,13 @@ questions:
     en: She can understand the annoyance about the construction site, but rejects the rest.
   - id: q16
     skill: listening
-    audioText: Am Automaten kann es nicht passiert sein, und Ihre Karte hatten Sie ja immer bei sich. Sie dürften Ihre Daten auf einer gefälschten Seite eingegeben haben.
+    audioText: Sie dürften Ihre Daten auf einer gefälschten Seite eingegeben haben. Am Automaten kann es nicht passiert sein, und Ihre Karte hatten Sie ja immer bei sich.
     prompt: Wie sind die Täter nach Ansicht der Bankangestellten wahrscheinlich an die Daten gekommen?
     answer: über eine nachgemachte Internetseite
     distractors:
-      - durch einen Diebstahl der Bankkarte
-      - über einen manipulierten Geldautomaten
       - durch einen Anruf beim Kunden
+      - durch einen Diebstahl der Karte
+      - über einen manipulierten Automaten
     tr: '"Dürften … eingegeben haben" güçlü bir tahmindir: bilgiler sahte bir siteye girilmiş olmalı.'
     en: '"Dürften … eingegeben haben" marks the likely explanation: a fake website.'
   - id: q17
@@ -192,9 +192,9 @@ questions:
     prompt: Was hat die Schlafstudie bisher belegt?
     answer: Die Teilnehmer machten weniger Fehler.
     distractors:
-      - Die Teilnehmer wurden deutlich seltener krank.
+      - Die Teilnehmer schliefen besser.
+      - Die Teilnehmer waren seltener krank.
       - Die Teilnehmer arbeiteten schneller.
-      - Die Teilnehmer schliefen nachts länger.
     tr: Kanıtlanan tek sonuç hata oranının düşmesi; hastalık verileri henüz değerlendirilmemiş.
     en: Only the lower error rate has been shown. The sickness data have not been analyzed.
   - id: q19
@@ -222,11 +222,11 @@ questions:
   - id: q21
     skill: listening
     audioText: Gegen drei habe ich eine Scheibe zerbrechen hören und gleich darauf einen jungen Mann zur Tür laufen sehen. Vorher sollen sich zwei Gäste gestritten haben, sagt jedenfalls der Wachmann.
-    prompt: Was hat die Nachtportierin selbst beobachtet?
+    prompt: Was hat die Nachtportierin mit eigenen Augen gesehen?
     answer: wie ein Mann zum Ausgang rannte
     distractors:
-      - wie eine Fensterscheibe zerbrach
-      - wie zwei Gäste miteinander stritten
+      - wie zwei Gäste stritten
+      - wie eine Scheibe zerbrach
       - wie der Wachmann eingriff
     tr: Camın kırıldığını yalnızca duymuş, kavgayı başkasından öğrenmiş; gördüğü tek şey koşan adam.
     en: She only heard the glass and was told about the argument. What she saw was the man running.
@@ -254,13 +254,13 @@ questions:
     en: She supports the goal, but the buses should have been expanded before parking was removed.
   - id: q24
     skill: listening
-    audioText: Bis zum Auslaufen werden wir Kabinen und Küche fertiggestellt haben. Im Gegensatz zur Wartung der Maschinen dürften sich die Arbeiten im Theater allerdings bis in die erste Reise hinein verzögern.
+    audioText: Die Arbeiten im Theater dürften sich im Gegensatz zur Wartung der Maschinen bis in die erste Reise hinein verzögern. Kabinen und Küche werden wir bis zum Auslaufen fertiggestellt haben.
     prompt: Was wird bei der Abfahrt des Schiffes voraussichtlich noch nicht fertig sein?
-    answer: das Theater
+    answer: der Umbau des Theaters
     distractors:
-      - die Maschinenwartung
       - der Umbau der Kabinen
-      - die Küche
+      - die Maschinenwartung
+      - der Umbau der Küche
     tr: Kabinler, mutfak ve bakım o zamana kadar bitmiş olacak; tiyatrodaki işler gecikiyor.
     en: The cabins, galley and maintenance will be done by then. The theater is delayed.
   - id: q25
@@ -292,19 +292,19 @@ questions:
     answer: Sie hat weniger eingenommen als im Vorjahr.
     distractors:
       - Sie wird zwei ihrer Schiffe verkaufen.
+      - Sie wird zahlreiche Stellen streichen.
       - Sie hat bereits mit Investoren verhandelt.
-      - Sie wird im Herbst zahlreiche Stellen streichen.
     tr: Satış ve görüşmeler sollen/wollen ile söylenti olarak aktarılıyor; kesin olan yalnızca cirodaki düşüş.
     en: The sale and talks are hearsay (sollen, wollen). Only the fall in revenue is confirmed.
   - id: q28
     skill: reading
-    passage: "Dass sich immer weniger Menschen ehrenamtlich engagierten, ist ein verbreiteter Irrtum. Gewandelt hat sich vielmehr die Form: Wer heute hilft, tut dies bevorzugt in zeitlich begrenzten Projekten. Für eine Aufräumaktion am Fluss finden sich folglich mühelos hundert Freiwillige, wohingegen das Amt des Kassenwarts oft jahrelang unbesetzt bleibt."
+    passage: "Dass sich immer weniger Menschen ehrenamtlich engagierten, ist ein verbreiteter Irrtum. Gewandelt hat sich vielmehr die Form: Wer heute hilft, tut dies bevorzugt in zeitlich begrenzten Projekten. Für eine Aufräumaktion am Fluss finden Vereine folglich mühelos hundert Freiwillige, wohingegen das Amt des Kassenwarts oft jahrelang unbesetzt bleibt."
     prompt: Worin sieht der Text das eigentliche Problem der Vereine?
     answer: Kaum jemand möchte sich dauerhaft verpflichten.
     distractors:
-      - Immer weniger Menschen wollen überhaupt helfen.
-      - Die Helfer erwarten eine Bezahlung für ihren Einsatz.
-      - Es fehlen Freiwillige für einzelne Aktionen.
+      - Die Zahl der Freiwilligen geht langsam zurück.
+      - Für größere Projekte fehlt oft das Geld.
+      - Kaum jemand hat Zeit für kurzfristige Aktionen.
     tr: Gönüllü sayısı azalmıyor; ama kimse yıllarca sürecek bir göreve bağlanmak istemiyor.
     en: Volunteers are not fewer, but they will not commit to a post for years.
   - id: q29
@@ -314,8 +314,8 @@ questions:
     answer: Vorschriften für die Bauweise von Geräten
     distractors:
       - mehr Aufklärung für die Verbraucher
-      - staatliches Geld für ehrenamtliche Werkstätten
-      - niedrigere Preise für Neugeräte
+      - höhere Zuschüsse für Reparaturcafés
+      - eine Pflicht, Ersatzteile zu liefern
     tr: Yazara göre üreticiler cihazları açılabilir yapmaya zorlanmadıkça hiçbir şey değişmez.
     en: She says that nothing will change until makers are obliged to build devices that can be opened.
   - id: q30
@@ -324,9 +324,9 @@ questions:
     prompt: Wie reagiert das Hotel auf die Bewertung von Herrn Seidel?
     answer: Es räumt einen Fehler ein, zahlt aber kein Geld zurück.
     distractors:
-      - Es weist sämtliche Vorwürfe als unbegründet zurück.
-      - Es räumt beide Fehler ein und erstattet den Zimmerpreis.
-      - Es entschuldigt sich für die Schließung des Schwimmbads.
+      - Es räumt beide Fehler ein, zahlt aber kein Geld zurück.
+      - Es räumt einen Fehler ein und zahlt dafür Geld zurück.
+      - Es räumt beide Fehler ein und zahlt dafür Geld zurück.
     tr: Otel yalnızca odanın geç hazırlandığını kabul ediyor; para iadesi yerine bir akşam yemeği sunuyor.
     en: The hotel admits only that the room was late, and offers a dinner instead of a refund.
   - id: q31
@@ -335,9 +335,9 @@ questions:
     prompt: Welchen Schluss ziehen die Forschenden aus ihrer Bürostudie?
     answer: Ob die Pflanzen selbst die Ursache sind, bleibt offen.
     distractors:
-      - Pflanzen steigern nachweislich die Zufriedenheit im Büro.
-      - Pflanzen lenken die Beschäftigten von der Arbeit ab.
-      - Flexible Arbeitszeiten spielen dabei keine Rolle.
+      - Ob die Befragten ehrlich waren, bleibt offen.
+      - Pflanzen wirken wohl nur bei flexibler Arbeitszeit.
+      - Vermutlich sind allein die Arbeitszeiten der Grund.
     tr: Bitkili ofislerde başka avantajlar da bulunduğu için nedensellik kanıtlanamamış.
     en: Offices with plants had other advantages too, so cause could not be shown.
   - id: q32
@@ -368,20 +368,20 @@ questions:
     prompt: Was gilt auf diesem Flussschiff für Gäste im Rollstuhl?
     answer: Sie können möglicherweise nicht überall an Land gehen.
     distractors:
-      - Sie erreichen sämtliche Decks bequem mit dem Aufzug.
-      - Sie dürfen grundsätzlich nur mit einer Begleitperson reisen.
-      - Sie zahlen für eine geeignete Kabine mehr.
+      - Sie zahlen unter Umständen mehr für ihre Kabine.
+      - Sie brauchen an Land in der Regel eine Begleitperson.
+      - Sie erreichen das Sonnendeck nur mit dem Aufzug.
     tr: Su seviyesine göre bazı iskelelerde engelsiz çıkış garanti edilemiyor.
     en: Depending on the water level, step-free access ashore cannot be guaranteed.
   - id: q35
     skill: reading
     passage: Nach eingehender Prüfung Ihres Konzepts halten wir die Zielgruppe für klar bestimmt und die erwarteten Umsätze trotz der starken Konkurrenz für realistisch. Der Gewährung des Darlehens in voller Höhe steht demnach nichts im Wege, vorausgesetzt, Sie legen uns bis Ende März den unterschriebenen Mietvertrag für das Ladenlokal vor.
-    prompt: Was teilt die Bank der Gründerin mit?
-    answer: Sie bekommt den Kredit unter einer Bedingung.
+    prompt: Was muss die Gründerin noch tun, um den Kredit zu bekommen?
+    answer: nachweisen, dass sie Geschäftsräume hat
     distractors:
-      - Sie bekommt den Kredit wegen der Konkurrenz nicht.
-      - Sie muss zuerst ihre Zielgruppe genauer bestimmen.
-      - Sie bekommt nur die Hälfte der Summe.
+      - erklären, wer ihre Zielgruppe ist
+      - ihre Umsätze vorsichtiger schätzen
+      - den Laden bis Ende März eröffnen
     tr: '"Vorausgesetzt" bir koşul bildirir: kira sözleşmesi sunulursa kredinin tamamı verilecek.'
     en: '"Vorausgesetzt" sets a condition: the full loan is granted if she submits the lease.'
   - id: q36
@@ -438,11 +438,11 @@ questions:
   - id: q41
     skill: grammar
     prompt: „Die Fluchtwege sind jederzeit freizuhalten.“ Welcher Satz bedeutet dasselbe?
-    answer: Sie müssen immer frei gehalten werden.
+    answer: Sie müssen immer freigehalten werden.
     distractors:
-      - Sie sind immer frei gehalten worden.
-      - Sie werden angeblich immer frei gehalten.
-      - Sie dürften immer frei gehalten werden.
+      - Sie sind immer freigehalten worden.
+      - Sie werden angeblich immer freigehalten.
+      - Sie dürften immer freigehalten werden.
     tr: Kurallarda sein + zu + mastar, müssen ile kurulan edilgen cümleye denktir.
     en: In a rule, sein + zu + infinitive equals a passive with müssen.
   - id: q42
@@ -467,7 +467,7 @@ questions:
     en: Wissen takes haben, and its Konjunktiv I form is "er habe".
   - id: q44
     skill: grammar
-    prompt: Der Zeuge behauptet von sich, alles gesehen zu haben. Er ___ alles gesehen haben.
+    prompt: "Der Zeuge behauptet von sich, alles gesehen zu haben. Anders gesagt: Er ___ alles gesehen haben."
     answer: will
     distractors:
       - soll
@@ -543,16 +543,16 @@ questions:
       - Falls
       - Wenn
       - Wäre
-    tr: Wenn'siz koşul cümlesi sollte ile başlar ve mastarla biter.
-    en: A condition without wenn starts with sollte and ends with the infinitive.
+    tr: '"Wenn" kullanılmayan koşul cümlesinde çekimli fiil başa gelir. Burada "ertönen" mastarına yalnızca "sollte" uyar; "wenn" ve "falls" ile "ertönt" denirdi.'
+    en: In a condition without "wenn", the conjugated verb comes first. Only "sollte" fits the infinitive "ertönen"; "wenn" and "falls" would need "ertönt".
   - id: q52
     skill: grammar
     prompt: Als sie das Ergebnis hörte, zitterte sie ___ Aufregung am ganzen Körper.
     answer: vor
     distractors:
-      - aus
       - für
       - an
+      - um
     tr: İstem dışı bedensel tepkilerin nedeni vor ile söylenir.
     en: The cause of an involuntary physical reaction takes vor.
   - id: q53
@@ -573,8 +573,8 @@ questions:
       - auf
       - nach
       - zu
-    tr: Mangel ismi an + Dativ ile kullanılır.
-    en: The noun Mangel takes an with the dative.
+    tr: '"Mangel" ismi "an" + Dativ ile kullanılır.'
+    en: The noun "Mangel" takes "an" with the dative.
   - id: q55
     skill: grammar
     prompt: Die Tür ist unbeschädigt. Der Täter muss gestern Nacht einen Schlüssel ___.
@@ -592,7 +592,7 @@ questions:
     distractors:
       - Dennoch
       - Allerdings
-      - Trotzdem
+      - Trotz
     tr: '"-se bile" anlamındaki varsayım selbst wenn ile kurulur.'
     en: Selbst wenn means even if and introduces a hypothetical concession.
   - id: q57
@@ -600,9 +600,9 @@ questions:
     prompt: Wir konnten Energie ___ sparen, dass wir alle Lampen ausgetauscht haben.
     answer: dadurch
     distractors:
-      - wodurch
+      - darauf
       - indem
-      - deswegen
+      - wodurch
     tr: Yöntem "dadurch …, dass" kalıbıyla bildirilir.
     en: The means is expressed with "dadurch …, dass".
   - id: q58
@@ -614,7 +614,7 @@ questions:
       - Vor
       - Bis zu
     tr: Als ile anlatılan eş zamanlılık, isimle bei + Dativ olarak söylenir.
-    en: An als clause for the same moment becomes bei with a noun.
+    en: A clause with "als" for the same moment becomes "bei" with a noun.
   - id: q59
     skill: grammar
     prompt: Durch die neue Heizung hat das Hotel seine Kosten deutlich ___.
@@ -644,7 +644,7 @@ questions:
       - hat
       - wurde es
     tr: Öznesiz edilgende fiil tekildir; başta başka bir öğe varsa es düşer.
-    en: The impersonal passive is singular, and es is dropped when something else comes first.
+    en: The impersonal passive is singular, and "es" is dropped when something else comes first.
   - id: q62
     skill: grammar
     prompt: Die Direktorin hat das Schloss noch in derselben Nacht ___.
@@ -924,7 +924,7 @@ questions:
       - abschaffen
       - entsorgen
     tr: Bir rahatsızlığı hafifletmek lindern ile söylenir.
-    en: To ease a complaint is lindern.
+    en: To ease pain or a symptom is "lindern".
   - id: q90
     skill: vocabulary
     prompt: Die Kindheit auf dem Land hat ihren Charakter stark ___.
