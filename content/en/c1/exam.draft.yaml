@@ -7,23 +7,23 @@ questions:
     distractors:
       - He is careless about details.
       - He is too frank with guests.
-      - He is slow to build relationships.
+      - He is slow to win people over.
     tr: Tek çekincesi "smug", yani kendini beğenmiş hâli.
-    en: The only criticism is that he is smug.
+    en: The only criticism is "smug", which means self-satisfied. "Conscientious" and "rapport" are praise.
   - id: q2
     skill: listening
     audioText: Had we been notified sooner, madam, adjoining suites would have posed no difficulty. Should a pair become free, we will move you, and the upgrade will be complimentary.
     prompt: Why are the guests not getting adjoining suites?
     answer: The request reached the hotel too late.
     distractors:
-      - The guests objected to the extra charge.
+      - The guests refused to pay extra.
       - The hotel has no suites of that kind.
-      - The guests preferred a larger room.
+      - The hotel overlooked their request.
     tr: '"Had we been notified sooner" otele zamanında haber verilmediğini gösterir.'
     en: '"Had we been notified sooner" shows that the hotel was not told in time.'
   - id: q3
     skill: listening
-    audioText: My manager's forever phoning, which I can laugh off, and the shifts are no longer than they were. It's the lack of any respite that has taken its toll.
+    audioText: It's the lack of any respite that has taken its toll. My manager's forever phoning, but I can laugh that off, and the shifts are no longer than they were.
     prompt: What does the speaker say has worn him down?
     answer: never getting a break
     distractors:
@@ -31,7 +31,7 @@ questions:
       - his manager's constant calls
       - the difficulty of the work
     tr: Onu yıpratan, hiç soluklanamaması (lack of respite).
-    en: It is the lack of any respite that has taken its toll.
+    en: A "respite" is a break, and "taken its toll" means worn him down. He dismisses the calls and the shift length.
   - id: q4
     skill: listening
     audioText: I wasn't planning to haggle, and we're happy to order in bulk. I was just wondering whether there might be some leeway on when the invoice falls due.
@@ -42,10 +42,10 @@ questions:
       - an earlier delivery
       - a smaller minimum order
     tr: Faturanın vadesi konusunda esneklik (leeway) istiyor.
-    en: He wants leeway on when the invoice falls due.
+    en: '"Leeway on when the invoice falls due" means flexibility about the payment date. He says that he is not haggling over the price.'
   - id: q5
     skill: listening
-    audioText: The departure of long-standing tenants is attributable less to the upheaval of construction, or to suburban sprawl, than to the rent increases that followed refurbishment.
+    audioText: The departure of long-standing tenants is attributable more to the rent increases that followed refurbishment than to the upheaval of construction or to suburban sprawl.
     prompt: According to the planner, what drove most residents away?
     answer: what they were charged after the improvements
     distractors:
@@ -60,8 +60,8 @@ questions:
     prompt: What do we learn about that childhood summer?
     answer: A planned trip to the coast never happened.
     distractors:
-      - The family went to the coast for the last time.
-      - The speaker has forgotten where he spent it.
+      - It was the family's last trip to the sea.
+      - He has forgotten where he spent it.
       - A trip to his aunt's farm was called off.
     tr: '"Were to have spent" gerçekleşmemiş bir planı anlatır.'
     en: '"Were to have spent" describes a plan that was not carried out.'
@@ -74,50 +74,50 @@ questions:
       - closing the entire hotel
       - replacing the extinguishers
       - dismissing a careless manager
-    tr: Dedektörler düzeltilene kadar üçüncü katın kullanılmamasını şart koşuyor.
-    en: He insists that the third floor not be occupied.
+    tr: Dedektörler çalışır duruma gelene kadar üçüncü katın kullanılmamasını şart koşuyor; yangın söndürücüler bekleyebilir.
+    en: He insists that the third floor "not be occupied". The extinguishers can wait, and he blames nobody.
   - id: q8
     skill: listening
-    audioText: The long-awaited sequel has had some scathing reviews, only half deserved. Her portrayal of the protagonist is riveting; it's the convoluted plot that sinks it.
+    audioText: The long-awaited sequel has had some scathing reviews, only half deserved. The star's portrayal of the protagonist is riveting; it's the convoluted plot that sinks the movie.
     prompt: Which summary matches this critic's verdict?
     answer: gripping acting, overcomplicated story
     distractors:
       - gripping acting, predictable story
       - dull acting, overcomplicated story
       - dull acting, predictable story
-    tr: Riveting sürükleyici, convoluted aşırı karmaşık demektir.
-    en: Riveting means gripping, and convoluted means overcomplicated.
+    tr: '"Riveting" sürükleyici, "convoluted" ise aşırı karmaşık demektir.'
+    en: '"Riveting" means gripping, and "convoluted" means overcomplicated.'
   - id: q9
     skill: listening
     audioText: Much as I sympathize with those whose livelihoods depend on the ships, and unpopular though it will make me, I see no alternative to curbing the influx.
     prompt: What position does the port official take?
     answer: Ship numbers should be limited despite the lost income.
     distractors:
-      - Ship numbers should be left alone to protect jobs.
-      - Ships should be banned, since they bring no income.
-      - Ship numbers should grow once the pier is extended.
+      - Ship numbers should be left alone despite the crowds.
+      - Ships should be banned outright despite the job losses.
+      - Ships should pay more so that residents are compensated.
     tr: Geçim kaygısını kabul ediyor ama akının sınırlanmasını istiyor.
-    en: He concedes the point about livelihoods but still wants to curb the influx.
+    en: '"Much as I sympathize" concedes the point about jobs. To "curb the influx" is to limit it, not to ban it.'
   - id: q10
     skill: listening
-    audioText: There is alleged to have been a bribe, and the mayor is rumored to be implicated. That the files went through the shredder, however, is beyond dispute.
+    audioText: There is alleged to have been a bribe. That the files went through the shredder is beyond dispute, and the mayor is rumored to be implicated.
     prompt: What does the editor treat as established fact?
     answer: Papers were destroyed.
     distractors:
       - A bribe was paid.
       - The mayor was involved.
-      - The source was lying.
+      - Files were leaked.
     tr: Yalnızca dosyaların imha edildiği kesin; ötekiler iddia.
-    en: Only the shredding is beyond dispute. The rest is alleged.
+    en: Only the shredding is "beyond dispute". The bribe is "alleged", and the mayor's part is "rumored".
   - id: q11
     skill: listening
     audioText: Served chilled, the orange wine is superb with duck, if a touch acidic. I'd keep it off the set menu, though; it's something of an acquired taste.
     prompt: What is the sommelier's view of the orange wine?
     answer: It is good, but many people need time to like it.
     distractors:
-      - It is too sharp to be served with any food.
-      - It is an instant favorite with most diners.
-      - It is better warm than it is when chilled.
+      - It is good, but too sharp to go with duck.
+      - It is popular, but too costly for the set menu.
+      - It is pleasant, but it loses its flavor when chilled.
     tr: '"Acquired taste" zamanla sevilen bir tat demektir.'
     en: An acquired taste is something people only gradually come to like.
   - id: q12
@@ -130,10 +130,10 @@ questions:
       - by following an old manual
       - by watching his apprentice
     tr: '"Trial and error" deneme yanılma demektir.'
-    en: Trial and error means experimenting until something works.
+    en: '"Trial and error" means experimenting until something works. His old master and the manuals relied on glue.'
   - id: q13
     skill: listening
-    audioText: I resented the nickname, and the shifts were hardly fair. But it wasn't until they went through my locker that I confided in a friend and reported it.
+    audioText: It wasn't until they went through my locker that I confided in a friend and reported it. I'd resented the nickname for months, and the shifts were hardly fair.
     prompt: What finally made the cook complain?
     answer: Someone interfered with his belongings.
     distractors:
@@ -141,7 +141,7 @@ questions:
       - He was always put on the worst shifts.
       - A friend revealed one of his secrets.
     tr: Bardağı taşıran damla dolabının karıştırılması olmuş.
-    en: He only acted when someone went through his locker.
+    en: "\"It wasn't until\" marks the turning point: someone searched his locker. He had put up with the rest."
   - id: q14
     skill: listening
     audioText: I split my nest egg in two. The shares plummeted within weeks, and the gain on the gold, which was supposed to compensate, turned out to be negligible.
@@ -151,19 +151,19 @@ questions:
       - The shares fell slightly, and gold barely rose.
       - The shares fell sharply, and gold rose strongly.
       - The shares fell slightly, and gold rose strongly.
-    tr: Plummet sert düşüş, negligible yok denecek kadar az demektir.
-    en: To plummet is to fall sharply, and a negligible gain is tiny.
+    tr: '"Plummet" sert biçimde düşmek, "negligible" ise yok denecek kadar az demektir.'
+    en: To "plummet" is to fall sharply, and a "negligible" gain is tiny.
   - id: q15
     skill: listening
-    audioText: Beyond the glacier rose a wall of ice. Daunting it certainly was, and the sled didn't help, but nothing tested my stamina like the descent.
+    audioText: Daunting the ice wall certainly was, yet nothing tested my stamina like the descent, not even hauling the sled or picking a way across the glacier.
     prompt: Which part of the expedition did the speaker find hardest?
     answer: coming back down
     distractors:
       - crossing the glacier
       - climbing the ice wall
-      - pulling the sled uphill
+      - pulling the sled
     tr: Dayanıklılığını asıl sınayan iniş (descent) olmuş.
-    en: Nothing tested his stamina like the descent.
+    en: The "descent" is the way down. He says that nothing else tested his stamina as much.
   - id: q16
     skill: listening
     audioText: There's no need to opt out of anything. Only after you've given consent is your location shared, and under no circumstances does health data leave the smartwatch.
@@ -173,30 +173,30 @@ questions:
       - until the user asks it to stop
       - never, whatever the user chooses
       - only when health data is also sent
-    tr: Konum ancak onaydan sonra paylaşılıyor; hiç paylaşılmayan sağlık verisi.
+    tr: Konum ancak kullanıcı onay verdikten sonra paylaşılıyor. Hiçbir koşulda paylaşılmayan ise sağlık verileri.
     en: Location is shared only after consent. It is health data that is never shared.
   - id: q17
     skill: listening
-    audioText: That my daughter misses the odd nuance in Turkish hardly matters; she gets by, accent and all. The fact that she's become so self-conscious about it is another matter.
+    audioText: The fact that my daughter has become so self-conscious about her Turkish does trouble me. That she misses the odd nuance hardly matters; she gets by, accent and all.
     prompt: What worries this father about his daughter's Turkish?
     answer: She feels awkward using it.
     distractors:
       - She has a foreign accent.
       - She misses fine shades of meaning.
       - She cannot manage daily situations.
-    tr: Onu kaygılandıran kızının çekingen (self-conscious) olması.
-    en: What troubles him is that she has become self-conscious.
+    tr: Onu kaygılandıran, kızının Türkçe konuşurken çekinir ("self-conscious") hâle gelmesi.
+    en: '"Self-conscious" means awkward about how one seems to others. He says that the missed nuances hardly matter.'
   - id: q18
     skill: listening
-    audioText: Eleven guests fell ill, and our doctor isolated them promptly. Regrettably, a decision was taken to postpone the announcement, and it is accepted that mistakes were made.
-    prompt: What does the spokesman avoid saying?
-    answer: who was responsible for the delay
+    audioText: Our doctor isolated the sick guests, and the captain alerted the port. A decision was taken to postpone the announcement. The cabins were then disinfected on my orders.
+    prompt: Which piece of information does the spokesman leave out?
+    answer: who decided when to make the news public
     distractors:
-      - whether any guests were isolated
-      - whether the announcement was late
-      - how many people became sick
-    tr: Edilgen cümlelerle gecikmeye kimin yol açtığını gizliyor.
-    en: His passives admit the delay but hide who caused it.
+      - who separated the sick guests from the rest
+      - who informed the port authorities
+      - who had the cabins cleaned
+    tr: 'Edilgen "a decision was taken" cümlesi kararı kimin aldığını gizliyor. Öteki işlerin sorumluları belli: doktor, kaptan ve sözcünün kendisi.'
+    en: The passive "a decision was taken" hides who took it. The other actions are credited to the doctor, the captain and the speaker.
   - id: q19
     skill: listening
     audioText: My nephew shall have the orchard and my pocket watch. In the event of his emigrating, he shall relinquish the former, notwithstanding any improvements he has made.
@@ -206,8 +206,8 @@ questions:
       - He has to give up the watch.
       - He has to give up both items.
       - He is allowed to keep both items.
-    tr: Yurt dışına taşınırsa meyve bahçesinden vazgeçer; saat her durumda onundur.
-    en: He must relinquish the orchard, but the watch remains his.
+    tr: '"The former" ilk sayılan şeyi, yani meyve bahçesini gösterir; "relinquish" ise vazgeçmek demektir. Saat onda kalır.'
+    en: '"The former" is the first item named, the orchard, and to "relinquish" it is to give it up. The watch remains his.'
   - id: q20
     skill: listening
     audioText: Oh, the hotel was a real treat. I wouldn't say the staff exactly overwhelmed us with attention, and who needs hot water? I won't be rushing back.
@@ -217,22 +217,22 @@ questions:
       - It was a pleasant surprise.
       - It was neither good nor bad.
       - It was good but overpriced.
-    tr: Hafifletme ve ironiyle otelin berbat olduğunu anlatıyor.
+    tr: Övgüsü ironik; şikâyetlerini de olduğundan hafif göstererek aslında otelin berbat olduğunu anlatıyor.
     en: He uses understatement and irony to say that it was awful.
   - id: q21
     skill: listening
     audioText: The otters' return stems from the abundance of fish. That, in turn, is down to the vegetation that the newly arrived beavers' ponds have given rise to.
     prompt: According to the ecologist, what started the chain of events?
-    answer: the beavers' arrival
+    answer: the arrival of beavers
     distractors:
       - the otters' return
       - the increase in fish
       - the growth of plants
-    tr: Her şey kunduzların yaptığı göletlerden kaynaklanıyor.
-    en: Everything stems from the beavers' ponds.
+    tr: "Zincir sondan başa anlatılıyor: kunduzların göletleri bitkileri, bitkiler balıkları, balıklar da su samurlarını getirmiş."
+    en: "He traces the chain backward: the beavers' ponds brought the plants, the plants the fish, and the fish the otters."
   - id: q22
     skill: listening
-    audioText: I don't mind her phasing out the fax machine, or a youngster overseeing my desk. What I can't accept is her streamlining things without any of us being consulted.
+    audioText: What I can't accept is her streamlining things without any of us being consulted. I have no quarrel with her phasing out the fax machine, or with a youngster overseeing my desk.
     prompt: What does the head porter object to?
     answer: not having been asked
     distractors:
@@ -240,7 +240,7 @@ questions:
       - having a younger supervisor
       - working with fewer colleagues
     tr: İtirazı, kararın kimseye danışılmadan alınmasına.
-    en: He minds her deciding without anyone being consulted.
+    en: '"Without any of us being consulted" means that nobody was asked. He has "no quarrel with" the other changes.'
   - id: q23
     skill: listening
     audioText: But for the exercises, you'd have had spinal surgery by now. Given your progress, and barring a relapse, I think we can put that idea to rest.
@@ -251,7 +251,7 @@ questions:
       - Surgery has already cured the patient.
       - Surgery is too risky to be considered.
     tr: '"Barring a relapse": hastalık nüksetmezse ameliyata gerek kalmayacak.'
-    en: '"Barring a relapse" means that unless it returns, no operation is needed.'
+    en: '"Barring a relapse" means unless the problem returns, and to put an idea "to rest" is to drop it.'
   - id: q24
     skill: listening
     audioText: So you'd known since Monday that the strap was worn? Well, you might have mentioned it before I sent two men up to that lifeboat!
@@ -269,15 +269,15 @@ questions:
     prompt: What is the writer's main point about memorization?
     answer: It is useful, but it has been mistaken for the goal.
     distractors:
-      - It is harmful and should be dropped from schools.
+      - It is useful, but children now do too little of it.
       - It is dull, but it is the only fair thing to test.
-      - It is neglected, which explains falling literacy.
+      - It is dull, and understanding is possible without it.
     tr: Yazar ezbere değil, ezberin amaç sayılmasına karşı çıkıyor.
     en: The writer objects not to memorizing but to treating it as the end point.
   - id: q26
     skill: reading
     passage: My brother owns next to nothing and has delivered many a lecture on our mother's clutter. It escapes him that he parts with things so cheerfully because he can buy them again by lunchtime. She hoards string and jam jars, having had precious few such guarantees. Of the two, it is his bare apartment that strikes me as the extravagance.
-    prompt: What does the writer suggest about her brother's lifestyle?
+    prompt: What does the writer suggest about the brother's lifestyle?
     answer: It depends on having plenty of money.
     distractors:
       - It was inspired by their mother's habits.
@@ -291,9 +291,9 @@ questions:
     prompt: What can be concluded about the villa?
     answer: The cause of its decline is still uncertain.
     distractors:
-      - It was destroyed by an earthquake while occupied.
-      - It was abandoned because its harbor closed.
-      - Its mosaics were laid after the earthquake.
+      - Its decline probably began with the earthquake.
+      - Its harbor is now known to have silted up.
+      - It appears to have been built as a warehouse.
     tr: Ne depremin ne de limanın rolü kesinleşmiş.
     en: Neither the earthquake's role nor the harbor's has been established.
   - id: q28
@@ -327,8 +327,8 @@ questions:
       - the boxer who took the banned substance
       - the journalists who exposed the story
       - the rivals who claimed the title
-    tr: Yıllarca göz yumup şimdi öfkelenen federasyonu ikiyüzlü buluyor.
-    en: The writer attacks the federation for ignoring the doping and then acting outraged.
+    tr: Yazar, test sonuçlarına yıllarca göz yumup şimdi öfkelenen federasyonu ikiyüzlü buluyor.
+    en: The writer attacks the federation for ignoring the test results and then acting outraged.
   - id: q31
     skill: reading
     passage: His contract signed and his fare borrowed, my father left for the mines, intending to stay three years. The turmoil at home soon subsided, and by the fifth year he had saved enough for a farm. But with his parents buried and his friends scattered by the same exodus, going back would have meant starting from scratch a second time.
@@ -349,19 +349,19 @@ questions:
       - to apologize for an earlier quarrel
       - to grant permission to use a path
       - to announce that a lawsuit has begun
-    tr: Kibar bir dille, devam ederse başka yollara başvuracağını bildiriyor.
-    en: It civilly signals that further action will follow if nothing changes.
+    tr: Yazar kibar bir dille, komşusu vazgeçmezse avukatına başvuracağını ima ediyor; henüz açılmış bir dava yok.
+    en: The mention of a lawyer is a polite threat of legal action if nothing changes. No lawsuit has begun.
   - id: q33
     skill: reading
     passage: With its final tests complete, the Halcyon cargo rocket is set to leave for Mars in March. Its makers claim to be on the verge of sending people, as they have claimed for a decade. Backers stand to make immense sums should that ever prove feasible, though even they concede in private that talk of a colony is far-fetched.
-    prompt: Which development does the writer consider most certain?
-    answer: an uncrewed cargo flight
+    prompt: What does the writer imply about the makers' claim that they will soon send people?
+    answer: It has been repeated for too long to be trusted.
     distractors:
-      - a landing by astronauts
-      - a profit for early investors
-      - a permanent settlement
-    tr: Kargo roketi için "is set to" deniyor; ötekiler koşula bağlı ya da uzak.
-    en: The cargo rocket "is set to" launch. The others are conditional or doubtful.
+      - It is meant to distract attention from failed tests.
+      - It has already cost their backers immense sums.
+      - It has become credible now that the tests are over.
+    tr: '"As they have claimed for a decade" aynı iddianın on yıldır tekrarlandığını hatırlatarak yazarın kuşkusunu gösterir.'
+    en: '"As they have claimed for a decade" signals doubt: nobody stays "on the verge" of something for ten years.'
   - id: q34
     skill: reading
     passage: Dear Mrs. Lang, It is within my discretion to waive a cancellation charge, and after your twenty stays I find it hard not to oblige. To do so at a day's notice in August, however, would set a precedent I could not defend to other guests. I will see to it personally that the penthouse is yours, at the standard rate, when you next visit.
@@ -370,8 +370,8 @@ questions:
     distractors:
       - to grant the request on this occasion only
       - to pass the request to a senior colleague
-      - to refuse the request and withdraw a benefit
-    tr: Ücreti silmiyor ama bir sonraki konaklama için çatı katını öneriyor.
+      - to grant the request but attach a condition
+    tr: İptal ücretinden vazgeçmiyor ama bir sonraki konaklamada çatı katı süitini standart fiyata vermeyi öneriyor.
     en: The manager will not waive the fee but offers the penthouse next time.
   - id: q35
     skill: reading
@@ -382,7 +382,7 @@ questions:
       - The visitor's documents contained an error.
       - The visitor knew too little about the insurer.
       - The visitor was too eager to take the gems.
-    tr: Sözde eksper büyüteci bir uzmanın tutmayacağı gibi tutmuş.
+    tr: Sözde eksper büyüteci kol mesafesinde tutmuş; gerçek bir uzman böyle tutmazdı.
     en: A real appraiser would not hold the glass at arm's length.
   - id: q36
     skill: reading
@@ -392,9 +392,9 @@ questions:
     distractors:
       - being gentle, even at some cost to clarity
       - giving the refusal by phone and not in writing
-      - explaining every reason in as much detail as possible
-    tr: '"The former" sert mesajdır; yazar ret için onu yeğliyor.'
-    en: '"The former" is the blunt message, which the writer prefers for refusals.'
+      - giving the reasons before the refusal itself
+    tr: '"The former" dobra görünmeyi kastediyor; yazar ret yanıtlarında bunu belirsizliğe yeğliyor.'
+    en: '"The former" refers to sounding blunt, which the writer considers less harmful than sounding ambiguous.'
   - id: q37
     skill: grammar
     prompt: No sooner had the speeches ended ___ the fire alarm went off.
@@ -403,8 +403,8 @@ questions:
       - that
       - then
       - as
-    tr: No sooner, than ile tamamlanır.
-    en: '"No sooner" is completed by than.'
+    tr: '"No sooner" kalıbı "than" ile tamamlanır.'
+    en: '"No sooner" contains a comparative, so it is completed by "than".'
   - id: q38
     skill: grammar
     prompt: Little ___ that the quiet man at table six owned the entire fleet.
@@ -413,8 +413,8 @@ questions:
       - the waiters suspected
       - the waiters did suspect
       - suspected the waiters
-    tr: "Başa gelen little devrik yapı ister: did + özne + fiil."
-    en: "An opening little needs inversion: did + subject + verb."
+    tr: 'Başa gelen "little" devrik yapı ister: "did" + özne + fiil.'
+    en: 'An opening "little" needs inversion: "did" + subject + verb.'
   - id: q39
     skill: grammar
     prompt: ___ the ambassador to arrive early, the side entrance would be opened.
@@ -423,28 +423,28 @@ questions:
       - Should
       - Had
       - If
-    tr: '"To + fiil" ile devrik koşul were ile kurulur.'
-    en: An inverted condition with a to-infinitive uses were.
+    tr: Özneden sonra "to" + fiil geliyorsa devrik koşul "were" ile kurulur. "Should" ise yalın fiil ister.
+    en: An inverted condition with a to-infinitive uses "were". "Should" would need the bare verb.
   - id: q40
     skill: grammar
     prompt: ___ for your assistant's call, we would have released the suite.
     answer: Had it not been
     distractors:
-      - Had not it been
-      - Were it not being
+      - Hadn't it been
+      - If it has not been
       - Should it not be
-    tr: "Geçmişteki gerçek dışı koşul: Had it not been for."
-    en: The unreal past condition is "Had it not been for".
+    tr: Geçmişteki gerçek dışı koşul "had it not been for" ile kurulur; bu devrik yapıda "not" kısaltılmaz.
+    en: The unreal past condition is "had it not been for". "Not" is never contracted in this inversion.
   - id: q41
     skill: grammar
     prompt: Don't take offense. He's usually charming; he ___ difficult today because he's exhausted.
     answer: is just being
     distractors:
-      - just is been
+      - is just been
       - has just being
-      - does just be
-    tr: Geçici davranış "be being + sıfat" ile anlatılır.
-    en: Temporary behavior is expressed with "be being" + adjective.
+      - just being
+    tr: Geçici davranış "am/is/are being" + sıfat ile anlatılır.
+    en: Temporary behavior is expressed with "am/is/are being" + adjective.
   - id: q42
     skill: grammar
     prompt: The council's ___ the waterfront has angered local tenants.
@@ -452,16 +452,16 @@ questions:
     distractors:
       - refusal of protecting
       - refuse to protect
-      - refusing of protect
-    tr: Refuse to fiili isimleşince de to + fiil alır.
-    en: The noun refusal keeps the verb's to-infinitive.
+      - refusal from protecting
+    tr: '"Refuse" fiili gibi "refusal" ismi de "to" + fiil alır.'
+    en: Like the verb "refuse", the noun "refusal" takes a to-infinitive.
   - id: q43
     skill: grammar
     prompt: The bridge ___ opened last May, but the funding ran out and it was never finished.
     answer: was to have
     distractors:
       - was to having
-      - would be to have
+      - must have
       - is to have been
     tr: Gerçekleşmemiş plan "was to have + üçüncü hâl" ile anlatılır.
     en: An unfulfilled plan takes "was to have" + past participle.
@@ -471,9 +471,9 @@ questions:
     answer: not be obstructed
     distractors:
       - not to be obstructed
-      - be not obstruct
+      - doesn't be obstructed
       - not being obstructed
-    tr: "Olumsuz edilgen istek kipi: not be + üçüncü hâl."
+    tr: '"It is imperative that" kalıbından sonra olumsuz edilgen istek kipi "not be" + üçüncü hâl ile kurulur.'
     en: The negative passive subjunctive is "not be" + past participle.
   - id: q45
     skill: grammar
@@ -483,8 +483,8 @@ questions:
       - although
       - however
       - despite
-    tr: Sıfat başa alınınca as (ya da though) kullanılır.
-    en: After a fronted adjective, use as (or though).
+    tr: Sıfat başa alınınca "as" ya da "though" kullanılır; "although" kullanılmaz.
+    en: After a fronted adjective, use "as" or "though", but not "although".
   - id: q46
     skill: grammar
     prompt: ___ I admire her energy, I can't support this proposal.
@@ -493,8 +493,8 @@ questions:
       - So much
       - As far
       - However
-    tr: '"Her ne kadar" anlamı much as ile verilir.'
-    en: '"Much as" means although ... very much.'
+    tr: '"Her ne kadar" anlamı "much as" ile verilir. "However" için ardından "much" gerekirdi.'
+    en: '"Much as I admire" means "although I greatly admire". "However" would need "much" after it.'
   - id: q47
     skill: grammar
     prompt: There ___ several secret meetings before last year's contract was signed.
@@ -503,7 +503,7 @@ questions:
       - are said to be having
       - is said that there were
       - have said to be
-    tr: "Geçmişe dair söylenti: there are said to have been."
+    tr: Geçmişe dair bir söylenti "there are said to have been" ile aktarılır.
     en: A report about the past takes "there are said to have been".
   - id: q48
     skill: grammar
@@ -513,8 +513,8 @@ questions:
       - even
       - despite
       - unless
-    tr: Fiilsiz yan cümlede if "gerçi, olsa da" anlamı verir.
-    en: In a verbless clause, if means although.
+    tr: Fiilsiz bir yan cümlede "if", "gerçi, olsa da" anlamı verebilir.
+    en: In a verbless clause like this one, "if" can mean "although".
   - id: q49
     skill: grammar
     prompt: We have an arrangement ___ apprentices keep half of what they sell.
@@ -523,8 +523,8 @@ questions:
       - thereby
       - whereas
       - by means of
-    tr: '"Öyle bir düzen ki" anlamını whereby verir.'
-    en: Whereby means "by which" and introduces a clause.
+    tr: '"Öyle bir düzen ki" anlamını "whereby" verir. "Thereby" ise "böylece" demektir.'
+    en: '"Whereby" means "by which" and introduces a clause. "Thereby" means "in that way" and cannot link it to the noun.'
   - id: q50
     skill: grammar
     prompt: It was not until the second week ___ how isolated she felt.
@@ -541,10 +541,10 @@ questions:
     answer: bit
     distractors:
       - much
-      - way
+      - piece
       - part
-    tr: '"Tam da o kadar" kalıbı every bit as … as biçimindedir.'
-    en: The phrase is "every bit as ... as".
+    tr: '"En az … kadar" anlamındaki kalıp "every bit as … as" biçimindedir.'
+    en: '"Every bit as ... as" is an emphatic way to say "just as ... as".'
   - id: q52
     skill: grammar
     prompt: At the far end of the valley ___, its roof half buried in snow.
@@ -552,9 +552,9 @@ questions:
     distractors:
       - did a wooden hut stand
       - a wooden hut standing
-      - was stood it
-    tr: Yer ifadesinden sonra fiil, do olmadan öznenin önüne geçer.
-    en: After a place expression, the verb precedes the subject without do.
+      - it stood a wooden hut
+    tr: Başa alınan yer ifadesinden sonra fiilin kendisi öznenin önüne geçebilir; "did" kullanılmaz.
+    en: After a fronted place expression, the main verb itself can precede the subject. "Did" is not used.
   - id: q53
     skill: grammar
     prompt: Only after the story had appeared online ___ the breach.
@@ -573,8 +573,8 @@ questions:
       - If
       - That
       - What
-    tr: Özne olan dolaylı soru if ile değil, whether ile başlar.
-    en: A question clause used as the subject starts with whether, not if.
+    tr: Özne olan dolaylı soru "if" ile değil, "whether" ile başlar.
+    en: A question clause used as the subject starts with "whether", not "if".
   - id: q55
     skill: grammar
     prompt: The sale shall proceed, ___ to the approval of both heirs.
@@ -583,8 +583,8 @@ questions:
       - subjected
       - provided
       - notwithstanding
-    tr: '"… onayına bağlı olarak": subject to.'
-    en: '"Subject to" means depending on.'
+    tr: '"Subject to" bir koşula bağlı olarak demektir. "Subjected to" ise maruz bırakılmış anlamındadır.'
+    en: '"Subject to" means "conditional on". "Subjected to" means "made to undergo".'
   - id: q56
     skill: grammar
     prompt: The night staff were upset about the schedule ___ without any warning.
@@ -593,8 +593,8 @@ questions:
       - had been changed
       - to have been changed
       - was being changed
-    tr: Edat + özneden sonra -ing biçimi gelir.
-    en: After a preposition and a subject, use an -ing form.
+    tr: '"About" bir edattır; ardından gelen özne çekimli fiil değil, -ing biçimi alır.'
+    en: '"About" is a preposition, so the subject after it takes an -ing form, not a finite verb.'
   - id: q57
     skill: grammar
     prompt: Some of these students can barely write a paragraph, ___ a full essay.
@@ -603,18 +603,18 @@ questions:
       - as opposed
       - not so much
       - rather than
-    tr: '"… şöyle dursun" anlamı let alone ile verilir.'
+    tr: '"… şöyle dursun" anlamı "let alone" ile verilir.'
     en: '"Let alone" adds something even less possible.'
   - id: q58
     skill: grammar
     prompt: ___ the nurse's quick thinking, he would not have survived the night.
     answer: But for
     distractors:
-      - Barring of
+      - Unless
       - Given
       - Assuming
-    tr: '"… olmasaydı" anlamı but for ile verilir.'
-    en: '"But for" means if it had not been for.'
+    tr: '"… olmasaydı" anlamı "but for" ile verilir. "Unless" ise isim değil, cümle ister.'
+    en: '"But for" means "if it had not been for". "Unless" would need a clause.'
   - id: q59
     skill: grammar
     prompt: Many ___ has regretted signing that contract unread.
@@ -633,18 +633,18 @@ questions:
       - by that time
       - in which case
       - until which
-    tr: İki cümleyi bağlayan zaman ifadesi by which time'dır.
+    tr: İki cümleyi "by which time" bağlar. "By that time" bağlaç değildir; yeni bir cümle gerektirir.
     en: '"By which time" links the clauses. "By that time" cannot.'
   - id: q61
     skill: grammar
     prompt: She raced across town to the audition, ___ that it had been canceled.
     answer: only to learn
     distractors:
-      - only learning to
-      - so as to learning
-      - never to learning
-    tr: Hayal kırıklığı yaratan sonuç "only to + fiil" ile anlatılır.
-    en: '"Only to" + verb introduces a disappointing outcome.'
+      - only to learning
+      - so as to learn
+      - just for learning
+    tr: Hayal kırıklığı yaratan sonuç "only to" + fiil ile anlatılır. "So as to" ise amaç bildirir.
+    en: '"Only to" + verb introduces a disappointing outcome. "So as to" would make it her purpose.'
   - id: q62
     skill: grammar
     prompt: ___ was the pressure to win that two athletes hid their injuries.
@@ -663,7 +663,7 @@ questions:
       - went
       - had gone
       - was gone
-    tr: With + isimden sonra çekimli fiil değil, ortaç gelir.
+    tr: '"With" + isim yapısından sonra çekimli fiil değil, ortaç gelir.'
     en: '"With" + noun takes a participle, not a finite verb.'
   - id: q64
     skill: grammar
@@ -683,8 +683,8 @@ questions:
       - it to
       - for it
       - about
-    tr: '"… olmasını sağlamak": see to it that.'
-    en: '"See to it that" means make sure that.'
+    tr: '"See to it that" bir şeyin olmasını sağlamak demektir.'
+    en: '"See to it that" means "make sure that".'
   - id: q66
     skill: grammar
     prompt: Guests wishing to extend their stay should ask to ___ before noon.
@@ -693,27 +693,27 @@ questions:
       - do such
       - make so
       - be so
-    tr: Resmî dilde fiil öbeğinin yerini do so tutar.
+    tr: Resmî dilde fiil öbeğinin ("extend their stay") yerini "do so" tutar.
     en: In formal style, "do so" replaces a verb phrase.
   - id: q67
     skill: vocabulary
     prompt: The trip was ___ for business, but he spent all week on the golf course.
     answer: ostensibly
     distractors:
-      - conscientiously
+      - ostentatiously
       - profoundly
       - respectively
-    tr: Ostensibly "görünüşte" demektir.
-    en: Ostensibly means apparently, but not really.
+    tr: '"Ostensibly" görünüşte demektir; "ostentatiously" ise gösterişli biçimde anlamındadır.'
+    en: '"Ostensibly" means apparently, but perhaps not really. "Ostentatiously" means in a showy way.'
   - id: q68
     skill: vocabulary
     prompt: For an extra fee, the consulate can ___ your application so that it takes two days, not ten.
     answer: expedite
     distractors:
-      - embark
-      - evoke
-      - excavate
-    tr: Bir işlemi hızlandırmak expedite'tır.
+      - expend
+      - expire
+      - exacerbate
+    tr: '"Expedite" bir işlemi hızlandırmak demektir.'
     en: To expedite a process is to speed it up.
   - id: q69
     skill: vocabulary
@@ -724,7 +724,7 @@ questions:
       - fee
       - charge
     tr: Kalıp "take its toll on" (yıpratmak) biçimindedir.
-    en: The idiom is "take its toll on".
+    en: If something "takes its toll on" you, it gradually harms you.
   - id: q70
     skill: vocabulary
     prompt: We would love marble floors, but the cost is simply ___.
@@ -733,8 +733,8 @@ questions:
       - prohibited
       - prolific
       - prospective
-    tr: Karşılanamayacak kadar yüksek fiyat prohibitive'dir.
-    en: A prohibitive cost is too high to pay.
+    tr: '"Prohibitive" karşılanamayacak kadar yüksek bir bedeli anlatır; "prohibited" ise yasak demektir.'
+    en: A "prohibitive" cost is too high to pay. "Prohibited" means forbidden.
   - id: q71
     skill: vocabulary
     prompt: The name rings a ___, but I can't picture her face.
@@ -743,7 +743,7 @@ questions:
       - tone
       - chord
       - note
-    tr: '"Tanıdık gelmek" ring a bell demektir.'
+    tr: '"Ring a bell" tanıdık gelmek demektir.'
     en: If something rings a bell, it sounds familiar.
   - id: q72
     skill: vocabulary
@@ -753,18 +753,18 @@ questions:
       - comply
       - relinquish
       - reassure
-    tr: Bir kusuru gidermek rectify'dır; comply ise "uymak" demektir ve with ile kullanılır.
-    en: To rectify a fault is to put it right.
+    tr: '"Rectify" bir kusuru gidermek demektir; "comply" ise uymak anlamındadır ve "with" ile kullanılır.'
+    en: To "rectify" a fault is to put it right. "Comply" means obey and takes "with".
   - id: q73
     skill: vocabulary
     prompt: The constant noise from the ships is ___ to marine life, and several species have already left.
     answer: detrimental
     distractors:
       - negligent
-      - lethargic
-      - apprehensive
-    tr: '"Zararlı" anlamında detrimental to kullanılır.'
-    en: '"Detrimental to" means harmful to.'
+      - susceptible
+      - derogatory
+    tr: '"Detrimental to" bir şeye zararlı demektir; "derogatory" ise aşağılayıcı sözler için kullanılır.'
+    en: '"Detrimental to" means "harmful to". "Derogatory" describes insulting words.'
   - id: q74
     skill: vocabulary
     prompt: He inherited a fortune and ___ it on cars and parties within three years.
@@ -773,18 +773,18 @@ questions:
       - plummeted
       - hoarded
       - bequeathed
-    tr: Parayı çarçur etmek squander'dır.
+    tr: '"Squander" parayı çarçur etmek demektir.'
     en: To squander money is to waste it.
   - id: q75
     skill: vocabulary
     prompt: The company tried to ___ the outbreak, calling two hundred cases "a few upset stomachs".
     answer: downplay
     distractors:
-      - uproot
+      - downsize
       - oversee
-      - dislodge
-    tr: Bir şeyi önemsiz göstermek downplay'dir.
-    en: To downplay something is to make it seem less serious.
+      - overstate
+    tr: '"Downplay" bir şeyi olduğundan önemsiz göstermek, "overstate" ise abartmak demektir.'
+    en: To "downplay" something is to make it seem less serious. To "overstate" it is the opposite.
   - id: q76
     skill: vocabulary
     prompt: Nobody laughed; the captain's opening joke fell completely ___.
@@ -803,7 +803,7 @@ questions:
       - wry
       - irate
       - gullible
-    tr: '"Temkinli" anlamında wary of kullanılır.'
+    tr: '"Wary of" birine karşı temkinli demektir.'
     en: To be wary of someone is to be cautious about them.
   - id: q78
     skill: vocabulary
@@ -811,10 +811,10 @@ questions:
     answer: alleviate
     distractors:
       - alienate
-      - allege
-      - implicate
-    tr: Ağrıyı hafifletmek alleviate'tir.
-    en: To alleviate pain is to make it less severe.
+      - elevate
+      - aggravate
+    tr: '"Alleviate" hafifletmek, "aggravate" ise ağırlaştırmak demektir.'
+    en: To "alleviate" pain is to make it less severe. To "aggravate" it is to make it worse.
   - id: q79
     skill: vocabulary
     prompt: After ten years without an accident, the crew had grown ___ and stopped checking the gear.
@@ -823,7 +823,7 @@ questions:
       - complimentary
       - conscientious
       - convoluted
-    tr: Rehavete kapılmış kişi complacent'tır.
+    tr: '"Complacent" rehavete kapılmış demektir.'
     en: Complacent people feel so safe that they stop making an effort.
   - id: q80
     skill: vocabulary
@@ -833,7 +833,7 @@ questions:
       - edges
       - angles
       - sides
-    tr: İşin kolayına kaçmak "cut corners" demektir.
+    tr: '"Cut corners" işin kolayına kaçmak demektir.'
     en: To cut corners is to save effort by doing a job badly.
   - id: q81
     skill: vocabulary
@@ -843,8 +843,8 @@ questions:
       - versatile
       - candid
       - volatile
-    tr: Tutumlu kişi frugal'dır.
-    en: A frugal person avoids spending or wasting anything.
+    tr: '"Frugal" tutumlu demektir.'
+    en: A "frugal" person spends little and avoids waste.
   - id: q82
     skill: vocabulary
     prompt: The newly found letters ___ light on why the family left so suddenly.
@@ -853,7 +853,7 @@ questions:
       - spill
       - drop
       - pour
-    tr: '"Işık tutmak" shed light on demektir.'
+    tr: '"Shed light on" bir konuya ışık tutmak demektir.'
     en: To shed light on something is to help explain it.
   - id: q83
     skill: vocabulary
@@ -863,28 +863,28 @@ questions:
       - trespass
       - curb
       - discard
-    tr: Ceza olarak bir hakkı yitirmek forfeit'tir.
+    tr: '"Forfeit" ceza olarak bir hakkı yitirmek, maçta ise hükmen yenilmek demektir.'
     en: To forfeit something is to lose it as a penalty.
   - id: q84
     skill: vocabulary
     prompt: Don't stand in the corner all evening; go and ___ with the other delegates.
     answer: mingle
     distractors:
-      - tailor
-      - flatter
-      - yearn
-    tr: Bir davette insanların arasına karışmak mingle'dır.
-    en: To mingle is to move around and talk to people.
+      - merge
+      - meddle
+      - mangle
+    tr: '"Mingle" bir davette insanların arasına karışmak demektir; "meddle" ise başkasının işine karışmaktır.'
+    en: To "mingle" is to move around and talk to people. To "meddle" is to interfere.
   - id: q85
     skill: vocabulary
     prompt: The divorce was surprisingly ___, and they still have lunch together every week.
     answer: amicable
     distractors:
-      - adjoining
+      - acrimonious
       - ambiguous
       - antiquated
-    tr: Dostça, kavgasız olan şey amicable'dır.
-    en: An amicable arrangement is friendly and without quarrels.
+    tr: '"Amicable" dostça, kavgasız demektir; "acrimonious" bunun karşıtıdır.'
+    en: An "amicable" divorce is friendly and without quarrels. "Acrimonious" is the opposite.
   - id: q86
     skill: vocabulary
     prompt: As the delay was our fault, we will ___ the late checkout fee.
@@ -893,8 +893,8 @@ questions:
       - waver
       - wave
       - weave
-    tr: Bir ücreti almaktan vazgeçmek waive'dir.
-    en: To waive a fee is to choose not to charge it.
+    tr: '"Waive" bir ücreti almaktan vazgeçmek demektir; aynı okunan "wave" ise el sallamaktır.'
+    en: To "waive" a fee is to choose not to charge it. "Wave" sounds the same but is a different verb.
   - id: q87
     skill: vocabulary
     prompt: The free lunch was just a ___ to get tourists into the carpet store.
@@ -903,7 +903,7 @@ questions:
       - lapse
       - niche
       - quest
-    tr: Çıkar için kurulan oyun ploy'dur.
+    tr: '"Ploy" çıkar sağlamak için başvurulan hile demektir.'
     en: A ploy is a clever trick to gain an advantage.
   - id: q88
     skill: vocabulary
@@ -913,7 +913,7 @@ questions:
       - splash
       - descent
       - outset
-    tr: Büyük bir adımı göze almak "take the plunge" demektir.
+    tr: '"Take the plunge" cesaretini toplayıp büyük bir adım atmak demektir.'
     en: To take the plunge is to commit to something risky.
   - id: q89
     skill: vocabulary
@@ -921,10 +921,10 @@ questions:
     answer: oversight
     distractors:
       - overview
-      - outbreak
-      - upheaval
-    tr: Dalgınlıkla yapılan atlama oversight'tır.
-    en: An oversight is something missed by accident.
+      - outlook
+      - insight
+    tr: '"Oversight" dalgınlıkla gözden kaçırma demektir; "overview" ise genel bakıştır.'
+    en: An "oversight" is something missed by accident. An "overview" is a general summary.
   - id: q90
     skill: vocabulary
     prompt: The plan is attractive on paper, but is it technically ___ with the engines we have?
@@ -933,5 +933,5 @@ questions:
       - pertinent
       - inherent
       - customary
-    tr: Yapılabilir olan şey feasible'dır.
+    tr: '"Feasible" yapılabilir, uygulanabilir demektir.'
     en: A feasible plan can actually be carried out.
