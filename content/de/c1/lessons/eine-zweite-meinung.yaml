@@ -126,9 +126,9 @@ exercises:
     prompt: Für welche Behandlung hat sich die Patientin entschieden?
     answer: für Injektionen
     distractors:
-      - für eine baldige Operation
+      - für die Operation
       - für Tabletten
-      - gegen jede Therapie
+      - für Massagen
     tr: Hap midesine dokunuyor, ameliyatı göze alamıyor; iğnelere devam edecek.
     en: Pills upset her stomach and she does not feel up to surgery, so she stays with injections.
   - id: "e3"
@@ -138,7 +138,7 @@ exercises:
     distractors:
       - große Hitze
       - an große Hitze
-      - zu großen Hitze
+      - großen Hitze
     tr: Ausgesetzt edatsız Dativ alır.
     en: Ausgesetzt takes the dative with no preposition.
   - id: "e4"
@@ -168,9 +168,9 @@ exercises:
     prompt: Welchen Vorteil hat das neue Verfahren?
     answer: einen kürzeren Klinikaufenthalt
     distractors:
-      - ein deutlich geringeres Risiko für Ältere
-      - weniger Schmerzen
-      - niedrigere Kosten
+      - ein geringeres Risiko
+      - weniger starke Schmerzen
+      - niedrigere Behandlungskosten
     tr: Tek üstünlüğü hastanın eve daha erken dönebilmesi.
     en: Its only advantage is that patients can go home earlier.
   - id: "e8"

@@ -106,8 +106,8 @@ grammar:
     text: Festes und wegfallendes es
     tr: Zorunlu olan ve düşen es
     en: Obligatory and optional es
-  tr: "Türkçede boş özne olmadığı için es kolayca unutulur. Es gibt, es handelt sich um, es kommt an auf gibi kalıplarda es zorunludur ve her sırada kalır. Yalnızca birinci sırayı dolduran es ise başa başka bir öğe gelince düşer: Es kamen viele → Gestern kamen viele. Sonraki bir yan cümleye işaret eden es de o yan cümle başa alınınca kullanılmaz."
-  en: "In fixed phrases such as es gibt, es handelt sich um and es kommt an auf, es is obligatory in every word order. An es that only fills the first position disappears when something else comes first: Es kamen viele → Gestern kamen viele. An es that points ahead to a clause also disappears when that clause is moved to the front."
+  tr: 'Türkçede anlamca boş özne olmadığı için "es" kolayca unutulur. "Es gibt", "es handelt sich um", "es kommt an auf" gibi kalıplarda "es" zorunludur ve söz dizimi değişse de kalır. Yalnızca birinci sırayı dolduran "es" ise başa başka bir öğe gelince düşer: Es kamen viele → Gestern kamen viele. Sonraki bir yan cümleye işaret eden "es" de o yan cümle başa alınınca kullanılmaz.'
+  en: 'In fixed phrases such as "es gibt", "es handelt sich um" and "es kommt an auf", the pronoun is obligatory in every word order. An "es" that only fills the first position disappears when something else comes first: Es kamen viele → Gestern kamen viele. An "es" that points ahead to a clause also disappears when that clause is moved to the front.'
   examples:
     - text: Beim Lernen geht es um Geduld.
       tr: Öğrenmede mesele sabırdır.
@@ -132,9 +132,9 @@ exercises:
     prompt: Was ergab das Experiment zum Lernen?
     answer: Abfragen wirkt langfristig besser.
     distractors:
-      - Abfragen wirkt nur kurzfristig besser.
+      - Abfragen wirkt kurzfristig besser.
       - Lesen wirkt langfristig besser.
-      - Beides wirkt gleich gut.
+      - Lesen wirkt durchweg besser.
     tr: Bir hafta sonra durum tersine dönmüş; kendini sınayanlar öne geçmiş.
     en: After a week the result was reversed, and the self-testers were ahead.
   - id: "e3"
@@ -172,9 +172,9 @@ exercises:
     prompt: Wann stört Musik laut dieser Forscherin beim Lernen?
     answer: wenn sie einen Text hat
     distractors:
-      - wenn sie besonders schnell ist
+      - wenn sie schnell ist
       - wenn sie modern ist
-      - in jedem Fall
+      - wenn sie laut ist
     tr: Belirleyici olan, parçada şarkı söylenip söylenmemesi.
     en: What matters is whether there is singing.
   - id: "e8"

@@ -103,7 +103,7 @@ grammar:
     tr: Tavır bildiren sözcükler
     en: Particles that show attitude
   tr: Bu sözcükler cümle ortasında sözlük anlamlarını yitirir. Wohl tahmin ("galiba, acaba"), etwa istenmeyen bir yanıttan duyulan kaygı ("yoksa"), halt kabulleniş ("işte") bildirir. Ruhig karşıdakini rahatlatarak izin verir ("çekinmeden"); bloß emirde uyarı ("sakın"), soruda çaresizlik katar. Schon düz cümlede teselli eder, soruda ise yanıtın belli olduğunu gösterir ("kim … ki?").
-  en: In mid-sentence, these words lose their dictionary meaning. Wohl marks a guess, etwa a question to which you hope the answer is no, and halt resignation. Ruhig gives relaxed permission, while bloß adds a warning to a command and despair to a question. Schon reassures in a statement and makes a question rhetorical.
+  en: In mid-sentence, these words can lose their dictionary meaning. "Wohl" marks a guess, "etwa" marks a question to which you hope the answer is no, and "halt" shows resignation. "Ruhig" gives relaxed permission, while "bloß" adds a warning to a command and despair to a question. "Schon" reassures in a statement and makes a question rhetorical.
   examples:
     - text: Hast du etwa den Schlüssel verloren?
       tr: Yoksa anahtarı mı kaybettin?
@@ -131,8 +131,8 @@ exercises:
     prompt: Wie reagiert die Kollegin auf die Bitte?
     answer: Sie sagt ohne Begeisterung zu.
     distractors:
-      - Sie freut sich ehrlich auf die Aufgabe.
-      - Sie lehnt empört ab.
+      - Sie sagt mit ehrlicher Freude zu.
+      - Sie lehnt scherzhaft ab.
       - Sie bittet um Bedenkzeit.
     tr: '"Wer … schon gern" isteksizliği, halt ise kabullenişi gösterir.'
     en: '"Wer … schon gern" shows reluctance, and halt shows acceptance.'
@@ -154,9 +154,9 @@ exercises:
     prompt: „Was kann da schon passieren?“ Was meint der Sprecher?
     answer: Es besteht kaum ein Risiko.
     distractors:
-      - Es ist bereits etwas geschehen.
+      - Es ist bereits passiert.
       - Er hat große Angst.
-      - Er möchte alle Gefahren erfahren.
+      - Er fragt nach den Risiken.
     tr: Sorudaki schon, yanıtın "hiçbir şey" olduğunu ima eder.
     en: "Schon makes the question rhetorical: nothing much can happen."
   - id: "e6"
