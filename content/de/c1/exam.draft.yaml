@@ -1,18 +1,18 @@
 questions:
   - id: q1
     skill: listening
-    audioText: Berichte über ausgetretenes Öl dementieren wir entschieden. Ob menschliches oder technisches Versagen vorlag, wird noch untersucht. Einräumen müssen wir allerdings, dass die Passagiere zu lange im Unklaren gelassen wurden.
+    audioText: Einräumen müssen wir, dass die Passagiere zu lange im Unklaren gelassen wurden. Berichte über ausgetretenes Öl dementieren wir dagegen entschieden. Ob menschliches oder technisches Versagen vorlag, wird noch untersucht.
     prompt: Was gibt die Reederei nach der Havarie zu?
     answer: eine verspätete Information der Gäste
     distractors:
       - den Austritt von Öl in den Fluss
-      - einen Fahrfehler des Schiffsführers
-      - Mängel bei der Wartung der Ruderanlage
-    tr: Einräumen kabul etmek, dementieren yalanlamak demektir; yalnızca geç bilgilendirme kabul ediliyor.
-    en: Einräumen is to admit and dementieren to deny. Only the late information is admitted.
+      - einen Fehler des Schiffsführers
+      - einen technischen Defekt an Bord
+    tr: '"Einräumen" kabul etmek, "dementieren" yalanlamak demektir; şirket yalnızca yolcuları geç bilgilendirdiğini kabul ediyor.'
+    en: '"Einräumen" means to admit and "dementieren" to deny. The company admits only that it informed the passengers late.'
   - id: q2
     skill: listening
-    audioText: Bei den freien Tagen hat die Geschäftsführung das Zugeständnis gemacht, auf das wir gedrängt hatten. Die Frage der Vergütung musste hingegen nach sechs Stunden ergebnislos vertagt werden.
+    audioText: Beim Jahresurlaub hat die Geschäftsführung das Zugeständnis gemacht, auf das wir gedrängt hatten. Die Frage der Vergütung musste hingegen nach sechs Stunden ergebnislos vertagt werden.
     prompt: Wie endete die Sitzung mit der Geschäftsführung?
     answer: Einigung beim Urlaub, Löhne noch offen
     distractors:
@@ -27,20 +27,20 @@ questions:
     prompt: Was muss der Antragsteller laut Sachbearbeiterin jetzt tun?
     answer: einen fehlenden Nachweis schicken
     distractors:
-      - Widerspruch gegen den Bescheid einlegen
-      - den Antrag noch einmal neu stellen
-      - eine Gebühr überweisen
+      - Widerspruch einlegen
+      - den Antrag neu stellen
+      - nur noch den Bescheid abwarten
     tr: Başvuru reddedilmemiş; yalnızca gelir belgesi eksik ve sonradan verilebilir (nachreichen).
     en: The application has not been refused. Only proof of income has to be handed in.
   - id: q4
     skill: listening
     audioText: Die auszutauschenden Teppiche und die zu erneuernde Beschilderung fallen kaum ins Gewicht, die Fenster haben bis zum Herbst Zeit. Keinen Aufschub duldet dagegen die alles andere als lückenlose Dokumentation der Instandhaltung.
     prompt: Welchen Mangel hält die Prüferin für den dringendsten?
-    answer: die fehlenden Wartungsnachweise
+    answer: die unvollständigen Wartungsnachweise
     distractors:
-      - die abgenutzten Teppiche
-      - die veraltete Beschilderung im Haus
-      - die undichten Fenster
+      - die abgenutzten Teppichböden
+      - die veralteten Hinweisschilder
+      - die reparaturbedürftigen Fenster
     tr: '"Keinen Aufschub dulden" ertelenemez demektir; söz konusu olan bakım kayıtlarıdır.'
     en: '"Keinen Aufschub dulden" means that it cannot wait, and it refers to the maintenance records.'
   - id: q5
@@ -52,17 +52,17 @@ questions:
       - 2 Millionen Euro
       - 3 Millionen Euro
       - 2,25 Millionen Euro
-    tr: Öngörülen (veranschlagt) iki milyona dörtte bir ekleniyor.
-    en: A quarter is added to the estimated two million.
+    tr: Öngörülen (veranschlagt) iki milyona dörtte bir oranında ek maliyet geliyor; yüzde elli yalnızca bir ara korkulan artıştı.
+    en: A quarter is added to the estimated (veranschlagt) two million. Fifty percent was only an earlier fear.
   - id: q6
     skill: listening
     audioText: Die Technik mag bahnbrechend sein. Dass sie Übersetzer in absehbarer Zeit völlig verdrängt, halte ich dennoch für abwegig. Deren Arbeitsalltag dürfte allerdings kaum wiederzuerkennen sein.
     prompt: Wie beurteilt die Expertin die Zukunft des Übersetzerberufs?
-    answer: Er wird sich wahrscheinlich stark verändern.
+    answer: Er wird sich wohl stark wandeln.
     distractors:
-      - Er wird mit Sicherheit bald verschwinden.
-      - Er wird wahrscheinlich so bleiben, wie er heute ist.
-      - Er wird deutlich besser bezahlt werden.
+      - Er wird vermutlich bald aussterben.
+      - Er bleibt wahrscheinlich, wie er ist.
+      - Er dürfte an Ansehen gewinnen.
     tr: Mesleğin yok olmasını beklemiyor; "dürfte" ile köklü bir değişimi olası görüyor.
     en: She does not expect the job to vanish, but "dürfte" marks a major change as probable.
   - id: q7
@@ -74,7 +74,7 @@ questions:
       - bei einem Ausfall wegen Hochwassers
       - bei einer behördlichen Sperrung des Flusses
       - bei jedem Ausfall einer Reise
-    tr: Şirket yalnızca kendi sorumlu olduğu nedenlerde öder; taşkın ve resmî kapatma mücbir sebeptir.
+    tr: Şirket yalnızca iptalden kendisi sorumluysa öder; su seviyesi ve resmî kararlar mücbir sebep (höhere Gewalt) sayılır.
     en: The company pays only for causes within its control. Floods and official closures are force majeure.
   - id: q8
     skill: listening
@@ -83,13 +83,13 @@ questions:
     answer: Er tadelt Mitarbeiter vor den Gästen.
     distractors:
       - Er übersieht die Fehler der Auszubildenden.
-      - Er ist fachlich nicht auf dem neuesten Stand.
-      - Er behandelt Stammgäste zu kühl.
+      - Er weist Mitarbeiter ohne Grund zurecht.
+      - Er setzt zu viele Gäste in den Saal.
     tr: Eleştirilerinin içeriğini değil, bunları herkesin önünde yapmasını sorun ediyor.
     en: She objects to where he criticizes the trainees, not to what he says.
   - id: q9
     skill: listening
-    audioText: Die Anwohner nehmen die Windräder in Kauf, die Landwirte profitieren sogar, und die Bedenken der Naturschützer sind vom Tisch. Auf Widerstand stößt das Vorhaben einzig beim Beherbergungsgewerbe.
+    audioText: Die Anwohner nehmen die Windräder in Kauf. Auf Widerstand stößt das Vorhaben einzig beim Beherbergungsgewerbe, während die Landwirte sogar profitieren und die Bedenken der Naturschützer vom Tisch sind.
     prompt: Woher kommt der Widerstand gegen den Windpark?
     answer: von den Hoteliers
     distractors:
@@ -97,11 +97,11 @@ questions:
       - von den Anwohnern
       - von den Naturschützern
     tr: Plan yalnızca konaklama sektöründe dirençle karşılaşıyor (auf Widerstand stoßen).
-    en: The plan meets resistance only in the lodging trade.
+    en: The plan meets resistance only in the hotel trade (Beherbergungsgewerbe). The conservationists' concerns are settled (vom Tisch).
   - id: q10
     skill: listening
-    audioText: Ein anderes Zimmer bekam ich nicht einmal angeboten, von einer Entschuldigung ganz zu schweigen. Mit der Erstattung vertröstet man mich seit Tagen. Dass ich eine Massage geschenkt bekommen habe, beschwichtigt mich keineswegs.
-    prompt: Was hat der Gast aus der Suite bisher tatsächlich erhalten?
+    audioText: Ein anderes Zimmer bekam ich nicht einmal angeboten, von einer Entschuldigung ganz zu schweigen. Die geschenkte Massage beschwichtigt mich keineswegs, und mit der Erstattung vertröstet man mich seit Tagen.
+    prompt: Was hat die verärgerte Urlauberin bisher tatsächlich erhalten?
     answer: eine kostenlose Behandlung im Spa
     distractors:
       - den Preis für eine Nacht zurück
@@ -115,10 +115,10 @@ questions:
     prompt: Was ergibt sich aus dem Gutachten für den Mandanten?
     answer: Er handelte ohne Absicht, aber womöglich unvorsichtig.
     distractors:
-      - Er handelte weder absichtlich noch in irgendeiner Weise unvorsichtig.
-      - Er handelte nachweislich mit Absicht.
-      - Er war an dem Vorfall nicht beteiligt.
-    tr: Kasıt (Vorsatz) iddiası düşüyor, ama ihmal (Fahrlässigkeit) dışlanmıyor.
+      - Er handelte weder absichtlich noch unvorsichtig.
+      - Er handelte unvorsichtig, womöglich sogar mit Absicht.
+      - Er war an dem Vorfall offenbar nicht beteiligt.
+    tr: Kasıt (Vorsatz) iddiası düşüyor, ama ihmal (Fahrlässigkeit) suçlaması ortadan kalkmıyor.
     en: Intent is ruled out, but negligence is not.
   - id: q12
     skill: listening
@@ -129,30 +129,30 @@ questions:
       - eine Reserve für Notfälle bilden
       - verschiedene Fonds kaufen
       - für das Alter vorsorgen
-    tr: Tilgen borç ödemek demektir; yedek para zaten var, yatırım ise sonra gelecek.
-    en: Tilgen means to pay off. The reserve already exists, and investing comes later.
+    tr: '"Tilgen" borç ödemek demektir; yedek para zaten var, yatırım ise sonra gelecek.'
+    en: '"Tilgen" means to pay off. The reserve already exists, and investing comes later.'
   - id: q13
     skill: listening
-    audioText: Irreführend ist der Spruch nicht, und kurz und einprägsam mag er auch sein. Nur ist er derart abgedroschen, dass er ebenso gut für jedes andere Haus im Tal werben könnte.
+    audioText: Der Spruch ist derart abgedroschen, dass er ebenso gut für jedes andere Haus im Tal werben könnte. Da hilft es wenig, dass er kurz, einprägsam und keineswegs irreführend ist.
     prompt: Was stört die Hotelbesitzerin an dem Werbespruch?
     answer: Er ist nicht originell.
     distractors:
       - Er verspricht zu viel.
-      - Man kann ihn sich schlecht merken.
+      - Er ist schwer zu merken.
       - Er ist zu lang.
-    tr: Abgedroschen "basmakalıp" demektir; slogan yanıltıcı değil, akılda da kalıyor.
-    en: Abgedroschen means hackneyed. The slogan is neither misleading nor hard to remember.
+    tr: '"Abgedroschen" basmakalıp demektir; slogan yanıltıcı değil, akılda da kalıyor.'
+    en: '"Abgedroschen" means overused. The slogan is neither misleading nor hard to remember.'
   - id: q14
     skill: listening
     audioText: Angesichts unserer Zahlen scheiden finanzielle Anreize aus, zumal die Konkurrenz ohnehin mehr zahlt. Abwerben können wir also niemanden. Statt Ruhetage einzuführen, sollten wir gezielt Quereinsteiger qualifizieren.
     prompt: Auf welche Maßnahme gegen den Fachkräftemangel setzt die Personalchefin?
-    answer: Menschen aus anderen Berufen zu schulen
+    answer: Menschen aus anderen Berufen schulen
     distractors:
-      - Personal von der Konkurrenz zu holen
-      - die Gehälter im ganzen Konzern zu erhöhen
-      - die Öffnungszeiten zu kürzen
-    tr: Quereinsteiger başka bir meslekten gelen kişidir; öteki seçenekleri reddediyor.
-    en: Quereinsteiger come from other occupations. She rejects the other options.
+      - Personal von der Konkurrenz holen
+      - höhere Prämien zahlen
+      - die Öffnungszeiten kürzen
+    tr: '"Quereinsteiger" başka bir meslekten gelen kişidir; personel müdürü öteki seçenekleri reddediyor.'
+    en: '"Quereinsteiger" are people from other occupations. She rejects the other options.'
   - id: q15
     skill: listening
     audioText: Der Eisbär von gestern hat sich längst entfernt, und die Robben ließen sich umgehen. Doch über Nacht ist die Eisdecke zerborsten, und ihre Trümmer machen die Einfahrt in die Bucht unpassierbar.
@@ -160,7 +160,7 @@ questions:
     answer: Treibende Eisstücke versperren den Weg.
     distractors:
       - Ein Eisbär hält sich am Strand auf.
-      - Die Robben dürfen zurzeit nicht gestört werden.
+      - Die Robben dürfen nicht gestört werden.
       - Die Bucht ist fest zugefroren.
     tr: Buz örtüsü parçalanmış (zerborsten) ve parçalar girişi kapatmış.
     en: The ice sheet has burst apart, and the pieces block the entrance.
@@ -195,19 +195,19 @@ questions:
       - Verbot im Zoo, aber nicht im Zirkus
       - Verbot im Zirkus und im Zoo
       - weder im Zirkus noch im Zoo ein Verbot
-    tr: Hayvanat bahçelerini toptan mahkûm etmiyor; sirklerde ise yasaktan yana.
-    en: She refuses to condemn zoos wholesale but argues for a ban in circuses.
+    tr: Hayvanat bahçelerinde toptan bir yasak istemiyor; sirkte (in der Manege) ise yasaktan yana.
+    en: She rejects a blanket ban for zoos but argues for one in the circus (in der Manege).
   - id: q19
     skill: listening
     audioText: Hast du etwa schon wieder Rückenschmerzen? Komisch, die melden sich wohl immer genau dann, wenn die Koffer kommen. Beim Tanzen gestern ging es ja noch ganz gut.
     prompt: Was will die Sprecherin ihrem Kollegen zu verstehen geben?
     answer: Sie glaubt, dass er der Arbeit ausweicht.
     distractors:
-      - Sie macht sich ernste Sorgen um seinen Rücken.
-      - Sie ist ihm für seine Hilfe dankbar.
-      - Sie rät ihm, sich krankzumelden.
+      - Sie sorgt sich um seinen Rücken.
+      - Sie findet, dass er zu schwer hebt.
+      - Sie rät ihm, weniger zu tanzen.
     tr: '"Etwa" ve "wohl" kuşku bildirir; sırt ağrısını işten kaçma bahanesi sayıyor.'
-    en: "The particles signal suspicion: she takes the backache for an excuse to dodge work."
+    en: 'The particles "etwa" and "wohl" signal suspicion: she sees the backache as an excuse to dodge work.'
   - id: q20
     skill: listening
     audioText: "Die Mietobergrenze hat eine Vorgeschichte: Viele Alteingesessene verließen das Viertel, woraufhin der Stadtrat endlich handelte. Vorausgegangen war eine Sanierungswelle, nach der kaum noch eine Wohnung erschwinglich war."
@@ -217,17 +217,17 @@ questions:
       - Viele langjährige Bewohner zogen weg.
       - Die Häuser wurden modernisiert.
       - Die Mieten stiegen stark.
-    tr: Woraufhin "bunun üzerine" demektir ve zincirin son olayını verir.
-    en: Woraufhin means whereupon and introduces the last event in the chain.
+    tr: '"Woraufhin" (bunun üzerine) son olayı verir; "vorausgegangen war" ise tadilatların daha önce yapıldığını gösterir.'
+    en: '"Woraufhin" (after which) introduces the last event. "Vorausgegangen war" shows that the renovations came earlier.'
   - id: q21
     skill: listening
-    audioText: Nur kurz angebraten, zergeht das Reh auf der Zunge, und das Kastanienpüree ist raffiniert abgeschmeckt. Schade nur, dass neben der herben Heidelbeersoße vom Wild am Gaumen kaum etwas übrig bleibt.
+    audioText: Schade, dass neben der herben Heidelbeersoße vom Wild am Gaumen kaum etwas übrig bleibt. Dabei zergeht das Reh, nur kurz angebraten, auf der Zunge, und das Kastanienpüree ist raffiniert abgeschmeckt.
     prompt: Was bemängelt die Kritikerin an dem Hauptgang?
     answer: Die Soße überdeckt den Geschmack des Fleisches.
     distractors:
-      - Das Fleisch ist zu lange gebraten und daher trocken.
-      - Die Beilage ist zu deftig.
-      - Das Gericht ist zu süß.
+      - Das Fleisch ist beim Braten zäh geworden.
+      - Die Beilage ist zu schwach gewürzt.
+      - Die Soße ist für ein Wildgericht zu süß.
     tr: Buruk (herb) sos o kadar baskın ki etin tadı kayboluyor.
     en: The tart sauce is so dominant that the venison is lost.
   - id: q22
@@ -244,25 +244,25 @@ questions:
   - id: q23
     skill: listening
     audioText: Die Palette hätte vor dem Auslaufen gesichert werden müssen. Wenn der Lehrling nicht so geistesgegenwärtig zur Seite gesprungen wäre, wäre er von ihr getroffen worden.
-    prompt: Was ist im Lager des Schiffes tatsächlich passiert?
-    answer: Eine Palette kippte um, verletzt wurde niemand.
+    prompt: Was ist bei dem Zwischenfall an Bord tatsächlich passiert?
+    answer: Eine ungesicherte Palette verfehlte den Lehrling.
     distractors:
-      - Eine Palette kippte um und verletzte einen Lehrling.
-      - Eine Palette wurde rechtzeitig gesichert.
-      - Ein Lehrling stürzte von einer Palette.
-    tr: '"Hätte gesichert werden müssen" sabitlenmediğini, "wäre getroffen worden" ise kimseye çarpmadığını gösterir.'
-    en: The unreal forms show that the pallet was not secured and that the trainee was not hit.
+      - Eine ungesicherte Palette traf den Lehrling.
+      - Eine Palette traf trotz Sicherung den Lehrling.
+      - Eine Palette fiel trotz Sicherung zu Boden.
+    tr: '"Hätte gesichert werden müssen" paletin sabitlenmediğini, "wäre getroffen worden" ise çırağa çarpmadığını gösterir.'
+    en: '"Hätte gesichert werden müssen" shows that the pallet was not secured, and "wäre getroffen worden" that the trainee was not hit.'
   - id: q24
     skill: listening
     audioText: Für sich genommen wäre die Beherbergung durchaus rentabel. Was dort erwirtschaftet wird, droht jedoch von der Gastronomie aufgezehrt zu werden, die seit Jahren rote Zahlen schreibt.
     prompt: Wie steht das Hotel nach Einschätzung der Beraterin da?
     answer: Die Zimmer bringen Gewinn, das Restaurant Verlust.
     distractors:
-      - Das Restaurant bringt Gewinn, die Zimmer bringen Verlust.
+      - Das Restaurant bringt Gewinn, die Zimmer Verlust.
       - Zimmer und Restaurant bringen Verlust.
       - Zimmer und Restaurant bringen Gewinn.
     tr: Konaklama kârlı (rentabel); restoran ise zarar ediyor (rote Zahlen schreiben).
-    en: The rooms are profitable, while the restaurant is in the red.
+    en: The rooms (Beherbergung) are profitable, while the restaurant is in the red (rote Zahlen schreiben).
   - id: q25
     skill: reading
     passage: Ihrem Antrag wird hinsichtlich der Lehrgangsgebühren in voller Höhe stattgegeben. Eine Übernahme der Fahrtkosten kann mangels Vorlage entsprechender Belege derzeit nicht erfolgen. Bei Nachreichung binnen vier Wochen nach Zugang dieses Bescheids wird hierüber von Amts wegen erneut entschieden; der Einlegung eines Widerspruchs bedarf es insoweit nicht.
@@ -276,8 +276,8 @@ questions:
     en: The course fee is granted. For the fares, handing in receipts is enough and no objection is needed.
   - id: q26
     skill: reading
-    passage: Bis 90 Tage vor Abfahrt kann der Veranstalter sein Kontingent ganz oder teilweise kostenfrei zurückgeben. Danach gilt dies bis zum 60. Tag vor Abfahrt lediglich für ein Fünftel der gebuchten Kabinen. Für alle darüber hinaus zurückgegebenen Kabinen haftet er vorbehaltlich eines anderweitigen Verkaufs durch die Reederei in voller Höhe.
-    prompt: Ein Veranstalter hat 50 Kabinen gebucht und gibt 70 Tage vor der Abfahrt 15 davon zurück. Keine wird weiterverkauft. Wie viele der zurückgegebenen Kabinen muss er bezahlen?
+    passage: "Ein Veranstalter hat 50 Kabinen gebucht und gibt 70 Tage vor der Abfahrt 15 davon zurück; keine wird weiterverkauft. Im Vertrag steht: „Bis 90 Tage vor Abfahrt kann der Veranstalter sein Kontingent ganz oder teilweise kostenfrei zurückgeben. Danach gilt dies bis zum 60. Tag vor Abfahrt lediglich für ein Fünftel der gebuchten Kabinen. Für alle darüber hinaus zurückgegebenen Kabinen haftet er vorbehaltlich eines anderweitigen Verkaufs durch die Reederei in voller Höhe.“"
+    prompt: Wie viele der zurückgegebenen Kabinen muss der Veranstalter bezahlen?
     answer: fünf
     distractors:
       - keine
@@ -288,14 +288,14 @@ questions:
   - id: q27
     skill: reading
     passage: "Die viel beschworene Massenarbeitslosigkeit dürfte ausbleiben; erfahrene Fachleute werden allem Anschein nach gefragter sein denn je. Unterschätzt wird hingegen die Tragweite einer unscheinbaren Verschiebung: Gerade jene Routinearbeiten, die sich mühelos automatisieren lassen, waren bislang die Schule des Nachwuchses. Woher die Erfahrenen von morgen kommen sollen, wenn niemand mehr klein anfangen darf, vermag bisher keiner zu sagen."
-    prompt: Welche Haltung nimmt der Kommentar zur künstlichen Intelligenz ein?
-    answer: Das eigentliche Problem ist der Wegfall von Aufgaben, an denen Anfänger lernen.
+    prompt: Worin sieht der Kommentar das eigentliche Problem der Automatisierung?
+    answer: Anfängern fehlen künftig die Aufgaben, an denen sie lernen.
     distractors:
-      - Das eigentliche Problem ist, dass erfahrene Fachleute massenhaft ihre Stellen verlieren.
-      - Die Technik ist zu unzuverlässig für einfache Aufgaben.
-      - Die Sorgen um den Arbeitsmarkt sind völlig unbegründet.
-    tr: Yazar kitlesel işsizliği abartılı buluyor; asıl tehlikeyi yeni başlayanların deneyim kazanamamasında görüyor.
-    en: The writer finds mass unemployment overstated and sees the real risk in beginners gaining no experience.
+      - Erfahrene Fachleute werden durch günstigeren Nachwuchs ersetzt.
+      - Der Nachwuchs ist nicht mehr zu Routinearbeiten bereit.
+      - Die Schulen bereiten zu wenig auf die neue Technik vor.
+    tr: 'Yazar kitlesel işsizlik beklemiyor. "Die Schule des Nachwuchses" mecazdır: yeni başlayanlar mesleği rutin işlerle öğreniyordu.'
+    en: 'The writer does not expect mass unemployment. "Die Schule des Nachwuchses" is figurative: routine work was how beginners learned.'
   - id: q28
     skill: reading
     passage: Dass Ida Brenner die alternde Königin geradezu ergreifend verkörpert, sei unbestritten. Nur steht sie damit auf verlorenem Posten. Die Inszenierung ist weniger eine Deutung des Stoffes als vielmehr dessen vierstündige Bebilderung, und das kostspielige Bühnenbild dient vor allem dazu, diese Leere zu möblieren. Wer in der Pause ging, hat außer einem großen Schlussmonolog nichts versäumt.
@@ -303,8 +303,8 @@ questions:
     answer: Eine starke Darstellerin kann die zähe Aufführung nicht retten.
     distractors:
       - Die kluge Regie gleicht die Schwächen der Hauptdarstellerin aus.
-      - Der Abend überzeugt vor allem dank des Bühnenbilds.
-      - Der Abend ist trotz seiner Länge durchweg ergreifend.
+      - Das aufwendige Bühnenbild entschädigt für manche Längen.
+      - Nach zähem Beginn überzeugt die Inszenierung im zweiten Teil.
     tr: Başrol oyuncusunu övüyor, ama bunun ağır ilerleyen sahnelemeyi kurtarmadığını söylüyor.
     en: He praises the lead but says that she cannot save the long-winded production.
   - id: q29
@@ -316,15 +316,15 @@ questions:
       - Es wurde am Computer verändert, zeigt aber das richtige Ereignis.
       - Es ist echt und zeigt das aktuelle Hochwasser.
       - Es wurde vollständig künstlich erzeugt.
-    tr: Fotoğrafla oynanmamış; ancak yıllar önce başka bir yerde çekilmiş. Vermeintlich "sözde" demektir.
-    en: The photo was not altered, but it was taken elsewhere years ago. Vermeintlich means supposed.
+    tr: Fotoğrafla oynanmamış, ancak fotoğraf yıllar önce başka bir yerde çekilmiş. "Sich nicht erhärten" şüphenin doğrulanmadığını anlatır.
+    en: The suspicion of editing was not confirmed (hat sich nicht erhärtet), but the photo was taken elsewhere years ago.
   - id: q30
     skill: reading
     passage: Zwar herrschte stärkerer Seegang als angekündigt, doch hätten die einwandfreien Gurte dem ohne Weiteres standgehalten, wären sie nur nachgespannt worden. Dem Lageristen ist dies nicht anzulasten. Als ausschlaggebend erwies sich vielmehr, dass Deck und Proviantabteilung jeweils davon ausgingen, der abschließende Rundgang obliege der anderen Seite. Eine entsprechende Regelung hätte längst getroffen werden müssen.
     prompt: Worin sieht der Untersuchungsbericht die entscheidende Ursache des Vorfalls?
     answer: Niemand war eindeutig für die Kontrolle zuständig.
     distractors:
-      - Der Lagerist hat eine klare Anweisung bewusst missachtet.
+      - Der Lagerist hat eine Anweisung missachtet.
       - Der Seegang war stärker als vorhergesagt.
       - Die Gurte waren von schlechter Qualität.
     tr: Rapor, belirleyici nedeni iki bölümün kontrolü birbirinden beklemesinde görüyor.
@@ -332,12 +332,12 @@ questions:
   - id: q31
     skill: reading
     passage: Von einer Massenflucht der Alteingesessenen kann keine Rede sein, wobei das weniger beruhigend ist, als es klingt. Die Kluft zwischen Bestands- und Neuvertragsmieten ist derart gewachsen, dass kaum jemand seinen alten Vertrag aufzugeben wagt. So harrt die Witwe in fünf Zimmern aus, während nebenan eine vierköpfige Familie mit zweien auskommen muss. Verdrängt wird hier niemand; man sitzt fest.
-    prompt: Was stellt die Soziologin über die Aufwertung des Viertels fest?
-    answer: Wer bleibt, kann sich einen Umzug innerhalb des Viertels nicht mehr leisten.
+    prompt: Was stellt der Text über die Lage der Mieter fest?
+    answer: Viele bleiben in unpassenden Wohnungen, weil ein Wechsel zu teuer wäre.
     distractors:
-      - Die meisten langjährigen Mieter haben das Viertel inzwischen verlassen müssen.
-      - Die Mieten sind in alten und neuen Verträgen gleich stark gestiegen.
-      - Wegen des Leerstands werden große Wohnungen wieder günstiger.
+      - Viele Alteingesessene ziehen weg, weil ihre Mieten stark gestiegen sind.
+      - Viele Ältere bleiben, weil sie an ihrer Nachbarschaft hängen.
+      - Viele Familien verdrängen ältere Mieter aus den großen Wohnungen.
     tr: Eski kiracılar yerinde kalıyor, ama yeni sözleşmeler çok pahalı olduğu için taşınamıyorlar.
     en: Long-term tenants stay, but new leases are so expensive that they cannot move.
   - id: q32
@@ -357,9 +357,9 @@ questions:
     prompt: Was wirft der Artikel der Reederei vor?
     answer: Sie wirbt mit einer Technik, die sie selten nutzt.
     distractors:
-      - Sie hat ihre Schiffe gar nicht für Landstrom ausgerüstet.
-      - Sie leitet ungereinigtes Abwasser ins Meer.
-      - Sie hat ein staatliches Gütesiegel gefälscht.
+      - Sie hat nur wenige Schiffe für Landstrom ausgerüstet.
+      - Sie reinigt ihr Abwasser nur unzureichend.
+      - Sie meidet Häfen, die Landstrom anbieten.
     tr: Gemilerde karadan elektrik bağlantısı var, ama mümkün olan yerlerde bile çoğunlukla kullanılmıyor.
     en: The ships can take shore power but mostly do not, even where it is available.
   - id: q34
@@ -369,32 +369,32 @@ questions:
     answer: Die Felder in der Nähe litten weniger unter Trockenheit.
     distractors:
       - Das Hochwasser im Frühjahr fiel deutlich schwächer aus.
-      - Am Ufer wurden zahlreiche Bäume gefällt.
-      - Der Bestand an Fischen ging stark zurück.
+      - Am Ufer wurden einige Bäume gefällt.
+      - Das gestaute Wasser verdarb die Ernte in der Nähe.
     tr: Taşkınların azalması ve ağaç kaybı bekleniyordu; beklenmeyen, kurak yazda ekinlerin iyi gelişmesiydi.
     en: Lower floods and felled trees were expected. The thriving crops in a dry summer were not.
   - id: q35
     skill: reading
     passage: "Ein Erdbeben legt die Stadt in Trümmer, wenig später fallen Plünderer ein, dann wütet eine Seuche. Jedes Mal erholt sie sich. Zum Verhängnis werden sollte ihr etwas weitaus Unscheinbareres: der Schlamm, den der Fluss Jahr für Jahr in das Hafenbecken trug. Als kein Handelsschiff mehr anlegen konnte, zogen die Kaufleute fort, und mit ihnen ging der Wohlstand."
-    prompt: Was führte dem Text zufolge letztlich zum Niedergang der antiken Stadt?
-    answer: der Verlust ihres Zugangs zum Meer
+    prompt: Was führte dem Text zufolge letztlich zum Niedergang der Stadt?
+    answer: die Verlandung ihres Hafens
     distractors:
-      - die Zerstörung durch ein schweres Erdbeben
-      - die Plünderung durch fremde Heere
+      - ein schweres Erdbeben
+      - der Einfall von Plünderern
       - der Ausbruch einer Seuche
-    tr: Kent depremi, yağmayı ve salgını atlatmış; sonunu limanın dolması getirmiş.
+    tr: Kent depremi, yağmayı ve salgını atlatmış; sonunu limanın çamurla dolması getirmiş.
     en: The city survived the quake, the raid and the plague. The silting of its harbor ended it.
   - id: q36
     skill: reading
     passage: Man werde unser Angebot wohlwollend prüfen, hieß es zum Abschied, und ich flog nicht unzufrieden nach Hause. Erst nach Wochen des Schweigens und einem vergeblichen Preisnachlass begriff ich, dass die Entscheidung bereits am Tisch gefallen war. Ein unverblümtes Nein hätte den dortigen Gepflogenheiten widersprochen; man hatte mich nicht hinhalten, sondern mir ermöglichen wollen, das Gesicht zu wahren.
-    prompt: Wie deutet die Vertriebsleiterin im Rückblick die Antwort der Geschäftspartner?
+    prompt: Wie deutet die Verfasserin im Rückblick die Antwort der Geschäftspartner?
     answer: als höflich verpackte Absage
     distractors:
-      - als ernst gemeinte Bitte um Bedenkzeit
+      - als ehrliche Bitte um Bedenkzeit
       - als Versuch, den Preis zu drücken
-      - als absichtliche Kränkung
-    tr: Karşı taraf, kimse mahcup olmasın diye açıkça hayır dememiş; yanıt aslında retmiş.
-    en: The partners avoided a blunt no so that everyone could save face. It was a refusal.
+      - als bewusstes Spiel auf Zeit
+    tr: Karşı taraf, yazar mahcup olmasın diye (das Gesicht wahren) açıkça hayır dememiş; yanıt aslında ret anlamına geliyormuş.
+    en: The partners avoided a blunt no so that she could save face (das Gesicht wahren). It was a refusal.
   - id: q37
     skill: grammar
     prompt: Die Sprecherin erklärte, sämtliche Passagiere ___ noch in der Nacht an Land gebracht worden.
@@ -403,8 +403,8 @@ questions:
       - hätten
       - würden
       - sei
-    tr: Geçmişteki edilgen, dolaylı anlatımda sei/seien + Partizip + worden olur; özne çoğuldur.
-    en: The reported past passive is sei or seien, the participle and worden. The subject is plural.
+    tr: Geçmişteki edilgen, dolaylı anlatımda "sei/seien" + Partizip II + "worden" biçimini alır; burada özne çoğuldur.
+    en: The reported past passive is "sei" or "seien" with the participle and "worden". Here the subject is plural.
   - id: q38
     skill: grammar
     prompt: „Bitte gedulden Sie sich noch.“ – Der Direktor bat die Belegschaft, sie ___ sich noch gedulden.
@@ -413,18 +413,18 @@ questions:
       - mag
       - mochte
       - vermöge
-    tr: Kibar bir rica dolaylı anlatımda möge ile aktarılır.
-    en: A polite request is reported with möge.
+    tr: Kibar bir rica dolaylı anlatımda "möge" ile aktarılır.
+    en: A polite request is reported with "möge".
   - id: q39
     skill: grammar
-    prompt: „Weil es keine Beweise gab, wurde das Verfahren eingestellt.“ – Das Verfahren wurde ___ ausreichender Beweise eingestellt.
+    prompt: Weil man ihm nichts nachweisen konnte, wurde er ___ ausreichender Beweise freigesprochen.
     answer: mangels
     distractors:
       - zwecks
       - mittels
       - anlässlich
-    tr: Mangels "bulunmadığı için" demektir; zwecks amaç, mittels araç bildirir.
-    en: Mangels means for lack of. Zwecks gives a purpose and mittels a means.
+    tr: '"Mangels" bir şeyin eksikliğini neden olarak gösterir; "zwecks" amaç, "mittels" araç bildirir.'
+    en: '"Mangels" means "for lack of". "Zwecks" gives a purpose and "mittels" a means.'
   - id: q40
     skill: grammar
     prompt: „die Unterlagen, die bis Freitag eingereicht werden müssen“ – die bis Freitag ___ Unterlagen
@@ -433,8 +433,8 @@ questions:
       - einreichenden
       - eingereichten
       - zu eingereichten
-    tr: Yapılması gerekeni zu + Partizip I bildirir; sıfat gibi çekimlenir.
-    en: Zu with the present participle says what must be done, and it is declined like an adjective.
+    tr: Yapılması gerekeni "zu" + Partizip I bildirir; bu biçim sıfat gibi çekimlenir.
+    en: '"Zu" with the present participle says what must be done, and it is declined like an adjective.'
   - id: q41
     skill: grammar
     prompt: Wir besichtigen heute ein seit Jahrzehnten leer ___ und vom Einsturz bedrohtes Kloster.
@@ -443,8 +443,8 @@ questions:
       - stehenden
       - gestandener
       - zu stehendes
-    tr: Süren etken durum Partizip I ister; ek, baştaki ein ve nötr Kloster'e göre -es olur.
-    en: An ongoing active state takes the present participle, with -es after ein for neuter Kloster.
+    tr: Süren etken durum Partizip I ister; "Kloster" nötr olduğu için "ein" sözcüğünden sonra -es eki gelir.
+    en: An ongoing active state takes the present participle. "Kloster" is neuter, so the ending after "ein" is -es.
   - id: q42
     skill: grammar
     prompt: „Allem Anschein nach hat sich der Hersteller verrechnet.“ Welcher Satz bedeutet dasselbe?
@@ -453,8 +453,8 @@ questions:
       - Der Hersteller will sich verrechnet haben.
       - Der Hersteller hätte sich verrechnen können.
       - Der Hersteller durfte sich verrechnen.
-    tr: "\"Allem Anschein nach\" yüksek olasılık bildirir; karşılığı dürfte'dir."
-    en: '"Allem Anschein nach" expresses high probability, as dürfte does.'
+    tr: '"Allem Anschein nach" yüksek olasılık bildirir; aynı anlamı "dürfte" verir. "Will" ise öznenin kendi iddiasını aktarır.'
+    en: "\"Allem Anschein nach\" expresses high probability, as \"dürfte\" does. \"Will\" reports the subject's own claim."
   - id: q43
     skill: grammar
     prompt: Die Zusage gilt ___ der Zustimmung des Aufsichtsrats; lehnt er ab, ist sie hinfällig.
@@ -463,28 +463,28 @@ questions:
       - ungeachtet
       - zugunsten
       - einschließlich
-    tr: Vorbehaltlich "onaylanması kaydıyla" demektir.
-    en: Vorbehaltlich means subject to.
+    tr: '"Vorbehaltlich der Zustimmung" onaylanması kaydıyla demektir; "ungeachtet" ise "-e bakılmaksızın" anlamına gelir.'
+    en: '"Vorbehaltlich" means "subject to". "Ungeachtet" means "regardless of".'
   - id: q44
     skill: grammar
     prompt: Die Verhandlungen sind nach langer Pause endlich wieder in Gang ___.
     answer: gekommen
     distractors:
-      - gestellt
+      - gegangen
       - genommen
       - getreten
-    tr: Kendiliğinden başlamak "in Gang kommen"dir; Perfekt'i sein ile kurulur.
-    en: To get going is "in Gang kommen", with sein in the perfect.
+    tr: "\"In Gang kommen\" işlemeye başlamak demektir; Perfekt'i \"sein\" ile kurulur."
+    en: '"In Gang kommen" means to get going, and its perfect takes "sein".'
   - id: q45
     skill: grammar
     prompt: In welchem Satz darf „es“ nicht fehlen?
     answer: Bei dem Fund handelt es sich um eine Fälschung.
     distractors:
-      - Ich bedaure es sehr, dass Sie schon so früh abreisen.
+      - Ich bedaure es sehr, dass Sie schon abreisen.
       - Mich freut es, dass Sie gekommen sind.
       - Sie hat es nie bereut, ausgewandert zu sein.
-    tr: '"Es handelt sich um" kalıbında es zorunlu öznedir; ötekilerde yan cümleye işaret eder ve atılabilir.'
-    en: In "es handelt sich um", es is an obligatory subject. In the others it only points ahead to a clause and can be dropped.
+    tr: '"Es handelt sich um" kalıbında "es" zorunlu öznedir; öteki cümlelerde yan cümleye işaret eder ve atılabilir.'
+    en: In "es handelt sich um", "es" is an obligatory subject. In the other sentences it only points ahead to a clause and can be dropped.
   - id: q46
     skill: grammar
     prompt: Wegen des Baulärms hat die Familie den halben Reisepreis erstattet ___.
@@ -493,8 +493,8 @@ questions:
       - worden
       - geworden
       - gewesen
-    tr: Alıcı özne olduğunda bekommen + Partizip kullanılır; Perfekt'i haben ile kurulur.
-    en: When the recipient is the subject, use bekommen with the participle. Its perfect takes haben.
+    tr: Alıcı özne olduğunda "bekommen" + Partizip II kullanılır; Perfekt'i "haben" ile kurulur.
+    en: When the recipient is the subject, use "bekommen" with the participle. Its perfect takes "haben".
   - id: q47
     skill: grammar
     prompt: Zeugen zufolge soll der Angeklagte am Tatabend in der Nähe des Hafens ___.
@@ -503,8 +503,8 @@ questions:
       - gesehen geworden sein
       - gesehen worden haben
       - gesehen werden gewesen
-    tr: "Geçmişe dair edilgen iddia: soll + Partizip + worden sein."
-    en: A passive claim about the past is soll, the participle and worden sein.
+    tr: Geçmişe dair edilgen bir iddia "soll" + Partizip II + "worden sein" ile aktarılır.
+    en: A passive claim about the past takes "soll", the participle and "worden sein".
   - id: q48
     skill: grammar
     prompt: Das Angebot ist insofern riskant, ___ die Zinsen nur für ein Jahr garantiert sind.
@@ -514,7 +514,7 @@ questions:
       - desto
       - sodass
     tr: 'Kalıp "insofern …, als" biçimindedir: "şu bakımdan ki".'
-    en: The pattern is "insofern …, als", meaning in that.
+    en: The pattern is "insofern …, als", which means "in that" or "insofar as".
   - id: q49
     skill: grammar
     prompt: Wir sollten die Stelle intern besetzen, ___ von außen ohnehin kaum Bewerbungen kommen.
@@ -523,8 +523,8 @@ questions:
       - angesichts
       - denn
       - infolgedessen
-    tr: Zumal ek ve güçlü bir gerekçe getirir ve fiili sona gönderir.
-    en: Zumal adds a further strong reason and sends the verb to the end.
+    tr: '"Zumal" ek ve güçlü bir gerekçe getirir ve fiili sona gönderir; "denn" ile fiil ikinci sırada kalırdı.'
+    en: '"Zumal" adds a further strong reason and sends the verb to the end. After "denn", the verb would stay second.'
   - id: q50
     skill: grammar
     prompt: Die Vase fiel zu Boden und ___ in tausend Stücke.
@@ -532,9 +532,9 @@ questions:
     distractors:
       - entsprang
       - übersprang
-      - besprang
-    tr: Zer- ön eki parçalara ayrılmayı bildirir.
-    en: The prefix zer- expresses breaking into pieces.
+      - versprang
+    tr: '"Zer-" ön eki parçalara ayrılmayı bildirir.'
+    en: The prefix "zer-" expresses breaking into pieces.
   - id: q51
     skill: grammar
     prompt: Welcher Satz betont das Verb und ist korrekt gebaut?
@@ -553,8 +553,8 @@ questions:
       - den eisigen Wind
       - des eisigen Windes
       - an den eisigen Wind
-    tr: Ausgesetzt sein (maruz kalmak) edatsız Dativ ister.
-    en: Ausgesetzt sein takes the dative, with no preposition.
+    tr: '"Ausgesetzt sein" (maruz kalmak) edatsız Dativ ister.'
+    en: '"Ausgesetzt sein" (to be exposed) takes the dative, with no preposition.'
   - id: q53
     skill: grammar
     prompt: So überzeugend Ihr Argument auch ___, es ändert nichts an den Zahlen.
@@ -563,8 +563,8 @@ questions:
       - mag klingen
       - zu klingen mag
       - geklungen mag
-    tr: '"So … auch" yan cümlesinde mastar ve mag sonda durur.'
-    en: In a "so … auch" clause, the infinitive and mag stand at the end.
+    tr: '"So … auch" yan cümlesinde önce mastar gelir, çekimli fiil "mag" en sonda durur.'
+    en: In a "so … auch" clause, the conjugated verb "mag" comes last, after the infinitive.
   - id: q54
     skill: grammar
     prompt: Der Eigentümer verdoppelte die Miete, ___ die Bäckerei noch im selben Monat kündigte.
@@ -573,8 +573,8 @@ questions:
       - daraufhin
       - dementsprechend
       - worüber
-    tr: Fiil sonda olduğu için ilgi sözcüğü gerekir; woraufhin "bunun üzerine" demektir.
-    en: The verb is last, so a relative word is needed. Woraufhin means whereupon.
+    tr: Fiil sonda olduğu için yan cümle kuran "woraufhin" (bunun üzerine) gerekir; "daraufhin" ana cümlede kullanılır.
+    en: The verb is last, so the relative word "woraufhin" (after which) is needed. "Daraufhin" belongs in a main clause.
   - id: q55
     skill: grammar
     prompt: Mit etwas Zitronenschale ___, schmeckt die Soße gleich viel frischer.
@@ -592,9 +592,9 @@ questions:
     distractors:
       - Eine aktuelle Erhebung
       - Laut einer aktuellen Erhebung
-      - Einen aktuellen Erhebungen
-    tr: İsimden sonra gelen zufolge Dativ ister; laut ile birlikte kullanılmaz.
-    en: Zufolge after its noun takes the dative and is not combined with laut.
+      - Einer aktueller Erhebung
+    tr: İsimden sonra gelen "zufolge" Dativ ister ve "laut" ile birlikte kullanılmaz; "einer" sözcüğünden sonra sıfat -en alır.
+    en: '"Zufolge" after its noun takes the dative and is not combined with "laut". After "einer", the adjective ends in -en.'
   - id: q57
     skill: grammar
     prompt: Im Bericht steht, dass die Luke vor dem Auslaufen ___.
@@ -603,8 +603,8 @@ questions:
       - hätte geschlossen werden gemusst
       - wäre geschlossen werden müssen
       - hätte geschlossen worden müssen
-    tr: Çift mastarlı yan cümlede hätte fiil grubunun başına geçer.
-    en: In a subordinate clause with a double infinitive, hätte goes before the other verbs.
+    tr: Modal fiilli bu yapı "hätte" ile kurulur ve mastar hâlindeki "werden müssen" ile biter; "worden" ve "gemusst" kullanılmaz.
+    en: With a modal verb, this form takes "hätte" and ends in the infinitives "werden müssen", not "worden" or "gemusst".
   - id: q58
     skill: grammar
     prompt: Er gab nur ___ nach; in Wirklichkeit verfolgte er seinen Plan weiter.
@@ -613,8 +613,8 @@ questions:
       - anscheinend
       - mutmaßlich
       - offenkundig
-    tr: Scheinbar "görünüşte, ama gerçekte değil" demektir; anscheinend "anlaşılan" demektir.
-    en: Scheinbar means in appearance only. Anscheinend means that it is probably true.
+    tr: '"Scheinbar" sözcüğü "görünüşte, ama gerçekte değil" anlamına gelir; "anscheinend" ise "anlaşılan" demektir.'
+    en: '"Scheinbar" means in appearance only. "Anscheinend" means that something is probably true.'
   - id: q59
     skill: grammar
     prompt: Die Übernahme ___ am Widerstand der Banken zu scheitern, was alle Beteiligten beunruhigt.
@@ -623,8 +623,8 @@ questions:
       - bedroht
       - versteht
       - lässt
-    tr: Drohen + zu, kötü bir sonucun yaklaştığını bildirir.
-    en: Drohen with zu says that something bad is likely to happen.
+    tr: '"Drohen" + "zu", kötü bir sonucun yaklaştığını bildirir.'
+    en: '"Drohen" with "zu" says that something bad is in danger of happening.'
   - id: q60
     skill: grammar
     prompt: Der Film ist weniger eine Komödie ___ eine bittere Satire.
@@ -642,9 +642,9 @@ questions:
     distractors:
       - einen schriftlichen Beschluss
       - einem schriftlichen Beschluss
-      - nach einem schriftlichen Beschluss
-    tr: Bedürfen Genitiv ister.
-    en: Bedürfen takes the genitive.
+      - ein schriftlicher Beschluss
+    tr: '"Bedürfen" (gerektirmek) Genitiv ister.'
+    en: '"Bedürfen" (to require) takes the genitive.'
   - id: q62
     skill: grammar
     prompt: Die Fechterin ist stolz darauf, damals für die Nationalmannschaft ___.
@@ -653,8 +653,8 @@ questions:
       - ausgewählt zu worden sein
       - ausgewählt geworden zu sein
       - ausgewählt worden zu haben
-    tr: "Geçmişteki edilgen mastar: Partizip + worden zu sein."
-    en: The perfect passive infinitive is the participle and worden zu sein.
+    tr: Geçmişteki edilgen mastar Partizip II + "worden zu sein" ile kurulur.
+    en: The perfect passive infinitive is the participle followed by "worden zu sein".
   - id: q63
     skill: grammar
     prompt: Die Biber haben am Ufer mehrere Weiden ___.
@@ -663,18 +663,18 @@ questions:
       - gefallen
       - verfallen
       - zerfallen
-    tr: Fällen (devirmek) nesne alır ve düzenlidir; fallen (düşmek) düzensizdir.
-    en: Fällen (to fell) takes an object and is regular. Fallen (to fall) is irregular.
+    tr: '"Fällen" (ağaç devirmek) nesne alır ve düzenlidir; "fallen" (düşmek) nesne almaz ve düzensizdir.'
+    en: '"Fällen" (to cut down) takes an object and is regular. "Fallen" (to fall) takes none and is irregular.'
   - id: q64
     skill: grammar
     prompt: ___ sie aus dem Urlaub zurück war, klingelte schon wieder das Diensttelefon.
     answer: Kaum dass
     distractors:
-      - Sooft dass
-      - Ehe dass
+      - Sobald dass
+      - Als dass
       - Kaum ob
-    tr: '"Kaum dass" "-er -mez" demektir.'
-    en: '"Kaum dass" means as soon as or hardly … when.'
+    tr: '"Kaum dass", Türkçedeki "-er -mez" yapısının karşılığıdır: döner dönmez.'
+    en: '"Kaum dass" means "as soon as" or "hardly … when".'
   - id: q65
     skill: grammar
     prompt: Er kann sich kaum ein Zimmer leisten, ___ eine eigene Wohnung.
@@ -683,18 +683,18 @@ questions:
       - abgesehen von
       - außer dass
       - nichtsdestoweniger
-    tr: Olumsuz bir yargıdan sonra "geschweige denn" "nerede kaldı" anlamını verir.
-    en: After a negative statement, "geschweige denn" means let alone.
+    tr: '"Geschweige denn", olumsuz bir yargıdan sonra "… şöyle dursun" anlamını verir.'
+    en: After a negative statement, "geschweige denn" means "let alone".
   - id: q66
     skill: grammar
     prompt: „Wir beobachten heute Mars und Saturn; Letzterer ist erst nach Mitternacht zu sehen.“ Was ist erst nach Mitternacht zu sehen?
     answer: nur der Saturn
     distractors:
       - nur der Mars
-      - jeder der beiden Planeten
-      - ein dritter Planet
-    tr: Letzterer, anılan iki şeyden ikincisine gönderme yapar.
-    en: Letzterer refers to the second of two things mentioned.
+      - beide Planeten
+      - keiner der beiden
+    tr: '"Letzterer", anılan iki şeyden ikincisine gönderme yapar.'
+    en: '"Letzterer" refers to the second of two things mentioned.'
   - id: q67
     skill: vocabulary
     prompt: "Der Unfall ging ___ aus: Außer ein paar Kratzern ist niemandem etwas passiert."
@@ -712,25 +712,25 @@ questions:
     distractors:
       - bergen
       - tilgen
-      - veranschlagen
-    tr: Bir anlaşmazlığı ara bularak çözmek schlichten'dir.
-    en: To settle a dispute as a mediator is schlichten.
+      - vermitteln
+    tr: '"Einen Streit schlichten" bir anlaşmazlığı ara buluculukla çözmektir; "vermitteln" ise "in einem Streit vermitteln" biçiminde kullanılır.'
+    en: '"Einen Streit schlichten" is to settle a dispute. "Vermitteln" needs a preposition: "in einem Streit vermitteln".'
   - id: q69
     skill: vocabulary
-    prompt: Wir können nicht alle 400 Zimmer prüfen und beschränken uns daher auf zufällig gewählte ___.
+    prompt: Wir können nicht alle 400 Zimmer prüfen und beschränken uns daher auf ___.
     answer: Stichproben
     distractors:
       - Auflagen
-      - Vorkehrungen
+      - Kostproben
       - Rücklagen
-    tr: Stichprobe rastgele seçilen örnek üzerinde yapılan kontroldür.
-    en: A Stichprobe is a random spot check.
+    tr: '"Stichprobe" rastgele seçilen örnek üzerinde yapılan kontroldür; "Kostprobe" ise tadımlık demektir.'
+    en: A "Stichprobe" is a random spot check. A "Kostprobe" is a sample to taste.
   - id: q70
     skill: vocabulary
     prompt: Für Schäden am Gepäck ___ der Veranstalter nur bis zu einer Höhe von 1.000 Euro.
     answer: haftet
     distractors:
-      - bewilligt
+      - verantwortet
       - gewährleistet
       - behebt
     tr: '"Haften für" bir zarardan hukuken sorumlu olmak demektir.'
@@ -741,10 +741,10 @@ questions:
     answer: beschönigen
     distractors:
       - beschwichtigen
-      - besiedeln
+      - begünstigen
       - bewilligen
-    tr: Beschönigen kötü bir şeyi olduğundan iyi göstermektir; beschwichtigen birini yatıştırmaktır.
-    en: Beschönigen is to gloss over something. Beschwichtigen is to calm a person.
+    tr: '"Beschönigen" kötü bir şeyi olduğundan iyi göstermek, "beschwichtigen" ise birini yatıştırmak demektir.'
+    en: '"Beschönigen" is to make something sound better than it is. "Beschwichtigen" is to calm a person.'
   - id: q72
     skill: vocabulary
     prompt: Das neue Gesetz wurde im Mai beschlossen und tritt am 1. Januar in ___.
@@ -763,8 +763,8 @@ questions:
       - Zumutung
       - Vollmacht
       - Muße
-    tr: Kulanz, zorunlu olmadığı hâlde müşteriye gösterilen kolaylıktır.
-    en: Kulanz is goodwill shown to a customer without any obligation.
+    tr: '"Kulanz", zorunlu olmadığı hâlde müşteriye gösterilen kolaylıktır.'
+    en: '"Kulanz" is goodwill shown to a customer without any obligation.'
   - id: q74
     skill: vocabulary
     prompt: Die Anwältin hält das Urteil für falsch und wird Berufung ___.
@@ -781,10 +781,10 @@ questions:
     answer: Kaufkraft
     distractors:
       - Tragweite
-      - Fluktuation
-      - Ausdauer
-    tr: Kaufkraft alım gücü demektir.
-    en: Kaufkraft is purchasing power.
+      - Rendite
+      - Konjunktur
+    tr: '"Kaufkraft" alım gücü demektir.'
+    en: '"Kaufkraft" is purchasing power.'
   - id: q76
     skill: vocabulary
     prompt: Eine Prämie soll den Saisonkräften einen ___ bieten, im nächsten Jahr wiederzukommen.
@@ -793,8 +793,8 @@ questions:
       - Einwand
       - Vorbehalt
       - Ausstoß
-    tr: Anreiz teşvik, özendirici neden demektir.
-    en: An Anreiz is an incentive.
+    tr: '"Anreiz" teşvik, özendirici neden demektir.'
+    en: An "Anreiz" is an incentive.
   - id: q77
     skill: vocabulary
     prompt: Auf dem ___ Boden der Felseninsel wachsen nur Moose und Flechten.
@@ -803,16 +803,16 @@ questions:
       - deftigen
       - rastlosen
       - heiklen
-    tr: Karg verimsiz, çorak demektir.
-    en: Karg means barren.
+    tr: '"Karg" verimsiz, çorak demektir.'
+    en: '"Karg" describes poor soil on which little grows.'
   - id: q78
     skill: vocabulary
     prompt: Seine Spanischkenntnisse hat er sich ganz ohne Kurs selbst ___.
     answer: angeeignet
     distractors:
-      - angesiedelt
+      - angewöhnt
       - angefertigt
-      - angepriesen
+      - angenommen
     tr: "Bir bilgiyi ya da beceriyi edinmek: sich etwas aneignen."
     en: To acquire knowledge is "sich etwas aneignen".
   - id: q79
@@ -823,48 +823,48 @@ questions:
       - abrufen
       - abwerben
       - abschmecken
-    tr: Artıları ve eksileri tartmak abwägen'dir.
-    en: To weigh pros and cons is abwägen.
+    tr: '"Abwägen" artıları ve eksileri tartmak demektir.'
+    en: '"Abwägen" means to weigh pros and cons.'
   - id: q80
     skill: vocabulary
     prompt: Ihr Einwand ist ___; ich kann ihn beim besten Willen nicht widerlegen.
     answer: stichhaltig
     distractors:
       - langatmig
-      - baufällig
-      - fristgerecht
-    tr: Stichhaltig sağlam, çürütülemeyen demektir.
-    en: A stichhaltig argument is sound and stands up to examination.
+      - hinfällig
+      - abwegig
+    tr: '"Stichhaltig" sağlam, çürütülemeyen demektir; "hinfällig" geçersiz, "abwegig" ise yersiz anlamına gelir.'
+    en: An argument that is "stichhaltig" is sound. "Hinfällig" means no longer valid, and "abwegig" means far-fetched.
   - id: q81
     skill: vocabulary
     prompt: Auf jede freche Bemerkung hat sie sofort eine witzige Antwort. Sie ist ausgesprochen ___.
     answer: schlagfertig
     distractors:
-      - zuvorkommend
+      - umgänglich
       - aufgebracht
-      - alteingesessen
-    tr: Schlagfertig hazırcevap demektir.
-    en: Schlagfertig means quick-witted.
+      - leichtfertig
+    tr: '"Schlagfertig" hazırcevap demektir; "leichtfertig" ise düşüncesiz anlamına gelir.'
+    en: '"Schlagfertig" means quick-witted. "Leichtfertig" means careless.'
   - id: q82
     skill: vocabulary
     prompt: Für Normalverdiener sind Wohnungen in der Innenstadt kaum noch ___.
     answer: erschwinglich
     distractors:
-      - einvernehmlich
+      - zahlungsfähig
       - unermesslich
       - ebenbürtig
-    tr: Erschwinglich, fiyatı karşılanabilir demektir.
-    en: Erschwinglich means affordable.
+    tr: '"Erschwinglich" bütçeye uygun demektir; "zahlungsfähig" ise ödeme gücü olan kişi ya da şirket için kullanılır.'
+    en: '"Erschwinglich" means affordable. "Zahlungsfähig" describes a person or company that is able to pay.'
   - id: q83
     skill: vocabulary
     prompt: Die Journalistin konnte den angeblichen Arzt als Betrüger ___.
     answer: entlarven
     distractors:
       - entlasten
-      - verzerren
+      - entpuppen
       - vertuschen
-    tr: Entlarven maskesini düşürmek demektir.
-    en: Entlarven is to unmask someone.
+    tr: '"Entlarven" birinin maskesini düşürmek demektir; "entpuppen" yalnızca dönüşlü kullanılır: sich als Betrüger entpuppen.'
+    en: '"Entlarven" is to unmask someone. "Entpuppen" is only reflexive: sich als Betrüger entpuppen.'
   - id: q84
     skill: vocabulary
     prompt: Ich habe die Ehefrau des Gastes für seine Mutter gehalten und bin damit voll ___ getreten.
@@ -881,10 +881,10 @@ questions:
     answer: ausbaden
     distractors:
       - ausgraben
-      - verstauen
-      - verglühen
-    tr: Ausbaden, başkasının hatasının ceremesini çekmektir.
-    en: Ausbaden is to suffer the consequences of someone else's mistake.
+      - ausspülen
+      - ausbrüten
+    tr: '"Ausbaden" bir hatanın, çoğu zaman da başkasının hatasının ceremesini çekmek demektir.'
+    en: "\"Ausbaden\" is to suffer the consequences of a mistake, often someone else's."
   - id: q86
     skill: vocabulary
     prompt: Ihre Bibliothek hat die Professorin in ihrem Testament der Universität ___.
@@ -893,8 +893,8 @@ questions:
       - verdankt
       - verkraftet
       - vertagt
-    tr: Vasiyetle bırakmak vermachen'dir.
-    en: To leave something in a will is vermachen.
+    tr: '"Vermachen" vasiyetle bırakmak demektir.'
+    en: '"Vermachen" means to leave something to someone in a will.'
   - id: q87
     skill: vocabulary
     prompt: Wegen des Streiks im Hafen sind die Lieferungen ins ___ geraten.
@@ -910,11 +910,11 @@ questions:
     prompt: Wer zehn Aufgaben gleichzeitig anfängt, ___ sich leicht und bringt keine zu Ende.
     answer: verzettelt
     distractors:
-      - verkörpert
+      - verwechselt
       - verknüpft
       - unterzieht
-    tr: Sich verzetteln, çok işe dağılıp asıl işi yapamamak demektir.
-    en: Sich verzetteln is to spread yourself too thin.
+    tr: '"Sich verzetteln" çok işe dağılıp asıl işi yapamamak demektir.'
+    en: '"Sich verzetteln" is to lose focus by doing too many things at once.'
   - id: q89
     skill: vocabulary
     prompt: Jedes dieser Boote wird von Hand gebaut und existiert nur ein einziges Mal; es ist ein ___.
@@ -923,15 +923,15 @@ questions:
       - Plagiat
       - Kontingent
       - Gutachten
-    tr: Unikat eşi olmayan tek parça demektir.
-    en: A Unikat is a one-of-a-kind piece.
+    tr: '"Unikat" eşi olmayan tek parça demektir.'
+    en: A "Unikat" is a one-of-a-kind piece.
   - id: q90
     skill: vocabulary
     prompt: Um die riesigen Entfernungen im All zu ___, vergleicht die Astronomin die Sonne mit einer Orange.
     answer: veranschaulichen
     distractors:
-      - beeinträchtigen
-      - subventionieren
-      - erwirtschaften
-    tr: Veranschaulichen bir örnekle gözde canlandırmak demektir.
-    en: Veranschaulichen is to illustrate something so that it can be pictured.
+      - vernachlässigen
+      - verkörpern
+      - veranlassen
+    tr: '"Veranschaulichen" bir şeyi örnekle somutlaştırmak demektir.'
+    en: '"Veranschaulichen" is to illustrate something so that it can be pictured.'
