@@ -90,8 +90,8 @@ grammar:
   title:
     text: Concessive idioms
     tr: Karşıtlık bildiren kalıplar
-  tr: Try as I might "ne kadar uğraşsam da" demektir ve ardından hep başarısızlık gelir. For all + isim "-e rağmen" anlamındadır; buradaki for'u "için" diye okumayın. Say what you will (ne dersen de) eleştirileri kabul edip bir erdemi öne çıkarır. Come what may (ne olursa olsun) ise kararlılık bildirir. Bu kalıplardan sonra ayrıca although gerekmez.
-  en: Try as I might means however hard I tried, and failure always follows. For all + noun means despite, with no sense of purpose. Say what you will concedes criticism before insisting on a merit. Come what may expresses determination whatever happens. None of them needs although.
+  tr: '"Try as I might", "ne kadar uğraşsam da" demektir ve ardından başarısızlık gelir. "For all + isim", "-e rağmen" anlamındadır; buradaki "for" sözcüğünü "için" diye okumayın. "Say what you will" (ne dersen de) eleştirileri kabul edip bir erdemi öne çıkarır. "Come what may" (ne olursa olsun) ise kararlılık bildirir. Bu kalıplarla ayrıca "although" kullanılmaz.'
+  en: '"Try as I might" means "however hard I tried", and it introduces a failure. "For all" with a noun means "despite", with no sense of purpose. "Say what you will" concedes criticism before insisting on a merit. "Come what may" expresses determination whatever happens. None of them needs "although".'
   examples:
     - text: For all her fame, she still peels her own onions.
       tr: Onca ününe rağmen soğanını hâlâ kendi soyar.
@@ -104,6 +104,7 @@ exercises:
     answer: might
     acceptedAnswers:
       - would
+      - did
     tr: Geçmişte kalıp "try as she might" biçimindedir.
     en: In the past, the idiom is "try as she might".
   - id: "e2"
@@ -170,5 +171,5 @@ exercises:
     answer: he berated the waiter for dropping a spoon
     acceptedAnswers:
       - he berated a waiter for dropping the spoon
-    tr: Garsonu kaşık düşürdü diye payladı.
-    en: Report that a man angrily scolded a server who had let a piece of cutlery fall.
+    tr: Kaşık düşürdü diye garsonu payladı.
+    en: The waiter dropped a spoon. Report that a man angrily scolded him for it.
