@@ -2,7 +2,7 @@ questions:
   - id: q1
     skill: listening
     audioText: Mr. Dale was nothing if not punctual, and I can't say his handwriting was ever less than legible. Of his eleven years' contribution to our strategy, I need say no more.
-    prompt: What is the referee conveying about Mr. Dale?
+    prompt: What is this reference meant to convey about Mr. Dale?
     answer: He has no strengths worth mentioning.
     distractors:
       - He is too modest about his achievements.
@@ -23,13 +23,13 @@ questions:
     en: He does not dispute them, but calls them a red herring.
   - id: q3
     skill: listening
-    audioText: The charterer shall make good all damage within thirty days, save insofar as it results from weather, failing which the owner may terminate this agreement without further notice thereof.
+    audioText: The charterer shall make good all damage within thirty days, save insofar as it results from weather, failing which the owner may terminate this agreement without further notice.
     prompt: In which case would the owner be entitled to end the charter?
-    answer: The charterer leaves accidental damage unrepaired for six weeks.
+    answer: The charterer leaves damage by guests unrepaired for six weeks.
     distractors:
-      - The charterer leaves storm damage unrepaired for six weeks.
-      - The charterer takes three weeks to repair accidental damage.
-      - The charterer takes three weeks to repair storm damage.
+      - The charterer leaves damage by a storm unrepaired for six weeks.
+      - The charterer takes three weeks to repair damage by guests.
+      - The charterer takes three weeks to repair damage by a storm.
     tr: Hava kaynaklı hasar kapsam dışıdır (save insofar as); öteki hasarlar otuz günde giderilmezse fesih hakkı doğar.
     en: Weather damage is excepted. Other damage must be made good in thirty days, failing which the owner may terminate.
   - id: q4
@@ -47,13 +47,13 @@ questions:
     skill: listening
     audioText: Oh, nobody's being dismissed. They're being released into the wider talent ecosystem, so to speak. All forty of them, by Friday, with a security guard on hand to assist the attrition.
     prompt: What is the speaker telling his colleague?
-    answer: People are being fired, whatever the memo calls it.
+    answer: Forty people are being fired.
     distractors:
-      - People who resign will simply not be replaced.
-      - People are being moved to more suitable roles.
-      - People have misread a perfectly harmless memo.
-    tr: "Konuşan, nottaki örtmeceyi çözüyor: kırk kişi kendi isteği dışında işten çıkarılıyor."
-    en: "He is decoding the euphemism: forty people are being dismissed against their will."
+      - Forty people are being retrained.
+      - Forty people are leaving by choice.
+      - Forty people are being transferred.
+    tr: "Konuşan, örtmeceyle alay ediyor: kırk kişi kendi isteği dışında işten çıkarılıyor."
+    en: "He is mocking the euphemism: forty people are being dismissed against their will."
   - id: q6
     skill: listening
     audioText: I grant that she didn't put a finger wrong, and at fifteen, too. But I was none the more moved for that, and all the swaying struck me as more histrionic than heartfelt.
@@ -112,14 +112,14 @@ questions:
   - id: q11
     skill: listening
     audioText: The provenance is faultless, and we can ill afford to lose the sale. Yet, faced with a word coined fifty years after the author's death, I cannot but draw the obvious conclusion.
-    prompt: What is the expert's verdict on the letter?
+    prompt: What is the expert's verdict on the manuscript?
     answer: He is reluctantly sure that it is forged.
     distractors:
-      - He is delighted to confirm that it is genuine.
-      - He is unwilling to reach any conclusion.
-      - He suspects only its ownership records.
-    tr: '"Cannot but conclude" kaçınılmaz bir sonucu bildirir; mektuptaki sözcük yazarın ölümünden sonra türetilmiş.'
-    en: '"Cannot but conclude" marks an unavoidable verdict, based on an anachronism.'
+      - He is too uncertain to reach any conclusion.
+      - He is relieved to confirm that it is genuine.
+      - He doubts only its ownership records.
+    tr: '"Cannot but draw the obvious conclusion" kaçınılmaz bir sonucu bildirir: metindeki bir sözcük, yazarın ölümünden sonra türetilmiş.'
+    en: '"Cannot but draw the obvious conclusion" marks an unavoidable verdict, based on an anachronism.'
   - id: q12
     skill: listening
     audioText: Harris fancies he's masterminding this little gambit. It hasn't dawned on him who's been nudging him up the board, or how cheerfully she'll sacrifice him once the chairman's been ousted.
@@ -134,14 +134,14 @@ questions:
   - id: q13
     skill: listening
     audioText: The hatch had worked itself loose, and the next lurch knocked me flat. With the hoist jammed solid, there was nothing for it but to claw my way forward, rivet by rivet.
-    prompt: How did the bosun reach the hatch?
+    prompt: How did the speaker make his way forward?
     answer: by crawling with great effort
     distractors:
-      - by being thrown there by a wave
-      - by being lifted on a rope
-      - by running between two waves
-    tr: '"Clawed my way" tutuna tutuna, güçlükle ilerlemeyi anlatır.'
-    en: '"Clawed my way" describes slow, effortful movement using the hands.'
+      - by letting a wave carry him
+      - by running between two lurches
+      - by being winched along a rope
+    tr: '"Claw my way" tutuna tutuna, güçlükle ilerlemeyi anlatır.'
+    en: '"Claw my way" describes slow, effortful movement using the hands.'
   - id: q14
     skill: listening
     audioText: About this patient, be the odds what they may, I haven't a qualm, nor do I see anything intrinsically wrong in the procedure. I vote no only lest today's mercy become tomorrow's routine.
@@ -178,7 +178,7 @@ questions:
   - id: q17
     skill: listening
     audioText: Nobody regrets more than I do that my remarks should have been so widely misconstrued, and if umbrage has been taken in some quarters, then that is, of course, a matter of profound sadness.
-    prompt: What does the chief executive actually express regret for?
+    prompt: What does the chief executive express regret for?
     answer: other people's reaction
     distractors:
       - his own choice of words
@@ -277,7 +277,7 @@ questions:
   - id: q26
     skill: reading
     passage: The Charterer hereby irrevocably undertakes to indemnify the Owner against all claims brought by passengers, and the costs thereof, save insofar as the same arise from the gross negligence of the Owner or its servants. The Owner shall give notice of any such claim within ten days, failing which it shall have no recourse hereunder.
-    prompt: According to this clause, who bears the cost if a passenger sues over an injury caused by the Owner's crew's gross negligence, and the Charterer is notified promptly?
+    prompt: A passenger sues over gross negligence by the Owner's crew, and notice is given promptly. Who bears the cost?
     answer: the Owner, since the indemnity does not extend to such a claim
     distractors:
       - the Charterer, since it was notified within the stipulated period
@@ -302,20 +302,20 @@ questions:
     prompt: What does the passage invite the reader to conclude about Edmund?
     answer: He is hurt and is deceiving himself about it.
     distractors:
-      - He is relieved to have been left off the list.
-      - He has declined the invitation out of principle.
-      - He has not yet realized that there is a party.
+      - He is relieved but feels guilty about it.
+      - He is indifferent but feigns disappointment.
+      - He is angry and means to have it out with them.
     tr: Serbest dolaylı anlatım Edmund'un kendini avutmasını verir; davranışları ise umursadığını gösterir.
     en: The free indirect speech gives his excuses, while his actions show that he cares.
   - id: q29
     skill: reading
     passage: The conviction, shared by regulators and traders alike and fortified by a decade of burgeoning returns, that the new instruments had so scattered risk as to render it innocuous was precisely what licensed its accumulation. Villains there were, but they are a distraction, as is the quarrel over the austerity that ensued. Each house, believing itself insured by the others, built a story higher; the channels laid to carry losses away proved equally serviceable for contagion.
     prompt: What is the economist's central point about the crash?
-    answer: The belief that risk had been dispersed itself increased the risk.
+    answer: The very belief that risk had been dispersed allowed it to build up.
     distractors:
-      - The risk was deliberately hidden by a handful of dishonest traders.
-      - The austerity that followed did more harm than the crash itself.
-      - The new instruments failed because too few banks had adopted them.
+      - The very rules that were meant to contain risk drove it into hiding.
+      - The new instruments failed only because too few houses trusted them.
+      - The austerity meant as a cure did more harm than the crash itself.
     tr: Riskin dağıtıldığına duyulan güven, herkesi daha fazla risk almaya itmiş.
     en: Confidence that risk had been spread led everyone to take on more of it.
   - id: q30
@@ -357,9 +357,9 @@ questions:
     prompt: What irony does the travel writer acknowledge?
     answer: Her own work destroys the quality that it celebrates.
     distractors:
-      - The islanders prefer the tourists to their own traditions.
-      - The island was never as beautiful as she had claimed.
-      - Her readers ignore the places that she recommends.
+      - She now enjoys the very comforts that she once mocked.
+      - The locals profit from an article that ridiculed them.
+      - The cove survived only because nobody read her article.
     tr: El değmemiş yerleri övdükçe onların ticarileşmesine kendisi yol açıyor.
     en: By praising unspoiled places, she brings the crowds that spoil them.
   - id: q34
@@ -368,9 +368,9 @@ questions:
     prompt: What position does the trustee take on the donation?
     answer: Its source troubles her less than the dependence that it would create.
     distractors:
-      - Its source is so tainted that no conditions could make it acceptable.
-      - Its explicit conditions would give the donor control of research.
-      - Its size is too small to justify the damage to the museum's name.
+      - Its conditions trouble her more than the way in which it was earned.
+      - Its source troubles her, although she sees no threat to independence.
+      - Its size would be welcome if only the donor made his wishes clear.
     tr: Paranın kaynağını dert etmiyor; asıl kaygısı, yenilenen bağışın kurumu kendiliğinden minnet altında bırakması.
     en: She is not worried about where the money came from, but about being beholden to an annual gift.
   - id: q35
@@ -424,7 +424,7 @@ questions:
       - is the days
       - have the days
     tr: Öne alınan tümleçten sonra be, çoğul öznenin önüne geçer ve ona uyar.
-    en: After a fronted complement, be precedes the plural subject and agrees with it.
+    en: After a fronted complement, "be" precedes the plural subject and agrees with it.
   - id: q40
     skill: grammar
     prompt: The balance shall be paid by March 1, ___ which the booking shall be deemed canceled.
@@ -444,7 +444,7 @@ questions:
       - will have struck
       - must have been struck
     tr: '"İsim öbeği + and" örtük bir geçmiş koşuldur; sonucu would have ile kurulur.'
-    en: The phrase before and is an implied past condition, so the result takes would have.
+    en: The phrase before "and" is an implied past condition, so the result takes "would have".
   - id: q42
     skill: grammar
     prompt: I read the manual twice and was ___ the wiser for it.
@@ -492,7 +492,7 @@ questions:
     distractors:
       - that they
       - as it
-      - as there
+      - like they
     tr: '"Such as they were", "az da olsa, olduğu kadarıyla" demektir; savings çoğuldur.'
     en: '"Such as they were" signals that they were meager. Savings is plural.'
   - id: q47
@@ -503,8 +503,8 @@ questions:
       - that leaked
       - did he leak
       - he leaked
-    tr: Soru sözcüğü yan cümlenin öznesiyse that ya da ikinci bir özne kullanılamaz.
-    en: When who is the subject of the embedded clause, neither that nor another subject can appear.
+    tr: Soru sözcüğü yan cümlenin öznesiyse "that" ya da ikinci bir özne kullanılamaz.
+    en: When "who" is the subject of the embedded clause, neither "that" nor another subject can appear.
   - id: q48
     skill: grammar
     prompt: With two lawsuits pending, the company can ___ afford another scandal.
@@ -514,7 +514,7 @@ questions:
       - poor
       - hard
     tr: '"Can ill afford", bir şeyi kaldıracak durumda olmamak demektir.'
-    en: '"Can ill afford" means is in no position to bear.'
+    en: '"Can ill afford" means "is in no position to bear".'
   - id: q49
     skill: grammar
     prompt: One cannot but ___ the forger's patience.
@@ -533,8 +533,8 @@ questions:
       - hardly to
       - not to
       - scarcely to
-    tr: Kip fiili olarak need, hardly ile birlikte to almadan kullanılır.
-    en: As a modal, need combines with hardly and a bare infinitive.
+    tr: Kip fiili olarak "need", "hardly" ile birlikte "to" almadan kullanılır.
+    en: As a modal, "need" combines with "hardly" and a bare infinitive.
   - id: q51
     skill: grammar
     prompt: The steward ___ through the crowd to reach the injured child.
@@ -544,7 +544,7 @@ questions:
       - elbowed him a way
       - elbowed himself his way
     tr: Bu yapı fiil + iyelik + way + yön biçiminde kurulur.
-    en: The construction is a verb, a possessive, way and a direction.
+    en: The construction consists of a verb, a possessive, "way" and a direction.
   - id: q52
     skill: grammar
     prompt: They spoke in whispers lest the patient ___ them.
@@ -560,9 +560,9 @@ questions:
     prompt: Every complaint, ___ it trivial or grave, is read by the captain.
     answer: be
     distractors:
-      - were
-      - is
       - whether
+      - is
+      - being
     tr: '"Be it ... or ...", "ister ... ister ... olsun" anlamındaki istek kipidir.'
     en: '"Be it ... or ..." is a subjunctive meaning whether it is.'
   - id: q54
@@ -574,7 +574,7 @@ questions:
       - the wedding
       - of wedding
     tr: "Too + sıfattan sonra belirsiz artikel gelir: too grand a wedding."
-    en: After too and an adjective, the indefinite article precedes the noun.
+    en: After "too" and an adjective, the indefinite article precedes the noun.
   - id: q55
     skill: grammar
     prompt: ___ all his bluster, he has never actually fired anyone.
@@ -604,7 +604,7 @@ questions:
       - were
       - have
     tr: Öznenin çekirdeği tekil ease sözcüğüdür; aradaki çoğul isimler fiili etkilemez.
-    en: The head of the subject is the singular ease, not the plural nouns after it.
+    en: The head of the subject is the singular "ease", not the plural nouns after it.
   - id: q58
     skill: grammar
     prompt: Short ___ the entire crew, there is little that the company can do to end the dispute.
@@ -624,7 +624,7 @@ questions:
       - whom
       - whosever
     tr: Zamir "has shown" fiilinin öznesidir; to edatı ve araya giren "the judges believe" bunu değiştirmez.
-    en: The pronoun is the subject of "has shown", despite to and the inserted "the judges believe".
+    en: The pronoun is the subject of "has shown", despite the preposition "to" and the inserted "the judges believe".
   - id: q60
     skill: grammar
     prompt: The brochure would ___ us believe that it never rains on the island.
@@ -923,7 +923,7 @@ questions:
       - commiserate
       - incumbent
       - attuned
-    tr: '"Commensurate with", ile orantılı demektir.'
+    tr: '"Commensurate with", "… ile orantılı" demektir.'
     en: Commensurate with means in proportion to.
   - id: q90
     skill: vocabulary
