@@ -8,8 +8,8 @@ questions:
       - Er ist bescheiden und leistet viel.
       - Er ist eitel, leistet aber viel.
       - Er ist bescheiden, leistet aber wenig.
-    tr: "İki ifade de ironiktir: kendinden hiç kuşku duymuyor ve iş yapmıyor."
-    en: "Both remarks are ironic understatement: he has no self-doubt and does no work."
+    tr: "İki ifade de ironiktir: Müdür kendinden hiç kuşku duymuyor ve işte kendini pek yormuyor."
+    en: "Both remarks are ironic understatement: he has no self-doubt and hardly exerts himself."
   - id: q2
     skill: listening
     audioText: Der bislang unbescholtene Prokurist ist der Untreue nicht bloß bezichtigt, sondern lückenlos überführt worden. Zu ahnden vermag das Gericht sie gleichwohl nicht, denn inzwischen ist Verjährung eingetreten.
@@ -30,7 +30,7 @@ questions:
       - Sie hat bereits nachgegeben.
       - Sie hat die Gespräche abgebrochen.
       - Sie sucht den offenen Streit.
-    tr: Lavieren, taraf tutmadan durumu idare etmek demektir.
+    tr: '"Lavieren", kesin bir tavır almadan durumu idare etmek demektir.'
     en: Lavieren means to maneuver without committing yourself.
   - id: q4
     skill: listening
@@ -52,7 +52,7 @@ questions:
       - ihre zweifelhafte Echtheit
       - ihr geringer Wert
       - ihr schlechter Zustand
-    tr: Saat gerçek ve değerli; şüpheli olan kimlerin elinden geçtiği (Provenienz).
+    tr: Saat gerçek ve değerli; şüpheli olan, kimlerin elinden geçtiği (Provenienz).
     en: The watch is genuine and valuable. Its provenance is what is dubious.
   - id: q6
     skill: listening
@@ -85,17 +85,17 @@ questions:
       - Sie gilt als überholt.
       - Sie gilt als grober Unsinn.
       - Sie gilt als abgeschrieben.
-    tr: Eskiden saçma bulunan tez kanıtlanmış; geçerliliğini yitiren, karşıtlarının öğretisi.
-    en: Her thesis has been substantiated. It is her critics' doctrine that is obsolete.
+    tr: Eskiden saçma (hanebüchen) bulunan tez sağlam kanıtlarla desteklenmiş (untermauert); geçerliliğini yitiren, karşıtlarının ders kitapları.
+    en: Her thesis has been substantiated ("untermauert"). It is her critics' textbooks that are obsolete.
   - id: q9
     skill: listening
     audioText: Dass er mich beim Platzhirsch der Abteilung über den grünen Klee lobte, geschah in bester Absicht. Erwiesen hat er mir damit allerdings einen Bärendienst.
-    prompt: Wie wirkte sich die Fürsprache des Kollegen aus?
-    answer: Sie war gut gemeint, schadete aber.
+    prompt: Was sagt die Sprecherin über das Lob ihres Kollegen?
+    answer: Es war gut gemeint, schadete aber.
     distractors:
-      - Sie verschaffte ihr die Stelle.
-      - Sie blieb völlig folgenlos.
-      - Sie sollte ihr von Anfang an schaden.
+      - Es war gut gemeint und nützte auch.
+      - Es war böse gemeint, nützte aber.
+      - Es war böse gemeint und schadete auch.
     tr: Bärendienst, iyi niyetle yapılıp zarar veren yardımdır.
     en: A Bärendienst is well-meant help that does harm.
   - id: q10
@@ -148,9 +148,9 @@ questions:
     prompt: Wie bewertet die Sprecherin den Ausgang des Prozesses?
     answer: als einen zu teuer erkauften Erfolg
     distractors:
-      - als eine verdiente Niederlage
-      - als eine weiterhin drohende Gefahr
-      - als einen glänzenden Triumph
+      - als einen nur vorläufigen Erfolg
+      - als eine ehrenvolle Niederlage
+      - als eine letztlich heilsame Niederlage
     tr: Pyrrhussieg, kazanana da ağır zarar veren zaferdir.
     en: A Pyrrhic victory costs the winner too much.
   - id: q15
@@ -170,11 +170,11 @@ questions:
     prompt: Unter welcher Voraussetzung will die Abgeordnete zustimmen?
     answer: wenn ein Gericht jeden Einsatz genehmigen muss
     distractors:
-      - wenn die Kosten gesenkt werden
-      - wenn die Bürger befragt werden
-      - unter gar keinen Umständen
-    tr: '"Nicht eher …, als bis" tek koşulu bildirir: hâkim onayı.'
-    en: "\"Nicht eher …, als bis\" names her one condition: a judge's approval."
+      - wenn ein Gericht jeden Einsatz nachträglich prüft
+      - wenn das Parlament jeden Einsatz genehmigen muss
+      - wenn das Parlament jeden Einsatz nachträglich prüft
+    tr: '"Nicht eher …, als bis" tek koşulu bildirir. "Richtervorbehalt", önceden hâkim onayı alınması demektir.'
+    en: '"Nicht eher …, als bis" names her one condition. "Richtervorbehalt" means that a judge must approve in advance.'
   - id: q17
     skill: listening
     audioText: Bin ich seit sechs am Malochen, kommt der Neue und verhunzt mir die ganze Soße. Und ich? Darf nicht mal aufmucken, weil, der ist ja der Neffe vom Chef.
@@ -195,8 +195,8 @@ questions:
       - langsam und mit möglichst großem Pathos
       - rasch und innig, aber ohne Pathos
       - rasch und mit großem Pathos
-    tr: Getragen ağır, Inbrunst içtenlik demektir; schwülstig (ağdalı) olmamalı.
-    en: Getragen is slow and Inbrunst is fervor, but it must not be bombastic.
+    tr: '"Getragen" ağır tempolu, "Inbrunst" coşku ve tutku demektir; ama icra ağdalı (schwülstig) olmamalı.'
+    en: '"Getragen" means slow, and "Inbrunst" is fervor, but the playing must not be bombastic ("schwülstig").'
   - id: q19
     skill: listening
     audioText: Der Kameradschaft unter Tage entsinnen sich die Zeitzeugen hier ausgiebig. Indem die Schau aber sämtliche Entbehrungen ausblendet, verklärt sie, was aufzuarbeiten sie vorgibt.
@@ -258,9 +258,9 @@ questions:
     prompt: Wie steht die Seniorchefin zur Übergabe ihres Hotels?
     answer: Sie spielt mit dem Gedanken, zögert aber.
     distractors:
-      - Sie hat sie bereits endgültig vollzogen.
-      - Sie schließt sie grundsätzlich aus.
-      - Sie drängt darauf, doch die Tochter weigert sich.
+      - Sie hat sie vollzogen, bereut es aber.
+      - Sie ist entschlossen, die Tochter zögert.
+      - Sie lehnt sie ab, gibt aber dem Druck nach.
     tr: Liebäugeln aklından geçirmek, zaudern duraksamak demektir.
     en: Liebäugeln is to toy with an idea, and zaudern is to hesitate.
   - id: q25
@@ -283,8 +283,8 @@ questions:
       - die Ergebnisse der Hirnforschung zu leugnen
       - Verantwortung aus Freiheit abzuleiten
       - Gründe für wirksam zu halten
-    tr: Yanlış öncül, özgür eylemin nedensiz olması gerektiğidir; bu yalnızca keyfîlik olurdu.
-    en: The false premise is that a free act must be uncaused, which would be mere arbitrariness.
+    tr: Yanlış öncül, özgür iradenin nedensiz olması gerektiğidir; böylesi yalnızca keyfîlik olurdu.
+    en: The false premise is that a free will must be uncaused, which would be mere arbitrariness.
   - id: q27
     skill: reading
     passage: Anzuprangern versteht sie wie keine Zweite, und den Untergang beschwört sie so markig, dass man ihn beinahe herbeisehnt, nur um ihr recht zu geben. Fragt man indes, was an die Stelle des Geschmähten treten solle, so versiegt der Strom zu einem Rinnsal von Floskeln. Sie schürt ein Feuer, auf dem sie nichts zu kochen gedenkt.
@@ -316,7 +316,7 @@ questions:
       - Die Leistung wird nach Ermessen gekürzt.
       - Er verliert jeden Anspruch.
       - Der Vertrag wird nichtig.
-    tr: "Son cümle istisnadır: ihmal sonucu etkilemediyse indirim yapılmaz; yalnızca hile bunun dışındadır."
+    tr: "Son cümle istisnadır: İhmal sonucu etkilemediyse tazminattan kesinti yapılmaz; yalnızca hile bunun dışındadır."
     en: The last sentence rules out a cut if the breach had no effect, unless there was deceit.
   - id: q30
     skill: reading
@@ -338,39 +338,39 @@ questions:
       - Sie freut sich aufrichtig über den freien Abend.
       - Sie bereut, die Einladung abgelehnt zu haben.
       - Sie plant, sich bei den Gastgebern zu beschweren.
-    tr: Serbest dolaylı anlatım kendini avutmasını verir; posta kutusuna yine bakması gerçeği ele verir.
+    tr: Serbest dolaylı anlatım, kadının kendini nasıl avuttuğunu gösterir; dördüncü kez posta kutusuna bakması ise onu ele verir.
     en: Free indirect speech gives her self-deception. Checking the mailbox again betrays her.
   - id: q32
     skill: reading
     passage: Gegen den Verfall des Deutschen wird gewettert, seit es geschrieben wird; träfe auch nur die Hälfte zu, wir verständigten uns längst durch Grunzen. Was der Beckmesser von heute als ehernes Gesetz verficht, ist zumeist die Marotte von vorgestern, die sich, dem Zetern seiner Vorgänger zum Trotz, eingebürgert hat.
     prompt: Wie steht der Verfasser zu den Klagen über den Sprachverfall?
-    answer: Er hält sie für ein wiederkehrendes Missverständnis des Wandels.
+    answer: Er hält sie für ebenso alt wie unbegründet.
     distractors:
-      - Er teilt sie, hält Widerstand aber für zwecklos.
+      - Er hält sie für ebenso alt wie berechtigt.
       - Er hält sie erst neuerdings für berechtigt.
-      - Er verlangt strengere Regeln.
+      - Er hält sie für übertrieben, aber nützlich.
     tr: Her kuşağın savunduğu biçimler, bir önceki kuşağın yanlış saydıklarıdır.
     en: What each generation defends is what the previous one condemned.
   - id: q33
     skill: reading
     passage: Einbüßen wird das Gedicht in jedem Falle etwas; zu wählen hat der Übersetzer nur, was. Wer der Nachtigall um der Treue willen ihren Namen lässt und das, was in ihr mitschwingt, in die Fußnote verbannt, liefert einen ausgestopften Vogel. Mir ist ein anderer lieber, sofern er nur singt, und zwar nicht schöner, sondern ebenso.
     prompt: Welche Übersetzung zieht die Verfasserin vor?
-    answer: eine, die vom Wortlaut abweicht, um die Wirkung zu retten
+    answer: eine, die vom Wortlaut abweicht, um die Wirkung zu wahren
     distractors:
-      - eine, die jedes Wort bewahrt, auch wenn sie holprig klingt
-      - eine, die alles Mitschwingende in Fußnoten erläutert
-      - eine, die das Original an Schönheit übertrifft
-    tr: Sözcüğe sadakat uğruna tınıyı yitirmektense imgeyi değiştirmeyi yeğliyor.
-    en: She would rather lose the literal image than what resonates in it.
+      - eine, die vom Wortlaut abweicht, um die Wirkung zu steigern
+      - eine, die am Wortlaut festhält und die Wirkung erläutert
+      - eine, die am Wortlaut festhält, um das Fremde zu wahren
+    tr: Başka bir kuşu, yani başka bir imgeyi yeğliyor; yeter ki "daha güzel" değil, "aynı biçimde" ötsün.
+    en: 'She prefers a different bird, that is, a different image, provided that it sings "nicht schöner, sondern ebenso": the same, not better.'
   - id: q34
     skill: reading
     passage: Um ihretwillen, damit ihr nichts aufgebürdet werde, hatte der Vater einst verfügt, man möge ihn nicht behandeln, wenn er die Seinen nicht mehr erkenne. Nun erkennt er niemanden, sitzt aber summend in der Sonne und verlangt nach Kuchen. Seither hadert sie mit dem Papier, das ihr die Entscheidung hatte abnehmen sollen.
-    prompt: Worin besteht der Konflikt der Tochter?
-    answer: Der frühere Wille des Vaters scheint seinem jetzigen Befinden zu widersprechen.
+    prompt: Warum hadert die Tochter mit der Verfügung ihres Vaters?
+    answer: Sein damaliger Wille passt nicht zu seinem jetzigen Befinden.
     distractors:
-      - Die Ärzte weigern sich, die Verfügung anzuerkennen.
-      - Der Vater hat seinen Willen nie festgehalten.
-      - Die Geschwister bürden ihr die Pflegekosten auf.
+      - Sein damaliger Wille ist für diesen Fall zu unklar formuliert.
+      - Sein damaliger Wille widerspricht dem Rat der Ärzte.
+      - Sein damaliger Wille bürdet ihr die gesamte Pflege auf.
     tr: Baba vaktiyle böyle bir hayatı reddetmiş; şimdi ise hâlinden memnun görünüyor.
     en: He once rejected such a life in writing, yet now he seems content.
   - id: q35
@@ -433,7 +433,7 @@ questions:
       - liegt
       - sitzt
       - hält
-    tr: Kalıp "es steht zu befürchten"dir.
+    tr: Kalıp "es steht zu befürchten" (korkulur ki) biçimindedir.
     en: The set phrase is "es steht zu befürchten".
   - id: q41
     skill: grammar
@@ -444,7 +444,7 @@ questions:
       - ihn
       - dessen
     tr: "Deyimde değişmez bir es bulunur: es sich mit jemandem verderben."
-    en: "The idiom has a fixed es: es sich mit jemandem verderben."
+    en: 'The idiom has a fixed "es": es sich mit jemandem verderben.'
   - id: q42
     skill: grammar
     prompt: Der angebliche Graf entpuppte sich ___.
@@ -454,7 +454,7 @@ questions:
       - zu einem gewöhnlichen Hochstapler
       - als eines gewöhnlichen Hochstaplers
     tr: Sich entpuppen, als ve yalın hâlle kullanılır.
-    en: Sich entpuppen takes als with the nominative.
+    en: '"Sich entpuppen" takes "als" with the nominative.'
   - id: q43
     skill: grammar
     prompt: Neben dem Palast nimmt sich unser Gasthof recht bescheiden ___.
@@ -474,7 +474,7 @@ questions:
       - worden
       - werde
     tr: Ward, wurde'nin eski biçimidir.
-    en: Ward is the archaic form of wurde.
+    en: '"Ward" is the archaic form of "wurde".'
   - id: q45
     skill: grammar
     prompt: Die Zeitschrift erscheint ___, also alle zwei Wochen.
@@ -494,7 +494,7 @@ questions:
       - half
       - hülfest
     tr: Helfen'in eski Konjunktiv II biçimi hülfe'dir.
-    en: The old Konjunktiv II of helfen is hülfe.
+    en: '"Gewänne" makes the sentence hypothetical, and the old Konjunktiv II of "helfen" is "hülfe".'
   - id: q47
     skill: grammar
     prompt: Die Direktorin hat sich jede Einmischung in ihre Angelegenheiten energisch ___.
@@ -504,7 +504,7 @@ questions:
       - verbat
       - verbietet
     tr: "Sich etwas verbitten: verbat, hat verbeten."
-    en: The forms of sich verbitten are verbat and hat verbeten.
+    en: '"Sich etwas verbitten" follows "bitten": verbat, hat verbeten.'
   - id: q48
     skill: grammar
     prompt: Wir verwahren uns entschieden ___ diese haltlosen Unterstellungen.
@@ -534,7 +534,7 @@ questions:
       - vermöge
       - ausweislich
     tr: Bu seçeneklerden yalnızca halber isimden sonra gelir.
-    en: Of these words, only halber follows its noun.
+    en: Of these words, only "halber" follows its noun.
   - id: q51
     skill: grammar
     prompt: ___ zuwider ließ der Pächter das Lager unverschlossen.
@@ -554,7 +554,7 @@ questions:
       - umgestimmt
       - zu umstimmen
     tr: Vermögen, können'den farklı olarak zu ister.
-    en: Unlike können, vermögen takes zu.
+    en: Unlike "können", "vermögen" takes "zu", which goes inside a separable verb.
   - id: q53
     skill: grammar
     prompt: Die Rettung des Theaters ist allein ___ der Intendantin; Geld bekam sie dafür nicht.
@@ -563,7 +563,7 @@ questions:
       - der Verdienst
       - die Verdienst
       - den Verdienst
-    tr: Das Verdienst hizmet ve başarı, der Verdienst kazanç demektir.
+    tr: '"Das Verdienst" takdire değer hizmet, "der Verdienst" ise kazanç demektir.'
     en: Das Verdienst is merit, while der Verdienst is earnings.
   - id: q54
     skill: grammar
@@ -591,8 +591,8 @@ questions:
     answer: als
     distractors:
       - wie
-      - denn
       - dass
+      - wenn
     tr: Kalıp "nicht eher …, als bis" biçimindedir.
     en: The pattern is "nicht eher …, als bis".
   - id: q57
@@ -654,7 +654,7 @@ questions:
       - besserem Wissen
       - besserer Wissen
     tr: Wider, gegen gibi Akkusativ alır.
-    en: Like gegen, wider takes the accusative.
+    en: Like "gegen", "wider" takes the accusative.
   - id: q63
     skill: grammar
     prompt: Der Minister bestritt alles. Er habe nichts gewusst, und seine Beamten ___ ihn auch nie gewarnt.
@@ -664,7 +664,7 @@ questions:
       - seien
       - würden
     tr: Çoğulda Konjunktiv I haber kipiyle aynı olduğundan hätten kullanılır.
-    en: The plural Konjunktiv I equals the indicative, so hätten replaces it.
+    en: The plural Konjunktiv I "haben" looks like the indicative, so "hätten" replaces it.
   - id: q64
     skill: grammar
     prompt: Das darf man mit ___ einen Skandal nennen.
@@ -687,14 +687,14 @@ questions:
     en: "The order of the particles is fixed: doch nicht etwa."
   - id: q66
     skill: grammar
-    prompt: Welche Bildung drückt Überdruss aus? „Dieses ewige ___ mit dem Geld ist unerträglich.“
+    prompt: Dieses ewige ___ mit dem Geld ist unerträglich.
     answer: Geprotze
     distractors:
-      - Geprotzt
-      - Protzende
-      - Protzigste
-    tr: Ge-…-e kalıbı, yinelenen bir eylemi küçümseyerek adlandırır.
-    en: The pattern Ge-…-e names a repeated action disparagingly.
+      - Protzerei
+      - Protzigkeit
+      - Geprotzte
+    tr: '"Ge-…-e" kalıbı, yinelenen bir eylemi küçümseyerek adlandırır ve nötr isim yapar. "Protzerei" dişildir; "diese" isterdi.'
+    en: The pattern "Ge-…-e" names a repeated action disparagingly and is neuter. "Protzerei" is feminine and would need "diese".
   - id: q67
     skill: vocabulary
     prompt: Mit plumpen Komplimenten versuchte er, sich bei der neuen Chefin ___.
@@ -721,8 +721,8 @@ questions:
     answer: Geschicke
     distractors:
       - Geschicklichkeiten
-      - Schicksale
       - Schickungen
+      - Geschichten
     tr: "Bir kurumu yönetmek: die Geschicke lenken."
     en: To guide an institution's fortunes is "die Geschicke lenken".
   - id: q70
@@ -813,7 +813,7 @@ questions:
       - Bärendiensten
       - Froschrufen
       - Katzensprüngen
-    tr: Unkenrufe, felaket tellallığı demektir; kalıp "allen Unkenrufen zum Trotz"tur.
+    tr: '"Unkenrufe" kötümser kehanetler demektir; kalıp "allen Unkenrufen zum Trotz" biçimindedir.'
     en: Unkenrufe are prophecies of doom, as in "allen Unkenrufen zum Trotz".
   - id: q79
     skill: vocabulary
@@ -903,8 +903,8 @@ questions:
       - schwelgen
       - protzen
       - pochen
-    tr: Frönen Dativ alır ve bir tutkuya kendini vermek demektir; schwelgen, in ister.
-    en: Frönen takes the dative and means to indulge. Schwelgen needs in.
+    tr: '"Frönen" Dativ alır ve bir tutkuya kendini vermek demektir; "schwelgen" ise "in" edatını ister.'
+    en: '"Frönen" takes the dative and means to indulge in something. "Schwelgen" would need "in".'
   - id: q88
     skill: vocabulary
     prompt: Hätte er den Rat seiner Ärztin ___, wäre ihm die Operation erspart geblieben.
