@@ -120,9 +120,9 @@ exercises:
     prompt: Was brachte dem Direktor die Fahrt in die Zentrale?
     answer: Freundlichkeit, aber kein Ergebnis
     distractors:
-      - Freundlichkeit und die erhofften Stellen
-      - eine schroffe Abfuhr
-      - einen mühsamen Teilerfolg
+      - Freundlichkeit und ein Ergebnis
+      - Demütigungen, aber ein Ergebnis
+      - Demütigungen und kein Ergebnis
     tr: '"Unverrichteter Dinge" amacına ulaşamadan demektir.'
     en: '"Unverrichteter Dinge" means without having achieved anything.'
   - id: "e3"
