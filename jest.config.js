@@ -29,5 +29,6 @@ module.exports = {
 		createProject("android"),
 		{ displayName: "content", roots: ["<rootDir>/tests/content"] },
 	],
+	maxWorkers: "100%",
 	testTimeout: 120_000,
 };

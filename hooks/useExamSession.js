@@ -3,7 +3,7 @@ import { useEffect, useState } from "react";
 import { useStore } from "zustand";
 import { ignoreAppError } from "../src/domain/appError";
 import { NO_ANSWER } from "../src/domain/assessments";
-import { selectIsActive } from "../src/stores/connectionStore";
+import { selectIsActive, selectIsOnline } from "../src/stores/connectionStore";
 import { createRetryingTask } from "../src/stores/retryingTask";
 import { useAppContext, useAppStore } from "./useAppContext";
 import { useCountdown } from "./useCountdown";
@@ -17,12 +17,14 @@ export function useExamSession(store) {
 	const [questionIndex, setQuestionIndex] = useState(Math.max(exam.answers.indexOf(NO_ANSWER), 0));
 	const remainingSeconds = useCountdown(exam.anchor);
 	const isTimeUp = remainingSeconds === 0;
-	const isActive = useAppStore("connection", selectIsActive);
+	const canRequest = useAppStore(
+		"connection",
+		(state) => selectIsActive(state) && selectIsOnline(state),
+	);
 	const { progress, certificates } = useAppContext().stores;
 
-	useServerTask(exam.sendAnswers, isActive && exam.answers);
-	useServerTask(exam.refresh, isActive);
-	useServerTask(exam.submitIfExpired, isActive && isTimeUp);
+	useServerTask(exam.refresh, canRequest);
+	useServerTask(exam.submitIfExpired, canRequest && isTimeUp);
 
 	const closedAttemptId = exam.result?.id;
 	useEffect(() => {
@@ -46,12 +48,12 @@ export function useExamSession(store) {
 	};
 }
 
-/** Runs `work`, with retries, whenever `trigger` changes to a truthy value. */
-function useServerTask(work, trigger) {
+/** Runs `work`, with retries, each time `isEnabled` becomes true. */
+function useServerTask(work, isEnabled) {
 	useEffect(() => {
-		if (!trigger) return;
+		if (!isEnabled) return;
 		const task = createRetryingTask(work);
 		task.trigger();
 		return task.stop;
-	}, [work, trigger]);
+	}, [work, isEnabled]);
 }

@@ -1,7 +1,10 @@
 import { useCallback } from "react";
-import { openExamStore } from "../src/stores/examStore";
+import { createExamStore } from "../src/stores/examStore";
 import { useAppContext } from "./useAppContext";
 import { useResource } from "./useResource";
+
+// The server's clock is already running, so slow clips finish while the learner answers.
+const MAX_CLIP_WAIT_MS = 8_000;
 
 /** Starts or resumes an attempt and downloads its clips. `data` is the attempt's store. */
 export function useExamStart({ kind, studyLang, level }) {
@@ -9,15 +12,27 @@ export function useExamStart({ kind, studyLang, level }) {
 
 	return useResource(
 		useCallback(async () => {
-			const { api, media, answerDrafts, stores } = learner;
-			// The server counts only the finished lessons that it has received.
-			await stores.progress.getState().sync();
+			const { api, media, stores } = learner;
+			const { progress, examAnswers } = stores;
+			// The server must know the finished lessons, and the answers of a resumed attempt.
+			await Promise.all([progress.getState().sync(), examAnswers.getState().sendAnswers()]);
 			const attempt = await (kind === "screening"
 				? api.assessments.startScreening(studyLang)
 				: api.assessments.startExam(studyLang, level));
-			const store = await openExamStore({ attempt, api, answerDrafts, clock: services.clock });
-			await media.fetchAll(attempt.questions.map(({ audioUrl }) => audioUrl).filter(Boolean));
+			const store = createExamStore({ attempt, api, examAnswers, clock: services.clock });
+			await waitForClips(media, attempt.questions);
 			return store;
 		}, [learner, services, kind, studyLang, level]),
 	);
+}
+
+function waitForClips(media, questions) {
+	const urls = questions.map(({ audioUrl }) => audioUrl).filter(Boolean);
+	return new Promise((resolve) => {
+		const timer = setTimeout(resolve, MAX_CLIP_WAIT_MS);
+		Promise.allSettled(urls.map(media.fetchUri)).then(() => {
+			clearTimeout(timer);
+			resolve();
+		});
+	});
 }

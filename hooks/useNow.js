@@ -1,5 +1,4 @@
-import { useEffect, useState } from "react";
-import { toLocalDate } from "../src/domain/dates";
+import { useEffect, useMemo, useState } from "react";
 import { useAppContext } from "./useAppContext";
 
 const MINUTE_MS = 60_000;
@@ -28,5 +27,7 @@ export function useNow(intervalMs = MINUTE_MS) {
 
 /** Returns the device's local date, which follows midnight. */
 export function useToday() {
-	return toLocalDate(new Date(useNow().wallMs));
+	const { clock } = useAppContext().services;
+	const { wallMs } = useNow();
+	return useMemo(() => clock.getLocalDate(new Date(wallMs)), [clock, wallMs]);
 }

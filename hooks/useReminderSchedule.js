@@ -11,17 +11,18 @@ export function useReminderSchedule() {
 	const { t } = useLocale();
 	const time = useAppStore("progress", (state) => state.progress.user.reminderTime);
 	const isForeground = useAppStore("connection", (state) => state.isForeground);
+	const { hasPermission, checkPermission } = useAppStore("reminder");
 	const title = t("reminder.notificationTitle");
 	const body = t("reminder.notificationBody");
 	const channelName = t("reminder.title");
 
+	// The learner can change the permission in the phone's settings.
 	useEffect(() => {
-		async function updateSchedule() {
-			const hasPermission = await reminders.hasPermission();
-			await (time && hasPermission
-				? reminders.schedule({ time, title, body, channelName })
-				: reminders.cancel());
-		}
-		if (isForeground) updateSchedule();
-	}, [reminders, isForeground, time, title, body, channelName]);
+		if (isForeground) checkPermission();
+	}, [isForeground, checkPermission]);
+
+	useEffect(() => {
+		if (!time) reminders.cancel();
+		else if (isForeground && hasPermission) reminders.schedule({ time, title, body, channelName });
+	}, [reminders, isForeground, hasPermission, time, title, body, channelName]);
 }

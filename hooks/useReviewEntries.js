@@ -1,6 +1,5 @@
 import { useCallback } from "react";
 import { getLessonId } from "../src/domain/contentIds";
-import { toLocalDate } from "../src/domain/dates";
 import { toPhraseEntry } from "../src/domain/phraseSearch";
 import { selectDueCards } from "../src/domain/reviewQueue";
 import { useAppContext } from "./useAppContext";
@@ -14,7 +13,7 @@ export function useReviewEntries() {
 	return useResource(
 		useCallback(async () => {
 			const { user, cards, phrases } = progress.getState().progress;
-			const today = toLocalDate(services.clock.now());
+			const today = services.clock.getLocalDate(services.clock.now());
 			const dueCards = selectDueCards([...cards.values()], { studyLang: user.studyLang, today });
 
 			async function readEntry(card) {

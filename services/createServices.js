@@ -2,6 +2,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { getLocales } from "expo-localization";
 import { createApi } from "./api/createApi";
 import { createBilling } from "./billing";
+import { appearance } from "./device/appearance";
 import { createAudio } from "./device/audio";
 import { clock } from "./device/clock";
 import { credentials } from "./device/credentials";
@@ -30,6 +31,7 @@ export function createServices({ apiUrl, appVersion, google }) {
 		deviceLanguage: getLocales()[0].languageCode,
 		createApi: (options) => createApi({ ...options, baseUrl: apiUrl, fetch }),
 		createBilling: (api) => createBilling({ api, webSheet }),
+		appearance,
 		audio: createAudio(),
 		clock,
 		credentials,

@@ -20,7 +20,7 @@ export default function DialogueLine({ line, roles, isCurrent }) {
 	return (
 		<Card tone={isCurrent ? "accent" : undefined} style={[styles.line, styles[line.speaker]]}>
 			<Row gap="xs" style={styles.header}>
-				<Stack fill>
+				<Stack fill style={styles.role}>
 					<Label>{role[language] ?? role.text}</Label>
 				</Stack>
 				<IconButton
@@ -41,7 +41,8 @@ export default function DialogueLine({ line, roles, isCurrent }) {
 
 const styles = StyleSheet.create({
 	line: { gap: SPACING.xs, paddingTop: 0 },
-	learner: { marginLeft: "10%", borderBottomRightRadius: SPACING.xs },
-	partner: { marginRight: "10%", borderBottomLeftRadius: SPACING.xs },
+	learner: { marginLeft: SPACING.xl, borderBottomRightRadius: SPACING.xs },
+	partner: { marginRight: SPACING.xl, borderBottomLeftRadius: SPACING.xs },
+	role: { paddingVertical: SPACING.sm },
 	header: { marginRight: -SPACING.md, marginBottom: -SPACING.sm },
 });

@@ -1,6 +1,6 @@
-import { useEffect } from "react";
-import { AccessibilityInfo, ScrollView, StyleSheet } from "react-native";
+import { ScrollView, StyleSheet } from "react-native";
 import { SPACING } from "../../constants/theme";
+import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { useLocale } from "../../hooks/useLocale";
 import { EXERCISE_POINTS } from "../../src/domain/points";
 import AppText from "../ui/AppText";
@@ -14,10 +14,7 @@ export default function Feedback({ item, grade, isRetry, onContinue }) {
 	const { t, translateField } = useLocale();
 	const tone = getGradeTone(grade);
 	const verdict = t(`lesson.verdicts.${tone}`);
-
-	useEffect(() => {
-		AccessibilityInfo.announceForAccessibility(verdict);
-	}, [verdict]);
+	useAnnouncement(verdict);
 
 	return (
 		<>

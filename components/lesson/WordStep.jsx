@@ -27,6 +27,9 @@ export default function WordStep({ item }) {
 			<Stack gap="lg" style={styles.word}>
 				<Stack gap="xs">
 					<FittedText text={item.textTarget} align="center" />
+					<AppText variant={isCompact ? "small" : "lead"} color="secondaryText" align="center">
+						{translateField(item, "explanation")}
+					</AppText>
 					{item.plural && (
 						<AppText variant="small" color="accent" align="center">
 							{t("lesson.plural", item)}
@@ -37,9 +40,6 @@ export default function WordStep({ item }) {
 							{item.forms}
 						</StudyText>
 					)}
-					<AppText variant={isCompact ? "small" : "lead"} color="secondaryText" align="center">
-						{translateField(item, "explanation")}
-					</AppText>
 				</Stack>
 				<SoundControls sound={sound} />
 			</Stack>

@@ -4,6 +4,7 @@ import { useStore } from "zustand";
 import { useAppContext } from "../../hooks/useAppContext";
 import { useLocale } from "../../hooks/useLocale";
 import { useStyles } from "../../hooks/useTheme";
+import { useToast } from "../../hooks/useToast";
 import Button from "../ui/Button";
 import ErrorView from "../ui/ErrorView";
 import IconButton from "../ui/IconButton";
@@ -11,16 +12,28 @@ import Row from "../ui/Row";
 import Screen from "../ui/Screen";
 import Skeleton from "../ui/Skeleton";
 import TitledText from "../ui/TitledText";
+import Toast from "../ui/Toast";
 
-// Other schemes, such as a bank app's, are handed to the system.
-const HANDLED_ORIGINS = ["https://*", "http://*", "gangway://*"];
+// The default list drops app links silently, so `shouldLoadUrl` decides on every URL.
+const ALL_ORIGINS = ["*"];
+const PAGE_URL = /^(https?|about|blob|data):/;
 
 /** Shows the page that `services.webSheet.open` was given. */
 export default function WebSheet() {
 	const styles = useStyles(createStyles);
 	const { t } = useLocale();
-	const page = useStore(useAppContext().services.webSheet.store, (state) => state.page);
+	const { showError } = useToast();
+	const { webSheet, links } = useAppContext().services;
+	const page = useStore(webSheet.store, (state) => state.page);
 	if (!page) return null;
+
+	function shouldLoadUrl({ url }) {
+		if (page.interceptReturnLink(url)) return false;
+		if (PAGE_URL.test(url)) return true;
+		// Any other link belongs to an app, such as a bank's.
+		links.openUrl(url).catch(showError);
+		return false;
+	}
 
 	const header = (
 		<Row style={styles.header}>
@@ -38,8 +51,8 @@ export default function WebSheet() {
 			<Screen hasOwnScroll header={header}>
 				<WebView
 					source={{ uri: page.url }}
-					originWhitelist={HANDLED_ORIGINS}
-					onShouldStartLoadWithRequest={({ url }) => !page.interceptReturnLink(url)}
+					originWhitelist={ALL_ORIGINS}
+					onShouldStartLoadWithRequest={shouldLoadUrl}
 					startInLoadingState
 					renderLoading={() => (
 						<View style={styles.overlay}>
@@ -55,6 +68,7 @@ export default function WebSheet() {
 					)}
 				/>
 			</Screen>
+			<Toast />
 		</Modal>
 	);
 }

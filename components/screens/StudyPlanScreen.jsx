@@ -43,19 +43,19 @@ export default function StudyPlanScreen() {
 							icon: "speedometer",
 							color: "accent",
 							value: plan.lessonsPerDay,
-							label: t("plan.stats.perDay"),
+							label: t("plan.stats.perDay", { count: plan.lessonsPerDay }),
 						},
 						{
 							icon: "book",
 							color: "information",
 							value: plan.remainingCount,
-							label: t("plan.stats.lessonsLeft"),
+							label: t("plan.stats.lessonsLeft", { count: plan.remainingCount }),
 						},
 						{
 							icon: "calendar",
 							color: "correct",
 							value: plan.daysLeft,
-							label: t("plan.stats.daysLeft"),
+							label: t("plan.stats.daysLeft", { count: plan.daysLeft }),
 						},
 					]}
 				/>

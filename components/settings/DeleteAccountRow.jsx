@@ -21,7 +21,7 @@ export default function DeleteAccountRow() {
 		hasPlan(entitlement, refreshedAtMs) &&
 			t("account.losses.plan", {
 				tier: t(`tiers.${entitlement.tier}`),
-				date: formatDate(entitlement.periodEnd),
+				date: formatDate(entitlement.upcomingPeriods.at(-1)?.endsAt ?? entitlement.periodEnd),
 			}),
 		certificateCount > 0 && t("account.losses.certificates", { count: certificateCount }),
 	].filter(Boolean);

@@ -23,7 +23,7 @@ export default function ReminderSetting() {
 			<ListGroup>
 				<ListRow icon="notifications" title={t("reminder.title")}>
 					<Switch
-						aria-label={t("reminder.title")}
+						accessibilityLabel={t("reminder.title")}
 						value={reminderTime !== null}
 						trackColor={{ false: colors.secondaryText, true: colors.primary }}
 						thumbColor={colors.onGradient}

@@ -11,7 +11,7 @@ export default function AppText({
 	...props
 }) {
 	const theme = useTheme();
-	const textStyle = { color: theme.colors[color], textAlign: align, flexShrink: 1 };
+	const textStyle = { color: theme.colors[color], textAlign: align, flexShrink: 1, minWidth: 0 };
 	return (
 		<Text
 			accessibilityLanguage={language}

@@ -1,4 +1,5 @@
 import { useController } from "react-hook-form";
+import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { useLocale } from "../../hooks/useLocale";
 import AppText from "./AppText";
 import Label from "./Label";
@@ -10,6 +11,8 @@ export default function FormField({ control, name, label, ...inputProps }) {
 	const { t } = useLocale();
 	const { field, fieldState } = useController({ control, name });
 	const { error } = fieldState;
+	const errorText = error && t([error.message, "errors.unknown"]);
+	useAnnouncement(errorText);
 
 	return (
 		<Stack gap="sm">
@@ -22,8 +25,8 @@ export default function FormField({ control, name, label, ...inputProps }) {
 				{...inputProps}
 			/>
 			{error && (
-				<AppText role="alert" aria-live="polite" variant="small" color="wrong">
-					{t([error.message, "errors.unknown"])}
+				<AppText role="alert" variant="small" color="wrong">
+					{errorText}
 				</AppText>
 			)}
 		</Stack>

@@ -1,6 +1,7 @@
 import { useEffect } from "react";
-import { AccessibilityInfo, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { useAppStore } from "../../hooks/useAppContext";
 import { useStyles, useTheme } from "../../hooks/useTheme";
 import Notice from "./Notice";
@@ -12,10 +13,10 @@ export default function Toast() {
 	const { colors } = useTheme();
 	const { top } = useSafeAreaInsets();
 	const { toast, dismiss } = useAppStore("toast");
+	useAnnouncement(toast?.message);
 
 	useEffect(() => {
 		if (!toast) return;
-		AccessibilityInfo.announceForAccessibility(toast.message);
 		const timer = setTimeout(dismiss, VISIBLE_MS);
 		return () => clearTimeout(timer);
 	}, [toast, dismiss]);

@@ -13,7 +13,7 @@ export default function LanguageSwitch() {
 	const { language: selectedLanguage, updateSettings } = useSettings();
 
 	return (
-		<Row justify="center" role="radiogroup">
+		<Row justify="flex-end" gap="xs" role="radiogroup" style={styles.options}>
 			{EXPLAIN_LANGS.map((language) => (
 				<Touchable
 					key={language}
@@ -37,6 +37,7 @@ export default function LanguageSwitch() {
 
 function createStyles({ spacing, touchTarget }) {
 	return StyleSheet.create({
+		options: { paddingHorizontal: spacing.md },
 		option: { minHeight: touchTarget, justifyContent: "center", paddingHorizontal: spacing.sm },
 	});
 }

@@ -1,4 +1,6 @@
 import { Asset } from "expo-asset";
+import { Image } from "expo-image";
+import { PICTURES } from "../../constants/pictures";
 import { createFakeReminders } from "../fakeReminders";
 import { createBrowserFiles } from "./browserFiles";
 import { useBrowserRecorder } from "./useBrowserRecorder";
@@ -9,8 +11,17 @@ const SESSION_KEY = "session";
 export function createBrowserServices({ links }) {
 	// The app draws its own focus border around a text box.
 	document.head.insertAdjacentHTML("beforeend", "<style>input, textarea { outline: none }</style>");
+	// A phone build contains the pictures. A browser must load them before it goes offline.
+	Image.prefetch(Object.values(PICTURES).map((picture) => Asset.fromModule(picture).uri));
 
 	return {
+		appearance: {
+			setThemeMode: (themeMode) =>
+				document.body.style.setProperty(
+					"color-scheme",
+					themeMode === "system" ? "light dark" : themeMode,
+				),
+		},
 		files: createBrowserFiles(),
 		reminders: createFakeReminders(),
 		useRecorder: useBrowserRecorder,

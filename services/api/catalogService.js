@@ -6,13 +6,12 @@ const BINARY_CONTENT_TYPE = /^(application\/zip|audio\/|image\/)/;
 
 /** Creates the calls that read courses, lessons and media. */
 export function createCatalogService(sendRequest) {
-	async function downloadBytes(path, params) {
+	async function downloadBytes(path, options) {
 		const { data, response } = await sendRequest("GET", path, {
-			params,
+			...options,
 			parseAs: "arrayBuffer",
 			timeoutMs: DOWNLOAD_TIMEOUT_MS,
-			isExpected: (reply) =>
-				reply.response.ok && BINARY_CONTENT_TYPE.test(reply.response.headers.get("Content-Type")),
+			isExpected: isCompleteFile,
 		});
 		return { bytes: new Uint8Array(data), headers: response.headers };
 	}
@@ -36,13 +35,25 @@ export function createCatalogService(sendRequest) {
 
 		/** @returns {Promise<{bytes: Uint8Array, sha256: string}>} */
 		async downloadPack(id) {
-			const { bytes, headers } = await downloadBytes("/lessons/{id}/pack", { path: { id } });
+			const { bytes, headers } = await downloadBytes("/lessons/{id}/pack", {
+				params: { path: { id } },
+			});
 			return { bytes, sha256: headers.get("X-Content-SHA256") };
 		},
 
 		/** @returns {Promise<Uint8Array>} */
 		async downloadMedia(url) {
-			return (await downloadBytes(url)).bytes;
+			// Some ship networks block media files while the API works.
+			return (await downloadBytes(url, { reportsUnreachable: false })).bytes;
 		},
 	};
+}
+
+// On Android, a link that drops during the body gives a short body and no error.
+function isCompleteFile({ data, response: { ok, headers } }) {
+	return (
+		ok &&
+		BINARY_CONTENT_TYPE.test(headers.get("Content-Type")) &&
+		data.byteLength >= Number(headers.get("Content-Length"))
+	);
 }

@@ -39,7 +39,12 @@ export function createHttpClient({
 	});
 
 	async function fetchApiReply(method, path, options) {
-		const { isExpected = isNoContent, timeoutMs = DEFAULT_TIMEOUT_MS, ...init } = options;
+		const {
+			isExpected = isNoContent,
+			timeoutMs = DEFAULT_TIMEOUT_MS,
+			reportsUnreachable = true,
+			...init
+		} = options;
 		const controller = new AbortController();
 		const timer = setTimeout(() => controller.abort(), timeoutMs);
 		try {
@@ -52,7 +57,7 @@ export function createHttpClient({
 			if (isApiError(reply.error) || isExpected(reply)) return reply;
 			throw new Error(`unexpected reply with status ${reply.response.status}`);
 		} catch (cause) {
-			onReachabilityChange(false);
+			if (reportsUnreachable) onReachabilityChange(false);
 			throw new AppError("offline", `${method} ${path} did not reach the API`, { cause });
 		} finally {
 			clearTimeout(timer);

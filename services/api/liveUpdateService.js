@@ -34,7 +34,8 @@ export function createLiveUpdateService({ baseUrl, getToken }) {
 			openSocket();
 			return function unsubscribe() {
 				clearTimeout(retryTimer);
-				socket.onclose = null;
+				// Android ignores `close` during the handshake.
+				Object.assign(socket, { onopen: () => socket.close(), onmessage: null, onclose: null });
 				socket.close();
 			};
 		},

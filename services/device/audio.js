@@ -5,7 +5,8 @@ export const PLAYBACK_AUDIO_MODE = { playsInSilentMode: true, allowsRecording: f
 
 /** Creates the clip player. It reuses one native player, since Android allows only a few. */
 export function createAudio() {
-	const player = createAudioPlayer(null);
+	// Otherwise iOS ends the audio session after a pause, also under a recording or an utterance.
+	const player = createAudioPlayer(null, { keepAudioSessionActive: true });
 	const audioModeReady = setAudioModeAsync(PLAYBACK_AUDIO_MODE);
 	let playback = null;
 

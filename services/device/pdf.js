@@ -14,7 +14,8 @@ export const pdf = {
 
 	/** Prints `html` to an A4 PDF named `fileName` and opens the share sheet. */
 	async share({ html, fileName }) {
-		const { uri } = await printToFileAsync({ html, ...A4_SIZE_POINTS });
+		// Without textZoom, Android applies the system font scale and the page overflows.
+		const { uri } = await printToFileAsync({ html, textZoom: 100, ...A4_SIZE_POINTS });
 		const namedFile = new File(Paths.cache, fileName);
 		await new File(uri).move(namedFile, { overwrite: true });
 		await shareAsync(namedFile.uri, { mimeType: "application/pdf", UTI: "com.adobe.pdf" });

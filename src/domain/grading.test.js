@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { gradeResponse } from "./grading";
 
 const gradeTyped = (answer, response) => gradeResponse({ format: "fill_in", answer }, response);

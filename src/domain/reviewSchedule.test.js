@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import vectors from "../../server/testdata/vectors/review.json";
 import { createCard, scheduleCard } from "./reviewSchedule";
 

@@ -1,13 +1,17 @@
 import { createRetryingTask } from "./retryingTask";
 
+// A request that always fails while the probe succeeds would otherwise retry without backoff.
+const MIN_RECOVERY_INTERVAL_MS = 30_000;
+
 /**
  * Refreshes everything once, then keeps the learner's stores in step with the server until the
  * returned function is called. It runs while the app is in the foreground and has a link.
  */
-export function startBackgroundSync({ api, stores }, connection) {
-	const { progress, entitlement, certificates, catalog, downloads } = stores;
+export function startBackgroundSync({ learner: { api, stores }, connection, clock }) {
+	const { progress, examAnswers, entitlement, certificates, catalog, downloads } = stores;
 	const tasks = {
 		progress: createRetryingTask(progress.getState().sync),
+		examAnswers: createRetryingTask(examAnswers.getState().sendAnswers),
 		entitlement: createRetryingTask(entitlement.getState().refresh),
 		certificates: createRetryingTask(certificates.getState().refresh),
 		downloads: createRetryingTask(downloads.getState().processQueue),
@@ -16,19 +20,28 @@ export function startBackgroundSync({ api, stores }, connection) {
 			await downloads.getState().enqueueSmallUpdates();
 		}),
 	};
+	let lastRecoveryMs = -Infinity;
+
+	function triggerOnRequest(storeName) {
+		return stores[storeName].subscribe((state, previous) => {
+			if (state.requestCount !== previous.requestCount) tasks[storeName].trigger();
+		});
+	}
+
+	function handleReachability({ isReachable }, previous) {
+		// The smallest request probes an unreachable API, so that the offline state ends by itself.
+		if (!isReachable) return tasks.entitlement.scheduleRetry();
+
+		const { monotonicMs } = clock.takeReading();
+		if (previous.isReachable || monotonicMs - lastRecoveryMs < MIN_RECOVERY_INTERVAL_MS) return;
+		lastRecoveryMs = monotonicMs;
+		Object.values(tasks).forEach((task) => task.skipRetryDelay());
+	}
 
 	const subscriptions = [
 		api.liveUpdates.subscribe((topic) => tasks[topic]?.trigger()),
-		progress.subscribe((state, previous) => {
-			if (state.syncRequestCount !== previous.syncRequestCount) tasks.progress.trigger();
-		}),
-		downloads.subscribe((state, previous) => {
-			if (state.requestCount !== previous.requestCount) tasks.downloads.trigger();
-		}),
-		// The smallest request probes an unreachable API, so that the offline state ends by itself.
-		connection.subscribe(({ isReachable }) => {
-			if (!isReachable) tasks.entitlement.scheduleRetry();
-		}),
+		connection.subscribe(handleReachability),
+		...["progress", "examAnswers", "downloads"].map(triggerOnRequest),
 	];
 
 	Object.values(tasks).forEach((task) => task.trigger());

@@ -1,5 +1,6 @@
 import { createConnectionStore } from "./connectionStore";
 import { createPlaybackStore } from "./playbackStore";
+import { createReminderStore } from "./reminderStore";
 import { createSessionStore } from "./sessionStore";
 import { createSettingsStore } from "./settingsStore";
 import { createToastStore } from "./toastStore";
@@ -10,6 +11,7 @@ export function createStores(services) {
 	return {
 		connection,
 		playback: createPlaybackStore(services),
+		reminder: createReminderStore(services),
 		session: createSessionStore(services, connection),
 		settings: createSettingsStore(services),
 		toast: createToastStore(),

@@ -1,11 +1,12 @@
-import { createAnswerDrafts } from "../../services/storage/answerDrafts";
 import { createLessonFiles } from "../../services/storage/lessonFiles";
 import { createMediaCache } from "../../services/storage/mediaCache";
+import { createPlacementDrafts } from "../../services/storage/placementDrafts";
 import { createUserStorage } from "../../services/storage/userStorage";
 import { openCatalogStore } from "./catalogStore";
 import { openCertificateStore } from "./certificateStore";
 import { openDownloadStore } from "./downloadStore";
 import { openEntitlementStore } from "./entitlementStore";
+import { openExamAnswerStore } from "./examAnswerStore";
 import { openLessonStore } from "./lessonStore";
 import { createPhraseStore } from "./phraseStore";
 import { openProgressStore } from "./progressStore";
@@ -18,11 +19,12 @@ export async function openLearnerStores({ services, api, user, saveToken }) {
 	const lessonFiles = createLessonFiles({ storage, media, api, crypto });
 	const billing = services.createBilling(api);
 
-	const [progress, catalog, entitlement, certificates] = await Promise.all([
+	const [progress, catalog, entitlement, certificates, examAnswers] = await Promise.all([
 		openProgressStore({ storage, api, clock, crypto, user, saveToken }),
 		openCatalogStore({ storage, api }),
 		openEntitlementStore({ storage, billing, clock }),
 		openCertificateStore({ storage, api }),
+		openExamAnswerStore({ storage, api }),
 	]);
 	const lessons = await openLessonStore({ storage, api, media, lessonFiles, catalog, progress });
 	const downloads = await openDownloadStore({ storage, lessons, catalog });
@@ -33,7 +35,16 @@ export async function openLearnerStores({ services, api, user, saveToken }) {
 		billing,
 		storage,
 		media,
-		answerDrafts: createAnswerDrafts(storage),
-		stores: { progress, catalog, entitlement, certificates, lessons, downloads, phrases },
+		placementDrafts: createPlacementDrafts(storage),
+		stores: {
+			progress,
+			catalog,
+			entitlement,
+			certificates,
+			examAnswers,
+			lessons,
+			downloads,
+			phrases,
+		},
 	};
 }

@@ -14,6 +14,21 @@ export async function openLessonStore({ storage, api, media, lessonFiles, catalo
 	const storedIndex = await storage.readValue(INDEX_KEY);
 	const runIndexUpdate = createMutex();
 
+	/** The free lessons depend on settings that may still be queued, so a refusal is retried after a sync. */
+	async function requestWithCurrentSettings(sendRequest) {
+		try {
+			return await sendRequest();
+		} catch (error) {
+			if (error.code !== "plan_required") throw error;
+			await progress.getState().sync();
+			return sendRequest();
+		}
+	}
+
+	function fetchLesson(lessonId) {
+		return requestWithCurrentSettings(() => api.catalog.getLesson(lessonId));
+	}
+
 	return createStore((set, get) => {
 		function updateIndex(changeIndex) {
 			return runIndexUpdate(async () => {
@@ -31,8 +46,12 @@ export async function openLessonStore({ storage, api, media, lessonFiles, catalo
 		}
 
 		async function fetchMedia(lesson) {
+			const { id, version } = lesson;
 			await media.fetchAll(listMediaUrls(lesson));
-			await indexLesson(lesson, { hasMedia: true });
+			// The lesson may have been removed or updated meanwhile.
+			await updateIndex((index) => {
+				if (index[id]?.version === version) index[id] = { version, hasMedia: true };
+			});
 		}
 
 		return {
@@ -50,10 +69,10 @@ export async function openLessonStore({ storage, api, media, lessonFiles, catalo
 			async openLesson(lessonId) {
 				let lesson = await lessonFiles.readLesson(lessonId);
 				if (!lesson) {
-					lesson = await api.catalog.getLesson(lessonId);
+					lesson = await fetchLesson(lessonId);
 					await lessonFiles.writeLesson(lesson);
-					await indexLesson(lesson, { hasMedia: false });
 				}
+				if (!get().index[lessonId]) await indexLesson(lesson, { hasMedia: false });
 				if (!get().index[lessonId]?.hasMedia) fetchMedia(lesson).catch(ignoreAppError);
 				return lesson;
 			},
@@ -62,11 +81,11 @@ export async function openLessonStore({ storage, api, media, lessonFiles, catalo
 			async installLesson(lessonId) {
 				let lesson;
 				if (get().index[lessonId]?.hasMedia) {
-					lesson = await api.catalog.getLesson(lessonId);
+					lesson = await fetchLesson(lessonId);
 					await media.fetchAll(listMediaUrls(lesson));
 					await lessonFiles.writeLesson(lesson);
 				} else {
-					lesson = await lessonFiles.installPack(lessonId);
+					lesson = await requestWithCurrentSettings(() => lessonFiles.installPack(lessonId));
 				}
 				await indexLesson(lesson, { hasMedia: true });
 			},

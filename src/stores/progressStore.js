@@ -1,7 +1,6 @@
 import { createStore } from "zustand/vanilla";
 import { openEventQueue } from "../../services/storage/eventQueue";
 import { readSnapshot, writeSnapshot } from "../../services/storage/snapshotFile";
-import { toLocalDate } from "../domain/dates";
 import { applyEvent } from "../domain/progressReducer";
 import { createProgress, mergeChanges } from "../domain/progressState";
 import { createMutex } from "./mutex";
@@ -32,7 +31,7 @@ export async function openProgressStore({ storage, api, clock, crypto, user, sav
 		const now = clock.now();
 		return api.sync.sendEvents({
 			sentAt: now.toISOString(),
-			localDate: toLocalDate(now),
+			localDate: clock.getLocalDate(now),
 			cursor: snapshot.cursor,
 			events: queuedEvents.map(({ cardItemIds, ...event }) => event),
 		});
@@ -86,7 +85,7 @@ export async function openProgressStore({ storage, api, clock, crypto, user, sav
 			/** The events that the server has refused since the learner was last told. */
 			rejectedCount: 0,
 			/** Background sync watches this counter. */
-			syncRequestCount: 0,
+			requestCount: 0,
 
 			/**
 			 * The only way in which progress is written. Resolves once the event is durable.
@@ -95,7 +94,7 @@ export async function openProgressStore({ storage, api, clock, crypto, user, sav
 			 */
 			recordEvent(type, fields) {
 				const now = clock.now();
-				const occurrence = { occurredAt: now.toISOString(), localDate: toLocalDate(now) };
+				const occurrence = { occurredAt: now.toISOString(), localDate: clock.getLocalDate(now) };
 				const event = { id: crypto.createUuid(), type, ...occurrence, ...fields };
 				return runWrite(async () => {
 					await queue.appendEvent(event);
@@ -104,7 +103,7 @@ export async function openProgressStore({ storage, api, clock, crypto, user, sav
 				});
 			},
 
-			requestSync: () => set({ syncRequestCount: get().syncRequestCount + 1 }),
+			requestSync: () => set({ requestCount: get().requestCount + 1 }),
 
 			clearRejections: () => set({ rejectedCount: 0 }),
 

@@ -47,6 +47,7 @@ export function createRetryingTask(work) {
 	return {
 		trigger,
 		scheduleRetry,
+		skipRetryDelay: () => retryTimer && trigger(),
 		stop() {
 			isStopped = true;
 			cancelRetry();

@@ -37,3 +37,11 @@ it("does not retry after it is stopped", async () => {
 	await jest.advanceTimersByTimeAsync(HOUR_MS);
 	expect(work).toHaveBeenCalledTimes(1);
 });
+
+it("retries at once when the delay is skipped", async () => {
+	const work = jest.fn().mockRejectedValueOnce(offlineError);
+	const task = createRetryingTask(work);
+	await task.trigger();
+	await task.skipRetryDelay();
+	expect(work).toHaveBeenCalledTimes(2);
+});

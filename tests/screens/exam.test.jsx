@@ -13,6 +13,7 @@ import {
 } from "../support/appDriver";
 import { createExamCandidate, takeExam } from "../support/examSetup";
 import { setUpServer } from "../support/testServer";
+import { refuseConnection, routeRequests } from "../support/transports";
 
 const server = setUpServer();
 const MINUTE_MS = 60_000;
@@ -22,13 +23,21 @@ async function openExamIntroduction() {
 	await pressButton(/^A1 exam/);
 }
 
-async function startExam() {
+async function startExam(transport = fetch) {
 	const learner = await createExamCandidate(server);
+	learner.device.transport = transport;
 	launchApp(learner.device);
 	await openExamIntroduction();
 	await pressButton("Start");
 	await screen.findByText("1/30");
 	return learner;
+}
+
+async function expectFirstAnswerSaved(account) {
+	const [{ id }] = (await account.request("GET", "/exams?studyLang=en")).attempts;
+	await waitFor(async () =>
+		expect((await account.request("GET", `/exams/${id}`)).answers[0]).not.toBe(NO_ANSWER),
+	);
 }
 
 it("issues a verifiable certificate for 23 of 30 correct answers", async () => {
@@ -92,10 +101,7 @@ it("keeps the attempt open when the clock is set forward", async () => {
 it("scores the saved answers when the time runs out", async () => {
 	const { account } = await startExam();
 	await chooseOption("correct option");
-	const [{ id }] = (await account.request("GET", "/exams?studyLang=en")).attempts;
-	await waitFor(async () =>
-		expect((await account.request("GET", `/exams/${id}`)).answers[0]).not.toBe(NO_ANSWER),
-	);
+	await expectFirstAnswerSaved(account);
 
 	await server.advanceClock(41 * MINUTE_MS);
 	await expectText("1 of 30 correct");
@@ -124,4 +130,19 @@ it("asks for a connection when offline", async () => {
 	device.setConnected(false);
 	await pressButton(/^A1 exam/);
 	await expectText("Connect to continue.");
+});
+
+it("sends an answer that was given offline after the learner has left the exam", async () => {
+	const { account, device } = await startExam();
+	device.setConnected(false);
+	await chooseOption("correct option");
+	await pressButton("Close");
+	await pressButton("Leave");
+	device.setConnected(true);
+	await expectFirstAnswerSaved(account);
+});
+
+it("starts with a disabled play button when the clips cannot be downloaded", async () => {
+	await startExam(routeRequests("/media/", refuseConnection));
+	expect(screen.getByRole("button", { name: "Play" })).toBeDisabled();
 });

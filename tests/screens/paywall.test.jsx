@@ -1,6 +1,14 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { createBilling } from "../../services/billing";
-import { chooseOption, expectLabel, expectText, launchApp, openCourse, openProfileLink, pressButton } from "../support/appDriver";
+import {
+	chooseOption,
+	expectLabel,
+	expectText,
+	launchApp,
+	openCourse,
+	openProfileLink,
+	pressButton,
+} from "../support/appDriver";
 import { createLearner } from "../support/fakeDevice";
 import { setUpServer } from "../support/testServer";
 

@@ -1,4 +1,6 @@
 import { ignoreAppError } from "../../src/domain/appError";
+import { listMediaUrls } from "../../src/domain/lessonItems";
+import { selectIsOnline } from "../../src/stores/connectionStore";
 import { createLearner } from "../support/fakeDevice";
 import { listLessonIds } from "../support/serverClient";
 import { openStores, recordFinishedLesson } from "../support/storeDriver";
@@ -29,10 +31,18 @@ function announceUpdate({ catalog }, packBytes) {
 	});
 }
 
-async function truncateBody(request) {
-	const response = await fetch(request);
-	return new Response((await response.arrayBuffer()).slice(0, -1), { headers: response.headers });
+/** Creates a transport that passes each response body through `changeBytes`. */
+function createBodyTransport(changeBytes) {
+	return async (request) => {
+		const response = await fetch(request);
+		return new Response(changeBytes(new Uint8Array(await response.arrayBuffer())), {
+			headers: response.headers,
+		});
+	};
 }
+
+const truncateBody = createBodyTransport((bytes) => bytes.slice(0, -1));
+const corruptBody = createBodyTransport((bytes) => bytes.reverse());
 
 const listInstalledIds = ({ lessons }) => Object.keys(lessons.getState().index);
 
@@ -47,7 +57,7 @@ it("stores nothing of a captive portal's reply and keeps the lesson queued", asy
 
 it("refuses a corrupt pack and keeps the installed lessons", async () => {
 	const { device, stores } = await openLearner();
-	device.transport = routeRequests(LESSON_IDS[1], truncateBody);
+	device.transport = routeRequests(LESSON_IDS[1], corruptBody);
 	await downloadLessons(stores, LESSON_IDS);
 	expect(stores.downloads.getState().error.code).toBe("corrupt_download");
 	expect(listInstalledIds(stores)).toEqual([LESSON_ID]);
@@ -57,7 +67,7 @@ it("refuses a clip that does not match its digest", async () => {
 	const { device, stores } = await openLearner();
 	const { api, media } = stores.session.getState().learner;
 	const [{ audioUrl }] = (await api.catalog.getLesson(LESSON_ID)).items;
-	device.transport = truncateBody;
+	device.transport = corruptBody;
 	await expect(media.fetchUri(audioUrl)).rejects.toMatchObject({ code: "corrupt_download" });
 });
 
@@ -110,4 +120,38 @@ it("keeps a finished lesson playable offline after its download is removed", asy
 	await stores.lessons.getState().removeLessons([LESSON_ID]);
 	device.setConnected(false);
 	expect((await stores.lessons.getState().openLesson(LESSON_ID)).id).toBe(LESSON_ID);
+});
+
+it("resumes by itself after a body that ends early without an error", async () => {
+	const { device, stores } = await openLearner();
+	device.transport = truncateBody;
+	await downloadLessons(stores, [LESSON_ID]);
+	device.transport = fetch;
+	await stores.downloads.getState().processQueue();
+	expect(listInstalledIds(stores)).toEqual([LESSON_ID]);
+});
+
+it("downloads a free lesson of a position whose choice is still queued", async () => {
+	const { stores } = await openLearner();
+	await stores.progress
+		.getState()
+		.recordEvent("settings_changed", { settings: { position: "bar" } });
+	await downloadLessons(stores, ["en-bar-lesson-1"]);
+	expect(listInstalledIds(stores)).toEqual(["en-bar-lesson-1"]);
+});
+
+it("stays online when only media is blocked", async () => {
+	const { device, stores } = await openLearner();
+	device.transport = replyWithPortalPage;
+	await stores.session.getState().learner.media.fetchUri("/media/0.mp3").catch(ignoreAppError);
+	expect(selectIsOnline(stores.connection.getState())).toBe(true);
+});
+
+it("does not list a lesson that was removed while its media was arriving", async () => {
+	const { stores } = await openLearner();
+	const lesson = await stores.lessons.getState().openLesson(LESSON_ID);
+	await stores.lessons.getState().removeLessons([LESSON_ID]);
+	await stores.session.getState().learner.media.fetchAll(listMediaUrls(lesson));
+	await downloadLessons(stores, [LESSON_IDS[1]]);
+	expect(listInstalledIds(stores)).toEqual([LESSON_IDS[1]]);
 });

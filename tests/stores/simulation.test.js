@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { ignoreAppError } from "../../src/domain/appError";
 import { DAY_MS, toLocalDate } from "../../src/domain/dates";
 import { NEW_RUN } from "../../src/domain/lessonRun";

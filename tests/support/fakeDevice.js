@@ -5,6 +5,7 @@ import { createFakeFiles } from "../../dev/fakeFiles";
 import { createFakeReminders } from "../../dev/fakeReminders";
 import { createApi } from "../../services/api/createApi";
 import { createWebSheet } from "../../services/webSheet";
+import { toLocalDate } from "../../src/domain/dates";
 import { createFakeKeyValue } from "./fakeKeyValue";
 import { refuseConnection } from "./transports";
 
@@ -69,9 +70,11 @@ export function createFakeDevice(server, session = null) {
 		createApi: (options) => createApi({ ...options, baseUrl: server.url, fetch: sendRequest }),
 		createBilling: (api) =>
 			createFakeBilling({ api, apiUrl: server.url, outcome: device.checkoutOutcome }),
+		appearance: { setThemeMode: createMock() },
 		audio: { play: createMock(), stop: createMock() },
 		clock: {
 			now: () => new Date(getWallMs()),
+			getLocalDate: toLocalDate,
 			takeReading: () => ({ wallMs: getWallMs(), monotonicMs: server.getNow().getTime() }),
 		},
 		credentials: {

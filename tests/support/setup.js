@@ -1,5 +1,6 @@
 import { configure } from "@testing-library/react-native";
 import { WebSocket } from "ws";
+import { abortUnansweredRequests } from "./transports";
 
 jest.mock("react-native-worklets", () => jest.requireActual("react-native-worklets/src/mock"));
 jest.mock(
@@ -16,3 +17,5 @@ beforeEach(() => {
 	// Replies of the real server arrive at any time, so no act() scope can contain every update.
 	global.IS_REACT_ACT_ENVIRONMENT = false;
 });
+
+afterEach(abortUnansweredRequests);

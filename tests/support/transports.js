@@ -22,10 +22,18 @@ export async function replyWithRedirect() {
 	return new Response(null, { status: 302, headers: { Location: "/portal" } });
 }
 
+const pendingRejections = [];
+
 export function neverReply(request) {
-	return new Promise((resolve, reject) =>
-		request.signal.addEventListener("abort", () => reject(request.signal.reason)),
-	);
+	return new Promise((resolve, reject) => {
+		pendingRejections.push(reject);
+		request.signal.addEventListener("abort", () => reject(request.signal.reason));
+	});
+}
+
+/** Fails the requests that `neverReply` holds, so that their timeouts do not outlive the test. */
+export function abortUnansweredRequests() {
+	pendingRejections.splice(0).forEach((reject) => reject(new Error("the test has ended")));
 }
 
 /** Sends the requests whose URL contains `urlPart` through `transport`, and the others as usual. */

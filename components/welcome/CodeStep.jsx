@@ -4,10 +4,11 @@ import { signInCodeSchema } from "../../src/domain/formSchemas";
 import Button from "../ui/Button";
 import FormField from "../ui/FormField";
 import Notice from "../ui/Notice";
+import PageTitle from "../ui/PageTitle";
 import Row from "../ui/Row";
-import Stack from "../ui/Stack";
+import Screen from "../ui/Screen";
 
-export default function CodeForm({ signIn }) {
+export default function CodeStep({ signIn }) {
 	const { t } = useLocale();
 	const { control, submitForm, isSubmitting } = useValidatedForm({
 		schema: signInCodeSchema,
@@ -16,8 +17,13 @@ export default function CodeForm({ signIn }) {
 	});
 
 	return (
-		<Stack>
-			<Notice icon="mail" message={t("welcome.codeSent", { email: signIn.email })} />
+		<Screen
+			footer={<Button label={t("welcome.signIn")} isPending={isSubmitting} onPress={submitForm} />}
+		>
+			<PageTitle
+				title={t("welcome.checkInbox")}
+				subtitle={t("welcome.codeSent", { email: signIn.email })}
+			/>
 			<FormField
 				control={control}
 				name="code"
@@ -27,9 +33,9 @@ export default function CodeForm({ signIn }) {
 				inputMode="numeric"
 				autoComplete="one-time-code"
 				textContentType="oneTimeCode"
+				returnKeyType="done"
 				onSubmitEditing={submitForm}
 			/>
-			<Button label={t("welcome.signIn")} isPending={isSubmitting} onPress={submitForm} />
 			<Row wrap gap="xs" justify="center">
 				<Button
 					variant="link"
@@ -39,6 +45,7 @@ export default function CodeForm({ signIn }) {
 				/>
 				<Button variant="link" label={t("welcome.changeEmail")} onPress={signIn.editEmail} />
 			</Row>
-		</Stack>
+			<Notice icon="mail" message={t("welcome.spamHint")} />
+		</Screen>
 	);
 }

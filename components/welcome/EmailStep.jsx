@@ -5,10 +5,12 @@ import AppText from "../ui/AppText";
 import Button from "../ui/Button";
 import FormField from "../ui/FormField";
 import Notice from "../ui/Notice";
-import Stack from "../ui/Stack";
+import Screen from "../ui/Screen";
 import { VERBATIM_INPUT_PROPS } from "../ui/TextField";
+import BrandHeader from "./BrandHeader";
+import LanguageSwitch from "./LanguageSwitch";
 
-export default function EmailForm({ signIn }) {
+export default function EmailStep({ signIn }) {
 	const { t } = useLocale();
 	const { control, submitForm, isSubmitting } = useValidatedForm({
 		schema: emailSchema,
@@ -16,9 +18,32 @@ export default function EmailForm({ signIn }) {
 		onSubmit: ({ email }) => signIn.sendCode(email),
 	});
 
+	// The field comes last, so that it stays in view above the keyboard.
 	return (
-		<Stack>
-			{signIn.endReason && <Notice message={t(`errors.${signIn.endReason}`)} />}
+		<Screen
+			followsEnd
+			header={<LanguageSwitch />}
+			footer={
+				<Button label={t("welcome.sendCode")} isPending={isSubmitting} onPress={submitForm} />
+			}
+		>
+			<BrandHeader caption={t("welcome.tagline")} />
+			{signIn.endReason ? (
+				<Notice message={t(`errors.${signIn.endReason}`)} />
+			) : (
+				<AppText variant="caption" color="secondaryText" align="center">
+					{t("welcome.accountHint")}
+				</AppText>
+			)}
+			{signIn.isGoogleAvailable && (
+				<Button
+					variant="secondary"
+					icon="logo-google"
+					label={t("welcome.google")}
+					isPending={signIn.isGooglePending}
+					onPress={signIn.signInWithGoogle}
+				/>
+			)}
 			<FormField
 				{...VERBATIM_INPUT_PROPS}
 				control={control}
@@ -31,19 +56,6 @@ export default function EmailForm({ signIn }) {
 				returnKeyType="send"
 				onSubmitEditing={submitForm}
 			/>
-			<Button label={t("welcome.sendCode")} isPending={isSubmitting} onPress={submitForm} />
-			{signIn.isGoogleAvailable && (
-				<Button
-					variant="secondary"
-					icon="logo-google"
-					label={t("welcome.google")}
-					isPending={signIn.isGooglePending}
-					onPress={signIn.signInWithGoogle}
-				/>
-			)}
-			<AppText variant="caption" color="secondaryText" align="center">
-				{t("welcome.accountHint")}
-			</AppText>
-		</Stack>
+		</Screen>
 	);
 }

@@ -1,15 +1,20 @@
 import { useState } from "react";
 import { useAccess } from "../../hooks/useAccess";
 import { useCourseDownload } from "../../hooks/useCourseDownload";
+import { useLocale } from "../../hooks/useLocale";
 import { countDoneLessons, isLessonDone } from "../../src/domain/courses";
+import Button from "../ui/Button";
 import CardList from "../ui/CardList";
+import Screen from "../ui/Screen";
+import ScreenHeader from "../ui/ScreenHeader";
 import Stack from "../ui/Stack";
 import CourseHeader from "./CourseHeader";
 import ExamRow from "./ExamRow";
 import FinishedLessonSheet from "./FinishedLessonSheet";
 import LessonRow from "./LessonRow";
 
-export default function LessonList({ course, lessonProgress }) {
+export default function CourseDetail({ course, lessonProgress }) {
+	const { t } = useLocale();
 	const { canPlay, openLesson } = useAccess();
 	const download = useCourseDownload(course);
 	const doneCount = countDoneLessons(course, lessonProgress);
@@ -45,12 +50,19 @@ export default function LessonList({ course, lessonProgress }) {
 			)}
 		</Stack>
 	);
+	const footer = nextLesson && (
+		<Button
+			icon="play"
+			label={t("course.openNext", nextLesson)}
+			onPress={() => openLesson(nextLesson, course)}
+		/>
+	);
 	return (
-		<>
+		<Screen hasOwnScroll header={<ScreenHeader />} footer={footer}>
 			<CardList data={course.lessons} renderItem={renderLesson} ListHeaderComponent={header} />
 			{finishedLesson && (
 				<FinishedLessonSheet lesson={finishedLesson} onClose={() => setFinishedLesson(null)} />
 			)}
-		</>
+		</Screen>
 	);
 }

@@ -1,0 +1,51 @@
+import { createStore } from "zustand/vanilla";
+import { createMutex } from "./mutex";
+
+const QUEUE_KEY = "examAnswers";
+// The attempt takes no more answers, so a retry is pointless.
+const FINAL_ERROR_CODES = ["exam_closed", "not_found"];
+
+/** Loads the queue of exam answers that the server lacks. Background sync sends it, on any screen. */
+export async function openExamAnswerStore({ storage, api }) {
+	const storedQueue = await storage.readValue(QUEUE_KEY);
+	// Keeps an earlier choice from overtaking a later one on the way to the server.
+	const runSender = createMutex();
+
+	return createStore((set, get) => {
+		async function writeQueue(queue) {
+			set({ queue });
+			await storage.writeValue(QUEUE_KEY, queue);
+		}
+
+		async function sendOldestAnswer() {
+			const [{ attemptId, questionIndex, optionIndex }] = get().queue;
+			try {
+				await api.assessments.saveAnswer(attemptId, questionIndex, optionIndex);
+			} catch (error) {
+				if (!FINAL_ERROR_CODES.includes(error.code)) throw error;
+			}
+			await writeQueue(get().queue.slice(1));
+		}
+
+		return {
+			/** @type {{attemptId: string, questionIndex: number, optionIndex: number}[]} Oldest first. */
+			queue: storedQueue ?? [],
+			/** Background sync watches this counter. */
+			requestCount: 0,
+
+			async enqueue(answer) {
+				try {
+					await writeQueue([...get().queue, answer]);
+				} finally {
+					// The answer is sent even when the device cannot store it.
+					set({ requestCount: get().requestCount + 1 });
+				}
+			},
+
+			sendAnswers: () =>
+				runSender(async () => {
+					while (get().queue.length > 0) await sendOldestAnswer();
+				}),
+		};
+	});
+}
