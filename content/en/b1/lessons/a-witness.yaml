@@ -22,6 +22,7 @@ words:
     text: suspect
     tr: şüpheli
     en: A person who the police think may be guilty of a crime.
+    spokenText: susspect
   - id: w3
     text: bald
     tr: kel
