@@ -12,6 +12,7 @@ brouhaha: brew ha ha
 buffet: buh-fay
 Burak: boo rock
 Bursa: boor sah
+cafe: ka-fay
 café: ka-fay
 Cem: jem
 charlatan: sharlatan
@@ -83,8 +84,6 @@ qualm: kwahm
 rather graduate: rather graduait
 refund: ree fund
 résumé: rezza may
-revenue rose: revenue rose
-river rose: river rose
 Rize: ree zeh
 rosé: roe-zay
 scarecrow: scare crow
@@ -103,7 +102,6 @@ stomachache: stomach ache
 sunbathe: sun bathe
 survey: sirvay
 Tekin: teck een
-that rose: that rose
 the wind: the winned
 thereof: there of
 to read: to reed

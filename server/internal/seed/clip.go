@@ -37,6 +37,10 @@ func (lexicon *lexicon) newClip(voice, text string) Clip {
 	}
 	voice = cmp.Or(voice, defaultVoices[lexicon.language])
 	spokenText := lexicon.applyPronunciations(expandSymbols(lexicon.language, text))
+	if lexicon.language == English {
+		// RHVoice spells out a word that has an accent. This comes last, so that "rosé" is not "rose".
+		spokenText = removeDiacritics(spokenText)
+	}
 	hash := sha256.Sum256([]byte(voice + "\n" + spokenText))
 	return Clip{
 		Language:   lexicon.language,

@@ -29,6 +29,13 @@ func TestClip_AppliesPronunciationsToWholeWordsLongestFirstIgnoringCase(t *testi
 	assert.Equal(t, "The soo shef, the shef and two chefs cook ah lah cart.", loadFirstLesson(t, files).Words[0].Clip.SpokenText)
 }
 
+func TestClip_MatchesAPronunciationBeforeRemovingAccents(t *testing.T) {
+	files := editFile(lessonFile, "text: wine", "text: wine\n    spokenText: A rose, a rosé and a crêpe.")
+	files["en/pronunciation.yaml"] = &fstest.MapFile{Data: []byte("rosé: roe-zay")}
+
+	assert.Equal(t, "A rose, a roe-zay and a crepe.", loadFirstLesson(t, files).Words[0].Clip.SpokenText)
+}
+
 func TestLoad_RefusesAnUnusablePronunciation(t *testing.T) {
 	for _, entry := range []struct{ language, text, expected string }{
 		{seed.German, `Chef: /"SEf`, `:1: the form of "chef" must be a respelling or /X-SAMPA/`},

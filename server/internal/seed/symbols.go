@@ -31,8 +31,7 @@ func newRule(triggerCharacters, pattern, replacement string) rewriteRule {
 
 const digits = "0123456789"
 
-// RHVoice skips ° and currency signs, reads 14:00 as "fourteen zero zero" and VIP as a word, and
-// spells out any word that has an accent.
+// RHVoice skips ° and currency signs, and reads 14:00 as "fourteen zero zero" and VIP as a word.
 var englishRules = []rewriteRule{
 	newRule("€$£", `([€$£]) ?(\d+(?:,\d{3})*(?:\.\d+)?(?: [mb]illion)?)`, "$2 $1"),
 	newRule("€$£", `\.00 ?([€$£])`, " $1"),
@@ -59,7 +58,6 @@ var englishRules = []rewriteRule{
 	newRule("–", `(\d)–(\d)`, "$1 to $2"),
 	limitRule("AEUV", newLetterJoiner(`\b(?:ABV|ATM|CEO|ETA|EU|IPA|PPE|UK|USA|USB|VIP)\b`, "-")),
 	strings.NewReplacer("ş", "sh", "Ş", "Sh", "ç", "ch", "Ç", "Ch", "ğ", "", "ı", "i", "ß", "ss").Replace,
-	removeDiacritics,
 }
 
 // Pico reads €, °C and accents by itself, but it has no Turkish letters.

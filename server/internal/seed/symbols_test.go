@@ -20,7 +20,7 @@ func TestExpandSymbols_WritesOutWhatTheEnglishVoiceMisreads(t *testing.T) {
 		"I was born in 1998.":       "I was born in 19 98.",
 		"It takes 2–3 minutes.":     "It takes 2 to 3 minutes.",
 		"Wear your PPE.":            "Wear your P-P-E.",
-		"Ayşe’s crème brûlée":       "Ayshe's creme brulee",
+		"Ayşe’s crème brûlée":       "Ayshe's crème brûlée",
 		"It is spelled K-A-Y-A.":    "It is spelled K, A, Y, A.",
 		"Open 24/7, sir/madam":      "Open 24 7, sir, madam",
 	} {
