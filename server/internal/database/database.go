@@ -18,7 +18,9 @@ import (
 
 const (
 	connectTimeout = 5 * time.Second
-	maxIdleTime    = 5 * time.Minute
+	// A connection keeps its query plans until a table is analyzed. The limit also retires a plan
+	// that was made for an empty table when autovacuum lags behind its growth.
+	maxConnectionLifetime = 5 * time.Minute
 )
 
 // Open returns a pool of at most maxConnections connections to the database of databaseURL.
@@ -30,7 +32,7 @@ func Open(ctx context.Context, databaseURL string, maxConnections int) (*gorm.DB
 	pool := stdlib.OpenDB(*config, stdlib.OptionAfterConnect(configureConnection))
 	pool.SetMaxOpenConns(maxConnections)
 	pool.SetMaxIdleConns(maxConnections)
-	pool.SetConnMaxIdleTime(maxIdleTime)
+	pool.SetConnMaxLifetime(maxConnectionLifetime)
 	if err := pool.PingContext(ctx); err != nil {
 		return nil, errors.Join(describeConnectError(config, err), pool.Close())
 	}
