@@ -46,6 +46,7 @@ words:
     text: headache
     tr: baş ağrısı
     en: A pain above your eyes.
+    image: illustrations:headache
   - id: w7
     text: hurt
     forms: hurt, hurt, hurt

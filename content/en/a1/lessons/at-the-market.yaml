@@ -52,6 +52,7 @@ words:
     text: kilo
     tr: kilo
     en: 1,000 grams.
+    image: illustrations:kilogram-weight
   - id: w7
     text: euro
     tr: avro

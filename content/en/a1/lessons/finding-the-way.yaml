@@ -38,7 +38,7 @@ words:
     text: bridge
     tr: köprü
     en: A road over water.
-    image: fluent-emoji-flat:bridge-at-night
+    image: illustrations:stone-bridge
   - id: w6
     text: park
     tr: park

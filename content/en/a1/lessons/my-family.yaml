@@ -31,12 +31,12 @@ words:
     text: sister
     tr: kız kardeş, abla
     en: A girl or woman with the same parents as you.
-    image: fluent-emoji-flat:girl
+    image: illustrations:sister
   - id: w4
     text: brother
     tr: erkek kardeş, ağabey
     en: A boy or man with the same parents as you.
-    image: fluent-emoji-flat:boy
+    image: illustrations:brother
     note:
       tr: Abla ve ağabey için ayrı sözcük yoktur; gerekirse "big sister", "big brother" denir.
       en: For an older one, you can say "big brother" or "big sister".

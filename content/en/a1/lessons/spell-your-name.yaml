@@ -29,6 +29,7 @@ words:
     text: address
     tr: adres
     en: The house number, street and city where you live.
+    image: illustrations:postal-address
   - id: w4
     text: email
     tr: e-posta

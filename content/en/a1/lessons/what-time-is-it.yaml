@@ -179,6 +179,8 @@ exercises:
     acceptedAnswers:
       - thirty
       - thirty minutes
+      - "30"
+      - 30 minutes
     tr: Buçuk "half past" ile söylenir.
     en: Thirty minutes is half of an hour, so we say "half past".
   - id: "e8"

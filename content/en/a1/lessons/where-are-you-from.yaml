@@ -27,7 +27,7 @@ words:
     text: village
     tr: köy
     en: A very small place with a few houses and farms.
-    image: fluent-emoji-flat:houses
+    image: illustrations:village
   - id: w4
     text: world
     tr: dünya
