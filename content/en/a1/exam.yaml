@@ -156,12 +156,12 @@ questions:
   - id: q15
     skill: listening
     audioText: I don't have a car. In summer I go to work by bike, but in winter I take the bus.
-    prompt: How does the speaker go to work in winter?
-    answer: by bus
+    prompt: In which two ways does the speaker go to work?
+    answer: by bike and by bus
     distractors:
-      - by bike
-      - by train
-      - by car
+      - by bike and by train
+      - by car and by bus
+      - by car and by train
     tr: Yazın bisikletle, kışın otobüsle gidiyor.
     en: The speaker goes by bike in summer and by bus in winter.
   - id: q16
@@ -309,15 +309,15 @@ questions:
     en: The man's ticket is €10, and the two children's tickets are €5 each. That is €20.
   - id: q29
     skill: reading
-    passage: Hi Sam, I'm home again! Our room was big, and the food was great. But it rained every day, so we didn't go to the beach. We visited three museums. See you soon, Nora
+    passage: Hi Sam, I'm home again! It was sunny every day, and the food was great. We visited three museums. But our room was very small, and we didn't sleep well. See you soon, Nora
     prompt: What was the problem on Nora's vacation?
-    answer: the weather
+    answer: the hotel
     distractors:
       - the food
-      - the hotel room
+      - the weather
       - the plane
-    tr: Oda büyük, yemekler harikaydı ama her gün yağmur yağdı.
-    en: The room and the food were good, but it rained every day.
+    tr: Hava güneşli, yemekler harikaydı ama oda çok küçüktü.
+    en: The weather and the food were good, but the room was very small.
   - id: q30
     skill: reading
     passage: "This week in the kitchen: Pavel works in the morning from Monday to Thursday. Aisha works at night on Tuesday and Wednesday. Ken works in the morning on Friday and on the weekend."
