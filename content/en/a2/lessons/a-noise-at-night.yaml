@@ -43,6 +43,7 @@ words:
     note:
       tr: Baştaki "k" okunmaz.
       en: The first "k" is silent.
+    image: illustrations:knocking-on-door
   - id: w6
     text: strange
     tr: tuhaf, garip

@@ -38,6 +38,7 @@ words:
     text: passenger
     tr: yolcu
     en: A person who travels on a plane, ship or bus but does not work on it.
+    image: illustrations:passenger
   - id: w6
     text: delay
     tr: gecikme, rötar

@@ -43,6 +43,7 @@ words:
     text: slice
     tr: dilim
     en: A thin, flat part that you cut from bread, cheese or meat.
+    image: illustrations:lemon-slice
   - id: w7
     text: fresh
     tr: taze

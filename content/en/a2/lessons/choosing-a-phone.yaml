@@ -45,6 +45,7 @@ words:
     text: price
     tr: fiyat
     en: The money that something costs.
+    image: illustrations:price-tag
   - id: w8
     text: choose
     forms: choose, chose, chosen

@@ -54,6 +54,7 @@ words:
     note:
       tr: '"G" harfi okunmaz: "sayn".'
       en: The "g" is silent.
+    image: illustrations:signature
   - id: w8
     text: exchange
     tr: (para) bozdurmak, değiştirmek

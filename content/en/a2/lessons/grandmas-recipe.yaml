@@ -46,6 +46,7 @@ words:
     text: boil
     tr: kaynatmak, haşlamak
     en: To cook something in very hot water.
+    image: illustrations:boiling-pot
   - id: w7
     text: mix
     tr: karıştırmak

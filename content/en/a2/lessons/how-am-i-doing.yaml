@@ -31,6 +31,7 @@ words:
     note:
       tr: Otellerde ve gemilerde müşteriye genellikle "guest" denir.
       en: Hotels and ships usually say "guest".
+    image: illustrations:customer
   - id: w4
     text: mistake
     tr: hata

@@ -27,7 +27,7 @@ words:
     text: theater
     tr: tiyatro
     en: A building where you watch actors on a stage.
-    image: fluent-emoji-flat:performing-arts
+    image: illustrations:stage
     note:
       tr: İngiliz İngilizcesinde "theatre" diye yazılır.
       en: The British spelling is "theatre".

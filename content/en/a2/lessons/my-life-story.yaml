@@ -38,7 +38,7 @@ words:
     text: wedding
     tr: düğün
     en: The party on the day when two people get married.
-    image: fluent-emoji-flat:wedding
+    image: illustrations:wedding
   - id: w6
     text: wife
     tr: eş (kadın)
@@ -46,6 +46,7 @@ words:
     note:
       tr: Çoğulu "wives" olur. Erkek eş için "husband" denir.
       en: The plural is "wives". A married man is a husband.
+    image: illustrations:wife
   - id: w7
     text: retire
     tr: emekli olmak

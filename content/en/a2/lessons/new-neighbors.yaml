@@ -21,6 +21,7 @@ words:
     note:
       tr: İngiliz İngilizcesinde "neighbour" diye yazılır.
       en: The British spelling is "neighbour".
+    image: illustrations:neighbors
   - id: w2
     text: apartment
     tr: daire

@@ -38,6 +38,7 @@ words:
     text: staff
     tr: personel
     en: All the people who work in one place.
+    image: illustrations:hotel-staff
   - id: w6
     text: rule
     tr: kural

@@ -43,6 +43,7 @@ words:
     text: team
     tr: takım
     en: A group of people who play or work together.
+    image: illustrations:sports-team
   - id: w7
     text: hate
     tr: nefret etmek

@@ -36,6 +36,7 @@ words:
     note:
       tr: '"Sınava girmek" için "take an exam" denir; "girmek" burada "enter" diye çevrilmez.'
       en: You "take an exam". If your result is good, you pass it.
+    image: illustrations:exam-paper
   - id: w5
     text: level
     tr: seviye, düzey
