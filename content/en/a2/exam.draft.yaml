@@ -123,14 +123,14 @@ questions:
   - id: q12
     skill: listening
     audioText: Take one pill in the morning and another at night. You shouldn't take them on an empty stomach, so eat something first.
-    prompt: How should the customer take the pills?
-    answer: twice a day, after food
+    prompt: How many pills should the customer take each day?
+    answer: two
     distractors:
-      - twice a day, before food
-      - once a day, after food
-      - once a day, before food
-    tr: Sabah ve akşam birer tane, yani günde iki kez; aç karnına değil.
-    en: One in the morning and one at night is twice a day, and the customer should eat first.
+      - one
+      - three
+      - four
+    tr: "Sabah bir tane, gece bir tane daha (another): günde iki hap."
+    en: One in the morning and another at night make two pills a day.
   - id: q13
     skill: listening
     audioText: The soup was lovely, thanks. We'll think about dessert later. Oh, I've just dropped my fork. Could I have another one?
@@ -189,12 +189,12 @@ questions:
   - id: q18
     skill: listening
     audioText: The police have found my bag. My passport and my wallet were still inside, but the money wasn't there.
-    prompt: What did the thief keep?
-    answer: the cash
+    prompt: What was still in the bag when the police found it?
+    answer: the passport and the wallet
     distractors:
-      - the wallet
-      - the passport
-      - the bag
+      - the passport and the camera
+      - the keys and the wallet
+      - the keys and the camera
     tr: Çanta, pasaport ve cüzdan bulunmuş; yalnızca para yok.
     en: The bag, the passport and the wallet came back. Only the money is gone.
   - id: q19
@@ -266,14 +266,14 @@ questions:
   - id: q25
     skill: reading
     passage: Dear neighbors, workers are coming to fix the elevator on Tuesday. You won't be able to use it from 8 a.m. to 1 p.m. If you need help with heavy bags, call Mr. Reed by Monday evening. You don't have to move your cars.
-    prompt: What should people in the building do on Tuesday morning?
-    answer: use the stairs
+    prompt: When will the elevator start working again?
+    answer: on Tuesday afternoon
     distractors:
-      - stay in their apartments
-      - call Mr. Reed
-      - move their cars
-    tr: Asansör salı sabahı çalışmayacak. Bay Reed ise pazartesi akşamına kadar aranmalı.
-    en: The elevator won't work on Tuesday morning. Calls to Mr. Reed must be made by Monday.
+      - on Monday evening
+      - on Tuesday morning
+      - on Wednesday morning
+    tr: Asansör salı günü 08.00 ile 13.00 arasında kapalı; öğleden sonra yeniden çalışacak.
+    en: The work on Tuesday ends at 1 p.m., so the elevator will work again that afternoon.
   - id: q26
     skill: reading
     passage: Hi Kim, I've already cleaned the sink, and your socks are in the washing machine with mine. I wanted to take out the garbage too, but I had to hurry to work. Could you do it? Don't go shopping. I'll get bread on my way home. Ela
@@ -309,15 +309,15 @@ questions:
     en: The suitcase is two kilos too heavy, and each extra kilo costs €10.
   - id: q29
     skill: reading
-    passage: Thank you for renting from us. You must not smoke in the car or drive it abroad. Please fill it with gas just before you bring it back. You don't have to wash or clean it. If you are going to be late, you must call our office.
+    passage: Thank you for renting from us. You must not smoke in the car or drive it abroad. You don't have to wash it, clean it or fill it with gas. Just phone us an hour before you bring it back, because someone has to open the gate for you.
     prompt: What must every driver do before returning the car?
-    answer: go to a gas station
+    answer: call the office
     distractors:
       - wash the outside
-      - call the office
-      - clean all the seats
-    tr: Depo dolu olmalı. Yıkamak gerekmiyor; ofis yalnızca gecikince aranır.
-    en: The car must be full of gas. Cleaning isn't necessary, and you only call if you are late.
+      - go to a gas station
+      - clean the seats
+    tr: Arabayı getirmeden bir saat önce telefon etmek gerekiyor. Yıkamak, temizlemek ve depoyu doldurmak şart değil.
+    en: Drivers must phone an hour before they return the car. Washing, cleaning and gas aren't necessary.
   - id: q30
     skill: reading
     passage: We ate here last Friday. The mushroom soup was excellent, and I've never had a better steak. It wasn't expensive, either. But we waited fifty minutes for the main course, and our waiter wasn't very polite. We didn't have enough time for dessert.
@@ -332,14 +332,14 @@ questions:
   - id: q31
     skill: reading
     passage: Mia, I know we agreed to go to the lake on Saturday, but I forgot that I'm seeing the dentist at noon. Why don't we go on Sunday? The weather will probably be warmer, too. I'll bring the food and my tent. Jonas
-    prompt: Why is Jonas writing to Mia?
-    answer: to change the day of a plan
+    prompt: Why can't Jonas go to the lake on Saturday?
+    answer: He has an appointment.
     distractors:
-      - to invite her to the dentist
-      - to change the place of a picnic
-      - to ask for her tent
-    tr: Cumartesi randevusu olduğu için pazar gününü öneriyor; yer aynı kalıyor.
-    en: He has an appointment on Saturday and suggests Sunday. The place stays the same.
+      - He has to go to work.
+      - The weather will be stormy.
+      - His family is visiting him.
+    tr: Cumartesi öğlen dişçiye gidecek (I'm seeing the dentist); bu yüzden pazar gününü öneriyor.
+    en: He is seeing the dentist at noon on Saturday, so he suggests Sunday.
   - id: q32
     skill: reading
     passage: To get online, open the hotel website and type in your room number and phone number. We will send you a message with your password. You can use it for three days. If you need the printer, ask the staff at the front desk to turn it on.
@@ -353,15 +353,15 @@ questions:
     en: The hotel sends the password to the guest's phone.
   - id: q33
     skill: reading
-    passage: Don't they fit? You can return shoes and boots for up to 30 days if you haven't worn them outside. Show us your receipt, and we will give you your money back. Customers who don't have a receipt can only choose something different at the same price.
-    prompt: Pia bought boots ten days ago and has lost the receipt. She hasn't worn them. What can she do?
-    answer: exchange them for another pair
+    passage: Don't they fit? You can return shoes and boots for up to 30 days if you haven't worn them outside. In the first week, we will give you your money back. After that, you can only choose something different at the same price. Please bring your receipt.
+    prompt: Pia bought boots ten days ago. She has the receipt and hasn't worn them. What can she do?
+    answer: only exchange them
     distractors:
-      - get all of her money back
       - get half of her money back
-      - nothing, because it's too late
-    tr: Fiş olmadan para iadesi yok, ama 30 gün içinde değişim yapılabiliyor.
-    en: Without a receipt she can't get money back, but she can exchange them within 30 days.
+      - get all of her money back
+      - nothing at all
+    tr: Para iadesi yalnızca ilk hafta yapılıyor; sonrasında 30. güne kadar sadece değişim mümkün.
+    en: She can get money back only in the first week. After ten days she can still exchange the boots.
   - id: q34
     skill: reading
     passage: Most of our hotel's breakfast is local. The honey is produced by a family in the next village, and they also make our strawberry jam. The cheese is brought from a farm in the hills. Everything is served with warm bread, which is baked in our own kitchen.
@@ -376,25 +376,25 @@ questions:
   - id: q35
     skill: reading
     passage: Our evening English classes start on October 3. Beginners can join level one right away. We ask everyone else to take a short test first, so we can find the right class for them. Please bring a notebook. You don't have to buy a dictionary.
-    prompt: Who has to take a test before the course?
-    answer: people who have studied English before
+    prompt: What does a beginner have to do for this course?
+    answer: bring a notebook
     distractors:
-      - people who have never studied English
-      - people who don't have a dictionary
-      - all new students
-    tr: Yeni başlayanlar doğrudan birinci seviyeye girer; diğer herkes önce sınava girer.
-    en: Beginners go straight to level one. Everyone else takes the test.
+      - take a short test
+      - buy a dictionary
+      - pay by October 3
+    tr: Herkes defter getirmeli. Yeni başlayanlar sınava girmiyor; sözlük almak da gerekmiyor.
+    en: Everyone needs a notebook. Beginners don't take the test, and nobody has to buy a dictionary.
   - id: q36
     skill: reading
     passage: Dear Anna, I've passed my English exam, so I can work on a ship next spring! Before I start, I'd like to buy a motorcycle, but I haven't saved enough yet. As soon as the hotel closes for the winter, I'm going to stay with my parents. Keep in touch! Deniz
-    prompt: What will Deniz do first after the season ends?
-    answer: visit family
+    prompt: What has Deniz already done?
+    answer: passed a language test
     distractors:
-      - buy a motorcycle
-      - work on a ship
-      - take an exam
-    tr: '"As soon as" ilk işi gösterir: otel kapanır kapanmaz ailesinin yanına gidecek.'
-    en: As soon as the hotel closes, Deniz is going to stay with family.
+      - bought a motorcycle
+      - started work on a ship
+      - saved enough money
+    tr: "\"I've passed my English exam\": sınavı geçmiş. Gemi ve motosiklet ileriye dönük planlar; parası da henüz yetmiyor."
+    en: Deniz has passed the English exam. The ship and the motorcycle are plans, and there isn't enough money yet.
   - id: q37
     skill: grammar
     prompt: I ___ the answer now, so please don't tell me.
