@@ -48,6 +48,7 @@ words:
     text: slip
     tr: kaymak
     en: To slide by accident and lose your balance.
+    image: illustrations:slipping-person
   - id: w8
     text: recover
     tr: iyileşmek

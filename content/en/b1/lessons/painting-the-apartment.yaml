@@ -46,6 +46,7 @@ words:
     text: mess
     tr: dağınıklık
     en: A dirty or untidy state.
+    image: illustrations:messy-table
   - id: w8
     text: progress
     tr: ilerleme

@@ -41,6 +41,7 @@ words:
     text: reservation
     tr: rezervasyon
     en: A room or table that is kept for you.
+    image: illustrations:booking-confirmation
   - id: w7
     text: wheelchair
     tr: tekerlekli sandalye

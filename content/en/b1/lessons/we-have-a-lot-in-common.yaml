@@ -171,5 +171,3 @@ exercises:
     answer: both of her sons are talented musicians
     tr: Oğullarının ikisi de yetenekli birer müzisyen.
     en: Say that a woman's two boys have a natural gift for playing.
-    acceptedAnswers:
-      - both of her talented sons are musicians

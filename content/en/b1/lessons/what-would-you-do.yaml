@@ -18,6 +18,7 @@ words:
     text: argument
     tr: tartışma, kavga
     en: An angry talk between people who disagree.
+    image: illustrations:arguing
   - id: w2
     text: upset
     tr: üzgün, kırgın
