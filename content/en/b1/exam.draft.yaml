@@ -58,14 +58,14 @@ questions:
   - id: q6
     skill: listening
     audioText: The landlord won't let us paint anything, and we aren't allowed to smoke, even outside. He doesn't mind cats, although he made our neighbor give away her puppy.
-    prompt: What does the landlord allow?
-    answer: keeping a cat
+    prompt: What did the landlord force the neighbor to do?
+    answer: give up her young dog
     distractors:
-      - keeping a puppy
-      - painting the walls
-      - smoking on the balcony
-    tr: Ev sahibi kediye izin veriyor; köpeğe, boyaya ve sigaraya vermiyor.
-    en: The landlord does not mind cats. Everything else is forbidden.
+      - paint her walls again
+      - stop playing music
+      - keep her cat indoors
+    tr: '"Made our neighbor give away her puppy": komşuyu yavru köpeğini başkasına vermeye zorlamış.'
+    en: He "made" her give away her puppy, which means that he forced her to.
   - id: q7
     skill: listening
     audioText: There's no fee as long as you make the transfer online, unless it's less than five hundred dollars. At the counter, we always charge four dollars.
@@ -91,12 +91,12 @@ questions:
   - id: q9
     skill: listening
     audioText: A break would mean six weeks on crutches, but luckily the X-ray shows that it's only swollen. Still, you'd better stay off it for ten days.
-    prompt: What does the doctor say about the ankle?
-    answer: not broken, rest for ten days
+    prompt: For how long should the patient avoid walking on the ankle?
+    answer: ten days
     distractors:
-      - not broken, rest for six weeks
-      - broken, rest for ten days
-      - broken, rest for six weeks
+      - six days
+      - six weeks
+      - two weeks
     tr: Röntgende kırık yok; hastanın on gün ayağının üstüne basmaması gerekiyor.
     en: The X-ray shows no break, and the patient should not walk on the ankle for ten days.
   - id: q10
@@ -113,14 +113,14 @@ questions:
   - id: q11
     skill: listening
     audioText: Solar panels will be installed next spring, and our glass will be recycled starting in June. The plastic straws have been replaced, but food waste must still be reduced.
-    prompt: Which change has the hotel already made?
-    answer: It has stopped using plastic straws.
+    prompt: What will the hotel start doing in June?
+    answer: recycling its glass
     distractors:
-      - It has reduced its food waste.
-      - It has installed solar panels.
-      - It has started recycling its glass.
-    tr: Yalnızca pipetler için "have been replaced" deniyor; ötekiler henüz yapılmadı.
-    en: Only the straws "have been replaced". The other changes are still to come.
+      - using solar power
+      - reducing its food waste
+      - replacing plastic straws
+    tr: Cam, hazirandan itibaren geri dönüştürülecek. Paneller ilkbaharda takılacak; pipetler ise zaten değiştirilmiş.
+    en: Glass "will be recycled starting in June". The panels come in spring, and the straws have already been replaced.
   - id: q12
     skill: listening
     audioText: Mrs. Owen called about her table for six on Friday. She said that they would come a day later, and she mentioned that two of her friends had canceled.
@@ -179,14 +179,14 @@ questions:
   - id: q17
     skill: listening
     audioText: The microwave arrived damaged. Although it's kind of you to offer another one and ten percent off, I've already bought one elsewhere, so I'd rather have a refund.
-    prompt: What does the caller want from the store?
-    answer: the money back
+    prompt: What has the store offered the caller?
+    answer: a replacement and a discount
     distractors:
-      - a new microwave
-      - a discount
-      - a faster delivery
-    tr: Ürün değişimi ve indirim teklif edilse de arayan kişi para iadesi (refund) istiyor.
-    en: Despite the other offers, the caller wants a refund.
+      - a replacement and free delivery
+      - a repair and a discount
+      - a repair and free delivery
+    tr: Mağaza yeni bir ürün (another one) ve yüzde on indirim (ten percent off) teklif etmiş.
+    en: '"Another one" is a replacement, and "ten percent off" is a discount.'
   - id: q18
     skill: listening
     audioText: I've tried to drink less coffee, without success, and I keep staying up late and eating burgers. But at least I gave up cigarettes in May.
@@ -245,48 +245,48 @@ questions:
   - id: q23
     skill: listening
     audioText: The majority of guests loved the breakfast, and none of them complained about the staff. A few found the beds too hard. Unfortunately, very few were satisfied with the internet.
-    prompt: What did most guests criticize in the survey?
-    answer: the internet
+    prompt: What did only a small number of guests criticize in the survey?
+    answer: the beds
     distractors:
-      - the breakfast
+      - the pool
       - the staff
-      - the beds
-    tr: İnternetten memnun olan çok az (few); yani çoğu memnun değil.
+      - the internet
+    tr: Yatakları birkaç kişi (a few) sert bulmuş. İnternetten memnun olan ise çok az (very few); yani çoğu memnun değil.
     en: '"Very few" guests were satisfied with the internet, so most were not. Only "a few" disliked the beds.'
   - id: q24
     skill: listening
-    audioText: I started as a dishwasher. If my old boss hadn't encouraged me, I would never have applied for that promotion, and I would have regretted it.
+    audioText: My old boss encouraged me to apply for that promotion. If I had listened to him, I would have had to leave the kitchen, and I would have hated that.
     prompt: What really happened in the speaker's career?
-    answer: She applied because her boss supported her.
+    answer: She did not apply, and she is glad.
     distractors:
-      - She applied although her boss said no.
       - She did not apply, and she regrets it.
-      - She did not apply, and she is glad.
-    tr: "Üçüncü tip koşul gerçeğin tersini söyler: şefi cesaret vermiş, o da başvurmuş."
-    en: "The third conditional describes the opposite of the facts: her boss encouraged her and she applied."
+      - She applied, and she is glad.
+      - She applied, and she regrets it.
+    tr: '"If I had listened" şefini dinlemediğini, yani başvurmadığını gösterir. Mutfaktan ayrılmayı hiç istemezmiş.'
+    en: '"If I had listened" shows that she did not apply. She would have hated leaving the kitchen, so she is glad.'
     voice: female
   - id: q25
     skill: reading
     passage: The volcano excursion includes a two-hour climb on narrow paths, so it is not suitable for wheelchairs. Children under twelve are not allowed to take part. Older children and teenagers may join as long as an adult comes with them. We recommend bringing a jacket in case the weather changes.
-    prompt: Who can go on the volcano excursion?
-    answer: a 13-year-old who is with an aunt
+    prompt: What is the rule for an 11-year-old on the volcano excursion?
+    answer: The child has to stay behind.
     distractors:
-      - an 11-year-old with both parents
-      - a 17-year-old who is alone
-      - an adult who uses a wheelchair
+      - The child has to be with an adult.
+      - The child can do half of the climb.
+      - The child can join for free.
     tr: 12 yaşından küçükler katılamaz; 12–17 yaş arası bir yetişkinle katılabilir.
     en: Under-twelves cannot join, and teenagers can as long as an adult is with them.
   - id: q26
     skill: reading
     passage: Hi Paul, I hate to let you down. I was going to drive over on Saturday, but my sister has the flu, and there's nobody else to babysit. Could we put it off until the 20th? I'm still really looking forward to seeing your cottage. Dana
-    prompt: Why is Dana writing to Paul?
-    answer: to suggest a later date for a visit
+    prompt: Why can't Dana visit Paul on Saturday?
+    answer: She has to look after a child.
     distractors:
-      - to ask him to babysit for her sister
-      - to say that she has caught the flu
-      - to cancel her visit completely
-    tr: Ziyareti iptal etmiyor; ayın yirmisine ertelemeyi öneriyor. Grip olan kız kardeşi.
-    en: She wants to put the visit off until the 20th. It is her sister who has the flu.
+      - She has caught the flu.
+      - She has nobody to drive her there.
+      - She has to work an extra shift.
+    tr: Grip olan kız kardeşi; çocuğa bakacak (babysit) başka kimse olmadığı için bu iş Dana'ya kalmış.
+    en: It is her sister who has the flu, and nobody but Dana can babysit.
   - id: q27
     skill: reading
     passage: Bright, furnished apartment in a peaceful neighborhood, $600 a month. The first month's rent and a deposit of two months' rent must be paid before you get the keys. Electricity, about $50 a month, is not included and is charged at the end of each month.
@@ -312,47 +312,47 @@ questions:
   - id: q29
     skill: reading
     passage: Leyla was already on the airport bus when she looked for her credit card. She called her hotel in a panic and learned that a waiter had phoned them ten minutes earlier. She had left her purse in his café, and he had found the hotel's key card in it.
-    prompt: What had happened before Leyla called her hotel?
-    answer: A waiter had contacted the hotel.
+    prompt: Where was Leyla when she noticed that something was missing?
+    answer: on her way to the airport
     distractors:
-      - She had gone back to the café.
-      - The hotel had found her purse.
-      - She had arrived at the airport.
-    tr: "\"Had phoned\" daha önce olanı gösterir: Garson oteli Leyla'dan on dakika önce aramış. Çantayı bulan da otel değil, garson."
-    en: '"Had phoned" marks the earlier event: the waiter called ten minutes before Leyla did. He, not the hotel, found the purse.'
+      - at the airport check-in desk
+      - at a table in a café
+      - in the lobby of her hotel
+    tr: Kartını aradığında havalimanı otobüsündeydi. Çantasını kafede daha önce unutmuştu (had left).
+    en: She was already on the airport bus. She "had left" her purse in the café earlier.
   - id: q30
     skill: reading
     passage: To reduce waste, towels will no longer be replaced daily unless they have been left on the floor. Those that are hanging up should be changed every third day. When a guest checks out, everything must be sent to the laundry, whether it looks used or not.
-    prompt: What should housekeepers do with a towel that is hanging up in an occupied room?
-    answer: leave it, unless it has been there three days
+    prompt: How often should housekeepers change a towel that is hanging up in an occupied room?
+    answer: once in three days
     distractors:
-      - replace it every day, unless the guest says no
-      - leave it until the guest checks out
-      - put it on the floor for the laundry
+      - once in two days
+      - once a week
+      - only after check-out
     tr: Asılı havlular yalnızca üç günde bir değiştirilir; yerdekiler her gün.
     en: Hanging towels are changed only every third day. Towels on the floor are changed daily.
   - id: q31
     skill: reading
     passage: Since we moved out of the city, my commute has been much longer, and I do wish the trains ran more often. But the rent is slightly lower, and the longer we stay in the village, the more I enjoy the quiet. I wouldn't go back even if you paid me. Kemal
-    prompt: How does Kemal feel about his move?
-    answer: He is glad, despite the longer commute.
+    prompt: What would Kemal like to change about life in the village?
+    answer: the number of trains
     distractors:
-      - He is glad, despite the higher rent.
-      - He regrets it, despite the lower rent.
-      - He regrets it, despite the quiet.
-    tr: İşe gidiş gelişi uzasa da şehre dönmek istemiyor. Kira ise artmamış, biraz azalmış.
-    en: The commute is longer, but he would not go back. The rent is lower, not higher.
+      - the cost of his home
+      - the lack of things to do
+      - the noise at night
+    tr: '"I do wish the trains ran more often": trenlerin daha sık olmasını istiyor. Kirası azalmış, sessizlikten de memnun.'
+    en: He wishes that the trains ran more often. The rent is lower, and he enjoys the quiet.
   - id: q32
     skill: reading
     passage: If your kettle stops working within two years of delivery, it will be repaired free of charge. However, the warranty does not include the cable or any damage caused by dropping the product. It also ends immediately if you have the kettle repaired by anyone except our own service center.
-    prompt: Which repair does the warranty cover?
-    answer: a switch that fails after 18 months
+    prompt: When does the warranty on the kettle begin?
+    answer: when you receive it
     distractors:
-      - a heater that fails after 30 months
-      - a lid that breaks in a fall
-      - a cable that fails after 6 months
-    tr: Garanti iki yıl geçerli; kablo ve düşürmeden kaynaklanan hasar kapsam dışı.
-    en: The warranty lasts two years. It excludes the cable and damage from a fall.
+      - when you pay for it
+      - when you first use it
+      - when you order it
+    tr: '"Within two years of delivery": iki yıllık süre teslimatla başlar.'
+    en: '"Within two years of delivery" means that the two years start when the kettle reaches you.'
   - id: q33
     skill: reading
     passage: On the first morning of the holiday, which lasts three days, families gather for a feast. Afterward, children call on older neighbors to show their respect and are given candy in return. Although many of the younger generation now travel instead, this custom is still alive in most districts.
@@ -366,26 +366,26 @@ questions:
     en: '"Afterward" means after the feast, and to "call on" people is to visit them. The candy is given on those visits.'
   - id: q34
     skill: reading
-    passage: Last year, 400 guests completed our questionnaire and gave us an average score of 7.9. This year's average is 8.4. However, we should be careful with this result, because the forms were not handed out in August, and we received only 250.
+    passage: Last year, 400 guests completed our questionnaire and gave us an average score of 8.4. This year's average is 7.9. However, we should be careful with this result, because the forms were not handed out in August, and we received only 250.
     prompt: What do the survey results show?
-    answer: Ratings rose, although fewer guests replied.
+    answer: Ratings fell, and fewer guests replied.
     distractors:
-      - Ratings fell, although more guests replied.
+      - Ratings fell, and more guests replied.
       - Ratings rose, and more guests replied.
-      - Ratings fell, and fewer guests replied.
-    tr: Anketi dolduranlar 400'den 250'ye düşmüş; ortalama puan 7,9'dan 8,4'e çıkmış.
-    en: Replies fell from 400 to 250, while the average went from 7.9 to 8.4.
+      - Ratings rose, and fewer guests replied.
+    tr: Anketi dolduranlar 400'den 250'ye, ortalama puan da 8,4'ten 7,9'a düşmüş.
+    en: Replies fell from 400 to 250, and the average went from 8.4 to 7.9.
   - id: q35
     skill: reading
-    passage: "The college offers three options: full-time study, evening lectures or an online course. Nina missed the scholarship deadline, and anyway she would rather keep earning than borrow money. Since she often works late shifts, she can't attend in the evening. That leaves only one option, and she has just signed up for it."
+    passage: "The college offers three options: full-time study, evening lectures or an online course. Nina missed the scholarship deadline, and anyway she would rather keep her day job than borrow money. She has tried studying alone at a computer, and she never wants to do it again. That leaves only one option, and she has just signed up for it."
     prompt: What is Nina going to do?
-    answer: keep her job and study online
+    answer: attend classes after work
     distractors:
-      - quit her job and study full time
-      - attend lectures in the evening
-      - apply for the scholarship again
-    tr: Çalışmayı sürdürmeyi tercih ediyor; vardiyaları yüzünden akşam dersleri olmuyor, geriye çevrim içi seçenek kalıyor.
-    en: She would rather keep earning, and her shifts rule out evening lectures, which leaves the online course.
+      - take the online course
+      - become a full-time student
+      - wait for a scholarship
+    tr: Gündüz işini bırakmak da bilgisayar başında tek başına çalışmak da istemiyor; geriye akşam dersleri kalıyor.
+    en: She wants to keep her day job and will not study at a computer again, which leaves the evening lectures.
   - id: q36
     skill: reading
     passage: The Eagles had been leading by a single goal, the only one of the game, for over an hour when the Lions suddenly scored twice. In the last seconds, the Eagles got the ball past the goalkeeper again, but the referee had already blown the final whistle.
