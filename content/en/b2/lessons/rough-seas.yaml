@@ -28,7 +28,7 @@ words:
     text: handrail
     tr: tırabzan, tutamak
     en: A bar that you hold for support on stairs or along a wall.
-    image: illustrations:railing
+    image: illustrations:handrail
   - id: w4
     text: precaution
     tr: önlem, tedbir

@@ -28,7 +28,7 @@ words:
     text: wheat
     tr: buğday
     en: The grain from which most bread is made.
-    image: fluent-emoji-flat:sheaf-of-rice
+    image: illustrations:wheat
   - id: w4
     text: donkey
     tr: eşek

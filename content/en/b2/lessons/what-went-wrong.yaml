@@ -31,6 +31,7 @@ words:
     text: leak
     tr: sızıntı, kaçak
     en: A hole or crack through which water escapes.
+    image: illustrations:leaking-pipe
   - id: w4
     text: drain
     tr: gider
