@@ -13,14 +13,14 @@ questions:
   - id: q2
     skill: listening
     audioText: You should have told me the campsite provided everything. I needn't have bought that sleeping bag, and I could have spent the money on a waterproof jacket.
-    prompt: What do we learn about the sleeping bag?
-    answer: It was bought but turned out to be unnecessary.
+    prompt: What did the speaker buy for the camping trip?
+    answer: a sleeping bag but no jacket
     distractors:
-      - It was not bought, because it was unnecessary.
-      - It was bought and turned out to be essential.
-      - It was not bought, although it was essential.
-    tr: "\"Needn't have bought\" satın alındığını ama buna gerek olmadığını anlatır."
-    en: "\"Needn't have bought\" means that it was bought, but there was no need."
+      - a jacket but no sleeping bag
+      - both a jacket and a sleeping bag
+      - neither a jacket nor a sleeping bag
+    tr: "\"Needn't have bought\" uyku tulumunun boş yere alındığını, \"could have spent\" ise ceketin alınmadığını anlatır."
+    en: "\"Needn't have bought\" means that the sleeping bag was bought. \"Could have spent\" means that the jacket was not."
   - id: q3
     skill: listening
     audioText: By the time you reopen in May, we'll have finished every guest room. The electricians will still be working in the lobby, though, and the spa phase has been postponed until the fall.
@@ -35,47 +35,47 @@ questions:
   - id: q4
     skill: listening
     audioText: If I hadn't dropped out, I'd probably be sitting behind a microscope today, on a much better salary. Still, I wouldn't swap my life for that one.
-    prompt: What is true of the speaker?
-    answer: He left college early and is content.
+    prompt: What would the speaker probably be today if he had finished his studies?
+    answer: a scientist
     distractors:
-      - He finished college and regrets it.
-      - He left college early and regrets it.
-      - He finished college and is content.
-    tr: "\"If I hadn't dropped out\" okulu bıraktığını gösterir; bugünkü hayatını ötekine değişmeyeceğini söylüyor."
-    en: "\"If I hadn't dropped out\" shows that he did leave, and \"I wouldn't swap my life\" shows that he is content."
+      - an accountant
+      - a radio host
+      - an attorney
+    tr: Okulu bırakmasaydı (if I hadn't dropped out) bugün mikroskop başında olacaktı; bu da bilim insanına işaret eder.
+    en: If he had not dropped out, he would be "sitting behind a microscope", which suggests a scientist.
   - id: q5
     skill: listening
     audioText: According to legend, the prince was betrayed by his brother and lies in a tomb beneath this tower. However, he is now thought to have fled abroad and died of old age.
-    prompt: What is now believed about the prince?
-    answer: He escaped to another country.
+    prompt: What does the traditional story say about the prince?
+    answer: He is buried under the tower.
     distractors:
-      - He was killed by his brother.
-      - He was buried under the tower.
+      - He betrayed his own brother.
+      - He escaped to another country.
       - He hid in the castle for years.
     tr: Kulenin altında gömülü olduğu efsanedir; bugün yurt dışına kaçtığı düşünülüyor.
     en: The tomb under the tower is the legend. He is now thought to have fled abroad.
   - id: q6
     skill: listening
     audioText: When we questioned him, he did confess to having forgotten to lock up. He denied taking the bottles, though, and he insisted that he'd never lent anyone his key.
-    prompt: What did the bartender admit?
-    answer: leaving a door unlocked
+    prompt: Which two things did the bartender say he had not done?
+    answer: stealing bottles and lending his key
     distractors:
-      - taking some bottles
-      - losing his key
-      - lending someone his key
-    tr: '"Confess to" itiraf etmek, "deny" inkâr etmek demektir. Yalnızca kapıyı kilitlemeyi unuttuğunu kabul etmiş.'
+      - stealing bottles and leaving a door open
+      - breaking bottles and lending his key
+      - breaking bottles and leaving a door open
+    tr: Şişeleri aldığını inkâr etmiş (denied), anahtarını da kimseye vermediğini söylemiş. Kapıyı kilitlemeyi unuttuğunu ise kabul etmiş.
     en: He denied the theft and lending his key, but confessed to not locking up.
   - id: q7
     skill: listening
-    audioText: Overtime isn't compulsory, and you needn't sign up again. You're entitled to a flight home provided that you stay the full eight months. Otherwise, it comes out of your wages.
-    prompt: What does the manager say about the flight home?
-    answer: It is free after a complete contract.
+    audioText: You needn't stay the full eight months to get a flight home, and overtime makes no difference. We'll pay provided that you give a month's notice. Otherwise, it comes out of your wages.
+    prompt: On what condition is the flight home free?
+    answer: giving enough notice
     distractors:
-      - It is free only with a second contract.
-      - It is always paid out of the wages.
-      - It is free for those who do overtime.
-    tr: '"Provided that" koşulu bildirir: sekiz ay tamamlanmalı.'
-    en: '"Provided that" gives the condition: staying the full eight months.'
+      - completing the contract
+      - working overtime
+      - signing a second contract
+    tr: '"Provided that" koşulu bildirir: ayrılmadan bir ay önce haber vermek. Sekiz ayı tamamlamak şart değil.'
+    en: "\"Provided that\" gives the condition: a month's notice. Staying the full eight months is not necessary."
   - id: q8
     skill: listening
     audioText: Plastic bottles were banned years ago, and our route has already been moved away from the coral. Low-emission engines are being fitted across the fleet, and shore power is expected to be introduced later.
@@ -100,26 +100,26 @@ questions:
     en: To soar is to rise sharply, and a modest decline is a slight fall.
   - id: q10
     skill: listening
-    audioText: Everyone assumed the shark picture from our beach was a fake. Actually, it's genuine, but the post is still misleading. It turns out to have been taken in Australia.
+    audioText: Everyone assumed the shark picture had been taken in Australia last week. Actually, it does show our beach, but it turns out to date from ten years ago.
     prompt: What is the truth about the shark photo?
-    answer: It is real but was taken somewhere else.
+    answer: It is old and was taken locally.
     distractors:
-      - It is real and was taken at the local beach.
-      - It was created on a computer.
-      - It shows a different animal.
-    tr: Fotoğraf gerçek (genuine), ama Avustralya'da çekildiği ortaya çıkmış.
-    en: The photo is genuine, but it turns out to have been taken in Australia.
+      - It is recent and was taken locally.
+      - It is old and was taken abroad.
+      - It is recent and was taken abroad.
+    tr: Fotoğraf gerçekten oradaki plajda çekilmiş, ama on yıl öncesine ait olduğu ortaya çıkmış.
+    en: The photo does show the local beach, but it turns out to be ten years old.
   - id: q11
     skill: listening
     audioText: I appreciate your letter, and the new room is fine. Nevertheless, a voucher is inadequate compensation. Having paid for two nights surrounded by mold, I expect that amount to be returned.
-    prompt: What is the guest asking for?
-    answer: money back for the two nights
+    prompt: What has the hotel evidently done for this guest so far?
+    answer: changed the room and offered a voucher
     distractors:
-      - a voucher for a future stay
-      - a move to another room
-      - a written apology from the manager
-    tr: Kuponu yetersiz buluyor; küflü odada geçen iki gecenin ücretini geri istiyor.
-    en: The guest calls the voucher inadequate and expects the amount paid for the two nights to be returned.
+      - changed the room and refunded two nights
+      - cleaned the room and offered a voucher
+      - cleaned the room and refunded two nights
+    tr: Misafir yeni odadan ve yetersiz bulduğu kupondan söz ediyor; para iadesini ise hâlâ bekliyor.
+    en: The guest mentions the new room and an inadequate voucher, and is still waiting for the money.
   - id: q12
     skill: listening
     audioText: He denied ever having been in the bank, and nobody recalled seeing him. Even his partner defended him. He'd have gotten away with it if he'd worn gloves to handle those false contracts.
@@ -144,35 +144,35 @@ questions:
     en: It is unlikely to break even in the first year, but may well be profitable afterward.
   - id: q14
     skill: listening
-    audioText: There's no point in increasing the dose. It's definitely worth cutting down on all those espressos. Lying in bed for longer won't help, and I know you can't switch shifts.
+    audioText: There's no point in cutting down on coffee, since you hardly drink any. It's definitely worth increasing the dose. Lying in bed for longer won't help, and I know you can't switch shifts.
     prompt: What does the doctor recommend?
-    answer: drinking less coffee
+    answer: taking more medicine
     distractors:
-      - taking a higher dose
+      - drinking less coffee
       - going to bed earlier
       - changing to day shifts
-    tr: "\"It's worth cutting down on\" önerilen şeyi, \"there's no point\" yararsız olanı gösterir."
+    tr: "\"It's worth increasing the dose\" öneriyi verir: dozu artırmak. \"There's no point\" ise yararsız olanı gösterir."
     en: "\"It's worth\" marks the advice, and \"there's no point\" marks what will not help."
   - id: q15
     skill: listening
     audioText: What bothers me is that we hardly interact with people anymore. It's not that I'm afraid of being made redundant or can't keep up with the software. The kiosks never even break down.
-    prompt: What concerns the receptionist about the kiosks?
-    answer: having less contact with guests
+    prompt: What does the receptionist say about the kiosks?
+    answer: They work without any faults.
     distractors:
-      - being made redundant next year
-      - learning to use the software
-      - dealing with technical faults
-    tr: '"What bothers me is…" asıl kaygıyı vurgular: misafirlerle etkileşimin azalması.'
-    en: '"What bothers me is" highlights the real concern: hardly interacting with guests.'
+      - They are hard to learn to use.
+      - They put people's jobs at risk.
+      - They leave more time for guests.
+    tr: '"The kiosks never even break down": hiç bozulmuyorlar. Asıl kaygısı misafirlerle etkileşimin azalması.'
+    en: The kiosks "never even break down". The only concern is having less contact with guests.
   - id: q16
     skill: listening
     audioText: On the whole, these guests tend not to complain, simply out of courtesy. So don't misinterpret their silence and take it for granted that they've enjoyed the meal.
-    prompt: What does the trainer say about the guests' silence?
-    answer: It may hide the fact that they are unhappy.
+    prompt: According to the trainer, why do these guests rarely complain?
+    answer: They want to be polite.
     distractors:
-      - It may be their way of praising the meal.
-      - It may mean that they have not understood.
-      - It may show that they want to be left alone.
+      - They are easy to please.
+      - They are unsure of their English.
+      - They expect no result.
     tr: Bu misafirler nezaketten şikâyet etmeme eğiliminde; sessizliği memnuniyet sanmamak gerekir.
     en: They tend not to complain out of courtesy, so silence should not be read as satisfaction.
   - id: q17
@@ -222,14 +222,14 @@ questions:
   - id: q21
     skill: listening
     audioText: I don't mind being told when I've mixed a cocktail wrong, and there's no need to involve the manager. I'd just rather you didn't bring it up in front of the guests.
-    prompt: What does the speaker want the colleague to do?
-    answer: give criticism in private
+    prompt: What has the colleague evidently been doing?
+    answer: correcting the speaker in public
     distractors:
-      - stop criticizing altogether
-      - speak to the bar manager
-      - help more with the cocktails
-    tr: Eleştiriye karşı değil; yalnızca misafirlerin önünde söylenmemesini istiyor.
-    en: The speaker accepts criticism but would rather hear it away from the guests.
+      - reporting the speaker to the manager
+      - changing the speaker's recipes
+      - serving the speaker's guests
+    tr: "\"I'd rather you didn't bring it up in front of the guests\": iş arkadaşı hatalarını misafirlerin önünde söylüyormuş."
+    en: "\"I'd rather you didn't\" shows what the colleague does now: bringing up mistakes in front of the guests."
   - id: q22
     skill: listening
     audioText: Those of us who signed are actually in favor of the new road, and we want the vote to go ahead. We simply insist that the council build a tunnel instead of demolishing the market.
@@ -265,26 +265,26 @@ questions:
     en: '"What they poured over it" is the sauce, and it was "utterly bland". Everything else is praised.'
   - id: q25
     skill: reading
-    passage: Both candidates are clearly competent. Mr. Silva has been with us considerably longer and came across better in the interview, whereas Ms. Rao has never supervised a team. What settled the matter, however, was the linen shortage in March. While others were waiting for instructions, she reorganized the entire system on her own initiative.
+    passage: Both candidates are clearly competent. Mr. Silva has been with us considerably longer, and it was he who reorganized the linen system on his own initiative in March. Ms. Rao, by contrast, has never supervised a team. If she had not come across so much better when we questioned them both last week, the post would undoubtedly have gone to him.
     prompt: Why was Ms. Rao chosen for the post?
-    answer: She had solved a problem without being asked.
+    answer: She had performed better in the interview.
     distractors:
+      - She had solved a problem without being asked.
       - She had supervised a team during a shortage.
-      - She had made the better impression when interviewed.
-      - She had followed instructions well in a crisis.
-    tr: Belirleyici olan, kendi inisiyatifiyle çamaşır sistemini yeniden düzenlemesiydi.
-    en: What decided it was that she reorganized the linen system on her own initiative.
+      - She had been with the company for longer.
+    tr: Kıdem ve inisiyatif Bay Silva'dan yana; ama görüşmede çok daha iyi izlenim bırakan (come across) Bayan Rao olmuş.
+    en: Length of service and initiative favored Mr. Silva, but she came across much better in the interview.
   - id: q26
     skill: reading
-    passage: "Clause 9: The employee shall receive a bonus on condition that the contract is completed in full. Employees who resign or are dismissed lose this right, even if proper notice has been given and regardless of any overtime worked. The sole exception is early departure on medical grounds, provided that these are confirmed by the ship's physician."
+    passage: "Clause 9: The employee shall receive a bonus on condition that the contract is completed in full. Employees who leave early lose this right, whether on medical or on family grounds and even if proper notice has been given. The sole exception is where the remaining hours have already been worked in addition to normal duties."
     prompt: Who is entitled to the bonus?
-    answer: a cook whom the ship's doctor sent home early
+    answer: a cook who made up the lost time in overtime
     distractors:
       - a cook who left early to care for a sick parent
       - a cook who resigned early with proper notice
-      - a cook who made up the missing weeks in overtime
-    tr: Erken ayrılanlar ikramiyeyi kaybeder; tek istisna doktorun belgelediği sağlık nedenidir.
-    en: Leaving early means losing the bonus, except on certified medical grounds.
+      - a cook whom the ship's doctor sent home early
+    tr: Erken ayrılanlar ikramiyeyi kaybeder; tek istisna, kalan saatlerin önceden fazla mesaiyle çalışılmış olmasıdır.
+    en: Leaving early means losing the bonus, unless the remaining hours have already been worked as overtime.
   - id: q27
     skill: reading
     passage: Regarding the noise, the construction site next door is beyond our control. Moreover, it was mentioned in your booking confirmation and reflected in your rate. Nevertheless, you should not have had to ask three times before being offered another room. This was unacceptable, and we enclose a voucher as a gesture of goodwill.
@@ -298,24 +298,24 @@ questions:
     en: The noise was outside its control and had been announced. It admits only the delay.
   - id: q28
     skill: reading
-    passage: "The article claims that shark attacks on this coast have doubled, and strictly speaking, that appears to be true: I was able to verify the data with the coast guard. What it fails to mention is that the number rose from two to four, in a year when there were three times as many swimmers as usual."
+    passage: "The article claims that shark attacks on this coast have doubled, and its numbers are genuine: I was able to verify them with the coast guard. What it fails to mention is that they were collected over a decade ago, before the safety nets were put up. Not a single attack has been recorded since."
     prompt: What is the writer's main criticism of the article?
-    answer: It presents accurate figures in a misleading way.
+    answer: Its figures are out of date.
     distractors:
-      - It presents doubtful figures as proven facts.
-      - It uses accurate figures to play down a real danger.
-      - It quotes official figures that are out of date.
-    tr: Rakamlar doğru; ama ikiden dörde çıkışı "iki katına çıktı" diye sunmak yanıltıcı.
-    en: The numbers are right, but "doubled" exaggerates a rise from two to four.
+      - Its figures cannot be confirmed.
+      - Its figures are for another coast.
+      - Its figures are invented.
+    tr: Rakamlar gerçek, ama on yıldan daha eski; o zamandan beri hiç saldırı kaydedilmemiş.
+    en: The numbers are genuine but more than ten years old, and there have been no attacks since.
   - id: q29
     skill: reading
     passage: The breakthrough is often described as pure coincidence, since it began when an assistant left some test tubes out overnight. Yet a number of laboratories had had the same accident and simply thrown the samples away. Dr. Okafor not only noticed that the germs had died but also carried out six years of experiments to learn why.
-    prompt: What does the text suggest about the discovery?
-    answer: It owed more to careful work than to luck.
+    prompt: What does the text say about the accident with the test tubes?
+    answer: It had also happened elsewhere.
     distractors:
-      - It owed more to luck than to careful work.
-      - It owed more to the assistant than to Dr. Okafor.
-      - It owed a lot to results from other laboratories.
+      - It was caused by Dr. Okafor.
+      - It went unnoticed for six years.
+      - It proved impossible to repeat.
     tr: Aynı kaza başka laboratuvarlarda da yaşanmış; farkı yaratan, sonucu fark edip altı yıl boyunca araştırmak olmuş.
     en: Other laboratories had the same accident. What made the difference was noticing the result and studying it for six years.
   - id: q30
@@ -332,14 +332,14 @@ questions:
   - id: q31
     skill: reading
     passage: Crowds gather around the huge abstract sculptures, which are widely considered to be the artist's masterpieces. To my eye, they are nowhere near as striking as the little pencil sketches hanging, largely overlooked, in the corridor. Drawn in minutes and never meant to be shown, these alone are worth the price of admission.
-    prompt: How does the reviewer feel about the exhibition?
-    answer: The minor works impress more than the famous ones.
+    prompt: What do we learn about the sketches in the exhibition?
+    answer: They were not intended for display.
     distractors:
-      - The large sculptures fully deserve their reputation.
-      - None of the works justifies the ticket price.
-      - The sketches add little to the sculptures.
-    tr: Ünlü heykeller beklentiyi karşılamamış; asıl çarpıcı olan küçük eskizler.
-    en: The celebrated sculptures disappoint, while the small sketches are worth the ticket.
+      - They attract the largest crowds.
+      - They were studies for the sculptures.
+      - They are not included in the ticket.
+    tr: '"Never meant to be shown": eskizler sergilenmek için çizilmemiş. Kalabalığı çeken ise heykeller.'
+    en: The sketches were "never meant to be shown". It is the sculptures that draw the crowds.
   - id: q32
     skill: reading
     passage: Shoppers are often told that milk and eggs are kept at the back so as to lead them past as much temptation as possible. The stores' own planning documents tell a duller story. Impulse purchases are a welcome side effect, but what determines the layout is the need to move chilled goods from truck to shelf within minutes.
@@ -354,47 +354,47 @@ questions:
   - id: q33
     skill: reading
     passage: I had assumed that I would be handing cardboard boxes to the homeless and the unemployed. Instead, half of the people in line had come straight from work, some still in uniform. With inflation pushing up rent and utilities, a wage is no longer enough to make ends meet. They pick their own items from well-stocked shelves, which helps protect their dignity.
-    prompt: What surprised the writer at the food bank?
-    answer: Many of the visitors had jobs.
+    prompt: What does the writer say about visitors to the food bank?
+    answer: They select their own food.
     distractors:
-      - Most of the visitors were homeless.
-      - Very little food had been donated.
-      - The visitors could not choose their food.
-    tr: Evsizleri ve işsizleri beklerken, çalıştığı hâlde geçinemeyen insanlarla karşılaşmış.
-    en: The writer expected the homeless and unemployed, but met people who came straight from work.
+      - They receive ready-packed boxes.
+      - They must prove their income.
+      - They are mostly homeless.
+    tr: '"They pick their own items": ürünleri raflardan kendileri seçiyor. Evsizlere koli dağıtmak yalnızca yazarın beklentisiymiş.'
+    en: They "pick their own items". Handing boxes to the homeless was only what the writer had expected.
   - id: q34
     skill: reading
     passage: A lawyer assured Elena that, having bought the desk with all its contents, she was under no obligation to mention the banknotes in the drawer. For a week she tried to justify keeping them; after all, the old man who had hidden them was dead. But her conscience would not let her sleep, and on Sunday his daughter received an unexpected envelope.
-    prompt: What did Elena finally do with the money, and why?
-    answer: She returned it because she felt uneasy.
+    prompt: What was Elena's legal position regarding the money?
+    answer: She was free to keep all of it.
     distractors:
-      - She returned it because the law required it.
-      - She kept it because the law allowed it.
-      - She kept it because the owner had died.
+      - She had to inform the man's family.
+      - She had a week to report it.
+      - She was entitled to only half of it.
     tr: Yasal zorunluluğu yoktu; vicdanı rahat etmediği için parayı ölen adamın kızına gönderdi.
     en: She had no legal obligation, but her conscience made her send it to the man's daughter.
   - id: q35
     skill: reading
     passage: Nobody could object to plastic straws being banned on board, and reusing towels does no harm either. But passengers should not be led to believe that their vacation has become green. By far the largest share of a ship's carbon footprint comes from its fuel, and on that subject the company's brochure has remarkably little to say.
-    prompt: What is the writer's view of the ship's environmental measures?
-    answer: They are welcome but miss the main problem.
+    prompt: What does the writer criticize about the company's brochure?
+    answer: It hardly mentions fuel.
     distractors:
-      - They are small but cut most of its emissions.
-      - They are effective but poorly advertised.
-      - They are well meant but annoy passengers.
-    tr: Plastik yasağını olumlu buluyor, ama asıl sorun olan yakıt emisyonlarına dokunulmadığını söylüyor.
-    en: The writer approves of the ban but says that fuel, the main issue, is not being addressed.
+      - It hardly mentions waste.
+      - It gives false figures for fuel.
+      - It gives false figures for waste.
+    tr: Karbon ayak izinin en büyük kısmı yakıttan geliyor; broşür ise bu konuda neredeyse hiçbir şey söylemiyor.
+    en: Fuel is the main source of emissions, and the brochure has "remarkably little to say" about it.
   - id: q36
     skill: reading
-    passage: Rarely did a day pass in my first year without Mr. Adler sending me back to redo a room. Never once did I hear him say "well done," and I would go home furious. Only when I had trainees of my own did I understand what he had given me. If anyone deserves my gratitude tonight, it is that impossible man.
-    prompt: What does the speaker of this farewell speech say about her first mentor?
-    answer: His strictness helped her, though she disliked it then.
+    passage: Rarely did a day pass in my first year without Mr. Adler sending me back to redo a room. Never once did I hear him say "well done," and I would go home furious. Only when I moved to a hotel where nobody checked anything did I understand what he had given me. If anyone deserves my gratitude tonight, it is that impossible man.
+    prompt: When did the speaker come to appreciate her first mentor?
+    answer: after she went to work elsewhere
     distractors:
-      - His advice was useless, though she trusted it then.
-      - His praise was rare, but it meant a great deal to her.
-      - His strictness hurt her, and she has not forgiven him.
-    tr: O zamanlar kızdığı titizliğine bugün minnet duyuyor.
-    en: She was furious at the time, but is now grateful for his high standards.
+      - after she began training others
+      - after he finally praised her
+      - after he announced his retirement
+    tr: '"Only when I moved to a hotel…": titizliğinin değerini, kimsenin denetim yapmadığı bir otele geçince anlamış.'
+    en: '"Only when" marks the turning point: her move to a hotel where nobody checked anything.'
   - id: q37
     skill: grammar
     prompt: The floor is completely dry, so the water ___ from this bathroom last night.
