@@ -211,3 +211,4 @@ exercises:
       - im Mai würde ich gern wiederkommen
       - gern würde ich im Mai wiederkommen
       - wiederkommen würde ich gern im Mai
+      - im Mai wiederkommen würde ich gern

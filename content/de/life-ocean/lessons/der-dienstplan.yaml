@@ -28,7 +28,7 @@ words:
     plural: die Dienstpläne
     tr: vardiya çizelgesi
     en: work schedule
-    image: illustrations:spreadsheet
+    image: illustrations:work-schedule
   - id: w3
     text: die Schicht
     plural: die Schichten
@@ -53,6 +53,7 @@ words:
     note:
       tr: Bütün misafirler gemide olduğu için genellikle en yoğun gündür.
       en: All guests are on board, so it is usually the busiest kind of day.
+    image: illustrations:ship-at-sea
   - id: w6
     text: der Hafentag
     plural: die Hafentage

@@ -56,6 +56,7 @@ words:
     note:
       tr: Karada aynı sözcük "fuar" anlamına gelir.
       en: On land, the same word means a trade fair.
+    image: illustrations:cafeteria
   - id: w7
     text: Mahlzeit
     tr: afiyet olsun (öğle selamı)

@@ -66,6 +66,7 @@ words:
     note:
       tr: Kusma ya da ishalde gitmeden önce telefon edin.
       en: With vomiting or diarrhea, phone before you go.
+    image: illustrations:examination-room
   - id: w8
     text: ansteckend
     tr: bulaşıcı
@@ -190,9 +191,9 @@ exercises:
       en: It is not an emergency. When can you go to the medical center?
     answer: von 8 bis 10 Uhr
     distractors:
-      - von 8 bis 12 Uhr
-      - von 6 bis 10 Uhr
-      - von 6 bis 12 Uhr
+      - von 8 bis 11 Uhr
+      - von 7 bis 10 Uhr
+      - von 7 bis 11 Uhr
     tr: Olağan saatler "von acht bis zehn Uhr"; "Tag und Nacht" (gece gündüz) yalnızca acil durumlar içindir.
     en: The regular hours are "von acht bis zehn Uhr". "Tag und Nacht" (day and night) is only for emergencies.
   - id: "e7"

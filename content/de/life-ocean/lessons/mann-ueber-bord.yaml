@@ -47,6 +47,7 @@ words:
     note:
       tr: Düşen kim olursa olsun böyle bağırılır; "Person über Bord" da denir.
       en: Shout this no matter who has fallen. "Person über Bord" is also used.
+    image: illustrations:man-overboard
   - id: w6
     text: werfen
     forms: wirft, warf, hat geworfen
@@ -112,8 +113,8 @@ grammar:
     text: Der Imperativ mit du
     tr: İş arkadaşına komut vermek
     en: Commands with du
-  tr: '"Du" diye hitap ettiğiniz kişiye, Türkçedeki "gel, bak" gibi, yalnızca fiilin kökü söylenir; "du" ve -st düşer: du kommst → Komm! Kökünde e → i değişimi olan fiiller bunu emirde de korur: werfen → Wirf, nehmen → Nimm, helfen → Hilf. Olumsuzda "nicht" fiilden sonra gelir.'
-  en: "For someone you call du, drop both du and -st: du kommst → Komm! Verbs that change e to i keep that change: werfen → Wirf, nehmen → Nimm, helfen → Hilf. In a negative command, nicht follows the verb."
+  tr: '"Du" diye hitap ettiğiniz kişiye, Türkçedeki "gel, bak" gibi, yalnızca fiilin kökü söylenir; "du" ve -st düşer: du kommst → Komm! Kökünde e → i değişimi olan fiiller bunu emirde de korur: werfen → Wirf, nehmen → Nimm, helfen → Hilf. Ama a → ä değişimi emirde olmaz: du läufst → Lauf! Olumsuzda "nicht" fiilden sonra gelir.'
+  en: "For someone you call du, drop both du and -st: du kommst → Komm! Verbs that change e to i keep that change: werfen → Wirf, nehmen → Nimm, helfen → Hilf. Verbs that change a to ä lose the umlaut: du läufst → Lauf! In a negative command, nicht follows the verb."
   examples:
     - text: Hol sofort Hilfe!
       tr: Hemen yardım getir!

@@ -60,6 +60,7 @@ words:
     forms: rutscht aus, rutschte aus, ist ausgerutscht
     tr: ayağı kaymak
     en: to slip
+    image: illustrations:slipping-person
   - id: w8
     text: sich festhalten
     forms: hält sich fest, hielt sich fest, hat sich festgehalten
