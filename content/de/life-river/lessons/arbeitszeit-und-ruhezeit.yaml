@@ -22,7 +22,7 @@ words:
     plural: die Dienstpläne
     tr: vardiya çizelgesi
     en: duty roster
-    image: fluent-emoji-flat:spiral-calendar
+    image: illustrations:work-schedule
   - id: w2
     text: der Stundenzettel
     plural: die Stundenzettel
@@ -40,6 +40,7 @@ words:
     note:
       tr: Nöbetçi gece boyunca gemide kontrol turları atar.
       en: The person on watch makes safety rounds through the night.
+    image: illustrations:night-shift
   - id: w4
     text: die Zimmerstunde
     plural: die Zimmerstunden

@@ -37,19 +37,19 @@ words:
     plural: die Salons
     tr: misafir salonu
     en: lounge
-    image: fluent-emoji-flat:couch-and-lamp
+    image: illustrations:ship-lounge
   - id: w4
     text: die Wäscherei
     plural: die Wäschereien
     tr: çamaşırhane
     en: laundry room
-    image: illustrations:washing-machine
+    image: illustrations:laundry-room
   - id: w5
     text: der Maschinenraum
     plural: die Maschinenräume
     tr: makine dairesi
     en: engine room
-    image: illustrations:engine
+    image: illustrations:engine-room
   - id: w6
     text: die Treppe
     plural: die Treppen

@@ -61,6 +61,7 @@ words:
     note:
       tr: Acil olmayan durumlarda hastaneye değil, buraya gidilir.
       en: For anything that is not urgent, you go here and not to a hospital.
+    image: illustrations:examination-room
   - id: w7
     text: die Krankschreibung
     plural: die Krankschreibungen
@@ -135,6 +136,7 @@ exercises:
     answer: sollst
     acceptedAnswers:
       - solltest
+      - sollest
     tr: Doktorun talimatı sollen ile aktarılır; du biçimi -st alır.
     en: Sollen passes on the doctor's instruction, and the du form ends in -st.
   - id: "e2"

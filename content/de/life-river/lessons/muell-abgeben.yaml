@@ -62,6 +62,7 @@ words:
     note:
       tr: Kullanılmış yağ ayrı bir kapta toplanır; lavaboya veya nehre dökülmez.
       en: Used oil is collected separately. It never goes down the sink or into the river.
+    image: illustrations:cooking-oil
   - id: w7
     text: abgeben
     forms: gibt ab, gab ab, hat abgegeben

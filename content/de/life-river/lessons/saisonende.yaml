@@ -40,7 +40,7 @@ words:
     plural: die Arbeitszeugnisse
     tr: çalışma belgesi, bonservis
     en: employer's reference
-    image: illustrations:certificate
+    image: illustrations:reference-letter
     note:
       tr: Almanca konuşulan ülkelerde iş başvurularında istenir.
       en: Employers in German-speaking countries expect one with an application.
