@@ -29,6 +29,7 @@ words:
     note:
       tr: Düşen kadın ya da çocuk olsa da aynı söz kullanılır.
       en: The call is the same for a woman or a child.
+    image: illustrations:man-overboard
   - id: w3
     text: railing
     tr: küpeşte, korkuluk

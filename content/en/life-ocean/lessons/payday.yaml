@@ -167,9 +167,9 @@ exercises:
       tr: Banka havalesi ne kadar sürüyor?
     answer: 3 days
     distractors:
-      - 13 days
-      - 30 days
-      - 1 day
+      - 2 days
+      - 4 days
+      - 5 days
     tr: Havale üç gün sürer; "thirtieth" ayın 30'u, yani maaş günüdür.
     en: A transfer takes three days. "The thirtieth" is the date of payday.
   - id: "e8"

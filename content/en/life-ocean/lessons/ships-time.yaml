@@ -18,7 +18,7 @@ words:
     text: schedule
     tr: çalışma programı
     en: The plan that shows when you work.
-    image: fluent-emoji-flat:spiral-calendar
+    image: illustrations:work-schedule
   - id: w2
     text: shift
     tr: vardiya

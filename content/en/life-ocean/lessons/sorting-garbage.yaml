@@ -46,7 +46,7 @@ words:
     text: cardboard
     tr: karton
     en: The thick brown paper of boxes.
-    image: fluent-emoji-flat:package
+    image: illustrations:flat-cardboard
   - id: w7
     text: battery
     tr: pil

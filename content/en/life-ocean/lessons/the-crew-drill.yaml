@@ -40,6 +40,7 @@ words:
     text: muster list
     tr: role cetveli (acil durum görev listesi)
     en: The paper on the wall with everyone's emergency station and duty.
+    image: illustrations:muster-list
   - id: w6
     text: radio
     tr: telsiz
@@ -116,9 +117,9 @@ exercises:
       tr: Beşinci istasyonda kaç kişi eksik?
     answer: "2"
     distractors:
-      - "5"
-      - "14"
-      - "16"
+      - "1"
+      - "3"
+      - "4"
     tr: Listede 16 kişi var, 14'ü gelmiş; five istasyonun numarasıdır.
     en: Sixteen are on the list and fourteen are there. Five is the station number.
   - id: "e2"

@@ -33,6 +33,7 @@ words:
     note:
       tr: Tanımadığınız bir zabite "sir" ya da "ma'am" diye hitap edin.
       en: If you do not know the name, say "sir" or "ma'am".
+    image: illustrations:ship-officer
   - id: w4
     text: stripes
     tr: rütbe şeritleri
