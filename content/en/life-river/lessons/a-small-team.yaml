@@ -51,6 +51,7 @@ words:
     note:
       tr: Nehir gemilerinde çoğunlukla personel ofisi yoktur. Kontrat ve maaş sorularınızı ona sorun.
       en: Most river ships have no crew office. Ask this person about your contract and pay.
+    image: illustrations:hotel-manager
   - id: w7
     text: head housekeeper
     tr: kat hizmetleri şefi

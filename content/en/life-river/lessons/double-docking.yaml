@@ -55,6 +55,7 @@ words:
     note:
       tr: Başka bir gemiden geçerken sessiz olun ve oyalanmayın.
       en: When you pass through another ship's lobby, be quiet and do not stop.
+    image: illustrations:hotel-lobby
   - id: w7
     text: alongside
     tr: bordasında, hemen yanında

@@ -47,7 +47,7 @@ words:
     text: reference letter
     tr: referans mektubu
     en: A page from your manager that says how well you worked.
-    image: fluent-emoji-flat:page-facing-up
+    image: illustrations:reference-letter
   - id: w6
     text: season
     tr: sezon
@@ -178,11 +178,11 @@ exercises:
     prompt: What does this deckhand want to do in winter?
     instruction:
       tr: "Dinleyin: Bu gemici kışın ne yapmak istiyor?"
-    answer: go home and study
+    answer: study a language
     distractors:
       - work at the shipyard
-      - study in Germany
-      - go home and work
+      - work in Germany
+      - study for a license
     tr: Tercih "I'd rather" sözünden sonra gelir. "Than" kelimesinden sonraki tersane işi, istemediği seçenektir.
     en: His choice follows "I'd rather". The shipyard comes after "than", so it is the option that he does not want.
   - id: "e7"

@@ -60,6 +60,7 @@ words:
     note:
       tr: Bütün ekibi anlatır. Tek kişi için "a crew member" denir.
       en: It is the whole team. One person is "a crew member".
+    image: illustrations:ship-crew
   - id: w8
     text: join
     tr: (gemiye) katılmak

@@ -47,6 +47,7 @@ words:
     note:
       tr: Kadın ya da çocuk için de aynı söz kullanılır. Bağırın, can simidi atın, kaptana bildirin, gözünüzü ayırmayın.
       en: The call is the same for a woman or a child. Shout, throw a life ring, tell the captain and keep watching.
+    image: illustrations:man-overboard
   - id: w6
     text: current
     tr: akıntı

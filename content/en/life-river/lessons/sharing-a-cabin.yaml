@@ -55,6 +55,7 @@ words:
     note:
       tr: Gemide "cabin mate" de denir.
       en: On a ship, people also say "cabin mate".
+    image: illustrations:roommates
   - id: w7
     text: quiet
     tr: sessiz

@@ -18,7 +18,7 @@ words:
     text: daily program
     tr: günlük program
     en: A page that tells guests what happens today.
-    image: fluent-emoji-flat:spiral-notepad
+    image: illustrations:daily-program
     note:
       tr: Her akşam okuyun; misafirler saatleri bütün çalışanlara sorar.
       en: Read it every evening. Guests ask all crew members about times.
@@ -42,7 +42,7 @@ words:
     text: duty roster
     tr: vardiya çizelgesi
     en: The list that shows who works when.
-    image: fluent-emoji-flat:spiral-calendar
+    image: illustrations:work-schedule
   - id: w5
     text: excursion
     tr: kara turu, gezi
