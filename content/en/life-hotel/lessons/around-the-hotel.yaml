@@ -54,6 +54,7 @@ words:
     note:
       tr: Avrupa'da giriş katı "ground floor"dur. Amerikalılar aynı kata çoğunlukla "first floor" der.
       en: In Europe, street level is called "ground". Americans usually call the same level "first".
+    image: illustrations:building-floor
   - id: w8
     text: back of house
     tr: personel alanları

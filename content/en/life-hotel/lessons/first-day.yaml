@@ -52,6 +52,7 @@ words:
     note:
       tr: Sonu -er olan "employer" ise işverendir.
       en: The company is the "employer", with -er.
+    image: illustrations:hotel-staff
   - id: w7
     text: first name
     tr: ad

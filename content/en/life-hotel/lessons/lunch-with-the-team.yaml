@@ -53,6 +53,7 @@ words:
     note:
       tr: '"Colleague" da denir.'
       en: Another word is "colleague".
+    image: illustrations:hotel-staff
   - id: w7
     text: hometown
     tr: memleket

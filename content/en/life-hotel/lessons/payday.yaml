@@ -178,8 +178,8 @@ exercises:
     answer: the 28th
     distractors:
       - the 30th
-      - the 13th
-      - the 20th
+      - the 25th
+      - the 27th
     tr: "Ödeme günü \"you'll be paid on\" sözünden sonra geliyor: ayın 28'i. Ayın 30'u ise pazara denk geliyor."
     en: The 30th is a Sunday, so pay comes early, on the twenty-eighth.
   - id: "e7"

@@ -49,6 +49,7 @@ words:
     text: roommate
     tr: oda arkadaşı
     en: A person who shares your bedroom or your home.
+    image: illustrations:roommates
   - id: w7
     text: rent
     tr: kira

@@ -176,9 +176,9 @@ exercises:
       tr: İnsan kaynakları bugün ne yapmanızı istiyor?
     answer: send pictures of the messages
     distractors:
-      - delete the messages
-      - come to the office at ten
-      - answer the messages in the chat
+      - come to the office for a talk
+      - write down what happened
+      - send the names of any witnesses
     tr: Ekran görüntülerini bugün ("today") istiyor. Ofise yarın gideceksiniz; mesajlar için de "don't delete" (silmeyin) diyor.
     en: He wants the screenshots today. The meeting in his office is tomorrow, and he says "don't delete".
   - id: "e7"

@@ -44,6 +44,7 @@ words:
     note:
       tr: Sayıları ve saatleri not edin; anlamadığınızı toplantı bitmeden sorun.
       en: Write down numbers and times, and ask your questions before it ends.
+    image: illustrations:kitchen-briefing
   - id: w6
     text: fully booked
     tr: tamamen dolu
