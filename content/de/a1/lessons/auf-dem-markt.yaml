@@ -58,6 +58,7 @@ words:
     plural: die Kilos
     tr: kilo
     en: kilogram
+    image: illustrations:kilogram-weight
   - id: w7
     text: kosten
     tr: fiyatı … olmak

@@ -180,8 +180,8 @@ exercises:
     answer: "2"
     distractors:
       - "1"
-      - "8"
-      - "20"
+      - "3"
+      - "4"
     tr: "Biri saat 8'de, biri saat 20'de: günde iki hap."
     en: One at 8:00 and one at 20:00 makes two a day.
   - id: "e7"

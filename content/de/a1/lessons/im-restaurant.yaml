@@ -158,6 +158,7 @@ exercises:
     answer: wir möchten die Rechnung bezahlen
     acceptedAnswers:
       - die Rechnung möchten wir bezahlen
+      - die Rechnung bezahlen möchten wir
     tr: Hesabı ödemek istiyoruz.
     en: We would like to pay the bill.
   - id: "e5"

@@ -138,8 +138,8 @@ exercises:
     answer: Fotos machen
     distractors:
       - essen
-      - trinken
-      - Musik hören
+      - rauchen
+      - Fußball spielen
     tr: '"Nicht fotografieren": fotoğraf çekmek yasak.'
     en: You hear "nicht fotografieren", so photos are forbidden.
   - id: "e3"

@@ -147,6 +147,7 @@ exercises:
     answer: wir müssen die Küche putzen
     acceptedAnswers:
       - die Küche müssen wir putzen
+      - die Küche putzen müssen wir
     tr: Mutfağı temizlemek zorundayız.
     en: We have to clean the kitchen.
   - id: "e5"

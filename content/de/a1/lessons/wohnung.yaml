@@ -164,6 +164,7 @@ exercises:
       - alt ist die Wohnung aber sie hat drei Zimmer
       - alt ist die Wohnung sie hat aber drei Zimmer
       - alt ist die Wohnung aber drei Zimmer hat sie
+      - die Wohnung ist alt drei Zimmer hat sie aber
     tr: Daire eski ama üç odası var.
     en: The apartment is old, but it has three rooms.
   - id: "e5"
