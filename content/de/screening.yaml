@@ -71,9 +71,9 @@ questions:
     prompt: Worüber ärgert sich dieser Gast vor allem?
     answer: Niemand hat ihn informiert.
     distractors:
-      - Das Essen kam kalt an.
-      - Das Lokal ist zu voll.
-      - Er hat keinen Sitzplatz.
+      - Niemand hat sich entschuldigt.
+      - Niemand hat ihn begrüßt.
+      - Niemand hat ihm einen Platz angeboten.
     tr: Beklemeyi anlayışla karşılıyor; onu asıl kızdıran kimsenin haber vermemesi (Bescheid sagen).
     en: He accepts the delay. What annoys him is that nobody told him (Bescheid sagen).
     voice: male
@@ -124,12 +124,12 @@ questions:
   - id: q12
     skill: listening
     audioText: Der Herr am Klavier hat genug getrunken. Er kann gern bleiben, aber wenn er noch einen Whisky will, bietest du ihm Wasser oder Kaffee an.
-    prompt: Was soll das Barteam mit dem Herrn am Klavier tun?
-    answer: ihm nur noch Alkoholfreies servieren
+    prompt: Was soll der Herr am Klavier ab jetzt bekommen?
+    answer: Wasser oder Kaffee
     distractors:
-      - ihm noch ein letztes Glas geben
-      - ihn bitten, die Bar zu verlassen
-      - ihm sofort die Rechnung bringen
+      - Wasser oder Tee
+      - Limonade oder Kaffee
+      - Limonade oder Tee
     tr: Beyefendiye artık içki verilmeyecek; su ya da kahve önerilecek.
     en: He gets no more alcohol. He may stay and is offered water or coffee.
   - id: q13
@@ -149,9 +149,9 @@ questions:
     prompt: Warum stimmt der Bestand an der Bar nicht?
     answer: Ein Bruch wurde nicht notiert.
     distractors:
-      - Die Lieferung war zu klein.
-      - Eine Flasche wurde gestohlen.
-      - Jemand hat falsch gezählt.
+      - Ein Verkauf wurde nicht gebucht.
+      - Eine Lieferung wurde nicht eingetragen.
+      - Eine Flasche wurde nicht mitgezählt.
     tr: '"Erst dachte ich" yanlış çıkan tahmini, "hat sich herausgestellt" gerçek nedeni verir: bir şişe kırılmış, kimse kaydetmemiş.'
     en: '"Erst dachte ich" gives a wrong guess, and "hat sich herausgestellt" the real cause: a bottle broke, and nobody recorded it.'
   - id: q15
@@ -178,15 +178,15 @@ questions:
     en: Hundertsechzig is 160, and fünfundvierzig is 45.
   - id: q17
     skill: listening
-    audioText: Name, Menge und Allergene stehen drauf, gut. Aber woher soll ich wissen, wann die Soße gekocht wurde? So kommt sie nicht ins Kühlhaus.
+    audioText: Datum, Menge und Allergene stehen drauf, gut. Aber woher soll ich wissen, wer die Soße gekocht hat? So kommt sie nicht ins Kühlhaus.
     prompt: Was fehlt auf dem Etikett der Soße?
-    answer: das Datum
+    answer: der Name des Kochs
     distractors:
-      - der Name
-      - die Allergene
-      - die Menge
-    tr: Ad, miktar ve alerjenler yazılmış; sosun ne zaman yapıldığı yazılmamış.
-    en: The name, amount and allergens are there, but not when the sauce was made.
+      - der Tag der Zubereitung
+      - die Liste der Allergene
+      - die genaue Menge
+    tr: Tarih, miktar ve alerjenler yazılmış; sosu kimin yaptığı yazılmamış.
+    en: The date, amount and allergens are there, but not who made the sauce.
   - id: q18
     skill: listening
     audioText: Achtung, fünfmal Zander war schon bestellt. Jetzt kommen noch drei dazu, und einer wird storniert.
@@ -215,20 +215,20 @@ questions:
     prompt: Was soll der kranke Koch jetzt tun?
     answer: das Bordhospital anrufen
     distractors:
-      - selbst ins Bordhospital gehen
+      - ins Bordhospital gehen
+      - auf den Anruf des Arztes warten
       - den Küchenchef anrufen
-      - selbst zum Küchenchef gehen
     tr: '"Telefonisch" telefonla demektir: aşçı kamarasında kalıp gemi revirini arayacak, kendisi gitmeyecek.'
     en: '"Telefonisch" means by phone: the cook stays in his cabin and calls the medical center instead of going there.'
   - id: q21
     skill: listening
     audioText: An Sauberkeit und Kühlung hatte die Prüferin nichts auszusetzen. Punkte haben wir lediglich verloren, weil die Temperaturlisten nicht durchgehend geführt worden sind.
     prompt: Was wurde bei der Hygienekontrolle beanstandet?
-    answer: lückenhafte Aufzeichnungen
+    answer: lückenhafte Temperaturlisten
     distractors:
-      - zu warme Kühlräume
-      - schmutzige Arbeitsflächen
-      - defekte Thermometer
+      - unleserliche Temperaturlisten
+      - lückenhafte Reinigungspläne
+      - unleserliche Reinigungspläne
     tr: Temizlik ve soğutma sorunsuzdu; yalnızca sıcaklık listeleri eksik tutulmuştu.
     en: Cleanliness and cooling were fine. Only the temperature logs were incomplete.
   - id: q22
@@ -421,14 +421,14 @@ questions:
   - id: q39
     skill: listening
     audioText: Trotz des schönen Wetters müssen wir das Sonnendeck ab vierzehn Uhr sperren, da wir mehrere Brücken mit sehr geringer Höhe passieren.
-    prompt: Warum wird das Sonnendeck geschlossen?
-    answer: wegen niedriger Brücken
+    prompt: Was erfahren die Gäste über das Sonnendeck?
+    answer: Es schließt um 14 Uhr.
     distractors:
-      - wegen eines Gewitters
-      - wegen Malerarbeiten
-      - wegen starker Sonne
-    tr: Gemi alçak köprülerin altından geçeceği için güneş güvertesi kapatılıyor.
-    en: The sun deck closes because the ship will pass under low bridges.
+      - Es öffnet um 14 Uhr.
+      - Es schließt um 16 Uhr.
+      - Es öffnet um 16 Uhr.
+    tr: "\"Sperren\" kapatmak demektir: alçak köprüler yüzünden güneş güvertesi saat 14.00'ten itibaren kapalı."
+    en: '"Sperren" means to close off: because of low bridges, the sun deck is closed from 2 p.m.'
   - id: q40
     skill: listening
     audioText: Sonst stehst du ja an der Treppe. Weil Marek krank ist, übernimmst du heute seine Aufgabe und siehst nach, ob alle Kabinen leer sind.
@@ -454,14 +454,14 @@ questions:
   - id: q42
     skill: listening
     audioText: Feuerlöscher, Rauchmelder und Notbeleuchtung waren einwandfrei. Umso ärgerlicher ist es, dass schon wieder jemand einen Keil unter die Brandschutztür geschoben hat.
-    prompt: Was kritisiert die Sicherheitsoffizierin nach dem Rundgang?
-    answer: Eine Brandschutztür war blockiert.
+    prompt: Was war laut der Sicherheitsoffizierin in Ordnung?
+    answer: die Notbeleuchtung
     distractors:
-      - Ein Feuerlöscher war nicht geprüft.
-      - Ein Fluchtweg war unbeleuchtet.
-      - Ein Rauchmelder war abgeklebt.
-    tr: Bir yangın kapısı takozla (Keil) açık tutulmuş; bu yasaktır.
-    en: A fire door had been wedged open (Keil), which is never allowed.
+      - die Brandschutztür
+      - die Rettungswesten
+      - die Löschdecken
+    tr: '"Einwandfrei" kusursuz demektir; acil durum aydınlatması için de söyleniyor. Yangın kapısı ise takozla (Keil) açık tutulmuş; bu yasaktır.'
+    en: '"Einwandfrei" means faultless, and it covers the emergency lighting. The fire door had been wedged open (Keil), which is never allowed.'
   - id: q43
     skill: grammar
     prompt: Darf ich Ihnen zum Dessert noch ___ Espresso bringen?
@@ -1515,14 +1515,14 @@ questions:
   - id: q148
     skill: reading
     passage: "Aushang für die Crew: Die Lieferung kommt am Samstag schon um 7 Uhr. Beim Laden helfen alle aus Bar und Restaurant, sofern sie nicht für das Frühstück eingeteilt sind; das betrifft vier Kollegen aus dem Restaurant. Das Housekeeping ist wegen des Gästewechsels diesmal befreit. Die Küche kontrolliert die Ware im Lager."
-    prompt: Wer muss am Samstag beim Laden helfen?
-    answer: das Barteam und ein Teil des Restaurantteams
+    prompt: Warum helfen vier Kollegen am Samstag nicht beim Laden?
+    answer: Sie arbeiten beim Frühstück.
     distractors:
-      - das Barteam und das ganze Restaurantteam
-      - nur vier Kollegen aus dem Restaurant
-      - die Küche und ein Teil des Housekeepings
-    tr: Bar ekibi ve kahvaltıda görevli olmayan restoran çalışanları yardım edecek; kat hizmetleri bu kez muaf.
-    en: The bar team helps, and so do restaurant staff who are not on breakfast duty. Housekeeping is excused this time.
+      - Sie bereiten den Gästewechsel vor.
+      - Sie kontrollieren die Ware.
+      - Sie haben Dienst an der Bar.
+    tr: '"Sofern sie nicht …" istisnayı belirtir: kahvaltıda görevli dört restoran çalışanı yüklemeye katılmaz.'
+    en: '"Sofern sie nicht …" gives the exception: the four restaurant staff on breakfast duty do not help with loading.'
   - id: q149
     skill: reading
     passage: "Übergabe der Nachtschicht: Frau Sander aus 214 hat sich um 2 Uhr über die kalte Heizung beschwert. Die Technik ist bereits informiert. Nachts wollte sie nicht mehr umziehen, daher habe ich ab 11 Uhr die 305 für sie geblockt. Bitte lasst ihre Koffer hinüberbringen, während sie beim Ausflug ist. Über einen Nachlass entscheidet allein die Direktorin."
@@ -1538,10 +1538,10 @@ questions:
     skill: reading
     passage: "An alle im Service: Wie bisher wird bei jeder Mahlzeit nach Allergien gefragt und jede Allergie auf dem Bon vermerkt. Da ein solcher Vermerk letzte Woche beinahe übersehen worden wäre, genügt das ab sofort nicht mehr: Sagt außerdem dem Souschef am Pass persönlich Bescheid. Welche Gerichte infrage kommen, beurteilt weiterhin ausschließlich die Küche."
     prompt: Was ändert sich für die Kellner durch die neue Regel?
-    answer: Sie melden Allergien zusätzlich mündlich.
+    answer: Sie informieren den Souschef mündlich.
     distractors:
-      - Sie vermerken Allergien auf dem Bon.
-      - Sie wählen die passenden Gerichte aus.
-      - Sie fragen die Gäste nach Allergien.
+      - Sie lassen den Souschef unterschreiben.
+      - Sie fragen bei jeder Mahlzeit nach.
+      - Sie markieren den Vermerk farbig.
     tr: Alerji eskisi gibi fişe yazılacak; yeni olan, ayrıca sözlü olarak da bildirilmesi.
     en: Allergies still go on the ticket. What is new is that they must also be reported in person.
