@@ -27,9 +27,9 @@ questions:
     prompt: Wie verhält sich die Gegenseite nach Darstellung der Diplomatin?
     answer: Sie vermeidet es, sich festzulegen.
     distractors:
-      - Sie hat bereits nachgegeben.
-      - Sie hat die Gespräche abgebrochen.
-      - Sie sucht den offenen Streit.
+      - Sie gibt nur zum Schein nach.
+      - Sie stellt ständig neue Forderungen.
+      - Sie drängt auf einen raschen Abschluss.
     tr: '"Lavieren", kesin bir tavır almadan durumu idare etmek demektir.'
     en: Lavieren means to maneuver without committing yourself.
   - id: q4
@@ -46,12 +46,12 @@ questions:
   - id: q5
     skill: listening
     audioText: Was sich zunächst wie Trödel ausnahm, hat sich als echtes, tadellos erhaltenes Kleinod entpuppt. Veräußern können wir die Uhr dennoch nicht, solange ihre Provenienz derart dubios anmutet.
-    prompt: Was spricht gegen den Verkauf der Uhr?
-    answer: ihre ungeklärte Herkunft
+    prompt: Was hat die Prüfung der Uhr ergeben?
+    answer: kostbar, aber von unklarer Herkunft
     distractors:
-      - ihre zweifelhafte Echtheit
-      - ihr geringer Wert
-      - ihr schlechter Zustand
+      - kostbar, aber unsachgemäß restauriert
+      - echt, aber von geringem Wert
+      - gut erhalten, aber von fraglicher Echtheit
     tr: Saat gerçek ve değerli; şüpheli olan, kimlerin elinden geçtiği (Provenienz).
     en: The watch is genuine and valuable. Its provenance is what is dubious.
   - id: q6
@@ -90,25 +90,25 @@ questions:
   - id: q9
     skill: listening
     audioText: Dass er mich beim Platzhirsch der Abteilung über den grünen Klee lobte, geschah in bester Absicht. Erwiesen hat er mir damit allerdings einen Bärendienst.
-    prompt: Was sagt die Sprecherin über das Lob ihres Kollegen?
-    answer: Es war gut gemeint, schadete aber.
+    prompt: Wie und vor wem hat der Kollege die Sprecherin gelobt?
+    answer: überschwänglich, vor dem tonangebenden Mann
     distractors:
-      - Es war gut gemeint und nützte auch.
-      - Es war böse gemeint, nützte aber.
-      - Es war böse gemeint und schadete auch.
-    tr: Bärendienst, iyi niyetle yapılıp zarar veren yardımdır.
-    en: A Bärendienst is well-meant help that does harm.
+      - überschwänglich, vor dem ärgsten Schwätzer
+      - eher gönnerhaft, vor dem tonangebenden Mann
+      - eher gönnerhaft, vor dem ärgsten Schwätzer
+    tr: '"Über den grünen Klee loben" göklere çıkarmaktır; Platzhirsch ise bir yerde sözü geçen kişidir.'
+    en: '"Über den grünen Klee loben" is to praise to the skies, and a Platzhirsch is the dominant figure in a place.'
   - id: q10
     skill: listening
     audioText: Ausweislich des Gutachtens haben Sie Ihren Obliegenheiten zuwidergehandelt und den Anspruch mithin verwirkt. Unbeschadet dessen erstatten wir der langen Geschäftsbeziehung halber nach eigenem Ermessen ein Drittel.
-    prompt: Warum zahlt die Versicherung einen Teil des Schadens?
-    answer: aus freiem Entgegenkommen
+    prompt: Warum müsste die Versicherung eigentlich nichts zahlen?
+    answer: Der Kunde hat Pflichten verletzt.
     distractors:
-      - weil der Vertrag sie dazu verpflichtet
-      - weil eine Klausel nichtig ist
-      - weil ein Gericht es anordnete
-    tr: Hak yitirilmiş (verwirkt); ödeme yalnızca şirketin takdiriyle yapılıyor.
-    en: The claim is forfeited, and the payment is purely discretionary.
+      - Der Anspruch ist verjährt.
+      - Der Schaden ist nicht mitversichert.
+      - Der Vertrag war von Anfang an nichtig.
+    tr: Müşteri yükümlülüklerine (Obliegenheiten) aykırı davranmış ve böylece hakkını yitirmiş (verwirkt).
+    en: The customer breached his obligations (Obliegenheiten) and so forfeited (verwirkt) the claim.
   - id: q11
     skill: listening
     audioText: Zu gefallen suchte er nie, und Ämter wusste er sich vom Leibe zu halten. Ihn zu beugen aber vermochten weder Drohungen noch Schmeicheleien.
@@ -126,9 +126,9 @@ questions:
     prompt: Woran hängen die Verhandlungen fest?
     answer: Zwei Fragen sollen nur gemeinsam gelöst werden.
     distractors:
-      - Die Höhe der Löhne ist umstritten.
-      - Ein Schlichter wird abgelehnt.
-      - Beide Seiten sind zu erschöpft.
+      - Eine Frage soll vorerst ausgeklammert werden.
+      - Die neuen Löhne sollen nur befristet gelten.
+      - Zwei Regelungen sollen rückwirkend in Kraft treten.
     tr: Junktim, iki konunun birbirine şart koşulmasıdır.
     en: A Junktim makes one issue conditional on another.
   - id: q13
@@ -145,14 +145,14 @@ questions:
   - id: q14
     skill: listening
     audioText: Gewiss, das Damoklesschwert der Räumung hängt nicht mehr über uns. Bedenkt man aber, was von Rücklagen und Ruf übrig ist, war das Urteil ein Pyrrhussieg.
-    prompt: Wie bewertet die Sprecherin den Ausgang des Prozesses?
-    answer: als einen zu teuer erkauften Erfolg
+    prompt: Wie steht die Sprecherin nach dem Prozess da?
+    answer: Sie darf bleiben, hat aber Geld und Ansehen eingebüßt.
     distractors:
-      - als einen nur vorläufigen Erfolg
-      - als eine ehrenvolle Niederlage
-      - als eine letztlich heilsame Niederlage
-    tr: Pyrrhussieg, kazanana da ağır zarar veren zaferdir.
-    en: A Pyrrhic victory costs the winner too much.
+      - Sie muss ausziehen, hat aber Geld und Ansehen gerettet.
+      - Sie darf bleiben, muss aber weiter die Räumung fürchten.
+      - Sie muss ausziehen, wird aber dafür entschädigt.
+    tr: Tahliye tehdidi kalkmış; ama birikimleri ve itibarı eridiği için bu bir Pirus zaferi (Pyrrhussieg).
+    en: The threat of eviction is gone, but the loss of savings and reputation makes it a Pyrrhic victory.
   - id: q15
     skill: listening
     audioText: Integer ist er, umtriebig obendrein, und von Dünkel keine Spur. Wäre er nur nicht so wankelmütig, ich gäbe ihm leichten Herzens meine Stimme.
@@ -181,9 +181,9 @@ questions:
     prompt: Worüber ärgert sich die Köchin?
     answer: Ihre Arbeit wurde verdorben, und sie soll schweigen.
     distractors:
-      - Sie wurde für ihren Widerspruch bestraft.
-      - Ihr Werkzeug wurde billig verkauft.
-      - Ihr Kollege arbeitet ihr zu genau.
+      - Ihre Arbeit wurde verdorben, und sie soll länger bleiben.
+      - Ihre Arbeit wurde verspottet, und sie soll schweigen.
+      - Ihre Arbeit wurde verspottet, und sie soll länger bleiben.
     tr: Verhunzen berbat etmek, aufmucken karşı çıkmak demektir.
     en: Verhunzen is to botch, and aufmucken is to protest.
   - id: q18
@@ -192,44 +192,44 @@ questions:
     prompt: Wie soll das Orchester die Stelle spielen?
     answer: langsam und innig, aber ohne Pathos
     distractors:
-      - langsam und mit möglichst großem Pathos
-      - rasch und innig, aber ohne Pathos
-      - rasch und mit großem Pathos
+      - langsam und nüchtern, aber ohne Härte
+      - zügig und feurig, aber ohne Hast
+      - zügig und leicht, aber ohne Süßlichkeit
     tr: '"Getragen" ağır tempolu, "Inbrunst" coşku ve tutku demektir; ama icra ağdalı (schwülstig) olmamalı.'
     en: '"Getragen" means slow, and "Inbrunst" is fervor, but the playing must not be bombastic ("schwülstig").'
   - id: q19
     skill: listening
     audioText: Der Kameradschaft unter Tage entsinnen sich die Zeitzeugen hier ausgiebig. Indem die Schau aber sämtliche Entbehrungen ausblendet, verklärt sie, was aufzuarbeiten sie vorgibt.
-    prompt: Was wirft die Historikerin der Ausstellung vor?
-    answer: Sie beschönigt die Vergangenheit.
+    prompt: Was nimmt laut der Historikerin in der Ausstellung breiten Raum ein?
+    answer: der Zusammenhalt der Bergleute
     distractors:
-      - Sie übertreibt das Elend.
-      - Sie enthält gefälschte Stücke.
-      - Sie lässt keine Zeitzeugen zu Wort kommen.
-    tr: Verklären yüceltmek demektir; yoksunluklar görmezden geliniyor.
-    en: Verklären means to romanticize. The hardships are left out.
+      - die Not der Bergleute
+      - der Zusammenhalt der Tagelöhner
+      - die Not der Tagelöhner
+    tr: '"Unter Tage" maden ocağında demektir. Dayanışma uzun uzun anlatılıyor, yoksunluklar ise görmezden geliniyor.'
+    en: '"Unter Tage" means down the mine. The comradeship is recalled at length, while the hardships are left out.'
   - id: q20
     skill: listening
     audioText: "Formal ist das Zeugnis tadellos, und das „stets bemüht“ ließe sich verschmerzen. Der eigentliche Makel ist eine Auslassung: Einem Kassierer attestiert man gemeinhin Ehrlichkeit."
-    prompt: Was ist an diesem Arbeitszeugnis am bedenklichsten?
-    answer: dass eine übliche Aussage fehlt
+    prompt: Woran weckt dieses Arbeitszeugnis die schwersten Zweifel?
+    answer: an der Redlichkeit
     distractors:
-      - dass es offene Vorwürfe enthält
-      - dass es zu überschwänglich lobt
-      - dass es Formfehler aufweist
+      - an der Belastbarkeit
+      - an der Leistung
+      - an der Verträglichkeit
     tr: Kasiyer için dürüstlüğün hiç anılmaması (Auslassung) asıl kusurdur.
     en: For a cashier, the omission of honesty is the real blemish.
   - id: q21
     skill: listening
     audioText: Anderswo frönt man der Effekthascherei und protzt mit Blattgold. Hier ist derlei verpönt; alles ist gediegen, und das lässt man sich freilich auch bezahlen.
-    prompt: Was schätzt die Sprecherin an dem Hotel?
-    answer: seine unaufdringliche Qualität
+    prompt: Wie beschreibt die Sprecherin dieses Hotel?
+    answer: unaufdringlich und teuer
     distractors:
-      - seine prachtvolle Ausstattung
-      - seine überraschenden Effekte
-      - seine niedrigen Preise
-    tr: Gediegen, gösterişsiz ama sağlam ve kaliteli demektir.
-    en: Gediegen means of solid, understated quality.
+      - unaufdringlich und preiswert
+      - prachtvoll und teuer
+      - prachtvoll und preiswert
+    tr: Gediegen, gösterişsiz ama kaliteli demektir; "sich etwas bezahlen lassen" fiyatın yüksek olduğunu anlatır.
+    en: Gediegen means of solid, understated quality, and "sich etwas bezahlen lassen" means charging well for it.
   - id: q22
     skill: listening
     audioText: Dass der Landrat Gelder veruntreut habe, wird bislang bloß kolportiert; er selbst spricht von Verleumdung. Die Vetternwirtschaft hingegen, die im Frühjahr ruchbar wurde, ist aktenkundig.
@@ -267,11 +267,11 @@ questions:
     skill: reading
     passage: "Man wird diesem Debüt, einem Familienroman von achthundert Seiten, nicht eine schiefe Wendung nachweisen können. Der Duktus sitzt wie ein geerbter Frack: tadellos, nur eben auf einen anderen zugeschnitten. Wo der Verfasser feinsinnig ist, war es vor ihm schon ein Größerer, und so legt man das Buch mit dem dringenden Wunsch beiseite, wieder einmal die Vorbilder zu lesen."
     prompt: Wie lautet das Gesamturteil über den Roman?
-    answer: Er ist handwerklich sicher, aber ohne Eigenständigkeit.
+    answer: Er ist stilsicher, aber unselbstständig.
     distractors:
-      - Er ist eigenwillig, aber sprachlich missraten.
-      - Er ist schwer zugänglich, aber bahnbrechend.
-      - Er ist zu knapp für seinen großen Stoff.
+      - Er ist stilsicher, aber weitschweifig.
+      - Er ist feinsinnig, aber arm an Handlung.
+      - Er ist eigenwillig, aber schwer zugänglich.
     tr: Üslup, miras kalmış bir frak gibi kusursuz ama başkasına ait; yazarın kendi sesi yok.
     en: "The prose is assured but derivative: the author has no voice of his own."
   - id: q26
@@ -280,9 +280,9 @@ questions:
     prompt: Welchen Denkfehler rügt der Text?
     answer: Freiheit mit Grundlosigkeit gleichzusetzen
     distractors:
-      - die Ergebnisse der Hirnforschung zu leugnen
-      - Verantwortung aus Freiheit abzuleiten
-      - Gründe für wirksam zu halten
+      - Freiheit mit Bewusstheit gleichzusetzen
+      - von Laborbefunden auf den Alltag zu schließen
+      - zeitliche Abfolge für Verursachung zu halten
     tr: Yanlış öncül, özgür iradenin nedensiz olması gerektiğidir; böylesi yalnızca keyfîlik olurdu.
     en: The false premise is that a free will must be uncaused, which would be mere arbitrariness.
   - id: q27
@@ -291,20 +291,20 @@ questions:
     prompt: Was wird der Rednerin vorgehalten?
     answer: Sie erzeugt Ängste, ohne Lösungen zu bieten.
     distractors:
-      - Sie verharmlost die Missstände.
-      - Sie langweilt mit Einzelheiten.
-      - Sie redet dem politischen Gegner nach dem Mund.
+      - Sie verspricht Abhilfe, ohne die Kosten zu nennen.
+      - Sie prangert an, was sie selbst verschuldet hat.
+      - Sie schmäht Personen, statt Zustände zu rügen.
     tr: Korkuyu körüklüyor, ama çare sorulunca yalnızca kalıp sözler söylüyor.
     en: She stirs up fear but offers only platitudes when asked for remedies.
   - id: q28
     skill: reading
     passage: Des Hauses Glanz überdauerte zwei Kriege, und selbst nach dem Brande ward es prächtiger aufgebaut denn zuvor. Als aber die mondäne Welt der Sommerfrische überdrüssig wurde und südlicheren Gestaden huldigte, hielt der Zug zwar noch, doch entstieg ihm niemand mehr. So fiel, was den Flammen getrotzt hatte, dem Vergessen anheim.
     prompt: Was führte dem Text zufolge zum Ende des Kurhotels?
-    answer: Die vornehme Kundschaft wandte sich anderen Zielen zu.
+    answer: Die Kundschaft zog es an wärmere Küsten.
     distractors:
-      - Ein Brand zerstörte das Gebäude.
-      - Der Krieg erzwang die Schließung.
-      - Die Bahnverbindung wurde eingestellt.
+      - Die Kundschaft war durch die Kriege verarmt.
+      - Der Wiederaufbau verschlang das Vermögen.
+      - Die Züge hielten nicht mehr am Ort.
     tr: Savaşı ve yangını atlatmış; seçkin müşteriler güneye yönelince unutulmuş.
     en: It survived war and fire, but fashionable society moved south.
   - id: q29
@@ -324,9 +324,9 @@ questions:
     prompt: Welche These vertritt der Text über Satire?
     answer: Duldung nimmt ihr mehr Kraft als Verbote.
     distractors:
-      - Zensur hat sie stets zum Verstummen gebracht.
-      - Sie sollte auf Wortspiele verzichten.
-      - Sie wirkt am stärksten, wenn Mächtige mitlachen.
+      - Selbstzensur nimmt ihr mehr Kraft als Verbote.
+      - Sie erreicht nur die ohnehin Überzeugten.
+      - Die Wirklichkeit hat sie längst überholt.
     tr: Sansür hicvi keskinleştirmişti; iktidarın alkışı ise onu etkisiz kılıyor.
     en: Censorship sharpened satire, while applause from the powerful disarms it.
   - id: q31
@@ -335,64 +335,64 @@ questions:
     prompt: Was geht in der Figur vor?
     answer: Sie redet sich ein, nicht gekränkt zu sein.
     distractors:
-      - Sie freut sich aufrichtig über den freien Abend.
-      - Sie bereut, die Einladung abgelehnt zu haben.
-      - Sie plant, sich bei den Gastgebern zu beschweren.
+      - Sie redet sich ein, selbst schuld zu sein.
+      - Sie sucht einen Vorwand, um absagen zu können.
+      - Sie schämt sich insgeheim ihrer Erleichterung.
     tr: Serbest dolaylı anlatım, kadının kendini nasıl avuttuğunu gösterir; dördüncü kez posta kutusuna bakması ise onu ele verir.
     en: Free indirect speech gives her self-deception. Checking the mailbox again betrays her.
   - id: q32
     skill: reading
     passage: Gegen den Verfall des Deutschen wird gewettert, seit es geschrieben wird; träfe auch nur die Hälfte zu, wir verständigten uns längst durch Grunzen. Was der Beckmesser von heute als ehernes Gesetz verficht, ist zumeist die Marotte von vorgestern, die sich, dem Zetern seiner Vorgänger zum Trotz, eingebürgert hat.
-    prompt: Wie steht der Verfasser zu den Klagen über den Sprachverfall?
-    answer: Er hält sie für ebenso alt wie unbegründet.
+    prompt: Was hält der Verfasser den Klagen über den Sprachverfall entgegen?
+    answer: Heutige Regeln galten einst als Unarten.
     distractors:
-      - Er hält sie für ebenso alt wie berechtigt.
-      - Er hält sie erst neuerdings für berechtigt.
-      - Er hält sie für übertrieben, aber nützlich.
+      - Sprachmoden verschwinden meist von selbst.
+      - Neue Formen gleichen jeden Verlust aus.
+      - Schrift und Rede folgen eigenen Gesetzen.
     tr: Her kuşağın savunduğu biçimler, bir önceki kuşağın yanlış saydıklarıdır.
     en: What each generation defends is what the previous one condemned.
   - id: q33
     skill: reading
     passage: Einbüßen wird das Gedicht in jedem Falle etwas; zu wählen hat der Übersetzer nur, was. Wer der Nachtigall um der Treue willen ihren Namen lässt und das, was in ihr mitschwingt, in die Fußnote verbannt, liefert einen ausgestopften Vogel. Mir ist ein anderer lieber, sofern er nur singt, und zwar nicht schöner, sondern ebenso.
-    prompt: Welche Übersetzung zieht die Verfasserin vor?
-    answer: eine, die vom Wortlaut abweicht, um die Wirkung zu wahren
+    prompt: Welche Art der Übersetzung verwirft die Verfasserin als leblos?
+    answer: eine, die Nebentöne nur in Anmerkungen erklärt
     distractors:
-      - eine, die vom Wortlaut abweicht, um die Wirkung zu steigern
-      - eine, die am Wortlaut festhält und die Wirkung erläutert
-      - eine, die am Wortlaut festhält, um das Fremde zu wahren
-    tr: Başka bir kuşu, yani başka bir imgeyi yeğliyor; yeter ki "daha güzel" değil, "aynı biçimde" ötsün.
-    en: 'She prefers a different bird, that is, a different image, provided that it sings "nicht schöner, sondern ebenso": the same, not better.'
+      - eine, die fremde Bilder durch heimische ersetzt
+      - eine, die Verse in nüchterner Prosa wiedergibt
+      - eine, die dem Reim zuliebe den Sinn opfert
+    tr: Sözcüğü aynen bırakıp çağrışımlarını (was mitschwingt) dipnota süren çeviriyi "doldurulmuş kuş"a benzetiyor.
+    en: A version that keeps the word and banishes its overtones (was mitschwingt) to a footnote is what she calls a stuffed bird.
   - id: q34
     skill: reading
     passage: Um ihretwillen, damit ihr nichts aufgebürdet werde, hatte der Vater einst verfügt, man möge ihn nicht behandeln, wenn er die Seinen nicht mehr erkenne. Nun erkennt er niemanden, sitzt aber summend in der Sonne und verlangt nach Kuchen. Seither hadert sie mit dem Papier, das ihr die Entscheidung hatte abnehmen sollen.
-    prompt: Warum hadert die Tochter mit der Verfügung ihres Vaters?
-    answer: Sein damaliger Wille passt nicht zu seinem jetzigen Befinden.
+    prompt: Was bezweckte der Vater einst mit seiner Verfügung?
+    answer: Er wollte die Tochter entlasten.
     distractors:
-      - Sein damaliger Wille ist für diesen Fall zu unklar formuliert.
-      - Sein damaliger Wille widerspricht dem Rat der Ärzte.
-      - Sein damaliger Wille bürdet ihr die gesamte Pflege auf.
-    tr: Baba vaktiyle böyle bir hayatı reddetmiş; şimdi ise hâlinden memnun görünüyor.
-    en: He once rejected such a life in writing, yet now he seems content.
+      - Er wollte sich Schmerzen ersparen.
+      - Er wollte seine Würde wahren.
+      - Er wollte der Tochter die Wahl lassen.
+    tr: '"Um ihretwillen" onun hatırı için demektir: baba, kızına hiçbir yük binmesin (aufbürden) istemiş.'
+    en: '"Um ihretwillen" means for her sake: he wanted no burden to be placed on her (aufbürden).'
   - id: q35
     skill: reading
     passage: Frisch gewagt ist halb gewonnen, gewiss; doch erst wägen, dann wagen. Dass sich der Volksmund so zuverlässig bewahrheitet, verdankt er dem Umstand, dass er für jeden Ausgang vorgesorgt hat. Welche Binsenweisheit man hätte beherzigen sollen, erfährt man denn auch stets erst, wenn es zu spät ist.
     prompt: Was besagt der Text über Sprichwörter?
     answer: Sie rechtfertigen eher im Nachhinein, als dass sie anleiten.
     distractors:
-      - Sie bewahrheiten sich, sofern man sie rechtzeitig und genau beherzigt.
-      - Sie verlieren durch Abwandlung ihren Sinn.
-      - Sie widersprechen einander nur selten.
+      - Sie bewahrheiten sich, weil man sein Handeln nach ihnen richtet.
+      - Sie verraten mehr über den Sprecher als über die Sache.
+      - Sie mahnen eher zur Vorsicht, als dass sie ermutigen.
     tr: Her sonuca uyan bir atasözü bulunduğundan önceden yol göstermezler.
     en: There is a proverb for every outcome, so they offer no guidance in advance.
   - id: q36
     skill: reading
     passage: "Wenn ich, die ich aus freien Stücken gehe und der man heute mehr Tribut gezollt hat, als ihr gebührt, vierzig Jahre Revue passieren lasse, Jahre, deren Unwägbarkeiten die Meinen klaglos und, wie sie versichern, gern mitgetragen haben, so bleibt ein einziger Wermutstropfen: dass den Neubau, um den ich so lange gerungen habe, ein anderer auf Jungfernfahrt führen wird."
     prompt: Was trübt den Abschied der Kapitänin?
-    answer: dass sie ein Vorhaben nicht mehr selbst vollenden kann
+    answer: dass sie das neue Schiff nicht selbst führen wird
     distractors:
-      - dass man ihr die Anerkennung versagt hat
-      - dass sie ihre Familie vernachlässigt hat
-      - dass sie gegen ihren Willen gehen muss
+      - dass das neue Schiff nun doch nicht gebaut wird
+      - dass ihre Familie ihr die Jahre auf See nachträgt
+      - dass sie ihren Nachfolger nicht selbst wählen durfte
     tr: Tek burukluk (Wermutstropfen), uğruna yıllarca mücadele ettiği yeni gemiyi ilk seferine başkasının çıkaracak olması.
     en: Her one regret is that someone else will take the new ship she fought for on its maiden voyage.
   - id: q37
