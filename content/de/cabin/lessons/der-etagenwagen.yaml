@@ -70,6 +70,7 @@ words:
     note:
       tr: Gemilerde çoğunlukla İngilizce "Housekeeper" unvanı kullanılır.
       en: Ships mostly use the English title "Housekeeper".
+    image: illustrations:head-housekeeper
   - id: w8
     text: brauchen
     tr: ihtiyacı olmak

@@ -66,6 +66,7 @@ words:
     note:
       tr: '"Staub wischen" toz almak, "saugen" elektrikli süpürgeyle süpürmek demektir.'
       en: '"Staub wischen" is to dust, and saugen is to vacuum.'
+    image: illustrations:dust
   - id: w8
     text: kontrollieren
     tr: kontrol etmek

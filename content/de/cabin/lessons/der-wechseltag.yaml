@@ -125,7 +125,7 @@ grammar:
   en: A list of jobs often leaves out who will do them. Use muss + participle + werden. With a plural subject, say müssen; the last two words never change. If your supervisor says such a sentence to you, the job is probably yours.
   examples:
     - text: Der Balkon muss noch geputzt werden.
-      tr: Balkonun hâlâ temizlenmesi gerekiyor.
+      tr: Daha balkonun temizlenmesi gerekiyor.
       en: The balcony still has to be cleaned.
     - text: Die Koffer müssen verteilt werden.
       tr: Bavulların dağıtılması gerekiyor.

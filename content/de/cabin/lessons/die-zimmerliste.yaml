@@ -22,7 +22,7 @@ words:
     plural: die Zimmerlisten
     tr: oda listesi
     en: room list
-    image: fluent-emoji-flat:clipboard
+    image: illustrations:checklist
     note:
       tr: Üzerinde misafir adları olabilir; arabada açıkta bırakmayın.
       en: It may show guest names, so do not leave it lying on your cart.
@@ -170,6 +170,8 @@ exercises:
     acceptedAnswers:
       - besetzt
       - bewohnt
+      - blockiert
+      - bezogen
     tr: Misafiri olan oda belegt, boş oda frei'dır.
     en: A room with a guest is belegt. An empty one is frei.
   - id: "e4"

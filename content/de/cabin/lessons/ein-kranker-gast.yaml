@@ -192,8 +192,8 @@ exercises:
     answer: 5 Minuten warten
     distractors:
       - 15 Minuten warten
-      - sofort trocken wischen
-      - sofort mit Wasser spülen
+      - 10 Minuten warten
+      - 2 Minuten warten
     tr: Wirken "etki etmek" demektir; fünf 5, fünfzehn 15'tir.
     en: Wirken is to take effect. Fünf is 5, and fünfzehn is 15.
   - id: "e7"

@@ -60,6 +60,7 @@ words:
     note:
       tr: Oda, yer, tarih, saat ve bulanın adıyla kaydedilir.
       en: It is logged with room, place, date, time and the finder's name.
+    image: illustrations:lost-and-found-box
   - id: w7
     text: finden
     forms: findet, fand, hat gefunden

@@ -37,7 +37,7 @@ words:
     plural: die Etiketten
     tr: etiket
     en: label
-    image: illustrations:bottle-label
+    image: illustrations:chemical-label
     note:
       tr: Etiketsiz şişeyi kullanmayın; kimyasalı asla içecek şişesine koymayın.
       en: Never use an unlabeled bottle, or put a chemical in a drink bottle.
@@ -62,6 +62,7 @@ words:
     note:
       tr: Kireç çözücüye Kalklöser ya da Entkalker denir.
       en: A descaler is a Kalklöser or Entkalker.
+    image: illustrations:limescale
   - id: w7
     text: mischen
     tr: birbirine karıştırmak
@@ -194,8 +195,8 @@ exercises:
     answer: für die Toilette
     distractors:
       - für den Spiegel
-      - für die Gläser
-      - für die Möbel
+      - für die Dusche
+      - für das Waschbecken
     tr: '"Nur für" izin verilen tek yeri, "darfst nicht" yasak olanları gösterir.'
     en: '"Nur für" gives the one permitted use, and "darfst nicht" the forbidden ones.'
   - id: "e7"
