@@ -217,5 +217,6 @@ exercises:
     answer: das Pils hat zu viel Schaum
     acceptedAnswers:
       - zu viel Schaum hat das Pils
+      - Schaum hat das Pils zu viel
     tr: Pilsenin köpüğü çok fazla.
     en: The pilsner has too much foam.

@@ -54,7 +54,7 @@ words:
     note:
       tr: Schütteln (çalkalamak) ile karıştırmayın.
       en: Do not confuse it with schütteln (to shake).
-    image: fluent-emoji-flat:pouring-liquid
+    image: illustrations:spilled-drink
   - id: w6
     text: verwechseln
     tr: birbiriyle karıştırmak, şaşırmak
@@ -194,8 +194,8 @@ exercises:
     answer: einen Mojito
     distractors:
       - zwei Mojitos
-      - drei Mojitos
-      - gar nichts mehr
+      - einen Negroni
+      - zwei Negronis
     tr: Bestellt sipariş edileni (iki), gebracht getirileni (bir) söyler; biri eksik.
     en: Bestellt is what they ordered (two), and gebracht is what came (one).
   - id: "e7"

@@ -31,7 +31,7 @@ words:
     plural: die Lager
     tr: depo
     en: storeroom
-    image: illustrations:warehouse
+    image: illustrations:storeroom
   - id: w3
     text: das Leergut
     tr: boş (depozitolu) şişeler
@@ -45,7 +45,7 @@ words:
     plural: die Lieferscheine
     tr: irsaliye
     en: delivery note
-    image: fluent-emoji-flat:clipboard
+    image: illustrations:delivery-note
   - id: w5
     text: der Bestand
     plural: die Bestände

@@ -34,7 +34,7 @@ words:
     plural: die Bordkarten
     tr: gemi kartı
     en: cruise card
-    image: illustrations:key-card
+    image: illustrations:cruise-card
     note:
       tr: 'Otelde hesap odaya yazılır: "aufs Zimmer schreiben".'
       en: 'In a hotel, guests charge drinks to the room: "aufs Zimmer schreiben".'
@@ -60,6 +60,7 @@ words:
     note:
       tr: Misafir "Stimmt so" derse üstü kalsın demektir.
       en: If a guest says "Stimmt so", you may keep the change.
+    image: illustrations:cash-tip
   - id: w7
     text: getrennt
     tr: ayrı ayrı
