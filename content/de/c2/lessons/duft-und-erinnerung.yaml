@@ -160,9 +160,9 @@ exercises:
     prompt: Wie nimmt der Parfümeur das Lob auf?
     answer: mit verhohlener Enttäuschung
     distractors:
-      - mit aufrichtiger Erleichterung
-      - mit offener Empörung
-      - mit verlegenem Stolz
+      - mit verhohlener Genugtuung
+      - mit gespielter Bescheidenheit
+      - mit gespielter Entrüstung
     tr: Ekşi gülümsemesi ve hafif öksürüğü gizlenen bir hayal kırıklığını ele verir.
     en: His sour smile and little cough betray concealed disappointment.
   - id: "e8"

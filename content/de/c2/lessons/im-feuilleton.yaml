@@ -174,3 +174,4 @@ exercises:
       - als strenger Kritikerin missfiel ihr der sperrige Duktus
       - ihr missfiel als strenger Kritikerin der sperrige Duktus
       - ihr missfiel der sperrige Duktus als strenger Kritikerin
+      - als strenger Kritikerin missfiel der sperrige Duktus ihr

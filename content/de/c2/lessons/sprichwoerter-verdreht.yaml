@@ -129,9 +129,9 @@ exercises:
     prompt: Was deutet die Sprecherin über das Menü an?
     answer: Es ist missraten.
     distractors:
-      - Es ist vielfältig.
-      - Es war rasch fertig.
-      - Es braucht mehr Personal.
+      - Es ist überteuert.
+      - Es ist abgekupfert.
+      - Es ist zu karg.
     tr: "Yarım bırakılan atasözü: Viele Köche verderben den Brei."
     en: 'The unfinished proverb is "Viele Köche verderben den Brei": too many cooks spoil the broth.'
   - id: "e3"
