@@ -52,6 +52,7 @@ words:
     note:
       tr: Kadın misafir için de kullanılır. Otelde "Kunde" (müşteri) denmez.
       en: It is used for women too. Hotels do not say "Kunde" (customer).
+    image: illustrations:hotel-guest
   - id: w6
     text: Guten Tag!
     tr: İyi günler!

@@ -171,6 +171,7 @@ exercises:
     answer: ich verbinde Sie mit Frau Albers
     acceptedAnswers:
       - mit Frau Albers verbinde ich Sie
+      - Sie verbinde ich mit Frau Albers
     tr: Sizi Bayan Albers'e bağlıyorum.
     en: I am putting you through to Ms. Albers.
   - id: "e5"
@@ -206,6 +207,7 @@ exercises:
     answer: besetzt
     acceptedAnswers:
       - belegt
+      - blockiert
     tr: Meşgul hat besetzt'tir; beschäftigt yalnızca kişiler için kullanılır.
     en: A busy line is besetzt. Beschäftigt is only for people.
   - id: "e8"

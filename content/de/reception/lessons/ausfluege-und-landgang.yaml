@@ -58,6 +58,7 @@ words:
     note:
       tr: Karaya çıkmanın genel adı "der Landgang"dır.
       en: Any time spent ashore is "der Landgang".
+    image: illustrations:tour-group
   - id: w7
     text: ablegen
     forms: legt ab, legte ab, hat abgelegt

@@ -58,6 +58,7 @@ words:
     note:
       tr: Tarihini, yerini ve kimin bulduğunu kaydedin.
       en: Record the date, the place and who found it.
+    image: illustrations:lost-and-found-box
   - id: w7
     text: beschreiben
     forms: beschreibt, beschrieb, hat beschrieben

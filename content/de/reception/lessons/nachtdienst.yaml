@@ -49,6 +49,7 @@ words:
     note:
       tr: Sabah vardiyası "Frühdienst", akşam vardiyası "Spätdienst"tir.
       en: The early shift is "Frühdienst", and the late shift is "Spätdienst".
+    image: illustrations:night-shift
   - id: w6
     text: der Rundgang
     plural: die Rundgänge

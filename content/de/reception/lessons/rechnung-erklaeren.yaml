@@ -162,6 +162,7 @@ exercises:
     answer: wir berechnen das Frühstück nicht
     acceptedAnswers:
       - das Frühstück berechnen wir nicht
+      - wir berechnen nicht das Frühstück
     tr: Kahvaltıyı faturaya yansıtmıyoruz.
     en: We are not charging for breakfast.
   - id: "e5"
@@ -203,5 +204,6 @@ exercises:
     acceptedAnswers:
       - weil Sie Stammgast sind ist die Massage kostenlos
       - kostenlos ist die Massage weil Sie Stammgast sind
+      - die Massage ist weil Sie Stammgast sind kostenlos
     tr: Sürekli misafirimiz olduğunuz için masaj ücretsiz.
     en: The massage is free because you are a regular guest.
