@@ -27,6 +27,7 @@ words:
     plural: die Beilagen
     tr: garnitür
     en: side dish
+    image: illustrations:side-dish
   - id: w3
     text: das Hähnchen
     plural: die Hähnchen

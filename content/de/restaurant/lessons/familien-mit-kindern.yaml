@@ -142,9 +142,9 @@ exercises:
       en: What do you note for this family?
     answer: 5 Personen, 1 Hochstuhl
     distractors:
-      - 5 Personen, 3 Hochstühle
-      - 3 Personen, 1 Hochstuhl
-      - 3 Personen, 3 Hochstühle
+      - 5 Personen, 2 Hochstühle
+      - 4 Personen, 1 Hochstuhl
+      - 4 Personen, 2 Hochstühle
     tr: İki yetişkin ve üç çocuk beş kişi eder; tek bir mama sandalyesi istiyorlar.
     en: Two adults and three children make five. They need only one high chair.
   - id: "e3"

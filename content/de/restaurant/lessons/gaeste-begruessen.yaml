@@ -33,6 +33,7 @@ words:
     plural: die Gäste
     tr: misafir
     en: guest
+    image: illustrations:hotel-guest
   - id: w4
     text: die Reservierung
     plural: die Reservierungen
@@ -177,7 +178,7 @@ exercises:
     answer: den Mantel
     distractors:
       - den Stuhl
-      - das Fenster
+      - den Tisch
       - die Serviette
     tr: '"Mein Mantel" diyor; paltosunu arıyor.'
     en: The guest says "mein Mantel", my coat.

@@ -29,10 +29,12 @@ words:
     note:
       tr: Almanya'da "Wasser" isteyen birçok misafir gazlı su bekler. Her zaman sorun.
       en: Many German guests who order "Wasser" expect sparkling water. Always ask.
+    image: illustrations:sparkling-water
   - id: w3
     text: still
     tr: gazsız (su)
     en: still (water)
+    image: illustrations:still-water
   - id: w4
     text: die Apfelschorle
     plural: die Apfelschorlen

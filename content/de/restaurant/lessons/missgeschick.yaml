@@ -21,6 +21,7 @@ words:
     text: verschütten
     tr: (yanlışlıkla) dökmek
     en: to spill
+    image: illustrations:spilled-drink
   - id: w2
     text: umkippen
     forms: kippt um, kippte um, ist umgekippt

@@ -22,7 +22,7 @@ words:
     plural: die Rechnungen
     tr: hesap
     en: bill, check
-    image: fluent-emoji-flat:receipt
+    image: illustrations:restaurant-bill
   - id: w2
     text: getrennt zahlen
     tr: ayrı ayrı ödemek
@@ -55,6 +55,7 @@ words:
     plural: die Trinkgelder
     tr: bahşiş
     en: tip
+    image: illustrations:cash-tip
   - id: w7
     text: Stimmt so!
     tr: Üstü kalsın!
@@ -133,8 +134,8 @@ exercises:
     answer: 4 €
     distractors:
       - 6 €
-      - 14 €
-      - 0 €
+      - 5 €
+      - 3 €
     tr: Hesap 46 avro; misafir 50 verip "üstü kalsın" diyor.
     en: The bill is 46 euros. The guest gives 50 and says to keep the change.
   - id: "e2"
@@ -197,6 +198,10 @@ exercises:
       - Ist gut
       - Das stimmt
       - Das passt
+      - Stimmt schon
+      - Passt schon
+      - Es stimmt
+      - Gut
     tr: '"Stimmt so" üstü kalsın demektir. Güneyde "Passt so" da denir.'
     en: '"Stimmt so" means keep the change. In the south, people also say "Passt so".'
     instruction:

@@ -36,11 +36,13 @@ words:
     plural: die Vorspeisen
     tr: başlangıç yemeği
     en: starter, appetizer
+    image: illustrations:appetizer
   - id: w4
     text: das Hauptgericht
     plural: die Hauptgerichte
     tr: ana yemek
     en: main dish
+    image: illustrations:main-course
   - id: w5
     text: die Nachspeise
     plural: die Nachspeisen

@@ -154,9 +154,9 @@ exercises:
       en: What do you not offer this guest?
     answer: Rührei mit Speck
     distractors:
-      - Hähnchen mit Pommes
-      - Fisch mit Reis
-      - Nudeln mit Gemüse
+      - Hähnchen mit Nudeln
+      - Fisch mit Sahne
+      - Brötchen mit Käse
     tr: Misafir domuz eti yemiyor; Speck domuzdan yapılır.
     en: The guest does not eat pork, and Speck is made from pork.
   - id: "e4"

@@ -154,6 +154,7 @@ exercises:
     acceptedAnswers:
       - vierzig Servietten müssen wir falten
       - vierzig Servietten falten müssen wir
+      - Servietten müssen wir vierzig falten
     tr: Kırk peçete katlamamız gerekiyor.
     en: We have to fold forty napkins.
   - id: "e5"
