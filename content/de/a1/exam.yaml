@@ -71,9 +71,9 @@ questions:
     prompt: Was möchte die Tochter im Café?
     answer: einen Saft und ein Eis
     distractors:
-      - einen Tee und einen Kuchen
       - einen Saft und einen Kuchen
-      - einen Tee und ein Eis
+      - eine Milch und ein Eis
+      - eine Milch und einen Kuchen
     tr: Kızı meyve suyu ve dondurma istiyor; konuşan kişi ise çay ve kek alıyor.
     en: The daughter wants juice and ice cream. The tea and cake are for the speaker.
   - id: q8
@@ -167,14 +167,14 @@ questions:
   - id: q16
     skill: listening
     audioText: Hier darf man nicht parken und nicht rauchen. Fotografieren dürfen Sie gern, aber Fußball spielen dürfen Sie nicht.
-    prompt: Was ist hier nicht verboten?
-    answer: fotografieren
+    prompt: Was darf man hier nicht?
+    answer: parken und Fußball spielen
     distractors:
-      - Fußball spielen
-      - rauchen
-      - parken
-    tr: Yalnızca fotoğraf çekmeye izin var.
-    en: Only taking photos is allowed.
+      - rauchen und fotografieren
+      - parken und fotografieren
+      - Musik hören und Fußball spielen
+    tr: Park etmek, sigara içmek ve futbol oynamak yasak. Fotoğraf çekmek serbest; müzikten söz edilmiyor.
+    en: Parking, smoking and soccer are forbidden. Photos are allowed, and music is not mentioned.
   - id: q17
     skill: listening
     audioText: Der Zug nach Köln fährt um Viertel vor zehn ab, der Bus um Viertel nach zehn.
@@ -331,15 +331,15 @@ questions:
     en: The soup is €4 and the fish without salad is €12, so he pays €16.
   - id: q31
     skill: reading
-    passage: "Auf dem Schild im Park steht: Hunde sind verboten. Man darf hier nicht Fahrrad fahren. Musik darf man nur von 10 bis 20 Uhr hören."
+    passage: "Auf dem Schild im Park steht: Musik ist verboten. Man darf hier nur von 6 bis 11 Uhr Fahrrad fahren. Fußball spielen darf man nur von 14 bis 18 Uhr."
     prompt: Was darf man im Park machen?
-    answer: um 15 Uhr Musik hören
+    answer: um 10 Uhr Fahrrad fahren
     distractors:
-      - um 23 Uhr Musik hören
       - um 15 Uhr Fahrrad fahren
-      - um 23 Uhr Fahrrad fahren
-    tr: 10.00–20.00 arasında müzik dinlemek serbest; bisiklete binmek ise her saatte yasak.
-    en: Music is allowed from 10 a.m. to 8 p.m. Riding a bike is never allowed.
+      - um 10 Uhr Fußball spielen
+      - um 15 Uhr Musik hören
+    tr: Bisiklete 06.00–11.00 arasında binilebilir. Futbol yalnızca 14.00–18.00 arasında serbest; müzik ise yasak.
+    en: Bikes are allowed from 6 to 11 a.m. Soccer is allowed only from 2 to 6 p.m., and music is forbidden.
   - id: q32
     skill: reading
     passage: Nina hat heute frei. Um zehn Uhr geht sie zur Bank und eine Stunde später zur Post. Um zwölf Uhr geht sie zur Apotheke und dann nach Hause.
@@ -355,11 +355,11 @@ questions:
     skill: reading
     passage: Guten Morgen, Frau Kurz, ich bin krank und kann nicht arbeiten. Ich war schon beim Arzt. Tabletten brauche ich nicht, aber ich soll drei Tage im Bett bleiben und viel Tee trinken. Deniz
     prompt: Was soll Deniz machen?
-    answer: zu Hause bleiben und Tee trinken
+    answer: drei Tage zu Hause bleiben und Tee trinken
     distractors:
-      - zu Hause bleiben und Tabletten nehmen
-      - zum Arzt gehen und Tee trinken
-      - zum Arzt gehen und Tabletten nehmen
+      - drei Tage zu Hause bleiben und Tabletten nehmen
+      - zwei Tage zu Hause bleiben und Tee trinken
+      - zwei Tage zu Hause bleiben und Tabletten nehmen
     tr: Doktor üç gün yatmasını ve çay içmesini söylemiş; hap gerekmiyor.
     en: The doctor told Deniz to stay in bed and drink tea. No pills are needed.
   - id: q34
