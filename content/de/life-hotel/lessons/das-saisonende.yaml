@@ -22,7 +22,7 @@ words:
     plural: die Arbeitszeugnisse
     tr: çalışma belgesi, bonservis
     en: job reference
-    image: illustrations:certificate
+    image: illustrations:reference-letter
     note:
       tr: Almanya'da hakkınızdır. Performansınızın da yazılması için "qualifiziertes Zeugnis" isteyin.
       en: In Germany you have a right to one. Ask for a "qualifiziertes Zeugnis", which also rates your work.

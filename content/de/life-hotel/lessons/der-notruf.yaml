@@ -70,6 +70,7 @@ words:
     note:
       tr: Geçmiş zamanı sein ile kurulur.
       en: Its perfect tense uses sein.
+    image: illustrations:slipping-person
   - id: w8
     text: ansprechbar
     tr: bilinci açık

@@ -60,7 +60,7 @@ words:
     plural: die Lieferscheine
     tr: irsaliye
     en: delivery note
-    image: illustrations:checklist
+    image: illustrations:delivery-note
     note:
       tr: İmzanız malı eksiksiz aldığınızı gösterir. Önce sayın, eksikleri üzerine yazın.
       en: Your signature says that everything arrived. Count first, and write any shortage on it.
@@ -192,8 +192,8 @@ exercises:
     answer: Ein Karton Gläser ist beschädigt.
     distractors:
       - Ein Karton Gläser fehlt.
-      - Ein Karton Handtücher ist beschädigt.
-      - Ein Karton Handtücher fehlt.
+      - Ein Karton Teller ist beschädigt.
+      - Ein Karton Teller fehlt.
     tr: "\"In Ordnung\" sorun yok demektir; sorun aber'den sonra söylenir."
     en: '"In Ordnung" means fine. The problem comes after aber.'
   - id: "e8"

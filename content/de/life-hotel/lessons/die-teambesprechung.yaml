@@ -208,3 +208,5 @@ exercises:
     answer: sind wir am Wochenende ausgebucht
     tr: Hafta sonu tamamen dolu muyuz?
     en: Are we fully booked on the weekend?
+    acceptedAnswers:
+      - sind wir ausgebucht am Wochenende

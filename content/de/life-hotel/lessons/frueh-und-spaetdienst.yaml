@@ -31,7 +31,7 @@ words:
     plural: die Dienstpläne
     tr: vardiya çizelgesi
     en: work schedule
-    image: illustrations:spreadsheet
+    image: illustrations:work-schedule
   - id: w3
     text: der Wecker
     plural: die Wecker
@@ -46,6 +46,7 @@ words:
     note:
       tr: Früh erken demektir. "Die Frühschicht" de denir.
       en: Früh means early. You also hear "die Frühschicht".
+    image: illustrations:morning-shift
   - id: w5
     text: der Spätdienst
     plural: die Spätdienste

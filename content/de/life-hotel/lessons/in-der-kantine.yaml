@@ -57,6 +57,7 @@ words:
     note:
       tr: Türkçedeki kantin gibi bir büfe değil, sıcak yemek çıkan yerdir.
       en: The meal that staff get there is "das Personalessen".
+    image: illustrations:cafeteria
   - id: w7
     text: Mahlzeit
     tr: afiyet olsun (öğle selamı)
