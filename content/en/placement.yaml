@@ -390,26 +390,26 @@ questions:
     level: B1
     skill: reading
     passage: When Pedro's company closed its office, he expected to hate working from home. In fact, he gets more done than he used to. He does miss chatting with his coworkers over lunch, but he wouldn't go back to spending two hours a day in traffic, even for a higher salary.
-    prompt: How does Pedro feel about working from home now?
-    answer: He prefers it, although it can be lonely.
+    prompt: What has changed for Pedro since his office closed?
+    answer: He finishes more work.
     distractors:
-      - He likes it, although he gets less done.
-      - He accepts it, but only for the higher pay.
-      - He dislikes it, just as he expected to.
-    tr: İş arkadaşlarını özlüyor ama eski düzene dönmek istemiyor.
-    en: He misses his coworkers but would not go back.
+      - He works longer hours.
+      - He has more money.
+      - He takes longer lunch breaks.
+    tr: '"He gets more done than he used to", eskisinden daha çok iş bitirdiğini söyler.'
+    en: '"He gets more done than he used to" means that he finishes more work, not that he works longer.'
   - id: q36
     level: B1
     skill: reading
-    passage: Fees for cooking classes are not refunded unless you cancel at least 48 hours in advance. Students who miss a class because of illness will be offered another date instead, as long as they provide a doctor's note.
+    passage: Even if you cancel early, fees for cooking classes are not refunded unless we find someone to take your place. Students who miss a class because of illness will be offered another date instead, as long as they provide a doctor's note.
     prompt: Who can get money back, according to the notice?
-    answer: someone who cancels three days before the class
+    answer: anyone who is replaced by another student
     distractors:
-      - someone who cancels the day before the class
-      - someone who brings a doctor's note afterward
-      - someone who gets sick on the day of the class
-    tr: Ücret yalnızca en az 48 saat önce iptal edenlere iade edilir; hastalananlara başka bir tarih verilir.
-    en: Only people who cancel at least 48 hours ahead get a refund. People who are sick get another date.
+      - anyone who cancels well before the class
+      - anyone who brings a note from a doctor
+      - anyone whose class is moved to another date
+    tr: '"Unless" tek istisnayı verir: ücret yalnızca yerinize biri bulunursa iade edilir. Hastalananlara başka bir tarih verilir.'
+    en: '"Unless" gives the only exception: someone takes your place. People who are sick get another date.'
   - id: q37
     level: B2
     skill: grammar
@@ -492,11 +492,11 @@ questions:
     skill: reading
     passage: Tourist taxes are often presented as a cure for overcrowding, yet there is little evidence that a few extra euros put anyone off. That is not to say that they are pointless. Provided the revenue goes toward housing and transportation rather than further advertising, residents may at least gain something from the crowds they have to put up with.
     prompt: What is the writer's main point about tourist taxes?
-    answer: Their value lies in how the income is used.
+    answer: They can help if they pay for local services.
     distractors:
-      - They reduce crowds, but at a cost to residents.
-      - They are pointless because they deter no one.
-      - Their income is best spent on promoting the city.
+      - They can help if they apply only in peak season.
+      - They can help if they put off day visitors.
+      - They can help if they pay to advertise quieter areas.
     tr: Yazara göre verginin kalabalığı azalttığına dair pek kanıt yok; asıl önemli olan, gelirin nereye harcandığı.
     en: The writer doubts that the taxes cut numbers but says that they can be worthwhile if the revenue is spent well.
   - id: q45
@@ -504,11 +504,11 @@ questions:
     skill: reading
     passage: Given the praise heaped on this novel, I had high hopes, and for two hundred gripping pages they were more than met. It is all the more frustrating, then, that the author seems to lose interest in her carefully drawn characters, tying up the plot with a string of coincidences as though she had a train to catch.
     prompt: What does the reviewer suggest about the novel?
-    answer: Its ending fails to match its strong start.
+    answer: Its ending feels rushed.
     distractors:
-      - Its characters are thin from the start.
-      - It never comes close to earning its praise.
-      - Its clever ending makes up for a slow start.
+      - Its ending goes on too long.
+      - Its opening is too slow.
+      - Its opening is confusing.
     tr: İlk bölümler sürükleyici bulunuyor, ama son kısmın aceleye geldiği söyleniyor.
     en: The opening is gripping, but the final part is described as rushed.
   - id: q46
@@ -592,26 +592,26 @@ questions:
     level: C1
     skill: reading
     passage: The board was at pains to stress that no option had been ruled out, and employees duly submitted their views on the relocation by the hundred. That the lease on the new premises had been signed a month before the consultation opened was, we are asked to believe, a mere administrative precaution.
-    prompt: What does the writer imply about the consultation?
-    answer: It was staged to legitimize a prior decision.
+    prompt: Which claim does the writer treat with skepticism?
+    answer: The lease was signed only as a safeguard.
     distractors:
-      - It was cut short once staff proved hostile.
-      - It pushed the board into signing the lease.
-      - It drew too few replies to carry any weight.
-    tr: Kira sözleşmesi önceden imzalanmıştı; görüş alma süreci göstermelikti.
-    en: The lease had already been signed, so the consultation was only for show.
+      - The board found its decision painful.
+      - Most employees were in favor of the move.
+      - A month was long enough to consult the staff.
+    tr: '"We are asked to believe", yazarın kira sözleşmesinin yalnızca tedbir olarak imzalandığına inanmadığını gösterir.'
+    en: '"We are asked to believe" signals doubt that the lease was a mere precaution. "At pains" means making an effort.'
   - id: q54
     level: C1
     skill: reading
     passage: One need not assume bad faith to see why targets so often backfire. Once rewards hinge on an indicator, even conscientious employees gravitate toward whatever moves it, at the expense of the less tangible work for which it was only ever a proxy. The figures duly improve; whether anything else does is another matter.
-    prompt: Which view of performance targets does the writer hold?
-    answer: They tend to distort what they are meant to track.
+    prompt: What does the writer say that targets do to conscientious employees?
+    answer: They lead them to neglect part of their work.
     distractors:
-      - They fail chiefly because staff set out to cheat.
-      - They work only when tied closely to rewards.
-      - They draw effort toward less tangible work.
-    tr: Yazara göre ödüle bağlanan ölçüt, ölçmesi gereken şeyi yansıtmaz olur; bunun için kötü niyet gerekmez.
-    en: Once rewards depend on a measure, it stops reflecting the real goal, even without bad faith.
+      - They leave them with the work that others avoid.
+      - They make them lose faith in their managers.
+      - They cost them the rewards that they deserve.
+    tr: Özenli çalışanlar bile göstergeyi yükselten işlere yönelir; "at the expense of", daha az somut işlerin ihmal edildiğini anlatır.
+    en: Even they "gravitate toward" whatever is measured, "at the expense of" less tangible work.
   - id: q55
     level: C2
     skill: vocabulary
@@ -674,8 +674,8 @@ questions:
     prompt: What is the critic's verdict on the biography?
     answer: It is diligent but lacks discernment.
     distractors:
-      - It is elegant but careless with its sources.
-      - It is unduly hostile to its subject.
-      - It is selective but perceptive.
+      - It is thorough but too opinionated.
+      - It is perceptive but needlessly indiscreet.
+      - It is vivid but careless with its sources.
     tr: "Eleştirmen över gibi yaparak yeriyor: yazar her şeyi toplamış ama önemliyi önemsizden ayıramamış."
     en: "The praise is ironic: the author has gathered everything but cannot tell what matters."
