@@ -22,7 +22,7 @@ words:
     plural: die Hähnchen
     tr: tavuk, piliç
     en: chicken (as food)
-    image: fluent-emoji-flat:poultry-leg
+    image: illustrations:roast-chicken
   - id: w2
     text: die Nudel
     plural: die Nudeln

@@ -25,6 +25,7 @@ words:
     note:
       tr: Almanya'da bitpazarında pazarlık olağandır, ama mağazalarda pek yapılmaz.
       en: In Germany, bargaining is normal at flea markets but unusual in stores.
+    image: illustrations:flea-market
   - id: w2
     text: verkaufen
     tr: satmak

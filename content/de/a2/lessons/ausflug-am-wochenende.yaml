@@ -48,6 +48,7 @@ words:
     forms: wandert, wanderte, ist gewandert
     tr: doğa yürüyüşü yapmak
     en: to hike
+    image: illustrations:hiker
   - id: w6
     text: grillen
     tr: mangal yapmak

@@ -22,6 +22,7 @@ words:
     plural: die Rezepte
     tr: yemek tarifi; reçete
     en: recipe; prescription
+    image: illustrations:recipe-card
   - id: w2
     text: die Pfanne
     plural: die Pfannen

@@ -34,6 +34,7 @@ words:
     plural: die Hausaufgaben
     tr: ev ödevi
     en: homework
+    image: illustrations:homework
   - id: w5
     text: der Spielplatz
     plural: die Spielplätze

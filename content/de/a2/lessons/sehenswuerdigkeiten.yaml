@@ -39,7 +39,7 @@ words:
     plural: die Brücken
     tr: köprü
     en: bridge
-    image: fluent-emoji-flat:bridge-at-night
+    image: illustrations:stone-bridge
   - id: w5
     text: das Museum
     plural: die Museen

@@ -168,8 +168,8 @@ exercises:
     answer: 25 €
     distractors:
       - 52 €
+      - 35 €
       - 15 €
-      - 8 €
     tr: Aileler fünfundzwanzig, yani 25 avro ödüyor.
     en: Families pay twenty-five euros.
   - id: "e8"

@@ -45,6 +45,7 @@ words:
     text: der Verkehr
     tr: trafik
     en: traffic
+    image: illustrations:traffic
   - id: w6
     text: die Luft
     tr: hava (soluduğumuz)

@@ -43,6 +43,7 @@ words:
     plural: die Praxen
     tr: muayenehane
     en: doctor's office
+    image: illustrations:doctors-office
   - id: w6
     text: der Vormittag
     plural: die Vormittage
@@ -171,9 +172,9 @@ exercises:
     prompt: Wann ist die Praxis wieder geöffnet?
     answer: ab dem 18. August
     distractors:
-      - bis zum 18. August
       - ab dem 8. August
-      - bis zum 8. August
+      - ab dem 28. August
+      - ab dem 10. August
     tr: '"Ab dem achtzehnten" ayın on sekizinden itibaren demektir.'
     en: '"Ab dem achtzehnten" means from the eighteenth onward.'
   - id: "e8"

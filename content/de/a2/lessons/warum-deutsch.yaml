@@ -30,6 +30,7 @@ words:
     note:
       tr: '"Sınava girmek" eine Prüfung machen diye söylenir.'
       en: '"To take an exam" is eine Prüfung machen.'
+    image: illustrations:exam-paper
   - id: w3
     text: üben
     tr: alıştırma yapmak
