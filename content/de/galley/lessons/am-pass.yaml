@@ -60,6 +60,7 @@ words:
     note:
       tr: Ana yemeğin yanındaki patates, pilav ya da sebzedir.
       en: It is the potatoes, rice or vegetables served with a main course.
+    image: illustrations:side-dish
   - id: w7
     text: anrichten
     forms: richtet an, richtete an, hat angerichtet

@@ -52,6 +52,7 @@ words:
     note:
       tr: Soslar için hazırlanan yoğun suya "der Fond" denir.
       en: A concentrated stock for sauces is "der Fond".
+    image: illustrations:broth
   - id: w6
     text: rühren
     tr: karıştırmak

@@ -190,8 +190,8 @@ exercises:
     answer: 50 ml
     distractors:
       - 15 ml
-      - 5 ml
-      - 500 ml
+      - 25 ml
+      - 40 ml
     tr: Fünfzig 50, fünfzehn 15 demektir; beş litre olan sudur.
     en: Fünfzig is 50 and fünfzehn is 15. Five liters is the water.
   - id: "e7"
