@@ -46,14 +46,14 @@ questions:
   - id: q5
     skill: listening
     audioText: Das Zimmer zur Straße kostet neunzig Euro. Im Zimmer zum Garten hören Sie den Verkehr nicht, dafür zahlen Sie zwanzig Euro mehr.
-    prompt: Wie ist das Zimmer zum Garten im Vergleich?
-    answer: ruhiger und teurer
+    prompt: Was kostet das ruhigere Zimmer?
+    answer: 110 €
     distractors:
-      - ruhiger und günstiger
-      - lauter und teurer
-      - lauter und günstiger
-    tr: Bahçe tarafında trafik duyulmuyor, ama oda yirmi avro daha pahalı.
-    en: You cannot hear the traffic there, but it costs twenty euros more.
+      - 90 €
+      - 70 €
+      - 120 €
+    tr: "Trafiğin duyulmadığı bahçe tarafındaki oda yirmi avro daha pahalı: 90 + 20 = 110 avro."
+    en: "The garden room, where you cannot hear the traffic, costs twenty euros more: 90 + 20 = 110."
   - id: q6
     skill: listening
     audioText: Am berühmtesten ist die Burg, aber für zwei Stunden ist sie zu weit weg. Weil das Museum heute geschlossen ist, empfehle ich Ihnen den Turm hinter der Brücke.
@@ -72,21 +72,21 @@ questions:
     answer: 9:20 Uhr, Gleis 7
     distractors:
       - 9:20 Uhr, Gleis 4
-      - 9:00 Uhr, Gleis 7
-      - 9:00 Uhr, Gleis 4
+      - 9:12 Uhr, Gleis 7
+      - 9:12 Uhr, Gleis 4
     tr: Dokuz treni yirmi dakika gecikmeli ve yedinci perondan kalkıyor.
     en: The nine o'clock train is twenty minutes late and leaves from track seven.
   - id: q8
     skill: listening
-    audioText: Abends durfte ich nie fernsehen. Sonst waren meine Eltern nicht so streng. Ich durfte allein auf den Spielplatz, auf Bäume klettern und auch Bonbons essen.
+    audioText: Auf Bäume durfte ich nie klettern. Sonst waren meine Eltern nicht so streng. Ich durfte allein auf den Spielplatz gehen, abends fernsehen und auch Bonbons essen.
     prompt: Was war für die Person als Kind verboten?
-    answer: abends fernsehen
+    answer: auf Bäume klettern
     distractors:
-      - auf Bäume klettern
+      - abends fernsehen
       - Bonbons essen
       - allein draußen spielen
-    tr: '"Durfte ich nie" hiç izin verilmediğini gösterir; yasak olan, akşamları televizyon izlemekti.'
-    en: '"Durfte ich nie" means that it was never allowed, and it refers to watching TV in the evening.'
+    tr: '"Durfte ich nie" hiç izin verilmediğini gösterir; yasak olan, ağaca tırmanmaktı.'
+    en: '"Durfte ich nie" means that it was never allowed, and it refers to climbing trees.'
   - id: q9
     skill: listening
     audioText: Könnten Sie mir gleich ein Bügeleisen bringen? Ich muss in zwanzig Minuten los. Ein Kissen und eine Decke hätte ich auch gern, aber erst heute Abend.
@@ -211,12 +211,12 @@ questions:
   - id: q20
     skill: listening
     audioText: Guten Tag, Frau Kaya, hier ist die Firma Lenz. Heute Nachmittag erreichen Sie bei uns niemanden, wir haben eine Besprechung. Würden Sie morgen vor neun Uhr zurückrufen?
-    prompt: Was soll Frau Kaya nach dieser Nachricht tun?
-    answer: morgen früh anrufen
+    prompt: Wann soll Frau Kaya bei der Firma anrufen?
+    answer: morgen vor 9 Uhr
     distractors:
-      - heute Nachmittag anrufen
-      - morgen früh vorbeikommen
-      - heute noch vorbeikommen
+      - morgen nach 9 Uhr
+      - heute vor der Besprechung
+      - heute nach der Besprechung
     tr: Bugün öğleden sonra firmada herkes toplantıda; Bayan Kaya'nın yarın dokuzdan önce araması isteniyor.
     en: The caller is in a meeting today and wants a call back tomorrow before nine.
   - id: q21
@@ -233,12 +233,12 @@ questions:
   - id: q22
     skill: listening
     audioText: Mit dem Bildschirm und der Tastatur bin ich zufrieden. Aber schon nach zwei Stunden geht das Gerät aus, und ich brauche wieder das Ladekabel.
-    prompt: Warum ist die Kundin mit dem Gerät nicht zufrieden?
-    answer: Der Akku ist zu schwach.
+    prompt: Wann ist der Akku bei diesem Gerät leer?
+    answer: nach zwei Stunden
     distractors:
-      - Der Bildschirm ist klein.
-      - Das Ladekabel fehlt.
-      - Die Tastatur ist kaputt.
+      - nach drei Stunden
+      - nach einer Stunde
+      - nach zwanzig Minuten
     tr: Cihaz iki saat sonra kapanıyor ve şarj edilmesi gerekiyor; yani batarya zayıf.
     en: The device turns off after only two hours and needs charging, so the battery is weak.
   - id: q23
@@ -266,14 +266,14 @@ questions:
   - id: q25
     skill: reading
     passage: "Elif schreibt: Bis Februar war ich im Vormittagskurs, und er hat mir sehr gefallen. Seit März muss ich aber schon um sechs Uhr im Hotel anfangen, deshalb gehe ich jetzt abends in die Schule. Der Kurs ist leider teurer, und die Lehrerin ist strenger."
-    prompt: Warum lernt Elif jetzt am Abend Deutsch?
-    answer: Ihre Arbeitszeit hat sich geändert.
+    prompt: Was schreibt Elif über ihren Abendkurs?
+    answer: Er kostet mehr als der alte Kurs.
     distractors:
-      - Der alte Kurs war zu schwierig.
-      - Der Abendkurs ist günstiger.
-      - Sie mag die neue Lehrerin lieber.
-    tr: Marttan beri sabahları çalıştığı için akşam kursuna geçmiş.
-    en: She changed courses because she has been working mornings since March.
+      - Er kostet weniger als der alte Kurs.
+      - Er fängt um sechs Uhr an.
+      - Er findet im Hotel statt.
+    tr: Akşam kursu daha pahalı ("teurer"). Saat altı, oteldeki işinin başlama saati.
+    en: The evening course is more expensive ("teurer"). Six o'clock is when she starts work at the hotel.
   - id: q26
     skill: reading
     passage: Jan hat für seine Mutter einen Schal ausgesucht. Dann hat er gehört, dass sie schon drei hat. Jetzt schenkt er ihn seiner Schwester, und der Mutter gibt er ein Parfüm. Dem Vater bringt er Schokolade mit, den Großeltern eine Kerze.
@@ -299,25 +299,25 @@ questions:
   - id: q28
     skill: reading
     passage: Am 14. Juni ist unser Sommerturnier! Alle Mannschaften aus dem Verein stehen schon auf der Liste und müssen nichts tun. Du hast noch kein Team, möchtest aber teilnehmen? Dann melde dich bis Freitag im Büro an. Kinder unter zwölf dürfen leider nur zuschauen.
-    prompt: Wer muss sich für das Turnier im Sportverein anmelden?
-    answer: nur Spieler ohne Mannschaft
+    prompt: Emre ist elf Jahre alt und hat keine Mannschaft. Was gilt für ihn beim Turnier?
+    answer: Er darf noch nicht mitspielen.
     distractors:
-      - alle Spieler im Verein
-      - nur Kinder unter zwölf
-      - auch die Zuschauer
-    tr: Takımlar zaten listede; yalnızca takımı olmayanlar kaydolmalı.
-    en: The teams are already on the list. Only players without a team have to sign up.
+      - Er muss sich im Büro anmelden.
+      - Er steht schon auf der Liste.
+      - Er muss selbst ein Team suchen.
+    tr: On iki yaşından küçükler yalnızca izleyebilir ("nur zuschauen").
+    en: Children under twelve may only watch ("nur zuschauen").
   - id: q29
     skill: reading
-    passage: "Information für Fluggäste: Wenn Sie noch keine Bordkarte haben, benutzen Sie bitte unsere Automaten. Mit Bordkarte können Sie direkt zur Kontrolle gehen, aber nur, wenn Ihr Gepäck nicht mehr als acht Kilo wiegt. Alles andere geben Sie bitte vorher am Schalter ab."
+    passage: "Information für Fluggäste: Wenn Sie noch keine Bordkarte haben, benutzen Sie bitte unsere Automaten. Mit Bordkarte können Sie direkt zur Kontrolle gehen, aber nur, wenn Ihr Gepäck nicht mehr als zwölf Kilo wiegt. Alles andere geben Sie bitte vorher am Schalter ab."
     prompt: Frau Demir hat schon eine Bordkarte. Ihre Tasche wiegt zehn Kilo. Wohin muss sie zuerst?
-    answer: zum Schalter
+    answer: zur Kontrolle
     distractors:
       - zum Automaten
-      - zur Kontrolle
-      - zum Flugzeug
-    tr: Çantası sekiz kilodan ağır olduğu için onu kontuarda teslim etmeli.
-    en: Her bag weighs more than eight kilos, so she has to hand it in at the counter.
+      - zum Schalter
+      - zur Information
+    tr: Biniş kartı var ve çantası on iki kiloyu geçmiyor; doğrudan kontrole gidebilir.
+    en: She has a boarding pass and her bag is under twelve kilos, so she can go straight to security.
   - id: q30
     skill: reading
     passage: Ich habe mir im Salon Mia die Haare schneiden und färben lassen. Ich bin sofort an die Reihe gekommen und habe weniger bezahlt als bei meinem alten Friseur. Die Haare sind jetzt genau so kurz, wie ich wollte, aber leider viel dunkler als auf dem Foto.
@@ -332,36 +332,36 @@ questions:
   - id: q31
     skill: reading
     passage: "So arbeiten wir: Wäsche mit Flecken wird in den roten Korb gelegt und zuerst mit der Hand gewaschen. Alles andere kommt sofort in die Maschine und danach in den Trockner. Gebügelt werden nur Tischdecken und Hemden."
-    prompt: Was passiert in dieser Wäscherei mit Handtüchern ohne Flecken?
-    answer: Sie werden gewaschen und getrocknet.
+    prompt: Wofür ist in dieser Wäscherei der rote Korb?
+    answer: für die Handwäsche
     distractors:
-      - Sie werden gewaschen und gebügelt.
-      - Sie kommen in den roten Korb.
-      - Sie werden mit der Hand gewaschen.
-    tr: Lekesiz çamaşır doğrudan makineye girer ve kurutulur; yalnızca masa örtüleri ve gömlekler ütülenir.
-    en: Laundry with no stains goes straight into the machine and is dried. Only tablecloths and shirts are ironed.
+      - für die Bügelwäsche
+      - für die nasse Wäsche
+      - für die Kochwäsche
+    tr: Lekeli çamaşırlar kırmızı sepete konur ve önce elde yıkanır.
+    en: Stained laundry goes into the red basket and is washed by hand first.
   - id: q32
     skill: reading
     passage: "Herr Arslan erzählt: Mein Hähnchen war sehr gut und ist schnell gekommen. Dazu habe ich aber nicht meinen Wein bekommen, sondern das Bier vom Nachbartisch. Dem Kellner hat das sehr leidgetan, und ich musste den Nachtisch nicht bezahlen. Trinkgeld habe ich ihm trotzdem gegeben."
-    prompt: Welchen Fehler hat der Kellner bei Herrn Arslan gemacht?
-    answer: Er hat das Getränk verwechselt.
+    prompt: Was erzählt Herr Arslan von seinem Besuch im Restaurant?
+    answer: Er wollte Wein und hat Trinkgeld gegeben.
     distractors:
-      - Er hat den Nachtisch vergessen.
-      - Er hat das falsche Essen gebracht.
-      - Er hat sich nicht entschuldigt.
-    tr: Bay Arslan şarap istemiş, ama garson bira getirmiş.
-    en: Mr. Arslan ordered wine, but the waiter brought beer.
+      - Er wollte Bier und hat Trinkgeld gegeben.
+      - Er wollte Wein und hat kein Trinkgeld gegeben.
+      - Er wollte Bier und hat kein Trinkgeld gegeben.
+    tr: Bay Arslan şarap istemiş, garson bira getirmiş. Buna rağmen ("trotzdem") bahşiş vermiş.
+    en: Mr. Arslan ordered wine, but the waiter brought beer. He left a tip anyway ("trotzdem").
   - id: q33
     skill: reading
     passage: Liebe Oma, sonst bin ich ja jedes Jahr an Weihnachten bei Mama und Papa. Diesmal habe ich an den Feiertagen leider nicht frei. Aber wir schmücken hier an Bord einen Tannenbaum, und für die Crew gibt es ein Fest. Nächsten Monat besuche ich zuerst Paul in Wien und dann dich. Deine Nina
-    prompt: Wo feiert Nina dieses Jahr Weihnachten?
-    answer: an ihrem Arbeitsplatz
+    prompt: Was macht Nina nach den Feiertagen zuerst?
+    answer: Sie fährt nach Wien.
     distractors:
-      - bei ihren Eltern
-      - bei Paul in Wien
-      - bei ihrer Oma
-    tr: Bu Noel'de izinli değil; iş arkadaşlarıyla gemide kutlayacak.
-    en: She has no time off this Christmas and will celebrate on the ship with her colleagues.
+      - Sie fährt zur Oma.
+      - Sie fährt zu den Eltern.
+      - Sie bekommt Besuch von Paul.
+    tr: Gelecek ay önce Viyana'daki Paul'ü, sonra büyükannesini ziyaret edecek.
+    en: Next month she will visit Paul in Vienna first, and then her grandma.
   - id: q34
     skill: reading
     passage: Liebe Besucher, Brot und Obst von zu Hause machen unsere Tiere krank. Am Eingang können Sie aber Tüten mit dem richtigen Futter kaufen. Es ist nur für die Elefanten. Alle anderen Tiere, auch die Affen, werden von unseren Mitarbeitern gefüttert.
@@ -387,12 +387,12 @@ questions:
   - id: q36
     skill: reading
     passage: Haben Sie etwas auf Ihrem Liegestuhl vergessen? Am selben Tag finden Sie Ihre Sachen bis 20 Uhr an der Poolbar. Danach bringen wir Badeanzüge, Mützen und andere Kleidung in die Wäscherei. Nach allen anderen Dingen fragen Sie bitte an der Rezeption.
-    prompt: Ein Gast hat gestern seine Kopfhörer auf dem Sonnendeck vergessen. Wo bekommt er sie zurück?
-    answer: an der Rezeption
+    prompt: Ein Gast hat gestern seine Jacke auf einem Liegestuhl vergessen. Wo ist sie jetzt?
+    answer: in der Wäscherei
     distractors:
       - an der Poolbar
-      - in der Wäscherei
-      - bei den Liegestühlen
+      - an der Rezeption
+      - im Fundbüro
     tr: Eşyalar yalnızca aynı gün barda kalır; ertesi gün giysiler çamaşırhanede, öteki her şey resepsiyondadır.
     en: Items stay at the bar only on the same day. After that, clothes are in the laundry and everything else is at reception.
   - id: q37
