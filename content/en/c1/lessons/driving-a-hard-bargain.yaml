@@ -18,6 +18,7 @@ words:
     text: invoice
     tr: fatura
     en: A document that lists goods supplied and requests payment.
+    image: illustrations:invoice
   - id: w2
     text: in bulk
     tr: toptan, büyük miktarda

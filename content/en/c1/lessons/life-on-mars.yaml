@@ -159,5 +159,6 @@ exercises:
     acceptedAnswers:
       - to me that scenario sounds rather far-fetched
       - that scenario sounds to me rather far-fetched
+      - that scenario to me sounds rather far-fetched
     tr: O senaryo bana pek inandırıcı gelmiyor.
     en: Give your personal view that the imagined course of events is quite hard to believe.

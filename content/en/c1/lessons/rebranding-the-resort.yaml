@@ -126,6 +126,12 @@ exercises:
     acceptedAnswers:
       - for
       - around
+      - toward
+      - towards
+      - to suit
+      - to fit
+      - to match
+      - according to
     tr: Tailor fiili genellikle to ile kullanılır.
     en: Something is usually tailored to a person's needs.
   - id: "e4"
@@ -155,9 +161,9 @@ exercises:
     prompt: What is one advantage of the target group?
     answer: They visit in the off-season.
     distractors:
-      - They bring their families along.
-      - They book many short stays.
-      - They expect lower prices.
+      - They book a long time ahead.
+      - They come back year after year.
+      - They promote the resort online.
     tr: '"When everyone else has gone home", sezon dışında geldiklerini anlatır.'
     en: They come when everyone else has gone home, which means outside the season.
   - id: "e8"
