@@ -44,7 +44,7 @@ words:
     text: prep list
     tr: hazırlık listesi
     en: A paper with all the jobs to do before service.
-    image: fluent-emoji-flat:clipboard
+    image: illustrations:checklist
     note:
       tr: '"Prep", "preparation" (hazırlık) kelimesinin kısaltmasıdır.'
       en: '"Prep" is short for "preparation".'

@@ -55,6 +55,7 @@ words:
     note:
       tr: Yemeklik sıvı yağ "oil", etin yağı "fat"tir.
       en: You cook with "oil", and meat has "fat". This word is for the dirt.
+    image: illustrations:greasy-filter
   - id: w7
     text: HACCP
     spokenText: hassup

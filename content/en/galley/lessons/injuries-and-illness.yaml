@@ -50,6 +50,7 @@ words:
     note:
       tr: Yanığı hemen serin akan suyun altına tutun ve yardım isteyin. Buz veya yağ sürmeyin.
       en: Hold it under cool running water at once and get help. Do not use ice or butter.
+    image: illustrations:burned-hand
   - id: w6
     text: bleed
     forms: bleed, bled, bled

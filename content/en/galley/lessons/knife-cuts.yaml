@@ -20,7 +20,7 @@ words:
     en: A cook's big, main tool for cutting.
     image: fluent-emoji-flat:kitchen-knife
     note:
-      tr: 'Baştaki k okunmaz: "nayf". Çoğulu "knives" olur.'
+      tr: '"Knife" sözcüğündeki k okunmaz: "nayf". Çoğulu "knives" olur.'
       en: The k is silent. The plural is "knives".
   - id: w2
     text: cutting board

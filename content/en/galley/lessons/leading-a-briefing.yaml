@@ -23,7 +23,7 @@ words:
     text: schedule
     tr: çalışma çizelgesi
     en: A table that shows who works when.
-    image: fluent-emoji-flat:spiral-calendar
+    image: illustrations:work-schedule
     note:
       tr: İngilizler "rota" der. Hazırlarken dinlenme saatlerine uyulmalıdır.
       en: British crew say "rota". It must respect everyone's rest hours.

@@ -62,6 +62,7 @@ words:
     note:
       tr: Aynı kelime depodaki mal (stok) için de kullanılır.
       en: The same word also means the goods in a storeroom.
+    image: illustrations:soup-stock
   - id: w8
     text: turn down
     tr: (ateşi) kısmak

@@ -61,6 +61,7 @@ words:
     note:
       tr: 'Üç hecedir: "re-sı-pi". "Receipt" ise fiş demektir.'
       en: It has three syllables. A "receipt" is the paper that you get when you pay.
+    image: illustrations:recipe-card
   - id: w7
     text: weigh
     tr: tartmak
