@@ -45,15 +45,15 @@ questions:
     en: '"Leeway on when the invoice falls due" means flexibility about the payment date. He says that he is not haggling over the price.'
   - id: q5
     skill: listening
-    audioText: The departure of long-standing tenants is attributable more to the rent increases that followed refurbishment than to the upheaval of construction or to suburban sprawl.
+    audioText: The departure of long-standing tenants is attributable less to the rent increases that followed refurbishment, or to the lure of the suburbs, than to the sheer upheaval of construction.
     prompt: According to the planner, what drove most residents away?
-    answer: what they were charged after the improvements
+    answer: the disruption caused by the building work
     distractors:
-      - the noise made during the building work
-      - the demolition of their apartment blocks
+      - what they were charged after the improvements
+      - the loss of their neighborhood stores
       - the appeal of new homes in the suburbs
-    tr: Ayrılmaların asıl nedeni tadilat sonrası kira artışları.
-    en: He attributes the departures to rent increases after refurbishment.
+    tr: '"Less to ... than to ..." kalıbında asıl neden sonda gelir: inşaatın yarattığı kargaşa.'
+    en: 'In "less to ... than to ...", the main cause comes last: the upheaval of construction.'
   - id: q6
     skill: listening
     audioText: We were to have spent that August by the sea. The reasons are hazy now, but I would remember those weeks on my aunt's farm all my life.
@@ -71,9 +71,9 @@ questions:
     prompt: What does the auditor require immediately?
     answer: keeping guests off one floor
     distractors:
-      - closing the entire hotel
+      - putting detectors on every floor
       - replacing the extinguishers
-      - dismissing a careless manager
+      - finding out who was at fault
     tr: Dedektörler çalışır duruma gelene kadar üçüncü katın kullanılmamasını şart koşuyor; yangın söndürücüler bekleyebilir.
     en: He insists that the third floor "not be occupied". The extinguishers can wait, and he blames nobody.
   - id: q8
@@ -89,15 +89,15 @@ questions:
     en: '"Riveting" means gripping, and "convoluted" means overcomplicated.'
   - id: q9
     skill: listening
-    audioText: Much as I sympathize with those whose livelihoods depend on the ships, and unpopular though it will make me, I see no alternative to curbing the influx.
+    audioText: Much as I sympathize with those who want the influx curbed, and tempting though higher docking fees may be, too many livelihoods are at stake for me to support either.
     prompt: What position does the port official take?
-    answer: Ship numbers should be limited despite the lost income.
+    answer: Ship numbers and charges should both be left alone.
     distractors:
-      - Ship numbers should be left alone despite the crowds.
-      - Ships should be banned outright despite the job losses.
-      - Ships should pay more so that residents are compensated.
-    tr: Geçim kaygısını kabul ediyor ama akının sınırlanmasını istiyor.
-    en: '"Much as I sympathize" concedes the point about jobs. To "curb the influx" is to limit it, not to ban it.'
+      - Ship numbers should fall, but charges should not rise.
+      - Charges should rise, but ship numbers should not fall.
+      - Ship numbers should fall, and charges should rise.
+    tr: İki öneriye de hak veriyor ama çok kişinin geçimi söz konusu olduğu için ikisini de desteklemiyor.
+    en: '"Much as" and "tempting though" only concede. Too many jobs are at stake for him "to support either".'
   - id: q10
     skill: listening
     audioText: There is alleged to have been a bribe. That the files went through the shredder is beyond dispute, and the mayor is rumored to be implicated.
@@ -112,25 +112,25 @@ questions:
   - id: q11
     skill: listening
     audioText: Served chilled, the orange wine is superb with duck, if a touch acidic. I'd keep it off the set menu, though; it's something of an acquired taste.
-    prompt: What is the sommelier's view of the orange wine?
-    answer: It is good, but many people need time to like it.
+    prompt: Why would the sommelier leave this wine off the set menu?
+    answer: Many people need time to like it.
     distractors:
-      - It is good, but too sharp to go with duck.
-      - It is popular, but too costly for the set menu.
-      - It is pleasant, but it loses its flavor when chilled.
+      - It is too sharp to go with the duck.
+      - It is hard to obtain in quantity.
+      - It loses its flavor when chilled.
     tr: '"Acquired taste" zamanla sevilen bir tat demektir.'
     en: An acquired taste is something people only gradually come to like.
   - id: q12
     skill: listening
-    audioText: My old master glued everything, as the manuals advise. The method whereby the joints lock themselves, thereby outlasting any glue, came from years of trial and error.
+    audioText: I'd love to claim years of trial and error, but I owe the method whereby the joints lock to the boy I was training. Neither my old master nor any manual ever mentioned it.
     prompt: How did this craftsman arrive at his technique?
-    answer: by experimenting until it worked
+    answer: by learning from his apprentice
     distractors:
       - by copying his first employer
       - by following an old manual
-      - by watching his apprentice
-    tr: '"Trial and error" deneme yanılma demektir.'
-    en: '"Trial and error" means experimenting until something works. His old master and the manuals relied on glue.'
+      - by experimenting until it worked
+    tr: Yöntemi, yetiştirdiği çırağa borçlu. "I'd love to claim", deneme yanılmayla bulmadığını gösterir.
+    en: He owes it to "the boy I was training". "I'd love to claim" shows that it was not trial and error.
   - id: q13
     skill: listening
     audioText: It wasn't until they went through my locker that I confided in a friend and reported it. I'd resented the nickname for months, and the shifts were hardly fair.
@@ -188,15 +188,15 @@ questions:
     en: '"Self-conscious" means awkward about how one seems to others. He says that the missed nuances hardly matter.'
   - id: q18
     skill: listening
-    audioText: Our doctor isolated the sick guests, and the captain alerted the port. A decision was taken to postpone the announcement. The cabins were then disinfected on my orders.
+    audioText: Our doctor isolated the sick guests, and the captain chose to postpone the announcement. The port was alerted that evening. The cabins were then disinfected on my orders.
     prompt: Which piece of information does the spokesman leave out?
-    answer: who decided when to make the news public
+    answer: who informed the port authorities
     distractors:
       - who separated the sick guests from the rest
-      - who informed the port authorities
+      - who decided when to make the news public
       - who had the cabins cleaned
-    tr: 'Edilgen "a decision was taken" cümlesi kararı kimin aldığını gizliyor. Öteki işlerin sorumluları belli: doktor, kaptan ve sözcünün kendisi.'
-    en: The passive "a decision was taken" hides who took it. The other actions are credited to the doctor, the captain and the speaker.
+    tr: 'Edilgen "the port was alerted" cümlesi limana kimin haber verdiğini söylemiyor. Öteki işlerin sorumluları belli: doktor, kaptan ve sözcünün kendisi.'
+    en: The passive "the port was alerted" does not say who did it. The other actions are credited to the doctor, the captain and the speaker.
   - id: q19
     skill: listening
     audioText: My nephew shall have the orchard and my pocket watch. In the event of his emigrating, he shall relinquish the former, notwithstanding any improvements he has made.
@@ -211,14 +211,14 @@ questions:
   - id: q20
     skill: listening
     audioText: Oh, the hotel was a real treat. I wouldn't say the staff exactly overwhelmed us with attention, and who needs hot water? I won't be rushing back.
-    prompt: What does the speaker actually think of the hotel?
-    answer: It was very bad.
+    prompt: What is the speaker actually complaining about?
+    answer: neglectful staff and cold showers
     distractors:
-      - It was a pleasant surprise.
-      - It was neither good nor bad.
-      - It was good but overpriced.
-    tr: Övgüsü ironik; şikâyetlerini de olduğundan hafif göstererek aslında otelin berbat olduğunu anlatıyor.
-    en: He uses understatement and irony to say that it was awful.
+      - intrusive staff and cold showers
+      - neglectful staff and hurried meals
+      - intrusive staff and hurried meals
+    tr: 'İronik konuşuyor: "ilgiye boğdular diyemem" personelin ilgisiz olduğunu, "sıcak suya ne gerek var" ise suyun soğuk aktığını anlatır.'
+    en: His understatement means that the staff ignored them, and the ironic "who needs hot water?" means that there was none.
   - id: q21
     skill: listening
     audioText: The otters' return stems from the abundance of fish. That, in turn, is down to the vegetation that the newly arrived beavers' ponds have given rise to.
@@ -232,24 +232,24 @@ questions:
     en: "He traces the chain backward: the beavers' ponds brought the plants, the plants the fish, and the fish the otters."
   - id: q22
     skill: listening
-    audioText: What I can't accept is her streamlining things without any of us being consulted. I have no quarrel with her phasing out the fax machine, or with a youngster overseeing my desk.
+    audioText: I have no quarrel with her streamlining things without our being consulted, or with her phasing out the fax machine. What I can't accept is someone half my age overseeing my desk.
     prompt: What does the head porter object to?
-    answer: not having been asked
+    answer: having a younger supervisor
     distractors:
       - losing the old equipment
-      - having a younger supervisor
+      - not having been asked
       - working with fewer colleagues
-    tr: İtirazı, kararın kimseye danışılmadan alınmasına.
-    en: '"Without any of us being consulted" means that nobody was asked. He has "no quarrel with" the other changes.'
+    tr: İtirazı, yarı yaşındaki birinin kendisini denetlemesine. "I have no quarrel with", öteki değişikliklere karşı çıkmadığını gösterir.
+    en: He cannot accept "someone half my age overseeing my desk". He has "no quarrel with" the other changes.
   - id: q23
     skill: listening
     audioText: But for the exercises, you'd have had spinal surgery by now. Given your progress, and barring a relapse, I think we can put that idea to rest.
     prompt: What does the specialist expect?
     answer: Surgery will probably not be needed.
     distractors:
-      - Surgery is needed to prevent a relapse.
-      - Surgery has already cured the patient.
-      - Surgery is too risky to be considered.
+      - Surgery will probably be needed later on.
+      - Surgery can go ahead after a rest.
+      - Surgery will be simpler than planned.
     tr: '"Barring a relapse": hastalık nüksetmezse ameliyata gerek kalmayacak.'
     en: '"Barring a relapse" means unless the problem returns, and to put an idea "to rest" is to drop it.'
   - id: q24
@@ -258,119 +258,119 @@ questions:
     prompt: What is the officer doing when he mentions the strap?
     answer: criticizing someone for not telling him
     distractors:
-      - guessing that someone has told him
-      - thanking someone for warning him
+      - criticizing someone for not replacing it
       - admitting that he forgot a warning
+      - admitting that he failed to check it
     tr: Buradaki "you might have mentioned it" tahmin değil, sitemdir.
     en: Here "you might have mentioned it" is a reproach, not a guess.
   - id: q25
     skill: reading
     passage: The trouble with our curriculum is not so much that it relies on rote learning as that it stops there. Tedious as they are, tables and verb lists give children something to think with. Yet few are ever asked to apply what they have memorized, let alone question it, and those who can recite are assumed to have understood.
-    prompt: What is the writer's main point about memorization?
-    answer: It is useful, but it has been mistaken for the goal.
+    prompt: What does the writer say about tables and verb lists?
+    answer: They supply the raw material for reasoning.
     distractors:
-      - It is useful, but children now do too little of it.
-      - It is dull, but it is the only fair thing to test.
-      - It is dull, and understanding is possible without it.
-    tr: Yazar ezbere değil, ezberin amaç sayılmasına karşı çıkıyor.
-    en: The writer objects not to memorizing but to treating it as the end point.
+      - They teach children to put up with boredom.
+      - They are soon forgotten unless they are applied.
+      - They give weaker students a sense of progress.
+    tr: Sıkıcı olsalar da çocuklara düşünürken kullanacakları malzemeyi ("something to think with") verirler.
+    en: Although they are tedious, they give children "something to think with".
   - id: q26
     skill: reading
     passage: My brother owns next to nothing and has delivered many a lecture on our mother's clutter. It escapes him that he parts with things so cheerfully because he can buy them again by lunchtime. She hoards string and jam jars, having had precious few such guarantees. Of the two, it is his bare apartment that strikes me as the extravagance.
-    prompt: What does the writer suggest about the brother's lifestyle?
-    answer: It depends on having plenty of money.
+    prompt: What does the brother fail to realize, in the writer's view?
+    answer: that his habits depend on being well off
     distractors:
-      - It was inspired by their mother's habits.
-      - It has saved him a great deal of money.
-      - It hides how much he secretly keeps.
+      - that his lectures have hurt their mother
+      - that he will miss what he has thrown away
+      - that he is as obsessive as their mother
     tr: Eşyalarını atabiliyor çünkü gerekirse yenisini alacak parası var.
     en: He can discard things only because he can afford to replace them.
   - id: q27
     skill: reading
     passage: The villa's demise was long blamed on the earthquake of 262, by which time, it now appears, its finest rooms were already being used to store amphorae. The harbor may have silted up, in which case the owners would have had little reason to stay. The extent to which either event was decisive is something only further excavation can shed light on.
-    prompt: What can be concluded about the villa?
-    answer: The cause of its decline is still uncertain.
+    prompt: What does the evidence now suggest about the villa?
+    answer: It became a storehouse before the earthquake.
     distractors:
-      - Its decline probably began with the earthquake.
-      - Its harbor is now known to have silted up.
-      - It appears to have been built as a warehouse.
-    tr: Ne depremin ne de limanın rolü kesinleşmiş.
-    en: Neither the earthquake's role nor the harbor's has been established.
+      - It became a storehouse after the earthquake.
+      - It lost its harbor because of the earthquake.
+      - It lost its finest rooms in the earthquake.
+    tr: '"By which time ... already", deprem olduğunda en güzel odaların çoktan depo olarak kullanıldığını gösterir.'
+    en: '"By which time ... already" shows that the rooms were used for storage before the earthquake struck.'
   - id: q28
     skill: reading
     passage: Can we outbuild the resorts along the coast? No. Can we undercut them? Not for long. Why, then, do we go on courting the same families with a smaller pool and an older slide? What we have is a pine forest, a silent bay and no signal. There are people who would pay handsomely for precisely that, and we should tailor everything to them.
     prompt: What is the consultant recommending?
-    answer: attracting a narrower group of guests
+    answer: targeting guests who want seclusion
     distractors:
-      - matching the facilities of nearby resorts
-      - cutting prices outside the high season
-      - moving the resort to a quieter location
+      - targeting guests who work remotely
+      - targeting guests with young children
+      - targeting guests who enjoy outdoor sports
     tr: Herkese değil, sessizlik arayan dar bir kitleye yönelmeyi öneriyor.
-    en: The consultant wants the resort tailored to one niche, not to everyone.
+    en: A forest, "a silent bay and no signal" appeal to people who want to be cut off, and everything should be tailored to them.
   - id: q29
     skill: reading
     passage: Leyla Demir spent her savings on a debut album, only to see it vanish without a single review. For years she refused to play anything from it. She went on to win acclaim with a string of polished, eclectic records, yet she has come to regard those first rough accordion tunes as the most honest work she has done.
-    prompt: How does Demir now feel about her first album?
-    answer: She has grown to value it.
+    prompt: How does Demir now regard her first album?
+    answer: as her most sincere work
     distractors:
-      - She is still embarrassed by it.
-      - She regrets that it made her famous.
-      - She always considered it her best.
-    tr: '"Has come to regard" zamanla fikrinin değiştiğini gösterir.'
-    en: '"Has come to regard" shows a gradual change of opinion.'
+      - as her most varied work
+      - as her most daring work
+      - as her most immature work
+    tr: İlk ezgilerini zamanla en içten ("most honest") çalışması olarak görmeye başlamış. Eclectic ise sonraki albümlerini niteliyor.
+    en: She "has come to regard" it as her most honest work. It is the later records that are eclectic.
   - id: q30
     skill: reading
     passage: That Kovac should forfeit his title is not in question, and his remorse, however belated, seems real. Harder to stomach is the federation's outrage. So lucrative were his fights that for six years it turned a blind eye to test results any intern could have read, discovering its principles only on the morning the newspapers did.
-    prompt: Whom does the writer criticize most strongly?
-    answer: the officials who now condemn the boxer
+    prompt: What is the writer's view of Kovac?
+    answer: His penalty is fair, and his regret seems sincere.
     distractors:
-      - the boxer who took the banned substance
-      - the journalists who exposed the story
-      - the rivals who claimed the title
-    tr: Yazar, test sonuçlarına yıllarca göz yumup şimdi öfkelenen federasyonu ikiyüzlü buluyor.
-    en: The writer attacks the federation for ignoring the test results and then acting outraged.
+      - His penalty is fair, and his regret seems staged.
+      - His penalty is harsh, and his regret seems sincere.
+      - His penalty is harsh, and his regret seems staged.
+    tr: '"Not in question", unvanını kaybetmesi gerektiğinin tartışmasız olduğunu söyler; pişmanlığı da geç kalmış olsa bile gerçek görünüyor.'
+    en: '"Not in question" means that he clearly deserves to lose the title, and his remorse, though late, "seems real".'
   - id: q31
     skill: reading
     passage: His contract signed and his fare borrowed, my father left for the mines, intending to stay three years. The turmoil at home soon subsided, and by the fifth year he had saved enough for a farm. But with his parents buried and his friends scattered by the same exodus, going back would have meant starting from scratch a second time.
     prompt: Why did the writer's father stay abroad?
-    answer: The life he meant to return to had disappeared.
+    answer: He had nobody left to go back to.
     distractors:
-      - He could not afford the journey back home.
-      - Political unrest made it dangerous to return.
-      - His employer refused to end his contract.
+      - He had not saved enough to go back.
+      - He thought it unsafe to go back.
+      - He had signed a second contract.
     tr: Parayı biriktirdiğinde anne babası ölmüş, arkadaşları dağılmıştı; dönecek bir hayat kalmamıştı.
     en: By the time he had the money, his parents had died and his friends had left.
   - id: q32
     skill: reading
     passage: Dear Mr. Hale, Keep the rooster if you must; I have stopped grumbling about it. But if you will persist in cutting through my hedge, despite three requests, you can hardly be surprised that we are at odds. I should much prefer an amicable solution, and I trust I shall not need to ask my lawyer what the alternative would be.
     prompt: What is the main purpose of this note?
-    answer: to give a polite final warning
+    answer: to threaten legal action over the hedge
     distractors:
-      - to apologize for an earlier quarrel
-      - to grant permission to use a path
-      - to announce that a lawsuit has begun
-    tr: Yazar kibar bir dille, komşusu vazgeçmezse avukatına başvuracağını ima ediyor; henüz açılmış bir dava yok.
-    en: The mention of a lawyer is a polite threat of legal action if nothing changes. No lawsuit has begun.
+      - to threaten legal action over the noise
+      - to request compensation for the hedge
+      - to request compensation for the noise
+    tr: Yazar horozdan şikâyet etmeyi bırakmış; komşusu çitten geçmeyi sürdürürse avukatına başvuracağını kibarca ima ediyor.
+    en: The writer has dropped the complaint about the rooster. The mention of a lawyer is a polite threat about the hedge.
   - id: q33
     skill: reading
     passage: With its final tests complete, the Halcyon cargo rocket is set to leave for Mars in March. Its makers claim to be on the verge of sending people, as they have claimed for a decade. Backers stand to make immense sums should that ever prove feasible, though even they concede in private that talk of a colony is far-fetched.
-    prompt: What does the writer imply about the makers' claim that they will soon send people?
-    answer: It has been repeated for too long to be trusted.
+    prompt: What do we learn about the rocket's backers?
+    answer: They doubt that a settlement is realistic.
     distractors:
-      - It is meant to distract attention from failed tests.
-      - It has already cost their backers immense sums.
-      - It has become credible now that the tests are over.
-    tr: '"As they have claimed for a decade" aynı iddianın on yıldır tekrarlandığını hatırlatarak yazarın kuşkusunu gösterir.'
-    en: '"As they have claimed for a decade" signals doubt: nobody stays "on the verge" of something for ten years.'
+      - They doubt that it will leave on schedule.
+      - They expect a crew to fly within a decade.
+      - They expect cargo alone to make them rich.
+    tr: Yatırımcılar bile koloni fikrinin gerçekçi olmadığını ("far-fetched") kendi aralarında kabul ediyor.
+    en: They "concede in private" that a colony is "far-fetched", which means unrealistic.
   - id: q34
     skill: reading
     passage: Dear Mrs. Lang, It is within my discretion to waive a cancellation charge, and after your twenty stays I find it hard not to oblige. To do so at a day's notice in August, however, would set a precedent I could not defend to other guests. I will see to it personally that the penthouse is yours, at the standard rate, when you next visit.
-    prompt: What is the manager's decision?
-    answer: to refuse the request but offer something else
+    prompt: What does the manager offer Mrs. Lang?
+    answer: a better room at no extra cost next time
     distractors:
-      - to grant the request on this occasion only
-      - to pass the request to a senior colleague
-      - to grant the request but attach a condition
+      - a lower rate for her usual room next time
+      - a free cancellation on this occasion only
+      - a credit for the amount of the charge
     tr: İptal ücretinden vazgeçmiyor ama bir sonraki konaklamada çatı katı süitini standart fiyata vermeyi öneriyor.
     en: The manager will not waive the fee but offers the penthouse next time.
   - id: q35
@@ -388,13 +388,13 @@ questions:
     skill: reading
     passage: Junior pursers dread sounding blunt far more than sounding ambiguous. Yet the former merely bruises the recipient for a moment, whereas the latter generates five more emails. Where a request has to be declined, do so in the first line. Such candor can always be softened afterward by a pertinent reason or two; a hope wrongly raised cannot.
     prompt: What does the writer advise for messages that refuse a request?
-    answer: being direct, even at some cost to politeness
+    answer: refusing first and then explaining why
     distractors:
-      - being gentle, even at some cost to clarity
-      - giving the refusal by phone and not in writing
-      - giving the reasons before the refusal itself
-    tr: '"The former" dobra görünmeyi kastediyor; yazar ret yanıtlarında bunu belirsizliğe yeğliyor.'
-    en: '"The former" refers to sounding blunt, which the writer considers less harmful than sounding ambiguous.'
+      - explaining why first and then refusing
+      - refusing briefly without giving reasons
+      - suggesting an alternative before refusing
+    tr: Ret ilk satırda bildirilmeli; ardından bir iki yerinde gerekçeyle yumuşatılabilir.
+    en: The refusal belongs "in the first line", and a reason or two can soften it "afterward".
   - id: q37
     skill: grammar
     prompt: No sooner had the speeches ended ___ the fire alarm went off.
