@@ -138,8 +138,8 @@ exercises:
     answer: zu allen im Team, auch zur Chefin
     distractors:
       - zu allen im Team außer der Chefin
-      - zu allen, auch zu den Gästen
-      - nur zu den jungen Kollegen
+      - nur zu Kollegen aus der eigenen Abteilung
+      - nur zu Kollegen im gleichen Alter
     tr: '"Sogar die Direktorin" müdüre bile "sen" dendiğini gösterir. Yalnızca misafirlere "siz" deniyor.'
     en: '"Sogar die Direktorin" means that even the manager is called "du". Only guests are called "Sie".'
   - id: "e4"

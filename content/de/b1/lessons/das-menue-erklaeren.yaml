@@ -22,11 +22,13 @@ words:
     plural: die Vorspeisen
     tr: başlangıç (yemeği)
     en: appetizer
+    image: illustrations:appetizer
   - id: w2
     text: die Beilage
     plural: die Beilagen
     tr: garnitür
     en: side dish
+    image: illustrations:side-dish
   - id: w3
     text: zubereiten
     forms: bereitet zu, bereitete zu, hat zubereitet

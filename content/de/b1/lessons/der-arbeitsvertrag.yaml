@@ -194,3 +194,5 @@ exercises:
     answer: welches Gehalt habt ihr im Vertrag vereinbart
     tr: Sözleşmede hangi maaşta anlaştınız?
     en: What salary did you (plural) agree on in the contract?
+    acceptedAnswers:
+      - welches Gehalt habt ihr vereinbart im Vertrag

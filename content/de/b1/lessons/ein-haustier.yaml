@@ -172,9 +172,9 @@ exercises:
     prompt: Warum hat die Familie keinen Hund gekauft?
     answer: wegen der Gesundheit des Vaters
     distractors:
-      - wegen der Kosten für das Futter
+      - wegen der Gesundheit der Kinder
+      - wegen der Arbeitszeiten des Vaters
       - wegen der Angst der Kinder
-      - wegen der Allergie der Kinder
     tr: Babanın hayvan tüyüne alerjisi var.
     en: The husband is allergic to animal hair.
   - id: "e8"

@@ -58,6 +58,7 @@ words:
     note:
       tr: "Tekil yalın hâl dışında her yerde -n alır: den Kunden, dem Kunden. Kadın müşteri: die Kundin."
       en: 'It ends in -n except in the nominative singular: den Kunden, dem Kunden. A female customer is "die Kundin".'
+    image: illustrations:customer
   - id: w8
     text: verlangen
     tr: talep etmek

@@ -27,6 +27,7 @@ words:
     plural: die Rathäuser
     tr: belediye binası
     en: town hall
+    image: illustrations:town-hall
   - id: w3
     text: der Brunnen
     plural: die Brunnen

@@ -178,8 +178,8 @@ exercises:
     answer: seit ihrer Hochzeit
     distractors:
       - seit ihrer Ankunft
-      - seit sieben Jahren
-      - seit zwei Wochen
+      - seit der Geburt ihres Kindes
+      - seit ihrem Sprachkurs
     tr: İki yıl önce evlendiğinden beri kendini evinde hissediyor.
     en: The speaker has felt at home only since getting married two years ago.
   - id: "e8"

@@ -28,6 +28,7 @@ words:
     plural: die Gewichte
     tr: ağırlık, kilo
     en: weight
+    image: illustrations:kilogram-weight
   - id: w3
     text: sich bewegen
     tr: hareket etmek
@@ -169,7 +170,7 @@ exercises:
     distractors:
       - Sie soll weniger Gewicht nehmen.
       - Sie soll gerader stehen.
-      - Sie soll schneller sein.
+      - Sie soll langsamer werden.
     tr: Nefesini tutuyor; nefes almayı sürdürmeli.
     en: She keeps holding her breath and should keep breathing.
   - id: "e8"

@@ -158,6 +158,7 @@ exercises:
     acceptedAnswers:
       - beim Laufen tut mein Knie weh
       - mein Knie tut weh beim Laufen
+      - weh tut mein Knie beim Laufen
     tr: Koşarken dizim ağrıyor.
     en: My knee hurts when I run.
   - id: "e5"

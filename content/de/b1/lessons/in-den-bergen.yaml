@@ -56,6 +56,7 @@ words:
     text: steil
     tr: dik, sarp
     en: steep
+    image: illustrations:steep-slope
   - id: w8
     text: sich verlaufen
     forms: verläuft sich, verlief sich, hat sich verlaufen

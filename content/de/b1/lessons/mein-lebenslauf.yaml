@@ -22,6 +22,7 @@ words:
     plural: die Lebensläufe
     tr: öz geçmiş
     en: résumé, CV
+    image: illustrations:resume
   - id: w2
     text: sich bewerben
     forms: bewirbt sich, bewarb sich, hat sich beworben
@@ -40,6 +41,7 @@ words:
     plural: die Zeugnisse
     tr: karne, diploma; bonservis
     en: report card, certificate; job reference
+    image: illustrations:certificate
   - id: w5
     text: der Abschluss
     plural: die Abschlüsse
@@ -174,8 +176,8 @@ exercises:
     answer: ein Arbeitszeugnis
     distractors:
       - ein Schulzeugnis
+      - ein Sprachzeugnis
       - einen neuen Lebenslauf
-      - ein Foto
     tr: Eksik olan, son çalıştığı şirketten alınacak belge.
     en: Only the reference from her last company is missing.
   - id: "e8"

@@ -22,10 +22,12 @@ words:
     forms: streitet sich, stritt sich, hat sich gestritten
     tr: tartışmak, kavga etmek
     en: to argue, to quarrel
+    image: illustrations:arguing
   - id: w2
     text: schnarchen
     tr: horlamak
     en: to snore
+    image: illustrations:snoring
   - id: w3
     text: die Rücksicht
     tr: (başkasına) özen, düşünceli davranma
@@ -140,9 +142,9 @@ exercises:
     prompt: Welchen Ratschlag gibt die Person für den Streit mit Ana?
     answer: die Arbeit aufteilen
     distractors:
-      - mit dem Chef reden
-      - die Kabine wechseln
-      - alles allein putzen
+      - gemeinsam zum Chef gehen
+      - feste Ruhezeiten ausmachen
+      - sich entschuldigen
     tr: Birlikte temizlik planı yapmayı, yani işi bölüşmeyi öneriyor.
     en: The advice is a cleaning schedule, which shares out the work.
   - id: "e4"

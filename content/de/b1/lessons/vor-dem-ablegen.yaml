@@ -42,6 +42,7 @@ words:
     plural: die Passagiere
     tr: yolcu
     en: passenger
+    image: illustrations:passenger
   - id: w5
     text: die Durchsage
     plural: die Durchsagen

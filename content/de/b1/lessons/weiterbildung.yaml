@@ -136,7 +136,7 @@ exercises:
     distractors:
       - um im Ausland zu arbeiten
       - um mehr Geld zu bekommen
-      - um Lehrerin zu werden
+      - um ihre Eltern zu unterstützen
     tr: Amacı oğluna ödevlerinde yardım edebilmek.
     en: "Her own aim follows \"damit\": she wants to help her son with his homework. The other aims are other people's."
   - id: "e4"
