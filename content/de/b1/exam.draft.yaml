@@ -13,12 +13,12 @@ questions:
   - id: q2
     skill: listening
     audioText: Das Auto musste abgeschleppt werden. Kurz nachdem ich getankt hatte, ging nämlich auf der Autobahn ein Reifen kaputt. Ich habe dann sofort die Werkstatt angerufen.
-    prompt: Was ist zuerst passiert?
-    answer: Die Person hat getankt.
+    prompt: Wann hatte die Person die Panne?
+    answer: kurz nach dem Tanken
     distractors:
-      - Ein Reifen ist kaputtgegangen.
-      - Das Auto wurde abgeschleppt.
-      - Die Person hat die Werkstatt angerufen.
+      - kurz vor dem Tanken
+      - kurz nach einem Termin in der Werkstatt
+      - kurz vor einem Termin in der Werkstatt
     tr: '"Nachdem ich getankt hatte" yakıt almanın arızadan önce olduğunu gösterir.'
     en: '"Nachdem ich getankt hatte" shows that refueling came before the breakdown.'
   - id: q3
@@ -47,35 +47,35 @@ questions:
     skill: listening
     audioText: Mein Bruder träumt von einer Weltreise mit dem eigenen Segelboot. Wenn ich reich wäre, würde ich ganz normal weiterarbeiten und das meiste spenden.
     prompt: Was würde die Person mit viel Geld tun?
-    answer: anderen Menschen helfen
+    answer: im Beruf bleiben und anderen helfen
     distractors:
-      - ein Segelboot kaufen
-      - eine Weltreise machen
-      - ihre Stelle kündigen
-    tr: Paranın büyük bölümünü bağışlayacağını (spenden) söylüyor.
-    en: The speaker would donate (spenden) most of it.
+      - im Beruf bleiben und ein Boot kaufen
+      - kündigen und anderen helfen
+      - kündigen und ein Boot kaufen
+    tr: Çalışmayı sürdüreceğini ve paranın büyük bölümünü bağışlayacağını (spenden) söylüyor. Tekne, erkek kardeşinin hayali.
+    en: The speaker would keep working and donate (spenden) most of it. The boat is the brother's dream.
   - id: q6
     skill: listening
-    audioText: Dein Kollege nimmt also keine Rücksicht. An deiner Stelle würde ich in Ruhe mit ihm sprechen, bevor du zur Chefin gehst oder eine andere Kabine verlangst.
+    audioText: Dein Kollege nimmt also keine Rücksicht. An deiner Stelle würde ich die Kabine wechseln, statt noch einmal mit ihm zu sprechen oder dich bei der Chefin über ihn zu beschweren.
     prompt: Welchen Ratschlag gibt die Person?
-    answer: mit dem Kollegen zu reden
+    answer: an Bord umzuziehen
     distractors:
-      - die Chefin zu informieren
-      - um eine andere Kabine zu bitten
-      - in Ruhe abzuwarten
-    tr: Şefe gitmeden önce iş arkadaşıyla sakince konuşmayı öneriyor.
-    en: The advice is to talk calmly to the coworker before going to the boss.
+      - mit dem Kollegen zu reden
+      - den Kollegen zu melden
+      - noch abzuwarten
+    tr: Kamara değiştirmeyi öneriyor; "statt" sözcüğünden sonra gelenler önermediği şeyler.
+    en: The advice is to change cabins. What follows "statt" is what the speaker would not do.
   - id: q7
     skill: listening
     audioText: Wegen des Hochwassers können wir morgen nicht bis Bamberg fahren. Die Stadtführung findet trotzdem wie geplant statt. Ein Reisebus bringt Sie hin und zum Mittagessen wieder an Bord.
-    prompt: Was ändert sich morgen für die Gäste?
-    answer: Sie fahren mit dem Bus zur Führung.
+    prompt: Was gilt morgen für den Ausflug nach Bamberg?
+    answer: Führung unverändert, Mittagessen auf dem Schiff
     distractors:
-      - Sie essen mittags in der Stadt.
-      - Die Führung beginnt später.
-      - Die Führung findet an Bord statt.
-    tr: Şehir turu aynı saatte yapılacak ama ulaşım otobüsle sağlanacak.
-    en: The tour takes place as planned, but the guests get there by coach.
+      - Führung unverändert, Mittagessen in der Stadt
+      - Führung etwas später, Mittagessen auf dem Schiff
+      - Führung etwas später, Mittagessen in der Stadt
+    tr: Şehir turu planlandığı gibi yapılacak; otobüs misafirleri öğle yemeği için gemiye geri getirecek.
+    en: The tour takes place as planned, and a coach brings the guests back on board for lunch.
   - id: q8
     skill: listening
     audioText: Der Brunnen wurde nie beschädigt. Das Rathaus und seine berühmte Glocke wurden dagegen bei einem Feuer zerstört, und das Denkmal des Königs ist nur eine Kopie.
@@ -95,7 +95,7 @@ questions:
     distractors:
       - um ein höheres Gehalt zu bekommen
       - um später ins Ausland zu gehen
-      - um sich selbstständig zu machen
+      - um später ein Restaurant leiten zu können
     tr: Amacı restorandan resepsiyona geçmek; maaşı artmayacak.
     en: The goal is to move from the restaurant to reception. The pay will not rise.
   - id: q10
@@ -104,8 +104,8 @@ questions:
     prompt: Was soll mit den Batterien passieren?
     answer: Sie werden im Büro abgegeben.
     distractors:
-      - Sie kommen in die gelbe Tonne.
-      - Sie kommen in den Restmüll.
+      - Sie werden im Lager abgegeben.
+      - Sie werden an der Rezeption gesammelt.
       - Sie werden an der Bar gesammelt.
     tr: Piller çöpe atılmayacak, ofise teslim edilecek.
     en: Batteries must not be thrown away. They are handed in at the office.
@@ -123,14 +123,14 @@ questions:
   - id: q12
     skill: listening
     audioText: Ich habe alles gesehen. Ein Motorrad musste wegen eines Fußgängers stark bremsen. Dem Fußgänger ist nichts passiert, aber der Fahrer ist gestürzt und kann den Arm nicht bewegen.
-    prompt: Wer wurde bei dem Unfall verletzt?
-    answer: der Motorradfahrer
+    prompt: Warum ist der Motorradfahrer gestürzt?
+    answer: Er musste wegen einer Person bremsen.
     distractors:
-      - ein Autofahrer
-      - die Zeugin
-      - der Fußgänger
-    tr: Yayaya bir şey olmamış; motosiklet sürücüsü düşmüş ve kolunu oynatamıyor.
-    en: The pedestrian is unhurt. The motorcyclist fell and cannot move his arm.
+      - Er musste wegen eines Autos bremsen.
+      - Er ist mit einer Person zusammengestoßen.
+      - Er ist mit einem Auto zusammengestoßen.
+    tr: Bir yaya yüzünden ("wegen eines Fußgängers") sert fren yapmış; yayaya bir şey olmamış.
+    en: He had to brake hard because of a pedestrian ("wegen eines Fußgängers"), who was unhurt.
   - id: q13
     skill: listening
     audioText: Die Stadt kenne ich schon, und ich möchte weder tauchen noch auf den Vulkan steigen. Da fahre ich lieber zu den Delfinen hinaus, obwohl das Boot ziemlich teuer ist.
@@ -145,14 +145,14 @@ questions:
   - id: q14
     skill: listening
     audioText: Ich möchte, dass Sie mir den vollen Preis erstatten. Auch der zweite Lautsprecher ist so stark beschädigt, dass er nicht funktioniert. Schicken Sie mir bitte keinen dritten.
-    prompt: Was verlangt die Person von der Firma?
-    answer: ihr Geld zurück
+    prompt: Was erfährt man über die gelieferten Lautsprecher?
+    answer: Schon zwei Geräte waren kaputt.
     distractors:
-      - ein neues Gerät
-      - eine kostenlose Reparatur
-      - eine Ermäßigung
-    tr: Ücretin iade edilmesini (erstatten) istiyor.
-    en: The caller wants the price refunded (erstatten).
+      - Schon drei Geräte waren kaputt.
+      - Nur das erste Gerät war kaputt.
+      - Nur das zweite Gerät war kaputt.
+    tr: '"Auch der zweite" ilkinin de hasarlı olduğunu gösterir; üçüncüsünü ise istemiyor.'
+    en: '"Auch der zweite" shows that the first was damaged too. The caller does not want a third.'
   - id: q15
     skill: listening
     audioText: Ihr Pass ist gültig, und den Mietvertrag haben wir auch schon. Ein neues Foto brauchen Sie nicht mitzubringen. Uns fehlt nur noch der Vertrag mit Ihrem Arbeitgeber.
@@ -181,9 +181,9 @@ questions:
     prompt: Was hat der Person gegen das Heimweh geholfen?
     answer: der Sport mit Kollegen
     distractors:
+      - das Kochen mit Kollegen
+      - die Anrufe bei den Eltern
       - ein Besuch der Eltern
-      - die Anrufe zu Hause
-      - ein Urlaub daheim
     tr: İş arkadaşlarıyla voleybol oynamaya başladığından beri kendini yalnız hissetmiyor.
     en: The speaker has not felt lonely since starting volleyball with coworkers.
   - id: q18
@@ -222,14 +222,14 @@ questions:
   - id: q21
     skill: listening
     audioText: Falls Sie innerhalb der Probezeit Überstunden machen, können Sie dafür an einem anderen Tag früher gehen. Bezahlt werden sie erst danach, also ab dem vierten Monat.
-    prompt: Was gilt während der Probezeit für Überstunden?
-    answer: Man bekommt dafür freie Zeit.
+    prompt: Ab wann bekommt man hier Geld für Überstunden?
+    answer: nach drei Monaten
     distractors:
-      - Sie werden extra bezahlt.
-      - Sie sind nicht erlaubt.
-      - Man bekommt dafür gar nichts.
-    tr: Deneme süresinde fazla mesai yapan, başka bir gün erken çıkabiliyor; ödeme ancak dördüncü aydan itibaren başlıyor.
-    en: During probation, overtime earns time off. It is paid only afterward.
+      - nach vier Wochen
+      - nach sechs Monaten
+      - vom ersten Tag an
+    tr: Ödeme dördüncü aydan itibaren, yani üç aylık deneme süresinden sonra başlıyor.
+    en: Overtime is paid from the fourth month on, that is, after three months of probation.
   - id: q22
     skill: listening
     audioText: "Bemühen Sie sich bitte darum, rechtzeitig zur Schicht zu kommen. Sonst bin ich zufrieden: Die Gäste loben Sie dafür, dass Sie so höflich sind, und Ihre Rechnungen stimmen immer."
@@ -269,42 +269,42 @@ questions:
     prompt: Warum verließ Frau Tan das Hotel in Graz?
     answer: Sie konnte dort beruflich nicht weiterkommen.
     distractors:
-      - Ihr Gehalt war zu niedrig.
-      - Das Hotel hatte ihr gekündigt.
-      - Die Verantwortung wurde ihr zu groß.
+      - Sie wollte näher bei ihren Verwandten wohnen.
+      - Sie konnte woanders deutlich mehr Geld verdienen.
+      - Sie musste dort zu viel Verantwortung tragen.
     tr: Ekip ve maaş iyiydi ama daha fazla sorumluluk alma imkânı yoktu.
     en: The team and pay were fine, but there was no chance of more responsibility.
   - id: q26
     skill: reading
     passage: Möblierte Einzimmerwohnung in zentraler Lage für höchstens sechs Monate zu vermieten. Wegen einer Baustelle gegenüber ist es werktags von 8 bis 16 Uhr laut, deshalb ist die Miete besonders günstig. Haustiere sind nicht erlaubt.
-    prompt: Für wen passt diese Wohnung am besten?
-    answer: für jemanden ohne Möbel, der tagsüber arbeitet
+    prompt: Warum kostet diese Wohnung so wenig?
+    answer: Man hört dort tagsüber Lärm.
     distractors:
-      - für jemanden, der nachts arbeitet und tagsüber schläft
-      - für jemanden, der mehrere Jahre bleiben will
-      - für jemanden, der mit seinem Hund einziehen will
-    tr: Daire eşyalı ve altı aylık; gündüz inşaat gürültüsü var, evcil hayvan yasak.
-    en: It is furnished and for six months, noisy by day, and pets are not allowed.
+      - Man hört dort nachts Lärm.
+      - Man kann dort nur kurz bleiben.
+      - Man braucht lange ins Zentrum.
+    tr: '"Deshalb" düşük kirayı, iş günlerinde 08.00–16.00 arasındaki inşaat gürültüsüne bağlıyor.'
+    en: '"Deshalb" links the low rent to the construction noise from 8 a.m. to 4 p.m. on workdays.'
   - id: q27
     skill: reading
     passage: Wer die Probezeit beendet hat, kann sich bis Ende Mai für eine Weiterbildung anmelden. Die Kurse finden außerhalb der Arbeitszeit statt. Das Hotel übernimmt die Hälfte der Gebühr. Die andere Hälfte wird erstattet, falls Sie nach dem Kurs mindestens zwölf Monate bei uns weiterarbeiten.
-    prompt: Wann zahlt das Hotel die ganze Kursgebühr?
-    answer: wenn man danach noch ein Jahr bleibt
+    prompt: Frau Berg macht eine Weiterbildung und verlässt das Hotel neun Monate nach dem Kurs. Wie viel von der Gebühr zahlt das Hotel?
+    answer: 50 Prozent
     distractors:
-      - wenn der Kurs in der Arbeitszeit liegt
-      - wenn man sich bis Ende Mai anmeldet
-      - wenn man die Probezeit beendet hat
-    tr: Ücretin ikinci yarısı, kurstan sonra on iki ay daha çalışanlara iade ediliyor.
-    en: The second half is refunded to those who stay another twelve months.
+      - 75 Prozent
+      - 100 Prozent
+      - gar nichts
+    tr: Otel ücretin yarısını öder; ikinci yarısı yalnızca kurstan sonra en az on iki ay çalışanlara iade edilir.
+    en: The hotel pays half. The second half is refunded only to those who stay at least twelve more months.
   - id: q28
     skill: reading
     passage: "Timo schreibt: Einen Monat lang habe ich abends gelesen oder Freunde getroffen, statt online zu sein. Die gelöschten Spiele habe ich inzwischen zwar wieder heruntergeladen, aber eine neue Gewohnheit ist geblieben: Sobald wir uns an den Tisch setzen, mache ich das Handy aus."
     prompt: Was macht Timo seit seinem Versuch anders?
     answer: Er lässt das Handy beim Essen ausgeschaltet.
     distractors:
-      - Er trifft seine Freunde seltener.
-      - Er geht abends nie mehr ins Internet.
-      - Er verzichtet ganz auf Videospiele.
+      - Er lässt das Handy in der Nacht ausgeschaltet.
+      - Er liest jeden Abend vor dem Schlafen.
+      - Er hat keine Spiele mehr auf dem Handy.
     tr: Oyunları yeniden indirmiş; kalıcı olan tek şey sofrada telefonu kapatması.
     en: He has downloaded the games again. The only lasting change is at meals.
   - id: q29
@@ -322,11 +322,11 @@ questions:
     skill: reading
     passage: "Elif erzählt: Bei uns ist es üblich, aus Höflichkeit zuerst Nein zu sagen, wenn man Essen angeboten bekommt. Deshalb füllte ich meiner deutschen Nachbarin dreimal den Teller, obwohl sie jedes Mal ablehnte. Erst später erfuhr ich, dass sie wirklich satt gewesen war. Das war mir sehr peinlich."
     prompt: Warum war die Situation für Elif peinlich?
-    answer: Sie hatte eine Antwort falsch verstanden.
+    answer: Sie hatte ihrem Gast zu viel gegeben.
     distractors:
-      - Sie hatte ihre Nachbarin aus Versehen geduzt.
-      - Sie war viel zu spät gekommen.
-      - Sie hatte zu wenig gekocht.
+      - Sie hatte ihrem Gast zu wenig angeboten.
+      - Sie hatte als Gast das Essen abgelehnt.
+      - Sie hatte als Gast zu viel gegessen.
     tr: Komşusunun "hayır" yanıtını nezaket sanmış; oysa kadın gerçekten doymuş.
     en: She took the neighbor's no for politeness, but it was meant literally.
   - id: q31
@@ -335,66 +335,66 @@ questions:
     prompt: Wie hat sich die Familie entschieden?
     answer: Sie betreut erst einmal ein fremdes Tier.
     distractors:
-      - Sie kauft den Nachbarn ihr Kaninchen ab.
-      - Sie kauft noch vor den Ferien ein Tier.
+      - Sie informiert sich erst einmal im Tierheim.
+      - Sie kauft in den Ferien ein junges Tier.
       - Sie wartet, bis die Tochter etwas älter ist.
     tr: Karar vermeden önce tatilde komşunun tavşanına bakacaklar.
     en: Before deciding, they will look after the neighbors' rabbit.
   - id: q32
     skill: reading
     passage: Laut einer Umfrage unter Hotelangestellten steht ein zuverlässiger Dienstplan heute auf Platz eins der Wünsche. Vor fünf Jahren hatte dort noch die Bezahlung gestanden, die jetzt auf Platz zwei folgt. Die Bedeutung eines guten Teams hat sich dagegen nicht verändert.
-    prompt: Was zeigt die Umfrage?
-    answer: Planbare Arbeitszeiten sind wichtiger geworden als das Gehalt.
+    prompt: Was steht bei den Befragten heute an zweiter Stelle?
+    answer: ein gutes Gehalt
     distractors:
-      - Das Gehalt ist für die meisten immer noch am allerwichtigsten.
-      - Ein gutes Team ist heute wichtiger als vor fünf Jahren.
-      - Die meisten möchten mehr Überstunden machen.
-    tr: Beş yıl önce maaş birinciydi; bugün güvenilir vardiya planı ilk sırada.
-    en: Pay came first five years ago. Now a reliable schedule does.
+      - planbare Arbeitszeiten
+      - nette Kollegen
+      - ein sicherer Arbeitsplatz
+    tr: Beş yıl önce birinci olan maaş (Bezahlung) artık ikinci; ilk sırada güvenilir vardiya planı var.
+    en: Pay (Bezahlung) came first five years ago and is now second, behind a reliable schedule.
   - id: q33
     skill: reading
-    passage: "Hinweis für das Personal: Versuchen Sie nur dann, kleine Flammen zu löschen, wenn das ohne Gefahr möglich ist. Bevor Sie irgendetwas anderes tun, muss jedoch der Feuermelder gedrückt werden. Begleiten Sie danach die Gäste durch die Notausgänge zum Sammelplatz."
-    prompt: Was sollen Mitarbeitende laut Hinweis nach dem Alarm auf jeden Fall tun?
-    answer: mit den Gästen zum Sammelplatz gehen
+    passage: "Hinweis für das Personal: Wenn es brennt, muss zuerst der Feuermelder gedrückt werden. Begleiten Sie danach die Gäste durch die Notausgänge zum Sammelplatz. Er befindet sich im Garten, bis die Baustelle auf dem Parkplatz verschwunden ist. Der Hof muss für die Feuerwehr frei bleiben."
+    prompt: Wohin sollen die Gäste zurzeit bei einem Feuer gebracht werden?
+    answer: in den Garten
     distractors:
-      - am Sammelplatz auf die Gäste warten
-      - kleine Flammen selbst löschen
-      - an den Notausgängen stehen bleiben
-    tr: '"Begleiten" eşlik etmek demektir: alarmdan sonra misafirlerle birlikte gidilir. Alevler ise yalnızca tehlike yoksa söndürülür.'
-    en: '"Begleiten" means to accompany, so staff go with the guests after raising the alarm. They put out flames only if that is safe.'
+      - auf den Parkplatz
+      - in den Hof
+      - auf den Sportplatz
+    tr: Otoparktaki inşaat bitene kadar toplanma yeri bahçede; avlu itfaiye için boş kalmalı.
+    en: The assembly point is in the garden until the work on the parking lot ends. The courtyard must stay clear for the fire department.
   - id: q34
     skill: reading
     passage: Jede Nacht schrie der Drache so laut, dass im Dorf niemand schlief. Der König hatte ihm schon seine Krone angeboten und Soldaten geschickt, aber nichts half. Da stieg ein mutiges Mädchen auf den Felsen, sah einen spitzen Stein im Fuß des Tieres und zog ihn heraus. Der Drache bedankte sich und verschwand.
-    prompt: Wie rettete das Mädchen das Dorf?
-    answer: indem es dem Drachen half
+    prompt: Warum war der Drache nachts so laut?
+    answer: Ihm tat etwas weh.
     distractors:
-      - indem es gegen den Drachen kämpfte
-      - indem es dem Drachen die Krone gab
-      - indem es den König holte
-    tr: Ejderhanın ayağındaki taşı çıkarmış; ejderha da teşekkür edip gitmiş.
-    en: She pulled a stone out of the dragon's foot, and it thanked her and left.
+      - Er hatte Hunger.
+      - Er fühlte sich einsam.
+      - Er hatte Angst vor den Soldaten.
+    tr: Ayağına sivri bir taş batmış; kız taşı çıkarınca teşekkür edip gitmiş.
+    en: It had a sharp stone in its foot. When the girl pulled it out, the dragon thanked her and left.
   - id: q35
     skill: reading
     passage: Früher mussten bei uns an Bord immer die Neuen den Müll sortieren, was oft zu Streit führte. Eine Firma dafür zu bezahlen, war der Leitung zu teuer, und mehr Gehalt gab es auch nicht. Seitdem wir uns alle wöchentlich abwechseln, ist die Zusammenarbeit viel besser.
-    prompt: Wie wurde der Streit in der Besatzung gelöst?
-    answer: Alle machen die Arbeit im Wechsel.
+    prompt: Wie ist das Sortieren des Mülls an Bord heute geregelt?
+    answer: Jede Woche ist jemand anderes an der Reihe.
     distractors:
-      - Die Neuen machen die Arbeit allein.
-      - Eine Firma erledigt die Arbeit.
-      - Für die Arbeit gibt es jetzt mehr Geld.
-    tr: Artık herkes sırayla (sich abwechseln) çöple ilgileniyor.
-    en: Everyone now takes turns (sich abwechseln).
+      - Jeden Tag ist jemand anderes an der Reihe.
+      - Einmal pro Woche machen es alle gemeinsam.
+      - Freiwillige machen es und bekommen mehr Geld.
+    tr: '"Sich wöchentlich abwechseln" işin her hafta sırayla başkasına geçtiğini anlatır.'
+    en: '"Sich wöchentlich abwechseln" means that they take turns week by week.'
   - id: q36
     skill: reading
     passage: Lieber Herr Weiß, danke, dass Sie während meines Urlaubs nach dem Garten sehen! Es soll viel regnen, Sie brauchen also nur den Tomaten unter dem Dach Wasser zu geben. Um die Schnecken kümmert sich mein Enkel. Falls Sie Kirschen mögen, nehmen Sie sich gern welche. Jana
-    prompt: Worum bittet Jana ihren Nachbarn?
-    answer: die Tomaten zu gießen
+    prompt: Welche Aufgabe übernimmt jemand aus Janas Familie?
+    answer: etwas gegen die Schnecken tun
     distractors:
-      - die Kirschen für sie zu ernten
-      - die Schnecken zu sammeln
-      - alle Pflanzen zu gießen
-    tr: Yalnızca çatının altındaki domatesleri sulamasını istiyor.
-    en: She only asks him to water the tomatoes under the roof.
+      - die reifen Kirschen ernten
+      - den Tomaten Wasser geben
+      - das Dach im Garten reparieren
+    tr: Salyangozlarla Jana'nın torunu (Enkel) ilgilenecek; domatesleri Bay Weiß sulayacak.
+    en: Jana's grandson (Enkel) will deal with the snails. Mr. Weiß is to water the tomatoes.
   - id: q37
     skill: grammar
     prompt: Ich habe mir vorgenommen, jeden Tag früher ___.
