@@ -58,6 +58,7 @@ words:
     note:
       tr: Turist vizesi çalışma hakkı vermez. Gereken izin ülkeye ve gemiye göre değişir.
       en: A tourist visa does not let you work. The permit that you need depends on the country and the ship.
+    image: illustrations:travel-visa
   - id: w6
     text: die Unterkunft
     plural: die Unterkünfte
