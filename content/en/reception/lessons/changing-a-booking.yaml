@@ -142,7 +142,7 @@ exercises:
     distractors:
       - one extra night
       - two fewer nights
-      - a cancellation
+      - one night fewer
     tr: '"Two more nights" iki gece daha demektir. Misafir iptal istemediğini söylüyor.'
     en: '"Two more" means two extra. The caller says that he does not want to cancel.'
   - id: "e3"

@@ -66,6 +66,7 @@ words:
     note:
       tr: Zemin kat Avrupa'da "ground floor", ABD'de çoğunlukla "first floor"dur.
       en: The street level is the "ground floor" in Europe and usually the "first floor" in the US.
+    image: illustrations:building-floor
   - id: w8
     text: across from
     tr: karşısında

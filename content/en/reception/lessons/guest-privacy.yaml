@@ -185,8 +185,8 @@ exercises:
     answer: only his daughter's
     distractors:
       - only his doctor's
-      - all except his daughter's
-      - nobody's
+      - only his driver's
+      - only his assistant's
     tr: '"Except" hariç demektir: hiçbir arama bağlanmayacak, kızınınki hariç.'
     en: '"Except" names the one case outside the rule: no calls, but his daughter may call.'
   - id: "e8"

@@ -18,7 +18,7 @@ words:
     text: night shift
     tr: gece vardiyası
     en: Working hours from late evening until morning.
-    image: fluent-emoji-flat:night-with-stars
+    image: illustrations:night-shift
   - id: w2
     text: ambulance
     tr: ambulans

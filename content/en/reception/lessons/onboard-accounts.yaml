@@ -25,7 +25,7 @@ words:
   - id: w2
     text: receipt
     tr: fiş
-    en: A small paper that shows one thing you bought.
+    en: A small paper that you get each time you pay.
     image: fluent-emoji-flat:receipt
     note:
       tr: 'P okunmaz: "risiit".'

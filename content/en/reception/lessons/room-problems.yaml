@@ -188,8 +188,8 @@ exercises:
     answer: speak to the neighbors
     distractors:
       - give him a different room
-      - send a technician
-      - call the police
+      - move the neighbors
+      - bring him earplugs
     tr: '"Next door" yan oda demektir. Misafir oda değiştirmek değil, onlarla konuşmanızı istiyor.'
     en: The people next door are the neighbors. He says no to another room.
   - id: "e8"

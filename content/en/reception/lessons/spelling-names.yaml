@@ -132,9 +132,9 @@ exercises:
       tr: "Dinleyin: Misafir adını nasıl kodluyor?"
     answer: REID
     distractors:
+      - REED
+      - READ
       - RIED
-      - REIT
-      - RIET
     tr: 'E harfi "i", I harfi "ay" diye okunur. Duyduğunuz sıra: ar, i, ay, di.'
     en: E rhymes with "see" and I with "my". Here E comes before I.
   - id: "e2"
