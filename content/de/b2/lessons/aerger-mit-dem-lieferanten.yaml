@@ -131,9 +131,9 @@ exercises:
     prompt: Was verlangt die Einkäuferin vom Lieferanten?
     answer: eine Gutschrift
     distractors:
-      - Ersatzware
-      - einen Vertrag
-      - Bargeld
+      - neue Ware
+      - eine sofortige Rückzahlung
+      - einen dauerhaften Rabatt
     tr: Tutarın sonraki faturadan düşülmesini, yani Gutschrift istiyor.
     en: She wants the amount deducted from the next invoice, which is a credit note.
   - id: "e4"

@@ -132,9 +132,9 @@ exercises:
     prompt: In welchem Fall gibt es im August keinen Urlaub?
     answer: wenn die Kollegin weiter ausfällt
     distractors:
-      - wenn die Kollegin wieder gesund ist
+      - wenn die Kollegin selbst Urlaub nimmt
       - wenn das Hotel ausgebucht ist
-      - wenn zu wenige Gäste kommen
+      - wenn eine große Tagung stattfindet
     tr: Tek istisna Bayan Berg'in hâlâ hasta olması.
     en: The only exception is if Ms. Berg is still sick.
   - id: "e3"

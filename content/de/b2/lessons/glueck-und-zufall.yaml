@@ -170,8 +170,8 @@ exercises:
     answer: als Erinnerung
     distractors:
       - als Schutz vor Unglück
-      - wegen seines Werts
-      - aus Angst
+      - als Schmuckstück
+      - aus Gewohnheit
     tr: Koruduğuna inanmıyor; ona evini hatırlattığı için saklıyor.
     en: She does not believe that it protects her. It reminds her of home.
   - id: "e8"

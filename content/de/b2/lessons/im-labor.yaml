@@ -134,9 +134,9 @@ exercises:
     prompt: Wodurch kommt dieses Forschungsteam schneller voran?
     answer: durch Zusammenarbeit
     distractors:
-      - durch mehr Personal
+      - durch bessere Planung
       - durch neue Geräte
-      - durch Überstunden
+      - durch automatische Auswertung
     tr: Verilerini başka laboratuvarlarla paylaşarak hızlanmışlar.
     en: They became faster by sharing their data with other labs.
   - id: "e4"

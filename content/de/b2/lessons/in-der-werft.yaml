@@ -22,6 +22,7 @@ words:
     plural: die Werften
     tr: tersane
     en: shipyard
+    image: illustrations:shipyard
   - id: w2
     text: die Wartung
     plural: die Wartungen

@@ -44,6 +44,7 @@ words:
     plural: die Dienstpläne
     tr: vardiya çizelgesi
     en: duty roster
+    image: illustrations:work-schedule
   - id: w7
     text: der Eiswürfel
     plural: die Eiswürfel

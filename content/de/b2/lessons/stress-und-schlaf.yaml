@@ -170,9 +170,9 @@ exercises:
     prompt: Wozu rät die Ärztin in diesem Gespräch?
     answer: zu Sport im Freien
     distractors:
-      - zu leichten Schlaftabletten
-      - zu einer Woche Bettruhe
-      - zu einer neuen Stelle
+      - zu festen Schlafzeiten
+      - zu ein paar freien Tagen
+      - zu Atemübungen
     tr: Açık havada hareket etmesini öneriyor.
     en: She recommends exercise in the fresh air.
   - id: "e8"
