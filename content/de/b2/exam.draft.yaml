@@ -16,9 +16,9 @@ questions:
     prompt: Welchen Fehler gibt die Empfangschefin zu?
     answer: Die Familie wurde nicht vorab informiert.
     distractors:
-      - Die Familie wurde zu spät abgeholt.
-      - Die Ersatzunterkunft war zu schlecht.
-      - Die Entschädigung war zu niedrig.
+      - Die Familie wurde nicht angemessen entschädigt.
+      - Die Familie wurde nicht gut untergebracht.
+      - Die Familie wurde nicht abgeholt.
     tr: '"Hätten benachrichtigen müssen", haber verilmesi gerektiği hâlde verilmediğini anlatır.'
     en: '"Hätten benachrichtigen müssen" means that they should have told the family but did not.'
   - id: q3
@@ -38,42 +38,42 @@ questions:
     prompt: Warum rät die Sprecherin von der Reparatur ab?
     answer: Sie würde zu viel Arbeit machen.
     distractors:
+      - Das Ersatzteil wäre zu teuer.
       - Das Ersatzteil gibt es nicht mehr.
-      - Das Gehäuse kann man nicht öffnen.
-      - Der Fehler ist nicht zu finden.
+      - Sie würde nicht lange halten.
     tr: Tamir mümkün, parça da var; ancak harcanacak emek (Aufwand) cihazın değeriyle orantısız.
     en: The repair is possible and the part is available, but the effort (Aufwand) is out of proportion.
   - id: q5
     skill: listening
     audioText: Der Mann erklärte, er sei in jener Nacht zwar an dem Geschäft vorbeigekommen, habe es aber nie betreten. Er bestreitet außerdem, etwas über die gestohlenen Uhren zu wissen.
-    prompt: Was gibt der Verdächtige dem Bericht nach zu?
-    answer: dass er in der Nähe des Tatorts war
+    prompt: Was hat der Verdächtige dem Bericht nach ausgesagt?
+    answer: Er sei nachts nur vor dem Laden gewesen.
     distractors:
-      - dass er den Täter kennt
-      - dass er von den Uhren wusste
-      - dass er nachts im Geschäft war
+      - Er sei die ganze Nacht zu Hause gewesen.
+      - Er sei nur tagsüber im Laden gewesen.
+      - Er habe die Uhren nur im Schaufenster gesehen.
     tr: Adam yalnızca o gece dükkânın önünden geçtiğini kabul ediyor; içeri girdiğini reddediyor.
     en: He admits only to walking past the store, and denies entering it.
   - id: q6
     skill: listening
     audioText: Marco will ja früher Küchenchef in einem Luxushotel gewesen sein. Dabei wusste er gestern nicht einmal, wie man eine einfache Soße bindet.
-    prompt: Wie steht die Sprecherin zu Marcos Geschichte?
-    answer: Sie hält sie für wenig glaubwürdig.
+    prompt: Was berichtet die Sprecherin über Marco?
+    answer: Er behauptet, eine Küche geleitet zu haben.
     distractors:
-      - Sie kann sie aus eigener Erfahrung bestätigen.
-      - Sie unterstützt seinen Berufswunsch.
-      - Sie hat sie selbst verbreitet.
+      - Er hat vor, später eine Küche zu leiten.
+      - Andere erzählen, er habe eine Küche geleitet.
+      - Er bedauert, nie eine Küche geleitet zu haben.
     tr: "\"Will … gewesen sein\" Marco'nun kendi iddiasını aktarır; konuşan buna kuşkuyla bakıyor."
     en: "\"Will … gewesen sein\" reports Marco's own claim, and the speaker doubts it."
   - id: q7
     skill: listening
     audioText: Infolge der anhaltenden Dürre mussten wir in diesem Jahr erstmals Futter zukaufen. Folglich ist auch unsere Milch teurer geworden, obwohl Löhne und Nachfrage gleich geblieben sind.
     prompt: Worauf führt die Landwirtin den höheren Milchpreis zurück?
-    answer: auf fehlenden Regen
+    answer: auf höhere Futterkosten
     distractors:
-      - auf eine gestiegene Nachfrage
-      - auf höhere Löhne
-      - auf starke Überschwemmungen
+      - auf höhere Wasserkosten
+      - auf höhere Lohnkosten
+      - auf höhere Energiekosten
     tr: Kuraklık (Dürre) yüzünden yem satın almak zorunda kalmışlar; süt de bu nedenle pahalanmış.
     en: Because of the drought (Dürre) they had to buy feed, which raised the price.
   - id: q8
@@ -82,9 +82,9 @@ questions:
     prompt: In welchem Fall bekommt der Mitarbeiter im April keine Gehaltserhöhung?
     answer: wenn deutlich weniger Zimmer belegt sind
     distractors:
-      - wenn die Kosten deutlich steigen
-      - wenn er seinen Vertrag verlängert
-      - wenn er den Nachtzuschlag behält
+      - wenn die Personalkosten deutlich steigen
+      - wenn er in eine andere Abteilung wechselt
+      - wenn er weiterhin den Nachtzuschlag bezieht
     tr: '"Es sei denn" istisnayı bildirir: doluluk oranı ciddi biçimde düşerse zam yapılmayacak.'
     en: '"Es sei denn" gives the exception: there is no raise if occupancy falls sharply.'
   - id: q9
@@ -102,35 +102,35 @@ questions:
     skill: listening
     audioText: Bei der Beschwerde heute blieb der Neue so gelassen, als hätte er nie etwas anderes gemacht. Dabei hat er bis vor Kurzem noch die Schulbank gedrückt.
     prompt: Was erfährt man über den neuen Rezeptionisten?
-    answer: Er ist Anfänger, wirkt aber erfahren.
+    answer: Er ist Anfänger und blieb ruhig.
     distractors:
-      - Er ist erfahren, wirkt aber unsicher.
-      - Er ist Anfänger und wirkt überheblich.
-      - Er ist erfahren und wirkt gelangweilt.
+      - Er ist Anfänger und wurde nervös.
+      - Er ist erfahren und blieb ruhig.
+      - Er ist erfahren und wurde nervös.
     tr: '"Als hätte er nie etwas anderes gemacht" gerçek olmayan bir benzetmedir; aslında okuldan yeni çıkmış.'
     en: '"Als hätte er nie etwas anderes gemacht" is an unreal comparison: he has only just left school.'
   - id: q11
     skill: listening
     audioText: Eine Entscheidung kann ich erst treffen, wenn mir Ihr Kostenvoranschlag vorliegt. Der Saal kommt für uns jedenfalls durchaus in Frage, und mit dem Ablauf bin ich einverstanden.
-    prompt: Was braucht die Kundin, bevor sie die Tagung fest bucht?
-    answer: eine Übersicht über die erwarteten Kosten
+    prompt: Was findet die Kundin für ihre Tagung bereits passend?
+    answer: der Raum und das Programm
     distractors:
-      - die Zustimmung ihrer Geschäftsleitung
-      - einen größeren Saal mit Technik
-      - einen neuen Vorschlag für den Ablauf
-    tr: Karar vermek için önce fiyat teklifini (Kostenvoranschlag) görmek istiyor.
-    en: She will decide only when she has the cost estimate (Kostenvoranschlag).
+      - der Raum und der Preis
+      - das Menü und das Programm
+      - das Menü und der Preis
+    tr: Salonu uygun buluyor ("kommt in Frage"), akışı da onaylıyor. Fiyat teklifini (Kostenvoranschlag) ise henüz görmedi.
+    en: The hall is an option ("kommt in Frage") and she agrees to the schedule. She has not yet seen the cost estimate.
   - id: q12
     skill: listening
-    audioText: Sollte Ihre Gruppe am Sammelplatz nicht vollzählig sein, so verständigen Sie unverzüglich die Einsatzleitung. Machen Sie sich keinesfalls auf eigene Faust auf die Suche.
-    prompt: Was soll man tun, wenn am Sammelplatz jemand fehlt?
-    answer: es sofort melden und bei der Gruppe bleiben
+    audioText: Sollte Ihre Gruppe am Sammelplatz nicht vollzählig sein, so verständigen Sie unverzüglich die Einsatzleitung. Zum Funkgerät greifen Sie nur, sofern das Telefon ausgefallen ist. Suchen Sie keinesfalls auf eigene Faust.
+    prompt: Wie sind fehlende Personen nach dieser Anweisung zu melden?
+    answer: telefonisch, notfalls per Funk
     distractors:
-      - es sofort melden und dann selbst suchen gehen
-      - zuerst selbst suchen und es danach melden
-      - noch etwas warten und erneut zählen
-    tr: Grup eksikse (nicht vollzählig) derhâl haber verilmeli; aramaya kendiniz çıkmamalısınız.
-    en: If the group is incomplete, report it immediately and do not search yourself.
+      - per Funk, notfalls telefonisch
+      - per Funk, notfalls persönlich
+      - telefonisch, notfalls persönlich
+    tr: '"Nur, sofern" koşul bildirir: bu talimata göre telsiz yalnızca telefon çalışmıyorsa kullanılır.'
+    en: '"Nur, sofern" sets a condition: under this instruction, the radio is used only if the phone is down.'
   - id: q13
     skill: listening
     audioText: Ich habe die vielen Schichten weder aus Mitleid noch aus Angst vor einer Kündigung übernommen, sondern aus reinem Ehrgeiz. Am Ende konnte ich vor Erschöpfung kaum noch schlafen.
@@ -139,7 +139,7 @@ questions:
     distractors:
       - Sie hatte Mitleid mit ihren Kollegen.
       - Sie fürchtete um ihre Stelle.
-      - Sie konnte nachts ohnehin nicht schlafen.
+      - Sie brauchte dringend mehr Geld.
     tr: '"Aus reinem Ehrgeiz" nedenin yükselme hırsı olduğunu gösterir.'
     en: '"Aus reinem Ehrgeiz" shows that her motive was ambition.'
   - id: q14
@@ -148,9 +148,9 @@ questions:
     prompt: Was empfiehlt die Beraterin dem Mieter als ersten Schritt?
     answer: dem Vermieter schriftlich einen Termin für die Reparatur zu setzen
     distractors:
-      - den Mangel auf eigene Kosten von einer Firma beheben zu lassen
+      - bei einer Firma schriftlich ein Angebot für die Reparatur einzuholen
       - dem Vermieter schriftlich eine Mietminderung anzukündigen
-      - den Mangel bei einem Termin mit dem Vermieter zu besprechen
+      - den Mangel mit Fotos und Zeugen genau zu dokumentieren
     tr: Önce kusuru yazılı bildirip süre (Frist) vermesini öneriyor; kira indirimi sonraki konu.
     en: She advises reporting the defect in writing and setting a deadline (Frist) first.
   - id: q15
@@ -167,36 +167,36 @@ questions:
   - id: q16
     skill: listening
     audioText: Sie dürften Ihre Daten auf einer gefälschten Seite eingegeben haben. Am Automaten kann es nicht passiert sein, und Ihre Karte hatten Sie ja immer bei sich.
-    prompt: Wie sind die Täter nach Ansicht der Bankangestellten wahrscheinlich an die Daten gekommen?
-    answer: über eine nachgemachte Internetseite
+    prompt: Welche Erklärungen für den Datendiebstahl schließt die Bankangestellte aus?
+    answer: einen manipulierten Automaten und eine gestohlene Karte
     distractors:
-      - durch einen Anruf beim Kunden
-      - durch einen Diebstahl der Karte
-      - über einen manipulierten Automaten
-    tr: '"Dürften … eingegeben haben" güçlü bir tahmindir: bilgiler sahte bir siteye girilmiş olmalı.'
-    en: '"Dürften … eingegeben haben" marks the likely explanation: a fake website.'
+      - eine falsche Internetseite und eine gestohlene Karte
+      - einen manipulierten Automaten und einen Betrug am Telefon
+      - eine falsche Internetseite und einen Betrug am Telefon
+    tr: '"Kann nicht passiert sein" ATM olasılığını dışlar; kart da hep müşterinin yanındaymış. Sahte siteyi ise olası görüyor ("dürften").'
+    en: '"Kann nicht passiert sein" rules out the ATM, and the customer always had the card. She thinks a fake website likely ("dürften").'
   - id: q17
     skill: listening
     audioText: Niemand will die Kreuzfahrtschiffe ganz aus dem Hafen verbannen. Doch selbst wenn uns dadurch Einnahmen entgehen, kommen wir nicht darum herum, ihre Zahl zu begrenzen.
     prompt: Welche Position vertritt die Rednerin zu den Kreuzfahrtschiffen?
     answer: Sie will weniger Schiffe, auch wenn das Geld kostet.
     distractors:
-      - Sie will weniger Schiffe, aber nur ohne finanzielle Verluste.
-      - Sie will mehr Schiffe, weil die Stadt Geld braucht.
-      - Sie will Schiffe im Hafen ganz verbieten.
+      - Sie will weniger Schiffe, sofern das kein Geld kostet.
+      - Sie will kleinere Schiffe, auch wenn das Geld kostet.
+      - Sie will kleinere Schiffe, sofern das kein Geld kostet.
     tr: Yasak istemiyor; ama gelir azalsa bile (selbst wenn) sayının sınırlanmasını savunuyor.
     en: She wants no ban, but a limit even if (selbst wenn) income falls.
   - id: q18
     skill: listening
     audioText: Die Teilnehmer durften mittags kurz schlafen, wodurch ihre Fehlerquote sank. Ein Einfluss auf das Arbeitstempo ließ sich nicht nachweisen, und die Daten zu den Krankheitstagen sind noch auszuwerten.
-    prompt: Was hat die Schlafstudie bisher belegt?
-    answer: Die Teilnehmer machten weniger Fehler.
+    prompt: Welche Daten der Schlafstudie müssen noch analysiert werden?
+    answer: die zu den Fehlzeiten
     distractors:
-      - Die Teilnehmer schliefen besser.
-      - Die Teilnehmer waren seltener krank.
-      - Die Teilnehmer arbeiteten schneller.
-    tr: Kanıtlanan tek sonuç hata oranının düşmesi; hastalık verileri henüz değerlendirilmemiş.
-    en: Only the lower error rate has been shown. The sickness data have not been analyzed.
+      - die zu den Fehlern
+      - die zur Arbeitsgeschwindigkeit
+      - die zur Schlafdauer
+    tr: '"Sind noch auszuwerten", hastalık nedeniyle işe gelinmeyen günlerin (Fehlzeiten) henüz değerlendirilmediğini anlatır.'
+    en: '"Sind noch auszuwerten" means that the data on sick days (Fehlzeiten) have yet to be analyzed.'
   - id: q19
     skill: listening
     audioText: Obwohl die Nachfrage stark geschwankt hat, konnten wir die durchschnittliche Auslastung gegenüber dem Vorjahr um sechs Prozentpunkte auf achtundsiebzig Prozent steigern.
@@ -212,24 +212,24 @@ questions:
     skill: listening
     audioText: An der Glaubwürdigkeit der Figuren habe ich nichts auszusetzen. Die Handlung war allerdings zu vorhersehbar, als dass sie mich hätte fesseln können.
     prompt: Wie beurteilt die Leserin den Krimi?
-    answer: überzeugende Figuren, aber wenig Spannung
+    answer: Figuren überzeugend, Geschichte langweilig
     distractors:
-      - überzeugende Figuren und sehr viel Spannung
-      - unrealistische Figuren, aber viel Spannung
-      - unrealistische Figuren und wenig Spannung
+      - Figuren überzeugend, Geschichte spannend
+      - Figuren unrealistisch, Geschichte spannend
+      - Figuren unrealistisch, Geschichte langweilig
     tr: Karakterleri inandırıcı buluyor; ama olay örgüsü onu sürükleyemeyecek kadar tahmin edilebilirmiş.
     en: The characters are believable, but the plot was too predictable to grip her.
   - id: q21
     skill: listening
     audioText: Gegen drei habe ich eine Scheibe zerbrechen hören und gleich darauf einen jungen Mann zur Tür laufen sehen. Vorher sollen sich zwei Gäste gestritten haben, sagt jedenfalls der Wachmann.
-    prompt: Was hat die Nachtportierin mit eigenen Augen gesehen?
-    answer: wie ein Mann zum Ausgang rannte
+    prompt: Was weiß die Nachtportierin nur aus dem Bericht eines anderen?
+    answer: dass es einen Streit gab
     distractors:
-      - wie zwei Gäste stritten
-      - wie eine Scheibe zerbrach
-      - wie der Wachmann eingriff
-    tr: Camın kırıldığını yalnızca duymuş, kavgayı başkasından öğrenmiş; gördüğü tek şey koşan adam.
-    en: She only heard the glass and was told about the argument. What she saw was the man running.
+      - dass Glas zu Bruch ging
+      - dass ein Mann zum Ausgang rannte
+      - dass eine Tür offen stand
+    tr: '"Sollen sich gestritten haben" kavgayı güvenlik görevlisinden öğrendiğini gösterir. Camın kırıldığını kendisi duymuş, adamı kendisi görmüş.'
+    en: "\"Sollen sich gestritten haben\" marks the argument as the guard's account. She heard the glass and saw the man herself."
   - id: q22
     skill: listening
     audioText: Der Fisch war verdorben und ist bereits entsorgt. Anstatt dass Sie uns Ersatz schicken, erwarte ich bis Freitag eine Gutschrift. Andernfalls suchen wir uns einen anderen Lieferanten.
@@ -247,22 +247,22 @@ questions:
     prompt: Was kritisiert die Geschäftsfrau an der Verkehrspolitik ihrer Stadt?
     answer: die Reihenfolge der Maßnahmen
     distractors:
-      - das Ziel einer autofreien Innenstadt
-      - die Kosten für die neuen Buslinien
-      - die große Zahl der Parkplätze
+      - das Ziel der Maßnahmen
+      - die Kosten der Maßnahmen
+      - die späte Ankündigung der Maßnahmen
     tr: Hedefi destekliyor; ama otoparklar kaldırılmadan önce otobüs ağının genişletilmesi gerektiğini söylüyor.
     en: She supports the goal, but the buses should have been expanded before parking was removed.
   - id: q24
     skill: listening
-    audioText: Die Arbeiten im Theater dürften sich im Gegensatz zur Wartung der Maschinen bis in die erste Reise hinein verzögern. Kabinen und Küche werden wir bis zum Auslaufen fertiggestellt haben.
+    audioText: Die Arbeiten in der Bar dürften sich im Gegensatz zum Umbau des Theaters bis in die erste Reise hinein verzögern. Sauna und Bibliothek werden wir bis zum Auslaufen fertiggestellt haben.
     prompt: Was wird bei der Abfahrt des Schiffes voraussichtlich noch nicht fertig sein?
-    answer: der Umbau des Theaters
+    answer: die Bar
     distractors:
-      - der Umbau der Kabinen
-      - die Maschinenwartung
-      - der Umbau der Küche
-    tr: Kabinler, mutfak ve bakım o zamana kadar bitmiş olacak; tiyatrodaki işler gecikiyor.
-    en: The cabins, galley and maintenance will be done by then. The theater is delayed.
+      - das Theater
+      - die Sauna
+      - die Bibliothek
+    tr: Tiyatro, sauna ve kütüphane o zamana kadar bitmiş olacak; bardaki işler gecikiyor.
+    en: The theater, sauna and library will be done by then. The bar is delayed.
   - id: q25
     skill: reading
     passage: Stornierungen haben schriftlich zu erfolgen. Geht die Absage später als sieben Tage vor der Anreise ein, so sind 80 Prozent des vereinbarten Preises zu entrichten, es sei denn, das Zimmer lässt sich anderweitig vergeben. Persönliche Gründe, einschließlich Krankheit, können nicht berücksichtigt werden; Umbuchungen gelten als Stornierung.
@@ -277,34 +277,34 @@ questions:
   - id: q26
     skill: reading
     passage: Für unser Bordrestaurant suchen wir eine belastbare Persönlichkeit, die bereits Personalverantwortung getragen hat. Erfahrung auf Schiffen wäre wünschenswert, ist jedoch keineswegs Bedingung. Auch wer mit unserem Kassensystem nicht vertraut ist, wird gründlich eingearbeitet. Die Stelle ist ausnahmslos auf acht Monate befristet.
-    prompt: Wer erfüllt die Voraussetzungen dieser Stellenanzeige?
-    answer: eine Teamleiterin aus einem Stadthotel, die noch nie auf See war
+    prompt: Was muss man laut dieser Stellenanzeige unbedingt mitbringen?
+    answer: Erfahrung als Führungskraft
     distractors:
-      - ein Kellner mit viel Borderfahrung, der noch nie ein Team geführt hat
-      - ein Restaurantleiter, der nur einen unbefristeten Vertrag annimmt
-      - eine Berufsanfängerin, die das Kassensystem bestens kennt
-    tr: Yöneticilik deneyimi şart; gemi deneyimi ise yalnızca tercih sebebi. Sözleşme süreli.
-    en: Leadership experience is essential, ship experience only desirable, and the contract is fixed-term.
+      - Erfahrung auf Schiffen
+      - Erfahrung mit dem Kassensystem
+      - Zeit für mindestens ein Jahr
+    tr: '"Personalverantwortung" yöneticilik deneyimi demektir ve şarttır. Gemi ve kasa deneyimi şart değil; sözleşme sekiz aylık.'
+    en: '"Personalverantwortung" (leading staff) is essential. Ship and register experience are not, and the contract is for eight months.'
   - id: q27
     skill: reading
     passage: Die Reederei soll den Verkauf zweier Schiffe planen. Ein ehemaliger Kapitän will sogar an Gesprächen mit Investoren teilgenommen haben. Eine Sprecherin bestätigte lediglich den Rückgang des Umsatzes gegenüber dem Vorjahr; von einem Stellenabbau könne keine Rede sein, und zu Gerüchten äußere man sich grundsätzlich nicht.
-    prompt: Was steht dem Artikel zufolge über die Reederei fest?
-    answer: Sie hat weniger eingenommen als im Vorjahr.
+    prompt: Was hat die Reederei dem Artikel zufolge ausdrücklich bestritten?
+    answer: dass Arbeitsplätze wegfallen
     distractors:
-      - Sie wird zwei ihrer Schiffe verkaufen.
-      - Sie wird zahlreiche Stellen streichen.
-      - Sie hat bereits mit Investoren verhandelt.
-    tr: Satış ve görüşmeler sollen/wollen ile söylenti olarak aktarılıyor; kesin olan yalnızca cirodaki düşüş.
-    en: The sale and talks are hearsay (sollen, wollen). Only the fall in revenue is confirmed.
+      - dass Schiffe verkauft werden
+      - dass die Einnahmen gesunken sind
+      - dass mit Investoren verhandelt wurde
+    tr: '"Von einem Stellenabbau könne keine Rede sein" açık bir yalanlamadır. Ciro düşüşü doğrulanıyor; söylentiler hakkında ise yorum yapılmıyor.'
+    en: '"Von einem Stellenabbau könne keine Rede sein" is a clear denial. The fall in revenue is confirmed, and the rumors get no comment.'
   - id: q28
     skill: reading
     passage: "Dass sich immer weniger Menschen ehrenamtlich engagierten, ist ein verbreiteter Irrtum. Gewandelt hat sich vielmehr die Form: Wer heute hilft, tut dies bevorzugt in zeitlich begrenzten Projekten. Für eine Aufräumaktion am Fluss finden Vereine folglich mühelos hundert Freiwillige, wohingegen das Amt des Kassenwarts oft jahrelang unbesetzt bleibt."
     prompt: Worin sieht der Text das eigentliche Problem der Vereine?
-    answer: Kaum jemand möchte sich dauerhaft verpflichten.
+    answer: Langfristige Aufgaben sind unbeliebt.
     distractors:
-      - Die Zahl der Freiwilligen geht langsam zurück.
-      - Für größere Projekte fehlt oft das Geld.
-      - Kaum jemand hat Zeit für kurzfristige Aktionen.
+      - Junge Mitglieder bleiben aus.
+      - Für Projekte fehlt oft das Geld.
+      - Die Verwaltung wird immer aufwendiger.
     tr: Gönüllü sayısı azalmıyor; ama kimse yıllarca sürecek bir göreve bağlanmak istemiyor.
     en: Volunteers are not fewer, but they will not commit to a post for years.
   - id: q29
@@ -322,79 +322,79 @@ questions:
     skill: reading
     passage: Sehr geehrter Herr Seidel, Ihr Zimmer hätte selbstverständlich um 15 Uhr bezugsfertig sein müssen; dieses Versehen bedauern wir. Auf die Wartung des Schwimmbads hatten wir hingegen bereits bei Ihrer Buchung hingewiesen. Eine Erstattung kommt insofern nicht in Frage. Gern laden wir Sie stattdessen bei Ihrem nächsten Aufenthalt zum Abendessen ein.
     prompt: Wie reagiert das Hotel auf die Bewertung von Herrn Seidel?
-    answer: Es räumt einen Fehler ein, zahlt aber kein Geld zurück.
+    answer: Es bedauert die Wartezeit und bietet ein Essen an.
     distractors:
-      - Es räumt beide Fehler ein, zahlt aber kein Geld zurück.
-      - Es räumt einen Fehler ein und zahlt dafür Geld zurück.
-      - Es räumt beide Fehler ein und zahlt dafür Geld zurück.
+      - Es bedauert die Wartezeit und bietet einen Rabatt an.
+      - Es bedauert die Wartung und bietet ein Essen an.
+      - Es bedauert die Wartung und bietet einen Rabatt an.
     tr: Otel yalnızca odanın geç hazırlandığını kabul ediyor; para iadesi yerine bir akşam yemeği sunuyor.
     en: The hotel admits only that the room was late, and offers a dinner instead of a refund.
   - id: q31
     skill: reading
     passage: "Beschäftigte in begrünten Büros sind einer Befragung zufolge zufriedener als andere. Die Forschenden warnen dennoch vor voreiligen Schlüssen: Dadurch, dass dieselben Firmen meist auch flexiblere Arbeitszeiten böten, lasse sich der Einfluss der Zimmerpflanzen nicht getrennt nachweisen. Dazu seien weitere Untersuchungen nötig."
-    prompt: Welchen Schluss ziehen die Forschenden aus ihrer Bürostudie?
-    answer: Ob die Pflanzen selbst die Ursache sind, bleibt offen.
+    prompt: Warum beurteilen die Forschenden ihre Bürostudie zurückhaltend?
+    answer: Die Firmen unterscheiden sich in einem weiteren Punkt.
     distractors:
-      - Ob die Befragten ehrlich waren, bleibt offen.
-      - Pflanzen wirken wohl nur bei flexibler Arbeitszeit.
-      - Vermutlich sind allein die Arbeitszeiten der Grund.
+      - Die Zahl der befragten Beschäftigten war zu gering.
+      - Frühere Untersuchungen kamen zu einem anderen Ergebnis.
+      - Zufriedenheit lässt sich durch Befragungen kaum messen.
     tr: Bitkili ofislerde başka avantajlar da bulunduğu için nedensellik kanıtlanamamış.
     en: Offices with plants had other advantages too, so cause could not be shown.
   - id: q32
     skill: reading
     passage: Vor ihrer Abreise hatte Frau Aydemir vor allem die Behörden gefürchtet. Doch die Anerkennung ihres Diploms verlief ebenso reibungslos wie später die Einbürgerung, und selbst der Dialekt war eine Hürde, die sich rasch überwinden ließ. Völlig unterschätzt hatte sie dagegen, wie viele Jahre vergehen würden, bis aus netten Kollegen Menschen wurden, die sie auch einmal zu sich einluden.
-    prompt: Was fiel Frau Aydemir nach dem Auswandern am schwersten?
-    answer: private Kontakte zu knüpfen
+    prompt: Was hatte Frau Aydemir sich schwieriger vorgestellt, als es dann war?
+    answer: die Formalitäten zu erledigen
     distractors:
-      - ihren Abschluss anerkennen zu lassen
-      - den Dialekt zu verstehen
-      - eingebürgert zu werden
-    tr: Bürokrasiyi ve şiveyi beklediğinden kolay aşmış; hafife aldığı şey arkadaş edinmekmiş.
-    en: Paperwork and dialect were easier than feared. What she underestimated was making friends.
+      - private Kontakte zu knüpfen
+      - eine passende Wohnung zu finden
+      - im Beruf ernst genommen zu werden
+    tr: En çok resmî dairelerden korkmuş ama işlemler sorunsuz ("reibungslos") ilerlemiş. Arkadaş edinmeyi ise hafife almış.
+    en: She had feared the authorities most, but the paperwork went smoothly ("reibungslos"). Making friends was what she underestimated.
   - id: q33
     skill: reading
     passage: Endlich widmet das Stadtmuseum einer Bildhauerin eine Ausstellung, deren beeindruckendes Werk viel zu lange übersehen wurde. Leider stehen die über achtzig aus ganz Europa zusammengetragenen Figuren zu dicht beieinander, als dass man auch nur eine in Ruhe betrachten könnte. Mit der Hälfte wäre der Künstlerin besser gedient gewesen.
-    prompt: Wie bewertet der Kritiker die Ausstellung der Bildhauerin?
-    answer: Die Werke überzeugen ihn, ihre Präsentation nicht.
+    prompt: Was bemängelt der Kritiker an der Ausstellung der Bildhauerin?
+    answer: Es werden zu viele Werke gezeigt.
     distractors:
-      - Die Präsentation überzeugt ihn, die Werke selbst nicht.
-      - Er findet die Zahl der Werke zu gering.
-      - Er hält die Künstlerin für überschätzt.
+      - Die wichtigsten Werke fehlen.
+      - In den Sälen sind zu viele Besucher.
+      - Die Hälfte der Werke ist schwach.
     tr: Eserleri etkileyici buluyor; ama tek tek incelenemeyecek kadar sık yerleştirilmişler.
     en: He finds the works impressive, but they stand too close together to be viewed.
   - id: q34
     skill: reading
     passage: Mit Ausnahme des Sonnendecks sind sämtliche Bereiche stufenlos zugänglich. Zwei rollstuhlgerechte Kabinen stellen wir ohne Zuschlag zur Verfügung. Eine Begleitperson ist nicht erforderlich, sofern Sie im Alltag ohne Hilfe zurechtkommen. Aufgrund schwankender Wasserstände lässt sich ein barrierefreier Ausstieg allerdings nicht an jeder Anlegestelle gewährleisten.
     prompt: Was gilt auf diesem Flussschiff für Gäste im Rollstuhl?
-    answer: Sie können möglicherweise nicht überall an Land gehen.
+    answer: Sie zahlen für ihre Kabine keinen Aufpreis.
     distractors:
-      - Sie zahlen unter Umständen mehr für ihre Kabine.
-      - Sie brauchen an Land in der Regel eine Begleitperson.
-      - Sie erreichen das Sonnendeck nur mit dem Aufzug.
-    tr: Su seviyesine göre bazı iskelelerde engelsiz çıkış garanti edilemiyor.
-    en: Depending on the water level, step-free access ashore cannot be guaranteed.
+      - Sie erreichen alle Decks ohne Stufen.
+      - Sie können eine Begleitperson kostenlos mitnehmen.
+      - Sie kommen überall über eine Rampe an Land.
+    tr: '"Ohne Zuschlag" ek ücret alınmadığını anlatır. Güneş güvertesi basamaksız değil; her iskelede engelsiz çıkış da garanti edilmiyor.'
+    en: '"Ohne Zuschlag" means at no extra charge. The sun deck is not step-free, and step-free access ashore is not guaranteed.'
   - id: q35
     skill: reading
     passage: Nach eingehender Prüfung Ihres Konzepts halten wir die Zielgruppe für klar bestimmt und die erwarteten Umsätze trotz der starken Konkurrenz für realistisch. Der Gewährung des Darlehens in voller Höhe steht demnach nichts im Wege, vorausgesetzt, Sie legen uns bis Ende März den unterschriebenen Mietvertrag für das Ladenlokal vor.
     prompt: Was muss die Gründerin noch tun, um den Kredit zu bekommen?
     answer: nachweisen, dass sie Geschäftsräume hat
     distractors:
-      - erklären, wer ihre Zielgruppe ist
+      - nachweisen, dass sie genug Eigenkapital hat
+      - ihre Zielgruppe genauer bestimmen
       - ihre Umsätze vorsichtiger schätzen
-      - den Laden bis Ende März eröffnen
     tr: '"Vorausgesetzt" bir koşul bildirir: kira sözleşmesi sunulursa kredinin tamamı verilecek.'
     en: '"Vorausgesetzt" sets a condition: the full loan is granted if she submits the lease.'
   - id: q36
     skill: reading
-    passage: Auf den Würfel hat ein Kleeblatt in der Tasche natürlich keinerlei Einfluss. Dennoch wäre es voreilig, jeden Aberglauben als nutzlos abzutun. Wo es nämlich auf die eigene Leistung ankommt, treten diejenigen, die an ihren Glücksbringer glauben, oft zuversichtlicher und gelassener auf. Insofern kann er tatsächlich wirken, wenn auch anders, als sein Besitzer meint.
-    prompt: Welche Erklärung gibt der Text für die Wirkung von Glücksbringern?
-    answer: Sie stärken das Vertrauen in das eigene Können.
+    passage: In einem Versuch durfte die Hälfte der Teilnehmenden ihren Glücksbringer behalten. Dass diese Gruppe mehr Rätsel löste, lag entgegen den Erwartungen weder an größerer Gelassenheit noch an einem höheren Tempo. Auch gewagte Lösungswege wählte sie nicht häufiger. Sie blieb vielmehr selbst dann noch bei der Sache, als die anderen den Stift längst weggelegt hatten.
+    prompt: Warum schnitt die Gruppe mit Glücksbringer in diesem Versuch besser ab?
+    answer: Sie war ausdauernder.
     distractors:
-      - Sie erhöhen die Gewinnchancen bei Glücksspielen.
-      - Sie führen zu einer gründlicheren Vorbereitung.
-      - Sie machen die Gegner unsicher.
-    tr: Uğur eşyası şansı değiştirmiyor; kişiyi daha özgüvenli ve sakin kılıyor.
-    en: A charm does not change chance, but makes its owner more confident and calm.
+      - Sie war entspannter.
+      - Sie war risikofreudiger.
+      - Sie war schneller.
+    tr: '"Vielmehr" asıl nedeni bildirir: ötekiler çoktan bırakmışken bu grup uğraşmayı sürdürmüş.'
+    en: '"Vielmehr" introduces the real reason: this group kept going long after the others had given up.'
   - id: q37
     skill: grammar
     prompt: Ohne deinen Anruf ___ ich gestern bestimmt nicht rechtzeitig aufgewacht.
