@@ -133,11 +133,11 @@ exercises:
     prompt: What is this guest complaining about?
     instruction:
       tr: Bu misafirin şikâyeti ne?
-    answer: a bad smell
+    answer: a smell of smoke
     distractors:
+      - a smell of mold
       - a dirty carpet
       - a noisy neighbor
-      - mold
     tr: Şikâyet "smells like cigarettes" (sigara kokuyor) sözlerinde. "Clean" ve "quiet" ise övgüdür.
     en: '"Smells like cigarettes" is the complaint. "Clean" and "quiet" are good things.'
   - id: "e3"

@@ -183,9 +183,9 @@ exercises:
       tr: Bu misafir ne zaman buz istiyor?
     answer: at 6 p.m.
     distractors:
-      - at 6 a.m.
-      - at 7 a.m.
       - at 7 p.m.
+      - at 4 p.m.
+      - at 10 a.m.
     tr: Evening akşam demektir, yani p.m. Sabah (a.m.) için "don't need" diyor.
     en: "\"Every evening at six\" is 6 p.m. He says \"don't need\" about the morning."
   - id: "e8"

@@ -54,6 +54,7 @@ words:
     note:
       tr: Hep üzerinizde taşıyın. Arabada bırakmayın, kimseye vermeyin.
       en: Always keep it with you. Never leave it on the cart or lend it.
+    image: illustrations:master-key
   - id: w7
     text: come in
     forms: come in, came in, come in

@@ -57,6 +57,7 @@ words:
     note:
       tr: Kirli olanlara "dirty linen" ya da "soiled linen" denir. Temizlerle aynı yere koymayın.
       en: When it is dirty, it is also called "soiled". Keep clean and dirty apart.
+    image: illustrations:folded-linen
   - id: w8
     text: tuck in
     tr: (çarşafı) altına sıkıştırmak

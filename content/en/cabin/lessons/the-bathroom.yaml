@@ -123,8 +123,8 @@ exercises:
     answer: on the bathtub
     distractors:
       - on the floor
-      - in the bathtub
-      - in the shower
+      - on the shelf
+      - on the shower door
     tr: Isn't olmadığı yeri, it's ise olduğu yeri söyler.
     en: "\"Isn't\" tells you where the mat is not. \"It's\" tells you where it is."
   - id: "e2"
