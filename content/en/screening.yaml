@@ -35,14 +35,14 @@ questions:
   - id: q4
     skill: listening
     audioText: We don't mind the music, and the view is lovely, but the air conditioning is blowing right on us. We're freezing. Could we move?
-    prompt: Why would this couple like another table?
-    answer: They feel too cold.
+    prompt: What does this couple say about their table?
+    answer: good view, too cold
     distractors:
-      - The music is loud.
-      - The view is bad.
-      - The table is dirty.
-    tr: Klima doğrudan üzerlerine üflüyor; "we're freezing" "donuyoruz" demektir.
-    en: The air conditioning blows on them, and "freezing" means very cold.
+      - good view, too loud
+      - poor view, too cold
+      - poor view, too loud
+    tr: Manzara güzel (lovely), müzik de sorun değil; ama klima üzerlerine üflüyor. "We're freezing" "donuyoruz" demektir.
+    en: The view is lovely and the music is no problem, but they are "freezing", which means very cold.
   - id: q5
     skill: listening
     audioText: Go around and refill everyone's water before you clear table nine. The polishing can wait, and I'll get the bread myself.
@@ -93,9 +93,9 @@ questions:
     prompt: Which drink does the driver choose?
     answer: tomato juice
     distractors:
-      - a small beer
+      - alcohol-free beer
       - orange juice
-      - white wine
+      - tonic water
     tr: Bira ve şarap arkadaşları için; kendisi domates suyu alıyor.
     en: The beer and the wine are for the friends. The driver takes tomato juice.
   - id: q10
@@ -112,25 +112,25 @@ questions:
   - id: q11
     skill: listening
     audioText: I'll be happy to make that for you, sir, as soon as I've seen something with your photo and date of birth on it.
-    prompt: Why won't the bartender serve this cocktail yet?
-    answer: The guest has shown no ID.
+    prompt: What is the bartender waiting for before making the drink?
+    answer: the guest's ID
     distractors:
-      - The guest has had too much.
-      - The bar has not opened.
-      - The guest's card was declined.
+      - the guest's signature
+      - the guest's payment
+      - the guest's cabin number
     tr: Barmen önce doğum tarihini gösteren fotoğraflı bir belge görmek istiyor.
     en: The bartender first needs a document with a photo and a date of birth.
   - id: q12
     skill: listening
     audioText: Apart from specialty coffees like espresso, your package covers all drinks without alcohol, as well as house wine and draft beer.
-    prompt: Which drink costs extra with this package?
-    answer: espresso
+    prompt: Which of these drinks does the package include?
+    answer: house wine, but not espresso
     distractors:
-      - draft beer
-      - house wine
-      - cola
-    tr: '"Apart from" "dışında" demektir; özel kahveler pakete dâhil değil.'
-    en: '"Apart from" names the exception: specialty coffees such as espresso.'
+      - espresso, but not house wine
+      - both house wine and espresso
+      - neither house wine nor espresso
+    tr: '"Apart from" "dışında" demektir; espresso gibi özel kahveler pakete dâhil değil, sofra şarabı ise dâhil.'
+    en: '"Apart from" names the exception: specialty coffees such as espresso. House wine is covered.'
   - id: q13
     skill: listening
     audioText: I know red goes better with beef, but it gives me a headache. And I can't stand anything sweet.
@@ -167,14 +167,14 @@ questions:
   - id: q16
     skill: listening
     audioText: Yes, it was in the fridge, and it smells fine. But there's nothing on the container to say when it was made, so throw it out.
-    prompt: Why must this sauce be thrown away?
-    answer: It has no date on it.
+    prompt: What does the chef say about the food in this container?
+    answer: It was kept cold but has no date.
     distractors:
-      - It smells bad.
-      - It was not kept cold.
-      - It is burned.
+      - It was kept cold but smells bad.
+      - It has a date but was not kept cold.
+      - It smells fine but was not kept cold.
     tr: Kabın üzerinde tarih yazmıyor; ne zaman yapıldığı bilinmiyor.
-    en: The container does not say when the sauce was made. It was kept cold, and it smells fine.
+    en: The container does not say when the food was made. It was kept cold, and it smells fine.
   - id: q17
     skill: listening
     audioText: You already have four trout on order. Now I need three more for table eleven.
@@ -212,11 +212,11 @@ questions:
     skill: listening
     audioText: The inspector was happy with our logs, boards and uniforms. We only lost points because someone had parked a cart in front of the hand sink.
     prompt: What did the inspector criticize?
-    answer: a blocked handwashing sink
+    answer: a cart blocking a sink
     distractors:
-      - a missing temperature log
-      - some dirty cutting boards
-      - a stained uniform
+      - a cart blocking an exit
+      - boards left in a sink
+      - boards left on a cart
     tr: Tek sorun, el yıkama lavabosunun önüne bırakılan arabaydı.
     en: The only problem was a cart in front of the sink.
   - id: q21
@@ -267,11 +267,11 @@ questions:
     skill: listening
     audioText: I wish I could let you keep the room until your taxi comes, but we're full tonight. We can look after your luggage, though.
     prompt: What does the receptionist offer the departing guest?
-    answer: storage for the bags
+    answer: bag storage, but no late checkout
     distractors:
-      - a late checkout
-      - a free airport taxi
-      - a lower bill
+      - a free taxi, but no late checkout
+      - bag storage and a late checkout
+      - a free taxi and a late checkout
     tr: Otel dolu olduğu için geç çıkış mümkün değil; resepsiyon bavulları saklamayı (look after) öneriyor.
     en: The room is not available, but reception can look after the luggage.
   - id: q26
@@ -290,11 +290,11 @@ questions:
     skill: listening
     audioText: Your manager promised to phone yesterday, and I'm still waiting. That's what really bothers me. I can put up with a small room and some traffic noise.
     prompt: What annoys this guest most?
-    answer: The manager has not called.
+    answer: a call that never came
     distractors:
-      - The room is too small.
-      - The street is very noisy.
-      - The phone is broken.
+      - a refund that never came
+      - a room that is too small
+      - a room that is too noisy
     tr: "\"That's what really bothers me\" asıl şikâyeti gösterir: Müdür söz verdiği hâlde aramamış. \"Put up with\" katlanmak demektir."
     en: "\"That's what really bothers me\" marks the main complaint: the promised call never came. \"Put up with\" means accept."
   - id: q28
@@ -314,9 +314,9 @@ questions:
     prompt: When may the steward clean this cabin?
     answer: during lunch
     distractors:
-      - right away
-      - after dinner
-      - tomorrow morning
+      - during dinner
+      - right after lunch
+      - right after dinner
     tr: Bebek şu an uyuyor; aile öğle yemeğindeyken kabin temizlenebilir.
     en: The baby is asleep now, and the family will be out at lunch.
   - id: q30
@@ -334,10 +334,10 @@ questions:
     skill: listening
     audioText: The jacket is perfectly clean. It just needs to be ironed. These shirts need washing, and one has lost a button.
     prompt: What does the guest want done with the jacket?
-    answer: pressing only
+    answer: pressing
     distractors:
-      - washing and pressing
-      - washing only
+      - dry cleaning
+      - washing
       - a new button
     tr: Gömlekler yıkanacak; ceket temiz, yalnızca ütülenecek.
     en: The shirts need washing. The jacket is clean and only needs ironing.
@@ -355,23 +355,23 @@ questions:
   - id: q33
     skill: listening
     audioText: Leave the carpet for later and start with the suite. The manager says the guests landed ahead of schedule, and they're already in a taxi.
-    prompt: Why must the suite be cleaned first?
-    answer: Its guests are arriving early.
+    prompt: Where are the guests for the suite right now?
+    answer: on the road
     distractors:
-      - Its guests have complained.
-      - The manager will inspect it.
-      - Its carpet needs time to dry.
-    tr: '"Ahead of schedule" planlanandan önce demektir; misafirler erken geliyor.'
-    en: '"Ahead of schedule" means earlier than planned, so the guests will arrive early.'
+      - on the plane
+      - in the lobby
+      - at baggage claim
+    tr: Uçakları planlanandan önce (ahead of schedule) inmiş; şu anda taksideler, yani yoldalar.
+    en: They landed early and are "already in a taxi", so they are on the road.
   - id: q34
     skill: listening
     audioText: Go ahead and do the bed and the bathroom, and the balcony if you have time. I'd rather you didn't touch the desk, though.
     prompt: Which part of the room should the attendant leave alone?
     answer: the desk
     distractors:
-      - the bed
+      - the closet
       - the balcony
-      - the bathroom
+      - the nightstand
     tr: "\"I'd rather you didn't touch\" kibarca \"dokunmayın\" demektir; söz konusu yer çalışma masası."
     en: "\"I'd rather you didn't touch\" politely asks you to leave the desk as it is."
   - id: q35
@@ -399,14 +399,14 @@ questions:
   - id: q37
     skill: listening
     audioText: Today's safety training is for everyone who signed on this week. Lifeboat teams and the rest of housekeeping will have theirs tomorrow.
-    prompt: Who has to attend today's safety training?
-    answer: crew who joined this week
+    prompt: Who has safety training tomorrow?
+    answer: the lifeboat teams
     distractors:
-      - all housekeeping crew
-      - crew who leave this week
-      - the lifeboat teams
-    tr: '"Signed on" gemiye katılmak demektir; eğitim bu hafta katılanlar için.'
-    en: To "sign on" is to join the ship. The other groups train tomorrow.
+      - the fire teams
+      - crew who joined this week
+      - the galley crew
+    tr: Filika ekiplerinin eğitimi yarın. Bu hafta gemiye katılanlarınki (signed on) ise bugün.
+    en: The lifeboat teams "will have theirs tomorrow". Crew who signed on, or joined, this week train today.
   - id: q38
     skill: listening
     audioText: It fits me well, the straps are fine and the whistle's there. But when the officer tested the light, it wouldn't come on.
@@ -421,12 +421,12 @@ questions:
   - id: q39
     skill: listening
     audioText: Due to rough seas, we will not be calling at the island tomorrow and will spend the day at sea. Tonight's show will go ahead as planned.
-    prompt: What has the captain decided because of the weather?
-    answer: to skip the next port
+    prompt: What does the captain announce about the next port and the show?
+    answer: port canceled, show unchanged
     distractors:
-      - to arrive a day late
-      - to stay in port
-      - to cancel the show
+      - port canceled, show postponed
+      - port delayed, show unchanged
+      - port delayed, show postponed
     tr: '"Call at" bir limana uğramaktır; gemi adaya uğramayacak.'
     en: To "call at" a place is to stop there. The ship will not call at the island, but the show goes ahead.
   - id: q40
@@ -1505,36 +1505,36 @@ questions:
   - id: q147
     skill: reading
     passage: "Notice to all hotel crew: Thursday's drill has been moved from 10:30 to 9:30 a.m. Bring your life jacket and your emergency card. Crew who are serving guests at that time are excused, provided that their supervisor sends their names to the safety officer by Wednesday. They must attend the session at 3 p.m. instead. Shore leave begins only after the morning drill has ended."
-    prompt: According to the notice, what must a waiter who is serving breakfast at 9:30 do?
-    answer: attend the session at 3 p.m.
+    prompt: A waiter is serving breakfast during the drill. According to the notice, what must happen?
+    answer: His supervisor gives his name, and he attends that afternoon.
     distractors:
-      - join the morning drill late
-      - attend the drill at 10:30
-      - wait for next week's drill
-    tr: O saatte misafirlere hizmet eden personel sabahki tatbikattan muaf, ama öğleden sonraki tatbikata katılmak zorunda.
-    en: Crew who are serving guests are excused in the morning but must attend in the afternoon.
+      - His supervisor gives his name, and he attends an hour later.
+      - He gives his name himself, and he attends that afternoon.
+      - He gives his name himself, and he attends the following morning.
+    tr: Misafirlere hizmet eden personel, amiri adını bildirirse sabahki tatbikattan muaf olur; ama saat 15.00'tekine katılmak zorundadır.
+    en: Crew who are serving guests are excused if their supervisor sends their names, but they must attend at 3 p.m.
   - id: q148
     skill: reading
     passage: "Handover, 3 p.m.: Ms. Ferris in 418 has complained twice about her air conditioning. A technician replaced a part at 2 p.m., while she was out. Please call her after six to ask whether the room is cool enough. If it is not, offer her 520, which I have blocked until tomorrow. She has asked for a free night, but only the duty manager can approve that, so do not promise anything."
-    prompt: What does the handover note ask the evening receptionist to do?
-    answer: find out if the repair worked
+    prompt: According to the handover note, what has been done for Ms. Ferris so far?
+    answer: A part was changed, and another room is being held.
     distractors:
-      - move Ms. Ferris to 520 now
-      - take one night off the bill
-      - call the technician again
-    tr: Önce misafir aranıp odanın serinleyip serinlemediği sorulacak; oda ancak sorun sürerse değişecek.
-    en: The receptionist must call the guest to check. Room 520 is offered only if her room is still too warm.
+      - A part is on order, and another room is being held.
+      - A part was changed, and a free night has been approved.
+      - A part is on order, and a free night has been approved.
+    tr: Teknisyen bir parçayı değiştirmiş, 520 numaralı oda da misafir için ayrılmış (blocked). Ücretsiz gece ise onaylanmış değil.
+    en: A technician replaced a part, and room 520 is "blocked", or held, for her. Nobody has approved a free night.
   - id: q149
     skill: reading
     passage: "Memo on items left behind: If you find cash, jewelry, a passport or an electronic device after guests have checked out, do not move it. Call security from the cabin immediately. Open food and drinks should be thrown away. All other items, whether used or new, must be bagged, marked with the cabin number and taken to the housekeeping office by the end of your shift."
-    prompt: What must a steward do with an open bottle of perfume that a guest left behind?
-    answer: hand it in before the shift ends
+    prompt: According to the memo, what must a steward do with a camera that a guest left behind?
+    answer: leave it there and call security
     distractors:
-      - call security from the cabin
-      - throw it out with the open food
-      - leave it where it was found
-    tr: Parfüm değerli eşya listesinde değil, yiyecek de değil; "all other items" kuralı geçerlidir.
-    en: Perfume is not one of the listed valuables and is not food or drink, so the rule for all other items applies.
+      - leave it there and call housekeeping
+      - bag it and take it to security
+      - bag it and take it to housekeeping
+    tr: Fotoğraf makinesi elektronik bir cihazdır; yerinden oynatılmaz ve kabinden hemen güvenlik aranır.
+    en: A camera is an electronic device, so the steward must not move it and must call security from the cabin.
   - id: q150
     skill: vocabulary
     prompt: Rina is sick today. Can you ___ her shift until we find someone else?
