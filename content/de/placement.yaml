@@ -278,15 +278,15 @@ questions:
   - id: q25
     level: A2
     skill: reading
-    passage: Liebe Mieter, am Donnerstag zwischen 8 und 12 Uhr repariert eine Firma die Heizungen. Die Handwerker müssen in alle Wohnungen. Wenn Sie nicht zu Hause sind, geben Sie Ihren Schlüssel bitte vorher bei Frau Roth ab. Einen anderen Termin gibt es leider nicht.
+    passage: Liebe Mieter, am Donnerstag zwischen 8 und 12 Uhr repariert eine Firma die Heizungen. Die Handwerker müssen in alle Wohnungen. Wenn Sie nicht zu Hause sind, rufen Sie bitte die Handwerker an und wählen Sie einen anderen Tag. Frau Roth kann diesmal leider keine Schlüssel annehmen.
     prompt: Was sollen die Mieter tun, wenn sie am Donnerstagvormittag nicht da sind?
-    answer: den Schlüssel bei Frau Roth lassen
+    answer: mit der Firma einen Termin machen
     distractors:
       - Frau Roth um einen Termin bitten
       - den Schlüssel zur Firma bringen
-      - mit der Firma einen Termin machen
-    tr: Evde olmayanlar anahtarı önceden Bayan Roth'a bırakmalı.
-    en: Anyone who is out should leave the key with Frau Roth beforehand.
+      - den Schlüssel bei Frau Roth lassen
+    tr: Evde olmayanlar ustaları arayıp başka bir gün seçmeli; Bayan Roth bu kez anahtar alamıyor.
+    en: Anyone who is out should call the workers and choose another day. Frau Roth cannot take keys this time.
   - id: q26
     level: A2
     skill: reading
@@ -392,12 +392,12 @@ questions:
     level: B1
     skill: reading
     passage: Mitarbeitende, die in ihrer Freizeit einen Sprachkurs besuchen, zahlen die Gebühr zunächst selbst. Die Hälfte wird vom Hotel übernommen, falls sie nicht öfter als zweimal gefehlt haben. Den Rest erhalten sie nur, wenn sie außerdem die Abschlussprüfung schaffen.
-    prompt: Wer bekommt genau die Hälfte der Kursgebühr zurück?
-    answer: wer zweimal fehlt und die Prüfung nicht besteht
+    prompt: Elif hat zweimal gefehlt und die Prüfung bestanden. Wie viel von der Gebühr bekommt sie zurück?
+    answer: den ganzen Betrag
     distractors:
-      - wer zweimal fehlt und die Prüfung besteht
-      - wer dreimal fehlt und die Prüfung besteht
-      - wer dreimal fehlt und die Prüfung nicht besteht
+      - den halben Betrag
+      - drei Viertel des Betrags
+      - gar nichts
     tr: En çok iki kez devamsızlık yapana ücretin yarısı, ayrıca sınavı da geçene tamamı geri ödeniyor.
     en: Missing no more than two classes earns half the fee. Someone who also passes the exam gets all of it back.
   - id: q36
@@ -405,13 +405,13 @@ questions:
     skill: reading
     passage: Nachdem Katrin aufs Land gezogen war, fehlten ihr anfangs die Freunde, und sie dachte oft an eine Rückkehr. Inzwischen kommt das für sie nicht mehr in Frage, obwohl sie nun doppelt so lange zur Arbeit braucht.
     prompt: Wie denkt Katrin heute über ihren Umzug?
-    answer: Sie will trotz eines Nachteils bleiben.
+    answer: Sie will bleiben, obwohl der Arbeitsweg länger ist.
     distractors:
-      - Sie will wegen des Arbeitswegs zurück.
-      - Sie zweifelt noch, weil sie einsam ist.
-      - Sie bleibt, weil der Arbeitsweg kürzer ist.
-    tr: İşe gitmesi daha uzun sürse de artık geri dönmeyi düşünmüyor.
-    en: Her commute is longer, but she can no longer imagine going back.
+      - Sie will bleiben, obwohl sie sich noch einsam fühlt.
+      - Sie will zurück, weil der Arbeitsweg länger ist.
+      - Sie will zurück, weil sie sich noch einsam fühlt.
+    tr: İşe gitmesi daha uzun sürse de artık geri dönmeyi düşünmüyor. Arkadaşlarını yalnızca başlarda (anfangs) özlemiş.
+    en: Her commute is longer, but she can no longer imagine going back. She missed her friends only at first (anfangs).
   - id: q37
     level: B2
     skill: grammar
@@ -494,13 +494,13 @@ questions:
     skill: reading
     passage: Zwar lassen sich mit der Viertagewoche leichter Fachkräfte gewinnen. Sofern jedoch dasselbe Pensum lediglich auf weniger Tage verteilt wird, schlägt die erhoffte Entlastung ins Gegenteil um, und am Ende ist niemandem gedient.
     prompt: Welche Haltung vertritt der Text zur Viertagewoche?
-    answer: Sie entlastet nur, wenn auch die Arbeitsmenge sinkt.
+    answer: Sie hilft bei der Personalsuche, kann aber den Stress erhöhen.
     distractors:
-      - Sie entlastet zwar, zieht aber kaum Fachkräfte an.
-      - Sie lohnt sich nur, wenn das Pensum gleich bleibt.
-      - Sie nützt den Beschäftigten mehr als den Betrieben.
-    tr: Aynı iş daha az güne sıkıştırılırsa beklenen rahatlama tersine dönüyor.
-    en: If the same work is squeezed into fewer days, the hoped-for relief turns into its opposite.
+      - Sie hilft bei der Personalsuche, kann aber die Kosten erhöhen.
+      - Sie senkt den Stress, hilft aber kaum bei der Personalsuche.
+      - Sie senkt den Stress, kann aber die Kosten erhöhen.
+    tr: Eleman bulmak kolaylaşıyor; ama aynı iş daha az güne sıkıştırılırsa beklenen rahatlama tersine dönüyor.
+    en: Hiring gets easier, but if the same work is squeezed into fewer days, the hoped-for relief turns into its opposite.
   - id: q45
     level: B2
     skill: reading
@@ -509,8 +509,8 @@ questions:
     answer: wenn eine andere Person die Reise übernimmt
     distractors:
       - wenn er ein ärztliches Attest vorlegt
-      - wenn er schriftlich absagt
-      - wenn er die Reise schon bezahlt hat
+      - wenn er einen wichtigen Grund schriftlich nachweist
+      - wenn er zugleich eine Ersatzreise bucht
     tr: '"Es sei denn" tek istisnayı bildirir: yerine başka bir yolcu bulmak.'
     en: '"Es sei denn" introduces the only exception: providing a replacement traveler.'
   - id: q46
@@ -597,9 +597,9 @@ questions:
     prompt: Was kritisiert der Text an den Umweltsiegeln?
     answer: Ihre Vielzahl erschwert es, echtes Engagement zu erkennen.
     distractors:
-      - Ihre strengen Auflagen überfordern gerade kleine Betriebe.
-      - Sie wurden von Anfang an zur Täuschung geschaffen.
-      - Ihre steigenden Kosten halten Anbieter vom Investieren ab.
+      - Ihre hohen Gebühren schließen gerade engagierte Kleinbetriebe aus.
+      - Ihre Vergabe liegt ausgerechnet in den Händen der Anbieter.
+      - Ihre Kriterien begünstigen Anbieter, die viel investieren können.
     tr: Çevre etiketleri çoğaldıkça gerçekten çaba gösterenleri göz boyayanlardan ayırmak zorlaşıyor.
     en: The flood of labels blurs the difference between serious effort and window dressing.
   - id: q54
@@ -609,8 +609,8 @@ questions:
     prompt: Wie beurteilt der Verfasser die Rolle der Geschäftsführerin?
     answer: Sie hat den Aufschwung weniger bewirkt als von ihm profitiert.
     distractors:
-      - Sie hat trotz schwacher Konjunktur die Wende geschafft.
-      - Sie hat mehr geleistet, als sie selbst zugeben mag.
+      - Sie hat den Aufschwung eingeleitet, aber nicht zu nutzen gewusst.
+      - Sie hat das Haus weniger durch Weitsicht als durch Härte gerettet.
       - Sie hat den Aufschwung eher gebremst als befördert.
     tr: Yazara göre temeller, kendisi göreve gelmeden önce atılmış; gerisini canlanan ekonomi sağlamış. Yani onun payı abartılıyor.
     en: The course was set before she arrived and the economy did the rest, so her own share is overstated.
@@ -665,9 +665,9 @@ questions:
     prompt: Was hält die Rezensentin von dem Autor?
     answer: Er verdeckt gedankliche Leere mit zur Schau gestellter Bildung.
     distractors:
-      - Er schreibt sperrig, belohnt Geduld aber mit tiefen Einsichten.
-      - Er denkt originell, belegt seine Thesen aber nur nachlässig.
-      - Er macht schwierige Gedanken auf zuvorkommende Weise zugänglich.
+      - Er begräbt seine klugen Gedanken unter einer Fülle von Zitaten.
+      - Er täuscht eine Belesenheit vor, an der es ihm in Wahrheit fehlt.
+      - Er bevormundet seine Leser, indem er jeden Gedanken ausbuchstabiert.
     tr: "Övgü ironiktir: alıntı yığınının ardında söylenecek bir şey yoktur."
     en: "The praise is ironic: behind the display of learning there is nothing to find."
   - id: q60
@@ -677,8 +677,8 @@ questions:
     prompt: Was wird dem Minister unterstellt?
     answer: Seine Reue ist Berechnung und kostet ihn nichts.
     distractors:
-      - Er übernimmt die Schuld, um Untergebene zu schützen.
-      - Er streitet trotz aller Beweise jeden Fehler ab.
-      - Sein Rücktritt war eine übereilte Geste.
+      - Seine Reue ist ihm von der Partei diktiert worden.
+      - Er sucht vor dem Parteitag noch einen Sündenbock.
+      - Er spielt den Reuigen, um milder bestraft zu werden.
     tr: '"Wohlfeil" bedelsiz demektir; bakan pişmanlığını ancak risk kalmayınca sergiliyor.'
     en: '"Wohlfeil" means cheap: he shows remorse only now that it carries no risk.'
