@@ -151,9 +151,9 @@ exercises:
     prompt: What does the speaker reproach himself for?
     answer: lacking the nerve to approach the man
     distractors:
-      - speaking badly of the man to others
-      - turning down an offer of promotion
-      - showing open disapproval of the man
+      - lacking the nerve to defend the man
+      - lacking the grace to forgive the man
+      - lacking the grace to recommend the man
     tr: '"Coward that I was" ondan korkup uzak durduğu için kendini kınadığını gösterir.'
     en: '"Coward that I was" blames his own timidity.'
   - id: "e7"

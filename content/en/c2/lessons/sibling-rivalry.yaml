@@ -113,9 +113,9 @@ exercises:
     prompt: How does the speaker really feel?
     answer: hurt at not being consulted
     distractors:
-      - relieved to be rid of the boat
-      - glad for his brother's sake
-      - guilty about refusing the boat
+      - hurt at not being compensated
+      - annoyed at being left the boat
+      - annoyed at seeing the boat sold
     tr: 'İkinci "Not that" asıl kırgınlığı ele verir: kimse ona sormamış.'
     en: 'The second "Not that" reveals the grievance: nobody asked him.'
   - id: "e3"

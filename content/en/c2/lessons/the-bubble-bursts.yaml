@@ -148,8 +148,8 @@ exercises:
     answer: that the cuts reassured investors
     distractors:
       - that the cuts hurt poor households
-      - that investors had lost confidence
-      - that any cuts were really made
+      - that the cuts reduced the debt
+      - that investors demanded the cuts
     tr: Dayanak bulamadığı sav, kemer sıkmanın güveni geri getirdiği.
     en: The unsupported claim is that austerity restored confidence.
   - id: "e7"
