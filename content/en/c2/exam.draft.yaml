@@ -3,209 +3,209 @@ questions:
     skill: listening
     audioText: Mr. Dale was nothing if not punctual, and I can't say his handwriting was ever less than legible. Of his eleven years' contribution to our strategy, I need say no more.
     prompt: What is this reference meant to convey about Mr. Dale?
-    answer: He has no strengths worth mentioning.
+    answer: He was undistinguished, though always on time.
     distractors:
-      - He is too modest about his achievements.
-      - He is dependable and will be badly missed.
-      - He has been guilty of serious misconduct.
+      - He was undistinguished, though always courteous.
+      - He was invaluable, though seldom on time.
+      - He was invaluable, though seldom courteous.
     tr: Yalnızca önemsiz özellikleri övmek, över gibi yaparak yermektir.
     en: Praising only trivial qualities damns him with faint praise.
   - id: q2
     skill: listening
     audioText: Far be it from me to dispute my opponent's export figures, which may be impeccable. Be that as it may, in a debate on soil erosion they are the reddest of herrings.
     prompt: How does the debater treat his opponent's figures?
-    answer: as possibly true but irrelevant
+    answer: as trade data irrelevant to a debate on land
     distractors:
-      - as relevant but probably invented
-      - as decisive, to his own regret
-      - as too outdated to be reliable
+      - as land data irrelevant to a debate on trade
+      - as trade data too shaky for a debate on land
+      - as land data too shaky for a debate on trade
     tr: Rakamlara itiraz etmiyor; ama onları konuyu saptıran bir ayrıntı (red herring) sayıyor.
     en: He does not dispute them, but calls them a red herring.
   - id: q3
     skill: listening
     audioText: The charterer shall make good all damage within thirty days, save insofar as it results from weather, failing which the owner may terminate this agreement without further notice.
-    prompt: In which case would the owner be entitled to end the charter?
-    answer: The charterer leaves damage by guests unrepaired for six weeks.
+    prompt: What does this clause provide about repairs and termination?
+    answer: Storm damage is exempt; the owner need give no more warning.
     distractors:
-      - The charterer leaves damage by a storm unrepaired for six weeks.
-      - The charterer takes three weeks to repair damage by guests.
-      - The charterer takes three weeks to repair damage by a storm.
-    tr: Hava kaynaklı hasar kapsam dışıdır (save insofar as); öteki hasarlar otuz günde giderilmezse fesih hakkı doğar.
-    en: Weather damage is excepted. Other damage must be made good in thirty days, failing which the owner may terminate.
+      - Storm damage is exempt; the owner must give a final warning.
+      - Storm damage is included; the owner need give no more warning.
+      - Storm damage is included; the owner must give a final warning.
+    tr: Hava kaynaklı hasar kapsam dışıdır (save insofar as); öteki hasarlar giderilmezse sözleşme başka bir ihtar olmadan feshedilebilir.
+    en: '"Save insofar as" excepts weather damage. If other damage is not made good, the owner may terminate without further notice.'
   - id: q4
     skill: listening
     audioText: To have cleared that shoal, the pilot would have had to have known what no chart then showed. Only with hindsight does the minute he spent confirming his position look culpable.
     prompt: What does the investigator conclude about the pilot?
-    answer: He could not reasonably have avoided the grounding.
+    answer: He is blameless, since the hazard was uncharted.
     distractors:
-      - He reacted about a minute later than he should have.
-      - He ignored a hazard that was marked on the chart.
-      - He avoided the grounding through sheer good luck.
+      - He is blameless, since he was given a false position.
+      - He is at fault, since he misread the chart.
+      - He is at fault, since he lingered over his position.
     tr: Sığlıktan kaçınması için haritada olmayan bir şeyi bilmiş olması gerekirdi; yani kusurlu değil.
     en: To avoid the shoal he would have had to know something that no chart showed.
   - id: q5
     skill: listening
     audioText: Oh, nobody's being dismissed. They're being released into the wider talent ecosystem, so to speak. All forty of them, by Friday, with a security guard on hand to assist the attrition.
     prompt: What is the speaker telling his colleague?
-    answer: Forty people are being fired.
+    answer: Forty people are being fired within days.
     distractors:
-      - Forty people are being retrained.
-      - Forty people are leaving by choice.
-      - Forty people are being transferred.
-    tr: "Konuşan, örtmeceyle alay ediyor: kırk kişi kendi isteği dışında işten çıkarılıyor."
-    en: "He is mocking the euphemism: forty people are being dismissed against their will."
+      - Forty people are being fired in stages over a year.
+      - Forty people are being transferred within days.
+      - Forty people are being transferred in stages over a year.
+    tr: "Konuşan, örtmeceyle alay ediyor: kırk kişi cumaya kadar işten çıkarılacak."
+    en: "He is mocking the euphemism: forty people are being dismissed by Friday."
   - id: q6
     skill: listening
     audioText: I grant that she didn't put a finger wrong, and at fifteen, too. But I was none the more moved for that, and all the swaying struck me as more histrionic than heartfelt.
     prompt: What is the judge's opinion of the young musician?
-    answer: Her playing was flawless but left him cold.
+    answer: accurate but unmoving, with an overdone manner
     distractors:
-      - Her playing was moving despite its flaws.
-      - Her youth made the performance more touching.
-      - Her gestures added depth to the performance.
-    tr: Tekniğini kusursuz buluyor ama "none the more moved" hiç duygulanmadığını gösterir.
-    en: He grants her technique, but was none the more moved for it.
+      - accurate but unmoving, with an inhibited manner
+      - flawed but moving, with an overdone manner
+      - flawed but moving, with an inhibited manner
+    tr: Tekniğini kusursuz buluyor ama hiç duygulanmamış (none the more moved); "histrionic" ise abartılı demektir.
+    en: He grants her technique, but was none the more moved for it and found her swaying histrionic.
   - id: q7
     skill: listening
     audioText: You will appreciate, sir, that since my staff fall so far short of your standards, it would be unkind to detain you. Might I suggest that eleven would be a convenient hour for the car?
     prompt: What is the manager actually doing?
-    answer: telling the guest to leave the hotel
+    answer: expelling a guest who has faulted the service
     distractors:
-      - offering the guest a more suitable suite
-      - apologizing for the conduct of his staff
-      - asking the guest to make a formal complaint
+      - expelling a guest who has disturbed other guests
+      - placating a guest who has faulted the service
+      - placating a guest whom other guests have disturbed
     tr: "Buz gibi nezaketin ardında açık bir mesaj var: misafirden otelden ayrılması isteniyor."
     en: The icy politeness conceals an order to leave.
   - id: q8
     skill: listening
     audioText: I'm not sending the thesis back because the sample is small; not all small samples mislead. Had you not cherry-picked which trials to report, we'd be drinking to your doctorate now.
-    prompt: What does the examiner say about the thesis?
-    answer: He is rejecting it because evidence was used selectively.
+    prompt: Why is the examiner returning the thesis?
+    answer: Some results were left out.
     distractors:
-      - He is rejecting it because the sample was too small.
-      - He is accepting it although the sample was too small.
-      - He is accepting it although some results were omitted.
+      - Some results were made up.
+      - The sample was too small.
+      - The sample was not random.
     tr: Olumsuzluk reddi değil, gerekçeyi kapsıyor; asıl neden verilerin seçilerek kullanılması.
     en: The negation applies to the reason, not the rejection. The real fault is cherry-picking.
   - id: q9
     skill: listening
     audioText: The chief was never one to use a word where a nod would do. When, fool that I was, I wrecked a pump, he logged it as his own error and never alluded to it.
     prompt: What kind of man was the chief engineer?
-    answer: reserved but generous
+    answer: a man of few words who covered for a subordinate
     distractors:
-      - talkative but unforgiving
-      - reserved and resentful
-      - sociable and generous
+      - a man of few words who confessed to his own blunder
+      - a man of harsh words who covered for a subordinate
+      - a man of harsh words who confessed to his own blunder
     tr: Az konuşan biriymiş; konuşanın hatasını da üstlenip bir daha sözünü etmemiş.
     en: He spoke little, and he took the blame for the speaker without ever mentioning it.
   - id: q10
     skill: listening
     audioText: "Minister, you've prevaricated for ten minutes and offered us a junior clerk as a scapegoat. So let me ask again: who do you suppose told him that the report had better not see daylight?"
     prompt: What does the interviewer's question take for granted?
-    answer: that someone ordered the report to be suppressed
+    answer: that someone told the clerk to bury the report
     distractors:
-      - that the minister wrote the report herself
-      - that the junior clerk acted entirely alone
-      - that the public has lost interest in the report
-    tr: '"Sizce ona kim söyledi?" sorusu, birinin bu talimatı verdiğini varsayar.'
-    en: Asking who told him presupposes that somebody did.
+      - that someone told the clerk to leak the report
+      - that someone told the minister to bury the report
+      - that someone told the minister to leak the report
+    tr: '"Sizce ona kim söyledi?" sorusu, birinin memura raporu gizlemesini (not see daylight) söylediğini varsayar.'
+    en: Asking who told the clerk presupposes that somebody did, and a report that does not "see daylight" is suppressed.
   - id: q11
     skill: listening
     audioText: The provenance is faultless, and we can ill afford to lose the sale. Yet, faced with a word coined fifty years after the author's death, I cannot but draw the obvious conclusion.
     prompt: What is the expert's verdict on the manuscript?
-    answer: He is reluctantly sure that it is forged.
+    answer: forged, to judge by its vocabulary
     distractors:
-      - He is too uncertain to reach any conclusion.
-      - He is relieved to confirm that it is genuine.
-      - He doubts only its ownership records.
+      - forged, to judge by its ownership records
+      - genuine, despite its vocabulary
+      - genuine, despite its ownership records
     tr: '"Cannot but draw the obvious conclusion" kaçınılmaz bir sonucu bildirir: metindeki bir sözcük, yazarın ölümünden sonra türetilmiş.'
     en: '"Cannot but draw the obvious conclusion" marks an unavoidable verdict, based on an anachronism.'
   - id: q12
     skill: listening
     audioText: Harris fancies he's masterminding this little gambit. It hasn't dawned on him who's been nudging him up the board, or how cheerfully she'll sacrifice him once the chairman's been ousted.
     prompt: What is the speaker saying about Harris?
-    answer: He is unknowingly being used by someone else.
+    answer: He is the unwitting tool of the chairman's enemy.
     distractors:
-      - He is secretly directing the whole takeover.
-      - He has already been removed from the board.
-      - He is about to change sides in the vote.
+      - He is the unwitting tool of the chairman himself.
+      - He is the secret partner of the chairman's enemy.
+      - He is the secret partner of the chairman himself.
     tr: Satranç benzetmesine göre Harris kendini oyuncu sanan, ama feda edilecek bir piyondur.
     en: In the chess metaphor, he thinks that he is a player but is a pawn to be sacrificed.
   - id: q13
     skill: listening
     audioText: The hatch had worked itself loose, and the next lurch knocked me flat. With the hoist jammed solid, there was nothing for it but to claw my way forward, rivet by rivet.
     prompt: How did the speaker make his way forward?
-    answer: by crawling with great effort
+    answer: by dragging himself, as the lifting gear was stuck
     distractors:
-      - by letting a wave carry him
-      - by running between two lurches
-      - by being winched along a rope
-    tr: '"Claw my way" tutuna tutuna, güçlükle ilerlemeyi anlatır.'
-    en: '"Claw my way" describes slow, effortful movement using the hands.'
+      - by dragging himself, as the lifting gear had come loose
+      - by making a dash, as the lifting gear was stuck
+      - by making a dash, as the lifting gear had come loose
+    tr: '"Claw my way" tutuna tutuna, güçlükle ilerlemeyi anlatır. Vinç sıkışmış (jammed); gevşeyen ise ambar kapağıdır.'
+    en: '"Claw my way" describes slow, effortful movement using the hands. The hoist was jammed; it was the hatch that came loose.'
   - id: q14
     skill: listening
     audioText: About this patient, be the odds what they may, I haven't a qualm, nor do I see anything intrinsically wrong in the procedure. I vote no only lest today's mercy become tomorrow's routine.
-    prompt: Why does the board member oppose the request?
-    answer: He fears what it would lead to in later cases.
+    prompt: Where does the board member stand on the request?
+    answer: against, although this case itself does not worry him
     distractors:
-      - He doubts that it would help this patient.
-      - He considers the treatment wrong in itself.
-      - He believes that the family is being dishonest.
+      - against, although setting a precedent does not worry him
+      - in favor, although this case itself worries him
+      - in favor, although setting a precedent worries him
     tr: Bu vakada içi rahat; kaygısı, istisnanın kurala dönüşmesi (lest).
     en: He has no qualms about this case, but refuses lest the exception become the rule.
   - id: q15
     skill: listening
     audioText: Say what you will, the man could cook. But for all his genius, and try as I might to be grateful, no sauce was ever worth berating a child of sixteen until she fainted.
     prompt: How does the chef now regard his former teacher?
-    answer: His talent does not excuse his cruelty.
+    answer: as gifted, but inexcusable in his verbal abuse
     distractors:
-      - His cruelty was a price worth paying.
-      - His reputation for talent was undeserved.
-      - His cruelty has been greatly exaggerated.
-    tr: Yeteneğini teslim ediyor; ama "for all his genius" ile bunun yaptıklarını haklı çıkarmadığını söylüyor.
-    en: He concedes the genius, but denies that it justified the abuse.
+      - as gifted, but inexcusable in his physical violence
+      - as overrated, and inexcusable in his verbal abuse
+      - as overrated, and inexcusable in his physical violence
+    tr: Yeteneğini teslim ediyor; ama "for all his genius" ile bunun bir çocuğu azarlamayı (berate) haklı çıkarmadığını söylüyor.
+    en: He concedes the genius, but denies that it justified berating, or fiercely scolding, a child.
   - id: q16
     skill: listening
     audioText: Were you to see your way to restoring shore leave, I might conceivably be in a position to recommend suspending the stoppage. Short of abandoning the pay claim, that's as far as I can go.
     prompt: What is the union delegate offering?
     answer: a possible pause in the strike in return for restored leave
     distractors:
-      - a definite end to the strike in return for restored leave
-      - a possible pause in the strike in return for higher pay
-      - a definite withdrawal of the pay claim with no conditions
-    tr: Üst üste gelen çekinceler kesin söz vermediğini gösterir; koşul, kara izninin geri verilmesidir.
-    en: The stacked hedges stop short of a promise, and the condition is shore leave.
+      - a possible pause in the strike in return for restored bonuses
+      - a possible end to the pay claim in return for restored leave
+      - a possible end to the pay claim in return for restored bonuses
+    tr: Kara izni geri verilirse grevin askıya alınmasını önerebilir; "short of" ücret talebinden vazgeçmediğini gösterir.
+    en: He might recommend suspending the stoppage if shore leave is restored, but stops short of abandoning the pay claim.
   - id: q17
     skill: listening
     audioText: Nobody regrets more than I do that my remarks should have been so widely misconstrued, and if umbrage has been taken in some quarters, then that is, of course, a matter of profound sadness.
-    prompt: What does the chief executive express regret for?
-    answer: other people's reaction
+    prompt: What does the chief executive treat as fact, and what as only possible?
+    answer: misunderstanding as fact, offense as possible
     distractors:
-      - his own choice of words
-      - the harm done by his company
-      - his delay in responding
-    tr: Yalnızca sözlerinin başkalarınca yanlış anlaşılmasına üzüldüğünü söylüyor; kendi hatasını kabul etmiyor.
-    en: He regrets only that others took offense, and admits no fault.
+      - offense as fact, misunderstanding as possible
+      - misquotation as fact, offense as possible
+      - offense as fact, misquotation as possible
+    tr: '"Regrets that" yanlış anlaşılmayı (misconstrued) olgu sayar; "if umbrage has been taken" ise gücenmeyi yalnızca bir olasılık olarak anar.'
+    en: '"Regrets that" presupposes that he was misconstrued, while "if umbrage has been taken" leaves the offense open.'
   - id: q18
     skill: listening
     audioText: The niece would have us believe that he eschewed all company but hers in those last years. Well, she would say that, wouldn't she, with forty canvases and the will still in dispute?
-    prompt: What does the biographer think of the niece's account?
-    answer: It is predictable and self-serving.
+    prompt: How does the biographer regard the niece's claim?
+    answer: "skeptically: she says that the painter saw nobody else"
     distractors:
-      - It is surprising but convincing.
-      - It is honest but badly remembered.
-      - It is confirmed by the painter's will.
-    tr: '"She would say that", bunu söylemesinin çıkarına olduğunu ve şaşırtmadığını ima eder.'
-    en: '"She would say that" implies that the claim is just what her interests require.'
+      - "skeptically: she says that the painter promised her his work"
+      - "trustingly: she says that the painter saw nobody else"
+      - "trustingly: she says that the painter promised her his work"
+    tr: Yeğen, ressamın kendisinden başka kimseyle görüşmediğini öne sürüyor; "she would say that" bunun onun işine geldiğini ima eder.
+    en: She claims that he shunned everyone else, and "she would say that" implies that this is just what her interests require.
   - id: q19
     skill: listening
     audioText: The consignment can't be permitted to be unloaded until it's been inspected. And inspection, I'm officiously informed, is only allowed to be carried out on goods that have already been set down ashore.
     prompt: Why can the shipment not be cleared?
-    answer: Each of two steps requires the other to come first.
+    answer: It must be checked before it is landed, but can be checked only on land.
     distractors:
-      - The goods were inspected by the wrong authority.
-      - The permit was applied for after the deadline.
-      - The same fee has been demanded by two offices.
+      - It must be checked before it is loaded, but can be checked only on board.
+      - It was landed before it was checked, but can be checked only on board.
+      - It was loaded before it was checked, but can be checked only on land.
     tr: Boşaltma için muayene, muayene için de yükün boşaltılmış olması gerekiyor; bu tam bir kısır döngüdür.
     en: "Unloading requires an inspection, and inspection requires unloading: a catch-22."
   - id: q20
@@ -214,20 +214,20 @@ questions:
     prompt: What does the butler consider the worst fault in service?
     answer: making a display of one's devotion
     distractors:
-      - failing to anticipate a guest's wishes
-      - keeping too great a distance from guests
-      - losing one's composure after an error
+      - making a display of one's expertise
+      - hinting to a guest that a tip is due
+      - letting a guest see that one is flustered
     tr: Ona göre hata bağışlanır; göze sokulan, yaltaklanan hizmet ise bağışlanmaz.
     en: He forgives slips, but not obsequious service that asks to be noticed.
   - id: q21
     skill: listening
     audioText: The cannon played their part, as did the allies' indifference. But they merely fixed the date. A treasury moribund for a century had settled the outcome, more surely than is generally allowed.
-    prompt: What does the historian regard as the main cause of the city's fall?
-    answer: long-term financial decay
+    prompt: How does the historian weigh the causes of the city's fall?
+    answer: Finances decided the result, and artillery only the timing.
     distractors:
-      - the enemy's superior artillery
-      - the desertion of its allies
-      - a single reckless decision
+      - Artillery decided the result, and finances only the timing.
+      - The allies decided the result, and artillery only the timing.
+      - The allies decided the result, and finances only the timing.
     tr: Toplar ve müttefikler etkili olmuş; ama belirleyici olan, yüzyıldır can çekişen hazinedir.
     en: Cannon and allies played a part, but the moribund treasury had settled the outcome.
   - id: q22
@@ -247,154 +247,154 @@ questions:
     prompt: What is the brother's real grievance?
     answer: His sister never called to ask about their mother.
     distractors:
-      - His sister visited their mother without telling him.
-      - His sister refused when he begged her for money.
-      - His sister criticized the way he nursed their mother.
+      - His sister took a vacation while he nursed their mother.
+      - His sister never thanked him for nursing their mother.
+      - His sister ignored his news of their mother's fall.
     tr: Eksiltili cümleler ("Not that you did", "had you called") kız kardeşinin ilgisizliğine sitemdir.
     en: The elliptical remarks reproach her for never asking or calling.
   - id: q24
     skill: listening
     audioText: Whether these tremors are harbingers of anything has yet to be established, and until such time as it is, I'd evacuate nobody. As for the big one, though, it's not if but when.
-    prompt: What is the seismologist certain of?
-    answer: that a major earthquake will come at some point
+    prompt: What is the seismologist's position on a major earthquake?
+    answer: It is inevitable; evacuation would be premature.
     distractors:
-      - that the recent tremors signal a major earthquake
-      - that a major earthquake will come within the year
-      - that the town ought to be evacuated at once
-    tr: '"Not if but when" depremin kesin, zamanının ise belirsiz olduğunu anlatır.'
-    en: '"Not if but when" makes the event certain and only its timing unknown.'
+      - It is inevitable; evacuation would be prudent.
+      - It is merely possible; evacuation would be premature.
+      - It is merely possible; evacuation would be prudent.
+    tr: '"Not if but when" depremin kesin olduğunu anlatır; yine de sarsıntıların anlamı anlaşılana dek kimseyi tahliye etmezdi.'
+    en: '"Not if but when" makes the event certain, yet he would evacuate nobody until the tremors are understood.'
   - id: q25
     skill: reading
     passage: Gone are the orchestras, and scarcely less spectral is the staff. What remains is a rickety edifice whose proprietors, having discovered that damp photographs well, refer to it as patina and charge accordingly. The buckets on the grand staircase are emptied with a regularity that was never accorded to the gutters. Only the accounts, one gathers, are in an excellent state of repair.
     prompt: What does the writer suggest about the hotel's present owners?
-    answer: They trade on a decay that they could afford to halt.
+    answer: They are prospering, and pass off neglect as charm.
     distractors:
-      - They have ruined its character by restoring it.
-      - They are too poor to carry out essential repairs.
-      - They are unaware of how far it has deteriorated.
+      - They are struggling, and pass off neglect as charm.
+      - They are prospering, and hide the damp from cameras.
+      - They are struggling, and hide the damp from cameras.
     tr: Sahipleri bakımsızlığı "patina" diye pazarlıyor; kasaları doluyken onarım yapmıyorlar.
     en: They market neglect as patina, although their accounts are in excellent repair.
   - id: q26
     skill: reading
     passage: The Charterer hereby irrevocably undertakes to indemnify the Owner against all claims brought by passengers, and the costs thereof, save insofar as the same arise from the gross negligence of the Owner or its servants. The Owner shall give notice of any such claim within ten days, failing which it shall have no recourse hereunder.
-    prompt: A passenger sues over gross negligence by the Owner's crew, and notice is given promptly. Who bears the cost?
-    answer: the Owner, since the indemnity does not extend to such a claim
+    prompt: A passenger sues over a minor lapse by the Owner's crew, and the Owner gives notice a week later. Who pays?
+    answer: the Charterer, for both the claim and its costs
     distractors:
-      - the Charterer, since it was notified within the stipulated period
-      - the Charterer, since the indemnity is expressly irrevocable
-      - both parties, since neither has recourse against the other
-    tr: '"Save insofar as" ağır ihmalden doğan talepleri tazmin yükümlülüğünün dışında bırakır.'
-    en: "\"Save insofar as\" excludes claims arising from the gross negligence of the Owner's servants."
+      - the Charterer, for the claim but not for its costs
+      - the Owner, since its own servants were at fault
+      - the Owner, since the notice came too late
+    tr: '"Save insofar as" yalnızca ağır ihmali kapsam dışında bırakır. Bildirim on gün içinde yapılmıştır; "the costs thereof" masrafları da kapsar.'
+    en: Only gross negligence is excepted, notice came within ten days, and "the costs thereof" are covered too.
   - id: q27
     skill: reading
     passage: That executives who linger over breakfast earn more is not in dispute; the sample is ample and the arithmetic sound. Nor do the authors omit the customary caveat, though they bury it in a footnote. It seems merely not to have detained them that the liberty to dawdle until ten is among the things that a corner office confers, and that a junior clerk who emulated the habit would be unlikely to be promoted for it.
     prompt: Which criticism does the reviewer make of the breakfast study?
-    answer: The supposed effect may really be the cause.
+    answer: It may have the causation backward, and it plays down its caveat.
     distractors:
-      - The correlation was produced by falsified data.
-      - The sample was too small to show a correlation.
-      - The authors concealed every one of its limitations.
-    tr: Yazara göre uzun kahvaltı başarıyı getirmiyor; tersine, yüksek mevki uzun kahvaltıyı mümkün kılıyor olabilir.
-    en: The reviewer suggests that seniority may produce leisurely breakfasts, not the reverse.
+      - It may have the causation backward, and it offers no caveat at all.
+      - It may have a biased sample, and it plays down its caveat.
+      - It may have a biased sample, and it offers no caveat at all.
+    tr: Yazara göre uzun kahvaltı başarıyı değil, yüksek mevki uzun kahvaltıyı getiriyor olabilir. Çekince ise bir dipnota gömülmüş.
+    en: Seniority may produce leisurely breakfasts, not the reverse, and the caveat is buried in a footnote.
   - id: q28
     skill: reading
     passage: So the Harcourts had not asked him. Well, and what of it? He had always found their evenings insufferable; tomorrow he would have the whole night for his book, and what could be pleasanter? Really, it was a deliverance. Edmund went down to the hall, where it was now quite dark, and ran his hand once more along the inside of the mailbox, the flap of which had been known to stick.
     prompt: What does the passage invite the reader to conclude about Edmund?
-    answer: He is hurt and is deceiving himself about it.
+    answer: He still hopes for an invitation that he claims not to want.
     distractors:
-      - He is relieved but feels guilty about it.
-      - He is indifferent but feigns disappointment.
-      - He is angry and means to have it out with them.
+      - He regrets declining an invitation that he claims not to want.
+      - He secretly dreads an invitation that he claims to long for.
+      - He has concealed an invitation that he claims never came.
     tr: Serbest dolaylı anlatım Edmund'un kendini avutmasını verir; davranışları ise umursadığını gösterir.
     en: The free indirect speech gives his excuses, while his actions show that he cares.
   - id: q29
     skill: reading
     passage: The conviction, shared by regulators and traders alike and fortified by a decade of burgeoning returns, that the new instruments had so scattered risk as to render it innocuous was precisely what licensed its accumulation. Villains there were, but they are a distraction, as is the quarrel over the austerity that ensued. Each house, believing itself insured by the others, built a story higher; the channels laid to carry losses away proved equally serviceable for contagion.
     prompt: What is the economist's central point about the crash?
-    answer: The very belief that risk had been dispersed allowed it to build up.
+    answer: Faith in new instruments bred risk; misconduct is a side issue.
     distractors:
-      - The very rules that were meant to contain risk drove it into hiding.
-      - The new instruments failed only because too few houses trusted them.
-      - The austerity meant as a cure did more harm than the crash itself.
-    tr: Riskin dağıtıldığına duyulan güven, herkesi daha fazla risk almaya itmiş.
-    en: Confidence that risk had been spread led everyone to take on more of it.
+      - Faith in new instruments bred risk; misconduct made it fatal.
+      - Faith in the regulators bred risk; misconduct is a side issue.
+      - Faith in the regulators bred risk; misconduct then made it fatal.
+    tr: Yeni araçların riski dağıttığına duyulan güven herkesi daha fazla risk almaya itmiş; suçlular ise yazara göre asıl mesele değil.
+    en: Confidence that the new instruments had spread risk led everyone to take on more. The villains are "a distraction".
   - id: q30
     skill: reading
     passage: To point out that the ban on split infinitives has no basis in history and does nothing for clarity is to mistake its purpose, and the stickler is right to be unmoved. A rule that made sense could be worked out by anybody. It is exactly because this one must be expensively acquired that it does its job, which was never to help the reader understand the writer, but to help him place her.
     prompt: What is the linguist's main claim about the rule against split infinitives?
-    answer: It survives because it marks social membership.
+    answer: Its very arbitrariness makes it a test of a writer's background.
     distractors:
-      - It survives because it prevents real ambiguity.
-      - It has vanished now that its origins are known.
-      - It should be obeyed because it is truly ancient.
+      - Its very arbitrariness makes it a test of a writer's carefulness.
+      - Its very antiquity makes it a test of a writer's background.
+      - Its very antiquity makes it a test of a writer's carefulness.
     tr: Yazara göre kural anlaşılırlığa değil, kimin "bizden" olduğunu göstermeye yarıyor.
     en: "The rule serves as a shibboleth: it shows who has had a certain schooling."
   - id: q31
     skill: reading
     passage: The bride's father, a great bear of a man who made his fortune in gravel, had laid on too lavish a spread for the groom's people, who winced at the swans and thought the tiara gauche. They themselves came frayed at the cuff, in a car held together by string, and with some forty thousand acres among them. It takes generations to learn to shout so quietly, and I doubt that the swans cost half as much effort.
     prompt: How does the columnist view the old families' disdain for display?
-    answer: as a subtler form of the showing off that they despise
+    answer: as a display that takes more work than their host's
     distractors:
-      - as an admirable restraint that newcomers ought to copy
-      - as a disguise for the fact that their money has run out
-      - as a sincere indifference to what other people think
-    tr: Yıpranmış ceket de bir gösteriştir; yalnızca daha dar bir çevreye hitap eder.
-    en: The frayed cuff is just as much a display, aimed at a more select audience.
+      - as a display that takes more money than their host's
+      - as a cover for their envy of their host's fortune
+      - as a cover for the loss of their ancestral land
+    tr: Yıpranmış ceket de bir gösteriştir (to shout so quietly); yazara göre kuğular bunun yarısı kadar bile emek istememiştir.
+    en: The frayed cuff is a way to "shout quietly", and the writer doubts that the swans cost half as much effort.
   - id: q32
     skill: reading
     passage: Each time a machine masters some feat once deemed the hallmark of thought, skeptics declare that the feat, qua feat, never required thought at all, and are charged with moving the goalposts. Move them we do. But inasmuch as the tests were only ever conjectures about what cognition involves, to revise one on seeing it passed by mere brute calculation is no more cheating than it is cheating to redraw a map on reaching the coast.
-    prompt: What does the philosopher concede to those who accuse skeptics of moving the goalposts?
-    answer: that the criteria have changed, though not that this is illegitimate
+    prompt: How does the philosopher defend the skeptics' handling of tests for machine thought?
+    answer: They did revise the tests, which were never more than guesses.
     distractors:
-      - that the criteria have changed, and that this shows bad faith
-      - that machines now think, though not in the way humans do
-      - that the criteria have never really changed in any respect
+      - They did revise the tests, which machines had passed by cheating.
+      - They never revised the tests, which no machine has truly passed.
+      - They never revised the tests, which their critics have misread.
     tr: Ölçütlerin değiştiğini kabul ediyor, ama bunu hile değil, öğrenme sayıyor.
     en: She admits that the tests have changed, but regards this as learning, not cheating.
   - id: q33
     skill: reading
     passage: I returned to find the cove at once thriving and extinct, what with the smoothie bars and the fishermen mending, for tips, nets that had never been wet. I was by turns indignant and bereft, and had half composed a lament on the commodifying of the pristine when I noticed, laminated beside the cash register, the article in which the place was first pronounced off the beaten track. It was, I thought, rather well written. I had forgotten what a young face they printed above my name.
-    prompt: What irony does the travel writer acknowledge?
-    answer: Her own work destroys the quality that it celebrates.
+    prompt: What does the travel writer reveal about the article on display at the cove?
+    answer: She admired its prose, and it was her own.
     distractors:
-      - She now enjoys the very comforts that she once mocked.
-      - The locals profit from an article that ridiculed them.
-      - The cove survived only because nobody read her article.
-    tr: El değmemiş yerleri övdükçe onların ticarileşmesine kendisi yol açıyor.
-    en: By praising unspoiled places, she brings the crowds that spoil them.
+      - She winced at its prose, and it was her own.
+      - She admired its prose, and it was a rival's.
+      - She winced at its prose, and it was a rival's.
+    tr: Yazıyı beğeniyor; adının üstündeki genç yüz ise koyu ünlü edip bozan bu yazıyı kendisinin yazdığını gösteriyor.
+    en: She finds it well written, and the face above her name shows that she wrote the piece that spoiled the cove.
   - id: q34
     skill: reading
     passage: I am not the least bit squeamish about how Mr. Voss came by his money; few fortunes would survive inspection. Nor has he so much as hinted at a condition, much less stipulated one. He has no need to. A gift amounting to a third of our budget, renewable each year at his pleasure, will see to it that we anticipate his wishes without his ever having to lift a finger.
     prompt: What position does the trustee take on the donation?
-    answer: Its source troubles her less than the dependence that it would create.
+    answer: No terms have been suggested, but its renewal would breed deference.
     distractors:
-      - Its conditions trouble her more than the way in which it was earned.
-      - Its source troubles her, although she sees no threat to independence.
-      - Its size would be welcome if only the donor made his wishes clear.
-    tr: Paranın kaynağını dert etmiyor; asıl kaygısı, yenilenen bağışın kurumu kendiliğinden minnet altında bırakması.
-    en: She is not worried about where the money came from, but about being beholden to an annual gift.
+      - No terms have been suggested, but its origin would bring disgrace.
+      - Terms have been quietly implied, and its renewal would breed deference.
+      - Terms have been quietly implied, and its origin would bring disgrace.
+    tr: Paranın kaynağını dert etmiyor, bağışçı da hiçbir şart ima etmemiş; asıl kaygısı, her yıl yenilenen bağışın kurumu minnet altında bırakması.
+    en: The source does not worry her, and no condition has been hinted at. She fears being beholden to an annual gift.
   - id: q35
     skill: reading
     passage: Nothing in the original has Professor Lane omitted, and nothing added; every pomegranate is present and accounted for. Would that the poem were. Ms. Aydin, who turns the nightingale into a thrush and mislays an entire couplet, would be failed by any examiner, and rightly. Yet it is in her cadences, and hers alone, that a reader without Turkish will catch his breath at the very place where a reader in Istanbul does.
     prompt: Which translation of the poem does the critic prefer, and why?
-    answer: the freer one, because it reproduces the poem's effect
+    answer: Aydin's, for its effect despite its liberties
     distractors:
-      - the literal one, because it preserves the poem's meaning
-      - the freer one, because it explains the poem's allusions
-      - the literal one, because it keeps the poem's brevity
-    tr: Sözcüğü sözcüğüne çeviri her şeyi aktarıp şiiri yitirmiş; serbest çeviri ise aynı etkiyi uyandırıyor.
-    en: The verbatim version keeps everything but the poem, while the free one recreates its effect.
+      - Lane's, for its effect despite its liberties
+      - Aydin's, for its fidelity despite its flatness
+      - Lane's, for its fidelity despite its flatness
+    tr: Lane'in sözcüğü sözcüğüne çevirisi her şeyi aktarıp şiiri yitirmiş; Aydin'in serbest çevirisi ise aynı etkiyi uyandırıyor.
+    en: Lane's verbatim version keeps everything but the poem, while Aydin's free one recreates its effect.
   - id: q36
     skill: reading
     passage: The location is nothing short of superb, and demand in the region anything but meager. Even the conference wing, white elephant though it is, could be borne. I have looked for an external cause commensurate with losses on this scale, and should have been glad to find one. There is, in short, nothing wrong with the Bellevue that would survive the appointment of a general manager with a different surname from yours.
     prompt: What is the consultant's message to the family?
-    answer: The hotel can be saved only if they stop running it.
+    answer: An outsider must take charge; the conference wing is bearable.
     distractors:
-      - The hotel is beyond saving and should be demolished.
-      - The hotel needs little more than a new conference wing.
-      - The hotel is suffering mainly from a weak local market.
-    tr: Konum ve talep iyi; sorun, genel müdürün aileden biri olması.
-    en: The site and market are sound. The problems would end with a manager from outside the family.
+      - An outsider must take charge; the conference wing has to close.
+      - A relative must take charge; the conference wing is bearable.
+      - A relative must take charge; the conference wing has to close.
+    tr: Konum ve talep iyi, konferans kanadının yükü de taşınabilir; sorun, genel müdürün aileden biri olması.
+    en: Even the conference wing "could be borne". The problems would end with a manager from outside the family.
   - id: q37
     skill: grammar
     prompt: She rang the supplier nine times before lunch; she is nothing ___ persistent.
