@@ -165,9 +165,9 @@ exercises:
     prompt: Was führte schließlich zum Ende dieser Stadt?
     answer: die Verlagerung des Handels
     distractors:
-      - ein drittes Erdbeben
-      - eine feindliche Belagerung
-      - ein Streit unter Händlern
+      - die Versandung des Hafens
+      - das Versiegen der Brunnen
+      - die Erschöpfung der Ackerböden
     tr: Kentin sonunu tüccarların daha kısa bir yol bulması getirmiş.
     en: Its undoing was that traders found a shorter route.
   - id: "e8"

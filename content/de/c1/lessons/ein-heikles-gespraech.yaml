@@ -129,9 +129,9 @@ exercises:
     prompt: Was meint die Vorgesetzte im Klartext?
     answer: Die Kalkulation stimmt nicht.
     distractors:
-      - Das Konzept ist zu gewagt.
-      - Die Gestaltung ist zu teuer.
-      - Es gibt nichts zu ändern.
+      - Der Zeitplan ist unrealistisch.
+      - Die Gestaltung überzeugt nicht.
+      - Die Zielgruppe ist unklar.
     tr: '"Hätte ich mir … gewünscht" maliyet tahminine yönelik kibar bir eleştiridir.'
     en: '"Hätte ich mir … gewünscht" politely criticizes the cost estimate.'
   - id: "e3"

@@ -163,8 +163,8 @@ exercises:
     prompt: Woran stößt sich die Sprecherin bei dem System?
     answer: an der ungeklärten Haftung
     distractors:
-      - an der unreifen Technik
-      - an den hohen Kosten
+      - an der hohen Fehlerquote
+      - am drohenden Stellenabbau
       - am fehlenden Datenschutz
     tr: Geradestehen sorumluluğu üstlenmek demektir.
     en: Geradestehen means to take responsibility.
