@@ -171,7 +171,7 @@ exercises:
     answer: "6:30"
     distractors:
       - "7:00"
-      - "6:13"
+      - "6:00"
       - "7:30"
     tr: '"Six thirty" 6.30 demektir; "not seven" ise "yedide değil" anlamına gelir.'
     en: '"Six thirty" is 6:30. "Not seven" tells you that 7:00 is the wrong time.'

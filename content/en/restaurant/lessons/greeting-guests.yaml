@@ -130,8 +130,8 @@ exercises:
     answer: "8:15"
     distractors:
       - "8:50"
-      - "4:15"
-      - "4:50"
+      - "8:30"
+      - "8:00"
     tr: "\"Eight fifteen\" 8.15'tir; four kişi sayısıdır."
     en: '"Eight fifteen" is 8:15. Four is the number of guests.'
   - id: "e3"

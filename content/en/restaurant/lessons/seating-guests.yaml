@@ -46,6 +46,7 @@ words:
     text: corner
     tr: köşe
     en: The place where two walls meet.
+    image: illustrations:corner-table
   - id: w7
     text: available
     tr: müsait, boş

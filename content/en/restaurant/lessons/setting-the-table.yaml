@@ -137,7 +137,7 @@ exercises:
     answer: "6"
     distractors:
       - "2"
-      - "7"
+      - "12"
       - "16"
     tr: '"Six napkins" altı peçete demektir; iki ise çatal sayısıdır.'
     en: You hear "six napkins". Two is the number of forks.

@@ -53,6 +53,7 @@ words:
     text: dressing
     tr: salata sosu
     en: A cold sauce for a salad.
+    image: illustrations:salad-dressing
   - id: w8
     text: repeat
     tr: tekrar etmek
