@@ -44,6 +44,7 @@ words:
     note:
       tr: "\"Paynt\" diye okunur. ABD'de 473 ml, İngiltere'de 568 ml'dir."
       en: The i sounds like "eye". It is 473 ml in the US and 568 ml in Britain.
+    image: illustrations:pint-glass
   - id: w6
     text: pitcher
     tr: sürahi

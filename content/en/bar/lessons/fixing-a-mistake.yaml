@@ -121,8 +121,8 @@ exercises:
     answer: watery
     distractors:
       - flat
-      - frozen
-      - chipped
+      - bitter
+      - sour
     tr: Buzu eriyen içecek watery olur. Flat ise gazı kaçmış demektir.
     en: Melted ice makes a drink watery. "Flat" means that the bubbles are gone.
   - id: "e3"

@@ -132,9 +132,9 @@ exercises:
       tr: Bar için ne kesersiniz?
     answer: 15 limes
     distractors:
-      - 50 limes
+      - 5 limes
       - 15 lemons
-      - 50 lemons
+      - 5 lemons
     tr: Enough "yeterince" demektir; limon kesilmeyecek. Fifteen (15) -teen ile biter.
     en: There are enough lemons, so cut limes. Fifteen (15) ends in -teen.
   - id: "e3"

@@ -41,6 +41,7 @@ words:
     note:
       tr: Amerikalılar "liquor" da der. "Liqueur" ise tatlı likördür.
       en: 'Americans also say "liquor". A "liqueur" is different: it is sweet.'
+    image: illustrations:spirit-bottles
   - id: w6
     text: neat
     tr: sek (buzsuz, katkısız içki)
