@@ -25,24 +25,24 @@ questions:
     skill: listening
     audioText: Ihr Antrag ist fristgerecht eingegangen, konnte aber mangels Einkommensbeleg bislang nicht bewilligt werden. Ein Widerspruch erübrigt sich, da noch kein Bescheid ergangen ist. Es genügt, das Dokument nachzureichen.
     prompt: Was muss der Antragsteller laut Sachbearbeiterin jetzt tun?
-    answer: einen fehlenden Nachweis schicken
+    answer: einen Verdienstnachweis schicken
     distractors:
-      - Widerspruch einlegen
-      - den Antrag neu stellen
-      - nur noch den Bescheid abwarten
+      - eine Meldebescheinigung schicken
+      - eine Kopie des Bescheids schicken
+      - eine Fristverlängerung beantragen
     tr: Başvuru reddedilmemiş; yalnızca gelir belgesi eksik ve sonradan verilebilir (nachreichen).
     en: The application has not been refused. Only proof of income has to be handed in.
   - id: q4
     skill: listening
-    audioText: Die auszutauschenden Teppiche und die zu erneuernde Beschilderung fallen kaum ins Gewicht, die Fenster haben bis zum Herbst Zeit. Keinen Aufschub duldet dagegen die alles andere als lückenlose Dokumentation der Instandhaltung.
+    audioText: Die nicht ganz lückenlose Dokumentation der Instandhaltung fällt kaum ins Gewicht. Keinen Aufschub duldet dagegen der Austausch des Bodenbelags, während die zu erneuernde Beschilderung und die Fenster bis zum Herbst Zeit haben.
     prompt: Welchen Mangel hält die Prüferin für den dringendsten?
-    answer: die unvollständigen Wartungsnachweise
+    answer: die abgenutzten Teppichböden
     distractors:
-      - die abgenutzten Teppichböden
+      - die unvollständigen Wartungsnachweise
       - die veralteten Hinweisschilder
-      - die reparaturbedürftigen Fenster
-    tr: '"Keinen Aufschub dulden" ertelenemez demektir; söz konusu olan bakım kayıtlarıdır.'
-    en: '"Keinen Aufschub dulden" means that it cannot wait, and it refers to the maintenance records.'
+      - die undichten Fenster
+    tr: '"Keinen Aufschub dulden" ertelenemez demektir; söz konusu olan zemin kaplamasıdır (Bodenbelag).'
+    en: '"Keinen Aufschub dulden" means that it cannot wait, and it refers to the floor covering (Bodenbelag).'
   - id: q5
     skill: listening
     audioText: Veranschlagt waren ursprünglich zwei Millionen. Zwischenzeitlich befürchteten wir wegen der vom Denkmalamt verhängten Auflagen Mehrkosten von fünfzig Prozent. Nun dürfte es bei einem Viertel bleiben.
@@ -56,37 +56,37 @@ questions:
     en: A quarter is added to the estimated (veranschlagt) two million. Fifty percent was only an earlier fear.
   - id: q6
     skill: listening
-    audioText: Die Technik mag bahnbrechend sein. Dass sie Übersetzer in absehbarer Zeit völlig verdrängt, halte ich dennoch für abwegig. Deren Arbeitsalltag dürfte allerdings kaum wiederzuerkennen sein.
+    audioText: Die Technik mag bahnbrechend sein. Dass sie Übersetzer verdrängt oder deren Arbeitsalltag auch nur nennenswert umkrempelt, halte ich dennoch für abwegig. Auf mehr Wertschätzung dürfte die Branche allerdings vergeblich hoffen.
     prompt: Wie beurteilt die Expertin die Zukunft des Übersetzerberufs?
-    answer: Er wird sich wohl stark wandeln.
+    answer: Er bleibt wahrscheinlich, wie er ist.
     distractors:
       - Er wird vermutlich bald aussterben.
-      - Er bleibt wahrscheinlich, wie er ist.
+      - Er wird sich wohl stark wandeln.
       - Er dürfte an Ansehen gewinnen.
-    tr: Mesleğin yok olmasını beklemiyor; "dürfte" ile köklü bir değişimi olası görüyor.
-    en: She does not expect the job to vanish, but "dürfte" marks a major change as probable.
+    tr: Mesleğin yok olacağı ya da belirgin biçimde değişeceği görüşünü yersiz (abwegig) buluyor; saygınlığının artmasını da beklemiyor.
+    en: She finds it far-fetched (abwegig) that the job will vanish or change much, and she expects no gain in esteem.
   - id: q7
     skill: listening
-    audioText: Gemäß dieser Klausel wird die Vertragsstrafe nur fällig, wenn die Reederei den Ausfall selbst zu vertreten hat. Wasserstände und behördliche Anordnungen gelten als höhere Gewalt, eine unvollständige Besatzung ausdrücklich nicht.
+    audioText: Abweichend vom Üblichen wird die Vertragsstrafe gemäß dieser Klausel auch dann fällig, wenn der Fluss über die Ufer tritt. Als höhere Gewalt gelten lediglich Niedrigwasser, Arbeitskämpfe und Eisgang.
     prompt: In welchem Fall muss die Reederei laut Klausel zahlen?
-    answer: bei einem Ausfall wegen Personalmangels
+    answer: bei einem Ausfall wegen Hochwassers
     distractors:
-      - bei einem Ausfall wegen Hochwassers
-      - bei einer behördlichen Sperrung des Flusses
-      - bei jedem Ausfall einer Reise
-    tr: Şirket yalnızca iptalden kendisi sorumluysa öder; su seviyesi ve resmî kararlar mücbir sebep (höhere Gewalt) sayılır.
-    en: The company pays only for causes within its control. Floods and official closures are force majeure.
+      - bei einem Ausfall wegen Niedrigwassers
+      - bei einem Ausfall wegen eines Streiks
+      - bei einem Ausfall wegen Treibeises
+    tr: Nehir taştığında (über die Ufer treten) cezai şart ödenir; öteki üç durum bu sözleşmede mücbir sebep (höhere Gewalt) sayılır.
+    en: The penalty is due when the river floods (über die Ufer treten). This contract treats the other three as force majeure.
   - id: q8
     skill: listening
-    audioText: In der Sache haben Sie gegenüber den Auszubildenden durchaus recht. Ich frage mich nur, ob der voll besetzte Speisesaal ganz der geeignete Ort dafür ist. Man könnte sich dort leicht bloßgestellt fühlen.
+    audioText: Dass Sie die Auszubildenden nie vor Gästen bloßstellen, schätze ich sehr. Ich frage mich nur, ob den jungen Leuten damit gedient ist, dass Sie auch hinterher jedes Mal ein Auge zudrücken.
     prompt: Was kritisiert die Direktorin an ihrem Oberkellner?
-    answer: Er tadelt Mitarbeiter vor den Gästen.
+    answer: Er lässt den Auszubildenden zu viel durchgehen.
     distractors:
-      - Er übersieht die Fehler der Auszubildenden.
-      - Er weist Mitarbeiter ohne Grund zurecht.
-      - Er setzt zu viele Gäste in den Saal.
-    tr: Eleştirilerinin içeriğini değil, bunları herkesin önünde yapmasını sorun ediyor.
-    en: She objects to where he criticizes the trainees, not to what he says.
+      - Er tadelt die Auszubildenden vor den Gästen.
+      - Er weist die Auszubildenden ohne Grund zurecht.
+      - Er lässt die Auszubildenden nie aus den Augen.
+    tr: '"Ich frage mich nur, ob …" kibar bir eleştiridir: hatalara her seferinde göz yumuyor (ein Auge zudrücken).'
+    en: '"Ich frage mich nur, ob …" is polite criticism: he turns a blind eye (ein Auge zudrücken) every time.'
   - id: q9
     skill: listening
     audioText: Die Anwohner nehmen die Windräder in Kauf. Auf Widerstand stößt das Vorhaben einzig beim Beherbergungsgewerbe, während die Landwirte sogar profitieren und die Bedenken der Naturschützer vom Tisch sind.
@@ -111,15 +111,15 @@ questions:
     en: Only the massage was given. On the refund, the guest is being put off.
   - id: q11
     skill: listening
-    audioText: Das Gutachten entlastet Sie insofern, als von Vorsatz keine Rede mehr sein kann. Den Vorwurf, Sie hätten fahrlässig gehandelt, räumt es allerdings nicht aus.
+    audioText: Dass Sie am Steuer saßen, ist unstrittig, von Vorsatz kann aber keine Rede sein. Das Gutachten ist insofern bedeutsam, als es nun auch den Vorwurf der Fahrlässigkeit ausräumt.
     prompt: Was ergibt sich aus dem Gutachten für den Mandanten?
-    answer: Er handelte ohne Absicht, aber womöglich unvorsichtig.
+    answer: Er handelte weder absichtlich noch unvorsichtig.
     distractors:
-      - Er handelte weder absichtlich noch unvorsichtig.
+      - Er handelte ohne Absicht, aber womöglich unvorsichtig.
       - Er handelte unvorsichtig, womöglich sogar mit Absicht.
       - Er war an dem Vorfall offenbar nicht beteiligt.
-    tr: Kasıt (Vorsatz) iddiası düşüyor, ama ihmal (Fahrlässigkeit) suçlaması ortadan kalkmıyor.
-    en: Intent is ruled out, but negligence is not.
+    tr: Kasıt (Vorsatz) söz konusu değil; rapor ihmal (Fahrlässigkeit) suçlamasını da ortadan kaldırıyor (ausräumen).
+    en: Intent (Vorsatz) is ruled out, and the report also dispels (ausräumen) the charge of negligence.
   - id: q12
     skill: listening
     audioText: Eine Rücklage haben Sie ja bereits. Ehe wir über Altersvorsorge und breit gestreute Fonds sprechen, sollten Sie den Kredit tilgen, umso mehr, als dessen Zinsen jede Rendite übersteigen.
@@ -144,15 +144,15 @@ questions:
     en: '"Abgedroschen" means overused. The slogan is neither misleading nor hard to remember.'
   - id: q14
     skill: listening
-    audioText: Angesichts unserer Zahlen scheiden finanzielle Anreize aus, zumal die Konkurrenz ohnehin mehr zahlt. Abwerben können wir also niemanden. Statt Ruhetage einzuführen, sollten wir gezielt Quereinsteiger qualifizieren.
+    audioText: Quereinsteiger zu qualifizieren dauert zu lange, und finanzielle Anreize scheiden angesichts unserer Zahlen aus. Um einen zweiten Ruhetag kommen wir also nicht herum, zumal sich niemand abwerben lässt.
     prompt: Auf welche Maßnahme gegen den Fachkräftemangel setzt die Personalchefin?
-    answer: Menschen aus anderen Berufen schulen
+    answer: die Öffnungszeiten kürzen
     distractors:
       - Personal von der Konkurrenz holen
       - höhere Prämien zahlen
-      - die Öffnungszeiten kürzen
-    tr: '"Quereinsteiger" başka bir meslekten gelen kişidir; personel müdürü öteki seçenekleri reddediyor.'
-    en: '"Quereinsteiger" are people from other occupations. She rejects the other options.'
+      - Menschen aus anderen Berufen schulen
+    tr: '"Um etwas nicht herumkommen" bir şeyden kaçınamamak demektir: işletme haftada bir gün daha kapalı kalacak (Ruhetag).'
+    en: '"Um etwas nicht herumkommen" means that it is unavoidable: the business will close on a second day (Ruhetag).'
   - id: q15
     skill: listening
     audioText: Der Eisbär von gestern hat sich längst entfernt, und die Robben ließen sich umgehen. Doch über Nacht ist die Eisdecke zerborsten, und ihre Trümmer machen die Einfahrt in die Bucht unpassierbar.
@@ -166,114 +166,114 @@ questions:
     en: The ice sheet has burst apart, and the pieces block the entrance.
   - id: q16
     skill: listening
-    audioText: Gelitten habe ich unter dem Zwiespalt zwischen meinen beiden Sprachen lange genug. Als Bereicherung begreifen konnte ich ihn erst, als ich zu schreiben begann. Missen möchte ich inzwischen keine von beiden.
+    audioText: Nachgesagt wird mir gern ein Zwiespalt zwischen meinen beiden Sprachen. Empfunden habe ich ihn nicht einmal als Kind. Schon damals war mir jede eine Bereicherung, und missen möchte ich nach wie vor keine.
     prompt: Wie sieht die Autorin ihre Zweisprachigkeit?
-    answer: früher als Belastung, heute als Gewinn
+    answer: früher wie heute als Gewinn
     distractors:
       - früher als Gewinn, heute als Belastung
       - früher wie heute als Belastung
-      - früher wie heute als Gewinn
-    tr: Eskiden ikilem (Zwiespalt) olarak yaşadığı şeyi bugün zenginlik (Bereicherung) sayıyor.
-    en: What she once felt as an inner conflict she now sees as an enrichment.
+      - früher als Belastung, heute als Gewinn
+    tr: İkilemi (Zwiespalt) ona başkaları yakıştırıyor; kendisi iki dilini de çocukluğundan beri zenginlik (Bereicherung) sayıyor.
+    en: Others attribute an inner conflict (Zwiespalt) to her. She has seen both languages as an enrichment since childhood.
   - id: q17
     skill: listening
-    audioText: Anders als mein Kollege halte ich es für verfrüht, dass Sie sich dem Eingriff unterziehen. Bewegung ist dem Knie durchaus zuträglich. Erst wenn die Krankengymnastik nicht anschlägt, sollten wir neu abwägen.
+    audioText: Anders als mein Kollege verspreche ich mir vom Abwarten nichts, und Schonung ist dem Knie eher abträglich. Den Eingriff hinauszuzögern, etwa für ein weiteres Gutachten, hielte ich für fahrlässig.
     prompt: Wozu rät die Fachärztin nach dem Befund?
-    answer: vorerst auf die Operation zu verzichten
+    answer: sich möglichst bald operieren zu lassen
     distractors:
-      - sich möglichst bald operieren zu lassen
+      - vorerst auf die Operation zu verzichten
       - das Knie wochenlang gar nicht zu bewegen
       - eine dritte Meinung einzuholen
-    tr: Ameliyatı (Eingriff) ancak fizik tedavi sonuç vermezse düşünüyor.
-    en: She would consider surgery only if physiotherapy fails.
+    tr: Ameliyatı (Eingriff) geciktirmeyi (hinauszögern) ihmalkârlık sayıyor.
+    en: She would consider it negligent to delay (hinauszögern) the operation (Eingriff).
   - id: q18
     skill: listening
-    audioText: So stichhaltig manche Einwände gegen Zoos auch sind, pauschal untersagen würde ich die Haltung dort nicht. In der Manege hingegen ist sie niemals artgerecht, weshalb ich hier für ein Ende plädiere.
+    audioText: So stichhaltig die Einwände gegen Wildtiere in der Manege auch sind, untersagen würde ich die Haltung dort ebenso wenig wie in Tierparks. Ich plädiere vielmehr für strengere Auflagen.
     prompt: Welche Position vertritt die Rednerin zur Haltung von Wildtieren?
-    answer: Verbot im Zirkus, aber nicht im Zoo
+    answer: weder im Zirkus noch im Zoo ein Verbot
     distractors:
       - Verbot im Zoo, aber nicht im Zirkus
-      - Verbot im Zirkus und im Zoo
-      - weder im Zirkus noch im Zoo ein Verbot
-    tr: Hayvanat bahçelerinde toptan bir yasak istemiyor; sirkte (in der Manege) ise yasaktan yana.
-    en: She rejects a blanket ban for zoos but argues for one in the circus (in der Manege).
+      - Verbot sowohl im Zirkus als auch im Zoo
+      - Verbot im Zirkus, aber nicht im Zoo
+    tr: '"Ebenso wenig wie" iki yasağı da reddeder: sirkte (Manege) de hayvanat bahçesinde de yalnızca daha sıkı koşullar istiyor.'
+    en: '"Ebenso wenig wie" rejects both bans. For the circus (Manege) and for zoos she wants only stricter conditions.'
   - id: q19
     skill: listening
     audioText: Hast du etwa schon wieder Rückenschmerzen? Komisch, die melden sich wohl immer genau dann, wenn die Koffer kommen. Beim Tanzen gestern ging es ja noch ganz gut.
     prompt: Was will die Sprecherin ihrem Kollegen zu verstehen geben?
     answer: Sie glaubt, dass er der Arbeit ausweicht.
     distractors:
-      - Sie sorgt sich um seinen Rücken.
-      - Sie findet, dass er zu schwer hebt.
-      - Sie rät ihm, weniger zu tanzen.
+      - Sie glaubt, dass er Schmerzen verheimlicht.
+      - Sie glaubt, dass er die Koffer falsch hebt.
+      - Sie glaubt, dass ihm das Tanzen schadet.
     tr: '"Etwa" ve "wohl" kuşku bildirir; sırt ağrısını işten kaçma bahanesi sayıyor.'
     en: 'The particles "etwa" and "wohl" signal suspicion: she sees the backache as an excuse to dodge work.'
   - id: q20
     skill: listening
-    audioText: "Die Mietobergrenze hat eine Vorgeschichte: Viele Alteingesessene verließen das Viertel, woraufhin der Stadtrat endlich handelte. Vorausgegangen war eine Sanierungswelle, nach der kaum noch eine Wohnung erschwinglich war."
+    audioText: Saniert wurde erst, nachdem der Stadtrat eine Mietobergrenze beschlossen hatte. Vorausgegangen war dem Beschluss der Wegzug vieler Alteingesessener, für die kaum noch eine Wohnung erschwinglich gewesen war.
     prompt: Was geschah in dem Viertel zuletzt?
-    answer: Die Stadt begrenzte die Mieten.
+    answer: Die Häuser wurden modernisiert.
     distractors:
       - Viele langjährige Bewohner zogen weg.
-      - Die Häuser wurden modernisiert.
+      - Die Stadt begrenzte die Mieten.
       - Die Mieten stiegen stark.
-    tr: '"Woraufhin" (bunun üzerine) son olayı verir; "vorausgegangen war" ise tadilatların daha önce yapıldığını gösterir.'
-    en: '"Woraufhin" (after which) introduces the last event. "Vorausgegangen war" shows that the renovations came earlier.'
+    tr: '"Erst, nachdem" tadilatın kira sınırından sonra yapıldığını, "vorausgegangen war" ise taşınmaların daha önce olduğunu gösterir.'
+    en: '"Erst, nachdem" puts the renovation after the rent cap. "Vorausgegangen war" shows that the residents had left earlier.'
   - id: q21
     skill: listening
-    audioText: Schade, dass neben der herben Heidelbeersoße vom Wild am Gaumen kaum etwas übrig bleibt. Dabei zergeht das Reh, nur kurz angebraten, auf der Zunge, und das Kastanienpüree ist raffiniert abgeschmeckt.
+    audioText: Die herbe Heidelbeersoße lässt dem Wild durchaus den Vortritt. Schade nur, dass das Kastanienpüree, offenbar nie abgeschmeckt, am Gaumen so fad bleibt, zumal das Reh, kurz angebraten, auf der Zunge zergeht.
     prompt: Was bemängelt die Kritikerin an dem Hauptgang?
-    answer: Die Soße überdeckt den Geschmack des Fleisches.
+    answer: Die Beilage ist zu schwach gewürzt.
     distractors:
-      - Das Fleisch ist beim Braten zäh geworden.
-      - Die Beilage ist zu schwach gewürzt.
+      - Das Fleisch ist zäh geworden.
+      - Die Soße überdeckt den Geschmack des Fleisches.
       - Die Soße ist für ein Wildgericht zu süß.
-    tr: Buruk (herb) sos o kadar baskın ki etin tadı kayboluyor.
-    en: The tart sauce is so dominant that the venison is lost.
+    tr: Sosu ve eti övüyor; kestane püresi ise tadı ayarlanmadığı (abschmecken) için yavan (fad) kalmış.
+    en: She praises the sauce and the meat, but the chestnut purée was never seasoned to taste and is bland (fad).
   - id: q22
     skill: listening
-    audioText: Ihre Fragestellung ist präzise, die aktuelle Forschung wird sauber zitiert und erörtert. Anhand einer Erhebung mit gerade einmal zwölf Teilnehmern lassen sich derart weitreichende Schlussfolgerungen jedoch nicht ziehen.
+    audioText: Ihre Erhebung ist trotz der überschaubaren Teilnehmerzahl aussagekräftig. Was in den letzten fünfzehn Jahren erschienen ist, erörtern Sie allerdings mit keinem Wort, so präzise Ihre Fragestellung und so sauber Ihre Zitate auch sind.
     prompt: Wo sieht die Betreuerin die Schwäche der Abschlussarbeit?
-    answer: Es wurden zu wenige Personen befragt.
+    answer: Die verwendete Literatur ist veraltet.
     distractors:
       - Die Fragestellung ist zu ungenau formuliert.
       - Fremde Quellen sind nicht gekennzeichnet.
-      - Die Literatur ist veraltet.
-    tr: On iki kişilik bir araştırmadan (Erhebung) genel sonuç çıkarılamayacağını söylüyor.
-    en: She says that a survey of twelve cannot support such conclusions.
+      - Es wurden zu wenige Personen befragt.
+    tr: Son on beş yılın yayınları hiç ele alınmamış (erörtern); anketi ise katılımcı az olsa da anlamlı buluyor.
+    en: Nothing published in the last fifteen years is discussed (erörtern). She finds the survey meaningful despite its size.
   - id: q23
     skill: listening
-    audioText: Die Palette hätte vor dem Auslaufen gesichert werden müssen. Wenn der Lehrling nicht so geistesgegenwärtig zur Seite gesprungen wäre, wäre er von ihr getroffen worden.
+    audioText: Die Palette hätte gar nicht besser festgezurrt werden können und kippte dennoch. Wäre der Lehrling rechtzeitig gewarnt worden, hätte er ihr noch ausweichen können.
     prompt: Was ist bei dem Zwischenfall an Bord tatsächlich passiert?
-    answer: Eine ungesicherte Palette verfehlte den Lehrling.
+    answer: Eine gesicherte Palette traf den Lehrling.
     distractors:
       - Eine ungesicherte Palette traf den Lehrling.
-      - Eine Palette traf trotz Sicherung den Lehrling.
-      - Eine Palette fiel trotz Sicherung zu Boden.
-    tr: '"Hätte gesichert werden müssen" paletin sabitlenmediğini, "wäre getroffen worden" ise çırağa çarpmadığını gösterir.'
-    en: '"Hätte gesichert werden müssen" shows that the pallet was not secured, and "wäre getroffen worden" that the trainee was not hit.'
+      - Eine gesicherte Palette verfehlte den Lehrling.
+      - Eine ungesicherte Palette verfehlte den Lehrling.
+    tr: '"Hätte nicht besser festgezurrt werden können" paletin iyi sabitlendiğini, "hätte ausweichen können" ise çırağın kaçamadığını gösterir.'
+    en: '"Hätte nicht besser festgezurrt werden können" shows that the pallet was well secured, and "hätte ausweichen können" that the trainee did not get out of the way.'
   - id: q24
     skill: listening
-    audioText: Für sich genommen wäre die Beherbergung durchaus rentabel. Was dort erwirtschaftet wird, droht jedoch von der Gastronomie aufgezehrt zu werden, die seit Jahren rote Zahlen schreibt.
+    audioText: Für sich genommen wäre die Gastronomie durchaus rentabel. Was dort erwirtschaftet wird, droht jedoch von der Beherbergung aufgezehrt zu werden, die seit Jahren rote Zahlen schreibt.
     prompt: Wie steht das Hotel nach Einschätzung der Beraterin da?
-    answer: Die Zimmer bringen Gewinn, das Restaurant Verlust.
+    answer: Das Restaurant bringt Gewinn, die Zimmer Verlust.
     distractors:
-      - Das Restaurant bringt Gewinn, die Zimmer Verlust.
+      - Die Zimmer bringen Gewinn, das Restaurant Verlust.
       - Zimmer und Restaurant bringen Verlust.
       - Zimmer und Restaurant bringen Gewinn.
-    tr: Konaklama kârlı (rentabel); restoran ise zarar ediyor (rote Zahlen schreiben).
-    en: The rooms (Beherbergung) are profitable, while the restaurant is in the red (rote Zahlen schreiben).
+    tr: Restoran kârlı (rentabel); konaklama (Beherbergung) ise zarar ediyor (rote Zahlen schreiben).
+    en: The restaurant is profitable, while the rooms (Beherbergung) are in the red (rote Zahlen schreiben).
   - id: q25
     skill: reading
     passage: Ihrem Antrag wird hinsichtlich der Lehrgangsgebühren in voller Höhe stattgegeben. Eine Übernahme der Fahrtkosten kann mangels Vorlage entsprechender Belege derzeit nicht erfolgen. Bei Nachreichung binnen vier Wochen nach Zugang dieses Bescheids wird hierüber von Amts wegen erneut entschieden; der Einlegung eines Widerspruchs bedarf es insoweit nicht.
     prompt: Was bedeutet dieser Bescheid für die Antragstellerin?
-    answer: Sie erhält das Geld für den Kurs und kann das Fahrgeld noch bekommen.
+    answer: Der Kurs wird bezahlt; für das Fahrgeld muss sie Nachweise schicken.
     distractors:
-      - Sie erhält das Geld für den Kurs erst, wenn sie weitere Belege vorgelegt hat.
-      - Sie muss Widerspruch einlegen, um das Fahrgeld zu bekommen.
-      - Sie erhält das Fahrgeld, aber nichts für den Kurs.
-    tr: Kurs ücreti onaylanmış; yol parası için itiraza gerek yok, belgeleri sonradan vermek yeterli.
-    en: The course fee is granted. For the fares, handing in receipts is enough and no objection is needed.
+      - Der Kurs wird bezahlt; für das Fahrgeld muss sie einen neuen Antrag stellen.
+      - Die Fahrt wird bezahlt; für das Kursgeld muss sie Nachweise schicken.
+      - Die Fahrt wird bezahlt; für das Kursgeld muss sie einen neuen Antrag stellen.
+    tr: Kurs ücreti onaylanmış; yol parası için belgeleri sonradan vermek yeterli, kurum kendiliğinden (von Amts wegen) yeniden karar verir.
+    en: "The course fee is granted. For the fares, sending receipts is enough: the office then decides again on its own (von Amts wegen)."
   - id: q26
     skill: reading
     passage: "Ein Veranstalter hat 50 Kabinen gebucht und gibt 70 Tage vor der Abfahrt 15 davon zurück; keine wird weiterverkauft. Im Vertrag steht: „Bis 90 Tage vor Abfahrt kann der Veranstalter sein Kontingent ganz oder teilweise kostenfrei zurückgeben. Danach gilt dies bis zum 60. Tag vor Abfahrt lediglich für ein Fünftel der gebuchten Kabinen. Für alle darüber hinaus zurückgegebenen Kabinen haftet er vorbehaltlich eines anderweitigen Verkaufs durch die Reederei in voller Höhe.“"
@@ -291,9 +291,9 @@ questions:
     prompt: Worin sieht der Kommentar das eigentliche Problem der Automatisierung?
     answer: Anfängern fehlen künftig die Aufgaben, an denen sie lernen.
     distractors:
-      - Erfahrene Fachleute werden durch günstigeren Nachwuchs ersetzt.
-      - Der Nachwuchs ist nicht mehr zu Routinearbeiten bereit.
-      - Die Schulen bereiten zu wenig auf die neue Technik vor.
+      - Erfahrene verlernen ihr Handwerk, wenn die Routine wegfällt.
+      - Fachleuten bleiben nur noch die anstrengendsten Aufgaben.
+      - Die Schulen bilden für Tätigkeiten aus, die bald wegfallen.
     tr: 'Yazar kitlesel işsizlik beklemiyor. "Die Schule des Nachwuchses" mecazdır: yeni başlayanlar mesleği rutin işlerle öğreniyordu.'
     en: 'The writer does not expect mass unemployment. "Die Schule des Nachwuchses" is figurative: routine work was how beginners learned.'
   - id: q28
@@ -302,20 +302,20 @@ questions:
     prompt: Wie urteilt der Kritiker insgesamt über den Theaterabend?
     answer: Eine starke Darstellerin kann die zähe Aufführung nicht retten.
     distractors:
-      - Die kluge Regie gleicht die Schwächen der Hauptdarstellerin aus.
-      - Das aufwendige Bühnenbild entschädigt für manche Längen.
-      - Nach zähem Beginn überzeugt die Inszenierung im zweiten Teil.
+      - Eine kluge Deutung kann die blasse Hauptfigur nicht retten.
+      - Eine starke Darstellerin macht die Längen der Aufführung wett.
+      - Eine eigenwillige Deutung geht im aufwendigen Bühnenbild unter.
     tr: Başrol oyuncusunu övüyor, ama bunun ağır ilerleyen sahnelemeyi kurtarmadığını söylüyor.
     en: He praises the lead but says that she cannot save the long-winded production.
   - id: q29
     skill: reading
     passage: Tausendfach geteilt wurde am Wochenende ein vermeintlicher Beleg dafür, dass die neue Schutzmauer dem Hochwasser nicht standgehalten habe. Der zunächst geäußerte Verdacht einer Bildmanipulation hat sich zwar nicht erhärtet. Entstanden ist die Aufnahme allerdings vor elf Jahren, und zwar dreihundert Kilometer flussabwärts. Der mutmaßliche Urheber des Beitrags hat sein Konto inzwischen gelöscht.
     prompt: Was hat die Überprüfung des Fotos ergeben?
-    answer: Es ist echt, wurde aber in einen falschen Zusammenhang gestellt.
+    answer: Es ist alt und stammt von einem anderen Ort.
     distractors:
-      - Es wurde am Computer verändert, zeigt aber das richtige Ereignis.
-      - Es ist echt und zeigt das aktuelle Hochwasser.
-      - Es wurde vollständig künstlich erzeugt.
+      - Es ist alt und stammt vom angegebenen Ort.
+      - Es ist aktuell und stammt von einem anderen Ort.
+      - Es ist aktuell und wurde nachträglich bearbeitet.
     tr: Fotoğrafla oynanmamış, ancak fotoğraf yıllar önce başka bir yerde çekilmiş. "Sich nicht erhärten" şüphenin doğrulanmadığını anlatır.
     en: The suspicion of editing was not confirmed (hat sich nicht erhärtet), but the photo was taken elsewhere years ago.
   - id: q30
@@ -324,9 +324,9 @@ questions:
     prompt: Worin sieht der Untersuchungsbericht die entscheidende Ursache des Vorfalls?
     answer: Niemand war eindeutig für die Kontrolle zuständig.
     distractors:
-      - Der Lagerist hat eine Anweisung missachtet.
-      - Der Seegang war stärker als vorhergesagt.
-      - Die Gurte waren von schlechter Qualität.
+      - Die Zuständigkeit war geregelt, wurde aber missachtet.
+      - Die Wetterwarnung erreichte die Proviantabteilung nicht.
+      - Für den letzten Kontrollgang fehlte das Personal.
     tr: Rapor, belirleyici nedeni iki bölümün kontrolü birbirinden beklemesinde görüyor.
     en: The report finds it decisive that each department assumed the other would check.
   - id: q31
@@ -336,30 +336,30 @@ questions:
     answer: Viele bleiben in unpassenden Wohnungen, weil ein Wechsel zu teuer wäre.
     distractors:
       - Viele Alteingesessene ziehen weg, weil ihre Mieten stark gestiegen sind.
-      - Viele Ältere bleiben, weil sie an ihrer Nachbarschaft hängen.
-      - Viele Familien verdrängen ältere Mieter aus den großen Wohnungen.
+      - Viele bleiben in großen Wohnungen, weil kaum kleine gebaut werden.
+      - Viele nehmen Mängel hin, weil sie die Kündigung ihres Vertrags fürchten.
     tr: Eski kiracılar yerinde kalıyor, ama yeni sözleşmeler çok pahalı olduğu için taşınamıyorlar.
     en: Long-term tenants stay, but new leases are so expensive that they cannot move.
   - id: q32
     skill: reading
     passage: Der Nachlass Ihrer Tante fällt Ihnen beiden zu gleichen Teilen zu. Die Kaminuhr, die sie ihrer Nachbarin vermacht hat, ist an diese herauszugeben. Eine Veräußerung des Hauses bedarf Ihres beiderseitigen Einverständnisses. Sollte einer von Ihnen an der Beurkundung nicht teilnehmen können, steht es ihm frei, sich mittels beglaubigter Vollmacht vertreten zu lassen.
-    prompt: Was folgt aus dem Schreiben des Notars für die beiden Geschwister?
-    answer: Sie können das Haus nur verkaufen, wenn beide zustimmen.
+    prompt: Wozu sind die Geschwister laut dem Schreiben des Notars verpflichtet?
+    answer: einen Gegenstand aus dem Erbe abzugeben
     distractors:
-      - Sie müssen das Haus mit der Nachbarin der Tante teilen.
-      - Sie müssen zum Verkauf beide persönlich beim Notar erscheinen.
-      - Sie dürfen die Kaminuhr zusammen mit dem Haus verkaufen.
-    tr: Satış ikisinin onayını gerektirir (bedürfen); vekâletname varsa bizzat gelmek şart değildir.
-    en: A sale requires the consent of both. With a power of attorney, they need not both attend.
+      - das Haus zuerst der Nachbarin anzubieten
+      - bei einem Verkauf persönlich zu erscheinen
+      - einen gemeinsamen Vertreter zu benennen
+    tr: '"Ist herauszugeben" zorunluluk bildirir: şömine saati komşuya verilmelidir. Vekil atamak ise isteğe bağlıdır (es steht ihm frei).'
+    en: '"Ist herauszugeben" states a duty: the clock must go to the neighbor. Appointing a proxy is optional (es steht ihm frei).'
   - id: q33
     skill: reading
     passage: An der Aufbereitung des Abwassers gibt es nichts auszusetzen, und tatsächlich verfügt die gesamte Flotte über den in jedem Prospekt angepriesenen Landstromanschluss. Nur dass die Schiffe selbst dort, wo der Hafen die nötige Anlage bereithält, aus Kostengründen meist die Motoren laufen lassen. Von einer Wende kann somit kaum gesprochen werden, geschweige denn von „sauberem Reisen“.
     prompt: Was wirft der Artikel der Reederei vor?
     answer: Sie wirbt mit einer Technik, die sie selten nutzt.
     distractors:
-      - Sie hat nur wenige Schiffe für Landstrom ausgerüstet.
-      - Sie reinigt ihr Abwasser nur unzureichend.
-      - Sie meidet Häfen, die Landstrom anbieten.
+      - Sie wirbt mit einer Technik, die vielen ihrer Schiffe fehlt.
+      - Sie wirbt mit einer Abwasserreinigung, die kaum wirkt.
+      - Sie meidet aus Kostengründen Häfen mit Landstrom.
     tr: Gemilerde karadan elektrik bağlantısı var, ama mümkün olan yerlerde bile çoğunlukla kullanılmıyor.
     en: The ships can take shore power but mostly do not, even where it is available.
   - id: q34
@@ -369,8 +369,8 @@ questions:
     answer: Die Felder in der Nähe litten weniger unter Trockenheit.
     distractors:
       - Das Hochwasser im Frühjahr fiel deutlich schwächer aus.
-      - Am Ufer wurden einige Bäume gefällt.
-      - Das gestaute Wasser verdarb die Ernte in der Nähe.
+      - Die Pappeln am Ufer überstanden den Dürresommer besser.
+      - Die Brunnen in der Nähe lieferten deutlich reineres Wasser.
     tr: Taşkınların azalması ve ağaç kaybı bekleniyordu; beklenmeyen, kurak yazda ekinlerin iyi gelişmesiydi.
     en: Lower floods and felled trees were expected. The thriving crops in a dry summer were not.
   - id: q35
@@ -379,22 +379,22 @@ questions:
     prompt: Was führte dem Text zufolge letztlich zum Niedergang der Stadt?
     answer: die Verlandung ihres Hafens
     distractors:
-      - ein schweres Erdbeben
-      - der Einfall von Plünderern
-      - der Ausbruch einer Seuche
+      - das Austrocknen ihres Flusses
+      - der Aufstieg eines Nachbarhafens
+      - das jährliche Hochwasser
     tr: Kent depremi, yağmayı ve salgını atlatmış; sonunu limanın çamurla dolması getirmiş.
     en: The city survived the quake, the raid and the plague. The silting of its harbor ended it.
   - id: q36
     skill: reading
-    passage: Man werde unser Angebot wohlwollend prüfen, hieß es zum Abschied, und ich flog nicht unzufrieden nach Hause. Erst nach Wochen des Schweigens und einem vergeblichen Preisnachlass begriff ich, dass die Entscheidung bereits am Tisch gefallen war. Ein unverblümtes Nein hätte den dortigen Gepflogenheiten widersprochen; man hatte mich nicht hinhalten, sondern mir ermöglichen wollen, das Gesicht zu wahren.
+    passage: "Man werde unser Angebot in Ruhe prüfen, hieß es zum Abschied, und da ein unverblümtes Nein den dortigen Gepflogenheiten widerspricht, schrieb ich den Auftrag ab. Mein Chef witterte hinter dem wochenlangen Schweigen Taktik und drängte auf einen Nachlass. Beide lagen wir daneben: Die Partner hatten schlicht gemeint, was sie sagten, und unterschrieben, kaum dass die letzte Abteilung gehört worden war."
     prompt: Wie deutet die Verfasserin im Rückblick die Antwort der Geschäftspartner?
-    answer: als höflich verpackte Absage
+    answer: als ehrliche Bitte um Bedenkzeit
     distractors:
-      - als ehrliche Bitte um Bedenkzeit
+      - als höflich verpackte Absage
       - als Versuch, den Preis zu drücken
       - als bewusstes Spiel auf Zeit
-    tr: Karşı taraf, yazar mahcup olmasın diye (das Gesicht wahren) açıkça hayır dememiş; yanıt aslında ret anlamına geliyormuş.
-    en: The partners avoided a blunt no so that she could save face (das Gesicht wahren). It was a refusal.
+    tr: "Yazar yanıtı ret, şefi ise taktik sanmış; ikisi de yanılmış (danebenliegen): karşı taraf teklifi gerçekten incelemek istemiş."
+    en: "She took it for a refusal and her boss for a tactic. Both were wrong (danebenliegen): the partners really wanted time to review it."
   - id: q37
     skill: grammar
     prompt: Die Sprecherin erklärte, sämtliche Passagiere ___ noch in der Nacht an Land gebracht worden.
