@@ -189,9 +189,9 @@ exercises:
       tr: "Dinleyin: Görüşmecinin sorusuna hangi cevap uyar?"
     answer: I'd like to be a head waiter.
     distractors:
-      - I've been a waiter for five years.
-      - I see myself as a calm person.
-      - I'd like to start in May.
+      - I'm a calm and friendly person.
+      - I've worked in two hotels.
+      - I left because the hotel closed.
     tr: Bu kalıp soru kariyer hedefinizi sorar; "in five years" beş yıl sonra demektir.
     en: This standard question asks for your career goal. "In five years" means five years from now.
   - id: "e8"
