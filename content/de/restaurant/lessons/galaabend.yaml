@@ -196,8 +196,8 @@ exercises:
     answer: ein Sakko
     distractors:
       - eine Krawatte
-      - Sakko und Krawatte
-      - einen Hut
+      - einen Anzug
+      - ein weißes Hemd
     tr: Ceket zorunlu; kravat zorunlu değil (keine Pflicht).
     en: A jacket is required. A tie is not a must (keine Pflicht).
   - id: "e8"
