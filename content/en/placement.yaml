@@ -490,15 +490,15 @@ questions:
   - id: q44
     level: B2
     skill: reading
-    passage: Tourist taxes are often presented as a cure for overcrowding, yet there is little evidence that a few extra euros put anyone off. That is not to say that they are pointless. Provided the revenue goes toward housing and transportation rather than further advertising, residents may at least gain something from the crowds they have to put up with.
+    passage: Tourist taxes are often presented as a cure for overcrowding, yet there is little evidence that a few extra euros put anyone off. That is not to say that they are pointless. Provided the revenue goes toward promoting lesser-known regions rather than disappearing into the budget for buses and street cleaning, some of the crowds may eventually be drawn elsewhere.
     prompt: What is the writer's main point about tourist taxes?
-    answer: They can help if they pay for local services.
+    answer: They can help if they pay to advertise quieter areas.
     distractors:
-      - They can help if they apply only in peak season.
+      - They can help if they apply only in the peak season.
       - They can help if they put off day visitors.
-      - They can help if they pay to advertise quieter areas.
-    tr: Yazara göre verginin kalabalığı azalttığına dair pek kanıt yok; asıl önemli olan, gelirin nereye harcandığı.
-    en: The writer doubts that the taxes cut numbers but says that they can be worthwhile if the revenue is spent well.
+      - They can help if they pay for everyday local services.
+    tr: Yazara göre vergi kimseyi caydırmıyor; ama geliri az bilinen bölgelerin tanıtımına harcanırsa işe yarayabilir.
+    en: The writer doubts that the taxes put anyone off, but thinks that they can help if the revenue promotes "lesser-known regions".
   - id: q45
     level: B2
     skill: reading
@@ -672,10 +672,10 @@ questions:
     skill: reading
     passage: It would be churlish to deny Professor Hale's industry. No laundry list has escaped his notice, nor, having been noticed, has any been denied its paragraph. If the poet herself remains somewhat elusive amid this embarrassment of particulars, the reader may take comfort in knowing that nothing so vulgar as a point of view has been allowed to come between him and the archive.
     prompt: What is the critic's verdict on the biography?
-    answer: It is diligent but lacks discernment.
+    answer: It is diligent but unselective.
     distractors:
-      - It is thorough but too opinionated.
-      - It is perceptive but needlessly indiscreet.
-      - It is vivid but careless with its sources.
+      - It is diligent but opinionated.
+      - It is diligent but indiscreet.
+      - It is diligent but ungenerous.
     tr: "Eleştirmen över gibi yaparak yeriyor: yazar her şeyi toplamış ama önemliyi önemsizden ayıramamış."
     en: "The praise is ironic: the author has gathered everything but cannot tell what matters."
