@@ -111,15 +111,15 @@ questions:
     en: The bar is out of limes and low on straws. It has enough of the rest.
   - id: q11
     skill: listening
-    audioText: I'll be happy to make that for you, sir, as soon as I've seen something with your photo and date of birth on it.
+    audioText: I'll be happy to make that, sir, as soon as you've signed here. I've seen your ID and your cabin number, and there's nothing to pay.
     prompt: What is the bartender waiting for before making the drink?
-    answer: the guest's ID
+    answer: the guest's signature
     distractors:
-      - the guest's signature
+      - the guest's ID
       - the guest's payment
       - the guest's cabin number
-    tr: Barmen önce doğum tarihini gösteren fotoğraflı bir belge görmek istiyor.
-    en: The bartender first needs a document with a photo and a date of birth.
+    tr: "\"As soon as you've signed here\": barmen imzayı bekliyor. Kimliği ve kabin numarasını görmüş; ödenecek bir şey de yok."
+    en: "\"As soon as you've signed here\" gives the condition. The bartender has seen the ID and the cabin number, and there is nothing to pay."
   - id: q12
     skill: listening
     audioText: Apart from specialty coffees like espresso, your package covers all drinks without alcohol, as well as house wine and draft beer.
@@ -167,12 +167,12 @@ questions:
   - id: q16
     skill: listening
     audioText: Yes, it was in the fridge, and it smells fine. But there's nothing on the container to say when it was made, so throw it out.
-    prompt: What does the chef say about the food in this container?
-    answer: It was kept cold but has no date.
+    prompt: Why must the food in this container be thrown out?
+    answer: It has no date on it.
     distractors:
-      - It was kept cold but smells bad.
-      - It has a date but was not kept cold.
-      - It smells fine but was not kept cold.
+      - It was not kept cold.
+      - It was not covered.
+      - It has a strange smell.
     tr: Kabın üzerinde tarih yazmıyor; ne zaman yapıldığı bilinmiyor.
     en: The container does not say when the food was made. It was kept cold, and it smells fine.
   - id: q17
@@ -365,15 +365,15 @@ questions:
     en: They landed early and are "already in a taxi", so they are on the road.
   - id: q34
     skill: listening
-    audioText: Go ahead and do the bed and the bathroom, and the balcony if you have time. I'd rather you didn't touch the desk, though.
+    audioText: Go ahead and do the bed and the bathroom, and the desk if you have time. I'd rather you didn't touch the nightstand, though.
     prompt: Which part of the room should the attendant leave alone?
-    answer: the desk
+    answer: the nightstand
     distractors:
       - the closet
-      - the balcony
-      - the nightstand
-    tr: "\"I'd rather you didn't touch\" kibarca \"dokunmayın\" demektir; söz konusu yer çalışma masası."
-    en: "\"I'd rather you didn't touch\" politely asks you to leave the desk as it is."
+      - the desk
+      - the coffee table
+    tr: "\"I'd rather you didn't touch\" kibarca \"dokunmayın\" demektir; söz konusu yer komodin (nightstand)."
+    en: "\"I'd rather you didn't touch\" politely asks you to leave the nightstand as it is."
   - id: q35
     skill: listening
     audioText: For exercise, for exercise. Fire in the laundry on deck three. Galley team, assemble on deck five and wait for instructions.
@@ -427,7 +427,7 @@ questions:
       - port canceled, show postponed
       - port delayed, show unchanged
       - port delayed, show postponed
-    tr: '"Call at" bir limana uğramaktır; gemi adaya uğramayacak.'
+    tr: '"Call at" bir limana uğramaktır; gemi adaya uğramayacak. Gösteri ise planlandığı gibi yapılacak (go ahead).'
     en: To "call at" a place is to stop there. The ship will not call at the island, but the show goes ahead.
   - id: q40
     skill: listening
