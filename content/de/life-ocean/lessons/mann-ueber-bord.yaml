@@ -178,11 +178,11 @@ exercises:
     instruction:
       tr: Köprüüstü neyi tekrar duymak istiyor?
       en: What does the bridge want to hear again?
-    answer: Backbord oder Steuerbord
+    answer: auf welcher Seite es war
     distractors:
-      - Ihren Namen
-      - die Nummer des Decks
-      - die Zahl der Personen
+      - auf welchem Deck es war
+      - wie viele Personen es waren
+      - um wie viel Uhr es war
     tr: Seite "taraf" demektir; gemide bu, iskele ya da sancaktır.
     en: Seite means side, which on a ship is port or starboard.
   - id: "e7"
