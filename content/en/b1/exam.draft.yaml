@@ -324,10 +324,10 @@ questions:
     skill: reading
     passage: To reduce waste, towels will no longer be replaced daily unless they have been left on the floor. Those that are hanging up should be changed every third day. When a guest checks out, everything must be sent to the laundry, whether it looks used or not.
     prompt: How often should housekeepers change a towel that is hanging up in an occupied room?
-    answer: once in three days
+    answer: every three days
     distractors:
-      - once in two days
       - once a week
+      - every other day
       - only after check-out
     tr: Asılı havlular yalnızca üç günde bir değiştirilir; yerdekiler her gün.
     en: Hanging towels are changed only every third day. Towels on the floor are changed daily.
