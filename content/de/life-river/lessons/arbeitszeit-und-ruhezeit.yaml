@@ -151,9 +151,9 @@ exercises:
       en: "Listen: how many hours are missing from your coworker's sheet?"
     answer: zwei
     distractors:
-      - neun
-      - elf
+      - eine
       - drei
+      - vier
     tr: Formda 9 (neun) yazıyor, çalışılan 11 (elf). Eksik olan aradaki farktır.
     en: The sheet shows 9 hours (neun), but she worked 11 (elf), so two hours are missing.
   - id: "e3"

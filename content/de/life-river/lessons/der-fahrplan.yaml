@@ -166,7 +166,6 @@ exercises:
     acceptedAnswers:
       - wir fahren morgen nach Mainz
       - nach Mainz fahren wir morgen
-      - wir fahren nach Mainz morgen
     tr: Yarın Mainz'a gidiyoruz.
     en: Tomorrow we sail to Mainz.
   - id: "e5"
