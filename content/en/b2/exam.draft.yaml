@@ -166,15 +166,15 @@ questions:
     en: The kiosks "never even break down". The only concern is having less contact with guests.
   - id: q16
     skill: listening
-    audioText: On the whole, these guests tend not to complain, simply out of courtesy. So don't misinterpret their silence and take it for granted that they've enjoyed the meal.
+    audioText: On the whole, these guests tend not to complain because they doubt it would change anything, not out of courtesy. So don't take it for granted that they've enjoyed the meal.
     prompt: According to the trainer, why do these guests rarely complain?
-    answer: They want to be polite.
+    answer: They expect no result.
     distractors:
       - They are easy to please.
       - They are unsure of their English.
-      - They expect no result.
-    tr: Bu misafirler nezaketten şikâyet etmeme eğiliminde; sessizliği memnuniyet sanmamak gerekir.
-    en: They tend not to complain out of courtesy, so silence should not be read as satisfaction.
+      - They want to be polite.
+    tr: Şikâyetin bir şeyi değiştireceğine inanmıyorlar (they doubt it would change anything); neden nezaket değil.
+    en: They "doubt it would change anything". "Not out of courtesy" rules out politeness.
   - id: q17
     skill: listening
     audioText: If we're being diverted to Gothenburg, don't bother with accommodation or tomorrow's flight. I have to be in Oslo tonight, however late it is, so put me on the train.
@@ -335,9 +335,9 @@ questions:
     prompt: What do we learn about the sketches in the exhibition?
     answer: They were not intended for display.
     distractors:
-      - They attract the largest crowds.
+      - They were discovered only recently.
       - They were studies for the sculptures.
-      - They are not included in the ticket.
+      - They are the artist's earliest works.
     tr: '"Never meant to be shown": eskizler sergilenmek için çizilmemiş. Kalabalığı çeken ise heykeller.'
     en: The sketches were "never meant to be shown". It is the sculptures that draw the crowds.
   - id: q32
@@ -358,8 +358,8 @@ questions:
     answer: They select their own food.
     distractors:
       - They receive ready-packed boxes.
-      - They must prove their income.
-      - They are mostly homeless.
+      - They help to stock the shelves.
+      - They pay a small fee.
     tr: '"They pick their own items": ürünleri raflardan kendileri seçiyor. Evsizlere koli dağıtmak yalnızca yazarın beklentisiymiş.'
     en: They "pick their own items". Handing boxes to the homeless was only what the writer had expected.
   - id: q34
@@ -375,15 +375,15 @@ questions:
     en: She had no legal obligation, but her conscience made her send it to the man's daughter.
   - id: q35
     skill: reading
-    passage: Nobody could object to plastic straws being banned on board, and reusing towels does no harm either. But passengers should not be led to believe that their vacation has become green. By far the largest share of a ship's carbon footprint comes from its fuel, and on that subject the company's brochure has remarkably little to say.
+    passage: Nobody could object to plastic straws being banned on board, but passengers should not be led to believe that their vacation has become green. By far the largest share of a ship's carbon footprint comes from its fuel, as the company's brochure openly admits. On what becomes of the tons of garbage produced each week, however, it has remarkably little to say.
     prompt: What does the writer criticize about the company's brochure?
-    answer: It hardly mentions fuel.
+    answer: It hardly mentions waste.
     distractors:
-      - It hardly mentions waste.
+      - It hardly mentions fuel.
       - It gives false figures for fuel.
       - It gives false figures for waste.
-    tr: Karbon ayak izinin en büyük kısmı yakıttan geliyor; broşür ise bu konuda neredeyse hiçbir şey söylemiyor.
-    en: Fuel is the main source of emissions, and the brochure has "remarkably little to say" about it.
+    tr: Broşür yakıtın etkisini açıkça kabul ediyor; çöplere ne olduğu konusunda ise neredeyse hiçbir şey söylemiyor.
+    en: The brochure is open about fuel, but it has "remarkably little to say" about the garbage.
   - id: q36
     skill: reading
     passage: Rarely did a day pass in my first year without Mr. Adler sending me back to redo a room. Never once did I hear him say "well done," and I would go home furious. Only when I moved to a hotel where nobody checked anything did I understand what he had given me. If anyone deserves my gratitude tonight, it is that impossible man.
