@@ -147,9 +147,9 @@ exercises:
       en: How many crates of water are missing?
     answer: "3"
     distractors:
-      - "9"
-      - "12"
       - "2"
+      - "4"
+      - "9"
     tr: İrsaliyede zwölf (12) yazıyor, gelen neun (9); fark üçtür.
     en: The note says zwölf (12), but only neun (9) arrived.
   - id: "e3"
