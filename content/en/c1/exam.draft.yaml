@@ -155,15 +155,15 @@ questions:
     en: To "plummet" is to fall sharply, and a "negligible" gain is tiny.
   - id: q15
     skill: listening
-    audioText: Daunting the ice wall certainly was, yet nothing tested my stamina like the descent, not even hauling the sled or picking a way across the glacier.
+    audioText: Daunting the ice wall certainly was, yet nothing tested my stamina like hauling our provisions, not even the descent or picking a way across the glacier.
     prompt: Which part of the expedition did the speaker find hardest?
-    answer: coming back down
+    answer: dragging the supplies
     distractors:
       - crossing the glacier
       - climbing the ice wall
-      - pulling the sled
-    tr: Dayanıklılığını asıl sınayan iniş (descent) olmuş.
-    en: The "descent" is the way down. He says that nothing else tested his stamina as much.
+      - coming back down
+    tr: Dayanıklılığını asıl sınayan, erzakı çekerek taşımak (hauling our provisions) olmuş.
+    en: To haul provisions is to drag supplies. He says that nothing else tested his stamina as much.
   - id: q16
     skill: listening
     audioText: There's no need to opt out of anything. Only after you've given consent is your location shared, and under no circumstances does health data leave the smartwatch.
@@ -280,8 +280,8 @@ questions:
     prompt: What does the brother fail to realize, in the writer's view?
     answer: that his habits depend on being well off
     distractors:
-      - that his lectures have hurt their mother
-      - that he will miss what he has thrown away
+      - that his habits depend on their mother's help
+      - that his habits are a reaction to his childhood
       - that he is as obsessive as their mother
     tr: Eşyalarını atabiliyor çünkü gerekirse yenisini alacak parası var.
     en: He can discard things only because he can afford to replace them.
