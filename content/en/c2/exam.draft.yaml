@@ -8,8 +8,8 @@ questions:
       - He was undistinguished, though always courteous.
       - He was invaluable, though seldom on time.
       - He was invaluable, though seldom courteous.
-    tr: Yalnızca önemsiz özellikleri övmek, över gibi yaparak yermektir.
-    en: Praising only trivial qualities damns him with faint praise.
+    tr: '"Nothing if not punctual" son derece dakik demektir. Yalnızca böyle önemsiz özellikleri övmek, över gibi yaparak yermektir.'
+    en: '"Nothing if not punctual" means always on time. Praising only such trivial qualities damns him with faint praise.'
   - id: q2
     skill: listening
     audioText: Far be it from me to dispute my opponent's export figures, which may be impeccable. Be that as it may, in a debate on soil erosion they are the reddest of herrings.
@@ -19,8 +19,8 @@ questions:
       - as land data irrelevant to a debate on trade
       - as trade data too shaky for a debate on land
       - as land data too shaky for a debate on trade
-    tr: Rakamlara itiraz etmiyor; ama onları konuyu saptıran bir ayrıntı (red herring) sayıyor.
-    en: He does not dispute them, but calls them a red herring.
+    tr: İhracat rakamlarına itiraz etmiyor; ama toprak erozyonu tartışmasında onları konuyu saptıran bir ayrıntı (red herring) sayıyor.
+    en: He does not dispute the export figures, but calls them a red herring in a debate on soil erosion.
   - id: q3
     skill: listening
     audioText: The charterer shall make good all damage within thirty days, save insofar as it results from weather, failing which the owner may terminate this agreement without further notice.
@@ -74,8 +74,8 @@ questions:
       - expelling a guest who has disturbed other guests
       - placating a guest who has faulted the service
       - placating a guest whom other guests have disturbed
-    tr: "Buz gibi nezaketin ardında açık bir mesaj var: misafirden otelden ayrılması isteniyor."
-    en: The icy politeness conceals an order to leave.
+    tr: "Buz gibi nezaketin ardında açık bir mesaj var: personeli yetersiz bulan misafirden otelden ayrılması isteniyor."
+    en: The guest has found fault with the staff, and the icy politeness conceals an order to leave.
   - id: q8
     skill: listening
     audioText: I'm not sending the thesis back because the sample is small; not all small samples mislead. Had you not cherry-picked which trials to report, we'd be drinking to your doctorate now.
@@ -129,8 +129,8 @@ questions:
       - He is the unwitting tool of the chairman himself.
       - He is the secret partner of the chairman's enemy.
       - He is the secret partner of the chairman himself.
-    tr: Satranç benzetmesine göre Harris kendini oyuncu sanan, ama feda edilecek bir piyondur.
-    en: In the chess metaphor, he thinks that he is a player but is a pawn to be sacrificed.
+    tr: Satranç benzetmesine göre Harris kendini oyuncu sanıyor; oysa başkanı devirmek isteyen kadının feda edeceği bir piyondur.
+    en: In the chess metaphor, he thinks that he is a player but is the pawn of a woman who wants the chairman ousted.
   - id: q13
     skill: listening
     audioText: The hatch had worked itself loose, and the next lurch knocked me flat. With the hoist jammed solid, there was nothing for it but to claw my way forward, rivet by rivet.
@@ -189,7 +189,7 @@ questions:
   - id: q18
     skill: listening
     audioText: The niece would have us believe that he eschewed all company but hers in those last years. Well, she would say that, wouldn't she, with forty canvases and the will still in dispute?
-    prompt: How does the biographer regard the niece's claim?
+    prompt: How does the biographer regard the niece, and what does she claim?
     answer: "skeptically: she says that the painter saw nobody else"
     distractors:
       - "skeptically: she says that the painter promised her his work"
@@ -200,12 +200,12 @@ questions:
   - id: q19
     skill: listening
     audioText: The consignment can't be permitted to be unloaded until it's been inspected. And inspection, I'm officiously informed, is only allowed to be carried out on goods that have already been set down ashore.
-    prompt: Why can the shipment not be cleared?
+    prompt: Why is the shipment stuck?
     answer: It must be checked before it is landed, but can be checked only on land.
     distractors:
       - It must be checked before it is loaded, but can be checked only on board.
-      - It was landed before it was checked, but can be checked only on board.
-      - It was loaded before it was checked, but can be checked only on land.
+      - It must be paid for before it is landed, but can be paid for only on land.
+      - It must be paid for before it is loaded, but can be paid for only on board.
     tr: Boşaltma için muayene, muayene için de yükün boşaltılmış olması gerekiyor; bu tam bir kısır döngüdür.
     en: "Unloading requires an inspection, and inspection requires unloading: a catch-22."
   - id: q20
@@ -225,9 +225,9 @@ questions:
     prompt: How does the historian weigh the causes of the city's fall?
     answer: Finances decided the result, and artillery only the timing.
     distractors:
-      - Artillery decided the result, and finances only the timing.
-      - The allies decided the result, and artillery only the timing.
-      - The allies decided the result, and finances only the timing.
+      - Finances decided the result, and famine only the timing.
+      - Feuding decided the result, and artillery only the timing.
+      - Feuding decided the result, and famine only the timing.
     tr: Toplar ve müttefikler etkili olmuş; ama belirleyici olan, yüzyıldır can çekişen hazinedir.
     en: Cannon and allies played a part, but the moribund treasury had settled the outcome.
   - id: q22
@@ -302,9 +302,9 @@ questions:
     prompt: What does the passage invite the reader to conclude about Edmund?
     answer: He still hopes for an invitation that he claims not to want.
     distractors:
-      - He regrets declining an invitation that he claims not to want.
-      - He secretly dreads an invitation that he claims to long for.
-      - He has concealed an invitation that he claims never came.
+      - He regrets spurning an invitation that he claims not to want.
+      - He still hopes for an apology that he claims not to want.
+      - He regrets spurning an apology that he claims not to want.
     tr: Serbest dolaylı anlatım Edmund'un kendini avutmasını verir; davranışları ise umursadığını gösterir.
     en: The free indirect speech gives his excuses, while his actions show that he cares.
   - id: q29
@@ -321,12 +321,12 @@ questions:
   - id: q30
     skill: reading
     passage: To point out that the ban on split infinitives has no basis in history and does nothing for clarity is to mistake its purpose, and the stickler is right to be unmoved. A rule that made sense could be worked out by anybody. It is exactly because this one must be expensively acquired that it does its job, which was never to help the reader understand the writer, but to help him place her.
-    prompt: What is the linguist's main claim about the rule against split infinitives?
-    answer: Its very arbitrariness makes it a test of a writer's background.
+    prompt: According to the linguist, what does observing the rule against split infinitives reveal about a writer?
+    answer: her social background
     distractors:
-      - Its very arbitrariness makes it a test of a writer's carefulness.
-      - Its very antiquity makes it a test of a writer's background.
-      - Its very antiquity makes it a test of a writer's carefulness.
+      - her concern for the reader
+      - her fear of criticism
+      - her approximate age
     tr: Yazara göre kural anlaşılırlığa değil, kimin "bizden" olduğunu göstermeye yarıyor.
     en: "The rule serves as a shibboleth: it shows who has had a certain schooling."
   - id: q31
@@ -343,12 +343,12 @@ questions:
   - id: q32
     skill: reading
     passage: Each time a machine masters some feat once deemed the hallmark of thought, skeptics declare that the feat, qua feat, never required thought at all, and are charged with moving the goalposts. Move them we do. But inasmuch as the tests were only ever conjectures about what cognition involves, to revise one on seeing it passed by mere brute calculation is no more cheating than it is cheating to redraw a map on reaching the coast.
-    prompt: How does the philosopher defend the skeptics' handling of tests for machine thought?
-    answer: They did revise the tests, which were never more than guesses.
+    prompt: How does the philosopher regard the habit of changing the tests for machine thought?
+    answer: as legitimate, since the tests were merely provisional
     distractors:
-      - They did revise the tests, which machines had passed by cheating.
-      - They never revised the tests, which no machine has truly passed.
-      - They never revised the tests, which their critics have misread.
+      - as legitimate, since the machines had been fed the answers
+      - as evasive, since the tests had been agreed in advance
+      - as futile, since thought cannot be tested at all
     tr: Ölçütlerin değiştiğini kabul ediyor, ama bunu hile değil, öğrenme sayıyor.
     en: She admits that the tests have changed, but regards this as learning, not cheating.
   - id: q33
