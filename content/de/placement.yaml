@@ -166,11 +166,11 @@ questions:
     skill: reading
     passage: "Café Sonne: Wir sind von Dienstag bis Sonntag von 8 bis 18 Uhr für Sie da. Frühstück gibt es nur bis 11 Uhr."
     prompt: Wann kann man im Café frühstücken?
-    answer: am Dienstag um 9 Uhr
+    answer: am Donnerstag um 10 Uhr
     distractors:
       - am Montag um 9 Uhr
-      - am Mittwoch um 12 Uhr
-      - am Sonntag um 7 Uhr
+      - am Sonntag um 12 Uhr
+      - am Dienstag um 7 Uhr
     tr: Kafe pazartesi kapalı; diğer günler kahvaltı 8 ile 11 arasında.
     en: The café is closed on Monday. On other days, breakfast is from 8 to 11.
     instruction:
@@ -606,14 +606,14 @@ questions:
     level: C1
     skill: reading
     passage: Die Geschäftsführerin lässt sich gern als Retterin des Hauses feiern. Bei Lichte besehen waren die Weichen freilich längst gestellt, als sie ihr Amt antrat, und die anziehende Konjunktur tat ein Übriges. Zugutehalten mag man ihr allenfalls, dem nicht im Wege gestanden zu haben.
-    prompt: Wie beurteilt der Verfasser die Rolle der Geschäftsführerin?
-    answer: Sie hat den Aufschwung weniger bewirkt als von ihm profitiert.
+    prompt: Worauf führt der Verfasser die Erholung des Hauses zurück?
+    answer: auf frühere Entscheidungen und die Wirtschaftslage
     distractors:
-      - Sie hat den Aufschwung eingeleitet, aber nicht zu nutzen gewusst.
-      - Sie hat das Haus weniger durch Weitsicht als durch Härte gerettet.
-      - Sie hat den Aufschwung eher gebremst als befördert.
-    tr: Yazara göre temeller, kendisi göreve gelmeden önce atılmış; gerisini canlanan ekonomi sağlamış. Yani onun payı abartılıyor.
-    en: The course was set before she arrived and the economy did the rest, so her own share is overstated.
+      - auf frühere Entscheidungen und den attraktiven Standort
+      - auf den Führungswechsel und die Wirtschaftslage
+      - auf den Führungswechsel und den attraktiven Standort
+    tr: Yazara göre temeller, genel müdür göreve gelmeden önce atılmış; gerisini canlanan ekonomi (anziehende Konjunktur) sağlamış.
+    en: The course was set before the manager arrived, and the improving economy (anziehende Konjunktur) did the rest.
   - id: q55
     level: C2
     skill: grammar
@@ -663,22 +663,22 @@ questions:
     skill: reading
     passage: An Belesenheit gebricht es dem Autor wahrlich nicht, und er trägt Sorge, dass dies auf keiner Seite verborgen bleibe. Wer sich indes durch das Zitatengestrüpp geschlagen hat, wird der Mühe, einen Gedanken nach Hause tragen zu müssen, aufs Zuvorkommendste enthoben.
     prompt: Was hält die Rezensentin von dem Autor?
-    answer: Er verdeckt gedankliche Leere mit zur Schau gestellter Bildung.
+    answer: Seine Bildung ist echt, sein Buch ohne jede Einsicht.
     distractors:
-      - Er begräbt seine klugen Gedanken unter einer Fülle von Zitaten.
-      - Er täuscht eine Belesenheit vor, an der es ihm in Wahrheit fehlt.
-      - Er bevormundet seine Leser, indem er jeden Gedanken ausbuchstabiert.
-    tr: "Övgü ironiktir: alıntı yığınının ardında söylenecek bir şey yoktur."
-    en: "The praise is ironic: behind the display of learning there is nothing to find."
+      - Seine Bildung ist echt, sein Buch mit Ideen überladen.
+      - Seine Bildung ist vorgetäuscht, sein Buch ohne jede Einsicht.
+      - Seine Bildung ist vorgetäuscht, sein Buch mit Ideen überladen.
+    tr: 'Yazar gerçekten çok okumuş ("gebricht es nicht": eksiği yok). Ama övgü ironiktir: alıntı yığınının ardında tek bir düşünce yoktur.'
+    en: 'He really is well read ("gebricht es nicht": there is no lack). But the praise is ironic: behind the quotations there is not a single idea.'
   - id: q60
     level: C2
     skill: reading
     passage: Nun, da die Sache verjährt und das Bauernopfer längst gebracht ist, geht der Minister in Sack und Asche. So wohlfeil die Zerknirschung, so trefflich kleidet sie ihn; ein Schelm, wer dabei an den nahenden Parteitag denkt.
-    prompt: Was wird dem Minister unterstellt?
-    answer: Seine Reue ist Berechnung und kostet ihn nichts.
+    prompt: Was geht aus dem Text über die Affäre des Ministers hervor?
+    answer: Ein anderer musste büßen; der Minister gibt sich reuig.
     distractors:
-      - Seine Reue ist ihm von der Partei diktiert worden.
-      - Er sucht vor dem Parteitag noch einen Sündenbock.
-      - Er spielt den Reuigen, um milder bestraft zu werden.
-    tr: '"Wohlfeil" bedelsiz demektir; bakan pişmanlığını ancak risk kalmayınca sergiliyor.'
-    en: '"Wohlfeil" means cheap: he shows remorse only now that it carries no risk.'
+      - Ein anderer musste büßen; der Minister gibt sich gekränkt.
+      - Niemand musste büßen; der Minister gibt sich reuig.
+      - Niemand musste büßen; der Minister gibt sich gekränkt.
+    tr: '"Bauernopfer" başkasının yerine feda edilen kişidir; "in Sack und Asche gehen" ise pişmanlık sergilemek demektir.'
+    en: A "Bauernopfer" is someone sacrificed in another's place, and "in Sack und Asche gehen" is to make a show of remorse.
