@@ -266,12 +266,12 @@ questions:
   - id: q25
     skill: reading
     passage: Nach ihrem Abschluss arbeitete Frau Tan sechs Jahre in einem kleinen Hotel in Graz. Obwohl sie das Team mochte und gut verdiente, kündigte sie schließlich. Sie wollte mehr Verantwortung übernehmen, doch alle leitenden Stellen waren mit Verwandten des Besitzers besetzt.
-    prompt: Warum verließ Frau Tan das Hotel in Graz?
-    answer: Sie konnte dort beruflich nicht weiterkommen.
+    prompt: Womit war Frau Tan in Graz zufrieden?
+    answer: mit den Kollegen und dem Gehalt
     distractors:
-      - Sie wollte näher bei ihren Verwandten wohnen.
-      - Sie konnte woanders deutlich mehr Geld verdienen.
-      - Sie musste dort zu viel Verantwortung tragen.
+      - mit den Kollegen und ihrer Position
+      - mit den Arbeitszeiten und dem Gehalt
+      - mit den Arbeitszeiten und ihrer Position
     tr: Ekip ve maaş iyiydi ama daha fazla sorumluluk alma imkânı yoktu.
     en: The team and pay were fine, but there was no chance of more responsibility.
   - id: q26
@@ -332,14 +332,14 @@ questions:
   - id: q31
     skill: reading
     passage: Unsere Tochter wünscht sich ein Kaninchen. Einerseits würde sie so lernen, Verantwortung zu übernehmen, andererseits fehlt ihr oft die Geduld. Ganz überzeugt sind wir noch nicht. Bevor wir eins kaufen, kümmern wir uns deshalb in den Ferien um das Kaninchen der Nachbarn.
-    prompt: Wie hat sich die Familie entschieden?
-    answer: Sie betreut erst einmal ein fremdes Tier.
+    prompt: Warum sind die Eltern noch unsicher?
+    answer: Die Tochter ist häufig ungeduldig.
     distractors:
-      - Sie informiert sich erst einmal im Tierheim.
-      - Sie kauft in den Ferien ein junges Tier.
-      - Sie wartet, bis die Tochter etwas älter ist.
-    tr: Karar vermeden önce tatilde komşunun tavşanına bakacaklar.
-    en: Before deciding, they will look after the neighbors' rabbit.
+      - Die Tochter hat zu wenig Zeit.
+      - Die Familie verreist oft in den Ferien.
+      - Die Nachbarn sind gegen Haustiere.
+    tr: 'Çekinceleri "andererseits" ile söyleniyor: kızları çoğu zaman yeterince sabır (Geduld) göstermiyor.'
+    en: '"Andererseits" introduces their doubt: their daughter often lacks patience (Geduld).'
   - id: q32
     skill: reading
     passage: Laut einer Umfrage unter Hotelangestellten steht ein zuverlässiger Dienstplan heute auf Platz eins der Wünsche. Vor fünf Jahren hatte dort noch die Bezahlung gestanden, die jetzt auf Platz zwei folgt. Die Bedeutung eines guten Teams hat sich dagegen nicht verändert.
