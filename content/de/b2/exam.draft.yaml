@@ -36,11 +36,11 @@ questions:
     skill: listening
     audioText: Das Gerät lässt sich durchaus auseinandernehmen, und das Ersatzteil wäre sogar lieferbar. Der Aufwand stünde allerdings in keinem Verhältnis zum Wert der Maschine.
     prompt: Warum rät die Sprecherin von der Reparatur ab?
-    answer: Sie würde zu viel Arbeit machen.
+    answer: Die Reparatur wäre zu mühsam.
     distractors:
-      - Das Ersatzteil wäre zu teuer.
       - Das Ersatzteil gibt es nicht mehr.
-      - Sie würde nicht lange halten.
+      - Das Gerät lässt sich nicht öffnen.
+      - Die Reparatur hielte nicht lange.
     tr: Tamir mümkün, parça da var; ancak harcanacak emek (Aufwand) cihazın değeriyle orantısız.
     en: The repair is possible and the part is available, but the effort (Aufwand) is out of proportion.
   - id: q5
@@ -58,11 +58,11 @@ questions:
     skill: listening
     audioText: Marco will ja früher Küchenchef in einem Luxushotel gewesen sein. Dabei wusste er gestern nicht einmal, wie man eine einfache Soße bindet.
     prompt: Was berichtet die Sprecherin über Marco?
-    answer: Er behauptet, eine Küche geleitet zu haben.
+    answer: Er selbst behauptet, er habe eine Küche geleitet.
     distractors:
-      - Er hat vor, später eine Küche zu leiten.
-      - Andere erzählen, er habe eine Küche geleitet.
-      - Er bedauert, nie eine Küche geleitet zu haben.
+      - Andere behaupten, er habe eine Küche geleitet.
+      - Er selbst behauptet, er habe ein Luxushotel geleitet.
+      - Andere behaupten, er habe ein Luxushotel geleitet.
     tr: "\"Will … gewesen sein\" Marco'nun kendi iddiasını aktarır; konuşan buna kuşkuyla bakıyor."
     en: "\"Will … gewesen sein\" reports Marco's own claim, and the speaker doubts it."
   - id: q7
@@ -101,23 +101,23 @@ questions:
   - id: q10
     skill: listening
     audioText: Bei der Beschwerde heute blieb der Neue so gelassen, als hätte er nie etwas anderes gemacht. Dabei hat er bis vor Kurzem noch die Schulbank gedrückt.
-    prompt: Was erfährt man über den neuen Rezeptionisten?
-    answer: Er ist Anfänger und blieb ruhig.
+    prompt: Was hat der neue Rezeptionist vor dieser Stelle gemacht?
+    answer: Er ist noch zur Schule gegangen.
     distractors:
-      - Er ist Anfänger und wurde nervös.
-      - Er ist erfahren und blieb ruhig.
-      - Er ist erfahren und wurde nervös.
-    tr: '"Als hätte er nie etwas anderes gemacht" gerçek olmayan bir benzetmedir; aslında okuldan yeni çıkmış.'
-    en: '"Als hätte er nie etwas anderes gemacht" is an unreal comparison: he has only just left school.'
+      - Er hat an einer Schule unterrichtet.
+      - Er hat in einer Bank gearbeitet.
+      - Er hat Beschwerden bearbeitet.
+    tr: '"Die Schulbank drücken" öğrenci olmak demektir. "Als hätte er nie etwas anderes gemacht" ise gerçek olmayan bir benzetmedir.'
+    en: '"Die Schulbank drücken" means to be at school. "Als hätte er nie etwas anderes gemacht" is only an unreal comparison.'
   - id: q11
     skill: listening
     audioText: Eine Entscheidung kann ich erst treffen, wenn mir Ihr Kostenvoranschlag vorliegt. Der Saal kommt für uns jedenfalls durchaus in Frage, und mit dem Ablauf bin ich einverstanden.
     prompt: Was findet die Kundin für ihre Tagung bereits passend?
-    answer: der Raum und das Programm
+    answer: den Raum und das Programm
     distractors:
-      - der Raum und der Preis
+      - den Raum und den Preis
       - das Menü und das Programm
-      - das Menü und der Preis
+      - das Menü und den Preis
     tr: Salonu uygun buluyor ("kommt in Frage"), akışı da onaylıyor. Fiyat teklifini (Kostenvoranschlag) ise henüz görmedi.
     en: The hall is an option ("kommt in Frage") and she agrees to the schedule. She has not yet seen the cost estimate.
   - id: q12
@@ -244,12 +244,12 @@ questions:
   - id: q23
     skill: listening
     audioText: Grundsätzlich befürworte ich ja eine autofreie Innenstadt. Nur hätte erst das Busnetz ausgebaut werden müssen, bevor man sämtliche Parkplätze abschafft.
-    prompt: Was kritisiert die Geschäftsfrau an der Verkehrspolitik ihrer Stadt?
-    answer: die Reihenfolge der Maßnahmen
+    prompt: Wie steht die Geschäftsfrau zur autofreien Innenstadt, und was vermisst sie?
+    answer: im Prinzip dafür; einen besseren Nahverkehr
     distractors:
-      - das Ziel der Maßnahmen
-      - die Kosten der Maßnahmen
-      - die späte Ankündigung der Maßnahmen
+      - im Prinzip dafür; Parkhäuser am Stadtrand
+      - im Prinzip dagegen; einen besseren Nahverkehr
+      - im Prinzip dagegen; Parkhäuser am Stadtrand
     tr: Hedefi destekliyor; ama otoparklar kaldırılmadan önce otobüs ağının genişletilmesi gerektiğini söylüyor.
     en: She supports the goal, but the buses should have been expanded before parking was removed.
   - id: q24
@@ -266,14 +266,14 @@ questions:
   - id: q25
     skill: reading
     passage: Stornierungen haben schriftlich zu erfolgen. Geht die Absage später als sieben Tage vor der Anreise ein, so sind 80 Prozent des vereinbarten Preises zu entrichten, es sei denn, das Zimmer lässt sich anderweitig vergeben. Persönliche Gründe, einschließlich Krankheit, können nicht berücksichtigt werden; Umbuchungen gelten als Stornierung.
-    prompt: Wann muss ein Gast nach diesen Bedingungen trotz später Absage nichts zahlen?
-    answer: wenn ein anderer Gast das Zimmer übernimmt
+    prompt: Ein Gast bucht fünf Tage vor der Anreise um; sein Zimmer bleibt leer. Was muss er dafür zahlen?
+    answer: vier Fünftel des Preises
     distractors:
-      - wenn er die Absage telefonisch begründet
-      - wenn er eine Erkrankung nachweisen kann
-      - wenn er gleichzeitig einen neuen Termin bucht
-    tr: Tek istisna ("es sei denn") odanın başkasına verilebilmesidir; hastalık istisna sayılmıyor.
-    en: The only exception ("es sei denn") is that the room is let to someone else. Illness is not one.
+      - ein Fünftel des Preises
+      - den vollen vereinbarten Preis
+      - überhaupt nichts
+    tr: Tarih değişikliği iptal sayılıyor. Girişe yedi günden az kaldığı ve oda başkasına verilemediği için yüzde 80 ödenir.
+    en: Rebooking counts as canceling. With under seven days' notice and no other guest for the room, 80 percent is due.
   - id: q26
     skill: reading
     passage: Für unser Bordrestaurant suchen wir eine belastbare Persönlichkeit, die bereits Personalverantwortung getragen hat. Erfahrung auf Schiffen wäre wünschenswert, ist jedoch keineswegs Bedingung. Auch wer mit unserem Kassensystem nicht vertraut ist, wird gründlich eingearbeitet. Die Stelle ist ausnahmslos auf acht Monate befristet.
@@ -299,14 +299,14 @@ questions:
   - id: q28
     skill: reading
     passage: "Dass sich immer weniger Menschen ehrenamtlich engagierten, ist ein verbreiteter Irrtum. Gewandelt hat sich vielmehr die Form: Wer heute hilft, tut dies bevorzugt in zeitlich begrenzten Projekten. Für eine Aufräumaktion am Fluss finden Vereine folglich mühelos hundert Freiwillige, wohingegen das Amt des Kassenwarts oft jahrelang unbesetzt bleibt."
-    prompt: Worin sieht der Text das eigentliche Problem der Vereine?
-    answer: Langfristige Aufgaben sind unbeliebt.
+    prompt: Wofür finden Vereine laut dem Text nur schwer Freiwillige?
+    answer: für die Verwaltung der Finanzen
     distractors:
-      - Junge Mitglieder bleiben aus.
-      - Für Projekte fehlt oft das Geld.
-      - Die Verwaltung wird immer aufwendiger.
-    tr: Gönüllü sayısı azalmıyor; ama kimse yıllarca sürecek bir göreve bağlanmak istemiyor.
-    en: Volunteers are not fewer, but they will not commit to a post for years.
+      - für die Betreuung der Jugendlichen
+      - für die Leitung von Projekten
+      - für Einsätze in der Natur
+    tr: Kısa projelere gönüllü kolay bulunuyor; saymanlık (Kassenwart) görevi ise çoğu zaman yıllarca boş kalıyor.
+    en: Short projects attract volunteers easily, whereas the post of treasurer (Kassenwart) often stays vacant for years.
   - id: q29
     skill: reading
     passage: An Appellen, defekte Geräte reparieren zu lassen, mangelt es nicht, und auch Zuschüsse für Reparaturcafés sind gut gemeint. Doch was nützt der beste Wille, wenn sich ein verklebtes Gehäuse nicht öffnen lässt, ohne dass es zerbricht? Solange die Hersteller nicht verpflichtet werden, ihre Produkte zerlegbar zu konstruieren, bleibt all das wirkungslos.
@@ -332,14 +332,14 @@ questions:
   - id: q31
     skill: reading
     passage: "Beschäftigte in begrünten Büros sind einer Befragung zufolge zufriedener als andere. Die Forschenden warnen dennoch vor voreiligen Schlüssen: Dadurch, dass dieselben Firmen meist auch flexiblere Arbeitszeiten böten, lasse sich der Einfluss der Zimmerpflanzen nicht getrennt nachweisen. Dazu seien weitere Untersuchungen nötig."
-    prompt: Warum beurteilen die Forschenden ihre Bürostudie zurückhaltend?
-    answer: Die Firmen unterscheiden sich in einem weiteren Punkt.
+    prompt: Was könnte die höhere Zufriedenheit laut den Forschenden ebenfalls erklären?
+    answer: eine freiere Zeiteinteilung
     distractors:
-      - Die Zahl der befragten Beschäftigten war zu gering.
-      - Frühere Untersuchungen kamen zu einem anderen Ergebnis.
-      - Zufriedenheit lässt sich durch Befragungen kaum messen.
-    tr: Bitkili ofislerde başka avantajlar da bulunduğu için nedensellik kanıtlanamamış.
-    en: Offices with plants had other advantages too, so cause could not be shown.
+      - eine bessere Bezahlung
+      - eine kürzere Arbeitswoche
+      - ein größerer Einfluss auf Entscheidungen
+    tr: Aynı şirketler çoğunlukla daha esnek çalışma saatleri de sunduğu için bitkilerin etkisi tek başına kanıtlanamıyor.
+    en: The same firms mostly offer more flexible hours too, so the effect of the plants cannot be shown separately.
   - id: q32
     skill: reading
     passage: Vor ihrer Abreise hatte Frau Aydemir vor allem die Behörden gefürchtet. Doch die Anerkennung ihres Diploms verlief ebenso reibungslos wie später die Einbürgerung, und selbst der Dialekt war eine Hürde, die sich rasch überwinden ließ. Völlig unterschätzt hatte sie dagegen, wie viele Jahre vergehen würden, bis aus netten Kollegen Menschen wurden, die sie auch einmal zu sich einluden.
