@@ -201,13 +201,13 @@ questions:
     skill: listening
     audioText: Hast du etwa schon wieder Rückenschmerzen? Komisch, die melden sich wohl immer genau dann, wenn die Koffer kommen. Beim Tanzen gestern ging es ja noch ganz gut.
     prompt: Was will die Sprecherin ihrem Kollegen zu verstehen geben?
-    answer: Sie glaubt, dass er der Arbeit ausweicht.
+    answer: dass er sich vor dem Gepäckdienst drückt
     distractors:
-      - Sie glaubt, dass er Schmerzen verheimlicht.
-      - Sie glaubt, dass er die Koffer falsch hebt.
-      - Sie glaubt, dass ihm das Tanzen schadet.
-    tr: '"Etwa" ve "wohl" kuşku bildirir; sırt ağrısını işten kaçma bahanesi sayıyor.'
-    en: 'The particles "etwa" and "wohl" signal suspicion: she sees the backache as an excuse to dodge work.'
+      - dass er sich vor dem Abenddienst drückt
+      - dass er sich beim Gepäckdienst übernimmt
+      - dass er sich beim Abenddienst übernimmt
+    tr: '"Etwa" ve "wohl" kuşku bildirir; sırt ağrısını bavul taşımaktan kaçma bahanesi sayıyor.'
+    en: 'The particles "etwa" and "wohl" signal suspicion: she sees the backache as an excuse not to carry suitcases.'
   - id: q20
     skill: listening
     audioText: Saniert wurde erst, nachdem der Stadtrat eine Mietobergrenze beschlossen hatte. Vorausgegangen war dem Beschluss der Wegzug vieler Alteingesessener, für die kaum noch eine Wohnung erschwinglich gewesen war.
@@ -287,15 +287,15 @@ questions:
     en: Between 90 and 60 days, a fifth of the allotment (ten cabins) is free to return. The other five must be paid for.
   - id: q27
     skill: reading
-    passage: "Die viel beschworene Massenarbeitslosigkeit dürfte ausbleiben; erfahrene Fachleute werden allem Anschein nach gefragter sein denn je. Unterschätzt wird hingegen die Tragweite einer unscheinbaren Verschiebung: Gerade jene Routinearbeiten, die sich mühelos automatisieren lassen, waren bislang die Schule des Nachwuchses. Woher die Erfahrenen von morgen kommen sollen, wenn niemand mehr klein anfangen darf, vermag bisher keiner zu sagen."
+    passage: "Die viel beschworene Massenarbeitslosigkeit dürfte ausbleiben, und auch der Nachwuchs arbeitet sich allem Anschein nach rascher ein denn je. Unterschätzt wird hingegen die Tragweite einer unscheinbaren Verschiebung: Gerade jene Routinearbeiten, die sich mühelos automatisieren lassen, waren bislang die Atempausen des Arbeitstags. Wie lange durchhält, wer von früh bis spät ausschließlich knifflige Fälle auf den Tisch bekommt, vermag bisher keiner zu sagen."
     prompt: Worin sieht der Kommentar das eigentliche Problem der Automatisierung?
-    answer: Anfängern fehlen künftig die Aufgaben, an denen sie lernen.
+    answer: Fachleuten bleiben nur noch die anstrengendsten Aufgaben.
     distractors:
       - Erfahrene verlernen ihr Handwerk, wenn die Routine wegfällt.
-      - Fachleuten bleiben nur noch die anstrengendsten Aufgaben.
+      - Anfängern fehlen künftig die Aufgaben, an denen sie lernen.
       - Die Schulen bilden für Tätigkeiten aus, die bald wegfallen.
-    tr: 'Yazar kitlesel işsizlik beklemiyor. "Die Schule des Nachwuchses" mecazdır: yeni başlayanlar mesleği rutin işlerle öğreniyordu.'
-    en: 'The writer does not expect mass unemployment. "Die Schule des Nachwuchses" is figurative: routine work was how beginners learned.'
+    tr: Rutin işler gün içinde soluklanma fırsatıydı (Atempausen); onlar kalkınca geriye yalnızca çetrefilli (knifflig) işler kalıyor.
+    en: Routine tasks were the breathers (Atempausen) of the working day. Without them, only the tricky (knifflig) cases remain.
   - id: q28
     skill: reading
     passage: Dass Ida Brenner die alternde Königin geradezu ergreifend verkörpert, sei unbestritten. Nur steht sie damit auf verlorenem Posten. Die Inszenierung ist weniger eine Deutung des Stoffes als vielmehr dessen vierstündige Bebilderung, und das kostspielige Bühnenbild dient vor allem dazu, diese Leere zu möblieren. Wer in der Pause ging, hat außer einem großen Schlussmonolog nichts versäumt.
@@ -331,15 +331,15 @@ questions:
     en: The report finds it decisive that each department assumed the other would check.
   - id: q31
     skill: reading
-    passage: Von einer Massenflucht der Alteingesessenen kann keine Rede sein, wobei das weniger beruhigend ist, als es klingt. Die Kluft zwischen Bestands- und Neuvertragsmieten ist derart gewachsen, dass kaum jemand seinen alten Vertrag aufzugeben wagt. So harrt die Witwe in fünf Zimmern aus, während nebenan eine vierköpfige Familie mit zweien auskommen muss. Verdrängt wird hier niemand; man sitzt fest.
+    passage: Von einer Massenflucht der Alteingesessenen kann keine Rede sein, wobei das weniger beruhigend ist, als es klingt. Die Kluft zwischen Bestands- und Neuvertragsmieten ist derart gewachsen, dass kaum jemand seinen alten Vertrag aufs Spiel zu setzen wagt. So harrt die Witwe lieber neben der defekten Heizung aus, als den Eigentümer zu behelligen, der ja Eigenbedarf anmelden könnte. Verdrängt wird hier niemand; man hält still.
     prompt: Was stellt der Text über die Lage der Mieter fest?
-    answer: Viele bleiben in unpassenden Wohnungen, weil ein Wechsel zu teuer wäre.
+    answer: Viele nehmen Mängel hin, weil sie die Kündigung ihres Vertrags fürchten.
     distractors:
       - Viele Alteingesessene ziehen weg, weil ihre Mieten stark gestiegen sind.
       - Viele bleiben in großen Wohnungen, weil kaum kleine gebaut werden.
-      - Viele nehmen Mängel hin, weil sie die Kündigung ihres Vertrags fürchten.
-    tr: Eski kiracılar yerinde kalıyor, ama yeni sözleşmeler çok pahalı olduğu için taşınamıyorlar.
-    en: Long-term tenants stay, but new leases are so expensive that they cannot move.
+      - Viele sparen beim Heizen, weil die Miete fast ihr ganzes Einkommen aufzehrt.
+    tr: Eski kiracılar ucuz sözleşmelerini riske atmamak (aufs Spiel setzen) için arızaları ev sahibine bildirmiyor.
+    en: Long-term tenants keep quiet about defects so as not to risk (aufs Spiel setzen) their cheap leases.
   - id: q32
     skill: reading
     passage: Der Nachlass Ihrer Tante fällt Ihnen beiden zu gleichen Teilen zu. Die Kaminuhr, die sie ihrer Nachbarin vermacht hat, ist an diese herauszugeben. Eine Veräußerung des Hauses bedarf Ihres beiderseitigen Einverständnisses. Sollte einer von Ihnen an der Beurkundung nicht teilnehmen können, steht es ihm frei, sich mittels beglaubigter Vollmacht vertreten zu lassen.
