@@ -145,12 +145,12 @@ questions:
   - id: q14
     skill: listening
     audioText: Gewiss, das Damoklesschwert der Räumung hängt nicht mehr über uns. Bedenkt man aber, was von Rücklagen und Ruf übrig ist, war das Urteil ein Pyrrhussieg.
-    prompt: Wie steht die Sprecherin nach dem Prozess da?
-    answer: Sie darf bleiben, hat aber Geld und Ansehen eingebüßt.
+    prompt: Was hat die Sprecherin durch den Prozess weitgehend eingebüßt?
+    answer: ihre Ersparnisse und ihr Ansehen
     distractors:
-      - Sie muss ausziehen, hat aber Geld und Ansehen gerettet.
-      - Sie darf bleiben, muss aber weiter die Räumung fürchten.
-      - Sie muss ausziehen, wird aber dafür entschädigt.
+      - ihre Ersparnisse und ihre Gesundheit
+      - ihren Grundbesitz und ihr Ansehen
+      - ihren Grundbesitz und ihre Gesundheit
     tr: Tahliye tehdidi kalkmış; ama birikimleri ve itibarı eridiği için bu bir Pirus zaferi (Pyrrhussieg).
     en: The threat of eviction is gone, but the loss of savings and reputation makes it a Pyrrhic victory.
   - id: q15
@@ -189,12 +189,12 @@ questions:
   - id: q18
     skill: listening
     audioText: Dass mir hier keiner eilt! Schön getragen, die Streicher, mit Inbrunst meinetwegen, aber werdet mir um Himmels willen nicht schwülstig.
-    prompt: Wie soll das Orchester die Stelle spielen?
-    answer: langsam und innig, aber ohne Pathos
+    prompt: Welches Tempo verlangt die Dirigentin, und wovor warnt sie?
+    answer: ein gemessenes; vor zu viel Pathos
     distractors:
-      - langsam und nüchtern, aber ohne Härte
-      - zügig und feurig, aber ohne Hast
-      - zügig und leicht, aber ohne Süßlichkeit
+      - ein gemessenes; vor zu viel Schärfe
+      - ein bewegtes; vor zu viel Pathos
+      - ein bewegtes; vor zu viel Schärfe
     tr: '"Getragen" ağır tempolu, "Inbrunst" coşku ve tutku demektir; ama icra ağdalı (schwülstig) olmamalı.'
     en: '"Getragen" means slow, and "Inbrunst" is fervor, but the playing must not be bombastic ("schwülstig").'
   - id: q19
@@ -255,14 +255,14 @@ questions:
   - id: q24
     skill: listening
     audioText: Natürlich liebäugle ich damit, das Zepter abzugeben, und meine Tochter sträubt sich ja auch gar nicht. Aber so ein Schritt ist nun einmal unwiderruflich, da wird man ja wohl zaudern dürfen.
-    prompt: Wie steht die Seniorchefin zur Übergabe ihres Hotels?
-    answer: Sie spielt mit dem Gedanken, zögert aber.
+    prompt: Was lässt die Seniorchefin mit der Übergabe ihres Hotels zögern?
+    answer: die Endgültigkeit der Entscheidung
     distractors:
-      - Sie hat sie vollzogen, bereut es aber.
-      - Sie ist entschlossen, die Tochter zögert.
-      - Sie lehnt sie ab, gibt aber dem Druck nach.
-    tr: Liebäugeln aklından geçirmek, zaudern duraksamak demektir.
-    en: Liebäugeln is to toy with an idea, and zaudern is to hesitate.
+      - das Widerstreben ihrer Tochter
+      - die Unerfahrenheit ihrer Tochter
+      - die Furcht vor der eigenen Untätigkeit
+    tr: Kızı karşı çıkmıyor (sich sträuben); onu duraksatan, bu adımın geri alınamaz (unwiderruflich) olması.
+    en: Her daughter is not resisting (sich sträuben). She hesitates because the step is irrevocable (unwiderruflich).
   - id: q25
     skill: reading
     passage: "Man wird diesem Debüt, einem Familienroman von achthundert Seiten, nicht eine schiefe Wendung nachweisen können. Der Duktus sitzt wie ein geerbter Frack: tadellos, nur eben auf einen anderen zugeschnitten. Wo der Verfasser feinsinnig ist, war es vor ihm schon ein Größerer, und so legt man das Buch mit dem dringenden Wunsch beiseite, wieder einmal die Vorbilder zu lesen."
@@ -310,47 +310,47 @@ questions:
   - id: q29
     skill: reading
     passage: Handelt der Versicherte seiner Anzeigeobliegenheit vorsätzlich zuwider, so verwirkt er den Anspruch; bei grober Fahrlässigkeit ist der Versicherer, unbeschadet etwaiger Regressrechte, zur Kürzung befugt. Beides gilt, den Fall der Arglist ausgenommen, nicht, soweit die Verletzung weder für die Feststellung noch für den Umfang des Schadens ursächlich war.
-    prompt: Was gilt, wenn der Versicherte einen Schaden grob fahrlässig zu spät meldet, ohne dass dies Folgen hat?
-    answer: Er behält seinen vollen Anspruch.
+    prompt: Was gilt, wenn der Versicherte einen Schaden absichtlich, aber ohne Täuschungswillen zu spät meldet?
+    answer: Er verliert den Anspruch, soweit die Verspätung Folgen hatte.
     distractors:
-      - Die Leistung wird nach Ermessen gekürzt.
-      - Er verliert jeden Anspruch.
-      - Der Vertrag wird nichtig.
-    tr: "Son cümle istisnadır: İhmal sonucu etkilemediyse tazminattan kesinti yapılmaz; yalnızca hile bunun dışındadır."
-    en: The last sentence rules out a cut if the breach had no effect, unless there was deceit.
+      - Er verliert den Anspruch, auch wenn die Verspätung folgenlos blieb.
+      - Er behält den Anspruch, sofern er die Verspätung begründet.
+      - Er behält den Anspruch, auch wenn die Verspätung Folgen hatte.
+    tr: Kasıtlı (vorsätzlich) ihlalde hak yitirilir (verwirken); ancak hile (Arglist) yoksa bu, yalnızca ihlal sonucu etkilediği ölçüde geçerlidir.
+    en: A deliberate (vorsätzlich) breach forfeits the claim. Without deceit (Arglist), that applies only insofar as the breach had an effect.
   - id: q30
     skill: reading
-    passage: Der Maulkorb hat der Satire selten geschadet; er nötigte sie zur Doppelbödigkeit und das Publikum zum Hinhören. Gefährlich wird ihr erst die Obrigkeit, die in der ersten Reihe sitzt und sich auf die Schenkel schlägt. Wo der Persiflierte um eine Zugabe bittet, ist auch die schärfste Pointe nur mehr ein Kalauer.
+    passage: Der Maulkorb hat der Satire selten geschadet; er nötigte sie zur Doppelbödigkeit. Auch den Beifall der Obrigkeit, die sich in der ersten Reihe auf die Schenkel schlägt, hat sie noch stets verwunden. Zum Verhängnis wird ihr erst der Saal, der schon nickt, ehe der Vorhang sich hebt. Wo niemand mehr sitzt, den sie zu bekehren hätte, ist auch die schärfste Pointe nur mehr ein Kalauer.
     prompt: Welche These vertritt der Text über Satire?
-    answer: Duldung nimmt ihr mehr Kraft als Verbote.
+    answer: Sie verpufft, wenn nur Gleichgesinnte zuhören.
     distractors:
-      - Selbstzensur nimmt ihr mehr Kraft als Verbote.
-      - Sie erreicht nur die ohnehin Überzeugten.
-      - Die Wirklichkeit hat sie längst überholt.
-    tr: Sansür hicvi keskinleştirmişti; iktidarın alkışı ise onu etkisiz kılıyor.
-    en: Censorship sharpened satire, while applause from the powerful disarms it.
+      - Sie verpufft, wenn die Mächtigen mitlachen.
+      - Sie verpufft, wenn sie der Zensur ausweichen muss.
+      - Sie verpufft, wenn die Wirklichkeit sie überholt.
+    tr: Hiciv sansürü de iktidarın alkışını da atlatmış (verwinden); onu etkisiz kılan, salonda ikna edilecek (bekehren) kimsenin kalmaması.
+    en: Satire has gotten over (verwinden) both censorship and applause from the powerful. It fails when nobody is left to convert (bekehren).
   - id: q31
     skill: reading
-    passage: Man hatte sie also nicht eingeladen. Nun, umso besser! Was lag ihr schon an diesen Leuten? Morgen würde sie endlich einmal ausschlafen, und überhaupt, hatte sie Empfänge nicht von jeher verabscheut? Sie rückte die Vase zurecht und ging, es war das vierte Mal, zum Briefkasten hinunter.
+    passage: Man hatte sie also nicht eingeladen. Zur Hochzeit der eigenen Nichte! Sie wartete auf den Stich, der sich nun doch wohl einzustellen hatte; allein er blieb aus. Kein Kleid, keine Tischreden, und morgen würde sie ausschlafen können. Was war sie nur für ein Mensch? Sie ertappte sich beim Summen und mied im Flur den Spiegel.
     prompt: Was geht in der Figur vor?
-    answer: Sie redet sich ein, nicht gekränkt zu sein.
+    answer: Sie schämt sich ihrer Erleichterung.
     distractors:
-      - Sie redet sich ein, selbst schuld zu sein.
+      - Sie schämt sich ihrer Eifersucht.
+      - Sie gibt sich die Schuld an einem Zerwürfnis.
       - Sie sucht einen Vorwand, um absagen zu können.
-      - Sie schämt sich insgeheim ihrer Erleichterung.
-    tr: Serbest dolaylı anlatım, kadının kendini nasıl avuttuğunu gösterir; dördüncü kez posta kutusuna bakması ise onu ele verir.
-    en: Free indirect speech gives her self-deception. Checking the mailbox again betrays her.
+    tr: Beklediği sızı (Stich) gelmiyor; şarkı mırıldanması rahatladığını, aynadan kaçınması ise bundan utandığını ele veriyor.
+    en: The expected pang (Stich) never comes. Her humming betrays relief, and avoiding the mirror shows that she is ashamed of it.
   - id: q32
     skill: reading
-    passage: Gegen den Verfall des Deutschen wird gewettert, seit es geschrieben wird; träfe auch nur die Hälfte zu, wir verständigten uns längst durch Grunzen. Was der Beckmesser von heute als ehernes Gesetz verficht, ist zumeist die Marotte von vorgestern, die sich, dem Zetern seiner Vorgänger zum Trotz, eingebürgert hat.
+    passage: "Gegen den Verfall des Deutschen wird gewettert, seit es geschrieben wird; träfe auch nur die Hälfte zu, wir verständigten uns längst durch Grunzen. Man blättere in den Sündenregistern der Beckmesser von vorgestern: Kaum eine der dort gegeißelten Marotten hat ihre Kritiker überlebt, und zwar nicht, weil das Zetern gefruchtet hätte, sondern weil sich der Reiz des Neuen abnutzte."
     prompt: Was hält der Verfasser den Klagen über den Sprachverfall entgegen?
-    answer: Heutige Regeln galten einst als Unarten.
+    answer: Sprachmoden verschwinden meist von selbst.
     distractors:
-      - Sprachmoden verschwinden meist von selbst.
-      - Neue Formen gleichen jeden Verlust aus.
+      - Heutige Regeln galten einst als Unarten.
+      - Neue Formen gleichen jeden Verlust wieder aus.
       - Schrift und Rede folgen eigenen Gesetzen.
-    tr: Her kuşağın savunduğu biçimler, bir önceki kuşağın yanlış saydıklarıdır.
-    en: What each generation defends is what the previous one condemned.
+    tr: Eskiden yerilen dil modaları (Marotten), eleştiriler işe yaradığı (fruchten) için değil, çekiciliklerini yitirdikleri için kaybolmuş.
+    en: The fads (Marotten) once condemned died out because their novelty wore off, not because the scolding worked (fruchten).
   - id: q33
     skill: reading
     passage: Einbüßen wird das Gedicht in jedem Falle etwas; zu wählen hat der Übersetzer nur, was. Wer der Nachtigall um der Treue willen ihren Namen lässt und das, was in ihr mitschwingt, in die Fußnote verbannt, liefert einen ausgestopften Vogel. Mir ist ein anderer lieber, sofern er nur singt, und zwar nicht schöner, sondern ebenso.
