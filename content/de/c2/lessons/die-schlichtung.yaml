@@ -164,8 +164,8 @@ exercises:
     answer: Sie beharrte nicht länger auf dem alten Text.
     distractors:
       - Sie berief sich erstmals auf den alten Text.
-      - Sie bat vor Erschöpfung um eine Unterbrechung.
-      - Sie drohte aus Kalkül mit dem Abbruch.
+      - Sie beharrte nicht länger auf ihrem neuen Entwurf.
+      - Sie berief sich erstmals auf ihren neuen Entwurf.
     tr: '"Auf etwas pochen" bir şeyde diretmektir; karşı taraf bundan vazgeçmiş. "Sei dahingestellt" nedenini açık bırakır.'
     en: '"Auf etwas pochen" is to insist on it, and they stopped doing so. "Sei dahingestellt" leaves their motive open.'
   - id: "e8"
