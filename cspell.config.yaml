@@ -41,7 +41,7 @@ flagWords:
 ignoreRegExpList:
   # Identifiers and the keys that are not words.
   - "/^[ -]*(image|format|kind):.*$/gm"
-  - '/^lessons:.*(\r?\n\s*- .*)*/gm'
+  - '/^lessons:.*(\r?\n\s*[-#] .*)*/gm'
   # An ending that a grammar card cites, such as -ing.
   - '/(?<![\p{L}\p{N}])-[\p{L}\/-]+/gu'
   # A Turkish ending after a name or a foreign word, such as Akkusativ'de.
