@@ -8,4 +8,24 @@ description:
   en: From greeting to the bill
 image: fluent-emoji-flat:fork-and-knife-with-plate
 order: 4
-lessons: []
+lessons:
+  - setting-the-table
+  - side-station
+  - greeting-guests
+  - seating-guests
+  - water-and-bread
+  - presenting-the-menu
+  - taking-the-order
+  - cooking-methods
+  - steak-orders
+  - allergies
+  - special-diets
+  - breakfast
+  - buffet
+  - order-of-service
+  - recommending-wine
+  - delays
+  - complaints
+  - reporting-a-spill
+  - dessert-and-coffee
+  - the-bill
