@@ -9,4 +9,24 @@ description:
   en: Safety, rules and teamwork at sea
 image: fluent-emoji-flat:passenger-ship
 order: 1
-lessons: []
+lessons:
+  - willkommen-an-bord
+  - meine-kabine
+  - wege-an-bord
+  - wer-ist-wer
+  - der-dienstplan
+  - in-der-messe
+  - der-generalalarm
+  - an-der-sammelstation
+  - feuer-melden
+  - mann-ueber-bord
+  - muell-trennen
+  - ladetag
+  - bordregeln
+  - krank-an-bord
+  - landgang
+  - starker-seegang
+  - ruhezeiten
+  - die-heuer
+  - probleme-im-team
+  - abmustern

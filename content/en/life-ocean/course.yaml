@@ -8,4 +8,24 @@ description:
   en: From joining to signing off
 image: fluent-emoji-flat:passenger-ship
 order: 1
-lessons: []
+lessons:
+  - joining-the-ship
+  - my-cabin
+  - finding-the-way
+  - who-is-who
+  - in-the-crew-mess
+  - ships-time
+  - the-general-alarm
+  - the-crew-drill
+  - fire-on-board
+  - helping-guests-in-an-emergency
+  - man-overboard
+  - sorting-garbage
+  - loading-day
+  - ship-rules
+  - shore-leave
+  - feeling-sick
+  - rest-hours
+  - payday
+  - speaking-up
+  - signing-off
