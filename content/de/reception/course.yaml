@@ -9,4 +9,24 @@ description:
   en: From check-in to the night shift
 image: fluent-emoji-flat:bellhop-bell
 order: 7
-lessons: []
+lessons:
+  - am-empfang
+  - namen-buchstabieren
+  - einchecken
+  - zimmer-und-etagen
+  - oeffnungszeiten
+  - am-telefon
+  - zimmer-reservieren
+  - wuensche-der-gaeste
+  - den-weg-erklaeren
+  - ausfluege-und-landgang
+  - auschecken
+  - bezahlen-und-wechseln
+  - rechnung-erklaeren
+  - defekte-melden
+  - beschwerden
+  - fundsachen
+  - datenschutz
+  - notfall
+  - ueberbuchung-und-storno
+  - nachtdienst

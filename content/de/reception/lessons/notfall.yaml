@@ -143,9 +143,9 @@ exercises:
       en: A guest is lying in the lobby and does not respond. What do you do?
     answer: Hilfe rufen, Atmung prüfen, 112 wählen
     distractors:
-      - ihm ein Glas Wasser geben
-      - auf den Direktor warten
-      - ihn auf sein Zimmer bringen
+      - ihm Wasser geben, warten, 112 wählen
+      - den Direktor suchen, fragen, 112 wählen
+      - Hilfe rufen, ihn aufs Zimmer bringen
     tr: Her dakika önemlidir. Bilinci kapalı kişiye içecek verilmez; müdürün izni de beklenmez.
     en: Every minute counts. Never give an unconscious person a drink, and do not wait for a manager.
   - id: "e2"
