@@ -9,4 +9,24 @@ description:
   en: Standards, guest requests and reporting
 image: fluent-emoji-flat:bed
 order: 8
-lessons: []
+lessons:
+  - der-etagenwagen
+  - anklopfen
+  - die-kabine-zeigen
+  - das-bett-machen
+  - das-bad-putzen
+  - frische-handtuecher
+  - die-zimmerliste
+  - reinigungsmittel
+  - gaestewuensche
+  - der-kabinenstandard
+  - die-minibar
+  - der-abendservice
+  - gaestewaesche
+  - defekte-melden
+  - fundsachen
+  - eine-beschwerde
+  - privatsphaere
+  - ein-kranker-gast
+  - der-wechseltag
+  - ein-besonderer-tag

@@ -122,7 +122,7 @@ grammar:
     text: Bis, ab, um, am
     tr: Zaman edatları
     en: Prepositions of time
-  tr: '"Bis" "-e kadar", "ab" ise "-den itibaren" demektir. Türkçedeki "-de" eki için saatlerde "um", günlerde "am" sözcüğü kullanılır. Hepsi zaman sözünün önüne gelir. "Heute" (bugün) ve "morgen" (yarın) bu iki sözcüğü de almaz.'
+  tr: '"Bis" "-e kadar", "ab" ise "-den itibaren" demektir. Türkçedeki "-de" eki için saatlerde "um", günlerde "am" sözcüğü kullanılır. Hepsi zaman sözünün önüne gelir. "Heute" (bugün) ve "morgen" (yarın) ile "um" ya da "am" sözcüğü kullanılmaz.'
   en: '"Bis" means "by" or "until", and "ab" means "from" a time onward. Use "um" (at) with clock times and "am" (on) with days. "Heute" (today) and "morgen" (tomorrow) take neither "um" nor "am".'
   examples:
     - text: Bitte geben Sie die Wäsche bis neun Uhr ab.
