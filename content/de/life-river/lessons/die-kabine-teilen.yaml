@@ -119,7 +119,7 @@ grammar:
     tr: Benim ve senin
     en: My and your
   tr: 'Türkçede sahiplik ekle gösterilir: dolabım, dolabın. Almancada ismin önüne "mein" (benim) veya "dein" (senin) gelir. Yalın hâlde "der" ve "das" alan isimlerle ek almazlar: mein Schrank, dein Bett. "Die" alan ve çoğul isimlerle -e alırlar: meine Kabine.'
-  en: '"Mein" means "my", and "dein" means "your" for someone you call "du". In the subject, they have no ending with "der" and "das" words: mein Schrank, dein Bett. With "die" words and plurals, add -e: meine Kabine.'
+  en: '"Mein" means "my", and "dein" means "your" for someone you call "du". In the basic form (the nominative), they have no ending with "der" and "das" words: mein Schrank, dein Bett. With "die" words and plurals, add -e: meine Kabine.'
   examples:
     - text: Das ist mein Schrank.
       tr: Bu benim dolabım.
