@@ -9,4 +9,24 @@ description:
   en: From day one to season's end
 image: fluent-emoji-flat:hotel
 order: 3
-lessons: []
+lessons:
+  - der-erste-tag
+  - rundgang-durchs-haus
+  - die-abteilungen
+  - die-dienstkleidung
+  - frueh-und-spaetdienst
+  - im-personalhaus
+  - in-der-kantine
+  - wie-bitte
+  - die-hausregeln
+  - muell-und-pfand
+  - die-lieferung
+  - die-brandschutzuebung
+  - der-notruf
+  - die-krankmeldung
+  - dienst-tauschen
+  - die-teambesprechung
+  - im-buergeramt
+  - die-lohnabrechnung
+  - streit-im-team
+  - das-saisonende

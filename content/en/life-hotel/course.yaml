@@ -8,4 +8,24 @@ description:
   en: From first day to season's end
 image: fluent-emoji-flat:hotel
 order: 3
-lessons: []
+lessons:
+  - first-day
+  - getting-a-uniform
+  - around-the-hotel
+  - departments
+  - staff-housing
+  - shifts
+  - lunch-with-the-team
+  - asking-for-help
+  - helping-any-guest
+  - staff-rules
+  - fire-drill
+  - sorting-waste
+  - deliveries
+  - calling-in-sick
+  - an-accident-at-work
+  - the-daily-briefing
+  - payday
+  - solving-a-disagreement
+  - talking-to-hr
+  - end-of-the-season
