@@ -8,4 +8,14 @@ description:
   en: From introduction to contract
 image: fluent-emoji-flat:handshake
 order: 9
-lessons: []
+lessons:
+  - sich-vorstellen
+  - berufserfahrung
+  - motivation-und-staerken
+  - ein-schwieriger-gast
+  - unterlagen-und-vertrag
+  - stelle-im-restaurant
+  - stelle-an-der-bar
+  - stelle-in-der-kueche
+  - stelle-an-der-rezeption
+  - stelle-im-housekeeping

@@ -7,4 +7,14 @@ description:
   en: From introductions to the contract
 image: fluent-emoji-flat:handshake
 order: 9
-lessons: []
+lessons:
+  - introducing-yourself
+  - work-experience
+  - why-this-job
+  - a-difficult-guest
+  - documents-and-contract
+  - restaurant-interview
+  - bar-interview
+  - galley-interview
+  - reception-interview
+  - cabin-interview

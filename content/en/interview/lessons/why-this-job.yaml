@@ -119,7 +119,7 @@ grammar:
   title:
     text: Because and to
     tr: Neden ve amaç söylemek
-  tr: "\"Why?\" sorusuna iki yolla cevap verebilirsiniz. Because'tan sonra özne ve fiil gelir: because I like people. Amaç için, Türkçedeki \"-mek için\" gibi to ve yalın fiil kullanılır: to learn. \"İçin\" diye düşünüp \"for learn\" demeyin; for isimle kullanılır: for my career."
+  tr: '"Why?" sorusuna iki yolla cevap verebilirsiniz. "Because" sözcüğünden sonra özne ve fiil gelir: because I like people. Amaç için, Türkçedeki "-mek için" gibi to ve yalın fiil kullanılır: to learn. "İçin" diye düşünüp "for learn" demeyin; for isimle kullanılır: for my career.'
   en: 'You can answer "Why?" in two ways. "Because" takes a subject and a verb: because I like people. For a purpose, use "to" and the base verb: to learn. Never say "for learn". "For" goes with a noun: for my career.'
   examples:
     - text: I chose your company because it trains its crew well.
