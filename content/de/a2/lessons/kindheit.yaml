@@ -101,8 +101,8 @@ grammar:
     text: Modalverben im Präteritum
     tr: Modal fiillerin geçmiş zamanı
     en: Modal verbs in the simple past
-  tr: 'Modal fiiller geçmişte genellikle Perfekt ile değil, -te ekiyle kullanılır ve noktalarını kaybeder: müssen → musste, können → konnte, dürfen → durfte, wollen → wollte. Ekler hatte ile aynıdır: ich musste, du musstest, er/sie musste, wir mussten, ihr musstet, sie mussten. Türkçedeki "zorundaydım, yapabiliyordum" anlamlarını verir; mastar yine sondadır.'
-  en: "Modal verbs normally use the simple past, not the perfect. They add -te and lose the umlaut: musste, konnte, durfte, wollte. The endings are those of hatte: ich musste, du musstest, er/sie musste, wir mussten, ihr musstet, sie mussten. The infinitive is still last."
+  tr: 'Modal fiiller geçmişte genellikle Perfekt ile değil, -te ekiyle kullanılır ve varsa noktalarını kaybeder: müssen → musste, können → konnte, dürfen → durfte, wollen → wollte. Ekler hatte ile aynıdır: ich musste, du musstest, er/sie musste, wir mussten, ihr musstet, sie mussten. Türkçedeki "zorundaydım, yapabiliyordum" anlamlarını verir; mastar yine sondadır.'
+  en: "Modal verbs normally use the simple past, not the perfect. They add -te and lose any umlaut: musste, konnte, durfte, wollte. The endings are those of hatte: ich musste, du musstest, er/sie musste, wir mussten, ihr musstet, sie mussten. The infinitive is still last."
   examples:
     - text: Mit fünf Jahren konnte sie schon lesen.
       tr: Beş yaşında okuyabiliyordu bile.
