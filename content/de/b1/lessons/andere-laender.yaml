@@ -147,6 +147,7 @@ exercises:
     answer: ist es erlaubt hier zu fotografieren
     acceptedAnswers:
       - ist es hier erlaubt zu fotografieren
+      - ist es hier zu fotografieren erlaubt
     tr: Burada fotoğraf çekmek serbest mi?
     en: Is it permitted to take photos here?
   - id: "e5"

@@ -95,7 +95,7 @@ grammar:
   title:
     text: Cause and result
     tr: Neden ve sonuç
-  tr: "Because'tan sonra tam cümle gelir: because it rained. Because of ve daha resmî olan due to ise isim alır ve Türkçedeki \"yüzünden, nedeniyle\"nin tersine isimden önce durur: because of the rain. Sonucu yeni bir cümlede söylemek için \"As a result,\" (bunun sonucunda) ile başlayın."
+  tr: '"Because" sözcüğünden sonra tam cümle gelir: because it rained. Because of ve daha resmî olan due to ise isim alır ve Türkçedeki "yüzünden, nedeniyle"nin tersine isimden önce durur: because of the rain. Sonucu yeni bir cümlede söylemek için "As a result," (bunun sonucunda) ile başlayın.'
   en: '"Because" is followed by a full clause: because it rained. "Because of" and the more formal "due to" are followed by a noun: because of the rain. To give the result in a new sentence, start with "As a result" and a comma.'
   examples:
     - text: Schools are closed because of the snow.
