@@ -160,3 +160,5 @@ exercises:
     answer: quite a few of these chairs are broken
     tr: Bu sandalyelerin epeycesi kırık.
     en: Say that a fairly large number of the seats here need repair.
+    acceptedAnswers:
+      - of these chairs quite a few are broken
