@@ -142,7 +142,7 @@ exercises:
     answer: Despite the ice, despite the dark, we sailed.
     distractors:
       - We sailed, despite the ice and despite the dark.
-      - We sailed, and it was icy, and it was dark.
+      - Despite the ice, we sailed, shivering in the dark.
       - We sailed at night, the ice all around us.
     tr: Ana yargı (we sailed) yalnızca bu cümlede sona saklanmıştır.
     en: Only here is the main clause held back until the end.

@@ -104,7 +104,7 @@ exercises:
     distractors:
       - will have to be
       - must have had
-      - is going to be
+      - will be being
     tr: Geçmişe dair emin olunan bir çıkarım "will have been" ile anlatılır.
     en: '"Will have been" makes a confident inference about the past.'
   - id: "e2"
