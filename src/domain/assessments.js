@@ -13,7 +13,7 @@ export const TEST_FORMATS = {
  * Counts down from the server's `remainingSeconds`. It takes the larger of the two elapsed times,
  * since the wall clock can be set back and the monotonic clock can pause while the device sleeps.
  *
- * @param {ClockReading & {remainingSeconds: number}} anchor Taken when the server's value arrived.
+ * @param {ClockReading & {remainingSeconds: number}} anchor The server's value, and when it was requested.
  * @param {ClockReading} now
  */
 export function computeRemainingSeconds(anchor, now) {

@@ -1,5 +1,5 @@
 export const EXERCISE_POINTS = 10;
-export const LESSON_POINTS = 50;
+const LESSON_POINTS = 50;
 export const REVIEW_POINTS = 20;
 
 /** Returns the points of a finished lesson with `correctCount` correct first answers. */

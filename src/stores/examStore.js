@@ -1,4 +1,5 @@
 import { createStore } from "zustand/vanilla";
+import { computeRemainingSeconds } from "../domain/assessments";
 import { createMutex } from "./mutex";
 
 /**
@@ -9,16 +10,17 @@ import { createMutex } from "./mutex";
  */
 export function createExamStore({ attempt, api, examAnswers, clock }) {
 	const { id: attemptId } = attempt;
-	const createAnchor = ({ remainingSeconds }) => ({ remainingSeconds, ...clock.takeReading() });
 	const runRequest = createMutex();
 
 	return createStore((set, get) => {
 		function requestAttempt(sendRequest) {
 			return runRequest(async () => {
+				// Taken first, since the app can be suspended while the response is on its way.
+				const reading = clock.takeReading();
 				const serverAttempt = await sendRequest();
 				set({
 					result: serverAttempt.submittedAt ? serverAttempt : null,
-					anchor: createAnchor(serverAttempt),
+					anchor: { ...reading, remainingSeconds: serverAttempt.remainingSeconds },
 				});
 			});
 		}
@@ -26,7 +28,7 @@ export function createExamStore({ attempt, api, examAnswers, clock }) {
 		return {
 			questions: attempt.questions,
 			answers: attempt.answers,
-			anchor: createAnchor(attempt),
+			anchor: { ...clock.takeReading(), remainingSeconds: attempt.remainingSeconds },
 			/** The closed attempt. */
 			result: null,
 
@@ -45,7 +47,9 @@ export function createExamStore({ attempt, api, examAnswers, clock }) {
 			/** The server decides: a device clock that was set forward ends no attempt. */
 			async submitIfExpired() {
 				await get().refresh();
-				if (!get().result && get().anchor.remainingSeconds === 0) await get().submit();
+				const { result, anchor } = get();
+				if (!result && computeRemainingSeconds(anchor, clock.takeReading()) === 0)
+					await get().submit();
 			},
 		};
 	});
