@@ -5,6 +5,7 @@ import { useLocale } from "../../hooks/useLocale";
 import { countDoneLessons, isLessonDone } from "../../src/domain/courses";
 import Button from "../ui/Button";
 import CardList from "../ui/CardList";
+import Notice from "../ui/Notice";
 import Screen from "../ui/Screen";
 import ScreenHeader from "../ui/ScreenHeader";
 import Stack from "../ui/Stack";
@@ -48,6 +49,7 @@ export default function CourseDetail({ course, lessonProgress }) {
 			{course.hasExam && (
 				<ExamRow course={course} remainingCount={course.lessons.length - doneCount} />
 			)}
+			{course.level && !course.hasExam && <Notice message={t("course.inPreparation")} />}
 		</Stack>
 	);
 	const footer = nextLesson && (

@@ -6,7 +6,10 @@ export const SERVER_BINARY_PATH = path.resolve("build/dev-server");
 
 /** Starts the dev server on a free port; by default with the fixture courses in its own database. */
 export async function startServer(serverArguments = ["-fixture"]) {
-	const child = spawn(SERVER_BINARY_PATH, serverArguments, { cwd: "server", env: { ...process.env, PORT: "0" } });
+	const child = spawn(SERVER_BINARY_PATH, serverArguments, {
+		cwd: "server",
+		env: { ...process.env, PORT: "0" },
+	});
 	let output = "";
 	const url = await new Promise((resolve, reject) => {
 		function readOutput(chunk) {
