@@ -28,3 +28,8 @@ export function writeSnapshot(storage, snapshot) {
 	const stored = { ...snapshot, progress: serializeProgress(snapshot.progress) };
 	return storage.writeFile(SNAPSHOT_PATH, JSON.stringify(stored));
 }
+
+/** Makes the next session load everything from the server. */
+export function removeSnapshot(storage) {
+	return storage.removeFile(SNAPSHOT_PATH);
+}

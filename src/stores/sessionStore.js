@@ -1,4 +1,5 @@
 import { createStore } from "zustand/vanilla";
+import { removeSnapshot } from "../../services/storage/snapshotFile";
 import { ignoreAppError } from "../domain/appError";
 import { openLearnerStores } from "./learnerStores";
 
@@ -65,8 +66,10 @@ export function createSessionStore(services, connection) {
 			},
 
 			async signOut() {
+				const { api, storage } = get().learner;
+				await removeSnapshot(storage);
 				// Not awaited: signing out must work without a connection.
-				get().learner.api.account.revokeSession().catch(ignoreAppError);
+				api.account.revokeSession().catch(ignoreAppError);
 				await closeSession(null);
 			},
 

@@ -173,6 +173,17 @@ describe("sync", () => {
 		expect(getProgress(reopened).cards.size).toBe(4);
 	});
 
+	it("keeps the queue and drops the snapshot on signing out", async () => {
+		const { account, device, stores } = await openLearner();
+		await recordFinishedLesson(stores, "en-a1-lesson-2");
+		await syncProgress(stores);
+		await recordFinishedLesson(stores, LESSON_ID);
+		await stores.session.getState().signOut();
+
+		device.session = await account.createSession();
+		expect([...getProgress(await openStores(device)).lessons.keys()]).toEqual([LESSON_ID]);
+	});
+
 	it("shows another account on the same phone none of the queued work", async () => {
 		const { device, stores } = await openLearner();
 		await recordFinishedLesson(stores, LESSON_ID);
