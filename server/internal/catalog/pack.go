@@ -4,23 +4,57 @@ import (
 	"archive/zip"
 	"bytes"
 	"encoding/json"
+	"errors"
+	"fmt"
 	"io"
+	"io/fs"
+	"os"
 	"path"
 	"slices"
 
 	"gangway/api"
 )
 
-// BuildPack returns a ZIP of lesson.json and the lesson's media. One lesson version always gives the
-// same bytes. Packs are built on request, since storing them would double the media's disk space.
-func (s *Service) BuildPack(lesson *Lesson) ([]byte, error) {
-	lessonJSON, err := lesson.Body.Decompress()
-	if err != nil {
-		return nil, err
-	}
-	return s.buildPack(lessonJSON)
+// Pack is an open ZIP of lesson.json and the lesson's media. The caller closes File.
+type Pack struct {
+	File      *os.File
+	ByteCount int64
+	// Digest is the SHA-256 of the ZIP in hexadecimal.
+	Digest string
 }
 
+// OpenPack returns the stored pack of lesson. It builds the pack at the first call for a cached
+// lesson, and again if the file has been deleted.
+func (s *Service) OpenPack(lesson *Lesson) (Pack, error) {
+	if stored := lesson.pack.Load(); stored != nil {
+		if pack, err := s.openStoredPack(*stored); !errors.Is(err, fs.ErrNotExist) {
+			return pack, err
+		}
+	}
+	lessonJSON, err := lesson.Body.Decompress()
+	if err != nil {
+		return Pack{}, err
+	}
+	data, err := s.buildPack(lessonJSON)
+	if err != nil {
+		return Pack{}, err
+	}
+	digest, err := s.Media.SavePack(data)
+	if err != nil {
+		return Pack{}, fmt.Errorf("store pack: %w", err)
+	}
+	stored := Pack{ByteCount: int64(len(data)), Digest: digest}
+	lesson.pack.Store(&stored)
+	return s.openStoredPack(stored)
+}
+
+func (s *Service) openStoredPack(pack Pack) (Pack, error) {
+	var err error
+	pack.File, err = s.Media.OpenPack(pack.Digest)
+	return pack, err
+}
+
+// buildPack always returns the same bytes for one lesson version.
 func (s *Service) buildPack(lessonJSON []byte) ([]byte, error) {
 	var lesson api.Lesson
 	if err := json.Unmarshal(lessonJSON, &lesson); err != nil {

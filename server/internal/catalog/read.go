@@ -5,6 +5,7 @@ import (
 	"database/sql"
 	"fmt"
 	"slices"
+	"sync/atomic"
 
 	"gorm.io/gorm"
 
@@ -17,6 +18,9 @@ import (
 type Lesson struct {
 	Access access.Lesson
 	Body   *Body
+
+	// pack describes the stored pack, without a File. It is nil until the first OpenPack.
+	pack atomic.Pointer[Pack]
 }
 
 // CourseList is the catalog of one study language, ready to send.

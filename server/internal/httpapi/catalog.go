@@ -1,8 +1,6 @@
 package httpapi
 
 import (
-	"crypto/sha256"
-	"fmt"
 	"net/http"
 	"strings"
 
@@ -42,13 +40,14 @@ func (s *Server) GetLessonPack(c *gin.Context, id string) {
 	if !ok {
 		return
 	}
-	pack, err := s.Catalog.BuildPack(lesson)
+	pack, err := s.Catalog.OpenPack(lesson)
 	if err != nil {
 		abort(c, err)
 		return
 	}
-	c.Header("X-Content-SHA256", fmt.Sprintf("%x", sha256.Sum256(pack)))
-	c.Data(http.StatusOK, "application/zip", pack)
+	defer pack.File.Close()
+	c.Header("X-Content-SHA256", pack.Digest)
+	c.DataFromReader(http.StatusOK, pack.ByteCount, "application/zip", pack.File, nil)
 }
 
 // openLesson applies the access rule. If ok is false, the request is aborted.

@@ -8,6 +8,8 @@ import (
 	"io"
 	"io/fs"
 	"net/http"
+	"os"
+	"path/filepath"
 	"testing"
 
 	"github.com/andybalholm/brotli"
@@ -155,4 +157,26 @@ func TestGetLessonPack_MatchesItsDigestAndItsSizeInTheCatalog(t *testing.T) {
 
 	assert.Equal(t, fmt.Sprintf("%x", sha256.Sum256(first.Body)), second.Header.Get("X-Content-SHA256"))
 	assert.Len(t, first.Body, *listEnglishCourses(client)[0].Lessons[0].PackBytes)
+}
+
+func TestGetLessonPack_RebuildsDeletedPack(t *testing.T) {
+	t.Parallel()
+	server, client := newBartender(t)
+	expected := client.Get(barLessonPath + "/pack").Body
+	packDirectory := filepath.Join(server.Config.MediaDirectory, "packs")
+	require.DirExists(t, packDirectory)
+	require.NoError(t, os.RemoveAll(packDirectory))
+
+	actual := client.Get(barLessonPath + "/pack").RequireStatus(http.StatusOK).Body
+
+	assert.Equal(t, expected, actual)
+}
+
+func TestGetLessonPack_IsNotServedAsPublicMedia(t *testing.T) {
+	t.Parallel()
+	_, client := newBartender(t)
+
+	digest := client.Get(barLessonPath + "/pack").RequireStatus(http.StatusOK).Header.Get("X-Content-SHA256")
+
+	client.Get("/media/"+digest+".zip").RequireError(http.StatusNotFound, "not_found")
 }
