@@ -11,8 +11,8 @@ export function setUpServer() {
 		serverProcess = await startServer();
 		Object.assign(server, createServerClient(serverProcess.url));
 	});
-	// Every test starts at noon UTC, so that none crosses midnight.
-	beforeEach(() => server.setClockOffset(12 * HOUR_MS - (Date.now() % DAY_MS)));
+	// Every test starts at 13:00 UTC, so that none crosses midnight.
+	beforeEach(() => server.setClockOffset(13 * HOUR_MS - (Date.now() % DAY_MS)));
 	afterAll(() => serverProcess.stop());
 
 	server.advanceClock = (durationMs) =>
