@@ -1,5 +1,6 @@
 import { PICTURES } from "../../constants/pictures";
 import { useHome } from "../../hooks/useHome";
+import { useIsCompact } from "../../hooks/useIsCompact";
 import { useLocale } from "../../hooks/useLocale";
 import { useStreakStat } from "../../hooks/useStreakStat";
 import ContinueCard from "../home/ContinueCard";
@@ -18,6 +19,8 @@ import StatTiles from "../ui/StatTiles";
 export default function HomeScreen({ navigation }) {
 	const { t, formatNumber } = useLocale();
 	const { user, dayPeriod, catalog, dueCount, next, openNextLesson } = useHome();
+	// Under large text the figures move down, so that Continue stays on the first screenful.
+	const isCompact = useIsCompact();
 	const stats = [
 		useStreakStat(),
 		{
@@ -46,7 +49,7 @@ export default function HomeScreen({ navigation }) {
 				/>
 				<SyncStatus />
 			</Stack>
-			<StatTiles stats={stats} />
+			{!isCompact && <StatTiles stats={stats} />}
 			{!catalog.courses && <LoadingView resource={catalog} heights={[240]} />}
 			{next && <ContinueCard next={next} onPress={openNextLesson} />}
 			{catalog.courses && !next && (
@@ -59,6 +62,7 @@ export default function HomeScreen({ navigation }) {
 				/>
 			)}
 			<ReviewShortcut dueCount={dueCount} />
+			{isCompact && <StatTiles stats={stats} />}
 			<WeekCard />
 		</Screen>
 	);
