@@ -10,11 +10,11 @@ const SKIPPED_ERROR_CODES = ["plan_required", "not_found"];
 // These pass without the learner's help, so background sync retries them.
 const TRANSIENT_ERROR_CODES = ["offline", "unavailable", "rate_limited"];
 
-/** Returns the catalog's lessons of which the device holds an older version. */
+/** Returns the catalog's lessons of which an older version is downloaded. */
 export function listOutdatedLessons(catalogs, index) {
 	return listAllCourses(catalogs)
 		.flatMap((course) => course.lessons)
-		.filter(({ id, version }) => index[id] && index[id].version !== version);
+		.filter(({ id, version }) => index[id]?.hasMedia && index[id].version !== version);
 }
 
 /** Loads the store of the download queue, which survives a restart. */

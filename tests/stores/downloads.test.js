@@ -155,3 +155,13 @@ it("does not list a lesson that was removed while its media was arriving", async
 	await downloadLessons(stores, [LESSON_IDS[1]]);
 	expect(listInstalledIds(stores)).toEqual([LESSON_IDS[1]]);
 });
+
+it("does not bring back a removed download when its lesson changes", async () => {
+	const { stores } = await openLearner();
+	await downloadLessons(stores, [LESSON_ID]);
+	await recordFinishedLesson(stores, LESSON_ID);
+	await stores.lessons.getState().removeLessons([LESSON_ID]);
+	announceUpdate(stores, 100_000);
+	await stores.downloads.getState().enqueueSmallUpdates();
+	expect(stores.downloads.getState().queuedIds).toEqual([]);
+});
