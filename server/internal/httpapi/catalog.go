@@ -1,8 +1,11 @@
 package httpapi
 
 import (
+	"bufio"
+	"io"
 	"net/http"
 	"strings"
+	"sync"
 
 	"github.com/gin-gonic/gin"
 
@@ -10,6 +13,11 @@ import (
 	"gangway/internal/access"
 	"gangway/internal/catalog"
 )
+
+// packBufferBytes holds a typical pack, which then takes one read and one write instead of one per 32 kB.
+const packBufferBytes = 256 << 10
+
+var packReaders = sync.Pool{New: func() any { return bufio.NewReaderSize(nil, packBufferBytes) }}
 
 // ListCourses handles GET /courses.
 func (s *Server) ListCourses(c *gin.Context, params api.ListCoursesParams) {
@@ -47,7 +55,10 @@ func (s *Server) GetLessonPack(c *gin.Context, id string) {
 	}
 	defer pack.File.Close()
 	c.Header("X-Content-SHA256", pack.Digest)
-	c.DataFromReader(http.StatusOK, pack.ByteCount, "application/zip", pack.File, nil)
+	reader := packReaders.Get().(*bufio.Reader)
+	defer packReaders.Put(reader)
+	reader.Reset(io.LimitReader(pack.File, pack.ByteCount)) // Hides File.WriteTo, which would bypass the buffer.
+	c.DataFromReader(http.StatusOK, pack.ByteCount, "application/zip", reader, nil)
 }
 
 // openLesson applies the access rule. If ok is false, the request is aborted.
