@@ -26,7 +26,9 @@ CREATE TABLE lesson_progress (
 CREATE INDEX lesson_progress_revision_idx ON lesson_progress (user_id, revision);
 
 CREATE TABLE review_cards (
-    user_id          uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+    -- A foreign key would be checked for each of a lesson's cards. Writers hold the user's row lock,
+    -- so the user exists, and the trigger below does the cascade.
+    user_id          uuid NOT NULL,
     -- The id of an item or of a phrase.
     item_id          text NOT NULL,
     study_lang       text NOT NULL,
@@ -43,6 +45,16 @@ CREATE TABLE review_cards (
     PRIMARY KEY (user_id, item_id)
 );
 CREATE INDEX review_cards_revision_idx ON review_cards (user_id, revision);
+
+-- +goose StatementBegin
+CREATE FUNCTION delete_review_cards() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+    DELETE FROM review_cards WHERE user_id = OLD.id;
+    RETURN NULL;
+END
+$$;
+-- +goose StatementEnd
+CREATE TRIGGER delete_review_cards AFTER DELETE ON users FOR EACH ROW EXECUTE FUNCTION delete_review_cards();
 
 CREATE TABLE study_dates (
     user_id    uuid NOT NULL REFERENCES users ON DELETE CASCADE,
@@ -78,4 +90,5 @@ CREATE TABLE favorites (
 CREATE INDEX favorites_revision_idx ON favorites (user_id, revision);
 
 -- +goose Down
+DROP FUNCTION delete_review_cards CASCADE;
 DROP TABLE favorites, phrases, study_dates, review_cards, lesson_progress, sync_events;

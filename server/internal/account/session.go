@@ -34,6 +34,8 @@ type Session struct {
 	ID            string
 	TokenIssuedAt time.Time
 	User          *User
+	// UserVersion changes with every write to the user's row. It is PostgreSQL's xmin.
+	UserVersion string
 
 	// These two are read with the session, which saves every request a round trip.
 
@@ -86,7 +88,7 @@ func SignToken(secret []byte, sessionID, userID string, now time.Time) (string, 
 }
 
 const loadSessionQuery = `
-	SELECT users.*,
+	SELECT users.*, users.xmin::text AS user_version,
 	    (SELECT revision FROM content_revision) AS current_content_revision,
 	    (SELECT min(deadline_at) FROM exam_attempts WHERE user_id = users.id AND submitted_at IS NULL) AS exam_deadline_at
 	FROM sessions JOIN users ON users.id = sessions.user_id
@@ -103,6 +105,7 @@ func (s *Service) Authenticate(ctx context.Context, token string) (*Session, err
 
 	var row struct {
 		User
+		UserVersion            string
 		CurrentContentRevision int64
 		ExamDeadlineAt         *time.Time
 	}
@@ -117,6 +120,7 @@ func (s *Service) Authenticate(ctx context.Context, token string) (*Session, err
 		ID:              claims.ID,
 		TokenIssuedAt:   claims.IssuedAt.Time,
 		User:            &row.User,
+		UserVersion:     row.UserVersion,
 		ContentRevision: row.CurrentContentRevision,
 		ExamDeadlineAt:  row.ExamDeadlineAt,
 	}, nil

@@ -115,7 +115,7 @@ func (b *batch) finishLesson(event api.SyncEvent, lesson *lessonOutline, progres
 }
 
 func (b *batch) addCard(event api.SyncEvent, itemID string, studyLang api.StudyLang) {
-	added := &card{ItemID: itemID, StudyLang: studyLang, Schedule: review.NewSchedule(event.LocalDate), AddedAt: event.OccurredAt}
+	added := &card{ItemID: itemID, StudyLang: studyLang, Schedule: review.NewSchedule(event.LocalDate), AddedAt: event.OccurredAt, isNew: true}
 	b.rows.Cards[itemID] = added
 	b.markTextChanged(added)
 }

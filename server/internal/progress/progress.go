@@ -52,7 +52,7 @@ func (s *Service) Sync(ctx context.Context, session *account.Session, request ap
 	batch := &batch{events: events, lessons: lessons, contentRevision: session.ContentRevision, addedItems: map[string]*item{}}
 	var response api.SyncResponse
 	err = s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) (err error) {
-		if err := batch.load(tx, session.User.ID); err != nil {
+		if err := batch.load(tx, session); err != nil {
 			return err
 		}
 		batch.applyEvents()

@@ -16,6 +16,10 @@ var (
 	loadRowsQuery string
 	//go:embed queries/save_rows.sql
 	saveRowsQuery string
+	//go:embed queries/load_phrases.sql
+	loadPhrasesQuery string
+	//go:embed queries/save_phrases.sql
+	savePhrasesQuery string
 	//go:embed queries/read_changes.sql
 	readChangesQuery string
 )

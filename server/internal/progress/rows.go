@@ -64,6 +64,8 @@ type card struct {
 	StudyLang    api.StudyLang `json:"study_lang"`
 	AddedAt      time.Time     `json:"added_at"`
 	TextRevision int64         `json:"text_revision"`
+	// isNew marks a card that has no stored row yet.
+	isNew bool
 }
 
 // cardWithItem has an Item only if the device lacks its text.

@@ -1,5 +1,6 @@
--- Returns the rows of user $1 as JSON objects by key, with null for a key without a row.
--- $2 event ids, $3 lesson ids, $4 card item ids, $5 phrase ids, $6 favorite item ids.
+-- Locks user $1 and returns their rows as JSON objects by key, with null for a key without a row.
+-- $2 event ids, $3 lesson ids, $4 card item ids. If $5 is not NULL, the query returns no row unless
+-- the user's row still has that version, also after waiting for the lock.
 --
 -- One subquery per key is always a primary-key lookup. With "= ANY" the planner may scan the
 -- user's whole history instead.
@@ -15,17 +16,7 @@ SELECT json_build_object(
     'review_cards', (
         SELECT json_object_agg(key, (SELECT review_cards FROM review_cards WHERE user_id = $1 AND item_id = key))
         FROM unnest($4::text[]) AS key
-    ),
-    'phrases', (
-        SELECT json_object_agg(key, (SELECT phrases FROM phrases WHERE user_id = $1 AND id = key))
-        FROM unnest($5::text[]) AS key
-    ),
-    'favorites', (
-        SELECT json_object_agg(key, (SELECT favorites FROM favorites WHERE user_id = $1 AND item_id = key))
-        FROM unnest($6::text[]) AS key
-    ),
-    'is_item_known', (
-        SELECT json_object_agg(key, (SELECT true FROM items WHERE id = key))
-        FROM unnest($6::text[]) AS key
     )
 )
+FROM users WHERE id = $1 AND ($5::text IS NULL OR xmin::text = $5)
+FOR UPDATE
