@@ -181,3 +181,5 @@ exercises:
     en: It was raining when we got married.
     acceptedAnswers:
       - als wir geheiratet haben hat es geregnet
+      - es hat als wir geheiratet haben geregnet
+      - geregnet hat es als wir geheiratet haben

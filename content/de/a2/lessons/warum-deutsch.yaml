@@ -165,6 +165,7 @@ exercises:
       - Weswegen
       - Wozu
       - Wofür
+      - Aus welchem Grund
     tr: Weil ile verilen cevabın sorusu warum'dur.
     en: An answer with weil responds to warum.
   - id: "e7"
