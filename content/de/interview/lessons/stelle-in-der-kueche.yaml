@@ -211,3 +211,5 @@ exercises:
     answer: was soll ich beim Probekochen zubereiten
     tr: Yemek pişirme denemesinde ne hazırlayayım?
     en: What should I prepare at the cooking trial?
+    acceptedAnswers:
+      - was soll ich zubereiten beim Probekochen
