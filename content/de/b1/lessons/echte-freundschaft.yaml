@@ -121,6 +121,8 @@ exercises:
     answer: denen
     acceptedAnswers:
       - welchen
+      - auf die
+      - auf welche
     tr: Vertrauen Dativ ister; çoğulda ilgi zamiri denen olur.
     en: Vertrauen takes the dative, and the plural pronoun is denen.
   - id: "e2"

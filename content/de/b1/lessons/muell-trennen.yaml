@@ -162,7 +162,7 @@ exercises:
     distractors:
       - sie leeren und waschen
       - sie leeren und das Papier entfernen
-      - sie leeren und flach drücken
+      - sie nur ganz flach drücken
     tr: Tek koşul içlerinde bir şey kalmaması.
     en: The only rule is that nothing is left inside.
   - id: "e7"
