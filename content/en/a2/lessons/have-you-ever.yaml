@@ -178,5 +178,6 @@ exercises:
     answer: they have never been on a cruise
     acceptedAnswers:
       - they never have been on a cruise
+      - never have they been on a cruise
     tr: Onlar hiç gemi turuna çıkmadı.
     en: Say that they haven't had a vacation on a ship at any time in their lives.
