@@ -135,6 +135,7 @@ exercises:
     answer: wouldn't
     acceptedAnswers:
       - would not
+      - might not
     tr: Hayalî sonucun olumsuzu wouldn't + fiildir.
     en: The negative result uses wouldn't and the base form.
   - id: "e4"

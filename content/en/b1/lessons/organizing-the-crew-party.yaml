@@ -170,6 +170,7 @@ exercises:
     answer: at
     acceptedAnswers:
       - with
+      - when
     tr: Bir işte iyi olmak good at ile söylenir.
     en: To have a skill is to be good at something.
   - id: "e8"
