@@ -172,3 +172,6 @@ exercises:
     answer: sollte ich jemanden vergessen haben so bitte ich um Nachsicht
     tr: Birini unuttuysam hoşgörünüzü rica ederim.
     en: Should I have forgotten anyone, I ask for your indulgence.
+    acceptedAnswers:
+      - ich bitte um Nachsicht so ich jemanden vergessen haben sollte
+      - so ich jemanden vergessen haben sollte bitte ich um Nachsicht

@@ -176,3 +176,5 @@ exercises:
     acceptedAnswers:
       - eine Annäherung brauchen wir und sei es nur eine symbolische
       - wir brauchen eine und sei es nur eine symbolische Annäherung
+      - eine Annäherung und sei es nur eine symbolische brauchen wir
+      - wir brauchen eine Annäherung und sei es eine nur symbolische

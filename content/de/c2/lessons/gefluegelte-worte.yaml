@@ -127,9 +127,9 @@ exercises:
     prompt: "Die Firma gewann den Preiskampf, war danach aber selbst ruiniert: ein klassischer ___."
     answer: Pyrrhussieg
     distractors:
-      - Gordischer Knoten
       - Ariadnefaden
       - Musenkuss
+      - gordischer Knoten
     tr: Kazananı da yıkan zafer Pyrrhussieg'dir.
     en: A victory that ruins the winner is a Pyrrhussieg.
   - id: "e2"

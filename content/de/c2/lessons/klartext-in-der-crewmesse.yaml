@@ -185,3 +185,7 @@ exercises:
     en: I really have no patience for that. (colloquial)
     acceptedAnswers:
       - ich hab da echt keine Nerven für
+      - echt da hab ich keine Nerven für
+      - echt ich hab da keine Nerven für
+      - da hab ich keine Nerven für echt
+      - ich hab da keine Nerven für echt

@@ -175,3 +175,6 @@ exercises:
     en: Such polemic is biased, hurtful, indeed dangerous.
     acceptedAnswers:
       - unsachlich verletzend ja gefährlich ist solche Polemik
+      - solche Polemik ist verletzend unsachlich ja gefährlich
+      - verletzend unsachlich ja gefährlich ist solche Polemik
+      - unsachlich ist solche Polemik verletzend ja gefährlich

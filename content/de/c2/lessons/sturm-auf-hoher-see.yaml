@@ -112,7 +112,7 @@ exercises:
     prompt: ___ graute vor der nächsten Wache.
     answer: Den Matrosen
     distractors:
-      - Die Matrosen
+      - Der Matrose
       - Der Matrosen
       - An die Matrosen
     tr: Grauen'de kişi Dativ olur; fiil tekil kalır.

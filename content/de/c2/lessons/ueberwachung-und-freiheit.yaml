@@ -151,6 +151,10 @@ exercises:
       - was hat man uns im Namen der Sicherheit nicht alles zugemutet
       - was alles hat man uns nicht im Namen der Sicherheit zugemutet
       - was alles hat man uns im Namen der Sicherheit nicht zugemutet
+      - was man uns nicht alles im Namen der Sicherheit zugemutet hat
+      - was man uns im Namen der Sicherheit nicht alles zugemutet hat
+      - was hat man uns nicht alles zugemutet im Namen der Sicherheit
+      - was man uns nicht alles zugemutet hat im Namen der Sicherheit
     tr: Güvenlik adına bize neler reva görülmedi ki!
     en: The things we have been made to put up with in the name of security!
   - id: "e5"

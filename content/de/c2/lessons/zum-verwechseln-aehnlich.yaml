@@ -171,3 +171,4 @@ exercises:
       - eher kindlich wirkt sein Staunen als kindisch
       - sein Staunen wirkt kindlich eher als kindisch
       - kindlich eher als kindisch wirkt sein Staunen
+      - eher wirkt sein Staunen kindlich als kindisch
