@@ -178,4 +178,4 @@ exercises:
     acceptedAnswers:
       - if you don't want to you don't have to
     tr: İstemiyorsan mecbur değilsin.
-    en: Tell a friend that she doesn't have to do it if she doesn't want to. Leave out "do it".
+    en: Tell a friend that it is her choice and there is no obligation. End both clauses with "to".

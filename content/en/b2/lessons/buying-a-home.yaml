@@ -147,6 +147,8 @@ exercises:
       - by far this is the most affordable area
       - by far the most affordable area is this
       - by far this area is the most affordable
+      - by far the most affordable is this area
+      - the most affordable area by far is this
     tr: Burası açık ara bütçeye en uygun bölge.
     en: Say that this area is much more affordable than any other.
   - id: "e5"
