@@ -110,7 +110,7 @@ exercises:
     distractors:
       - It was fairly fast.
       - It was too hurried.
-      - It was average.
+      - It was inaccurate.
     tr: '"Not exactly" ile olumsuzlanan sıfatın tam tersi kastedilir.'
     en: '"Not exactly" signals that the opposite is true.'
   - id: "e2"

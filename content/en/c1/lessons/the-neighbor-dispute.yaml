@@ -133,6 +133,7 @@ exercises:
       - for years the two families have been at odds
       - the two families have for years been at odds
       - the two families have been for years at odds
+      - the two families for years have been at odds
     tr: İki aile yıllardır anlaşmazlık içinde.
     en: Say that a pair of households has a long-running disagreement.
   - id: "e5"

@@ -174,5 +174,6 @@ exercises:
     acceptedAnswers:
       - she bequeathed to the museum her entire collection
       - to the museum she bequeathed her entire collection
+      - her entire collection she bequeathed to the museum
     tr: Koleksiyonunun tamamını vasiyetle müzeye bıraktı.
     en: Say that a woman's will left all of her artworks to a public institution.

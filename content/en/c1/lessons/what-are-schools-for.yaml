@@ -137,6 +137,7 @@ exercises:
     answer: she learns by doing rather than by listening
     acceptedAnswers:
       - rather than by listening she learns by doing
+      - she learns rather by doing than by listening
     tr: Dinleyerek değil, yaparak öğreniyor.
     en: Say that practice, not hearing explanations, is how the girl picks things up.
   - id: "e5"
@@ -173,5 +174,6 @@ exercises:
     answer: rote learning still dominates the national curriculum
     acceptedAnswers:
       - rote learning dominates the national curriculum still
+      - still rote learning dominates the national curriculum
     tr: Ezbercilik hâlâ ulusal müfredata hâkim.
     en: Say that memorizing continues to be the main feature of what the country's schools teach.

@@ -152,6 +152,7 @@ exercises:
     answer: of
     acceptedAnswers:
       - from
+      - of receiving
     tr: Opt out, of ile kullanılır.
     en: '"Opt out" normally takes "of".'
   - id: "e7"
