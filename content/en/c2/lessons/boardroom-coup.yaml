@@ -161,5 +161,6 @@ exercises:
     answer: who will chair the meeting if he resigns
     acceptedAnswers:
       - if he resigns who will chair the meeting
+      - who if he resigns will chair the meeting
     tr: O istifa ederse toplantıya kim başkanlık edecek?
     en: Ask which person is going to preside, should the man step down.

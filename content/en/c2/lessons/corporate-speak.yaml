@@ -120,6 +120,8 @@ exercises:
     answer: want
     acceptedAnswers:
       - lack
+      - the lack
+      - the want
     tr: Kalıp "for want (ya da lack) of a better word" biçimindedir.
     en: The phrase is "for want (or lack) of a better word".
   - id: "e3"

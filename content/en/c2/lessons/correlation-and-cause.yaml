@@ -166,3 +166,5 @@ exercises:
     answer: could one extreme value skew the average
     tr: Tek bir uç değer ortalamayı saptırabilir mi?
     en: Ask whether a single outlier might distort the mean.
+    acceptedAnswers:
+      - could one extreme skew the average value

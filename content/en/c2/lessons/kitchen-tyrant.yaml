@@ -136,6 +136,8 @@ exercises:
       - we open at six come what may
       - come what may at six we open
       - at six we open come what may
+      - we open come what may at six
+      - at six come what may we open
     tr: Ne olursa olsun altıda açıyoruz.
     en: Declare that nothing will stop your restaurant from starting service at 6:00.
   - id: "e5"
@@ -172,5 +174,6 @@ exercises:
     answer: he berated the waiter for dropping a spoon
     acceptedAnswers:
       - he berated a waiter for dropping the spoon
+      - for dropping a spoon he berated the waiter
     tr: Kaşık düşürdü diye garsonu payladı.
     en: The waiter dropped a spoon. Report that a man angrily scolded him for it.

@@ -128,6 +128,7 @@ exercises:
     acceptedAnswers:
       - a thing
       - a word
+      - anything at all
     tr: "Standart dilde tek olumsuzluk kullanılır: \"haven't … anything\"."
     en: "Standard English uses one negative: \"haven't\" with \"anything\"."
   - id: "e4"

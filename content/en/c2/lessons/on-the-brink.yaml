@@ -117,6 +117,8 @@ exercises:
     answer: time
     acceptedAnswers:
       - a time
+      - point
+      - a point
     tr: Resmî kalıp "until such time as" biçimindedir.
     en: The formal phrase is "until such time as".
   - id: "e3"
@@ -171,3 +173,5 @@ exercises:
     answer: we have yet to reach the tipping point
     tr: Geri dönüşsüz eşiğe henüz varmış değiliz.
     en: Say formally that the moment of irreversible change is still ahead of us.
+    acceptedAnswers:
+      - the tipping point we have yet to reach

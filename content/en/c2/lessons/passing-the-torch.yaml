@@ -168,3 +168,5 @@ exercises:
     answer: let no one doubt her tenacity
     tr: Kimse onun azminden kuşku duymasın.
     en: Declare solemnly that a woman's persistence is beyond question.
+    acceptedAnswers:
+      - her tenacity let no one doubt

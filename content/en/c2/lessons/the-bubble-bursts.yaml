@@ -163,5 +163,6 @@ exercises:
     answer: the scheme collapsed like a house of cards
     acceptedAnswers:
       - like a house of cards the scheme collapsed
+      - the scheme like a house of cards collapsed
     tr: Plan, iskambilden bir kule gibi çöktü.
     en: Use a simile to say that the fragile plan fell apart all at once.
