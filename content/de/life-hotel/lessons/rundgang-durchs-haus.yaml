@@ -203,3 +203,5 @@ exercises:
     answer: ist die Lobby im Erdgeschoss
     tr: Lobi zemin katta mı?
     en: Is the lobby on the ground floor?
+    acceptedAnswers:
+      - ist im Erdgeschoss die Lobby

@@ -199,3 +199,5 @@ exercises:
     answer: the form is on the table
     tr: Form masanın üstünde.
     en: Say where the form is.
+    acceptedAnswers:
+      - on the table is the form

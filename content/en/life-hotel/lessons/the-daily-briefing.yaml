@@ -184,6 +184,7 @@ exercises:
       - reserved
       - booked up
       - sold out
+      - booked out
     tr: Book "yer ayırtmak" demektir; her yer ayırtılmışsa otel fully booked olur.
     en: To book is to reserve. With every room reserved, a hotel is fully booked.
   - id: "e8"

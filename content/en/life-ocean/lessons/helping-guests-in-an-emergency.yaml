@@ -167,6 +167,8 @@ exercises:
     acceptedAnswers:
       - hold on to
       - hold onto
+      - hang on to
+      - hang onto
     tr: Tutmak hold demektir; sallantıda merdivende bir el hep tırabzanda olmalıdır.
     en: '"Hold" means to keep your hand on something.'
   - id: "e7"

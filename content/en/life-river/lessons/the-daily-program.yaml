@@ -160,6 +160,7 @@ exercises:
       - till
       - til
       - through
+      - "'til"
     tr: Başlangıç "from", bitiş "to" ile söylenir. "At" tek bir saat içindir.
     en: '"From" gives the start and "to" gives the end. "At" is for one time only.'
   - id: "e4"
