@@ -121,7 +121,7 @@ exercises:
     prompt: Coffee is free with your package. You ___ pay for it.
     answer: don't have to
     distractors:
-      - haven't to
+      - aren't have to
       - not have to
       - doesn't have to
     tr: "\"Gerek yok\" anlamı \"don't have to\" ile verilir; \"doesn't\" yalnızca \"he\", \"she\" ve \"it\" ile kullanılır."

@@ -156,7 +156,7 @@ exercises:
     distractors:
       - just
       - ago
-      - ever
+      - soon
     tr: Olumsuz cümlenin sonunda "henüz" anlamını yet verir. Just, have ile fiilin arasına gelir.
     en: '"Yet" ends a negative sentence and means "up to now". "Just" goes before the participle.'
   - id: "e4"

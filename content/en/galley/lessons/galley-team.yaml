@@ -160,7 +160,7 @@ exercises:
     answer: a cook
     distractors:
       - a cooker
-      - cook
+      - cooks
       - a galley
     tr: Meslek adından önce "a" gelir. "Cooker" insan değil, ocaklı fırındır.
     en: Put "a" before the name of a job. A "cooker" is a stove, not a person.
