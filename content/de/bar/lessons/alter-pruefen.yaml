@@ -208,5 +208,7 @@ exercises:
     answer: wir müssen jeden Ausweis kontrollieren
     acceptedAnswers:
       - jeden Ausweis müssen wir kontrollieren
+      - kontrollieren müssen wir jeden Ausweis
+      - jeden Ausweis kontrollieren müssen wir
     tr: Her kimliği kontrol etmek zorundayız.
     en: We have to check every ID.

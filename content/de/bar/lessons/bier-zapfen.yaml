@@ -170,6 +170,8 @@ exercises:
     acceptedAnswers:
       - aus dem
       - von dem
+      - frisch vom
+      - lieber vom
     tr: Fıçı bira kalıp olarak "vom Fass" diye söylenir.
     en: The set phrase for draft is "vom Fass".
   - id: "e4"

@@ -209,3 +209,4 @@ exercises:
     acceptedAnswers:
       - die Hausschuhe stell neben das Bett
       - neben das Bett stell die Hausschuhe
+      - stell neben das Bett die Hausschuhe

@@ -209,5 +209,6 @@ exercises:
     acceptedAnswers:
       - rufen Sie die Feuerwehr wenn es brennt
       - rufen Sie wenn es brennt die Feuerwehr
+      - die Feuerwehr rufen Sie wenn es brennt
     tr: Yangın çıkarsa itfaiyeyi çağırın.
     en: If there is a fire, call the fire department.

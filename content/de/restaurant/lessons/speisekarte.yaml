@@ -139,7 +139,7 @@ exercises:
     distractors:
       - wir haben
       - wir haben heute
-      - heute haben wir
+      - wir heute haben
     tr: '"Als Hauptgericht" birinci öğedir; hemen ardından fiil, sonra özne gelir.'
     en: '"Als Hauptgericht" is the first element. The verb comes next, then the subject.'
   - id: "e2"
