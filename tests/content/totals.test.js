@@ -1,5 +1,5 @@
 import { POSITIONS, STUDY_LANGS, TRACKS } from "../../src/domain/options";
-import { listSeedPaths, readSeedFile } from "./seedFiles";
+import { readSeedFile } from "./seedFiles";
 
 const LEVELS = ["a1", "a2", "b1", "b2", "c1", "c2"];
 const JOB_COURSES = [...POSITIONS, ...TRACKS.map((track) => `life-${track}`)];
@@ -19,13 +19,12 @@ describe.each(STUDY_LANGS)("%s", (studyLang) => {
 		expect(readSeedFile(`${studyLang}/interview/course.yaml`).lessons).toHaveLength(10);
 	});
 
-	it.each(LEVELS)("has 40 lesson files for %s", (level) => {
-		expect(listSeedPaths(studyLang, new RegExp(`/${level}/lessons/`))).toHaveLength(40);
+	it.each(LEVELS)("publishes 40 lessons of %s", (level) => {
+		expect(readSeedFile(`${studyLang}/${level}/course.yaml`).lessons).toHaveLength(40);
 	});
 
-	it.each(LEVELS)("has 90 exam questions for %s", (level) => {
-		const [path] = listSeedPaths(studyLang, new RegExp(`/${level}/exam\\.`));
-		expect(countBy(readSeedFile(path).questions, "skill")).toEqual({
+	it.each(LEVELS)("publishes 90 exam questions for %s", (level) => {
+		expect(countBy(readSeedFile(`${studyLang}/${level}/exam.yaml`).questions, "skill")).toEqual({
 			listening: 24,
 			reading: 12,
 			grammar: 30,

@@ -13,41 +13,40 @@ lessons:
   - nach-der-havarie
   - der-betriebsrat
   - amtsdeutsch
-  # Reviewed, but without audio. To publish, uncomment and run render-audio.
-  # - das-qualitaetsaudit
-  # - denkmalschutz
-  # - kuenstliche-intelligenz
-  # - der-chartervertrag
-  # - ein-heikles-gespraech
-  # - die-energiewende
-  # - gedaechtnis-und-lernen
-  # - kulanz
-  # - vor-gericht
-  # - geld-anlegen
-  # - die-sprache-der-werbung
-  # - fachkraeftemangel
-  # - expedition-ins-eis
-  # - mehrsprachig-leben
-  # - eine-zweite-meinung
-  # - die-debatte
-  # - zwischen-den-zeilen
-  # - wem-gehoert-die-stadt
-  # - gehobene-kueche
-  # - die-abschlussarbeit
-  # - beinahe-ein-unglueck
-  # - falschmeldungen
-  # - die-hoteluebernahme
-  # - nach-der-premiere
-  # - redewendungen-im-dienst
-  # - das-erbe
-  # - lieferketten
-  # - spitzensport
-  # - zurueck-zur-wildnis
-  # - eine-rede-zum-jubilaeum
-  # - immer-schneller
-  # - verhandeln-ueber-grenzen
-  # - altes-handwerk
-  # - gruen-oder-gruen-gefaerbt
-  # - eine-gewissensfrage
-  # - die-ausgrabung
-  # - blick-in-die-sterne
+  - das-qualitaetsaudit
+  - denkmalschutz
+  - kuenstliche-intelligenz
+  - der-chartervertrag
+  - ein-heikles-gespraech
+  - die-energiewende
+  - gedaechtnis-und-lernen
+  - kulanz
+  - vor-gericht
+  - geld-anlegen
+  - die-sprache-der-werbung
+  - fachkraeftemangel
+  - expedition-ins-eis
+  - mehrsprachig-leben
+  - eine-zweite-meinung
+  - die-debatte
+  - zwischen-den-zeilen
+  - wem-gehoert-die-stadt
+  - gehobene-kueche
+  - die-abschlussarbeit
+  - beinahe-ein-unglueck
+  - falschmeldungen
+  - die-hoteluebernahme
+  - nach-der-premiere
+  - redewendungen-im-dienst
+  - das-erbe
+  - lieferketten
+  - spitzensport
+  - zurueck-zur-wildnis
+  - eine-rede-zum-jubilaeum
+  - immer-schneller
+  - verhandeln-ueber-grenzen
+  - altes-handwerk
+  - gruen-oder-gruen-gefaerbt
+  - eine-gewissensfrage
+  - die-ausgrabung
+  - blick-in-die-sterne

@@ -13,41 +13,40 @@ lessons:
   - der-ton-macht-die-musik
   - feine-ironie
   - die-schiffstaufe
-  # Reviewed, but without audio. To publish, uncomment and run render-audio.
-  # - das-plaedoyer
-  # - im-feuilleton
-  # - diplomatisches-parkett
-  # - seemannsgarn
-  # - der-freie-wille
-  # - die-versteigerung
-  # - rhetorik-im-wahlkampf
-  # - das-grandhotel-von-einst
-  # - zum-verwechseln-aehnlich
-  # - die-bilanz
-  # - ein-gedicht-deuten
-  # - der-ewige-querulant
-  # - gelehrtenstreit
-  # - von-hamburg-bis-wien
-  # - tierische-redensarten
-  # - das-kleingedruckte
-  # - ein-nachruf
-  # - im-kabarett
-  # - die-schlichtung
-  # - duft-und-erinnerung
-  # - gefluegelte-worte
-  # - ein-charakterbild
-  # - ueberwachung-und-freiheit
-  # - klartext-in-der-crewmesse
-  # - die-orchesterprobe
-  # - erinnerungskultur
-  # - das-arbeitszeugnis
-  # - sturm-auf-hoher-see
-  # - sprichwoerter-verdreht
-  # - am-ende-des-lebens
-  # - luxus-im-wandel
-  # - die-enthuellung
-  # - unuebersetzbar
-  # - mit-sack-und-pack
-  # - sprache-im-wandel
-  # - die-nachfolge
-  # - die-letzte-reise
+  - das-plaedoyer
+  - im-feuilleton
+  - diplomatisches-parkett
+  - seemannsgarn
+  - der-freie-wille
+  - die-versteigerung
+  - rhetorik-im-wahlkampf
+  - das-grandhotel-von-einst
+  - zum-verwechseln-aehnlich
+  - die-bilanz
+  - ein-gedicht-deuten
+  - der-ewige-querulant
+  - gelehrtenstreit
+  - von-hamburg-bis-wien
+  - tierische-redensarten
+  - das-kleingedruckte
+  - ein-nachruf
+  - im-kabarett
+  - die-schlichtung
+  - duft-und-erinnerung
+  - gefluegelte-worte
+  - ein-charakterbild
+  - ueberwachung-und-freiheit
+  - klartext-in-der-crewmesse
+  - die-orchesterprobe
+  - erinnerungskultur
+  - das-arbeitszeugnis
+  - sturm-auf-hoher-see
+  - sprichwoerter-verdreht
+  - am-ende-des-lebens
+  - luxus-im-wandel
+  - die-enthuellung
+  - unuebersetzbar
+  - mit-sack-und-pack
+  - sprache-im-wandel
+  - die-nachfolge
+  - die-letzte-reise
