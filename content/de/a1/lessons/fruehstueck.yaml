@@ -103,8 +103,8 @@ grammar:
     text: Verben mit e → i
     tr: "Kökü değişen fiiller: e → i"
     en: Verbs that change e to i
-  tr: 'Türkçede fiil kökü kişiye göre değişmez; bazı Almanca fiillerde ise kökteki "e" harfi "i" olur. Bu değişim yalnızca "du" ve "er/sie" ile görülür: du isst, er isst; du nimmst, er nimmt; du sprichst, er spricht. Öteki kişilerde çekim düzenlidir: ich esse, wir nehmen, ihr sprecht.'
-  en: 'In some verbs, the e of the stem becomes i. This happens only with "du" and "er/sie": du isst, er isst; du nimmst, er nimmt; du sprichst, er spricht. The other forms are regular: ich esse, wir nehmen, ihr sprecht.'
+  tr: 'Türkçede fiil kökü kişiye göre değişmez; bazı Almanca fiillerde ise kökteki "e" harfi "i" olur. Bu değişim yalnızca "du" ve "er/sie/es" ile görülür: du isst, er isst; du nimmst, er nimmt; du sprichst, er spricht. Öteki kişilerde çekim düzenlidir: ich esse, wir nehmen, ihr sprecht.'
+  en: 'In some verbs, the e of the stem becomes i. This happens only with "du" and "er/sie/es": du isst, er isst; du nimmst, er nimmt; du sprichst, er spricht. The other forms are regular: ich esse, wir nehmen, ihr sprecht.'
   examples:
     - text: Ich esse Käse, und er isst Eier.
       tr: Ben peynir yiyorum, o yumurta yiyor.

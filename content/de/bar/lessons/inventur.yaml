@@ -24,7 +24,7 @@ words:
     en: crate
     image: illustrations:crate
     note:
-      tr: İçecek kasasına "der Kasten" da denir.
+      tr: İçecek kasasına "der Kasten" de denir.
       en: A crate of drinks is also "der Kasten".
   - id: w2
     text: das Lager

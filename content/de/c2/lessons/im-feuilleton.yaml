@@ -46,7 +46,7 @@ words:
   - id: w7
     text: die Schreibfeder
     plural: die Schreibfedern
-    tr: yazı tüyü, divit ucu
+    tr: tüy kalem, divit ucu
     en: quill, nib
     image: fluent-emoji-flat:black-nib
   - id: w8

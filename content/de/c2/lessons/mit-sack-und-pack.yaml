@@ -96,8 +96,8 @@ grammar:
     text: Zwillingsformeln
     tr: İkilemeler
     en: Twin formulas
-  tr: 'Türkçedeki "zar zor, sessiz sedasız" gibi Almanca ikilemeler de uyağa ya da ses yinelemesine dayanır ve sıraları değişmez. İsimler çoğunlukla artikel ve ek almaz; Fug gibi bazı sözcükler yalnızca bu kalıplarda yaşar. Ortak parça kısa çizgiyle bir kez yazılır: sang- und klanglos. Tek bir kavram sayılan ikileme özne olunca fiil tekil de olabilir.'
-  en: "Twin formulas rest on rhyme or alliteration, and their order is fixed. The nouns usually have no article or ending, and some words, such as Fug, survive only here. A shared element is written once, with a hyphen: sang- und klanglos. When a pair that is felt as one idea is the subject, the verb can be singular."
+  tr: 'Türkçedeki "zar zor, sessiz sedasız" gibi Almanca ikilemeler de çoğu zaman uyağa ya da ses yinelemesine dayanır ve sıraları değişmez. İsimler çoğunlukla artikel ve ek almaz; Fug gibi bazı sözcükler yalnızca bu kalıplarda yaşar. Ortak parça kısa çizgiyle bir kez yazılır: sang- und klanglos. Tek bir kavram sayılan ikileme özne olunca fiil tekil de olabilir.'
+  en: "Twin formulas often rest on rhyme or alliteration, and their order is fixed. The nouns usually have no article or ending, and some words, such as Fug, survive only here. A shared element is written once, with a hyphen: sang- und klanglos. When a pair that is felt as one idea is the subject, the verb can be singular."
   examples:
     - text: Grund und Boden ist hier teuer.
       tr: Burada arazi pahalıdır.

@@ -116,7 +116,7 @@ grammar:
     text: Wo? Auf, unter, hinter, in
     tr: Nerede? Yer edatları
     en: Where? On, under, behind, in
-  tr: '"Auf" üstünde, "unter" altında, "hinter" arkasında, "neben" yanında, "in" içinde demektir. Türkçenin tersine isimden önce gelirler. "Nerede?" sorusunu yanıtlarken "der" ve "das" artikelleri "dem" olur, "die" ise "der" olur. "In dem" kısaca "im" diye söylenir.'
+  tr: '"Auf" üstünde, "unter" altında, "hinter" arkasında, "neben" yanında, "in" içinde demektir. Türkçenin tersine isimden önce gelirler. "Nerede?" sorusunu yanıtlarken "der" ve "das" artikelleri "dem" olur, tekil "die" ise "der" olur. "In dem" kısaca "im" diye söylenir.'
   en: '"Auf" is on, "unter" is under, "hinter" is behind, "neben" is next to, and "in" is in. When you say where something is, "der" and "das" become "dem", and singular "die" becomes "der". "In dem" is shortened to "im".'
   examples:
     - text: Der Papierkorb steht unter dem Tisch.

@@ -123,7 +123,7 @@ grammar:
     - text: Sie zahlen weniger, weil Sie einen Gutschein haben.
       tr: Hediye çekiniz olduğu için daha az ödüyorsunuz.
       en: You pay less because you have a voucher.
-    - text: Es dauert kurz, weil der Drucker kein Papier hat.
+    - text: Es dauert einen Moment, weil der Drucker kein Papier hat.
       tr: Yazıcıda kâğıt olmadığı için biraz sürecek.
       en: It will take a moment because the printer has no paper.
 exercises:

@@ -60,7 +60,7 @@ words:
     tr: geri çevirmek, kabul etmemek
     en: To say no to goods because they are not good enough.
     note:
-      tr: Zıttı "accept"tir. Nedenini her zaman söyleyin.
+      tr: Zıddı "accept"tir. Nedenini her zaman söyleyin.
       en: The opposite is "accept". Always give the reason.
   - id: w8
     text: missing

@@ -67,7 +67,7 @@ words:
     tr: koyu (kıvamlı)
     en: Not flowing easily, like honey.
     note:
-      tr: 'Zıttı "thin"dir: sulu. Renk için kullanılan "koyu" ise "dark"tır.'
+      tr: 'Zıddı "thin"dir: sulu. Renk için kullanılan "koyu" ise "dark"tır.'
       en: The opposite is "thin". It describes texture, not color.
 sentences:
   - id: s1

@@ -61,7 +61,7 @@ words:
     tr: (üstünden) çıkarmak
     en: To remove something that you are wearing.
     note:
-      tr: 'Zıttı "put on"dur: giymek, takmak.'
+      tr: 'Zıddı "put on"dur: giymek, takmak.'
       en: The opposite is "put on".
 sentences:
   - id: s1

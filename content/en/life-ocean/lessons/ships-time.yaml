@@ -3,7 +3,7 @@ title:
   tr: Gemi saati
 objective:
   tr: Çalışma programınızı ve saat değişikliklerini anlayın.
-  en: Understand your schedule and changes of the clock.
+  en: Understand your schedule and clock changes.
 roles:
   learner:
     text: Buffet attendant
@@ -48,7 +48,7 @@ words:
   - id: w7
     text: ship's time
     tr: gemi saati
-    en: The official hour on board. It can be different on land.
+    en: The official time on board. It can be different on land.
     note:
       tr: Telefonunuz kendiliğinden yerel saate geçebilir; otomatik saati kapatın.
       en: Your phone may change to local time. Turn off its automatic clock.

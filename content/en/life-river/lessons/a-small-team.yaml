@@ -21,7 +21,7 @@ words:
     image: illustrations:captain
     note:
       tr: Güvenlik konusunda son söz onundur; otel ekibi de onun talimatına uyar.
-      en: This person has the last word on safety. The hotel team must follow these orders too.
+      en: This person has the last word on safety. The hotel team must follow this person's orders too.
   - id: w2
     text: deckhand
     tr: gemici, güverte tayfası

@@ -56,7 +56,7 @@ words:
     tr: ağır
     en: Hard to lift.
     note:
-      tr: Zıttı "light"tır. Çok ağır bavulu iki kişi taşıyın.
+      tr: Zıddı "light"tır. Çok ağır bavulu iki kişi taşıyın.
       en: The opposite is "light". Ask a second person to help with a very big bag.
   - id: w8
     text: turnaround day

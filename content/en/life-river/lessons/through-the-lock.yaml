@@ -49,7 +49,7 @@ words:
     tr: yükselmek
     en: To go up.
     note:
-      tr: Zıttı için "go down" ya da "drop" denir.
+      tr: Zıddı için "go down" ya da "drop" denir.
       en: The opposite is "go down" or "drop".
   - id: w6
     text: bump

@@ -55,7 +55,7 @@ words:
     tr: bilinci açık
     en: Awake and able to answer.
     note:
-      tr: Zıttı "unconscious"tır. Misafir anlamazsa "awake" deyin.
+      tr: Zıddı "unconscious"tır. Misafir anlamazsa "awake" deyin.
       en: The opposite is "unconscious". If a guest does not understand, say "awake".
   - id: w7
     text: emergency

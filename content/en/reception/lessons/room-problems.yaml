@@ -58,7 +58,7 @@ words:
     tr: gürültülü
     en: Full of loud sounds.
     note:
-      tr: İsim hâli "noise" (gürültü), zıttı "quiet"tır.
+      tr: İsim hâli "noise" (gürültü), zıddı "quiet"tır.
       en: The noun is "noise" and the opposite is "quiet".
   - id: w8
     text: out of order
