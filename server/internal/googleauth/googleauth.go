@@ -2,6 +2,7 @@
 package googleauth
 
 import (
+	"cmp"
 	"context"
 	"errors"
 	"fmt"
@@ -33,7 +34,9 @@ type claims struct {
 // NewVerifier accepts tokens issued to one of clientIDs, and none if the list is empty.
 // httpClient fetches Google's public keys.
 func NewVerifier(ctx context.Context, clientIDs []string, httpClient *http.Client) (*Verifier, error) {
-	validator, err := idtoken.NewValidator(ctx, idtoken.WithHTTPClient(httpClient))
+	keyClient := *httpClient
+	keyClient.Transport = statusErrorTransport{base: cmp.Or(httpClient.Transport, http.DefaultTransport)}
+	validator, err := idtoken.NewValidator(ctx, idtoken.WithHTTPClient(&keyClient))
 	if err != nil {
 		return nil, fmt.Errorf("create ID token validator: %w", err)
 	}
@@ -60,4 +63,18 @@ func (v *Verifier) Verify(ctx context.Context, idToken string) (account.Identity
 func (v *Verifier) acceptsClaims(claims claims) bool {
 	return len(claims.Audience) == 1 && slices.Contains(v.clientIDs, claims.Audience[0]) &&
 		claims.Audience[0] != "" && slices.Contains(issuers, claims.Issuer) && claims.IsEmailVerified
+}
+
+// statusErrorTransport turns an HTTP error status into a transport error. idtoken reports such a
+// status as an untyped error, which Verify could not tell from an invalid token.
+type statusErrorTransport struct {
+	base http.RoundTripper
+}
+
+func (t statusErrorTransport) RoundTrip(request *http.Request) (*http.Response, error) {
+	response, err := t.base.RoundTrip(request)
+	if err != nil || response.StatusCode < http.StatusBadRequest {
+		return response, err
+	}
+	return nil, errors.Join(fmt.Errorf("unexpected status %d", response.StatusCode), response.Body.Close())
 }

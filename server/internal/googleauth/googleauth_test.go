@@ -110,3 +110,19 @@ func TestVerify_ReportsUnreachableKeyServerAsUnavailable(t *testing.T) {
 
 	assert.ErrorIs(t, err, apperror.ErrUnavailable)
 }
+
+// FakeOverloadedKeyServer answers every request in process with status 503.
+type FakeOverloadedKeyServer struct{}
+
+func (FakeOverloadedKeyServer) RoundTrip(*http.Request) (*http.Response, error) {
+	return &http.Response{StatusCode: http.StatusServiceUnavailable, Body: http.NoBody}, nil
+}
+
+func TestVerify_ReportsKeyServerErrorStatusAsUnavailable(t *testing.T) {
+	verifier, err := googleauth.NewVerifier(t.Context(), clientIDs, &http.Client{Transport: FakeOverloadedKeyServer{}})
+	require.NoError(t, err)
+
+	_, err = verifier.Verify(t.Context(), signToken(t, jwt.SigningMethodRS256, generateKey(t), nil))
+
+	assert.ErrorIs(t, err, apperror.ErrUnavailable)
+}
