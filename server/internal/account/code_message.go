@@ -16,10 +16,10 @@ var codeMessageFormats = map[api.ExplainLang]struct{ subject, body string }{
 			"If you did not ask for this code, you can ignore this e-mail.\n",
 	},
 	api.ExplainLangTr: {
-		subject: "Gangway giriş kodun: %s",
-		body: "Gangway giriş kodun: %s\n\n" +
-			"Kodu %d dakika içinde uygulamaya gir. Kimseyle paylaşma.\n\n" +
-			"Bu kodu sen istemediysen bu e-postayı yok sayabilirsin.\n",
+		subject: "Gangway giriş kodunuz: %s",
+		body: "Gangway giriş kodunuz: %s\n\n" +
+			"Kodu %d dakika içinde uygulamaya girin. Kimseyle paylaşmayın.\n\n" +
+			"Bu kodu siz istemediyseniz bu e-postayı yok sayabilirsiniz.\n",
 	},
 }
 
