@@ -54,11 +54,8 @@ func (s *Service) UpdateSettings(ctx context.Context, userID string, settings ap
 	if err := NormalizeSettings(&settings); err != nil {
 		return nil, err
 	}
-	var user *User
-	err := s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) (err error) {
-		if user, err = LockUser(tx, userID); err != nil {
-			return err
-		}
+	var updated *User
+	err := RunWithUserLock(s.DB.WithContext(ctx), userID, func(tx *gorm.DB, user *User) error {
 		// An online edit must also win over events from a device whose clock runs ahead.
 		changedAt := s.Clock.Now()
 		for _, previous := range user.SettingsChangedAt {
@@ -67,22 +64,19 @@ func (s *Service) UpdateSettings(ctx context.Context, userID string, settings ap
 			}
 		}
 		user.ApplySettings(settings, changedAt)
+		updated = user
 		return tx.Save(user).Error
 	})
 	if err != nil {
 		return nil, fmt.Errorf("update settings: %w", err)
 	}
 	s.Hub.Publish(userID, realtime.TopicProgress)
-	return user, nil
+	return updated, nil
 }
 
 // DeleteUser erases the user's personal data and ends every session.
 func (s *Service) DeleteUser(ctx context.Context, userID string) error {
-	err := s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		user, err := LockUser(tx, userID)
-		if err != nil {
-			return err
-		}
+	err := RunWithUserLock(s.DB.WithContext(ctx), userID, func(tx *gorm.DB, user *User) error {
 		for _, hook := range s.BeforeDelete {
 			if err := hook(tx, userID); err != nil {
 				return err
@@ -94,7 +88,7 @@ func (s *Service) DeleteUser(ctx context.Context, userID string) error {
 		if err := tx.Exec("INSERT INTO deleted_users (id) VALUES (?)", userID).Error; err != nil {
 			return err
 		}
-		return tx.Delete(user).Error // Foreign keys cascade to the rest.
+		return tx.Delete(user).Error // Foreign keys and the review_cards trigger delete the other rows.
 	})
 	if err != nil {
 		return fmt.Errorf("delete user %s: %w", userID, err)

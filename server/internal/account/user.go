@@ -62,6 +62,17 @@ func LockUser(tx *gorm.DB, userID string) (*User, error) {
 	return &user, nil
 }
 
+// RunWithUserLock runs change in a transaction of db that holds the lock of LockUser.
+func RunWithUserLock(db *gorm.DB, userID string, change func(tx *gorm.DB, user *User) error) error {
+	return db.Transaction(func(tx *gorm.DB) error {
+		user, err := LockUser(tx, userID)
+		if err != nil {
+			return err
+		}
+		return change(tx, user)
+	})
+}
+
 // GetLevel returns the current level in studyLang.
 func (u *User) GetLevel(studyLang api.StudyLang) api.Level {
 	if studyLang == api.StudyLangDe {

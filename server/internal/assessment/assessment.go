@@ -2,14 +2,12 @@
 package assessment
 
 import (
-	"context"
 	"errors"
 	"net/http"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
-	"gangway/internal/account"
 	"gangway/internal/apperror"
 	"gangway/internal/certificate"
 	"gangway/internal/clock"
@@ -29,17 +27,6 @@ type Service struct {
 	Clock        clock.Clock
 	Hub          *realtime.Hub
 	Certificates *certificate.Service
-}
-
-// runWithUserLock runs change in a transaction that holds the user's lock.
-func (s *Service) runWithUserLock(ctx context.Context, userID string, change func(tx *gorm.DB, user *account.User) error) error {
-	return s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		user, err := account.LockUser(tx, userID)
-		if err != nil {
-			return err
-		}
-		return change(tx, user)
-	})
 }
 
 // findAttempt returns apperror.ErrNotFound for another user's attempt too, which hides that it exists.

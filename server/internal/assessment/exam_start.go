@@ -29,7 +29,7 @@ func (s *Service) StartScreening(ctx context.Context, user *account.User, studyL
 
 // startAttempt takes an attempt that has only its Kind, StudyLang and Level.
 func (s *Service) startAttempt(ctx context.Context, user *account.User, bankKey seed.BankKey, attempt examAttempt) (api.ExamAttempt, error) {
-	err := s.runWithUserLock(ctx, user.ID, func(tx *gorm.DB, user *account.User) (err error) {
+	err := account.RunWithUserLock(s.DB.WithContext(ctx), user.ID, func(tx *gorm.DB, user *account.User) (err error) {
 		previousAttempts := tx.Model(&examAttempt{}).
 			Where("user_id = ? AND study_lang = ? AND level = ?", user.ID, attempt.StudyLang, attempt.Level).
 			Session(&gorm.Session{})

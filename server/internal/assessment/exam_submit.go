@@ -17,7 +17,7 @@ import (
 
 // SaveAnswer stores one answer of an open attempt. noAnswer clears it.
 func (s *Service) SaveAnswer(ctx context.Context, userID, attemptID string, questionIndex, optionIndex int) error {
-	return s.runWithUserLock(ctx, userID, func(tx *gorm.DB, _ *account.User) error {
+	return account.RunWithUserLock(s.DB.WithContext(ctx), userID, func(tx *gorm.DB, _ *account.User) error {
 		attempt, err := findAttempt[examAttempt](tx.Omit("questions"), userID, attemptID)
 		if err != nil {
 			return err
@@ -88,7 +88,7 @@ func submitAtDeadline(attempt *examAttempt) error {
 // It leaves a closed attempt as it is.
 func (s *Service) closeAttempt(ctx context.Context, userID, attemptID string, submit func(*examAttempt) error) error {
 	var isNewPass bool
-	err := s.runWithUserLock(ctx, userID, func(tx *gorm.DB, user *account.User) error {
+	err := account.RunWithUserLock(s.DB.WithContext(ctx), userID, func(tx *gorm.DB, user *account.User) error {
 		attempt, err := findAttempt[examAttempt](tx, userID, attemptID)
 		if err != nil || attempt.SubmittedAt != nil {
 			return err

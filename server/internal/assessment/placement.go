@@ -30,7 +30,7 @@ type placementAttempt struct {
 // StartPlacement returns the user's unfinished placement test of studyLang, or draws a new one.
 func (s *Service) StartPlacement(ctx context.Context, userID string, studyLang api.StudyLang) (api.Placement, error) {
 	var attempt placementAttempt
-	err := s.runWithUserLock(ctx, userID, func(tx *gorm.DB, user *account.User) error {
+	err := account.RunWithUserLock(s.DB.WithContext(ctx), userID, func(tx *gorm.DB, user *account.User) error {
 		if retryAt := user.GetPlacementRetryAt(studyLang); retryAt != nil && s.Clock.Now().Before(*retryAt) {
 			return errRetryNotAvailable.WithRetryAt(*retryAt)
 		}
@@ -54,7 +54,7 @@ func (s *Service) StartPlacement(ctx context.Context, userID string, studyLang a
 // SubmitPlacement scores a test and sets the user's level. A repeated call returns the first result.
 func (s *Service) SubmitPlacement(ctx context.Context, userID, attemptID string, answers []int) (api.PlacementResult, error) {
 	var attempt *placementAttempt
-	err := s.runWithUserLock(ctx, userID, func(tx *gorm.DB, user *account.User) (err error) {
+	err := account.RunWithUserLock(s.DB.WithContext(ctx), userID, func(tx *gorm.DB, user *account.User) (err error) {
 		if attempt, err = findAttempt[placementAttempt](tx, userID, attemptID); err != nil || attempt.TakenAt != nil {
 			return err
 		}

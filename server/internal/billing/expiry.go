@@ -20,11 +20,7 @@ func (s *Service) ExpirePeriods(ctx context.Context) error {
 		return fmt.Errorf("find ended periods: %w", err)
 	}
 	for _, userID := range userIDs {
-		err := db.Transaction(func(tx *gorm.DB) error {
-			user, err := account.LockUser(tx, userID)
-			if err != nil {
-				return err
-			}
+		err := account.RunWithUserLock(db, userID, func(tx *gorm.DB, user *account.User) error {
 			return saveSchedule(tx, user, now)
 		})
 		if err != nil && !errors.Is(err, account.ErrAccountDeleted) {

@@ -44,11 +44,7 @@ type payment struct {
 func (s *Service) recordPayment(ctx context.Context, update payment) (entitlement.Entitlement, error) {
 	update.StatusChangedAt = update.StatusChangedAt.Truncate(time.Microsecond) // The precision of timestamptz.
 	var result entitlement.Entitlement
-	err := s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		user, err := account.LockUser(tx, update.UserID)
-		if err != nil {
-			return err
-		}
+	err := account.RunWithUserLock(s.DB.WithContext(ctx), update.UserID, func(tx *gorm.DB, user *account.User) error {
 		var stored payment
 		if err := tx.Attrs(update).FirstOrCreate(&stored, "id = ?", update.ID).Error; err != nil {
 			return err

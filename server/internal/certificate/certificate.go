@@ -55,9 +55,10 @@ func (s *Service) ListCertificates(ctx context.Context, user *account.User) (api
 		return api.CertificateList{}, err
 	}
 	if len(unissued) > 0 && user.CertificateName != "" {
-		if err := s.lockAndIssuePending(db, user.ID); err != nil {
+		if err := account.RunWithUserLock(db, user.ID, s.IssuePending); err != nil {
 			return api.CertificateList{}, err
 		}
+		s.Hub.Publish(user.ID, realtime.TopicCertificates)
 		unissued = []api.LanguageLevel{}
 	}
 	certificates, err := s.findCertificates(db.Where("user_id = ?", user.ID))
@@ -127,20 +128,6 @@ func (s *Service) FindByCodes(ctx context.Context, codes []string) ([]api.Certif
 func RevokeAll(tx *gorm.DB, userID string) error {
 	columns := map[string]any{"revoked": true, "user_id": nil, "name_on_certificate": "", "mail_due_at": nil}
 	return tx.Model(&certificateRow{}).Where("user_id = ?", userID).Updates(columns).Error
-}
-
-func (s *Service) lockAndIssuePending(db *gorm.DB, userID string) error {
-	err := db.Transaction(func(tx *gorm.DB) error {
-		user, err := account.LockUser(tx, userID)
-		if err != nil {
-			return err
-		}
-		return s.IssuePending(tx, user)
-	})
-	if err == nil {
-		s.Hub.Publish(userID, realtime.TopicCertificates)
-	}
-	return err
 }
 
 func listUnissued(db *gorm.DB, userID string) ([]api.LanguageLevel, error) {
