@@ -81,6 +81,8 @@ func (c *connection) serve(ctx context.Context) error {
 	// "ready" promises that later changes are reported, which holds only once the hub listens.
 	select {
 	case <-c.hub.listening:
+	case <-c.hub.stopped:
+		return nil
 	case <-ctx.Done():
 		return nil
 	}
