@@ -18,9 +18,11 @@ import (
 	"gangway/internal/database/databasetest"
 )
 
-func hasRow(db *gorm.DB, table, condition string) bool {
+func hasRow(t *testing.T, db *gorm.DB, table, condition string) bool {
+	t.Helper()
 	var rowCount int64
-	return db.Table(table).Where(condition).Count(&rowCount).Error == nil && rowCount > 0
+	assert.NoError(t, db.Table(table).Where(condition).Count(&rowCount).Error)
+	return rowCount > 0
 }
 
 // abandonPassingExam saves every correct answer, then moves the deadline into the past.
@@ -71,7 +73,7 @@ func TestJobs_PurgeExpiredCodeAgainAfterRedisRestarts(t *testing.T) {
 		d.signIn(server, learnerEmail)
 		require.EqualValues(t, 1, db.Exec("UPDATE sign_in_codes SET created_at = now() - interval '2 hours'").RowsAffected)
 
-		waitUntil(t, "the code is purged", func() bool { return !hasRow(db, "sign_in_codes", "true") })
+		waitUntil(t, "the code is purged", func() bool { return !hasRow(t, db, "sign_in_codes", "true") })
 
 		redis.kill()
 		redis.start()

@@ -101,7 +101,7 @@ func TestServer_FinishesRequestInFlightOnSIGTERM(t *testing.T) {
 		defer close(status)
 		status <- client.Patch("/me", apptest.JSON{"displayName": "Deniz"}).Status
 	}()
-	waitUntil(t, "the request waits for the lock", func() bool { return hasRow(db, "pg_locks", "NOT granted") })
+	waitUntil(t, "the request waits for the lock", func() bool { return hasRow(t, db, "pg_locks", "NOT granted") })
 
 	go func() { exitErr <- server.Stop(syscall.SIGTERM) }()
 	waitUntil(t, "the server refuses connections", func() bool {
