@@ -16,14 +16,14 @@ import (
 // GetContentManifest handles GET /admin/content.
 func (s *Server) GetContentManifest(c *gin.Context) {
 	manifest, err := s.Catalog.GetManifest(c.Request.Context())
-	respond(c, manifest, err)
+	respondJSON(c, manifest, err)
 }
 
 // ImportCourse handles PUT /admin/courses/{id}.
 func (s *Server) ImportCourse(c *gin.Context, id string) {
 	language, courseName, _ := strings.Cut(id, "-")
 	if !slices.Contains(seed.Languages, language) {
-		abort(c, apperror.NewInvalidField("id", "must start with en- or de-"))
+		abortRequest(c, apperror.NewInvalidField("id", "must start with en- or de-"))
 		return
 	}
 	upload, ok := bindSeedUpload(c, language, "course", seed.CoursePath(language, courseName))
@@ -35,7 +35,7 @@ func (s *Server) ImportCourse(c *gin.Context, id string) {
 	}
 	course, err := seed.LoadCourse(upload.readFile, language, courseName)
 	if err != nil {
-		abort(c, catalog.ErrInvalidContent.WithMessage(err.Error()))
+		abortRequest(c, catalog.ErrInvalidContent.WithMessage(err.Error()))
 		return
 	}
 	respondNoContent(c, s.Catalog.ImportCourse(c.Request.Context(), course, upload.mediaNames))
@@ -50,7 +50,7 @@ func (s *Server) RetireCourse(c *gin.Context, id string) {
 func (s *Server) ImportBank(c *gin.Context, id string) {
 	key, isKnown := seed.ParseBankID(id)
 	if !isKnown {
-		abort(c, apperror.NewInvalidField("id", "must be a bank id such as en-placement, en-screening or de-a1-exam"))
+		abortRequest(c, apperror.NewInvalidField("id", "must be a bank id such as en-placement, en-screening or de-a1-exam"))
 		return
 	}
 	upload, ok := bindSeedUpload(c, key.Language, "bank", key.Path())
@@ -59,7 +59,7 @@ func (s *Server) ImportBank(c *gin.Context, id string) {
 	}
 	bank, err := seed.LoadBank(upload.readFile, key)
 	if err != nil {
-		abort(c, catalog.ErrInvalidContent.WithMessage(err.Error()))
+		abortRequest(c, catalog.ErrInvalidContent.WithMessage(err.Error()))
 		return
 	}
 	respondNoContent(c, s.Catalog.ImportBank(c.Request.Context(), bank, upload.mediaNames))
@@ -83,7 +83,7 @@ func bindSeedUpload(c *gin.Context, language, field, path string) (upload seedUp
 		return upload, false
 	}
 	if err := json.Unmarshal(upload.form["mediaNames"][0].data, &upload.mediaNames); err != nil {
-		abort(c, apperror.NewInvalidField("mediaNames", "must be a JSON object of strings"))
+		abortRequest(c, apperror.NewInvalidField("mediaNames", "must be a JSON object of strings"))
 		return upload, false
 	}
 	upload.dataByPath = map[string][]byte{path: upload.form[field][0].data}

@@ -93,7 +93,7 @@ func TestImportBank_RefusesABankThatCannotFillATest(t *testing.T) {
 
 func TestSetItemMedia_ServesTheRecordingUnderANewLessonVersion(t *testing.T) {
 	t.Parallel()
-	server, learner := newBartender(t)
+	server, learner := newBarLearner(t)
 	previous := apptest.Decode[api.Lesson](learner.Get(barLessonPath))
 
 	setItemMedia(server, "en-bar-lesson-1.w1/audio", seedtest.NewMP3(1)).RequireStatus(http.StatusOK)

@@ -17,14 +17,14 @@ func (s *Server) UploadMedia(c *gin.Context) {
 	for _, file := range files {
 		uploaded.Names = append(uploaded.Names, file.Name)
 	}
-	respond(c, uploaded, s.Catalog.Media.Save(files...))
+	respondJSON(c, uploaded, s.Catalog.Media.Save(files...))
 }
 
 // ListMissingMedia handles POST /admin/media/missing.
 func (s *Server) ListMissingMedia(c *gin.Context) {
 	if body, ok := bindJSON[api.MediaNameList](c); ok {
 		names, err := s.Catalog.Media.ListMissing(body.Names)
-		respond(c, api.MediaNameList{Names: names}, err)
+		respondJSON(c, api.MediaNameList{Names: names}, err)
 	}
 }
 
@@ -32,20 +32,20 @@ func (s *Server) ListMissingMedia(c *gin.Context) {
 func (s *Server) SetItemMedia(c *gin.Context, id string, kind api.MediaKind) {
 	if files, ok := bindMediaFiles(c, "file"); ok {
 		item, err := s.Catalog.SetItemMedia(c.Request.Context(), id, kind, files[0])
-		respond(c, item, err)
+		respondJSON(c, item, err)
 	}
 }
 
 // ResetItemMedia handles DELETE /admin/items/{id}/{mediaKind}.
 func (s *Server) ResetItemMedia(c *gin.Context, id string, kind api.MediaKind) {
 	item, err := s.Catalog.ResetItemMedia(c.Request.Context(), id, kind)
-	respond(c, item, err)
+	respondJSON(c, item, err)
 }
 
 // ListItemAudio handles GET /admin/audio.
 func (s *Server) ListItemAudio(c *gin.Context, params api.ListItemAudioParams) {
 	items, err := s.Catalog.ListItemAudio(c.Request.Context(), params)
-	respond(c, api.ItemAudioList{Items: items}, err)
+	respondJSON(c, api.ItemAudioList{Items: items}, err)
 }
 
 // bindMediaFiles reads at least one media file from field. If ok is false, the request is aborted.
@@ -57,7 +57,7 @@ func bindMediaFiles(c *gin.Context, field string) (files []media.File, ok bool) 
 	for _, upload := range form[field] {
 		file, err := media.NewFile(upload.data)
 		if err != nil {
-			abort(c, classifyError(err).WithMessage(upload.name+": "+err.Error()))
+			abortRequest(c, classifyError(err).WithMessage(upload.name+": "+err.Error()))
 			return nil, false
 		}
 		files = append(files, file)

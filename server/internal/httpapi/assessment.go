@@ -10,7 +10,7 @@ import (
 func (s *Server) StartPlacement(c *gin.Context) {
 	if body, ok := bindJSON[api.StudyLangBody](c); ok {
 		placement, err := s.Assessments.StartPlacement(c.Request.Context(), getUser(c).ID, body.StudyLang)
-		respond(c, placement, err)
+		respondJSON(c, placement, err)
 	}
 }
 
@@ -18,21 +18,21 @@ func (s *Server) StartPlacement(c *gin.Context) {
 func (s *Server) SubmitPlacement(c *gin.Context, id string) {
 	if body, ok := bindJSON[api.AnswersBody](c); ok {
 		result, err := s.Assessments.SubmitPlacement(c.Request.Context(), getUser(c).ID, id, body.Answers)
-		respond(c, result, err)
+		respondJSON(c, result, err)
 	}
 }
 
 // ListExams handles GET /exams.
 func (s *Server) ListExams(c *gin.Context, params api.ListExamsParams) {
 	attempts, err := s.Assessments.ListExams(c.Request.Context(), getUser(c), params.StudyLang)
-	respond(c, gin.H{"attempts": attempts}, err)
+	respondJSON(c, gin.H{"attempts": attempts}, err)
 }
 
 // StartExam handles POST /exams.
 func (s *Server) StartExam(c *gin.Context) {
 	if body, ok := bindJSON[api.LanguageLevel](c); ok {
 		attempt, err := s.Assessments.StartExam(c.Request.Context(), getUser(c), body)
-		respond(c, attempt, err)
+		respondJSON(c, attempt, err)
 	}
 }
 
@@ -40,14 +40,14 @@ func (s *Server) StartExam(c *gin.Context) {
 func (s *Server) StartScreening(c *gin.Context) {
 	if body, ok := bindJSON[api.StudyLangBody](c); ok {
 		attempt, err := s.Assessments.StartScreening(c.Request.Context(), getUser(c), body.StudyLang)
-		respond(c, attempt, err)
+		respondJSON(c, attempt, err)
 	}
 }
 
 // GetExam handles GET /exams/{id}.
 func (s *Server) GetExam(c *gin.Context, id string) {
 	attempt, err := s.Assessments.GetExam(c.Request.Context(), getUser(c), id)
-	respond(c, attempt, err)
+	respondJSON(c, attempt, err)
 }
 
 // SaveExamAnswer handles PUT /exams/{id}/answers/{questionIndex}.
@@ -61,6 +61,6 @@ func (s *Server) SaveExamAnswer(c *gin.Context, id string, questionIndex int) {
 func (s *Server) SubmitExam(c *gin.Context, id string) {
 	if body, ok := bindJSON[api.AnswersBody](c); ok {
 		attempt, err := s.Assessments.SubmitExam(c.Request.Context(), getUser(c), id, body.Answers)
-		respond(c, attempt, err)
+		respondJSON(c, attempt, err)
 	}
 }

@@ -9,34 +9,34 @@ import (
 	"gangway/api"
 )
 
-// ListPlans implements GET /billing/plans.
+// ListPlans handles GET /billing/plans.
 func (s *Server) ListPlans(c *gin.Context) {
-	respond(c, s.Billing.ListPlans(), nil)
+	respondJSON(c, s.Billing.ListPlans(), nil)
 }
 
-// GetEntitlement implements GET /billing/entitlement.
+// GetEntitlement handles GET /billing/entitlement.
 func (s *Server) GetEntitlement(c *gin.Context) {
-	respond(c, getUser(c).GetEntitlement(s.Clock.Now()), nil)
+	respondJSON(c, getUser(c).GetEntitlement(s.Clock.Now()), nil)
 }
 
-// CreateCheckout implements POST /billing/checkouts.
+// CreateCheckout handles POST /billing/checkouts.
 func (s *Server) CreateCheckout(c *gin.Context) {
 	body, ok := bindJSON[api.CreateCheckoutJSONBody](c)
 	if !ok {
 		return
 	}
 	checkout, err := s.Billing.CreateCheckout(c.Request.Context(), getUser(c).ID, body.Tier, body.PlanMonths)
-	respond(c, checkout, err)
+	respondJSON(c, checkout, err)
 }
 
-// ReceivePaymentEvent implements POST /billing/webhook.
+// ReceivePaymentEvent handles POST /billing/webhook.
 func (s *Server) ReceivePaymentEvent(c *gin.Context) {
 	body, err := c.GetRawData()
 	if err == nil {
 		err = s.Billing.VerifySignature(c.Request.Header, body)
 	}
 	if err != nil {
-		abort(c, err)
+		abortRequest(c, err)
 		return
 	}
 	c.Request.Body = io.NopCloser(bytes.NewReader(body))
@@ -45,7 +45,7 @@ func (s *Server) ReceivePaymentEvent(c *gin.Context) {
 	}
 }
 
-// GrantPlan implements POST /admin/entitlements.
+// GrantPlan handles POST /admin/entitlements.
 func (s *Server) GrantPlan(c *gin.Context) {
 	request, ok := bindJSON[api.GrantRequest](c)
 	if !ok {
@@ -53,14 +53,14 @@ func (s *Server) GrantPlan(c *gin.Context) {
 	}
 	user, err := s.Accounts.FindUserByEmail(c.Request.Context(), request.Email)
 	if err != nil {
-		abort(c, err)
+		abortRequest(c, err)
 		return
 	}
 	grant, err := s.Billing.GrantPlan(c.Request.Context(), user.ID, request)
-	respond(c, grant, err)
+	respondJSON(c, grant, err)
 }
 
-// RevokeGrant implements DELETE /admin/entitlements/{id}.
+// RevokeGrant handles DELETE /admin/entitlements/{id}.
 func (s *Server) RevokeGrant(c *gin.Context, grantID api.IDPath) {
 	respondNoContent(c, s.Billing.RevokeGrant(c.Request.Context(), grantID))
 }

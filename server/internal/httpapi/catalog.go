@@ -23,7 +23,7 @@ var packReaders = sync.Pool{New: func() any { return bufio.NewReaderSize(nil, pa
 func (s *Server) ListCourses(c *gin.Context, params api.ListCoursesParams) {
 	list, err := s.Catalog.GetCourseList(c.Request.Context(), getSession(c).ContentRevision, params.StudyLang)
 	if err != nil {
-		abort(c, err)
+		abortRequest(c, err)
 		return
 	}
 	// The tag is weak because it covers the compressed and the plain body.
@@ -50,7 +50,7 @@ func (s *Server) GetLessonPack(c *gin.Context, id string) {
 	}
 	pack, err := s.Catalog.OpenPack(lesson)
 	if err != nil {
-		abort(c, err)
+		abortRequest(c, err)
 		return
 	}
 	defer pack.File.Close()
@@ -68,28 +68,7 @@ func (s *Server) openLesson(c *gin.Context, id string) (lesson *catalog.Lesson, 
 		err = access.ErrPlanRequired
 	}
 	if err != nil {
-		abort(c, err)
+		abortRequest(c, err)
 	}
 	return lesson, err == nil
-}
-
-func respondPrecompressed(c *gin.Context, body *catalog.Body) {
-	coding := selectContentCoding(c.GetHeader("Accept-Encoding"))
-	data, err := body.Encode(coding)
-	if err != nil {
-		abort(c, err)
-		return
-	}
-	c.Header("Content-Encoding", coding) // Gin omits an empty header.
-	c.Data(http.StatusOK, "application/json; charset=utf-8", data)
-}
-
-// selectContentCoding returns the most compact coding that the client lists, or "" for none.
-func selectContentCoding(acceptEncoding string) string {
-	for _, coding := range []string{"br", "gzip"} {
-		if strings.Contains(acceptEncoding, coding) {
-			return coding
-		}
-	}
-	return ""
 }

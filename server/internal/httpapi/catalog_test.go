@@ -22,8 +22,8 @@ import (
 
 const barLessonPath = "/lessons/en-bar-lesson-1"
 
-// newBartender returns a server with the course en-bar and a free learner whose position it is.
-func newBartender(t *testing.T, otherPrefixes ...string) (*apptest.Server, *apptest.Client) {
+// newBarLearner returns a server with the course en-bar and a free learner whose position it is.
+func newBarLearner(t *testing.T, otherPrefixes ...string) (*apptest.Server, *apptest.Client) {
 	server := apptest.NewWithSubset(t, append(otherPrefixes, "en/bar")...)
 	client := server.SignIn(signInEmail)
 	client.Patch("/me", apptest.JSON{"track": "ocean", "position": "bar"}).RequireStatus(http.StatusOK)
@@ -36,7 +36,7 @@ func listEnglishCourses(client *apptest.Client) []api.Course {
 
 func TestListCourses_ReturnsOneLanguageInOrder(t *testing.T) {
 	t.Parallel()
-	_, client := newBartender(t, "en/a2", "en/b1/course", "en/b1/lessons", "de/bar")
+	_, client := newBarLearner(t, "en/a2", "en/b1/course", "en/b1/lessons", "de/bar")
 
 	var actual []string
 	for _, course := range listEnglishCourses(client) {
@@ -56,7 +56,7 @@ func TestListCourses_ReturnsAnEmptyListWithoutContent(t *testing.T) {
 
 func TestListCourses_Returns304ForTheCurrentETag(t *testing.T) {
 	t.Parallel()
-	_, client := newBartender(t)
+	_, client := newBarLearner(t)
 	client = client.WithHeader("If-None-Match", client.Get("/courses?studyLang=en").Header.Get("ETag"))
 
 	client.Get("/courses?studyLang=en").RequireStatus(http.StatusNotModified)
@@ -65,7 +65,7 @@ func TestListCourses_Returns304ForTheCurrentETag(t *testing.T) {
 
 func TestGetLesson_ReturnsTheItemsInTeachingOrder(t *testing.T) {
 	t.Parallel()
-	_, client := newBartender(t)
+	_, client := newBarLearner(t)
 
 	lesson := apptest.Decode[api.Lesson](client.Get(barLessonPath))
 
@@ -82,7 +82,7 @@ func TestGetLesson_ReturnsTheItemsInTeachingOrder(t *testing.T) {
 
 func TestGetLesson_SortsOptionsAndKeepsRepeatedTiles(t *testing.T) {
 	t.Parallel()
-	_, client := newBartender(t)
+	_, client := newBarLearner(t)
 
 	items := apptest.Decode[api.Lesson](client.Get(barLessonPath)).Items
 
@@ -90,9 +90,9 @@ func TestGetLesson_SortsOptionsAndKeepsRepeatedTiles(t *testing.T) {
 	assert.Equal(t, []string{"day", "of", "soup", "the", "the"}, items[7].Exercise.Options)
 }
 
-func TestGetLesson_CompressesOnlyForAClientThatAcceptsGzip(t *testing.T) {
+func TestGetLesson_SendsGzipOrPlainJSONByAcceptEncoding(t *testing.T) {
 	t.Parallel()
-	_, client := newBartender(t)
+	_, client := newBarLearner(t)
 
 	compressed := client.WithHeader("Accept-Encoding", "gzip").Get(barLessonPath)
 	plain := client.WithHeader("Accept-Encoding", "identity").Get(barLessonPath)
@@ -103,7 +103,7 @@ func TestGetLesson_CompressesOnlyForAClientThatAcceptsGzip(t *testing.T) {
 
 func TestGetLesson_PrefersBrotli(t *testing.T) {
 	t.Parallel()
-	_, client := newBartender(t)
+	_, client := newBarLearner(t)
 
 	response := client.WithHeader("Accept-Encoding", "zstd, br, gzip").Get(barLessonPath)
 
@@ -113,9 +113,18 @@ func TestGetLesson_PrefersBrotli(t *testing.T) {
 	assert.Equal(t, client.Get(barLessonPath).Body, actual)
 }
 
+func TestGetLesson_SkipsACodingWithQualityZero(t *testing.T) {
+	t.Parallel()
+	_, client := newBarLearner(t)
+
+	response := client.WithHeader("Accept-Encoding", "br;q=0, gzip;q=0.5").Get(barLessonPath)
+
+	assert.Equal(t, "gzip", response.Header.Get("Content-Encoding"))
+}
+
 func TestGetLesson_GivesAFreeLearnerThreeLessonsOfTheirOwnCourses(t *testing.T) {
 	t.Parallel()
-	_, client := newBartender(t, "en/life", "en/restaurant", "en/interview", "en/a")
+	_, client := newBarLearner(t, "en/life", "en/restaurant", "en/interview", "en/a")
 
 	for _, lessonID := range []string{"en-bar-lesson-3", "en-life-ocean-lesson-3", "en-a1-lesson-3"} {
 		client.Get("/lessons/" + lessonID).RequireStatus(http.StatusOK)
@@ -134,7 +143,7 @@ func TestGetLesson_Returns404ForAnUnknownID(t *testing.T) {
 
 func TestGetLessonPack_HoldsTheLessonAndItsMedia(t *testing.T) {
 	t.Parallel()
-	_, client := newBartender(t)
+	_, client := newBarLearner(t)
 	word := apptest.Decode[api.Lesson](client.Get(barLessonPath)).Items[0]
 
 	pack := client.Get(barLessonPath + "/pack").Body
@@ -151,7 +160,7 @@ func TestGetLessonPack_HoldsTheLessonAndItsMedia(t *testing.T) {
 
 func TestGetLessonPack_MatchesItsDigestAndItsSizeInTheCatalog(t *testing.T) {
 	t.Parallel()
-	_, client := newBartender(t)
+	_, client := newBarLearner(t)
 
 	first, second := client.Get(barLessonPath+"/pack"), client.Get(barLessonPath+"/pack")
 
@@ -161,7 +170,7 @@ func TestGetLessonPack_MatchesItsDigestAndItsSizeInTheCatalog(t *testing.T) {
 
 func TestGetLessonPack_RebuildsDeletedPack(t *testing.T) {
 	t.Parallel()
-	server, client := newBartender(t)
+	server, client := newBarLearner(t)
 	expected := client.Get(barLessonPath + "/pack").Body
 	packDirectory := filepath.Join(server.Config.MediaDirectory, "packs")
 	require.DirExists(t, packDirectory)
@@ -174,7 +183,7 @@ func TestGetLessonPack_RebuildsDeletedPack(t *testing.T) {
 
 func TestGetLessonPack_IsNotServedAsPublicMedia(t *testing.T) {
 	t.Parallel()
-	_, client := newBartender(t)
+	_, client := newBarLearner(t)
 
 	digest := client.Get(barLessonPath + "/pack").RequireStatus(http.StatusOK).Header.Get("X-Content-SHA256")
 

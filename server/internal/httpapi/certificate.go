@@ -9,13 +9,13 @@ import (
 // ListCertificates handles GET /certificates.
 func (s *Server) ListCertificates(c *gin.Context) {
 	list, err := s.Certificates.ListCertificates(c.Request.Context(), getUser(c))
-	respond(c, list, err)
+	respondJSON(c, list, err)
 }
 
 // IssueCertificate handles POST /certificates.
 func (s *Server) IssueCertificate(c *gin.Context) {
 	if body, ok := bindJSON[api.LanguageLevel](c); ok {
 		certificate, err := s.Certificates.IssueCertificate(c.Request.Context(), getUser(c), body)
-		respond(c, certificate, err)
+		respondJSON(c, certificate, err)
 	}
 }

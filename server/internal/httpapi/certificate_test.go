@@ -75,7 +75,7 @@ func TestIssueCertificate_KeepsTheFirstCertificateAfterARenameAndASecondPass(t *
 func TestListCertificates_IncludesAnAbandonedPassWithoutTheBackgroundJob(t *testing.T) {
 	t.Parallel()
 	candidate := newExamCandidate(t, "Deniz Kaya")
-	candidate.startAndSave(21)
+	candidate.startExamWithAnswers(21)
 
 	candidate.server.Clock.Advance(examDuration)
 

@@ -68,11 +68,11 @@ func (s *Server) enforceContract() gin.HandlerFunc {
 	return func(c *gin.Context) {
 		operation := operations[c.Request.Method+" "+c.FullPath()]
 		if err := s.authenticate(c, operation.securityScheme); err != nil {
-			abort(c, err)
+			abortRequest(c, err)
 			return
 		}
 		if err := operation.validateRequest(c); err != nil {
-			abort(c, err)
+			abortRequest(c, err)
 			return
 		}
 		ctx, cancel := context.WithTimeout(c.Request.Context(), operation.timeout)

@@ -21,14 +21,14 @@ var (
 	errCanceled = apperror.New(statusClientClosedRequest, "canceled", "the client closed the connection")
 )
 
-// abort ends the request. writeErrorResponse reports err.
-func abort(c *gin.Context, err error) {
+// abortRequest ends the request. writeErrorResponse reports err.
+func abortRequest(c *gin.Context, err error) {
 	_ = c.Error(err)
 	c.Abort()
 }
 
 func abortWithPanic(c *gin.Context, recovered any) {
-	abort(c, fmt.Errorf("panic: %v\n%s", recovered, debug.Stack()))
+	abortRequest(c, fmt.Errorf("panic: %v\n%s", recovered, debug.Stack()))
 }
 
 func writeErrorResponse(c *gin.Context) {

@@ -62,8 +62,8 @@ func (c examCandidate) saveAnswer(attempt api.ExamAttempt, questionIndex, option
 	return c.Put(fmt.Sprintf("/exams/%s/answers/%d", attempt.ID, questionIndex), apptest.JSON{"optionIndex": optionIndex})
 }
 
-// startAndSave returns an open attempt whose first correctCount answers are saved and correct.
-func (c examCandidate) startAndSave(correctCount int) api.ExamAttempt {
+// startExamWithAnswers returns an open attempt whose first correctCount answers are saved and correct.
+func (c examCandidate) startExamWithAnswers(correctCount int) api.ExamAttempt {
 	attempt := c.startExam()
 	for index, answer := range buildAnswers(*attempt.Questions, correctCount)[:correctCount] {
 		c.saveAnswer(attempt, index, answer).RequireStatus(http.StatusNoContent)
@@ -202,7 +202,7 @@ func TestSubmitExam_KeepsTheLevelAfterPassingAnotherLevel(t *testing.T) {
 func TestSubmitExam_KeepsSavedAnswersThatItOmits(t *testing.T) {
 	t.Parallel()
 	candidate := newExamCandidate(t, "")
-	attempt := candidate.startAndSave(5)
+	attempt := candidate.startExamWithAnswers(5)
 
 	response := candidate.Post("/exams/"+attempt.ID+"/submit", apptest.JSON{"answers": slices.Repeat([]int{-1}, 30)})
 
@@ -212,7 +212,7 @@ func TestSubmitExam_KeepsSavedAnswersThatItOmits(t *testing.T) {
 func TestSubmitExam_CountsNoAnswerAfterTheDeadline(t *testing.T) {
 	t.Parallel()
 	candidate := newExamCandidate(t, "")
-	attempt := candidate.startAndSave(5)
+	attempt := candidate.startExamWithAnswers(5)
 	candidate.server.Clock.Advance(examDuration)
 
 	candidate.saveAnswer(attempt, 5, buildAnswers(*attempt.Questions, 30)[5]).RequireError(http.StatusConflict, "exam_closed")
@@ -278,7 +278,7 @@ func TestExamEndpoints_HideAnotherLearnersAttempt(t *testing.T) {
 func TestGetExam_ScoresAnAbandonedAttemptAsOfItsDeadline(t *testing.T) {
 	t.Parallel()
 	candidate := newExamCandidate(t, "")
-	attempt := candidate.startAndSave(5)
+	attempt := candidate.startExamWithAnswers(5)
 	candidate.server.Clock.Advance(examDuration + time.Hour)
 
 	actual := apptest.Decode[api.ExamAttempt](candidate.Get("/exams/" + attempt.ID))
@@ -303,7 +303,7 @@ func TestListExams_ReturnsTheNewestAttemptWithoutQuestions(t *testing.T) {
 func TestCloseExpiredAttempts_NotifiesTheLearnerOfAPass(t *testing.T) {
 	t.Parallel()
 	candidate := newExamCandidate(t, "Deniz Kaya")
-	candidate.startAndSave(21)
+	candidate.startExamWithAnswers(21)
 	socket := candidate.Subscribe()
 	candidate.server.Clock.Advance(examDuration)
 
@@ -316,7 +316,7 @@ func TestCloseExpiredAttempts_NotifiesTheLearnerOfAPass(t *testing.T) {
 func TestGetMe_ReflectsAnAbandonedPassWithoutTheBackgroundJob(t *testing.T) {
 	t.Parallel()
 	candidate := newExamCandidate(t, "")
-	candidate.startAndSave(21)
+	candidate.startExamWithAnswers(21)
 
 	candidate.server.Clock.Advance(examDuration)
 

@@ -6,10 +6,10 @@ import (
 	"github.com/gin-gonic/gin"
 )
 
-// GetHealth implements GET /healthz.
+// GetHealth handles GET /healthz.
 func (s *Server) GetHealth(c *gin.Context) {
 	if err := s.DB.WithContext(c.Request.Context()).Exec("SELECT 1").Error; err != nil {
-		abort(c, err)
+		abortRequest(c, err)
 		return
 	}
 	c.Status(http.StatusOK)

@@ -16,16 +16,16 @@ import (
 // that the schema checks as "planMonths". Invalid UTF-8 is left to the validation of its field.
 func bindJSON[T any](c *gin.Context) (body T, ok bool) {
 	if err := json.UnmarshalRead(c.Request.Body, &body, jsontext.AllowInvalidUTF8(true)); err != nil {
-		abort(c, apperror.FromValidation(err))
+		abortRequest(c, apperror.FromValidation(err))
 		return body, false
 	}
 	return body, true
 }
 
-// respond sends body with status 200, unless err is set.
-func respond(c *gin.Context, body any, err error) {
+// respondJSON sends body with status 200, unless err is set.
+func respondJSON(c *gin.Context, body any, err error) {
 	if err != nil {
-		abort(c, err)
+		abortRequest(c, err)
 		return
 	}
 	c.JSON(http.StatusOK, body)
@@ -34,7 +34,7 @@ func respond(c *gin.Context, body any, err error) {
 // respondNoContent sends status 204, unless err is set.
 func respondNoContent(c *gin.Context, err error) {
 	if err != nil {
-		abort(c, err)
+		abortRequest(c, err)
 		return
 	}
 	c.Status(http.StatusNoContent)

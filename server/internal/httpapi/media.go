@@ -15,7 +15,7 @@ func (s *Server) serveMedia(c *gin.Context) {
 	name := c.Param("name")
 	file, err := s.Catalog.Media.Open(name)
 	if err != nil {
-		abort(c, err)
+		abortRequest(c, err)
 		return
 	}
 	defer file.Close()

@@ -25,7 +25,7 @@ type formFiles map[string][]formFile
 func bindFormFiles(c *gin.Context, requiredFields ...string) (files formFiles, ok bool) {
 	files, err := readFormFiles(c, requiredFields)
 	if err != nil {
-		abort(c, err)
+		abortRequest(c, err)
 	}
 	return files, err == nil
 }

@@ -6,7 +6,7 @@ import (
 	"gangway/api"
 )
 
-// SyncProgress implements POST /sync.
+// SyncProgress handles POST /sync.
 func (s *Server) SyncProgress(c *gin.Context) {
 	request, ok := bindJSON[api.SyncRequest](c)
 	if !ok {
@@ -14,9 +14,9 @@ func (s *Server) SyncProgress(c *gin.Context) {
 	}
 	response, err := s.Progress.Sync(c.Request.Context(), getSession(c), request)
 	if err != nil {
-		abort(c, err)
+		abortRequest(c, err)
 		return
 	}
 	response.Token, err = s.Accounts.RenewToken(c.Request.Context(), getSession(c))
-	respond(c, response, err)
+	respondJSON(c, response, err)
 }

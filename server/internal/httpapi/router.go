@@ -30,15 +30,17 @@ func (s *Server) NewHandler() (http.Handler, error) {
 		return nil, fmt.Errorf("parse TRUSTED_PROXIES: %w", err)
 	}
 	router.Use(s.logRequest, writeErrorResponse, gin.CustomRecoveryWithWriter(nil, abortWithPanic), setDefaultHeaders)
-	router.NoRoute(func(c *gin.Context) { abort(c, apperror.ErrNotFound) })
-	router.NoMethod(func(c *gin.Context) { abort(c, errMethodNotAllowed) })
+	router.NoRoute(func(c *gin.Context) { abortRequest(c, apperror.ErrNotFound) })
+	router.NoMethod(func(c *gin.Context) { abortRequest(c, errMethodNotAllowed) })
 
 	router.GET("/ws", s.serveWebSocket)
 	router.Match([]string{http.MethodGet, http.MethodHead}, "/media/:name", s.serveMedia)
 	web.RegisterRoutes(router, s.Certificates, s.Clock)
 
 	api.RegisterHandlersWithOptions(router.Group("", s.enforceContract()), s, api.GinServerOptions{
-		ErrorHandler: func(c *gin.Context, err error, _ int) { abort(c, apperror.ErrInvalidRequest.WithMessage(err.Error())) },
+		ErrorHandler: func(c *gin.Context, err error, _ int) {
+			abortRequest(c, apperror.ErrInvalidRequest.WithMessage(err.Error()))
+		},
 	})
 
 	compress, err := gzhttp.NewWrapper(

@@ -45,7 +45,7 @@ func TestSync_MovesCardWithItsScheduleWhenPhraseChangesLanguage(t *testing.T) {
 	assert.Equal(t, expected, actual)
 }
 
-func TestSync_DeletesPhraseAndCardForGood(t *testing.T) {
+func TestSync_DeletesPhraseAndCardPermanently(t *testing.T) {
 	t.Parallel()
 	f := newSyncFixture(t)
 	f.syncEvents(newPhraseSaved(f.now, "Cheers"))
