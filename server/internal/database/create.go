@@ -31,7 +31,7 @@ func CreateIfMissing(ctx context.Context, databaseURL string) error {
 	if pgErr, ok := errors.AsType[*pgconn.PgError](err); !ok || pgErr.Code != codeUnknownDatabase {
 		return describeConnectError(config, err)
 	}
-	return create(ctx, databaseURL, emptyTemplate)
+	return createFromTemplate(ctx, databaseURL, emptyTemplate)
 }
 
 // CreateTemporary creates an empty database on the server of serverURL and returns its URL.
@@ -61,10 +61,10 @@ func createTemporary(ctx context.Context, serverURL, templateName string) (strin
 		return "", errors.New("DATABASE_URL must start with postgres://")
 	}
 	parsed.Path = "/gangway_tmp_" + strings.ToLower(rand.Text())
-	return parsed.String(), create(ctx, parsed.String(), templateName)
+	return parsed.String(), createFromTemplate(ctx, parsed.String(), templateName)
 }
 
-func create(ctx context.Context, databaseURL, templateName string) error {
+func createFromTemplate(ctx context.Context, databaseURL, templateName string) error {
 	return runMaintenanceStatement(ctx, databaseURL, "CREATE DATABASE %s ENCODING 'UTF8' TEMPLATE "+pgx.Identifier{templateName}.Sanitize())
 }
 
@@ -75,7 +75,7 @@ func runMaintenanceStatement(ctx context.Context, databaseURL, statementFormat s
 	}
 	statement := fmt.Sprintf(statementFormat, pgx.Identifier{config.Database}.Sanitize())
 	config.Database = maintenanceDatabase
-	conn, err := connect(ctx, config)
+	conn, err := connectWithConfig(ctx, config)
 	if err != nil {
 		return err
 	}

@@ -16,7 +16,7 @@ const (
 	lockRetryCount   = 300
 )
 
-// Migrate applies the pending migrations. An advisory lock makes concurrent callers take turns.
+// Migrate applies the pending migrations. An advisory lock serializes concurrent callers.
 func Migrate(ctx context.Context, db *gorm.DB) error {
 	pool, err := db.DB()
 	if err != nil {

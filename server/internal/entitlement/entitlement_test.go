@@ -90,7 +90,7 @@ func TestRemovePayment_LeavesRunningPeriodWhenRefundedOneIsOver(t *testing.T) {
 	assert.Equal(t, newDate(time.March, 1), *actual.PeriodEnd)
 }
 
-func TestSetStatus_LetsPaidPeriodOvertakePastDueOne(t *testing.T) {
+func TestSetStatus_OrdersPaidPeriodBeforePastDueOne(t *testing.T) {
 	schedule := newJanuarySchedule(gold).AddPayment("second", premium, 1, newDate(time.January, 2))
 	now := newDate(time.January, 11)
 

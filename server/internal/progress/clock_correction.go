@@ -33,7 +33,7 @@ func (c clockCorrection) correctTime(deviceTime time.Time) time.Time {
 	return corrected
 }
 
-// correctDate returns no date after tomorrow (UTC), which no time zone has reached.
+// correctDate clamps to tomorrow (UTC), the latest date that any time zone can have.
 func (c clockCorrection) correctDate(deviceDate civil.Date) civil.Date {
 	corrected, tomorrow := deviceDate.AddDays(c.offsetDays), civil.DateOf(c.now).AddDays(1)
 	if corrected.After(tomorrow) {

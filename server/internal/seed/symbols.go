@@ -74,12 +74,12 @@ var punctuationRules = []rewriteRule{
 	newRule("…–—/", `\s*[…–—/]+`, ", "),
 }
 
-// spelledWordRule separates the letters of K-A-Y-A, which both engines would run together.
-var spelledWordRule = []rewriteRule{limitRule("-", newLetterJoiner(`\p{Lu}(?:-\p{Lu}){2,}`, ", "))}
+// spelledWordRules separates the letters of K-A-Y-A, which both engines would run together.
+var spelledWordRules = []rewriteRule{limitRule("-", newLetterJoiner(`\p{Lu}(?:-\p{Lu}){2,}`, ", "))}
 
 var rulesByLanguage = map[string][]rewriteRule{
-	English: slices.Concat(spelledWordRule, englishRules, punctuationRules),
-	German:  slices.Concat(spelledWordRule, germanRules, punctuationRules),
+	English: slices.Concat(spelledWordRules, englishRules, punctuationRules),
+	German:  slices.Concat(spelledWordRules, germanRules, punctuationRules),
 }
 
 // expandSymbols rewrites what the language's speech engine would skip or misread. The result has no

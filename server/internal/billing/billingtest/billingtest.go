@@ -1,4 +1,4 @@
-// Package billingtest plays the payment provider's side of the webhook, for tests and the dev server.
+// Package billingtest implements the payment provider's side of the webhook, for tests and the dev server.
 package billingtest
 
 import (
