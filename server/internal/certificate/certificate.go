@@ -5,10 +5,8 @@ import (
 	"context"
 	"fmt"
 	"net/http"
-	"slices"
 	"time"
 
-	"github.com/google/uuid"
 	"gorm.io/gorm"
 
 	"gangway/api"
@@ -65,55 +63,11 @@ func (s *Service) ListCertificates(ctx context.Context, user *account.User) (api
 	return api.CertificateList{Certificates: certificates, Unissued: unissued}, err
 }
 
-// IssueCertificate returns the user's one certificate for a passed exam, which it issues if necessary.
-func (s *Service) IssueCertificate(ctx context.Context, user *account.User, exam api.LanguageLevel) (*api.Certificate, error) {
-	list, err := s.ListCertificates(ctx, user)
-	if err != nil {
-		return nil, err
-	}
-	if certificate := FindInList(list, exam); certificate != nil {
-		return certificate, nil
-	}
-	if slices.Contains(list.Unissued, exam) {
-		return nil, errNameRequired
-	}
-	return nil, errExamNotPassed
-}
-
 // FindInList returns nil if list has no certificate for exam.
 func FindInList(list api.CertificateList, exam api.LanguageLevel) *api.Certificate {
 	for _, certificate := range list.Certificates {
 		if certificate.StudyLang == exam.StudyLang && certificate.Level == exam.Level {
 			return &certificate
-		}
-	}
-	return nil
-}
-
-// IssuePending issues a certificate for each passed exam that has none, provided that the user has
-// a certificateName. tx must hold the user's lock.
-func (s *Service) IssuePending(tx *gorm.DB, user *account.User) error {
-	if user.CertificateName == "" {
-		return nil
-	}
-	unissued, err := listUnissued(tx, user.ID)
-	if err != nil {
-		return err
-	}
-	now := s.Clock.Now()
-	for _, exam := range unissued {
-		err := tx.Create(&certificateRow{
-			ID:                uuid.NewString(),
-			Code:              generateCode(),
-			UserID:            &user.ID,
-			NameOnCertificate: user.CertificateName,
-			StudyLang:         exam.StudyLang,
-			Level:             exam.Level,
-			IssuedAt:          now,
-			MailDueAt:         &now,
-		}).Error
-		if err != nil {
-			return fmt.Errorf("issue certificate: %w", err)
 		}
 	}
 	return nil
@@ -128,18 +82,6 @@ func (s *Service) FindByCodes(ctx context.Context, codes []string) ([]api.Certif
 func RevokeAll(tx *gorm.DB, userID string) error {
 	columns := map[string]any{"revoked": true, "user_id": nil, "name_on_certificate": "", "mail_due_at": nil}
 	return tx.Model(&certificateRow{}).Where("user_id = ?", userID).Updates(columns).Error
-}
-
-func listUnissued(db *gorm.DB, userID string) ([]api.LanguageLevel, error) {
-	exams := []api.LanguageLevel{}
-	err := db.Raw(`
-		SELECT study_lang, level FROM exam_attempts WHERE user_id = ? AND passed
-		EXCEPT SELECT study_lang, level FROM certificates WHERE user_id = ?
-		ORDER BY study_lang, level`, userID, userID).Scan(&exams).Error
-	if err != nil {
-		return nil, fmt.Errorf("list passed exams without a certificate: %w", err)
-	}
-	return exams, nil
 }
 
 func (s *Service) findCertificates(query *gorm.DB) ([]api.Certificate, error) {
