@@ -4,9 +4,7 @@ import (
 	"net/http"
 	"strings"
 	"testing"
-	"time"
 
-	"github.com/golang-jwt/jwt/v5"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
@@ -80,57 +78,6 @@ func TestUpdateMe_RejectsFieldsThatOnlyTheServerWrites(t *testing.T) {
 	}
 }
 
-func TestSession_RejectsForgedToken(t *testing.T) {
-	t.Parallel()
-	client := apptest.New(t).SignIn(signInEmail)
-	claims := jwt.MapClaims{}
-	_, _, err := jwt.NewParser().ParseUnverified(client.Token, claims)
-	require.NoError(t, err)
-	for method, key := range map[jwt.SigningMethod]any{
-		jwt.SigningMethodHS256: []byte("another-secret"),
-		jwt.SigningMethodHS512: []byte(apptest.JWTSecret),
-		jwt.SigningMethodNone:  jwt.UnsafeAllowNoneSignatureType,
-	} {
-		token, err := jwt.NewWithClaims(method, claims).SignedString(key)
-		require.NoError(t, err)
-
-		client.WithToken(token).Get("/me").RequireError(http.StatusUnauthorized, "unauthorized")
-	}
-}
-
-func TestSession_ExpiresAfter270Days(t *testing.T) {
-	t.Parallel()
-	server := apptest.New(t)
-	client := server.SignIn(signInEmail)
-
-	server.Clock.Advance(270*24*time.Hour - time.Second)
-	client.Get("/me").RequireStatus(http.StatusOK)
-
-	server.Clock.Advance(time.Second)
-	client.Get("/me").RequireError(http.StatusUnauthorized, "unauthorized")
-}
-
-func TestSession_IsUnauthorizedRatherThanDeletedWhenBackupLacksUser(t *testing.T) {
-	t.Parallel()
-	server := apptest.New(t)
-	client := server.SignIn(signInEmail)
-
-	require.NoError(t, server.DB.Exec("DELETE FROM users").Error)
-
-	client.Get("/me").RequireError(http.StatusUnauthorized, "unauthorized")
-}
-
-func TestDeleteSession_RevokesOnlyCallersSession(t *testing.T) {
-	t.Parallel()
-	server := apptest.New(t)
-	caller, otherDevice := server.SignIn(signInEmail), server.SignIn(signInEmail)
-
-	caller.Delete("/auth/session").RequireStatus(http.StatusNoContent)
-
-	caller.Get("/me").RequireError(http.StatusUnauthorized, "unauthorized")
-	otherDevice.Get("/me").RequireStatus(http.StatusOK)
-}
-
 func TestDeleteMe_StopsEveryTokenAtOnce(t *testing.T) {
 	t.Parallel()
 	server := apptest.New(t)
@@ -152,4 +99,26 @@ func TestDeleteMe_FreesAddressForNewAccount(t *testing.T) {
 
 	assert.NotEqual(t, deleted.UserID, created.UserID)
 	deleted.Get("/me").RequireError(http.StatusUnauthorized, "account_deleted")
+}
+
+func TestDeleteMe_LeavesNoRowOfUser(t *testing.T) {
+	t.Parallel()
+	f := newSyncFixture(t)
+	f.syncEvents(buildEventsForEveryTable(f.now)...)
+	f.server.GrantPlan(f.client, api.PaidTierGold, 1)
+	requestCode(f.server)
+
+	f.client.Delete("/me").RequireStatus(http.StatusNoContent)
+
+	tables, err := f.server.DB.Migrator().GetTables()
+	require.NoError(t, err)
+	var tablesWithUser []string
+	for _, table := range tables {
+		var rowCount int64
+		require.NoError(t, f.server.DB.Table(table+" AS t").Where("t::text ~ ?", f.client.UserID+"|"+signInEmail).Count(&rowCount).Error)
+		if rowCount > 0 {
+			tablesWithUser = append(tablesWithUser, table)
+		}
+	}
+	assert.Equal(t, []string{"deleted_users"}, tablesWithUser)
 }

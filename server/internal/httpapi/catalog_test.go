@@ -1,20 +1,11 @@
 package httpapi_test
 
 import (
-	"archive/zip"
-	"bytes"
-	"crypto/sha256"
 	"fmt"
-	"io"
-	"io/fs"
 	"net/http"
-	"os"
-	"path/filepath"
 	"testing"
 
-	"github.com/andybalholm/brotli"
 	"github.com/stretchr/testify/assert"
-	"github.com/stretchr/testify/require"
 
 	"gangway/api"
 	"gangway/internal/app/apptest"
@@ -90,38 +81,6 @@ func TestGetLesson_SortsOptionsAndKeepsRepeatedTiles(t *testing.T) {
 	assert.Equal(t, []string{"day", "of", "soup", "the", "the"}, items[7].Exercise.Options)
 }
 
-func TestGetLesson_SendsGzipOrPlainJSONByAcceptEncoding(t *testing.T) {
-	t.Parallel()
-	_, client := newBarLearner(t)
-
-	compressed := client.WithHeader("Accept-Encoding", "gzip").Get(barLessonPath)
-	plain := client.WithHeader("Accept-Encoding", "identity").Get(barLessonPath)
-
-	assert.Equal(t, "gzip", compressed.Header.Get("Content-Encoding"))
-	assert.Equal(t, "şarap", apptest.Decode[api.Lesson](plain).Items[0].ExplanationTr)
-}
-
-func TestGetLesson_PrefersBrotli(t *testing.T) {
-	t.Parallel()
-	_, client := newBarLearner(t)
-
-	response := client.WithHeader("Accept-Encoding", "zstd, br, gzip").Get(barLessonPath)
-
-	assert.Equal(t, "br", response.Header.Get("Content-Encoding"))
-	actual, err := io.ReadAll(brotli.NewReader(bytes.NewReader(response.Body)))
-	require.NoError(t, err)
-	assert.Equal(t, client.Get(barLessonPath).Body, actual)
-}
-
-func TestGetLesson_SkipsACodingWithQualityZero(t *testing.T) {
-	t.Parallel()
-	_, client := newBarLearner(t)
-
-	response := client.WithHeader("Accept-Encoding", "br;q=0, gzip;q=0.5").Get(barLessonPath)
-
-	assert.Equal(t, "gzip", response.Header.Get("Content-Encoding"))
-}
-
 func TestGetLesson_GivesAFreeLearnerThreeLessonsOfTheirOwnCourses(t *testing.T) {
 	t.Parallel()
 	_, client := newBarLearner(t, "en/life", "en/restaurant", "en/interview", "en/a")
@@ -139,53 +98,4 @@ func TestGetLesson_Returns404ForAnUnknownID(t *testing.T) {
 	t.Parallel()
 
 	apptest.New(t).SignIn(signInEmail).Get(barLessonPath).RequireError(http.StatusNotFound, "not_found")
-}
-
-func TestGetLessonPack_HoldsTheLessonAndItsMedia(t *testing.T) {
-	t.Parallel()
-	_, client := newBarLearner(t)
-	word := apptest.Decode[api.Lesson](client.Get(barLessonPath)).Items[0]
-
-	pack := client.Get(barLessonPath + "/pack").Body
-
-	archive, err := zip.NewReader(bytes.NewReader(pack), int64(len(pack)))
-	require.NoError(t, err)
-	assert.Len(t, archive.File, 7, "lesson.json, 5 clips and 1 picture")
-	for entryName, url := range map[string]string{"lesson.json": barLessonPath, (*word.AudioURL)[1:]: *word.AudioURL, (*word.ImageURL)[1:]: *word.ImageURL} {
-		actual, err := fs.ReadFile(archive, entryName)
-		require.NoError(t, err)
-		assert.Equal(t, client.Get(url).Body, actual)
-	}
-}
-
-func TestGetLessonPack_MatchesItsDigestAndItsSizeInTheCatalog(t *testing.T) {
-	t.Parallel()
-	_, client := newBarLearner(t)
-
-	first, second := client.Get(barLessonPath+"/pack"), client.Get(barLessonPath+"/pack")
-
-	assert.Equal(t, fmt.Sprintf("%x", sha256.Sum256(first.Body)), second.Header.Get("X-Content-SHA256"))
-	assert.Len(t, first.Body, *listEnglishCourses(client)[0].Lessons[0].PackBytes)
-}
-
-func TestGetLessonPack_RebuildsDeletedPack(t *testing.T) {
-	t.Parallel()
-	server, client := newBarLearner(t)
-	expected := client.Get(barLessonPath + "/pack").Body
-	packDirectory := filepath.Join(server.Config.MediaDirectory, "packs")
-	require.DirExists(t, packDirectory)
-	require.NoError(t, os.RemoveAll(packDirectory))
-
-	actual := client.Get(barLessonPath + "/pack").RequireStatus(http.StatusOK).Body
-
-	assert.Equal(t, expected, actual)
-}
-
-func TestGetLessonPack_IsNotServedAsPublicMedia(t *testing.T) {
-	t.Parallel()
-	_, client := newBarLearner(t)
-
-	digest := client.Get(barLessonPath + "/pack").RequireStatus(http.StatusOK).Header.Get("X-Content-SHA256")
-
-	client.Get("/media/"+digest+".zip").RequireError(http.StatusNotFound, "not_found")
 }

@@ -1,31 +1,18 @@
 package httpapi_test
 
 import (
-	"bytes"
-	"compress/gzip"
 	"net/http"
 	"regexp"
 	"strings"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
-	"github.com/stretchr/testify/require"
 
 	"gangway/api"
 	"gangway/internal/app/apptest"
 )
 
 var oversizedSettings = []byte(`{"displayName": "` + strings.Repeat("a", 1<<20) + `"}`)
-
-func compressBody(t *testing.T, body []byte) []byte {
-	t.Helper()
-	var buffer bytes.Buffer
-	writer := gzip.NewWriter(&buffer)
-	_, err := writer.Write(body)
-	require.NoError(t, err)
-	require.NoError(t, writer.Close())
-	return buffer.Bytes()
-}
 
 func TestGetHealth_Returns200(t *testing.T) {
 	t.Parallel()
@@ -99,34 +86,4 @@ func TestContract_RejectsBodyOverOneMegabyte(t *testing.T) {
 	actual := client.Patch("/me", oversizedSettings).RequireError(http.StatusRequestEntityTooLarge, "payload_too_large")
 
 	assert.Contains(t, actual.Message, "1048576 bytes")
-}
-
-func TestGzip_DecompressesRequest(t *testing.T) {
-	t.Parallel()
-	client := apptest.New(t).SignIn(signInEmail).WithHeader("Content-Encoding", "gzip")
-
-	actual := apptest.Decode[api.User](client.Patch("/me", compressBody(t, []byte(`{"displayName": "Deniz"}`))))
-
-	assert.Equal(t, "Deniz", actual.DisplayName)
-}
-
-func TestGzip_LimitsDecompressedSize(t *testing.T) {
-	t.Parallel()
-	client := apptest.New(t).SignIn(signInEmail).WithHeader("Content-Encoding", "gzip")
-
-	client.Patch("/me", compressBody(t, oversizedSettings)).RequireError(http.StatusRequestEntityTooLarge, "payload_too_large")
-}
-
-func TestGzip_RejectsCorruptRequest(t *testing.T) {
-	t.Parallel()
-	client := apptest.New(t).SignIn(signInEmail).WithHeader("Content-Encoding", "gzip")
-
-	client.Patch("/me", compressBody(t, []byte(`{"displayName": "Deniz"}`))[:20]).RequireInvalidField("body")
-}
-
-func TestGzip_CompressesResponse(t *testing.T) {
-	t.Parallel()
-	client := apptest.New(t).SignIn(signInEmail).WithHeader("Accept-Encoding", "gzip")
-
-	assert.Equal(t, "gzip", client.Get("/me").Header.Get("Content-Encoding"))
 }

@@ -111,16 +111,20 @@ func TestWebhook_RejectsPaymentIDOfAnotherLearner(t *testing.T) {
 	f.sendBody(f.buildBody("paid", 0)).RequireError(http.StatusConflict, "payment_conflict")
 }
 
-func TestWebhook_RejectsMalformedCheckoutIDAndCheckoutOfDeletedAccount(t *testing.T) {
+func TestWebhook_RejectsMalformedCheckoutID(t *testing.T) {
+	t.Parallel()
+	f := newWebhookFixture(t)
+	f.checkoutID = "not-a-uuid\x00"
+
+	f.sendBody(f.buildBody("paid", 0)).RequireError(http.StatusNotFound, "not_found")
+}
+
+func TestWebhook_RejectsCheckoutOfDeletedAccount(t *testing.T) {
 	t.Parallel()
 	f := newWebhookFixture(t)
 	f.client.Delete("/me").RequireStatus(http.StatusNoContent)
 
-	for _, checkoutID := range []string{f.checkoutID, "not-a-uuid\x00"} {
-		f.checkoutID = checkoutID
-
-		f.sendBody(f.buildBody("paid", 0)).RequireError(http.StatusNotFound, "not_found")
-	}
+	f.sendBody(f.buildBody("paid", 0)).RequireError(http.StatusNotFound, "not_found")
 }
 
 func TestWebhook_GivesSameEntitlementInEitherDeliveryOrder(t *testing.T) {
