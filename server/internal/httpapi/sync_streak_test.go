@@ -117,6 +117,27 @@ func TestSync_ShiftsEventsByOffsetOfWrongDeviceClock(t *testing.T) {
 	}
 }
 
+func TestSync_ShiftsDateIndependentlyOfHourOfSync(t *testing.T) {
+	t.Parallel()
+	f := newSyncFixture(t)
+	const clockError = -36 * time.Hour
+	finishedAt, sentAt := parseTimestamp(t, "2027-01-11T13:00:00Z"), parseTimestamp(t, "2027-01-12T08:00:00Z")
+	f.server.Clock.Set(sentAt)
+
+	actual := f.syncEventsSentAt(sentAt.Add(clockError), newLessonFinished(finishedAt.Add(clockError)))
+
+	assert.Equal(t, []civil.Date{newJanuaryDate(11)}, actual.StudyDates)
+}
+
+func TestSync_KeepsDatesRecordedBeforeClockWasSetBack(t *testing.T) {
+	t.Parallel()
+	f := newSyncFixture(t)
+
+	actual := f.syncEventsSentAt(f.now.AddDate(-10, 0, 0), buildStreakEvents(f.now, 5)...)
+
+	assert.Equal(t, 5, actual.User.StreakDays)
+}
+
 func TestSync_ClampsEventFromFuture(t *testing.T) {
 	t.Parallel()
 	f := newSyncFixture(t)

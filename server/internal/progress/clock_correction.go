@@ -10,9 +10,8 @@ const maxClockSkew = 24 * time.Hour
 
 // clockCorrection converts a device's timestamps and dates to server time.
 type clockCorrection struct {
-	now        time.Time
-	offset     time.Duration
-	offsetDays int
+	now    time.Time
+	offset time.Duration
 }
 
 // newClockCorrection trusts a device whose sentAt is within maxClockSkew of now.
@@ -21,23 +20,37 @@ func newClockCorrection(sentAt, now time.Time) clockCorrection {
 	if offset.Abs() <= maxClockSkew {
 		return clockCorrection{now: now}
 	}
-	// Every date moves by the same number of days, so consecutive dates stay consecutive.
-	return clockCorrection{now: now, offset: offset, offsetDays: civil.DateOf(now).DaysSince(civil.DateOf(sentAt.UTC()))}
+	return clockCorrection{now: now, offset: offset}
 }
 
 func (c clockCorrection) correctTime(deviceTime time.Time) time.Time {
-	corrected := deviceTime.Add(c.offset).UTC().Truncate(time.Millisecond)
-	if corrected.Sub(c.now) > maxClockSkew {
-		return c.now // A timestamp far in the future would win against every later write.
+	corrected := c.addOffset(deviceTime).UTC().Truncate(time.Millisecond)
+	if c.isInFuture(corrected) {
+		return c.now // Otherwise it would win against every later write.
 	}
 	return corrected
 }
 
-// correctDate clamps to tomorrow (UTC), the latest date that any time zone can have.
-func (c clockCorrection) correctDate(deviceDate civil.Date) civil.Date {
-	corrected, tomorrow := deviceDate.AddDays(c.offsetDays), civil.DateOf(c.now).AddDays(1)
+// correctDate moves deviceDate by as many days as the offset moves deviceTime. It returns no date
+// after tomorrow (UTC), which no time zone has reached.
+func (c clockCorrection) correctDate(deviceDate civil.Date, deviceTime time.Time) civil.Date {
+	offsetDays := civil.DateOf(c.addOffset(deviceTime)).DaysSince(civil.DateOf(deviceTime))
+	corrected, tomorrow := deviceDate.AddDays(offsetDays), civil.DateOf(c.now).AddDays(1)
 	if corrected.After(tomorrow) {
 		return tomorrow
 	}
 	return corrected
+}
+
+// addOffset leaves a time long after sentAt unchanged: it was recorded before the clock was set back.
+func (c clockCorrection) addOffset(deviceTime time.Time) time.Time {
+	shifted := deviceTime.Add(c.offset)
+	if c.isInFuture(shifted) {
+		return deviceTime
+	}
+	return shifted
+}
+
+func (c clockCorrection) isInFuture(instant time.Time) bool {
+	return instant.Sub(c.now) > maxClockSkew
 }

@@ -41,8 +41,8 @@ func parseEvents(rawEvents []jsonv1.RawMessage, correction clockCorrection) ([]a
 			rejections = append(rejections, api.RejectedEvent{ID: event.ID, Code: codeInvalidEvent, Field: &fieldErr.Field})
 			continue
 		}
+		event.LocalDate = correction.correctDate(event.LocalDate, event.OccurredAt)
 		event.OccurredAt = correction.correctTime(event.OccurredAt)
-		event.LocalDate = correction.correctDate(event.LocalDate)
 		events = append(events, event)
 	}
 	return events, rejections

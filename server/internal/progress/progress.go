@@ -33,7 +33,7 @@ func NewService(db *gorm.DB, clock clock.Clock, hub *realtime.Hub) *Service {
 // changes since the request's cursor.
 func (s *Service) Sync(ctx context.Context, session *account.Session, request api.SyncRequest) (api.SyncResponse, error) {
 	correction := newClockCorrection(request.SentAt, s.clock.Now())
-	today := correction.correctDate(request.LocalDate)
+	today := correction.correctDate(request.LocalDate, request.SentAt)
 	events, invalidEvents := parseEvents(request.Events, correction)
 	var cursor int64
 	if request.Cursor != nil {
