@@ -101,6 +101,16 @@ func TestSetStatus_OrdersPaidPeriodBeforePastDueOne(t *testing.T) {
 	assert.Empty(t, actual.UpcomingPeriods)
 }
 
+func TestSetStatus_RestoresPastDueDaysOfSettledPayment(t *testing.T) {
+	disputed := newJanuarySchedule(gold).SetStatus("first", api.EntitlementStatusPastDue, newDate(time.January, 22))
+	now := newDate(time.February, 5)
+
+	actual := disputed.SetStatus("first", api.EntitlementStatusActive, now).GetEntitlement(now)
+
+	assert.True(t, actual.Unlocks(now))
+	assert.Equal(t, new(newDate(time.February, 15)), actual.PeriodEnd)
+}
+
 func TestSchedule_KeepsEveryPaidDayWithoutOverlap(t *testing.T) {
 	rapid.Check(t, func(t *rapid.T) {
 		var schedule entitlement.Schedule

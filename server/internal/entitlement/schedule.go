@@ -16,8 +16,8 @@ type Period struct {
 	Status api.EntitlementStatus `json:"status"`
 }
 
-// Schedule lists periods that do not overlap, oldest first. A change never moves the time before
-// its own instant, so no paid day is lost.
+// Schedule lists periods that do not overlap, oldest first. A change never moves time that has
+// unlocked content, so no paid day is lost.
 type Schedule []Period
 
 // AddPayment returns the schedule with planMonths of tier bought at now.
@@ -42,9 +42,18 @@ func (s Schedule) RemovePayment(paymentID string, now time.Time) Schedule {
 	return used.appendByRank(unused, now)
 }
 
-// SetStatus returns the schedule with status on the payment's unused time.
+// SetStatus returns the schedule with status on the payment's unused time. When a payment becomes
+// active again, its past_due time counts as unused, since it unlocked nothing.
 func (s Schedule) SetStatus(paymentID string, status api.EntitlementStatus, now time.Time) Schedule {
-	used, unused := s.splitAt(now)
+	elapsed, unused := s.splitAt(now)
+	used := Schedule{}
+	for _, period := range elapsed {
+		if status == api.EntitlementStatusActive && period.PaymentID == paymentID && period.Status == api.EntitlementStatusPastDue {
+			unused = append(unused, period)
+		} else {
+			used = append(used, period)
+		}
+	}
 	for index := range unused {
 		if unused[index].PaymentID == paymentID {
 			unused[index].Status = status
