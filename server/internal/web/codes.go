@@ -1,6 +1,8 @@
 package web
 
 import (
+	"cmp"
+	"net/url"
 	"path"
 	"slices"
 	"strings"
@@ -21,8 +23,7 @@ func parseCodes(input string) []string {
 	for entry := range strings.FieldsFuncSeq(input, func(r rune) bool { return strings.ContainsRune("\n\r\t,;", r) }) {
 		code := ""
 		for word := range strings.FieldsSeq(entry) {
-			word, _, _ = strings.Cut(word, "?")
-			part := certificate.NormalizeCode(strings.Trim(path.Base(word), `."'()<>`))
+			part := certificate.NormalizeCode(extractCode(strings.Trim(word, `."'()<>`)))
 			if len(code)+len(part) > certificate.CodeLength {
 				addCode(code)
 				code = ""
@@ -32,4 +33,13 @@ func parseCodes(input string) []string {
 		addCode(code)
 	}
 	return codes
+}
+
+// extractCode returns the code of a link to /verify/{code} or /verify?code=, or else word itself.
+func extractCode(word string) string {
+	link, err := url.Parse(word)
+	if err != nil || link.Path == "" {
+		return word
+	}
+	return cmp.Or(link.Query().Get("code"), path.Base(link.Path))
 }

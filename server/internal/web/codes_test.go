@@ -14,6 +14,7 @@ func TestParseCodes_ReadsOneCodeAsPeopleTypeIt(t *testing.T) {
 		"KİOM2\u00a0QX9TR",
 		"kıom2–qx9tr\u200b",
 		"https://gangway.example.com/verify/KIOM2QX9TR?lang=tr",
+		"<https://gangway.example.com/verify?code=KIOM2QX9TR>",
 		"KIOM2QX9TR.\nkiom2qx9tr",
 	} {
 		assert.Equal(t, []string{"KIOM2QX9TR"}, parseCodes(input), "input %q", input)
