@@ -2,10 +2,14 @@ import Joi from "joi";
 
 // Each message is a translation key.
 
+// Text pasted from contacts or a chat often has these invisible marks, which the server refuses.
+const DIRECTION_MARKS = /[\u061C\u200E\u200F\u202A-\u202E\u2066-\u2069]/g;
+
 /** Builds a rule for one line of text, counted in code points as the server counts it. */
 function createTextRule({ minLength, maxLength, messageKey }) {
 	return Joi.string()
 		.normalize("NFC")
+		.replace(DIRECTION_MARKS, "")
 		.replace(/[\s\p{Cc}]+/gu, " ")
 		.custom((text, { error }) => {
 			const trimmed = text.trim();

@@ -21,6 +21,10 @@ it("turns line breaks and runs of spaces into one space", () => {
 	expect(validateName(" Ayşe \n\t Öz ").value.certificateName).toBe("Ayşe Öz");
 });
 
+it("removes the direction marks of a pasted name", () => {
+	expect(validateName("\u202AAyşe Öz\u202C").value.certificateName).toBe("Ayşe Öz");
+});
+
 it("accepts a pasted code with a space", () => {
 	expect(signInCodeSchema.validate({ code: "123 456" })).toEqual({ value: { code: "123456" } });
 });

@@ -37,7 +37,8 @@ func NormalizeSettings(settings *api.UserSettings) (err error) {
 }
 
 func isVisible(character rune) bool {
-	return unicode.In(character, unicode.Letter, unicode.Number, unicode.Punct, unicode.Symbol)
+	return unicode.In(character, unicode.Letter, unicode.Number, unicode.Punct, unicode.Symbol) &&
+		!unicode.Is(unicode.Other_Default_Ignorable_Code_Point, character)
 }
 
 // ApplySettings writes each field of settings unless a write after changedAt has set it.

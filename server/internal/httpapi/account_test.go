@@ -56,7 +56,7 @@ func TestUpdateMe_NamesInvalidField(t *testing.T) {
 	t.Parallel()
 	client := apptest.New(t).SignIn(signInEmail)
 	for field, values := range map[string][]any{
-		"certificateName": {" A ", strings.Repeat("a", 61), "A\x00B", "\u200b\u200b", "Deniz\u202eKaya", nil},
+		"certificateName": {" A ", strings.Repeat("a", 61), "A\x00B", "\u200b\u200b", "\u3164\u3164", "Deniz\u202eKaya", nil},
 		"displayName":     {strings.Repeat("a", 61), 7},
 		"studyLang":       {"fr"},
 		"reminderTime":    {"24:00"},
