@@ -44,8 +44,8 @@ type certificateRow struct {
 
 func (certificateRow) TableName() string { return "certificates" }
 
-// ListCertificates returns the user's certificates. It first issues those that were waiting for a
-// certificateName that is now set.
+// ListCertificates returns the user's certificates. It first issues any that a failure left
+// unissued when the certificateName was set.
 func (s *Service) ListCertificates(ctx context.Context, user *account.User) (api.CertificateList, error) {
 	db := s.DB.WithContext(ctx)
 	unissued, err := listUnissued(db, user.ID)
@@ -53,10 +53,9 @@ func (s *Service) ListCertificates(ctx context.Context, user *account.User) (api
 		return api.CertificateList{}, err
 	}
 	if len(unissued) > 0 && user.CertificateName != "" {
-		if err := account.RunWithUserLock(db, user.ID, s.IssuePending); err != nil {
+		if err := s.IssuePendingOfUser(ctx, user.ID); err != nil {
 			return api.CertificateList{}, err
 		}
-		s.Hub.Publish(user.ID, realtime.TopicCertificates)
 		unissued = []api.LanguageLevel{}
 	}
 	certificates, err := s.findCertificates(db.Where("user_id = ?", user.ID))

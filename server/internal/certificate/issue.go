@@ -10,6 +10,7 @@ import (
 
 	"gangway/api"
 	"gangway/internal/account"
+	"gangway/internal/realtime"
 )
 
 // IssueCertificate returns the user's one certificate for a passed exam, which it issues if necessary.
@@ -25,6 +26,15 @@ func (s *Service) IssueCertificate(ctx context.Context, user *account.User, exam
 		return nil, errNameRequired
 	}
 	return nil, errExamNotPassed
+}
+
+// IssuePendingOfUser runs IssuePending in its own transaction and notifies the user's devices.
+func (s *Service) IssuePendingOfUser(ctx context.Context, userID string) error {
+	if err := account.RunWithUserLock(s.DB.WithContext(ctx), userID, s.IssuePending); err != nil {
+		return err
+	}
+	s.Hub.Publish(userID, realtime.TopicCertificates)
+	return nil
 }
 
 // IssuePending issues a certificate for each passed exam that has none, provided that the user has

@@ -67,6 +67,9 @@ func (s *Server) UpdateMe(c *gin.Context) {
 		return
 	}
 	user, err := s.Accounts.UpdateSettings(c.Request.Context(), getUser(c).ID, settings)
+	if err == nil {
+		err = s.issueAfterFirstName(c, getUser(c).CertificateName, user.CertificateName)
+	}
 	if err != nil {
 		abortRequest(c, err)
 		return

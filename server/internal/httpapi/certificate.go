@@ -19,3 +19,11 @@ func (s *Server) IssueCertificate(c *gin.Context) {
 		respondJSON(c, certificate, err)
 	}
 }
+
+// issueAfterFirstName issues the certificates that were waiting for the caller's certificateName.
+func (s *Server) issueAfterFirstName(c *gin.Context, previousName, name string) error {
+	if previousName != "" || name == "" {
+		return nil
+	}
+	return s.Certificates.IssuePendingOfUser(c.Request.Context(), getUser(c).ID)
+}

@@ -61,6 +61,29 @@ func TestIssueCertificate_WaitsForTheCertificateName(t *testing.T) {
 	assert.Len(t, candidate.listCertificates().Certificates, 1)
 }
 
+func TestUpdateMe_IssuesTheWaitingCertificateWithTheFirstName(t *testing.T) {
+	t.Parallel()
+	candidate := newExamCandidate(t, "")
+	candidate.takeExam(23)
+
+	candidate.Patch("/me", apptest.JSON{"certificateName": "Deniz Kaya"})
+	candidate.Patch("/me", apptest.JSON{"certificateName": "Deniz Yılmaz"})
+
+	assert.Equal(t, "Deniz Kaya", candidate.listCertificates().Certificates[0].NameOnCertificate)
+}
+
+func TestSync_IssuesTheWaitingCertificateWithTheFirstName(t *testing.T) {
+	t.Parallel()
+	candidate := newExamCandidate(t, "")
+	candidate.takeExam(23)
+	fields := apptest.JSON{"settings": apptest.JSON{"certificateName": "Deniz Kaya"}}
+
+	candidate.server.Sync(candidate.Client, apptest.NewEvent("settings_changed", candidate.server.Clock.Now(), fields))
+	candidate.Patch("/me", apptest.JSON{"certificateName": "Deniz Yılmaz"})
+
+	assert.Equal(t, "Deniz Kaya", candidate.listCertificates().Certificates[0].NameOnCertificate)
+}
+
 func TestIssueCertificate_KeepsTheFirstCertificateAfterARenameAndASecondPass(t *testing.T) {
 	t.Parallel()
 	candidate := newExamCandidate(t, "Deniz Kaya")
