@@ -730,7 +730,7 @@ components:
             en: { type: string, format: date-time }
             de: { type: string, format: date-time }
         points: { type: integer }
-        streakDays: { type: integer }
+        streakDays: { type: integer, description: "As of the request's `localDate` in /sync, and of the UTC date elsewhere." }
         lastStudyDate: { type: string, format: date, nullable: true, x-go-type: civil.Date }
         reminderTime: { type: string, nullable: true }
         targetDate: { type: string, format: date, nullable: true, x-go-type: civil.Date }
