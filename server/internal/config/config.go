@@ -47,14 +47,15 @@ type SMTP struct {
 
 // Load parses environment, a list of KEY=value entries, and reports every invalid variable.
 func Load(environment []string) (Config, error) {
-	config, err := env.ParseAsWithOptions[Config](env.Options{Environment: env.ToMap(environment)})
+	variables := env.ToMap(environment)
+	if err := checkVariables(variables); err != nil {
+		return Config{}, err
+	}
+	config, err := parseVariables(variables)
 	if err != nil {
 		return Config{}, err
 	}
 	config.PublicURL = strings.TrimRight(config.PublicURL, "/")
-	for index, clientID := range config.GoogleClientIDs {
-		config.GoogleClientIDs[index] = strings.TrimSpace(clientID)
-	}
 	return config, config.validate()
 }
 

@@ -54,3 +54,28 @@ func TestLoad_NamesInvalidVariable(t *testing.T) {
 		})
 	}
 }
+
+func TestLoad_NamesMalformedVariableAndItsFormat(t *testing.T) {
+	for entry, expected := range map[string]string{
+		"PORT=abc":                    `PORT must be an integer from 0 to 65535, got "abc"`,
+		"SMTP_PORT=abc":               `SMTP_PORT must be an integer, got "abc"`,
+		"JOB_INTERVAL=30":             `JOB_INTERVAL must be a duration with a unit, such as 30s, got "30"`,
+		"LOG_LEVEL=verbose":           `LOG_LEVEL must be debug, info, warn or error, got "verbose"`,
+		"BILLING_GOLD_PRICES=1:14.99": `BILLING_GOLD_PRICES must be months and prices in hundredths, such as 1:999,3:2499,6:3999, got "1:14.99"`,
+	} {
+		_, err := config.Load(slices.Concat(requiredEnvironment, []string{entry}))
+
+		assert.EqualError(t, err, expected)
+	}
+}
+
+func TestLoad_AcceptsSpaceAfterCommaInLists(t *testing.T) {
+	actual, err := config.Load(slices.Concat(requiredEnvironment, []string{
+		"TRUSTED_PROXIES=10.0.0.0/8, 192.168.0.0/16", "GOOGLE_CLIENT_IDS=ios, android", "BILLING_GOLD_PRICES=1:1499, 3:3699, 6:5999",
+	}))
+
+	require.NoError(t, err)
+	assert.Equal(t, []string{"10.0.0.0/8", "192.168.0.0/16"}, actual.TrustedProxies)
+	assert.Equal(t, []string{"ios", "android"}, actual.GoogleClientIDs)
+	assert.Equal(t, map[int]int{1: 1499, 3: 3699, 6: 5999}, actual.Billing.GoldPrices)
+}
