@@ -4,6 +4,7 @@ import (
 	"context"
 	"fmt"
 	"net/http"
+	"strings"
 
 	standardwebhooks "github.com/standard-webhooks/standard-webhooks/libraries/go"
 
@@ -39,7 +40,7 @@ func (s *Service) ApplyEvent(ctx context.Context, event api.PaymentEvent) error 
 		return err
 	}
 	// The learner can edit the checkout URL, so the provider may have charged for a cheaper plan.
-	if event.Status == api.PaymentStatusPaid && (event.PriceMinorUnits != checkout.PriceMinorUnits || event.Currency != checkout.Currency) {
+	if event.Status == api.PaymentStatusPaid && (event.PriceMinorUnits != checkout.PriceMinorUnits || !strings.EqualFold(event.Currency, checkout.Currency)) {
 		return ErrPriceMismatch
 	}
 	_, err = s.recordPayment(ctx, payment{

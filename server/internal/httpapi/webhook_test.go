@@ -101,6 +101,20 @@ func TestWebhook_RejectsPaymentOfAnotherPrice(t *testing.T) {
 	assert.Equal(t, api.EntitlementTierFree, getEntitlement(f.client).Tier)
 }
 
+func TestWebhook_AcceptsLowerCaseCurrency(t *testing.T) {
+	t.Parallel()
+	f := newWebhookFixture(t)
+
+	f.sendBody(bytes.Replace(f.buildBody("paid", 0), []byte("EUR"), []byte("eur"), 1)).RequireStatus(http.StatusNoContent)
+}
+
+func TestWebhook_RejectsPaymentInAnotherCurrency(t *testing.T) {
+	t.Parallel()
+	f := newWebhookFixture(t)
+
+	f.sendBody(bytes.Replace(f.buildBody("paid", 0), []byte("EUR"), []byte("USD"), 1)).RequireError(http.StatusConflict, "price_mismatch")
+}
+
 func TestWebhook_RejectsPaymentIDOfAnotherLearner(t *testing.T) {
 	t.Parallel()
 	f := newWebhookFixture(t)
