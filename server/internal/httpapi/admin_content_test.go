@@ -55,7 +55,7 @@ func TestImportCourse_ReportsEveryErrorWithFileAndLine(t *testing.T) {
 
 	assert.Contains(t, actual.Message, `en/bar/course.yaml:2: position is "pool"`)
 	assert.Contains(t, actual.Message, "en/bar/lessons/lesson-2.yaml:19: the file is not UTF-8")
-	assert.Contains(t, actual.Message, "en/bar/lessons/lesson-3.yaml:1: cannot read")
+	assert.Contains(t, actual.Message, "en/bar/course.yaml:15: en/bar/lessons/lesson-3.yaml does not exist")
 }
 
 func TestImportCourse_RefusesMediaThatWasNotUploaded(t *testing.T) {

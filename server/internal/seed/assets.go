@@ -59,7 +59,7 @@ func (lesson *Lesson) ListAssets() []Asset {
 // ListAssets returns the media references of the course and of its published lessons.
 func (course *Course) ListAssets() []Asset {
 	var assets assetList
-	if len(course.LessonNames) > 0 {
+	if len(course.LessonEntries) > 0 {
 		assets.addImage(course.Location, course.Image)
 	}
 	for _, lesson := range course.Lessons {

@@ -34,8 +34,8 @@ func CheckCompleteness(content *Content) ErrorList {
 		}
 	}
 	for _, course := range content.Courses {
-		if expected := lessonCountsByCourseKind[course.Kind]; len(course.LessonNames) < expected {
-			errs.addf(course.Location, "lessons", "lessons has %d items; expected %d", len(course.LessonNames), expected)
+		if expected := lessonCountsByCourseKind[course.Kind]; len(course.LessonEntries) < expected {
+			errs.addf(course.Location, "lessons", "lessons has %d items; expected %d", len(course.LessonEntries), expected)
 		}
 	}
 	return errs

@@ -1,6 +1,9 @@
 package seed
 
-import "path"
+import (
+	"path"
+	"slices"
+)
 
 // Course kinds.
 const (
@@ -14,21 +17,31 @@ const (
 // Course is a course.yaml with its lessons.
 type Course struct {
 	Location
-	Kind        string         `yaml:"kind"`
-	Track       string         `yaml:"track"`
-	Position    string         `yaml:"position"`
-	Level       string         `yaml:"level"`
-	Title       TranslatedText `yaml:"title"`
-	Description Explanation    `yaml:"description"`
-	Image       Image          `yaml:"image"`
-	Order       int            `yaml:"order"`
-	LessonNames []string       `yaml:"lessons"`
+	Kind          string         `yaml:"kind"`
+	Track         string         `yaml:"track"`
+	Position      string         `yaml:"position"`
+	Level         string         `yaml:"level"`
+	Title         TranslatedText `yaml:"title"`
+	Description   Explanation    `yaml:"description"`
+	Image         Image          `yaml:"image"`
+	Order         int            `yaml:"order"`
+	LessonEntries []LessonEntry  `yaml:"lessons"`
 
 	Language string
 	// Name is the name of the course's directory.
 	Name string
-	// Lessons follows the order of LessonNames. Drafts, when loaded, come last.
+	// Lessons follows the order of LessonEntries. Drafts, when loaded, come last.
 	Lessons []*Lesson
+}
+
+// LessonEntry is a lesson's name and the position that declares it.
+type LessonEntry struct {
+	Location
+	Name string
+}
+
+func containsLesson(entries []LessonEntry, name string) bool {
+	return slices.ContainsFunc(entries, func(entry LessonEntry) bool { return entry.Name == name })
 }
 
 // ID returns the course's stable identifier, such as "en-restaurant".

@@ -2,11 +2,8 @@ package seed
 
 import (
 	"bytes"
-	"errors"
 	"fmt"
-	"io"
 	"reflect"
-	"regexp"
 	"slices"
 	"strconv"
 	"strings"
@@ -14,20 +11,14 @@ import (
 	"unicode"
 	"unicode/utf8"
 
-	"go.yaml.in/yaml/v3"
+	"go.yaml.in/yaml/v4"
 	"golang.org/x/text/unicode/norm"
 )
 
 const maxFileBytes = 1 << 20
 
-var syntaxErrorPattern = regexp.MustCompile(`(?s)^(?:yaml: )?(?:line (\d+): )?(.*)$`)
-
-// syntaxHints names the usual causes of the parser's least helpful messages.
-var syntaxHints = map[string]string{
-	"found character that cannot start any token":    "; indent with spaces, not tabs, and quote a text that starts with @, % or `",
-	"mapping values are not allowed in this context": `; quote a text that contains ": ", and check the line above for a missing or no-break space after its key`,
-	"did not find expected key":                      "; check the indentation below, and put single quotes around a text that starts with a quotation mark",
-}
+// structuralKeys have values that cannot contain "#", so a comment after one is unambiguous.
+var structuralKeys = []string{"id", "format", "image", "kind", "level", "position", "skill", "speaker", "track", "voice"}
 
 // decoder fills seed structs from YAML nodes. The library's own struct decoding does not fit: it
 // reads the German word "null" as no value, and it keeps no line numbers for later rules.
@@ -37,13 +28,12 @@ type decoder struct {
 }
 
 // decodeFile fills the struct or map that target points to. Scalars are read as written, then
-// trimmed and normalized to NFC.
-func decodeFile(file string, data []byte, target any) ErrorList {
+// trimmed and normalized to NFC. If isParsed is true, target holds every value that could be read.
+func decodeFile(file string, data []byte, target any) (isParsed bool, errs ErrorList) {
 	d := decoder{file: file}
-	if root := d.parseDocument(data); root != nil {
-		d.decodeNode("the file", root, reflect.ValueOf(target).Elem())
-	}
-	return d.errs
+	root := d.parseDocument(data)
+	isParsed = root != nil && d.decodeNode("the file", root, reflect.ValueOf(target).Elem())
+	return isParsed, d.errs
 }
 
 func (d *decoder) addErrorf(line int, format string, arguments ...any) {
@@ -59,21 +49,20 @@ func (d *decoder) parseDocument(data []byte) *yaml.Node {
 		d.addErrorf(line, "the file is not UTF-8 (it may be UTF-16 or a Windows code page); save it as UTF-8")
 		return nil
 	}
-	parser := yaml.NewDecoder(bytes.NewReader(data))
-	var document, nextDocument yaml.Node
-	if err := parser.Decode(&document); errors.Is(err, io.EOF) {
+	documents, err := parseDocuments(data)
+	if len(documents) > 1 {
+		d.addErrorf(documents[1].Line, "the file must hold one YAML document")
+		return nil
+	}
+	if err != nil {
+		line, cause := describeSyntaxError(data, err)
+		d.addErrorf(line, "invalid YAML: %s", cause)
+		return nil
+	}
+	if len(documents) == 0 {
 		return &yaml.Node{Kind: yaml.MappingNode}
-	} else if err != nil {
-		match := syntaxErrorPattern.FindStringSubmatch(err.Error())
-		line, _ := strconv.Atoi(match[1])
-		d.addErrorf(line, "invalid YAML: %s%s", match[2], syntaxHints[match[2]])
-		return nil
 	}
-	if err := parser.Decode(&nextDocument); !errors.Is(err, io.EOF) {
-		d.addErrorf(nextDocument.Line, "the file must hold one YAML document")
-		return nil
-	}
-	root := document.Content[0]
+	root := documents[0].Content[0]
 	if root.Kind != yaml.MappingNode {
 		d.addErrorf(root.Line, `the file must consist of "key: value" lines`)
 		return nil
@@ -93,40 +82,70 @@ func findNonUTF8Line(data []byte) int {
 	return 0
 }
 
-func (d *decoder) decodeNode(key string, node *yaml.Node, target reflect.Value) {
+// decodeNode, like the methods that it calls, returns false if it has refused node or an item of it.
+func (d *decoder) decodeNode(key string, node *yaml.Node, target reflect.Value) bool {
 	if node.Kind == yaml.AliasNode || node.Anchor != "" || node.Style&yaml.TaggedStyle != 0 {
 		d.addErrorf(node.Line, "%s starts with a YAML anchor, alias or tag; quote a text that starts with &, * or !", key)
-		return
+		return false
 	}
 	if node.Kind == yaml.ScalarNode && node.Value == "" {
-		return
+		return true
+	}
+	if target.Type() == reflect.TypeFor[LessonEntry]() {
+		name, isDecoded := d.decodeText(key, node)
+		target.Set(reflect.ValueOf(LessonEntry{Location: Location{File: d.file, Line: node.Line}, Name: name}))
+		return isDecoded
 	}
 	switch target.Kind() {
 	case reflect.Pointer:
-		target.Set(reflect.New(target.Type().Elem()))
-		d.decodeNode(key, node, target.Elem())
+		value := reflect.New(target.Type().Elem())
+		if !d.decodeNode(key, node, value.Elem()) {
+			return false
+		}
+		target.Set(value)
+		return true
 	case reflect.Struct, reflect.Map:
-		d.decodeMapping(key, node, target)
+		return d.decodeMapping(key, node, target)
 	case reflect.Slice:
-		d.decodeSequence(key, node, target)
+		return d.decodeSequence(key, node, target)
 	case reflect.Int:
 		number, err := strconv.ParseInt(node.Value, 10, 16)
 		if err != nil {
 			d.addErrorf(node.Line, "%s is %q; expected an integer up to 32767", key, node.Value)
 		}
 		target.SetInt(number)
+		return err == nil
 	default:
-		target.SetString(d.decodeText(key, node))
+		text, isDecoded := d.decodeText(key, node)
+		target.SetString(text)
+		return isDecoded
 	}
 }
 
-func (d *decoder) decodeText(key string, node *yaml.Node) string {
+// checkLineComment refuses a comment after an unquoted scalar, since it may be meant as text.
+func (d *decoder) checkLineComment(key string, node *yaml.Node) {
+	if isUnquotedScalar(node) && node.LineComment != "" {
+		d.addErrorf(node.Line, "%s is followed by %q, which YAML reads as a comment; quote the text, or move the comment to its own line", key, node.LineComment)
+	}
+}
+
+// checkValueComment is checkLineComment for a mapping's value. The parser attaches the comment of
+// "key: #12" to the key.
+func (d *decoder) checkValueComment(keyNode, valueNode *yaml.Node) {
+	d.checkLineComment(keyNode.Value, valueNode)
+	if isUnquotedScalar(valueNode) {
+		d.checkLineComment(keyNode.Value, keyNode)
+	}
+}
+
+func isUnquotedScalar(node *yaml.Node) bool {
+	return node.Kind == yaml.ScalarNode && node.Style == 0
+}
+
+func (d *decoder) decodeText(key string, node *yaml.Node) (string, bool) {
 	if node.Kind != yaml.ScalarNode {
 		d.addErrorf(node.Line, `%s must be a text; quote a text that contains ": " or starts with [, { or "- "`, key)
-		return ""
-	}
-	if comment := node.LineComment; node.Style == 0 && len(comment) > 1 && comment[1] != ' ' {
-		d.addErrorf(node.Line, "%s is followed by %q, which YAML reads as a comment; quote the text or put a space after #", key, comment)
+		return "", false
 	}
 	text := norm.NFC.String(strings.TrimSpace(node.Value))
 	if node.Style&(yaml.FoldedStyle|yaml.LiteralStyle) != 0 {
@@ -135,7 +154,7 @@ func (d *decoder) decodeText(key string, node *yaml.Node) string {
 	if strings.ContainsFunc(text, func(r rune) bool { return r != '\n' && unicode.IsControl(r) || r == utf8.RuneError }) {
 		d.addErrorf(node.Line, "%s contains a control or replacement character: %+q", key, text)
 	}
-	return text
+	return text, true
 }
 
 // collapseSpaces removes the trailing spaces that YAML preserves inside a block scalar.
@@ -147,52 +166,72 @@ func collapseSpaces(text string) string {
 	return strings.Join(lines, "\n")
 }
 
-func (d *decoder) decodeSequence(key string, node *yaml.Node, target reflect.Value) {
+func (d *decoder) decodeSequence(key string, node *yaml.Node, target reflect.Value) bool {
 	if node.Kind != yaml.SequenceNode {
 		d.addErrorf(node.Line, "%s must be a list", key)
-		return
+		return false
 	}
-	isUnquoted := func(item *yaml.Node) bool { return item.Kind == yaml.ScalarNode && item.Style == 0 }
 	// Lesson names cannot contain a comma, so only their list is unambiguous in brackets.
-	if node.Style&yaml.FlowStyle != 0 && key != "lessons" && len(node.Content) > 1 && slices.ContainsFunc(node.Content, isUnquoted) {
+	if node.Style&yaml.FlowStyle != 0 && key != "lessons" && len(node.Content) > 1 && slices.ContainsFunc(node.Content, isUnquotedScalar) {
 		d.addErrorf(node.Line, `%s is a list in brackets, where a comma splits a text such as 3,50 €; write one "- item" a line`, key)
-		return
+		return false
 	}
-	target.Set(reflect.MakeSlice(target.Type(), len(node.Content), len(node.Content)))
-	for index, item := range node.Content {
-		if item.Kind == yaml.ScalarNode && strings.TrimSpace(item.Value) == "" {
-			d.addErrorf(item.Line, "an item of %s is empty", key)
-			continue
+	items := reflect.MakeSlice(target.Type(), len(node.Content), len(node.Content))
+	itemKey, itemCount := "an item of "+key, 0
+	for _, item := range node.Content {
+		if target.Type().Elem().Kind() == reflect.String {
+			d.checkLineComment(itemKey, item)
 		}
-		d.decodeNode("an item of "+key, item, target.Index(index))
+		if item.Kind == yaml.ScalarNode && strings.TrimSpace(item.Value) == "" {
+			d.addErrorf(item.Line, "%s is empty", itemKey)
+		} else if d.decodeNode(itemKey, item, items.Index(itemCount)) {
+			itemCount++
+		}
 	}
+	target.Set(items.Slice(0, itemCount))
+	return itemCount == len(node.Content)
 }
 
-func (d *decoder) decodeMapping(parentKey string, node *yaml.Node, target reflect.Value) {
+func (d *decoder) decodeMapping(parentKey string, node *yaml.Node, target reflect.Value) bool {
 	if node.Kind != yaml.MappingNode {
 		d.addErrorf(node.Line, `%s must consist of "key: value" lines`, parentKey)
-		return
+		return false
 	}
 	location := Location{File: d.file, Line: node.Line, keyLines: make([]keyLine, 0, len(node.Content)/2)}
 	for pair := range slices.Chunk(node.Content, 2) {
-		key, line := d.decodeText("a key", pair[0]), pair[0].Line
+		keyNode, valueNode, line := pair[0], pair[1], pair[0].Line
+		key, isText := d.decodeText("a key", keyNode)
+		if !isText {
+			continue
+		}
 		if slices.ContainsFunc(location.keyLines, func(entry keyLine) bool { return entry.key == key }) {
 			d.addErrorf(line, "duplicate key %q (first on line %d)", key, location.findLine(key))
 			continue
 		}
 		location.keyLines = append(location.keyLines, keyLine{key: key, line: line})
 		if target.Kind() == reflect.Map {
-			value := locatedText{Location: Location{File: d.file, Line: line}, text: d.decodeText(key, pair[1])}
-			target.SetMapIndex(reflect.ValueOf(key), reflect.ValueOf(value))
-		} else if index, isKnown := getFieldIndexes(target.Type())[key]; isKnown {
-			d.decodeNode(key, pair[1], target.Field(index))
-		} else {
+			d.checkValueComment(keyNode, valueNode)
+			if text, isDecoded := d.decodeText(key, valueNode); isDecoded {
+				target.SetMapIndex(reflect.ValueOf(key), reflect.ValueOf(locatedText{Location: Location{File: d.file, Line: line}, text: text}))
+			}
+			continue
+		}
+		index, isKnown := getFieldIndexes(target.Type())[key]
+		if !isKnown {
 			d.addErrorf(line, "unknown key %q in %s", key, parentKey)
+			continue
+		}
+		if target.Field(index).Kind() == reflect.String && !slices.Contains(structuralKeys, key) {
+			d.checkValueComment(keyNode, valueNode)
+		}
+		if !d.decodeNode(key, valueNode, target.Field(index)) {
+			location.refusedKeys = append(location.refusedKeys, key)
 		}
 	}
 	if target.Kind() == reflect.Struct {
 		target.FieldByName("Location").Set(reflect.ValueOf(location))
 	}
+	return true
 }
 
 // locatedText is the value type of a mapping whose keys are free text.

@@ -63,7 +63,6 @@ func TestLoad_RefusesOtherEncodings(t *testing.T) {
 
 func TestLoad_RefusesAmbiguousYAML(t *testing.T) {
 	for newText, expected := range map[string]string{
-		"text: cabin #12":           `:18: text is followed by "#12", which YAML reads as a comment`,
 		"text: &more wine":          ":18: text starts with a YAML anchor",
 		"text: !good wine":          ":18: text starts with a YAML anchor, alias or tag",
 		"text: [red] ":              ":18: text must be a text",
@@ -74,6 +73,77 @@ func TestLoad_RefusesAmbiguousYAML(t *testing.T) {
 		"text: wine\n---":           "one YAML document",
 	} {
 		assert.ErrorContains(t, getLoadError(editFile(lessonFile, "text: wine", newText)), expected)
+	}
+}
+
+func TestLoad_ReportsASyntaxErrorAtItsLine(t *testing.T) {
+	for name, violation := range map[string]struct{ line, expected string }{
+		"three-space indent":    {"   tr: şarap", "check the indentation"},
+		"tab indent":            {"\ttr: şarap", "tab character"},
+		"text after a quote":    {`    tr: "kırmızı" şarap`, "put single quotes around"},
+		"unclosed double quote": {`    tr: "şarap`, "is not closed"},
+		"unclosed single quote": {"    tr: 'şarap", "is not closed"},
+		"unclosed bracket":      {"    tr: [şarap", "']'"},
+		"missing colon":         {"    tr şarap", "':'"},
+		"control character":     {"    tr: şarap\x01", "control characters"},
+	} {
+		t.Run(name, func(t *testing.T) {
+			err := getLoadError(editFile(lessonFile, "    tr: şarap", violation.line))
+
+			assert.ErrorContains(t, err, lessonFile+":19: invalid YAML")
+			assert.ErrorContains(t, err, violation.expected)
+		})
+	}
+}
+
+func TestLoad_ReportsAnUnclosedQuoteThatALaterQuoteEnds(t *testing.T) {
+	for _, laterText := range []string{`tr: "masa 1"`, `tr: Buna "masa" denir.`, "tr: Buna \"masa\" denir.\n\n"} {
+		files := editFile(lessonFile, "tr: şarap", `tr: "şarap`)
+		seedtest.ReplaceText(files, lessonFile, "tr: masa 1", laterText)
+
+		assert.EqualError(t, getLoadError(files), lessonFile+":19: invalid YAML: the quote that opens on this line is not closed")
+	}
+}
+
+func TestLoad_RefusesACommentAfterAnUnquotedText(t *testing.T) {
+	const cause = ", which YAML reads as a comment; quote the text, or move the comment to its own line"
+	for _, violation := range []struct{ oldText, newText, expected string }{
+		{"tr: şarap", "tr: kabin # 12", `:19: tr is followed by "# 12"`},
+		{"tr: şarap", "tr: kabin #", `:19: tr is followed by "#"`},
+		{"tr: şarap", "tr: büyük\n      kabin # 12", `:19: tr is followed by "# 12"`},
+		{"text: wine", "text: cabin #12", `:18: text is followed by "#12"`},
+		{"text: wine", "text: wine\n    spokenText: #12", `:19: spokenText is followed by "#12"`},
+		{"- cabin 50", "- cabin # 50", `an item of distractors is followed by "# 50"`},
+		{"is 15.\n", "is # 15", `en is followed by "# 15"`},
+	} {
+		assert.ErrorContains(t, getLoadError(editFile(lessonFile, violation.oldText, violation.newText)), violation.expected+cause, violation.newText)
+	}
+}
+
+func TestLoad_RefusesACommentAfterAnUnquotedPronunciation(t *testing.T) {
+	files := fstest.MapFS{"en/pronunciation.yaml": {Data: []byte("level: levvel # 12\n")}}
+
+	assert.ErrorContains(t, getLoadError(files), `:1: level is followed by "# 12"`)
+}
+
+func TestLoad_AcceptsUnambiguousComments(t *testing.T) {
+	for _, edit := range []struct{ file, oldText, newText string }{
+		{lessonFile, "tr: şarap", "tr: şarap\n    # comment"},
+		{lessonFile, "tr: şarap", "tr: şarap\n        # comment"},
+		{lessonFile, "tr: şarap", `tr: "şarap" # comment`},
+		{lessonFile, "tr: şarap", "tr: >- # comment\n      şarap"},
+		{lessonFile, "is 15.\n", "is 15.\n# comment"},
+		{lessonFile, "- bread", "# comment\n      - bread\n      # comment"},
+		{lessonFile, "title:", "title: # comment"},
+		{lessonFile, "distractors:", "distractors: # comment"},
+		{lessonFile, "- id: w1", "- id: w1 #comment"},
+		{lessonFile, "- text: I would", "- # comment\n      text: I would"},
+		{lessonFile, "format: fill_in", "format: fill_in # comment"},
+		{lessonFile, "wine-glass", "wine-glass # comment"},
+		{courseFile, "order: 5", "order: 5 # comment"},
+		{courseFile, "- lesson-2", "- lesson-2 # comment"},
+	} {
+		assert.NoError(t, getLoadError(editFile(edit.file, edit.oldText, edit.newText)), edit.newText)
 	}
 }
 

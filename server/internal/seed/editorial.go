@@ -60,7 +60,7 @@ func CheckEditorialRules(content *Content) ErrorList {
 
 func (c *editorialChecker) checkCourse(course *Course) {
 	if limit, isKnown := lessonCountsByCourseKind[course.Kind]; isKnown {
-		c.checkCount(course.Location, "lessons", len(course.LessonNames), countRange{0, limit})
+		c.checkCount(course.Location, "lessons", len(course.LessonEntries), countRange{0, limit})
 	}
 	isInstructionRequired := course.Level == "" || course.Level == "A1"
 	var choices choiceStatistics

@@ -13,6 +13,8 @@ type Location struct {
 	File     string
 	Line     int
 	keyLines []keyLine
+	// refusedKeys are the keys whose value the decoder has reported and left empty or incomplete.
+	refusedKeys []string
 }
 
 type keyLine struct {
@@ -63,6 +65,10 @@ func (list ErrorList) Err() error {
 	return list
 }
 
+// addf ignores a refused key, whose violations only follow from the decoder's error.
 func (list *ErrorList) addf(location Location, key, format string, arguments ...any) {
+	if slices.Contains(location.refusedKeys, key) {
+		return
+	}
 	*list = append(*list, Error{File: location.File, Line: location.findLine(key), Message: fmt.Sprintf(format, arguments...)})
 }

@@ -19,7 +19,7 @@ var emptyLessonListPattern = regexp.MustCompile(`(?m)^lessons:\s*\[\s*\]`)
 type ReadFileFunc func(path string) ([]byte, error)
 
 // Load reads the published content of directory: the lessons that a course.yaml lists, and the banks
-// that are not drafts. Files that cannot be decoded are reported and left out of the result.
+// that are not drafts. Files that cannot be parsed are reported and left out of the result.
 func Load(directory fs.FS) (*Content, ErrorList) {
 	return loadDirectory(directory, false)
 }
@@ -93,16 +93,25 @@ func (l *loader) report(errs ErrorList) {
 	l.errs = append(l.errs, errs...)
 }
 
-// decode reports whether file was read into target without an error.
+// decode reports whether file was parsed, so that the rules can be applied to target.
 func (l *loader) decode(file string, target any) bool {
+	return l.decodeReferencedFile(Location{File: file, Line: 1}, file, target)
+}
+
+// decodeReferencedFile is decode that reports a missing file at reference.
+func (l *loader) decodeReferencedFile(reference Location, file string, target any) bool {
 	data, err := l.readFile(file)
+	if errors.Is(err, fs.ErrNotExist) {
+		l.report(ErrorList{{File: reference.File, Line: reference.Line, Message: file + " does not exist"}})
+		return false
+	}
 	if err != nil {
 		l.report(ErrorList{newReadError(file, err)})
 		return false
 	}
-	errs := decodeFile(file, data, target)
+	isParsed, errs := decodeFile(file, data, target)
 	l.report(errs)
-	return len(errs) == 0
+	return isParsed
 }
 
 func newReadError(file string, err error) Error {
@@ -131,11 +140,11 @@ func (l *loader) loadCourses(directory fs.FS, includeDrafts bool) []*Course {
 		if l.decode(file, course) {
 			l.report(checkCourseStructure(course))
 		}
-		var draftNames []string
+		var drafts []LessonEntry
 		if includeDrafts {
-			draftNames = l.listDraftNames(directory, course)
+			drafts = l.listDrafts(directory, course)
 		}
-		l.loadLessons(course, draftNames)
+		l.loadLessons(course, drafts)
 		return course
 	})
 }
@@ -147,22 +156,23 @@ func (l *loader) isUnpublishedCourse(file string) bool {
 	return errors.Is(err, fs.ErrNotExist) || emptyLessonListPattern.Match(data)
 }
 
-func (l *loader) listDraftNames(directory fs.FS, course *Course) []string {
-	var names []string
+func (l *loader) listDrafts(directory fs.FS, course *Course) []LessonEntry {
+	var drafts []LessonEntry
 	for _, entry := range l.listDirectory(directory, path.Join(l.language, course.Name, "lessons")) {
-		if name, isYAML := strings.CutSuffix(entry.Name(), ".yaml"); isYAML && !slices.Contains(course.LessonNames, name) {
-			names = append(names, name)
+		if name, isYAML := strings.CutSuffix(entry.Name(), ".yaml"); isYAML && !containsLesson(course.LessonEntries, name) {
+			location := Location{File: LessonPath(l.language, course.Name, name), Line: 1}
+			drafts = append(drafts, LessonEntry{Location: location, Name: name})
 		}
 	}
-	return names
+	return drafts
 }
 
-func (l *loader) loadLessons(course *Course, draftNames []string) {
+func (l *loader) loadLessons(course *Course, drafts []LessonEntry) {
 	// checkCourseStructure has reported the invalid names, which must not become paths.
-	listedNames := slices.DeleteFunc(slices.Clone(course.LessonNames), func(name string) bool { return !isValidName(name) })
-	course.Lessons = loadInParallel(slices.Concat(listedNames, draftNames), func(name string) *Lesson {
-		lesson := &Lesson{ID: course.ID() + "-" + name, IsDraft: slices.Contains(draftNames, name)}
-		if !l.decode(LessonPath(l.language, course.Name, name), lesson) {
+	listed := slices.DeleteFunc(slices.Clone(course.LessonEntries), func(entry LessonEntry) bool { return !isValidName(entry.Name) })
+	course.Lessons = loadInParallel(slices.Concat(listed, drafts), func(entry LessonEntry) *Lesson {
+		lesson := &Lesson{ID: course.ID() + "-" + entry.Name, IsDraft: containsLesson(drafts, entry.Name)}
+		if !l.decodeReferencedFile(entry.Location, LessonPath(l.language, course.Name, entry.Name), lesson) {
 			return nil
 		}
 		l.report(checkLessonStructure(l.language, lesson))

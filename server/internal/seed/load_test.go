@@ -37,9 +37,9 @@ func TestLoad_ReportsEachStructuralViolation(t *testing.T) {
 		{courseFile, "kind: position", "kind: job", `:1: kind is "job"`},
 		{courseFile, "position: bar", "position: bar\nlevel: A1", ":3: level does not apply to kind position"},
 		{courseFile, "order: 5", "order: 99999999999999999999", "expected an integer"},
-		{courseFile, "lesson-2", "lesson-1", `lessons lists "lesson-1" twice`},
-		{courseFile, "lesson-2", "../lesson-2", `lessons: "../lesson-2" must be`},
-		{courseFile, "lesson-2", "absent", "en/bar/lessons/absent.yaml:1: cannot read"},
+		{courseFile, "lesson-2", "lesson-1", `:14: lessons lists "lesson-1" twice`},
+		{courseFile, "lesson-2", "../lesson-2", `:14: lessons: "../lesson-2" must be`},
+		{courseFile, "lesson-2", "absent", "en/bar/course.yaml:14: en/bar/lessons/absent.yaml does not exist"},
 		{courseFile, "\n  - lesson-1\n  - lesson-2\n  - lesson-3\n  - lesson-4", "", "lessons is required"},
 		{lessonFile, "id: e1", "id: w1", `duplicate id "w1" (first on line 17)`},
 		{lessonFile, "tr: şarap", "tr:", ":19: tr is required"},
@@ -64,6 +64,34 @@ func TestLoad_ReportsEachStructuralViolation(t *testing.T) {
 			assert.ErrorContains(t, errs, violation.expected)
 			assert.Len(t, errs, 1)
 		})
+	}
+}
+
+func TestLoad_ReportsOtherErrorsOfAFileWithAnUnknownKey(t *testing.T) {
+	for _, violation := range []struct{ file, oldText, newText, expected string }{
+		{lessonFile, "answer: juice", "acceptedAnswer: tea\n    answer: bread", `distractor "bread" equals the answer`},
+		{courseFile, "kind: position", "acceptedAnswer: tea\nkind: job", `kind is "job"`},
+		{"en/placement.yaml", "skill: grammar", "acceptedAnswer: tea\n    skill: hearing", `skill is "hearing"`},
+	} {
+		t.Run(violation.file, func(t *testing.T) {
+			err := getLoadError(editFile(violation.file, violation.oldText, violation.newText))
+
+			assert.ErrorContains(t, err, `unknown key "acceptedAnswer"`)
+			assert.ErrorContains(t, err, violation.expected)
+		})
+	}
+}
+
+func TestLoad_ReportsARefusedValueOnce(t *testing.T) {
+	for oldText, newText := range map[string]string{
+		"text: wine": "text: [wine]",
+		"- bread":    "- bread: white",
+		"- id: w2":   "- table\n  - id: w2",
+		"instruction:\n      tr: İçeceği seçin.": "instruction: İçeceği seçin.",
+	} {
+		_, errs := seed.Load(editFile(lessonFile, oldText, newText))
+
+		assert.Len(t, errs, 1, newText)
 	}
 }
 

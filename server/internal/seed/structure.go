@@ -54,13 +54,13 @@ func checkCourseStructure(course *Course) ErrorList {
 	if course.Order < 1 {
 		c.errs.addf(course.Location, "order", "order is required and must be at least 1")
 	}
-	if course.LessonNames == nil {
+	if course.LessonEntries == nil {
 		c.errs.addf(course.Location, "lessons", `lessons is required; an unpublished course has "lessons: []"`)
 	}
-	for index, name := range course.LessonNames {
-		c.checkName(course.Location, "lessons", name)
-		if slices.Contains(course.LessonNames[:index], name) {
-			c.errs.addf(course.Location, "lessons", "lessons lists %q twice", name)
+	for index, entry := range course.LessonEntries {
+		c.checkName(entry.Location, "lessons", entry.Name)
+		if containsLesson(course.LessonEntries[:index], entry.Name) {
+			c.errs.addf(entry.Location, "lessons", "lessons lists %q twice", entry.Name)
 		}
 	}
 	return c.errs
