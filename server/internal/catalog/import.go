@@ -6,8 +6,10 @@ import (
 	"fmt"
 	"maps"
 	"net/http"
+	"path"
 	"reflect"
 	"slices"
+	"strings"
 
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
@@ -95,6 +97,7 @@ func (s *Service) writeLessons(tx *gorm.DB, revision int64, lessons []api.Lesson
 	}
 	var lessonRows []lessonRow
 	var changedItems []itemRow
+	var missingUploads []string
 	for _, lesson := range lessons {
 		items := make([]itemRow, len(lesson.Items))
 		for index, source := range lesson.Items {
@@ -109,11 +112,20 @@ func (s *Service) writeLessons(tx *gorm.DB, revision int64, lessons []api.Lesson
 			items[index] = item
 			delete(storedItems, source.ID)
 		}
-		row, err := s.buildLessonRow(lesson, items, sourceHashes[lesson.ID])
-		if err != nil {
-			return err
+		if messages := s.describeMissingUploads(items); len(messages) > 0 {
+			missingUploads = append(missingUploads, messages...)
+			continue
 		}
+		row, body := buildLessonRow(lesson, items, sourceHashes[lesson.ID])
+		pack, err := s.buildPack(body)
+		if err != nil {
+			return fmt.Errorf("build pack of %s: %w", lesson.ID, err)
+		}
+		row.PackBytes = len(pack)
 		lessonRows = append(lessonRows, row)
+	}
+	if len(missingUploads) > 0 {
+		return ErrInvalidContent.WithMessage("MEDIA_DIRECTORY lacks uploaded files:\n" + strings.Join(missingUploads, "\n"))
 	}
 	for _, removedItem := range storedItems {
 		removedItem.IsRetired = true
@@ -123,6 +135,21 @@ func (s *Service) writeLessons(tx *gorm.DB, revision int64, lessons []api.Lesson
 		return err
 	}
 	return upsertRows(tx, changedItems)
+}
+
+// describeMissingUploads returns the item and the remedy for each upload in use that the store lacks.
+func (s *Service) describeMissingUploads(items []itemRow) []string {
+	const format = `%[1]s: the uploaded %[2]s is missing; run "content upload %[1]s FILE" or "content reset-media %[1]s %[2]s"`
+	var messages []string
+	for _, item := range items {
+		if item.IsRecording && !s.Media.Contains(path.Base(item.Recording.URL)) {
+			messages = append(messages, fmt.Sprintf(format, item.ID, api.MediaKindAudio))
+		}
+		if item.PictureURL != nil && !s.Media.Contains(path.Base(*item.PictureURL)) {
+			messages = append(messages, fmt.Sprintf(format, item.ID, api.MediaKindImage))
+		}
+	}
+	return messages
 }
 
 func findItemsByID(tx *gorm.DB, lessons []api.Lesson) (map[string]itemRow, error) {
@@ -150,18 +177,15 @@ func deriveLessonFields(lesson *api.Lesson) {
 	lesson.Version = computeShortHash(encodeJSON(lesson))
 }
 
-// buildLessonRow serializes lesson as learners get it, with items in place of its own.
-func (s *Service) buildLessonRow(lesson api.Lesson, items []itemRow, sourceHash string) (lessonRow, error) {
+// buildLessonRow serializes lesson as learners get it, with items in place of its own. The caller
+// sets PackBytes from the pack of body.
+func buildLessonRow(lesson api.Lesson, items []itemRow, sourceHash string) (row lessonRow, body []byte) {
 	lesson.Items = make([]api.Item, len(items))
 	for index, item := range items {
 		lesson.Items[index] = item.toAPI()
 	}
 	deriveLessonFields(&lesson)
-	body := encodeJSON(lesson)
-	pack, err := s.buildPack(body)
-	if err != nil {
-		return lessonRow{}, fmt.Errorf("build pack of %s: %w", lesson.ID, err)
-	}
+	body = encodeJSON(lesson)
 	lesson.Items = nil
 	return lessonRow{
 		ID:         lesson.ID,
@@ -169,11 +193,10 @@ func (s *Service) buildLessonRow(lesson api.Lesson, items []itemRow, sourceHash 
 		SortOrder:  lesson.Order,
 		FreeTier:   lesson.FreeTier,
 		StepCount:  lesson.StepCount,
-		PackBytes:  len(pack),
 		Header:     lesson,
 		GzipBody:   compressGzip(body),
 		SourceHash: sourceHash,
-	}, nil
+	}, body
 }
 
 func upsertRows[Row any](tx *gorm.DB, rows []Row) error {

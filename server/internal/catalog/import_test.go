@@ -27,17 +27,19 @@ const (
 
 // fixture is a catalog that has imported the course en-bar from files.
 type fixture struct {
-	t       *testing.T
-	db      *gorm.DB
-	service *catalog.Service
-	files   fstest.MapFS
+	t              *testing.T
+	db             *gorm.DB
+	service        *catalog.Service
+	files          fstest.MapFS
+	mediaDirectory string
 }
 
 func newFixture(t *testing.T) *fixture {
 	t.Parallel()
-	store, err := media.NewStore(t.TempDir())
+	mediaDirectory := t.TempDir()
+	store, err := media.NewStore(mediaDirectory)
 	require.NoError(t, err)
-	f := &fixture{t: t, db: databasetest.New(t), files: seedtest.NewSubsetFS("en/bar")}
+	f := &fixture{t: t, db: databasetest.New(t), files: seedtest.NewSubsetFS("en/bar"), mediaDirectory: mediaDirectory}
 	f.service = catalog.NewService(f.db, store)
 	require.NoError(t, f.importFiles())
 	return f
@@ -76,11 +78,7 @@ func (f *fixture) listItemIDs(condition string, arguments ...any) (ids []string)
 
 // uploadWordMedia returns the URL of the upload for the lesson's first word.
 func (f *fixture) uploadWordMedia(data []byte) *string {
-	file, err := media.NewFile(data)
-	require.NoError(f.t, err)
-	_, err = f.service.SetItemMedia(f.t.Context(), lessonID+".w1", api.MediaKind(file.Kind()), file)
-	require.NoError(f.t, err)
-	return new(media.URLPrefix + file.Name)
+	return new(media.URLPrefix + f.uploadMedia(lessonID+".w1", data).Name)
 }
 
 func TestImportCourse_ChangesOnlyTheVersionOfAnEditedLesson(t *testing.T) {

@@ -2,6 +2,7 @@ package catalog
 
 import (
 	"context"
+	"errors"
 	"fmt"
 	"path"
 
@@ -71,9 +72,15 @@ func (s *Service) rebuildLesson(tx *gorm.DB, lessonID string) error {
 	if err := tx.Order("sort_order").Find(&items, "lesson_id = ? AND NOT is_retired", lessonID).Error; err != nil {
 		return err
 	}
-	row, err := s.buildLessonRow(stored.Header, items, stored.SourceHash)
-	if err != nil {
-		return err
+	row, body := buildLessonRow(stored.Header, items, stored.SourceHash)
+	switch pack, err := s.buildPack(body); {
+	case errors.Is(err, apperror.ErrNotFound):
+		// Another missing file must not block this item's repair. The last repair updates the size.
+		row.PackBytes = stored.PackBytes
+	case err != nil:
+		return fmt.Errorf("build pack of %s: %w", lessonID, err)
+	default:
+		row.PackBytes = len(pack)
 	}
 	return tx.Save(&row).Error
 }
