@@ -836,10 +836,11 @@ components:
         banks: { type: object, additionalProperties: { type: string }, description: The source hash of each bank id. }
     CourseManifest:
       type: object
-      required: [sourceHash, lessons]
+      required: [sourceHash, lessons, lessonOrder]
       properties:
         sourceHash: { type: string, description: Covers the course and its lessons. }
         lessons: { type: object, additionalProperties: { type: string }, description: The source hash of each lesson id. }
+        lessonOrder: { type: array, items: { type: string }, description: The lesson ids in teaching order. }
     MediaKind: { type: string, enum: [audio, image] }
     MediaNameList:
       type: object

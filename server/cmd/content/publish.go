@@ -48,7 +48,7 @@ func runPublish(ctx context.Context, command *cli.Command, client *publish.Clien
 	default:
 		progressBar := newProgressBar("Publishing", plan.CountSteps())
 		if err := plan.Apply(ctx, func() { _ = progressBar.Add(1) }); err != nil {
-			return fmt.Errorf("%w\nThe steps before this one are published; run the command again to continue", err)
+			return fmt.Errorf("%w\nThe steps before this one are published; fix this error, then publish again", err)
 		}
 	}
 	_, err = fmt.Fprintln(command.Writer, result)
@@ -57,7 +57,11 @@ func runPublish(ctx context.Context, command *cli.Command, client *publish.Clien
 
 func printPlan(output io.Writer, plan *publish.Plan) {
 	for _, change := range plan.Changes {
-		fmt.Fprintf(output, "%-6s %-6s %s\n", change.Action, change.Kind, change.ID)
+		fmt.Fprintf(output, "%-6s %-6s %s", change.Action, change.Kind, change.ID)
+		if change.Detail != "" {
+			fmt.Fprintf(output, " (%s)", change.Detail)
+		}
+		fmt.Fprintln(output)
 	}
 	if plan.MediaFileCount > 0 {
 		fmt.Fprintf(output, "upload media  files: %d (%.1f MB)\n", plan.MediaFileCount, float64(plan.MediaBytes)/1e6)

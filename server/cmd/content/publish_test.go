@@ -77,6 +77,27 @@ upload media  files: 1 (0.0 MB)
 	assert.Equal(t, changes+"Published.\n", session.requireOutput("publish"))
 }
 
+func TestPublish_ListsReorderedLessonsAsMoves(t *testing.T) {
+	session := newPublishedSession(t)
+	seedtest.ReplaceText(session.files, "en/bar/course.yaml", "lesson-2\n  - lesson-3\n  - lesson-4", "lesson-4\n  - lesson-2\n  - lesson-3")
+	const expected = `update course en-bar
+move   lesson en-bar-lesson-4 (position 4 to 2, now free)
+move   lesson en-bar-lesson-2 (position 2 to 3)
+move   lesson en-bar-lesson-3 (position 3 to 4, no longer free)
+Published.
+`
+
+	assert.Equal(t, expected, session.requireOutput("publish"))
+}
+
+func TestPublish_ListsAMovedAndEditedLessonAsAnUpdate(t *testing.T) {
+	session := newPublishedSession(t)
+	seedtest.ReplaceText(session.files, "en/bar/course.yaml", "lesson-1\n  - lesson-2", "lesson-2\n  - lesson-1")
+	seedtest.ReplaceText(session.files, barLessonFile, "tr: şarap", "tr: kırmızı şarap")
+
+	assert.Contains(t, session.requireOutput("publish"), "update lesson en-bar-lesson-1 (position 1 to 2)\n")
+}
+
 func TestPublish_RetiresAnAbsentCourseOrBankOnlyWithPrune(t *testing.T) {
 	session := newPublishedSession(t)
 	session.files = fstest.MapFS{}

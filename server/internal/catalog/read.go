@@ -73,7 +73,7 @@ func (s *Service) GetManifest(ctx context.Context) (api.ContentManifest, error) 
 		if err := tx.Find(&courses, "NOT is_retired").Error; err != nil {
 			return err
 		}
-		if err := tx.Select("id", "course_id", "source_hash").Find(&lessons, "NOT is_retired").Error; err != nil {
+		if err := tx.Select("id", "course_id", "source_hash").Order("sort_order").Find(&lessons, "NOT is_retired").Error; err != nil {
 			return err
 		}
 		return tx.Select("id", "source_hash").Find(&banks).Error
@@ -83,10 +83,13 @@ func (s *Service) GetManifest(ctx context.Context) (api.ContentManifest, error) 
 	}
 	manifest := api.ContentManifest{Courses: map[string]api.CourseManifest{}, Banks: map[string]string{}}
 	for _, course := range courses {
-		manifest.Courses[course.ID] = api.CourseManifest{SourceHash: course.SourceHash, Lessons: map[string]string{}}
+		manifest.Courses[course.ID] = api.CourseManifest{SourceHash: course.SourceHash, Lessons: map[string]string{}, LessonOrder: []string{}}
 	}
 	for _, lesson := range lessons {
-		manifest.Courses[lesson.CourseID].Lessons[lesson.ID] = lesson.SourceHash
+		course := manifest.Courses[lesson.CourseID]
+		course.Lessons[lesson.ID] = lesson.SourceHash
+		course.LessonOrder = append(course.LessonOrder, lesson.ID)
+		manifest.Courses[lesson.CourseID] = course
 	}
 	for _, bank := range banks {
 		manifest.Banks[bank.ID] = bank.SourceHash

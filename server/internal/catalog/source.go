@@ -33,7 +33,21 @@ type courseSource struct {
 // ComputeCourseManifest returns the hashes that the server reports once it has imported course.
 func ComputeCourseManifest(course *seed.Course, names MediaNames) api.CourseManifest {
 	source := convertCourse(course, names)
-	return api.CourseManifest{SourceHash: source.row.SourceHash, Lessons: source.lessonHashes}
+	manifest := api.CourseManifest{SourceHash: source.row.SourceHash, Lessons: source.lessonHashes}
+	for _, lesson := range source.lessons {
+		manifest.LessonOrder = append(manifest.LessonOrder, lesson.ID)
+	}
+	return manifest
+}
+
+// ComputeLessonHash returns the source hash that lesson has at index in its course.
+func ComputeLessonHash(courseID string, index int, lesson *seed.Lesson, names MediaNames) string {
+	return computeShortHash(encodeJSON(convertLesson(courseID, index, lesson, names)))
+}
+
+// IsFreeLesson reports whether the lesson at index in a course belongs to the free tier.
+func IsFreeLesson(index int) bool {
+	return index < freeLessonsPerCourse
 }
 
 func convertCourse(course *seed.Course, names MediaNames) courseSource {
@@ -56,8 +70,7 @@ func convertCourse(course *seed.Course, names MediaNames) courseSource {
 		},
 	}
 	for index, seedLesson := range course.Lessons {
-		lesson := convertLesson(seedLesson, names)
-		lesson.CourseID, lesson.Order, lesson.FreeTier = course.ID(), index+1, index < freeLessonsPerCourse
+		lesson := convertLesson(course.ID(), index, seedLesson, names)
 		source.lessons = append(source.lessons, lesson)
 		source.lessonHashes[lesson.ID] = computeShortHash(encodeJSON(lesson))
 	}
@@ -65,9 +78,12 @@ func convertCourse(course *seed.Course, names MediaNames) courseSource {
 	return source
 }
 
-func convertLesson(source *seed.Lesson, names MediaNames) api.Lesson {
+func convertLesson(courseID string, index int, source *seed.Lesson, names MediaNames) api.Lesson {
 	lesson := api.Lesson{
 		ID:            source.ID,
+		CourseID:      courseID,
+		Order:         index + 1,
+		FreeTier:      IsFreeLesson(index),
 		Title:         source.Title.Text,
 		TitleTr:       source.Title.Tr,
 		TitleEn:       cmp.Or(source.Title.En, source.Title.Text),

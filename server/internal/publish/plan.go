@@ -10,6 +10,7 @@ import (
 	"gangway/api"
 	"gangway/internal/catalog"
 	"gangway/internal/media"
+	"gangway/internal/seed"
 )
 
 // An upload is small enough to finish within the server's timeout on a slow link.
@@ -22,6 +23,7 @@ const (
 const (
 	ActionAdd    = "add"
 	ActionUpdate = "update"
+	ActionMove   = "move"
 	ActionRetire = "retire"
 )
 
@@ -31,6 +33,8 @@ type Change struct {
 	// Kind is "course", "lesson" or "bank".
 	Kind string
 	ID   string
+	// Detail describes the change of a lesson's position, if any.
+	Detail string
 }
 
 // Options adjust a Plan.
@@ -149,8 +153,12 @@ func (plan *Plan) addCourses(published map[string]api.CourseManifest) {
 		if !plan.addChange("course", course.ID(), current.SourceHash, next.SourceHash) {
 			continue
 		}
-		for _, lesson := range course.Lessons {
-			plan.addChange("lesson", lesson.ID, current.Lessons[lesson.ID], next.Lessons[lesson.ID])
+		for index, lesson := range course.Lessons {
+			if publishedIndex := slices.Index(current.LessonOrder, lesson.ID); publishedIndex >= 0 && publishedIndex != index {
+				plan.addMove(course, publishedIndex, index, current.Lessons[lesson.ID])
+			} else {
+				plan.addChange("lesson", lesson.ID, current.Lessons[lesson.ID], next.Lessons[lesson.ID])
+			}
 			delete(current.Lessons, lesson.ID)
 		}
 		for _, lessonID := range slices.Sorted(maps.Keys(current.Lessons)) {
@@ -161,6 +169,22 @@ func (plan *Plan) addCourses(published map[string]api.CourseManifest) {
 		})
 	}
 	plan.addPruning("course", slices.Sorted(maps.Keys(published)), plan.target.RetireCourse)
+}
+
+// addMove records a lesson's new index. A lesson that was also edited counts as an update.
+func (plan *Plan) addMove(course *seed.Course, publishedIndex, index int, publishedHash string) {
+	lesson := course.Lessons[index]
+	change := Change{Action: ActionMove, Kind: "lesson", ID: lesson.ID, Detail: fmt.Sprintf("position %d to %d", publishedIndex+1, index+1)}
+	if catalog.ComputeLessonHash(course.ID(), publishedIndex, lesson, plan.source.mediaNames) != publishedHash {
+		change.Action = ActionUpdate
+	}
+	switch wasFree, isFree := catalog.IsFreeLesson(publishedIndex), catalog.IsFreeLesson(index); {
+	case isFree && !wasFree:
+		change.Detail += ", now free"
+	case wasFree && !isFree:
+		change.Detail += ", no longer free"
+	}
+	plan.Changes = append(plan.Changes, change)
 }
 
 func (plan *Plan) addBanks(publishedHashes map[string]string) {
