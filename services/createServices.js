@@ -19,6 +19,8 @@ import { speech } from "./device/speech";
 import { useRecorder } from "./device/useRecorder";
 import { createWebSheet } from "./webSheet";
 
+const DOUBLE_TAP_INTERVAL_MS = 300;
+
 /**
  * Builds the phone's real services. All of the app's I/O goes through this object.
  *
@@ -29,6 +31,7 @@ export function createServices({ apiUrl, appVersion, google }) {
 	return {
 		appVersion,
 		deviceLanguage: getLocales()[0].languageCode,
+		doubleTapIntervalMs: DOUBLE_TAP_INTERVAL_MS,
 		createApi: (options) => createApi({ ...options, baseUrl: apiUrl, fetch }),
 		createBilling: (api) => createBilling({ api, webSheet }),
 		appearance,

@@ -1,4 +1,5 @@
 import { ActivityIndicator, StyleSheet } from "react-native";
+import { useDoubleTapGuard } from "../../hooks/useDoubleTapGuard";
 import { useStyles, useTheme } from "../../hooks/useTheme";
 import AppText from "./AppText";
 import Gradient from "./Gradient";
@@ -29,14 +30,20 @@ export default function Button({
 	const { colors } = useTheme();
 	const appearance = disabled ? "disabled" : variant;
 	const color = CONTENT_COLORS[appearance];
+	const { isBlocked, blockTaps } = useDoubleTapGuard();
+
+	function handlePress() {
+		blockTaps();
+		return onPress();
+	}
 
 	return (
 		<Touchable
 			aria-label={label}
 			aria-busy={isPending}
 			disabled={disabled || isPending}
-			onPress={() => onPress()}
-			style={[styles.button, styles[appearance], fill && styles.fill]}
+			onPress={handlePress}
+			style={[styles.button, styles[appearance], fill && styles.fill, isBlocked && styles.blocked]}
 		>
 			{appearance === "primary" && <Gradient name="primary" />}
 			{isPending && <ActivityIndicator color={colors[color]} />}
@@ -67,6 +74,7 @@ function createStyles({ colors, radius, spacing, touchTarget }) {
 		correct: { backgroundColor: colors.correct },
 		wrong: { backgroundColor: colors.wrong },
 		link: { minHeight: touchTarget },
+		blocked: { pointerEvents: "none" },
 		disabled: { backgroundColor: colors.track },
 	});
 }

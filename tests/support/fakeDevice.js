@@ -67,6 +67,7 @@ export function createFakeDevice(server, session = null) {
 	device.services = {
 		appVersion: "1.0.0",
 		deviceLanguage: "en",
+		doubleTapIntervalMs: 0,
 		createApi: (options) => createApi({ ...options, baseUrl: server.url, fetch: sendRequest }),
 		createBilling: (api) =>
 			createFakeBilling({ api, apiUrl: server.url, outcome: device.checkoutOutcome }),
