@@ -1,5 +1,6 @@
 import { createStore } from "zustand/vanilla";
 import { ignoreAppError } from "../domain/appError";
+import { getLessonId } from "../domain/contentIds";
 import { isLessonDone } from "../domain/courses";
 import { listMediaUrls } from "../domain/lessonItems";
 import { listAllCourses } from "./catalogStore";
@@ -90,15 +91,18 @@ export async function openLessonStore({ storage, api, media, lessonFiles, catalo
 				await indexLesson(lesson, { hasMedia: true });
 			},
 
-			/** Frees the lessons' media. A finished lesson keeps its text, so it stays playable. */
+			/** Frees the lessons' media. A lesson keeps its text if it is finished or has a favourite. */
 			async removeLessons(lessonIds) {
-				const lessonProgress = progress.getState().progress.lessons;
-				const unfinishedIds = lessonIds.filter((id) => !isLessonDone(lessonProgress, id));
+				const { lessons: lessonProgress, favoriteIds } = progress.getState().progress;
+				const favoriteLessonIds = [...favoriteIds].map(getLessonId);
+				const discardedIds = lessonIds.filter(
+					(id) => !isLessonDone(lessonProgress, id) && !favoriteLessonIds.includes(id),
+				);
 				await updateIndex((index) => {
 					for (const id of lessonIds) index[id] = { ...index[id], hasMedia: false };
-					for (const id of unfinishedIds) delete index[id];
+					for (const id of discardedIds) delete index[id];
 				});
-				await Promise.all(unfinishedIds.map(lessonFiles.removeLesson));
+				await Promise.all(discardedIds.map(lessonFiles.removeLesson));
 
 				const { index } = get();
 				await lessonFiles.removeUnusedMedia({

@@ -165,3 +165,13 @@ it("does not bring back a removed download when its lesson changes", async () =>
 	await stores.downloads.getState().enqueueSmallUpdates();
 	expect(stores.downloads.getState().queuedIds).toEqual([]);
 });
+
+it("keeps the text of a removed lesson that has a favorite", async () => {
+	const { stores } = await openLearner();
+	await downloadLessons(stores, [LESSON_ID]);
+	await stores.progress
+		.getState()
+		.recordEvent("favorite_changed", { itemId: `${LESSON_ID}.w1`, isFavorite: true });
+	await stores.lessons.getState().removeLessons([LESSON_ID]);
+	expect(await stores.lessons.getState().readLesson(LESSON_ID)).toMatchObject({ id: LESSON_ID });
+});
