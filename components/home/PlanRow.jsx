@@ -5,6 +5,7 @@ const STATUS_ICONS = {
 	on_schedule: { icon: "checkmark-circle", iconColor: "correct" },
 	complete: { icon: "trophy", iconColor: "correct" },
 	behind: { icon: "alert-circle", iconColor: "accent" },
+	too_short: { icon: "alert-circle", iconColor: "accent" },
 	date_passed: { icon: "calendar-outline", iconColor: "accent" },
 };
 

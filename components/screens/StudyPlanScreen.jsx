@@ -1,3 +1,4 @@
+import { useAccess } from "../../hooks/useAccess";
 import { useLocale } from "../../hooks/useLocale";
 import { useSheet } from "../../hooks/useSheet";
 import { useStudyPlanEditor } from "../../hooks/useStudyPlanEditor";
@@ -17,6 +18,7 @@ export default function StudyPlanScreen() {
 	const { t, formatDate } = useLocale();
 	const { draft, plan, minDate, hasSavedPlan, changeDraft, savePlan, removePlan } =
 		useStudyPlanEditor();
+	const { tier } = useAccess();
 	const dateSheet = useSheet();
 	const dateTitle = t(`plan.dateTitles.${draft.targetKind}`);
 
@@ -60,7 +62,11 @@ export default function StudyPlanScreen() {
 					]}
 				/>
 			)}
+			{plan?.status === "too_short" && (
+				<Notice tone="accent" message={t("plan.statuses.too_short")} />
+			)}
 			<Notice message={t(`plan.scopes.${draft.targetKind}`)} />
+			{tier === "free" && <Notice icon="lock-closed" message={t("plan.needsPlan")} />}
 			{hasSavedPlan && <Button variant="link" label={t("plan.remove")} onPress={removePlan} />}
 			{dateSheet.isOpen && (
 				<DateSheet

@@ -4,7 +4,7 @@ import { compareTimestamps } from "./dates";
 /** @import { Course, LessonSummary, User } from "../../services/api/schema" */
 /** @typedef {import("./progressState").Progress["lessons"]} LessonProgressById */
 
-const STUDY_ORDER = ["position", "life_board", "life_hotel", "level"];
+const STUDY_ORDER = ["position", "interview", "life_board", "life_hotel", "level"];
 
 /** Reports whether the lesson with `lessonId` was finished at least once. */
 export function isLessonDone(lessonProgress, lessonId) {
@@ -36,21 +36,27 @@ export function groupCourses(courses, user) {
 	};
 }
 
+/** Reports whether `course` is one of the learner's own, or prepares for their interview date. */
+export function isPlannedCourse(course, user) {
+	const hasInterviewDate = Boolean(user.targetDate) && user.targetKind === "interview";
+	return course.kind === "interview" ? hasInterviewDate : isOwnCourse(course, user);
+}
+
 /**
  * Chooses the lesson of Home's Continue card. It prefers an interrupted lesson, then the course
- * studied last, then the learner's own courses. A locked lesson is returned only when none is open.
+ * studied last, then the planned courses. A locked lesson is returned only when none is open.
  *
  * @param {{courses: Course[], user: User, lessonProgress: LessonProgressById, canPlay: (lesson: LessonSummary, course: Course) => boolean}} context
  * @returns {{course: Course, lesson: LessonSummary} | undefined}
  */
 export function findNextLesson({ courses, user, lessonProgress, canPlay }) {
 	const latest = findLatestLesson(courses, lessonProgress);
-	const ownCourses = STUDY_ORDER.flatMap((kind) =>
-		courses.filter((course) => course.kind === kind && isOwnCourse(course, user)),
+	const plannedCourses = STUDY_ORDER.flatMap((kind) =>
+		courses.filter((course) => course.kind === kind && isPlannedCourse(course, user)),
 	);
 	const candidates = [
 		...(latest ? [latest, ...listLessons([latest.course])] : []),
-		...listLessons(ownCourses),
+		...listLessons(plannedCourses),
 	].filter(({ lesson }) => !isLessonDone(lessonProgress, lesson.id));
 	return candidates.find(({ lesson, course }) => canPlay(lesson, course)) ?? candidates[0];
 }

@@ -8,15 +8,21 @@ const createCourse = (id, fields) => ({
 const courses = [
 	createCourse("ocean", { kind: "life_board", track: "ocean" }),
 	createCourse("bar", { kind: "position", position: "bar" }),
+	createCourse("interview", { kind: "interview" }),
 	createCourse("b2", { kind: "level", level: "B2" }),
 ];
 
-function findNextId({ statuses = {}, canPlay = () => true }) {
+function findNextId({ statuses = {}, canPlay = () => true, settings }) {
 	const rows = Object.entries(statuses).map(([id, status]) => [
 		id,
 		{ status, updatedAt: "2027-01-08T10:00:00Z" },
 	]);
-	return findNextLesson({ courses, user, lessonProgress: new Map(rows), canPlay })?.lesson.id;
+	return findNextLesson({
+		courses,
+		user: { ...user, ...settings },
+		lessonProgress: new Map(rows),
+		canPlay,
+	})?.lesson.id;
 }
 
 it("starts a new learner in their position's course", () => {
@@ -39,4 +45,11 @@ it("prefers another course's open lesson to a locked one", () => {
 
 it("offers a locked lesson when none is open", () => {
 	expect(findNextId({ statuses: { "bar-1": "done" }, canPlay: () => false })).toBe("bar-2");
+});
+
+it("follows the position's course with the interview course before an interview", () => {
+	const settings = { targetKind: "interview", targetDate: "2027-02-19" };
+	expect(findNextId({ statuses: { "bar-1": "done", "bar-2": "done" }, settings })).toBe(
+		"interview-1",
+	);
 });

@@ -1,23 +1,26 @@
-import { isOwnCourse } from "./access";
+import { isPlannedCourse } from "./courses";
 import { countDaysBetween, toLocalDate } from "./dates";
 
 /** @import { Course, User } from "../../services/api/schema" */
+
+// About two hours of study.
+const MAX_LESSONS_PER_DAY = 12;
 
 /**
  * Spreads the learner's own courses (and, before an interview, the interview course) evenly over
  * the days from `planStartDate` to the day before `targetDate`.
  *
  * @param {{courses: Course[], user: User, lessonProgress: import("./courses").LessonProgressById, today: string}} context
- * @returns {null | {status: "on_schedule" | "behind" | "complete" | "date_passed", daysLeft: number,
- *   remainingCount: number, lessonsPerDay: number, behindCount: number}}
+ * @returns {null | {status: "on_schedule" | "behind" | "too_short" | "complete" | "date_passed",
+ *   daysLeft: number, remainingCount: number, lessonsPerDay: number, behindCount: number}}
  *   Null without a `targetDate`.
  */
 export function computeStudyPlan({ courses, user, lessonProgress, today }) {
-	const { targetDate, targetKind } = user;
+	const { targetDate } = user;
 	if (!targetDate) return null;
 
 	const completionDates = courses
-		.filter((course) => isOwnCourse(course, user) || course.kind === targetKind)
+		.filter((course) => isPlannedCourse(course, user))
 		.flatMap((course) => course.lessons)
 		.map(({ id }) => lessonProgress.get(id)?.completedAt)
 		.map((completedAt) => completedAt && toLocalDate(new Date(completedAt)));
@@ -38,8 +41,9 @@ export function computeStudyPlan({ courses, user, lessonProgress, today }) {
 	return { ...plan, status: getPlanStatus(plan) };
 }
 
-function getPlanStatus({ daysLeft, remainingCount, behindCount }) {
+function getPlanStatus({ daysLeft, remainingCount, lessonsPerDay, behindCount }) {
 	if (daysLeft < 0) return "date_passed";
 	if (remainingCount === 0) return "complete";
+	if (lessonsPerDay > MAX_LESSONS_PER_DAY) return "too_short";
 	return behindCount > 0 ? "behind" : "on_schedule";
 }

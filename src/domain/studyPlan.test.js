@@ -67,3 +67,7 @@ it("is complete when every lesson is done", () => {
 it("ends on the day after the date", () => {
 	expect(computePlan({ today: "2027-03-12" }).status).toBe("date_passed");
 });
+
+it("reports a date that leaves too little time for the lessons", () => {
+	expect(computePlan({ targetDate: "2027-03-02" }).status).toBe("too_short");
+});
