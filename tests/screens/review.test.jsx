@@ -77,3 +77,15 @@ it("reviews a lesson that was finished offline and never synced", async () => {
 	await rateAllCards("I knew it");
 	await expectLabel("2 day streak");
 });
+
+it("starts the review when a new phone's first sync brings due cards", async () => {
+	const { account, device } = await createLearner(server);
+	await account.finishLessons(["en-a1-lesson-1"], 1);
+	device.setConnected(false);
+	launchApp(device);
+	await pressButton(/^Daily review/);
+	await expectText("Nothing to review now");
+
+	device.setConnected(true);
+	await expectText("Show answer");
+});
