@@ -2,6 +2,8 @@ export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, xxxl: 32
 export const RADIUS = { sm: 10, md: 14, lg: 18, xl: 24, round: 999 };
 export const TEXT_SCALES = [1, 1.15, 1.35];
 export const THEME_MODES = ["dark", "light", "system"];
+/** The text variants of titles, largest first. */
+export const TITLE_VARIANTS = ["title", "cardTitle", "smallTitle"];
 
 const TOUCH_TARGET = 48;
 

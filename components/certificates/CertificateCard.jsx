@@ -1,7 +1,8 @@
 import { useMemo } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { Path } from "react-native-svg";
-import { BRAND_COLORS, RADIUS, SPACING } from "../../constants/theme";
+import { BRAND_COLORS, RADIUS, SPACING, TITLE_VARIANTS } from "../../constants/theme";
+import { useFittedVariant } from "../../hooks/useFittedVariant";
 import { useLocale } from "../../hooks/useLocale";
 import { createQrPath } from "../../src/domain/qrCode";
 import AppText from "../ui/AppText";
@@ -15,6 +16,10 @@ const QR_SIZE = 168;
 export default function CertificateCard({ certificate, wording, onOpenLink }) {
 	const { t } = useLocale();
 	const { nameOnCertificate, code, verificationUrl } = certificate;
+	const nameVariant = useFittedVariant(nameOnCertificate, {
+		variants: [...TITLE_VARIANTS, "strong"],
+		reservedWidth: 82,
+	});
 	const qr = useMemo(() => createQrPath(verificationUrl), [verificationUrl]);
 
 	return (
@@ -27,7 +32,7 @@ export default function CertificateCard({ certificate, wording, onOpenLink }) {
 				<Label color="paperSecondaryText" align="center">
 					{wording.heading}
 				</Label>
-				<AppText variant="title" color="paperText" align="center" style={styles.fullWidth}>
+				<AppText variant={nameVariant} color="paperText" align="center" style={styles.fullWidth}>
 					{nameOnCertificate}
 				</AppText>
 				<AppText variant="heading" color="paperAccent" align="center">

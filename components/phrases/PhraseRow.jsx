@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 import { SPACING } from "../../constants/theme";
+import { useFittedVariant } from "../../hooks/useFittedVariant";
 import { useIsCompact } from "../../hooks/useIsCompact";
 import { useLocale } from "../../hooks/useLocale";
 import { useSoundOnDemand } from "../../hooks/useSound";
@@ -17,11 +18,16 @@ export default function PhraseRow({ entry, isFavorite, onToggleFavorite, onPress
 	const sound = useSoundOnDemand(entry);
 	const isCompact = useIsCompact();
 	const text = entry.textTarget;
+	const variant = useFittedVariant(text, {
+		variants: ["strong", "smallStrong", "label"],
+		reservedWidth: isCompact ? 110 : 158,
+		maxLineCount: Infinity,
+	});
 
 	return (
 		<Card style={styles.row}>
 			<Touchable accessibilityHint={t("speak.title")} onPress={onPress} style={styles.text}>
-				<StudyText variant="strong">{text}</StudyText>
+				<StudyText variant={variant}>{text}</StudyText>
 				<AppText variant="small" color="secondaryText">
 					{translateField(entry, "explanation")}
 				</AppText>

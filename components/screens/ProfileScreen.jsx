@@ -34,7 +34,11 @@ export default function ProfileScreen({ navigation }) {
 			<Row gap="lg">
 				{!isCompact && <PictureTile source={PICTURES[position]} size={76} />}
 				<Stack fill gap="xs">
-					<PageTitle title={displayName || t("tabs.Profile")} subtitle={email} />
+					<PageTitle
+						title={displayName || t("tabs.Profile")}
+						subtitle={email}
+						reservedWidth={132}
+					/>
 					<Row>
 						<Pill tone={tier === "free" ? "information" : "accent"} label={t(`tiers.${tier}`)} />
 					</Row>

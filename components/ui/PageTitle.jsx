@@ -1,13 +1,17 @@
 import { StyleSheet } from "react-native";
+import { TITLE_VARIANTS } from "../../constants/theme";
+import { useFittedVariant } from "../../hooks/useFittedVariant";
 import { useIsCompact } from "../../hooks/useIsCompact";
 import AppText from "./AppText";
 import Stack from "./Stack";
 
-export default function PageTitle({ title, subtitle }) {
-	const isCompact = useIsCompact();
+/** `reservedWidth` is the width of the margins and of whatever stands beside the title. */
+export default function PageTitle({ title, subtitle, reservedWidth = 40 }) {
+	const variants = useIsCompact() ? TITLE_VARIANTS.slice(1) : TITLE_VARIANTS;
+	const variant = useFittedVariant(title, { variants, reservedWidth });
 	return (
 		<Stack gap="xs" style={styles.title}>
-			<AppText role="heading" variant={isCompact ? "cardTitle" : "title"}>
+			<AppText role="heading" variant={variant}>
 				{title}
 			</AppText>
 			{subtitle && (
