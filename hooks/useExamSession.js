@@ -21,7 +21,7 @@ export function useExamSession(store) {
 		"connection",
 		(state) => selectIsActive(state) && selectIsOnline(state),
 	);
-	const { progress, certificates } = useAppContext().stores;
+	const { progress, certificates, runningTest } = useAppContext().stores;
 
 	useServerTask(exam.refresh, canRequest);
 	useServerTask(exam.submitIfExpired, canRequest && isTimeUp);
@@ -29,11 +29,12 @@ export function useExamSession(store) {
 	const closedAttemptId = exam.result?.id;
 	useEffect(() => {
 		if (!closedAttemptId) return;
+		runningTest.getState().clearTest();
 		// A pass changes the current level and the certificates.
 		progress.getState().requestSync();
 		certificates.getState().refresh().catch(ignoreAppError);
 		navigation.replace("ExamResult", { attemptId: closedAttemptId });
-	}, [closedAttemptId, progress, certificates, navigation]);
+	}, [closedAttemptId, progress, certificates, runningTest, navigation]);
 
 	return {
 		questions: exam.questions,

@@ -13,13 +13,14 @@ export function useExamStart({ kind, studyLang, level }) {
 	return useResource(
 		useCallback(async () => {
 			const { api, media, stores } = learner;
-			const { progress, examAnswers } = stores;
+			const { progress, examAnswers, runningTest } = stores;
 			// The server must know the finished lessons, and the answers of a resumed attempt.
 			await Promise.all([progress.getState().sync(), examAnswers.getState().sendAnswers()]);
 			const attempt = await (kind === "screening"
 				? api.assessments.startScreening(studyLang)
 				: api.assessments.startExam(studyLang, level));
 			const store = createExamStore({ attempt, api, examAnswers, clock: services.clock });
+			await runningTest.getState().trackAttempt(attempt);
 			await waitForClips(media, attempt.questions);
 			return store;
 		}, [learner, services, kind, studyLang, level]),

@@ -1,10 +1,17 @@
 import { useAppStore } from "./useAppContext";
 
 /** Returns the learner's certificate for a level course, if any. */
-export function useLevelCertificate({ studyLang, level }) {
+export function useLevelCertificate(languageLevel) {
+	return useAppStore("certificates", ({ list }) => findByLevel(list?.certificates, languageLevel));
+}
+
+/** Reports whether the level's exam is passed and its certificate waits for the learner's name. */
+export function useIsCertificateUnissued(languageLevel) {
 	return useAppStore("certificates", ({ list }) =>
-		list?.certificates.find(
-			(certificate) => certificate.studyLang === studyLang && certificate.level === level,
-		),
+		Boolean(findByLevel(list?.unissued, languageLevel)),
 	);
+}
+
+function findByLevel(entries, { studyLang, level }) {
+	return entries?.find((entry) => entry.studyLang === studyLang && entry.level === level);
 }

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { PICTURES } from "../../constants/pictures";
-import { useLevelCertificate } from "../../hooks/useLevelCertificate";
+import { useIsCertificateUnissued, useLevelCertificate } from "../../hooks/useLevelCertificate";
 import { useLocale } from "../../hooks/useLocale";
 import { TEST_FORMATS } from "../../src/domain/assessments";
 import LinkCard from "../ui/LinkCard";
@@ -10,6 +10,7 @@ export default function ExamRow({ course, remainingCount }) {
 	const navigation = useNavigation();
 	const { t } = useLocale();
 	const certificate = useLevelCertificate(course);
+	const isUnissued = useIsCertificateUnissued(course);
 	const { studyLang, level } = course;
 	const rowProps = {
 		title: t("exam.titles.level", { level }),
@@ -24,6 +25,16 @@ export default function ExamRow({ course, remainingCount }) {
 				icon="ribbon"
 				subtitle={t("course.examPassed")}
 				onPress={() => navigation.navigate("Certificate", { certificate })}
+			/>
+		);
+	}
+	if (isUnissued) {
+		return (
+			<LinkCard
+				{...rowProps}
+				tone="correct"
+				subtitle={t("certificate.needsName")}
+				onPress={() => navigation.navigate("Certificates")}
 			/>
 		);
 	}

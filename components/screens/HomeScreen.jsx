@@ -5,6 +5,7 @@ import { useLocale } from "../../hooks/useLocale";
 import { useStreakStat } from "../../hooks/useStreakStat";
 import ContinueCard from "../home/ContinueCard";
 import ReviewShortcut from "../home/ReviewShortcut";
+import RunningTestCard from "../home/RunningTestCard";
 import SyncStatus from "../home/SyncStatus";
 import WeekCard from "../home/WeekCard";
 import AppText from "../ui/AppText";
@@ -49,6 +50,7 @@ export default function HomeScreen({ navigation }) {
 				/>
 				<SyncStatus />
 			</Stack>
+			<RunningTestCard />
 			{!isCompact && <StatTiles stats={stats} />}
 			{!catalog.courses && <LoadingView resource={catalog} heights={[240]} />}
 			{next && <ContinueCard next={next} onPress={openNextLesson} />}

@@ -10,6 +10,7 @@ import { openExamAnswerStore } from "./examAnswerStore";
 import { openLessonStore } from "./lessonStore";
 import { createPhraseStore } from "./phraseStore";
 import { openProgressStore } from "./progressStore";
+import { openRunningTestStore } from "./runningTestStore";
 
 /** Loads one learner's stores from the device. A session gets new ones, so none outlives its user. */
 export async function openLearnerStores({ services, api, user, saveToken }) {
@@ -19,13 +20,15 @@ export async function openLearnerStores({ services, api, user, saveToken }) {
 	const lessonFiles = createLessonFiles({ storage, media, api, crypto });
 	const billing = services.createBilling(api);
 
-	const [progress, catalog, entitlement, certificates, examAnswers] = await Promise.all([
-		openProgressStore({ storage, api, clock, crypto, user, saveToken }),
-		openCatalogStore({ storage, api }),
-		openEntitlementStore({ storage, billing, clock }),
-		openCertificateStore({ storage, api }),
-		openExamAnswerStore({ storage, api }),
-	]);
+	const [progress, catalog, entitlement, certificates, examAnswers, runningTest] =
+		await Promise.all([
+			openProgressStore({ storage, api, clock, crypto, user, saveToken }),
+			openCatalogStore({ storage, api }),
+			openEntitlementStore({ storage, billing, clock }),
+			openCertificateStore({ storage, api }),
+			openExamAnswerStore({ storage, api }),
+			openRunningTestStore({ storage, clock }),
+		]);
 	const lessons = await openLessonStore({ storage, api, media, lessonFiles, catalog, progress });
 	const downloads = await openDownloadStore({ storage, lessons, catalog });
 	const phrases = createPhraseStore({ lessonFiles });
@@ -42,6 +45,7 @@ export async function openLearnerStores({ services, api, user, saveToken }) {
 			entitlement,
 			certificates,
 			examAnswers,
+			runningTest,
 			lessons,
 			downloads,
 			phrases,

@@ -1,4 +1,4 @@
-import { screen, waitFor } from "@testing-library/react-native";
+import { screen, userEvent, waitFor } from "@testing-library/react-native";
 import { NO_ANSWER } from "../../src/domain/assessments";
 import { DAY_MS, HOUR_MS } from "../../src/domain/dates";
 import {
@@ -7,6 +7,7 @@ import {
 	expectText,
 	launchApp,
 	openCourse,
+	openTab,
 	pressButton,
 	restartApp,
 	runInBackground,
@@ -145,4 +146,40 @@ it("sends an answer that was given offline after the learner has left the exam",
 it("starts with a disabled play button when the clips cannot be downloaded", async () => {
 	await startExam(routeRequests("/media/", refuseConnection));
 	expect(screen.getByRole("button", { name: "Play" })).toBeDisabled();
+});
+
+it("ignores a tap on Submit answers that follows the tap that revealed it", async () => {
+	const { device } = await startExam();
+	device.services.doubleTapIntervalMs = HOUR_MS;
+	await pressButton("All questions");
+	await userEvent.press(screen.getByRole("button", { name: "Submit answers" }));
+	expect(device.requestedPaths).not.toContainEqual(expect.stringContaining("/submit"));
+});
+
+it("leads from Home back to a running exam after a restart", async () => {
+	const { device } = await startExam();
+	restartApp(device);
+	await pressButton(/In progress/);
+	await pressButton("Resume");
+	await expectText("1/30");
+});
+
+it("removes a submitted exam from Home", async () => {
+	await startExam();
+	await pressButton("All questions");
+	await pressButton("Submit answers");
+	await expectText("Not this time");
+	await pressButton("Close");
+	await pressButton("Back");
+	await openTab("Home");
+	await expectText("Daily review");
+	expect(screen.queryByText(/In progress/)).toBeNull();
+});
+
+it("shows a pass without a certificate name in the exam row", async () => {
+	const { account, device } = await createExamCandidate(server, { certificateName: undefined });
+	await takeExam(server, account, 23);
+	launchApp(device);
+	await openCourse(/^A1,/);
+	await expectText("Passed. Add your name to get the certificate.");
 });
