@@ -51,6 +51,7 @@ export function useLessonPlayer(lesson) {
 		stepKey: key,
 		stepNumber: Math.min(run.stepIndex + 1, lesson.items.length),
 		isRetry: isRetrying(lesson, run),
+		retryCount: run.retryItemIds.length,
 		correctCount: run.correctItemIds.length,
 		response,
 		setResponse: (text) => setStep((current) => ({ ...current, response: text })),

@@ -2,6 +2,8 @@ import { useNavigation } from "@react-navigation/native";
 import { useEffect, useState } from "react";
 import { phraseSchema } from "../src/domain/formSchemas";
 import { useAppContext, useAppStore } from "./useAppContext";
+import { useLocale } from "./useLocale";
+import { useToast } from "./useToast";
 import { useUser } from "./useUser";
 import { useValidatedForm } from "./useValidatedForm";
 
@@ -9,6 +11,8 @@ import { useValidatedForm } from "./useValidatedForm";
 export function usePhraseEditor(phraseId) {
 	const navigation = useNavigation();
 	const { crypto } = useAppContext().services;
+	const { t } = useLocale();
+	const { showToast } = useToast();
 	const { studyLang } = useUser();
 	const phrase = useAppStore("progress", (state) => state.progress.phrases.get(phraseId));
 	const recordEvent = useAppStore("progress", (state) => state.recordEvent);
@@ -22,6 +26,7 @@ export function usePhraseEditor(phraseId) {
 	async function savePhrase(texts) {
 		const id = phraseId ?? `phrase-${crypto.createUuid()}`;
 		await recordEvent("phrase_saved", { phraseId: id, studyLang, ...texts });
+		showToast("correct", t("phrases.saved"));
 		setIsFinished(true);
 	}
 

@@ -68,12 +68,12 @@ export default function ExamSession({ store }) {
 	return (
 		<>
 			<Screen header={header} footer={footer} scrollKey={questionIndex}>
+				{!isOnline && <Notice icon="cloud-offline" message={t("exam.offline")} />}
 				<QuestionView
 					question={questions[questionIndex]}
 					selectedIndex={answers[questionIndex]}
 					onSelect={exam.chooseOption}
 				/>
-				{!isOnline && <Notice icon="cloud-offline" message={t("exam.offline")} />}
 			</Screen>
 			{overview.isOpen && (
 				<QuestionOverview

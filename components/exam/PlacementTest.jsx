@@ -28,6 +28,9 @@ export default function PlacementTest({ placement }) {
 					<AppText variant="display" color="accent" align="center">
 						{result.level}
 					</AppText>
+					<AppText variant="small" color="secondaryText" align="center">
+						{t("placement.levelIntroduction")}
+					</AppText>
 					<AppText align="center">{t(`levelDescriptions.${result.level}`)}</AppText>
 				</Card>
 				<AppText variant="small" color="secondaryText" align="center">
@@ -68,7 +71,7 @@ export default function PlacementTest({ placement }) {
 					onSelect={setSelectedIndex}
 				/>
 			</Screen>
-			<LeaveGuard title={t("exam.leaveTitle")} message={t("placement.leaveMessage")} />
+			<LeaveGuard title={t("placement.leaveTitle")} message={t("placement.leaveMessage")} />
 		</>
 	);
 }

@@ -2,6 +2,7 @@ import { useLocale } from "../../hooks/useLocale";
 import { PASS_MARK_PCT } from "../../src/domain/assessments";
 import AppText from "../ui/AppText";
 import CountBarList from "../ui/CountBarList";
+import Label from "../ui/Label";
 import Stack from "../ui/Stack";
 import StatusView from "../ui/StatusView";
 
@@ -37,6 +38,7 @@ export default function ResultSummary({ attempt }) {
 				</AppText>
 			</Stack>
 			<CountBarList rows={skillRows} />
+			{attempt.mistakes?.length > 0 && <Label>{t("exam.mistakes")}</Label>}
 		</StatusView>
 	);
 }

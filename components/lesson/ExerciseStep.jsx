@@ -16,14 +16,14 @@ const EXERCISES_BY_FORMAT = {
 
 export default function ExerciseStep({ player }) {
 	const { t } = useLocale();
-	const { item, isRetry, response, grade, setResponse, checkResponse } = player;
+	const { item, isRetry, retryCount, response, grade, setResponse, checkResponse } = player;
 	const Exercise = EXERCISES_BY_FORMAT[item.exercise.format];
 
 	return (
 		<>
 			<Row wrap gap="sm" justify="space-between">
 				<Label>{t(`lesson.formats.${item.exercise.format}`)}</Label>
-				{isRetry && <Pill icon="refresh" label={t("lesson.retry")} />}
+				{isRetry && <Pill icon="refresh" label={t("lesson.retry", { retryCount })} />}
 			</Row>
 			<Exercise
 				item={item}

@@ -38,7 +38,7 @@ export default function Feedback({ item, grade, isRetry, onContinue }) {
 				</Row>
 				{!grade.isCorrect && (
 					<AppText variant="strong">
-						{t("lesson.correctAnswer", { answer: item.exercise.answer })}
+						{t("lesson.correctAnswer", { answer: formatAnswer(item.exercise) })}
 					</AppText>
 				)}
 				{grade.standardSpelling && (
@@ -49,6 +49,11 @@ export default function Feedback({ item, grade, isRetry, onContinue }) {
 			<Button variant={tone} label={t("common.continue")} onPress={onContinue} />
 		</>
 	);
+}
+
+/** A word-order answer is stored in mid-sentence case, so that no tile gives away the first word. */
+function formatAnswer({ format, answer }) {
+	return format === "word_order" ? answer[0].toUpperCase() + answer.slice(1) : answer;
 }
 
 const styles = StyleSheet.create({ content: { gap: SPACING.sm, paddingVertical: SPACING.xs } });

@@ -35,7 +35,7 @@ export default function OptionList({ options, selectedIndex, correctIndex, onSel
 					>
 						<Row justify="space-between">
 							<StudyText variant="strong">{option}</StudyText>
-							<Icon name={TONE_ICONS[tone] ?? "radio-button-off"} color={tone ?? "track"} />
+							<Icon name={TONE_ICONS[tone] ?? "radio-button-off"} color={tone ?? "secondaryText"} />
 						</Row>
 					</Card>
 				);

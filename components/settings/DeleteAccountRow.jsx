@@ -16,13 +16,14 @@ export default function DeleteAccountRow() {
 	);
 	const sheet = useSheet();
 
+	const paidPeriods = hasPlan(entitlement, refreshedAtMs)
+		? [{ tier: entitlement.tier, endsAt: entitlement.periodEnd }, ...entitlement.upcomingPeriods]
+		: [];
 	const losses = [
 		t("account.losses.progress"),
-		hasPlan(entitlement, refreshedAtMs) &&
-			t("account.losses.plan", {
-				tier: t(`tiers.${entitlement.tier}`),
-				date: formatDate(entitlement.upcomingPeriods.at(-1)?.endsAt ?? entitlement.periodEnd),
-			}),
+		...paidPeriods.map(({ tier, endsAt }) =>
+			t("account.losses.plan", { tier: t(`tiers.${tier}`), date: formatDate(endsAt) }),
+		),
 		certificateCount > 0 && t("account.losses.certificates", { count: certificateCount }),
 	].filter(Boolean);
 

@@ -1,3 +1,4 @@
+import { StyleSheet } from "react-native";
 import { useLocale } from "../../hooks/useLocale";
 import AppText from "./AppText";
 import ProgressBar from "./ProgressBar";
@@ -9,9 +10,12 @@ export default function CountBar({ value, max, color }) {
 	return (
 		<Row>
 			<ProgressBar value={value} max={max} color={color} />
-			<AppText variant="label" color={color ?? "secondaryText"}>
+			<AppText variant="label" color={color ?? "secondaryText"} align="right" style={styles.count}>
 				{t("common.countOfTotal", { value, max })}
 			</AppText>
 		</Row>
 	);
 }
+
+// The minimum width gives the bars of a list the same length.
+const styles = StyleSheet.create({ count: { minWidth: 56 } });

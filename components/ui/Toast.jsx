@@ -29,13 +29,15 @@ export default function Toast() {
 	);
 }
 
-function createStyles({ radius, spacing }) {
+function createStyles({ radius, spacing, touchTarget }) {
 	return StyleSheet.create({
 		toast: {
 			position: "absolute",
 			left: 0,
 			right: 0,
-			margin: spacing.md,
+			marginHorizontal: spacing.md,
+			// Leaves the header's Back or Close button in view.
+			marginTop: touchTarget + spacing.sm,
 			borderWidth: 1,
 			borderRadius: radius.md + 1,
 			pointerEvents: "none",

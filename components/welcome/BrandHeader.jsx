@@ -21,7 +21,7 @@ export default function BrandHeader({ caption }) {
 				</Defs>
 				<Rect width="100%" height="100%" fill="url(#glow)" />
 			</Svg>
-			<PictureTile source={PICTURES.logo} size={isCompact ? 72 : 120} />
+			{!isCompact && <PictureTile source={PICTURES.logo} size={120} />}
 			<AppText role="heading" variant="brand" language="en">
 				Gangway
 			</AppText>
