@@ -9,6 +9,9 @@ CREATE TABLE sync_events (
 
 -- In the tables below, each write to a row takes its own next value of users.revision. A range of
 -- N revisions therefore holds at most N rows, which is what a sync pages by.
+--
+-- revision has no index, which every write would have to update. Only a device that is behind
+-- reads by revision, and it scans the rows of one user.
 
 CREATE TABLE lesson_progress (
     user_id          uuid NOT NULL REFERENCES users ON DELETE CASCADE,
@@ -23,7 +26,6 @@ CREATE TABLE lesson_progress (
     revision         bigint NOT NULL,
     PRIMARY KEY (user_id, lesson_id)
 );
-CREATE INDEX lesson_progress_revision_idx ON lesson_progress (user_id, revision);
 
 CREATE TABLE review_cards (
     -- A foreign key would be checked for each of a lesson's cards. Writers hold the user's row lock,
@@ -44,7 +46,6 @@ CREATE TABLE review_cards (
     revision         bigint NOT NULL,
     PRIMARY KEY (user_id, item_id)
 );
-CREATE INDEX review_cards_revision_idx ON review_cards (user_id, revision);
 
 -- +goose StatementBegin
 CREATE FUNCTION delete_review_cards() RETURNS trigger LANGUAGE plpgsql AS $$
@@ -62,7 +63,6 @@ CREATE TABLE study_dates (
     revision   bigint NOT NULL,
     PRIMARY KEY (user_id, study_date)
 );
-CREATE INDEX study_dates_revision_idx ON study_dates (user_id, revision);
 
 CREATE TABLE phrases (
     user_id     uuid NOT NULL REFERENCES users ON DELETE CASCADE,
@@ -76,7 +76,6 @@ CREATE TABLE phrases (
     revision    bigint NOT NULL,
     PRIMARY KEY (user_id, id)
 );
-CREATE INDEX phrases_revision_idx ON phrases (user_id, revision);
 
 CREATE TABLE favorites (
     user_id     uuid NOT NULL REFERENCES users ON DELETE CASCADE,
@@ -87,7 +86,6 @@ CREATE TABLE favorites (
     revision    bigint NOT NULL,
     PRIMARY KEY (user_id, item_id)
 );
-CREATE INDEX favorites_revision_idx ON favorites (user_id, revision);
 
 -- +goose Down
 DROP FUNCTION delete_review_cards CASCADE;
