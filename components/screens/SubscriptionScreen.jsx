@@ -2,7 +2,7 @@ import { useAccess } from "../../hooks/useAccess";
 import { useAppStore } from "../../hooks/useAppContext";
 import { useLocale } from "../../hooks/useLocale";
 import { useNow } from "../../hooks/useNow";
-import { hasPlan } from "../../src/domain/access";
+import { getEntitlementAt } from "../../src/domain/access";
 import RestoreButton from "../paywall/RestoreButton";
 import Button from "../ui/Button";
 import Card from "../ui/Card";
@@ -14,8 +14,9 @@ import StatusView from "../ui/StatusView";
 
 export default function SubscriptionScreen({ navigation }) {
 	const { t, formatDate } = useLocale();
-	const { entitlement } = useAppStore("entitlement", (state) => state.cached);
-	const isPaid = hasPlan(entitlement, useNow().wallMs);
+	const cached = useAppStore("entitlement", (state) => state.cached);
+	const entitlement = getEntitlementAt(cached.entitlement, useNow().wallMs);
+	const isPaid = entitlement.tier !== "free";
 	const isUnverified = useAccess().tier === "free" && isPaid;
 
 	const footer = (
@@ -39,7 +40,7 @@ export default function SubscriptionScreen({ navigation }) {
 				}
 			>
 				{isUnverified && <Notice icon="cloud-offline" message={t("subscription.unverified")} />}
-				{entitlement.status === "past_due" && (
+				{cached.entitlement.status === "past_due" && (
 					<Notice tone="wrong" message={t("subscription.pastDue")} />
 				)}
 				{entitlement.upcomingPeriods.map(({ tier, endsAt }) => (

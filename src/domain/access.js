@@ -60,6 +60,17 @@ export function isOwnCourse(course, user) {
 export function getEffectiveEntitlement({ entitlement, refreshedAtMs }, nowMs) {
 	// The absolute value keeps a clock that was set back from extending the cache's life.
 	if (Math.abs(nowMs - refreshedAtMs) > ENTITLEMENT_MAX_AGE_MS) return FREE_ENTITLEMENT;
+	return getEntitlementAt(entitlement, nowMs);
+}
+
+/**
+ * Returns the plan that `entitlement` gives at `nowMs`, which may be one of its upcoming periods.
+ *
+ * @param {Entitlement} entitlement
+ * @param {number} nowMs
+ * @returns {Entitlement}
+ */
+export function getEntitlementAt(entitlement, nowMs) {
 	if (hasPlan(entitlement, nowMs)) return entitlement;
 
 	const period = entitlement.upcomingPeriods.find(

@@ -23,11 +23,15 @@ export async function openEntitlementStore({ storage, billing, clock }) {
 			});
 		}
 
+		async function checkForChange(previous) {
+			await get().refresh();
+			return JSON.stringify(get().cached.entitlement) !== JSON.stringify(previous);
+		}
+
 		// The provider's webhook can reach the server after the learner has returned.
 		async function pollForChange(previous) {
 			for (let pollIndex = 0; pollIndex < CONFIRMATION_POLL_COUNT; pollIndex += 1) {
-				await get().refresh();
-				if (JSON.stringify(get().cached.entitlement) !== JSON.stringify(previous)) return true;
+				if (await checkForChange(previous)) return true;
 				await new Promise((resolve) => setTimeout(resolve, CONFIRMATION_POLL_INTERVAL_MS));
 			}
 			return false;
@@ -46,7 +50,10 @@ export async function openEntitlementStore({ storage, billing, clock }) {
 				await get().refresh();
 				const previous = get().cached.entitlement;
 				const outcome = await billing.startCheckout(tier, months);
-				if (outcome !== "completed") return outcome;
+				if (outcome !== "completed") {
+					// The learner may have paid, and closed a sheet that never reached the return link.
+					return (await checkForChange(previous).catch(ignoreAppError)) ? "confirmed" : outcome;
+				}
 				const isConfirmed = await pollForChange(previous).catch(ignoreAppError);
 				return isConfirmed ? "confirmed" : "unconfirmed";
 			},
