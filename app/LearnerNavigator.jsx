@@ -27,7 +27,7 @@ import TabNavigator from "./TabNavigator";
 
 const Stack = createNativeStackNavigator();
 
-// Frozen screens do not render, so an answer never recomputes the lists underneath it.
+// Only the top two screens render, so an answer does not recompute the lists below them.
 const SCREEN_OPTIONS = { headerShown: false, freezeOnBlur: true };
 const SESSION_OPTIONS = { animation: "fade_from_bottom", gestureEnabled: false };
 

@@ -4,11 +4,11 @@ import { toUpperCase } from "../../src/domain/text";
 import AppText from "./AppText";
 
 /** Small capitals. `textTransform` is not used, since it follows the phone's locale and not the text's. */
-export default function Label({ children, language, color = "secondaryText", ...props }) {
-	const locale = useLocale();
+export default function Label({ children, color = "secondaryText", ...props }) {
+	const { language } = useLocale();
 	return (
-		<AppText variant="label" color={color} language={language} style={styles.label} {...props}>
-			{toUpperCase(children, language ?? locale.language)}
+		<AppText variant="label" color={color} style={styles.label} {...props}>
+			{toUpperCase(children, language)}
 		</AppText>
 	);
 }

@@ -69,9 +69,9 @@ export function createHttpClient({
 		onReachabilityChange(true);
 		if (!isApiError(reply.error)) return reply;
 
-		const { code, message, retryAt } = reply.error;
+		const { code, message } = reply.error;
 		if (code === "unauthorized" || code === "account_deleted") onUnauthorized?.(code);
-		throw new AppError(code, `${method} ${path}: ${message}`, { retryAt });
+		throw new AppError(code, `${method} ${path}: ${message}`);
 	};
 }
 

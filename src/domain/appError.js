@@ -3,13 +3,12 @@ export class AppError extends Error {
 	/**
 	 * @param {string} code `offline`, `storage_failed`, `corrupt_download`, or a code of the API.
 	 * @param {string} message
-	 * @param {{cause?: unknown, retryAt?: string}} [details]
+	 * @param {{cause?: unknown}} [options]
 	 */
-	constructor(code, message, { cause, retryAt } = {}) {
-		super(message, { cause });
+	constructor(code, message, options) {
+		super(message, options);
 		this.name = "AppError";
 		this.code = code;
-		this.retryAt = retryAt;
 	}
 }
 
