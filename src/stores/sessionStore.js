@@ -19,6 +19,8 @@ export function createSessionStore(services, connection) {
 			});
 
 			async function saveToken(renewedToken) {
+				// A response that arrives after sign-out must not store the session again.
+				if (get().learner?.api !== api) return;
 				await services.credentials.write({ token: renewedToken, user });
 				currentToken = renewedToken;
 			}
