@@ -13,11 +13,14 @@ export function useLatestAttempt({ kind, studyLang, level }) {
 	);
 }
 
-/** Loads the attempt with `attemptId`, with its result. */
-export function useAttempt(attemptId) {
+/** Loads the attempt with `attemptId`, with its result, unless it is given as `receivedAttempt`. */
+export function useAttempt({ attemptId, receivedAttempt }) {
 	const { assessments } = useAppContext().learner.api;
 	return useAttemptResource(
-		useCallback(() => assessments.getAttempt(attemptId), [assessments, attemptId]),
+		useCallback(
+			async () => receivedAttempt ?? assessments.getAttempt(attemptId),
+			[assessments, attemptId, receivedAttempt],
+		),
 	);
 }
 

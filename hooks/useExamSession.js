@@ -26,20 +26,23 @@ export function useExamSession(store) {
 	useServerTask(exam.refresh, canRequest);
 	useServerTask(exam.submitIfExpired, canRequest && isTimeUp);
 
-	const closedAttemptId = exam.result?.id;
+	const closedAttempt = exam.result;
 	useEffect(() => {
-		if (!closedAttemptId) return;
+		if (!closedAttempt) return;
 		runningTest.getState().clearTest();
 		// A pass changes the current level and the certificates.
 		progress.getState().requestSync();
 		certificates.getState().refresh().catch(ignoreAppError);
-		navigation.replace("ExamResult", { attemptId: closedAttemptId });
-	}, [closedAttemptId, progress, certificates, runningTest, navigation]);
+		navigation.replace("ExamResult", {
+			attemptId: closedAttempt.id,
+			receivedAttempt: closedAttempt,
+		});
+	}, [closedAttempt, progress, certificates, runningTest, navigation]);
 
 	return {
 		questions: exam.questions,
 		answers: exam.answers,
-		isClosed: Boolean(closedAttemptId),
+		isClosed: Boolean(closedAttempt),
 		questionIndex,
 		setQuestionIndex,
 		remainingSeconds,

@@ -1,5 +1,6 @@
 import { useEffect, useMemo, useState } from "react";
 import { selectIsOnline } from "../src/stores/connectionStore";
+import { createRetryingTask } from "../src/stores/retryingTask";
 import { useAppContext, useAppStore } from "./useAppContext";
 
 const SLOW_DOWNLOAD_MS = 4_000;
@@ -16,7 +17,7 @@ export function useMediaUri(url) {
 	const storedUri = useMemo(() => (url ? media.findUri(url) : null), [media, url]);
 	const [download, setDownload] = useState(null);
 
-	// `isOnline` is a dependency so that a failed download restarts on reconnection.
+	// `isOnline` is a dependency so that a failed download restarts at once on reconnection.
 	useEffect(() => {
 		if (!url || storedUri) return;
 		let isCurrent = true;
@@ -25,8 +26,17 @@ export function useMediaUri(url) {
 			clearTimeout(timer);
 			if (isCurrent) setDownload({ url, uri });
 		}
-		media.fetchUri(url).then(saveOutcome, () => saveOutcome(null));
+		const task = createRetryingTask(async () => {
+			try {
+				saveOutcome(await media.fetchUri(url));
+			} catch (error) {
+				saveOutcome(null);
+				throw error;
+			}
+		});
+		task.trigger();
 		return () => {
+			task.stop();
 			isCurrent = false;
 			clearTimeout(timer);
 		};

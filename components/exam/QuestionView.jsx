@@ -5,6 +5,7 @@ import OptionList from "../lesson/OptionList";
 import Prompt from "../lesson/Prompt";
 import Card from "../ui/Card";
 import Label from "../ui/Label";
+import Notice from "../ui/Notice";
 import StudyText from "../ui/StudyText";
 
 /** A question of a test. The other props go to its OptionList. */
@@ -18,6 +19,7 @@ export default function QuestionView({ question, ...optionProps }) {
 			{question.audioUrl && (
 				<Card>
 					<SoundControls sound={sound} />
+					{sound.isUnavailable && <Notice message={t("audio.stillLoading")} />}
 				</Card>
 			)}
 			{question.passage && (

@@ -11,7 +11,7 @@ import ScreenHeader from "../ui/ScreenHeader";
 
 export default function ExamResultScreen({ route }) {
 	const { t } = useLocale();
-	const result = useAttempt(route.params.attemptId);
+	const result = useAttempt(route.params);
 	if (!result.data) return <LoadingScreen resource={result} />;
 
 	const { attempt, retryAnchor } = result.data;

@@ -1,5 +1,7 @@
 import { computeRetryDelayMs } from "../../src/domain/backoff";
 
+const TOPICS = ["entitlement", "progress", "certificates"];
+
 /** Creates the subscription to the server's hints that something changed. */
 export function createLiveUpdateService({ baseUrl, getToken }) {
 	const socketUrl = `${baseUrl.replace(/^http/, "ws")}/ws`;
@@ -20,8 +22,10 @@ export function createLiveUpdateService({ baseUrl, getToken }) {
 				socket.onopen = () => socket.send(JSON.stringify({ token: getToken() }));
 				socket.onmessage = ({ data }) => {
 					const { type } = JSON.parse(data);
-					if (type === "ready") failureCount = 0;
-					else onChange(type);
+					if (type !== "ready") return onChange(type);
+					// Hints that were sent while the socket was down are lost.
+					if (failureCount > 0) TOPICS.forEach((topic) => onChange(topic));
+					failureCount = 0;
 				};
 				// Every error is followed by a close event, which schedules the retry.
 				socket.onerror = () => {};

@@ -8,12 +8,13 @@ const MIN_RECOVERY_INTERVAL_MS = 30_000;
  * returned function is called. It runs while the app is in the foreground and has a link.
  */
 export function startBackgroundSync({ learner: { api, stores }, connection, clock }) {
-	const { progress, examAnswers, entitlement, certificates, catalog, downloads } = stores;
+	const { progress, examAnswers, entitlement, certificates, catalog, lessons, downloads } = stores;
 	const tasks = {
 		progress: createRetryingTask(progress.getState().sync),
 		examAnswers: createRetryingTask(examAnswers.getState().sendAnswers),
 		entitlement: createRetryingTask(entitlement.getState().refresh),
 		certificates: createRetryingTask(certificates.getState().refresh),
+		lessons: createRetryingTask(lessons.getState().fetchMissingMedia),
 		downloads: createRetryingTask(downloads.getState().processQueue),
 		catalog: createRetryingTask(async () => {
 			await catalog.getState().refresh();
@@ -41,7 +42,7 @@ export function startBackgroundSync({ learner: { api, stores }, connection, cloc
 	const subscriptions = [
 		api.liveUpdates.subscribe((topic) => tasks[topic]?.trigger()),
 		connection.subscribe(handleReachability),
-		...["progress", "examAnswers", "downloads"].map(triggerOnRequest),
+		...["progress", "examAnswers", "lessons", "downloads"].map(triggerOnRequest),
 	];
 
 	Object.values(tasks).forEach((task) => task.trigger());

@@ -1,4 +1,5 @@
 import { createStore } from "zustand/vanilla";
+import { ignoreAppError } from "../domain/appError";
 import { createMutex } from "./mutex";
 
 const CERTIFICATES_PATH = "certificates.json";
@@ -22,7 +23,7 @@ export async function openCertificateStore({ storage, api }) {
 		/** @returns {Promise<import("../../services/api/schema").Certificate>} */
 		async issue({ studyLang, level }) {
 			const certificate = await api.certificates.issueCertificate(studyLang, level);
-			await get().refresh();
+			await get().refresh().catch(ignoreAppError);
 			return certificate;
 		},
 	}));

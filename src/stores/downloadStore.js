@@ -21,6 +21,7 @@ export function listOutdatedLessons(catalogs, index) {
 export async function openDownloadStore({ storage, lessons, catalog }) {
 	const storedQueue = await storage.readValue(QUEUE_KEY);
 	const runWorker = createMutex();
+	const skippedIds = new Set();
 
 	return createStore((set, get) => {
 		async function writeQueue(queuedIds) {
@@ -28,11 +29,18 @@ export async function openDownloadStore({ storage, lessons, catalog }) {
 			await storage.writeValue(QUEUE_KEY, queuedIds);
 		}
 
+		// An update needs single media files, which some networks block, so it must not delay packs.
+		function orderUpdatesLast(lessonIds) {
+			const isUpdate = (id) => lessons.getState().index[id]?.hasMedia;
+			return [...lessonIds.filter((id) => !isUpdate(id)), ...lessonIds.filter(isUpdate)];
+		}
+
 		async function downloadLesson(lessonId) {
 			try {
 				await lessons.getState().installLesson(lessonId);
 			} catch (error) {
 				if (!SKIPPED_ERROR_CODES.includes(error.code)) throw error;
+				skippedIds.add(lessonId);
 			}
 			await get().dequeue([lessonId]);
 		}
@@ -46,7 +54,7 @@ export async function openDownloadStore({ storage, lessons, catalog }) {
 			requestCount: 0,
 
 			async enqueue(lessonIds) {
-				await writeQueue([...new Set([...get().queuedIds, ...lessonIds])]);
+				await writeQueue(orderUpdatesLast([...new Set([...get().queuedIds, ...lessonIds])]));
 				set({ requestCount: get().requestCount + 1 });
 			},
 
@@ -56,7 +64,10 @@ export async function openDownloadStore({ storage, lessons, catalog }) {
 
 			/** Queues changed lessons if they are small. Larger updates wait on the Downloads screen. */
 			async enqueueSmallUpdates() {
-				const outdated = listOutdatedLessons(catalog.getState().catalogs, lessons.getState().index);
+				const outdated = listOutdatedLessons(
+					catalog.getState().catalogs,
+					lessons.getState().index,
+				).filter(({ id }) => !skippedIds.has(id));
 				if (outdated.length > 0 && sumPackBytes(outdated) <= AUTOMATIC_UPDATE_LIMIT_BYTES) {
 					await get().enqueue(outdated.map(({ id }) => id));
 				}

@@ -14,6 +14,7 @@ const INDEX_KEY = "lessons";
 export async function openLessonStore({ storage, api, media, lessonFiles, catalog, progress }) {
 	const storedIndex = await storage.readValue(INDEX_KEY);
 	const runIndexUpdate = createMutex();
+	const incompleteLessonsById = new Map();
 
 	/** The free lessons depend on settings that may still be queued, so a refusal is retried after a sync. */
 	async function requestWithCurrentSettings(sendRequest) {
@@ -48,17 +49,26 @@ export async function openLessonStore({ storage, api, media, lessonFiles, catalo
 
 		async function fetchMedia(lesson) {
 			const { id, version } = lesson;
+			incompleteLessonsById.set(id, lesson);
 			await media.fetchAll(listMediaUrls(lesson));
+			incompleteLessonsById.delete(id);
 			// The lesson may have been removed or updated meanwhile.
 			await updateIndex((index) => {
 				if (index[id]?.version === version) index[id] = { version, hasMedia: true };
 			});
 		}
 
+		function requestMediaRetry(error) {
+			ignoreAppError(error);
+			set({ requestCount: get().requestCount + 1 });
+		}
+
 		return {
 			/** @type {Record<string, {version: string, hasMedia: boolean}>} By lesson id. */
 			index: storedIndex ?? {},
 
+			/** Background sync watches this counter. */
+			requestCount: 0,
 			readLesson: lessonFiles.readLesson,
 
 			/**
@@ -74,8 +84,13 @@ export async function openLessonStore({ storage, api, media, lessonFiles, catalo
 					await lessonFiles.writeLesson(lesson);
 				}
 				if (!get().index[lessonId]) await indexLesson(lesson, { hasMedia: false });
-				if (!get().index[lessonId]?.hasMedia) fetchMedia(lesson).catch(ignoreAppError);
+				if (!get().index[lessonId]?.hasMedia) fetchMedia(lesson).catch(requestMediaRetry);
 				return lesson;
+			},
+
+			/** Fetches the media that the lessons opened since the app's start still lack. */
+			async fetchMissingMedia() {
+				for (const lesson of incompleteLessonsById.values()) await fetchMedia(lesson);
 			},
 
 			/** Installs the lesson's pack. An update fetches only the body and the changed media. */
@@ -93,6 +108,7 @@ export async function openLessonStore({ storage, api, media, lessonFiles, catalo
 
 			/** Frees the lessons' media. A lesson keeps its text if it is finished or has a favourite. */
 			async removeLessons(lessonIds) {
+				lessonIds.forEach((id) => incompleteLessonsById.delete(id));
 				const { lessons: lessonProgress, favoriteIds } = progress.getState().progress;
 				const favoriteLessonIds = [...favoriteIds].map(getLessonId);
 				const discardedIds = lessonIds.filter(

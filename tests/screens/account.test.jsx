@@ -46,7 +46,7 @@ it("erases the phone's data when the account was deleted elsewhere", async () =>
 	const stores = await openStores(device);
 	await stores.lessons.getState().installLesson("en-a1-lesson-1");
 	await recordFinishedLesson(stores, "en-a1-lesson-1");
-	await account.request("DELETE", "/me");
+	await account.callApi("DELETE", "/me");
 
 	launchApp(device);
 	await expectText("This account has been deleted.");

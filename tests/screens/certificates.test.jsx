@@ -28,7 +28,7 @@ it("issues the certificate of an earlier pass once a name is given", async () =>
 	const { account } = await launchWithPass({ certificateName: undefined });
 	await saveName("  A & B <C> ");
 	await expectText("A & B <C>");
-	const { certificates } = await account.request("GET", "/certificates");
+	const { certificates } = await account.callApi("GET", "/certificates");
 	expect(certificates).toMatchObject([{ nameOnCertificate: "A & B <C>" }]);
 });
 

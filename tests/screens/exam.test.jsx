@@ -35,9 +35,9 @@ async function startExam(transport = fetch) {
 }
 
 async function expectFirstAnswerSaved(account) {
-	const [{ id }] = (await account.request("GET", "/exams?studyLang=en")).attempts;
+	const [{ id }] = (await account.callApi("GET", "/exams?studyLang=en")).attempts;
 	await waitFor(async () =>
-		expect((await account.request("GET", `/exams/${id}`)).answers[0]).not.toBe(NO_ANSWER),
+		expect((await account.callApi("GET", `/exams/${id}`)).answers[0]).not.toBe(NO_ANSWER),
 	);
 }
 
@@ -182,4 +182,20 @@ it("shows a pass without a certificate name in the exam row", async () => {
 	launchApp(device);
 	await openCourse(/^A1,/);
 	await expectText("Passed. Add your name to get the certificate.");
+});
+
+it("enables the play button once a failed clip arrives", async () => {
+	const { device } = await startExam(routeRequests("/media/", refuseConnection));
+	await expectText(/The sound is still loading/);
+	device.transport = fetch;
+	expect(await screen.findByRole("button", { name: "Play", disabled: false })).toBeOnTheScreen();
+});
+
+it("shows the result without a request after the submission", async () => {
+	const { device } = await startExam();
+	device.transport = (request) =>
+		request.url.endsWith("/submit") ? fetch(request) : refuseConnection();
+	await pressButton("All questions");
+	await pressButton("Submit answers");
+	await expectText("0 of 30 correct");
 });

@@ -41,7 +41,7 @@ it.each([
 	await buyPremium(device);
 	await expectText(expectedText);
 	await expectText("Get Premium for 3 months");
-	expect((await account.request("GET", "/billing/entitlement")).tier).toBe("free");
+	expect((await account.callApi("GET", "/billing/entitlement")).tier).toBe("free");
 });
 
 it("unlocks through the real Billing when the web sheet reaches the return link", async () => {
@@ -79,4 +79,14 @@ it("asks for a connection when offline", async () => {
 	await openProfileLink("Manage subscription");
 	await pressButton("See plans");
 	await expectText("Connect to continue.");
+});
+
+it("confirms a payment whose web sheet was closed before the return link", async () => {
+	const { device } = await createLearner(server);
+	installRealBilling(device);
+	await buyPremium(device);
+	await screen.findByText("Payment");
+	await server.payOnProviderPage(screen.UNSAFE_getByType("WebView").props.source.uri);
+	await pressButton("Cancel payment");
+	await expectText("Your plan is active.");
 });

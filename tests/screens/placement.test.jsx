@@ -53,8 +53,8 @@ it("resumes at the next question after a restart", async () => {
 
 it("offers a retake only after 7 days", async () => {
 	const { account, device } = await createLearner(server);
-	const { id } = await account.request("POST", "/placements", { studyLang: "en" });
-	await account.request("POST", `/placements/${id}/submit`, { answers: Array(20).fill(NO_ANSWER) });
+	const { id } = await account.callApi("POST", "/placements", { studyLang: "en" });
+	await account.callApi("POST", `/placements/${id}/submit`, { answers: Array(20).fill(NO_ANSWER) });
 	launchApp(device);
 	await openProfileLink("Settings");
 	await expectText(/Next try:/);

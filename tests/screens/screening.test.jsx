@@ -30,7 +30,7 @@ it("shows the score by skill and explains each mistake", async () => {
 
 	await expectText("98%");
 	await expectText("14 of 14");
-	const [{ id }] = (await account.request("GET", "/exams?studyLang=en")).attempts;
-	const { mistakes } = await account.request("GET", `/exams/${id}`);
+	const [{ id }] = (await account.callApi("GET", "/exams?studyLang=en")).attempts;
+	const { mistakes } = await account.callApi("GET", `/exams/${id}`);
 	await expectText(mistakes[0].explanationEn);
 });

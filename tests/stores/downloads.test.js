@@ -175,3 +175,24 @@ it("keeps the text of a removed lesson that has a favorite", async () => {
 	await stores.lessons.getState().removeLessons([LESSON_ID]);
 	expect(await stores.lessons.getState().readLesson(LESSON_ID)).toMatchObject({ id: LESSON_ID });
 });
+
+it("completes an opened lesson whose media failed at first", async () => {
+	const { device, stores } = await openLearner();
+	device.transport = routeRequests("/media/", refuseConnection);
+	await stores.lessons.getState().openLesson(LESSON_ID);
+	await expect(stores.lessons.getState().fetchMissingMedia()).rejects.toThrow();
+
+	device.transport = fetch;
+	await stores.lessons.getState().fetchMissingMedia();
+	expect(listInstalledIds(stores)).toEqual([LESSON_ID]);
+});
+
+it("downloads a pack that was queued after a failing update", async () => {
+	const { device, stores } = await openLearner();
+	await downloadLessons(stores, [LESSON_ID]);
+	device.transport = routeRequests(LESSON_ID, refuseConnection);
+	announceUpdate(stores, 100_000);
+	await stores.downloads.getState().enqueueSmallUpdates();
+	await downloadLessons(stores, [LESSON_IDS[1]]);
+	expect(listInstalledIds(stores)).toContain(LESSON_IDS[1]);
+});

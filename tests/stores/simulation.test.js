@@ -43,7 +43,7 @@ const phoneDayArbitrary = fc.record({
 	phraseId: fc.constantFrom(...PHRASE_IDS),
 	otherEventIndex: fc.nat(19),
 	studyLang: fc.constantFrom(...STUDY_LANGS),
-	restarts: fc.boolean(),
+	shouldRestart: fc.boolean(),
 	fault: fc.constantFrom(...FAULTS),
 });
 
@@ -76,7 +76,7 @@ async function recordDay(stores, day) {
 	const otherEvent = [
 		["settings_changed", { settings: { studyLang } }],
 		["phrase_saved", { phraseId, studyLang: "en", textTarget: day.fault, explanation: "not" }],
-		["favorite_changed", { itemId: "en-a1-lesson-1.w1", isFavorite: day.restarts }],
+		["favorite_changed", { itemId: "en-a1-lesson-1.w1", isFavorite: day.shouldRestart }],
 		["phrase_deleted", { phraseId: PHRASE_IDS[0] }],
 	][day.otherEventIndex];
 	if (otherEvent) await recordEvent(...otherEvent);
@@ -151,7 +151,7 @@ it.each(Array.from({ length: SEED_COUNT }, (_, index) => index + 1))(
 					phoneIndex === 0 && dayIndex >= OUTAGE_DAY_RANGE[0] && dayIndex <= OUTAGE_DAY_RANGE[1];
 				expectedPoints += await recordDay(phone.stores, day);
 				await syncWithFault(phone, isInOutage ? "offline" : day.fault);
-				if (day.restarts || !phone.device.session)
+				if (day.shouldRestart || !phone.device.session)
 					phone.stores = await openSignedIn(phone.device, account.email);
 			}
 		}

@@ -15,10 +15,10 @@ export async function createExamCandidate(server, settings) {
 
 /** Takes the English A1 exam through the API, and resolves to the closed attempt. */
 export async function takeExam(server, account, correctCount) {
-	const { id } = await account.request("POST", "/exams", { studyLang: "en", level: "A1" });
+	const { id } = await account.callApi("POST", "/exams", { studyLang: "en", level: "A1" });
 	const answerKey = await server.getAnswerKey(id);
 	const answers = answerKey.map((optionIndex, index) =>
 		index < correctCount ? optionIndex : NO_ANSWER,
 	);
-	return account.request("POST", `/exams/${id}/submit`, { answers });
+	return account.callApi("POST", `/exams/${id}/submit`, { answers });
 }

@@ -34,7 +34,7 @@ export function createServerClient(url) {
 	async function createAccount(settings) {
 		const email = createEmail();
 		const { token } = await createSession(email);
-		const request = (method, path, body) => sendRequest(method, path, { body, token });
+		const callApi = (method, path, body) => sendRequest(method, path, { body, token });
 
 		/** Sends events, each `daysAgo` old, and resolves to the first page of the account's state. */
 		function sendEvents(events = []) {
@@ -48,7 +48,7 @@ export function createServerClient(url) {
 				...getOccurrence(daysAgo),
 				...event,
 			}));
-			return request("POST", "/sync", { sentAt, localDate, events: datedEvents });
+			return callApi("POST", "/sync", { sentAt, localDate, events: datedEvents });
 		}
 
 		await sendEvents([
@@ -56,11 +56,11 @@ export function createServerClient(url) {
 		]);
 		return {
 			email,
-			request,
+			callApi,
 			sendEvents,
 			createSession: () => createSession(email),
 			getState: () => sendEvents(),
-			getLesson: (lessonId) => request("GET", `/lessons/${lessonId}`),
+			getLesson: (lessonId) => callApi("GET", `/lessons/${lessonId}`),
 			finishLessons: (lessonIds, daysAgo) =>
 				sendEvents(
 					lessonIds.map((lessonId) => ({
