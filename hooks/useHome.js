@@ -1,7 +1,9 @@
 import { useNavigation, useRoute } from "@react-navigation/native";
 import { useEffect, useEffectEvent } from "react";
 import { countDoneLessons, findNextLesson } from "../src/domain/courses";
+import { selectIsOnline } from "../src/stores/connectionStore";
 import { useAccess } from "./useAccess";
+import { useAppStore } from "./useAppContext";
 import { useCourses } from "./useCourses";
 import { useDueCardCount } from "./useDueCards";
 import { useNow } from "./useNow";
@@ -17,7 +19,10 @@ export function useHome() {
 	const { courses = [], lessonProgress } = catalog;
 	const { canPlay, openLesson } = useAccess();
 	const dueCount = useDueCardCount();
-	const next = findNextLesson({ courses, user, lessonProgress, canPlay });
+	const isOnline = useAppStore("connection", selectIsOnline);
+	const lessonIndex = useAppStore("lessons", (state) => state.index);
+	const canLoad = ({ id }) => isOnline || id in lessonIndex;
+	const next = findNextLesson({ courses, user, lessonProgress, canPlay, canLoad });
 	const openNextLesson = () => openLesson(next.lesson, next.course);
 
 	const handleReminderTap = useEffectEvent(() => {

@@ -44,12 +44,13 @@ export function isPlannedCourse(course, user) {
 
 /**
  * Chooses the lesson of Home's Continue card. It prefers an interrupted lesson, then the course
- * studied last, then the planned courses. A locked lesson is returned only when none is open.
+ * studied last, then the planned courses. A lesson that is locked or cannot be loaded is returned
+ * only when there is no other.
  *
- * @param {{courses: Course[], user: User, lessonProgress: LessonProgressById, canPlay: (lesson: LessonSummary, course: Course) => boolean}} context
+ * @param {{courses: Course[], user: User, lessonProgress: LessonProgressById, canPlay: (lesson: LessonSummary, course: Course) => boolean, canLoad: (lesson: LessonSummary) => boolean}} context
  * @returns {{course: Course, lesson: LessonSummary} | undefined}
  */
-export function findNextLesson({ courses, user, lessonProgress, canPlay }) {
+export function findNextLesson({ courses, user, lessonProgress, canPlay, canLoad }) {
 	const latest = findLatestLesson(courses, lessonProgress);
 	const plannedCourses = STUDY_ORDER.flatMap((kind) =>
 		courses.filter((course) => course.kind === kind && isPlannedCourse(course, user)),
@@ -58,7 +59,8 @@ export function findNextLesson({ courses, user, lessonProgress, canPlay }) {
 		...(latest ? [latest, ...listLessons([latest.course])] : []),
 		...listLessons(plannedCourses),
 	].filter(({ lesson }) => !isLessonDone(lessonProgress, lesson.id));
-	return candidates.find(({ lesson, course }) => canPlay(lesson, course)) ?? candidates[0];
+	const unlocked = candidates.filter(({ lesson, course }) => canPlay(lesson, course));
+	return unlocked.find(({ lesson }) => canLoad(lesson)) ?? unlocked[0] ?? candidates[0];
 }
 
 /** @param {{packBytes: number}[]} lessons */

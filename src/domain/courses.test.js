@@ -12,7 +12,7 @@ const courses = [
 	createCourse("b2", { kind: "level", level: "B2" }),
 ];
 
-function findNextId({ statuses = {}, canPlay = () => true, settings }) {
+function findNextId({ statuses = {}, canPlay = () => true, canLoad = () => true, settings }) {
 	const rows = Object.entries(statuses).map(([id, status]) => [
 		id,
 		{ status, updatedAt: "2027-01-08T10:00:00Z" },
@@ -22,6 +22,7 @@ function findNextId({ statuses = {}, canPlay = () => true, settings }) {
 		user: { ...user, ...settings },
 		lessonProgress: new Map(rows),
 		canPlay,
+		canLoad,
 	})?.lesson.id;
 }
 
@@ -52,4 +53,8 @@ it("follows the position's course with the interview course before an interview"
 	expect(findNextId({ statuses: { "bar-1": "done", "bar-2": "done" }, settings })).toBe(
 		"interview-1",
 	);
+});
+
+it("prefers a downloaded lesson while offline", () => {
+	expect(findNextId({ canLoad: ({ id }) => id === "ocean-2" })).toBe("ocean-2");
 });
