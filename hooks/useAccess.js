@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { canPlayLesson, getEffectiveEntitlement } from "../src/domain/access";
+import { canPlayLesson, getEffectiveEntitlement, getEntitlementAt } from "../src/domain/access";
 import { isLessonDone } from "../src/domain/courses";
 import { useAppStore } from "./useAppContext";
 import { useNow } from "./useNow";
@@ -31,6 +31,8 @@ export function useAccess() {
 	const { tier } = getEffectiveEntitlement(cached, nowMs);
 	return {
 		tier,
+		/** Unlike `tier`, it does not become free when the plan cannot be refreshed. */
+		purchasedTier: getEntitlementAt(cached.entitlement, nowMs).tier,
 		canPlay,
 		isCourseLocked,
 		openLesson: (lesson, course) =>

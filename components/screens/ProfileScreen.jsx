@@ -26,7 +26,7 @@ const LINKS = [
 export default function ProfileScreen({ navigation }) {
 	const { t } = useLocale();
 	const { displayName, email, position } = useUser();
-	const { tier } = useAccess();
+	const tier = useAccess().purchasedTier;
 	const isCompact = useIsCompact();
 
 	return (

@@ -18,7 +18,7 @@ export default function StudyPlanScreen() {
 	const { t, formatDate } = useLocale();
 	const { draft, plan, minDate, hasSavedPlan, changeDraft, savePlan, removePlan } =
 		useStudyPlanEditor();
-	const { tier } = useAccess();
+	const tier = useAccess().purchasedTier;
 	const dateSheet = useSheet();
 	const dateTitle = t(`plan.dateTitles.${draft.targetKind}`);
 
