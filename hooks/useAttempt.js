@@ -25,12 +25,16 @@ export function useAttempt({ attemptId, receivedAttempt }) {
 }
 
 function useAttemptResource(fetchAttempt) {
-	const { clock } = useAppContext().services;
+	const {
+		services: { clock },
+		stores: { runningTest },
+	} = useAppContext();
 	return useResource(
 		useCallback(async () => {
 			const attempt = await fetchAttempt();
+			if (attempt?.submittedAt) await runningTest.getState().untrackAttempt(attempt.id);
 			const retryAnchor = { remainingSeconds: attempt?.retrySeconds ?? 0, ...clock.takeReading() };
 			return { attempt, retryAnchor };
-		}, [fetchAttempt, clock]),
+		}, [fetchAttempt, clock, runningTest]),
 	);
 }

@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
-import { useEffect, useState } from "react";
+import { useCallback, useEffect, useState } from "react";
 import { useStore } from "zustand";
 import { ignoreAppError } from "../src/domain/appError";
-import { NO_ANSWER } from "../src/domain/assessments";
+import { listClipUrls, NO_ANSWER, TEST_RETRY_OPTIONS } from "../src/domain/assessments";
 import { selectIsActive, selectIsOnline } from "../src/stores/connectionStore";
 import { createRetryingTask } from "../src/stores/retryingTask";
 import { useAppContext, useAppStore } from "./useAppContext";
@@ -21,15 +21,20 @@ export function useExamSession(store) {
 		"connection",
 		(state) => selectIsActive(state) && selectIsOnline(state),
 	);
-	const { progress, certificates, runningTest } = useAppContext().stores;
+	const { media, stores } = useAppContext().learner;
+	const { progress, certificates } = stores;
+	const fetchClips = useCallback(
+		() => media.fetchAll(listClipUrls(exam.questions)),
+		[media, exam.questions],
+	);
 
+	useServerTask(fetchClips, canRequest);
 	useServerTask(exam.refresh, canRequest);
 	useServerTask(exam.submitIfExpired, canRequest && isTimeUp);
 
 	const closedAttempt = exam.result;
 	useEffect(() => {
 		if (!closedAttempt) return;
-		runningTest.getState().clearTest();
 		// A pass changes the current level and the certificates.
 		progress.getState().requestSync();
 		certificates.getState().refresh().catch(ignoreAppError);
@@ -37,7 +42,7 @@ export function useExamSession(store) {
 			attemptId: closedAttempt.id,
 			receivedAttempt: closedAttempt,
 		});
-	}, [closedAttempt, progress, certificates, runningTest, navigation]);
+	}, [closedAttempt, progress, certificates, navigation]);
 
 	return {
 		questions: exam.questions,
@@ -56,7 +61,7 @@ export function useExamSession(store) {
 function useServerTask(work, isEnabled) {
 	useEffect(() => {
 		if (!isEnabled) return;
-		const task = createRetryingTask(work);
+		const task = createRetryingTask(work, TEST_RETRY_OPTIONS);
 		task.trigger();
 		return task.stop;
 	}, [work, isEnabled]);

@@ -1,4 +1,5 @@
 import { useCallback } from "react";
+import { listClipUrls } from "../src/domain/assessments";
 import { createExamStore } from "../src/stores/examStore";
 import { useAppContext } from "./useAppContext";
 import { useResource } from "./useResource";
@@ -21,14 +22,13 @@ export function useExamStart({ kind, studyLang, level }) {
 				: api.assessments.startExam(studyLang, level));
 			const store = createExamStore({ attempt, api, examAnswers, clock: services.clock });
 			await runningTest.getState().trackAttempt(attempt);
-			await waitForClips(media, attempt.questions);
+			await waitForClips(media, listClipUrls(attempt.questions));
 			return store;
 		}, [learner, services, kind, studyLang, level]),
 	);
 }
 
-function waitForClips(media, questions) {
-	const urls = questions.map(({ audioUrl }) => audioUrl).filter(Boolean);
+function waitForClips(media, urls) {
 	return new Promise((resolve) => {
 		const timer = setTimeout(resolve, MAX_CLIP_WAIT_MS);
 		Promise.allSettled(urls.map(media.fetchUri)).then(() => {

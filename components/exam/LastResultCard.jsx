@@ -2,12 +2,15 @@ import { useNavigation } from "@react-navigation/native";
 import { useLocale } from "../../hooks/useLocale";
 import LinkCard from "../ui/LinkCard";
 
-export default function LastResultCard({ attempt: { id, scorePct, submittedAt } }) {
+export default function LastResultCard({ attempt }) {
 	const navigation = useNavigation();
 	const { t, formatDateTime } = useLocale();
+	const { id, kind, level, passed, scorePct, submittedAt } = attempt;
+	const isPass = kind === "level" && passed;
 	return (
 		<LinkCard
-			title={t("exam.lastResult", { scorePct })}
+			tone={isPass ? "correct" : undefined}
+			title={isPass ? t("exam.outcomes.passed", { level }) : t("exam.lastResult", { scorePct })}
 			subtitle={formatDateTime(submittedAt)}
 			onPress={() => navigation.replace("ExamResult", { attemptId: id })}
 		/>

@@ -1,11 +1,19 @@
 export const NO_ANSWER = -1;
 export const PASS_MARK_PCT = 70;
 
+/** A timed test's requests do not back off, since they must arrive before its deadline. */
+export const TEST_RETRY_OPTIONS = { maxDelayMs: 5_000 };
+
 /** What each introduction announces. The server draws the questions and owns the deadline. */
 export const TEST_FORMATS = {
 	level: { questionCount: 30, durationMinutes: 40 },
 	screening: { questionCount: 50, durationMinutes: 30 },
 };
+
+/** @param {{audioUrl?: string}[]} questions */
+export function listClipUrls(questions) {
+	return questions.map(({ audioUrl }) => audioUrl).filter(Boolean);
+}
 
 /** @typedef {{wallMs: number, monotonicMs: number}} ClockReading */
 

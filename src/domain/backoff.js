@@ -1,11 +1,11 @@
 const INITIAL_DELAY_MS = 5_000;
-const MAX_DELAY_MS = 5 * 60_000;
+const DEFAULT_MAX_DELAY_MS = 5 * 60_000;
 
 /**
  * Returns the delay before the next try after `failureCount` consecutive failures. The jitter
  * keeps all the phones behind one link from retrying together.
  */
-export function computeRetryDelayMs(failureCount, random = Math.random) {
-	const delayMs = Math.min(INITIAL_DELAY_MS * 2 ** (failureCount - 1), MAX_DELAY_MS);
-	return delayMs * (0.5 + random() / 2);
+export function computeRetryDelayMs(failureCount, maxDelayMs = DEFAULT_MAX_DELAY_MS) {
+	const delayMs = Math.min(INITIAL_DELAY_MS * 2 ** (failureCount - 1), maxDelayMs);
+	return delayMs * (0.5 + Math.random() / 2);
 }

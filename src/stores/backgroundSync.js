@@ -1,3 +1,4 @@
+import { TEST_RETRY_OPTIONS } from "../domain/assessments";
 import { createRetryingTask } from "./retryingTask";
 
 // A request that always fails while the probe succeeds would otherwise retry without backoff.
@@ -11,7 +12,7 @@ export function startBackgroundSync({ learner: { api, stores }, connection, cloc
 	const { progress, examAnswers, entitlement, certificates, catalog, lessons, downloads } = stores;
 	const tasks = {
 		progress: createRetryingTask(progress.getState().sync),
-		examAnswers: createRetryingTask(examAnswers.getState().sendAnswers),
+		examAnswers: createRetryingTask(examAnswers.getState().sendAnswers, TEST_RETRY_OPTIONS),
 		entitlement: createRetryingTask(entitlement.getState().refresh),
 		certificates: createRetryingTask(certificates.getState().refresh),
 		lessons: createRetryingTask(lessons.getState().fetchMissingMedia),

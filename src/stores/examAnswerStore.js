@@ -17,14 +17,26 @@ export async function openExamAnswerStore({ storage, api }) {
 			await storage.writeValue(QUEUE_KEY, queue);
 		}
 
-		async function sendOldestAnswer() {
-			const [{ attemptId, questionIndex, optionIndex }] = get().queue;
+		async function sendAnswer({ attemptId, questionIndex, optionIndex }) {
 			try {
 				await api.assessments.saveAnswer(attemptId, questionIndex, optionIndex);
 			} catch (error) {
 				if (!FINAL_ERROR_CODES.includes(error.code)) throw error;
 			}
-			await writeQueue(get().queue.slice(1));
+		}
+
+		/** Sends the last choice for each question: one to try the link, then the rest in parallel. */
+		async function sendBatch(batch) {
+			const answersByQuestion = new Map(
+				batch.map((answer) => [`${answer.attemptId}/${answer.questionIndex}`, answer]),
+			);
+			const [first, ...others] = answersByQuestion.values();
+			await sendAnswer(first);
+			// Waits for every request, so that none can overtake the next batch.
+			const results = await Promise.allSettled(others.map(sendAnswer));
+			const failure = results.find(({ status }) => status === "rejected");
+			if (failure) throw failure.reason;
+			await writeQueue(get().queue.slice(batch.length));
 		}
 
 		return {
@@ -44,7 +56,7 @@ export async function openExamAnswerStore({ storage, api }) {
 
 			sendAnswers: () =>
 				runSender(async () => {
-					while (get().queue.length > 0) await sendOldestAnswer();
+					while (get().queue.length > 0) await sendBatch(get().queue);
 				}),
 		};
 	});

@@ -6,8 +6,9 @@ import { computeRetryDelayMs } from "../domain/backoff";
  * during a run causes one more run.
  *
  * @param {() => Promise<unknown>} work
+ * @param {{maxDelayMs?: number}} [options]
  */
-export function createRetryingTask(work) {
+export function createRetryingTask(work, { maxDelayMs } = {}) {
 	let retryTimer = null;
 	let failureCount = 0;
 	let isRunning = false;
@@ -22,7 +23,7 @@ export function createRetryingTask(work) {
 	function scheduleRetry() {
 		if (isStopped || retryTimer) return;
 		failureCount += 1;
-		retryTimer = setTimeout(trigger, computeRetryDelayMs(failureCount));
+		retryTimer = setTimeout(trigger, computeRetryDelayMs(failureCount, maxDelayMs));
 	}
 
 	async function trigger() {

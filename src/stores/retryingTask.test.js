@@ -45,3 +45,10 @@ it("retries at once when the delay is skipped", async () => {
 	await task.skipRetryDelay();
 	expect(work).toHaveBeenCalledTimes(2);
 });
+
+it("never waits longer than maxDelayMs", async () => {
+	const work = jest.fn().mockRejectedValue(offlineError);
+	createRetryingTask(work, { maxDelayMs: 5_000 }).trigger();
+	await jest.advanceTimersByTimeAsync(60_000);
+	expect(work.mock.calls.length).toBeGreaterThanOrEqual(13);
+});

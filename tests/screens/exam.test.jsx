@@ -199,3 +199,12 @@ it("shows the result without a request after the submission", async () => {
 	await pressButton("Submit answers");
 	await expectText("0 of 30 correct");
 });
+
+it("leads from Home to the result of an exam that timed out while the app was closed", async () => {
+	const { device } = await startExam();
+	screen.unmount();
+	await server.advanceClock(41 * MINUTE_MS);
+	launchApp(device);
+	await pressButton(/Time is up/);
+	await expectText("Last result: 0%");
+});
