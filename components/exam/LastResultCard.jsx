@@ -1,12 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
 import { useLocale } from "../../hooks/useLocale";
+import { isPassedLevelExam } from "../../src/domain/assessments";
 import LinkCard from "../ui/LinkCard";
 
 export default function LastResultCard({ attempt }) {
 	const navigation = useNavigation();
 	const { t, formatDateTime } = useLocale();
-	const { id, kind, level, passed, scorePct, submittedAt } = attempt;
-	const isPass = kind === "level" && passed;
+	const { id, level, scorePct, submittedAt } = attempt;
+	const isPass = isPassedLevelExam(attempt);
 	return (
 		<LinkCard
 			tone={isPass ? "correct" : undefined}

@@ -1,7 +1,8 @@
 import { useLatestAttempt } from "../../hooks/useAttempt";
 import { useLocale } from "../../hooks/useLocale";
-import { PASS_MARK_PCT, TEST_FORMATS } from "../../src/domain/assessments";
+import { isPassedLevelExam, PASS_MARK_PCT, TEST_FORMATS } from "../../src/domain/assessments";
 import LastResultCard from "../exam/LastResultCard";
+import PassControls from "../exam/PassControls";
 import StartControls from "../exam/StartControls";
 import Card from "../ui/Card";
 import IconText from "../ui/IconText";
@@ -19,22 +20,23 @@ export default function ExamIntroScreen({ route: { params: test } }) {
 
 	const { attempt, retryAnchor } = latest.data;
 	const isOpen = attempt?.submittedAt === null;
+	const footer = isPassedLevelExam(attempt) ? (
+		<PassControls attempt={attempt} />
+	) : (
+		<StartControls
+			test={test}
+			label={t(isOpen ? "exam.resume" : "exam.start")}
+			retryAnchor={retryAnchor}
+		/>
+	);
 	return (
-		<Screen
-			header={<ScreenHeader />}
-			footer={
-				<StartControls
-					test={test}
-					label={t(isOpen ? "exam.resume" : "exam.start")}
-					retryAnchor={retryAnchor}
-				/>
-			}
-		>
+		<Screen header={<ScreenHeader />} footer={footer}>
 			<StatusView
 				picture="exam"
 				title={t(`exam.titles.${test.kind}`, test)}
 				message={t("exam.format", TEST_FORMATS[test.kind])}
 			>
+				{attempt?.submittedAt && <LastResultCard attempt={attempt} />}
 				<Card>
 					{Object.entries(RULE_ICONS).map(([rule, icon]) => (
 						<IconText key={rule} icon={icon} color="accent">
@@ -42,7 +44,6 @@ export default function ExamIntroScreen({ route: { params: test } }) {
 						</IconText>
 					))}
 				</Card>
-				{attempt?.submittedAt && <LastResultCard attempt={attempt} />}
 			</StatusView>
 		</Screen>
 	);

@@ -1,5 +1,6 @@
 import { useAttempt } from "../../hooks/useAttempt";
 import { useLocale } from "../../hooks/useLocale";
+import { isPassedLevelExam } from "../../src/domain/assessments";
 import MistakeView from "../exam/MistakeView";
 import PassControls from "../exam/PassControls";
 import ResultSummary from "../exam/ResultSummary";
@@ -15,12 +16,11 @@ export default function ExamResultScreen({ route }) {
 	if (!result.data) return <LoadingScreen resource={result} />;
 
 	const { attempt, retryAnchor } = result.data;
-	const footer =
-		attempt.kind === "level" && attempt.passed ? (
-			<PassControls attempt={attempt} />
-		) : (
-			<StartControls test={attempt} label={t("common.retry")} retryAnchor={retryAnchor} />
-		);
+	const footer = isPassedLevelExam(attempt) ? (
+		<PassControls attempt={attempt} />
+	) : (
+		<StartControls test={attempt} label={t("common.retry")} retryAnchor={retryAnchor} />
+	);
 	return (
 		<Screen hasOwnScroll header={<ScreenHeader isClosable />} footer={footer}>
 			<CardList

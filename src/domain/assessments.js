@@ -10,6 +10,11 @@ export const TEST_FORMATS = {
 	screening: { questionCount: 50, durationMinutes: 30 },
 };
 
+/** Reports whether `attempt` earns a certificate, which a screening test never does. */
+export function isPassedLevelExam(attempt) {
+	return attempt?.kind === "level" && attempt.passed;
+}
+
 /** @param {{audioUrl?: string}[]} questions */
 export function listClipUrls(questions) {
 	return questions.map(({ audioUrl }) => audioUrl).filter(Boolean);
