@@ -1,9 +1,8 @@
-import { useCallback, useEffect, useEffectEvent } from "react";
+import { useCallback } from "react";
 import { getLessonId } from "../src/domain/contentIds";
 import { toPhraseEntry } from "../src/domain/phraseSearch";
 import { selectDueCards } from "../src/domain/reviewQueue";
 import { useAppContext } from "./useAppContext";
-import { useDueCardCount } from "./useDueCards";
 import { useResource } from "./useResource";
 
 /** Loads, from the device, the text of the cards that are due when the review opens. */
@@ -11,8 +10,7 @@ export function useReviewEntries() {
 	const { services, stores } = useAppContext();
 	const { progress, lessons } = stores;
 
-	const dueCount = useDueCardCount();
-	const entries = useResource(
+	return useResource(
 		useCallback(async () => {
 			const { user, cards, phrases } = progress.getState().progress;
 			const today = services.clock.getLocalDate(services.clock.now());
@@ -28,12 +26,4 @@ export function useReviewEntries() {
 			return (await Promise.all(dueCards.map(readEntry))).filter(Boolean);
 		}, [services, progress, lessons]),
 	);
-
-	// On a new phone the cards can arrive after the review has opened.
-	const reloadIfEmpty = useEffectEvent(() => entries.data?.length === 0 && entries.reload());
-	useEffect(() => {
-		if (dueCount > 0) reloadIfEmpty();
-	}, [dueCount]);
-
-	return entries;
 }

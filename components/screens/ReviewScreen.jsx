@@ -1,15 +1,12 @@
-import { useLocale } from "../../hooks/useLocale";
 import { useReviewEntries } from "../../hooks/useReviewEntries";
-import ReviewEnd from "../review/ReviewEnd";
+import EmptyReview from "../review/EmptyReview";
 import ReviewSession from "../review/ReviewSession";
 import LoadingScreen from "../ui/LoadingScreen";
 
 export default function ReviewScreen() {
-	const { t } = useLocale();
 	const entries = useReviewEntries();
 
 	if (!entries.data) return <LoadingScreen resource={entries} />;
-	if (entries.data.length === 0)
-		return <ReviewEnd picture="review" title={t("review.nothingDue")} />;
+	if (entries.data.length === 0) return <EmptyReview onCardsArrive={entries.reload} />;
 	return <ReviewSession entries={entries.data} />;
 }
