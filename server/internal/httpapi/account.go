@@ -68,7 +68,7 @@ func (s *Server) UpdateMe(c *gin.Context) {
 	}
 	user, err := s.Accounts.UpdateSettings(c.Request.Context(), getUser(c).ID, settings)
 	if err == nil {
-		err = s.issueAfterFirstName(c, getUser(c).CertificateName, user.CertificateName)
+		err = s.issueCertificatesIfNameAdded(c, getUser(c).CertificateName, user.CertificateName)
 	}
 	if err != nil {
 		abortRequest(c, err)

@@ -20,8 +20,8 @@ func (s *Server) IssueCertificate(c *gin.Context) {
 	}
 }
 
-// issueAfterFirstName issues the certificates that were waiting for the caller's certificateName.
-func (s *Server) issueAfterFirstName(c *gin.Context, previousName, name string) error {
+// issueCertificatesIfNameAdded issues the certificates that were waiting for the caller's certificateName.
+func (s *Server) issueCertificatesIfNameAdded(c *gin.Context, previousName, name string) error {
 	if previousName != "" || name == "" {
 		return nil
 	}

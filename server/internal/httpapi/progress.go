@@ -15,7 +15,7 @@ func (s *Server) SyncProgress(c *gin.Context) {
 	previousName := getUser(c).CertificateName // Sync changes the session's user.
 	response, err := s.Progress.Sync(c.Request.Context(), getSession(c), request)
 	if err == nil {
-		err = s.issueAfterFirstName(c, previousName, response.User.CertificateName)
+		err = s.issueCertificatesIfNameAdded(c, previousName, response.User.CertificateName)
 	}
 	if err != nil {
 		abortRequest(c, err)
