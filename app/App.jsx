@@ -3,7 +3,7 @@ import { SafeAreaProvider } from "react-native-safe-area-context";
 import { useStore } from "zustand";
 import ErrorBoundary from "../components/ui/ErrorBoundary";
 import Toast from "../components/ui/Toast";
-import { AppContext } from "../hooks/useAppContext";
+import { AppContext } from "../hooks/app/useAppContext";
 import { createStores } from "../src/stores/createStores";
 import LanguageProvider from "./LanguageProvider";
 import RootNavigator from "./RootNavigator";

@@ -1,6 +1,6 @@
 import { useLayoutEffect, useState } from "react";
 import { I18nextProvider } from "react-i18next";
-import { useAppStore } from "../hooks/useAppContext";
+import { useAppStore } from "../hooks/app/useAppContext";
 import { createI18n } from "../src/locales/createI18n";
 
 export default function LanguageProvider({ children }) {

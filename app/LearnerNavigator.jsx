@@ -17,12 +17,12 @@ import RolePlayScreen from "../components/screens/RolePlayScreen";
 import SettingsScreen from "../components/screens/SettingsScreen";
 import StudyPlanScreen from "../components/screens/StudyPlanScreen";
 import SubscriptionScreen from "../components/screens/SubscriptionScreen";
-import { useAccountLanguage } from "../hooks/useAccountLanguage";
-import { useAppStore } from "../hooks/useAppContext";
-import { useBackgroundSync } from "../hooks/useBackgroundSync";
-import { usePhoneVoices } from "../hooks/usePhoneVoices";
-import { useReminderSchedule } from "../hooks/useReminderSchedule";
-import { useIsOnboarded } from "../hooks/useUser";
+import { useAccountLanguage } from "../hooks/app/useAccountLanguage";
+import { useAppStore } from "../hooks/app/useAppContext";
+import { useBackgroundSync } from "../hooks/app/useBackgroundSync";
+import { usePhoneVoices } from "../hooks/audio/usePhoneVoices";
+import { useReminderSchedule } from "../hooks/settings/useReminderSchedule";
+import { useIsOnboarded } from "../hooks/app/useUser";
 import TabNavigator from "./TabNavigator";
 
 const Stack = createNativeStackNavigator();

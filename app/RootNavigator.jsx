@@ -1,7 +1,7 @@
 import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import WelcomeScreen from "../components/screens/WelcomeScreen";
-import { useAppContext } from "../hooks/useAppContext";
-import { useTheme } from "../hooks/useTheme";
+import { useAppContext } from "../hooks/app/useAppContext";
+import { useTheme } from "../hooks/ui/useTheme";
 import LearnerNavigator from "./LearnerNavigator";
 
 export default function RootNavigator() {

@@ -5,8 +5,8 @@ import { useCallback, useEffect } from "react";
 import ErrorView from "../components/ui/ErrorView";
 import Screen from "../components/ui/Screen";
 import { FONTS } from "../constants/fonts";
-import { useAppContext } from "../hooks/useAppContext";
-import { useResource } from "../hooks/useResource";
+import { useAppContext } from "../hooks/app/useAppContext";
+import { useResource } from "../hooks/app/useResource";
 
 /** Renders `children` once the fonts and the device's data are loaded. It makes no request. */
 export default function StartupGate({ children }) {

@@ -4,7 +4,7 @@ import HomeScreen from "../components/screens/HomeScreen";
 import PhrasesScreen from "../components/screens/PhrasesScreen";
 import ProfileScreen from "../components/screens/ProfileScreen";
 import TabBar from "../components/ui/TabBar";
-import { useReminderTaps } from "../hooks/useReminderTaps";
+import { useReminderTaps } from "../hooks/settings/useReminderTaps";
 
 const Tabs = createBottomTabNavigator();
 

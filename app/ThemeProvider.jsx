@@ -2,8 +2,8 @@ import { StatusBar } from "expo-status-bar";
 import { useEffect, useMemo } from "react";
 import { useColorScheme } from "react-native";
 import { createTheme } from "../constants/theme";
-import { useAppContext, useAppStore } from "../hooks/useAppContext";
-import { ThemeContext } from "../hooks/useTheme";
+import { useAppContext, useAppStore } from "../hooks/app/useAppContext";
+import { ThemeContext } from "../hooks/ui/useTheme";
 
 export default function ThemeProvider({ children }) {
 	const { appearance } = useAppContext().services;

@@ -1,4 +1,4 @@
-import { useLocale } from "../../hooks/useLocale";
+import { useLocale } from "../../hooks/app/useLocale";
 import IconButton from "../ui/IconButton";
 
 /** A small play button for a `sound` from `useSound`. */

@@ -1,5 +1,5 @@
-import { useLocale } from "../../hooks/useLocale";
-import { useRecording } from "../../hooks/useRecording";
+import { useLocale } from "../../hooks/app/useLocale";
+import { useRecording } from "../../hooks/audio/useRecording";
 import Button from "../ui/Button";
 import PermissionNotice from "../ui/PermissionNotice";
 import Stack from "../ui/Stack";

@@ -1,7 +1,7 @@
 import { StyleSheet } from "react-native";
-import { useLocale } from "../../hooks/useLocale";
-import { SLOW_RATE } from "../../hooks/useSound";
-import { useStyles } from "../../hooks/useTheme";
+import { useLocale } from "../../hooks/app/useLocale";
+import { SLOW_RATE } from "../../hooks/audio/useSound";
+import { useStyles } from "../../hooks/ui/useTheme";
 import AppText from "../ui/AppText";
 import Chip from "../ui/Chip";
 import Gradient from "../ui/Gradient";

@@ -1,5 +1,5 @@
-import { useLocale } from "../../hooks/useLocale";
-import { useSheet } from "../../hooks/useSheet";
+import { useLocale } from "../../hooks/app/useLocale";
+import { useSheet } from "../../hooks/ui/useSheet";
 import IconButton from "../ui/IconButton";
 import SpeakSheet from "./SpeakSheet";
 

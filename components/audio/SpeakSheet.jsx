@@ -1,5 +1,5 @@
-import { useLocale } from "../../hooks/useLocale";
-import { useSound } from "../../hooks/useSound";
+import { useLocale } from "../../hooks/app/useLocale";
+import { useSound } from "../../hooks/audio/useSound";
 import Sheet from "../modals/Sheet";
 import AppText from "../ui/AppText";
 import Card from "../ui/Card";

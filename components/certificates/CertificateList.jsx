@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { PICTURES } from "../../constants/pictures";
-import { useCertificateIssue } from "../../hooks/useCertificateIssue";
-import { useLocale } from "../../hooks/useLocale";
+import { useCertificateIssue } from "../../hooks/certificates/useCertificateIssue";
+import { useLocale } from "../../hooks/app/useLocale";
 import BrowseCoursesButton from "../courses/BrowseCoursesButton";
 import NameSheet from "../modals/NameSheet";
 import LinkCard from "../ui/LinkCard";

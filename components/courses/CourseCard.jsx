@@ -1,8 +1,8 @@
 import { StyleSheet } from "react-native";
 import { PICTURES } from "../../constants/pictures";
 import { RADIUS, SPACING } from "../../constants/theme";
-import { useIsCompact } from "../../hooks/useIsCompact";
-import { useLocale } from "../../hooks/useLocale";
+import { useIsCompact } from "../../hooks/ui/useIsCompact";
+import { useLocale } from "../../hooks/app/useLocale";
 import AppText from "../ui/AppText";
 import CountBar from "../ui/CountBar";
 import Gradient from "../ui/Gradient";

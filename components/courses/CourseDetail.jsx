@@ -1,7 +1,7 @@
 import { useState } from "react";
-import { useAccess } from "../../hooks/useAccess";
-import { useCourseDownload } from "../../hooks/useCourseDownload";
-import { useLocale } from "../../hooks/useLocale";
+import { useAccess } from "../../hooks/courses/useAccess";
+import { useCourseDownload } from "../../hooks/downloads/useCourseDownload";
+import { useLocale } from "../../hooks/app/useLocale";
 import { countDoneLessons, isLessonDone } from "../../src/domain/courses";
 import Button from "../ui/Button";
 import CardList from "../ui/CardList";

@@ -1,8 +1,8 @@
 import { StyleSheet } from "react-native";
 import { PICTURES } from "../../constants/pictures";
 import { SPACING } from "../../constants/theme";
-import { useIsCompact } from "../../hooks/useIsCompact";
-import { useLocale } from "../../hooks/useLocale";
+import { useIsCompact } from "../../hooks/ui/useIsCompact";
+import { useLocale } from "../../hooks/app/useLocale";
 import CourseDownload from "../downloads/CourseDownload";
 import CountBar from "../ui/CountBar";
 import MediaTile from "../ui/MediaTile";

@@ -1,7 +1,7 @@
 import { PICTURES } from "../../constants/pictures";
-import { useAccess } from "../../hooks/useAccess";
-import { useLocale } from "../../hooks/useLocale";
-import { useUser } from "../../hooks/useUser";
+import { useAccess } from "../../hooks/courses/useAccess";
+import { useLocale } from "../../hooks/app/useLocale";
+import { useUser } from "../../hooks/app/useUser";
 import { TEST_FORMATS } from "../../src/domain/assessments";
 import { countDoneLessons, groupCourses } from "../../src/domain/courses";
 import LinkCard from "../ui/LinkCard";

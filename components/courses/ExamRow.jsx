@@ -1,7 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
 import { PICTURES } from "../../constants/pictures";
-import { useIsCertificateUnissued, useLevelCertificate } from "../../hooks/useLevelCertificate";
-import { useLocale } from "../../hooks/useLocale";
+import {
+	useIsCertificateUnissued,
+	useLevelCertificate,
+} from "../../hooks/certificates/useLevelCertificate";
+import { useLocale } from "../../hooks/app/useLocale";
 import { TEST_FORMATS } from "../../src/domain/assessments";
 import LinkCard from "../ui/LinkCard";
 import PictureTile from "../ui/PictureTile";

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { useLocale } from "../../hooks/useLocale";
+import { useLocale } from "../../hooks/app/useLocale";
 import Sheet from "../modals/Sheet";
 import AppText from "../ui/AppText";
 import Button from "../ui/Button";

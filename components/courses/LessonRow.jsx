@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import { SPACING } from "../../constants/theme";
-import { useLocale } from "../../hooks/useLocale";
+import { useLocale } from "../../hooks/app/useLocale";
 import { getStudyLang } from "../../src/domain/contentIds";
 import Badge from "../ui/Badge";
 import Card from "../ui/Card";

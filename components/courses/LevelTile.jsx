@@ -1,9 +1,9 @@
 import { StyleSheet } from "react-native";
 import { SPACING } from "../../constants/theme";
-import { useIsCompact } from "../../hooks/useIsCompact";
-import { useLevelCertificate } from "../../hooks/useLevelCertificate";
-import { useLocale } from "../../hooks/useLocale";
-import { useUser } from "../../hooks/useUser";
+import { useIsCompact } from "../../hooks/ui/useIsCompact";
+import { useLevelCertificate } from "../../hooks/certificates/useLevelCertificate";
+import { useLocale } from "../../hooks/app/useLocale";
+import { useUser } from "../../hooks/app/useUser";
 import AppText from "../ui/AppText";
 import Card from "../ui/Card";
 import Icon from "../ui/Icon";

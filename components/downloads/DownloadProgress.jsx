@@ -1,6 +1,6 @@
-import { useAction } from "../../hooks/useAction";
-import { useAppStore } from "../../hooks/useAppContext";
-import { useLocale } from "../../hooks/useLocale";
+import { useAction } from "../../hooks/ui/useAction";
+import { useAppStore } from "../../hooks/app/useAppContext";
+import { useLocale } from "../../hooks/app/useLocale";
 import { selectIsOnline } from "../../src/stores/connectionStore";
 import Button from "../ui/Button";
 import Card from "../ui/Card";

@@ -1,7 +1,7 @@
-import { useAppStore } from "../../hooks/useAppContext";
-import { useExamSession } from "../../hooks/useExamSession";
-import { useLocale } from "../../hooks/useLocale";
-import { useSheet } from "../../hooks/useSheet";
+import { useAppStore } from "../../hooks/app/useAppContext";
+import { useExamSession } from "../../hooks/exam/useExamSession";
+import { useLocale } from "../../hooks/app/useLocale";
+import { useSheet } from "../../hooks/ui/useSheet";
 import { formatCountdown } from "../../src/locales/formatters";
 import { selectIsOnline } from "../../src/stores/connectionStore";
 import LeaveGuard from "../modals/LeaveGuard";

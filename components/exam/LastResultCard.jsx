@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { useLocale } from "../../hooks/useLocale";
+import { useLocale } from "../../hooks/app/useLocale";
 import { isPassedLevelExam } from "../../src/domain/assessments";
 import LinkCard from "../ui/LinkCard";
 

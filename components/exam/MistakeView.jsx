@@ -1,6 +1,6 @@
 import { StyleSheet } from "react-native";
 import { SPACING } from "../../constants/theme";
-import { useLocale } from "../../hooks/useLocale";
+import { useLocale } from "../../hooks/app/useLocale";
 import AppText from "../ui/AppText";
 import Notice from "../ui/Notice";
 import Stack from "../ui/Stack";

@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
-import { useCertificateIssue } from "../../hooks/useCertificateIssue";
-import { useLevelCertificate } from "../../hooks/useLevelCertificate";
-import { useLocale } from "../../hooks/useLocale";
-import { useSheet } from "../../hooks/useSheet";
+import { useCertificateIssue } from "../../hooks/certificates/useCertificateIssue";
+import { useLevelCertificate } from "../../hooks/certificates/useLevelCertificate";
+import { useLocale } from "../../hooks/app/useLocale";
+import { useSheet } from "../../hooks/ui/useSheet";
 import NameSheet from "../modals/NameSheet";
 import Button from "../ui/Button";
 

@@ -1,5 +1,5 @@
-import { useLocale } from "../../hooks/useLocale";
-import { usePlacementAnswers } from "../../hooks/usePlacement";
+import { useLocale } from "../../hooks/app/useLocale";
+import { usePlacementAnswers } from "../../hooks/exam/usePlacement";
 import { NO_ANSWER } from "../../src/domain/assessments";
 import LeaveGuard from "../modals/LeaveGuard";
 import AppText from "../ui/AppText";

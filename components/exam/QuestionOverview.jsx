@@ -1,6 +1,6 @@
 import { StyleSheet } from "react-native";
-import { useAction } from "../../hooks/useAction";
-import { useLocale } from "../../hooks/useLocale";
+import { useAction } from "../../hooks/ui/useAction";
+import { useLocale } from "../../hooks/app/useLocale";
 import { NO_ANSWER } from "../../src/domain/assessments";
 import Sheet from "../modals/Sheet";
 import AppText from "../ui/AppText";

@@ -1,5 +1,5 @@
-import { useLocale } from "../../hooks/useLocale";
-import { useSound } from "../../hooks/useSound";
+import { useLocale } from "../../hooks/app/useLocale";
+import { useSound } from "../../hooks/audio/useSound";
 import SoundControls from "../audio/SoundControls";
 import OptionList from "../lesson/OptionList";
 import Prompt from "../lesson/Prompt";

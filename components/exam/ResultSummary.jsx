@@ -1,4 +1,4 @@
-import { useLocale } from "../../hooks/useLocale";
+import { useLocale } from "../../hooks/app/useLocale";
 import { PASS_MARK_PCT } from "../../src/domain/assessments";
 import AppText from "../ui/AppText";
 import CountBarList from "../ui/CountBarList";

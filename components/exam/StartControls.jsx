@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
-import { useAccess } from "../../hooks/useAccess";
-import { useCountdown } from "../../hooks/useCountdown";
-import { useLocale } from "../../hooks/useLocale";
+import { useAccess } from "../../hooks/courses/useAccess";
+import { useCountdown } from "../../hooks/ui/useCountdown";
+import { useLocale } from "../../hooks/app/useLocale";
 import { formatCountdown } from "../../src/locales/formatters";
 import Button from "../ui/Button";
 import Notice from "../ui/Notice";

@@ -1,4 +1,4 @@
-import { useLocale } from "../../hooks/useLocale";
+import { useLocale } from "../../hooks/app/useLocale";
 import ListRow from "../ui/ListRow";
 
 const STATUS_ICONS = {

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { PICTURES } from "../../constants/pictures";
-import { useNextReviewText } from "../../hooks/useDueCards";
-import { useLocale } from "../../hooks/useLocale";
+import { useNextReviewText } from "../../hooks/review/useDueCards";
+import { useLocale } from "../../hooks/app/useLocale";
 import LinkCard from "../ui/LinkCard";
 import PictureTile from "../ui/PictureTile";
 

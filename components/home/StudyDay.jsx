@@ -1,4 +1,4 @@
-import { useLocale } from "../../hooks/useLocale";
+import { useLocale } from "../../hooks/app/useLocale";
 import Badge from "../ui/Badge";
 import Stack from "../ui/Stack";
 

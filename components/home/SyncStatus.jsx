@@ -1,5 +1,5 @@
-import { useAppStore } from "../../hooks/useAppContext";
-import { useLocale } from "../../hooks/useLocale";
+import { useAppStore } from "../../hooks/app/useAppContext";
+import { useLocale } from "../../hooks/app/useLocale";
 import { selectIsOnline } from "../../src/stores/connectionStore";
 import Button from "../ui/Button";
 import Notice from "../ui/Notice";

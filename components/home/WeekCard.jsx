@@ -1,10 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet } from "react-native";
 import { SPACING } from "../../constants/theme";
-import { useAppStore } from "../../hooks/useAppContext";
-import { useLocale } from "../../hooks/useLocale";
-import { useToday } from "../../hooks/useNow";
-import { useStudyPlan } from "../../hooks/useStudyPlan";
+import { useAppStore } from "../../hooks/app/useAppContext";
+import { useLocale } from "../../hooks/app/useLocale";
+import { useToday } from "../../hooks/app/useNow";
+import { useStudyPlan } from "../../hooks/studyPlan/useStudyPlan";
 import { listWeekDates } from "../../src/domain/dates";
 import AppText from "../ui/AppText";
 import Label from "../ui/Label";

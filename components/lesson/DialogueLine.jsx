@@ -1,7 +1,7 @@
 import { StyleSheet } from "react-native";
 import { SPACING } from "../../constants/theme";
-import { useLocale } from "../../hooks/useLocale";
-import { SLOW_RATE, useSound } from "../../hooks/useSound";
+import { useLocale } from "../../hooks/app/useLocale";
+import { SLOW_RATE, useSound } from "../../hooks/audio/useSound";
 import PlayButton from "../audio/PlayButton";
 import AppText from "../ui/AppText";
 import Card from "../ui/Card";

@@ -1,4 +1,4 @@
-import { useLocale } from "../../hooks/useLocale";
+import { useLocale } from "../../hooks/app/useLocale";
 import { listDialogueLines } from "../../src/domain/lessonItems";
 import Label from "../ui/Label";
 import Notice from "../ui/Notice";

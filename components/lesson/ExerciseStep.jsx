@@ -1,4 +1,4 @@
-import { useLocale } from "../../hooks/useLocale";
+import { useLocale } from "../../hooks/app/useLocale";
 import Label from "../ui/Label";
 import Pill from "../ui/Pill";
 import Row from "../ui/Row";

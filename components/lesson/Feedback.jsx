@@ -1,7 +1,7 @@
 import { ScrollView, StyleSheet } from "react-native";
 import { SPACING } from "../../constants/theme";
-import { useAnnouncement } from "../../hooks/useAnnouncement";
-import { useLocale } from "../../hooks/useLocale";
+import { useAnnouncement } from "../../hooks/ui/useAnnouncement";
+import { useLocale } from "../../hooks/app/useLocale";
 import { EXERCISE_POINTS } from "../../src/domain/points";
 import AppText from "../ui/AppText";
 import Button from "../ui/Button";

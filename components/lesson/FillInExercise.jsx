@@ -1,5 +1,5 @@
 import { useRef } from "react";
-import { useLocale } from "../../hooks/useLocale";
+import { useLocale } from "../../hooks/app/useLocale";
 import { getStudyLang } from "../../src/domain/contentIds";
 import Chip from "../ui/Chip";
 import Row from "../ui/Row";

@@ -1,4 +1,4 @@
-import { useFittedVariant } from "../../hooks/useFittedVariant";
+import { useFittedVariant } from "../../hooks/ui/useFittedVariant";
 import StudyText from "../ui/StudyText";
 
 const VARIANTS = ["display", "prompt", "heading", "strong"];

@@ -1,4 +1,4 @@
-import { useLocale } from "../../hooks/useLocale";
+import { useLocale } from "../../hooks/app/useLocale";
 import { getStudyLang } from "../../src/domain/contentIds";
 import AppText from "../ui/AppText";
 import Card from "../ui/Card";

@@ -1,4 +1,4 @@
-import { useLocale } from "../../hooks/useLocale";
+import { useLocale } from "../../hooks/app/useLocale";
 import SpeakButton from "../audio/SpeakButton";
 import Button from "../ui/Button";
 import Row from "../ui/Row";

@@ -1,5 +1,5 @@
-import { useLessonPlayer } from "../../hooks/useLessonPlayer";
-import { useLocale } from "../../hooks/useLocale";
+import { useLessonPlayer } from "../../hooks/lesson/useLessonPlayer";
+import { useLocale } from "../../hooks/app/useLocale";
 import LeaveGuard from "../modals/LeaveGuard";
 import Screen from "../ui/Screen";
 import StepHeader from "../ui/StepHeader";

@@ -1,5 +1,5 @@
-import { useLocale } from "../../hooks/useLocale";
-import { useSound } from "../../hooks/useSound";
+import { useLocale } from "../../hooks/app/useLocale";
+import { useSound } from "../../hooks/audio/useSound";
 import SoundControls from "../audio/SoundControls";
 import AppText from "../ui/AppText";
 import Card from "../ui/Card";

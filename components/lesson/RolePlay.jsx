@@ -1,5 +1,5 @@
-import { useLocale } from "../../hooks/useLocale";
-import { useRolePlay } from "../../hooks/useRolePlay";
+import { useLocale } from "../../hooks/app/useLocale";
+import { useRolePlay } from "../../hooks/lesson/useRolePlay";
 import { getStudyLang } from "../../src/domain/contentIds";
 import Recorder from "../audio/Recorder";
 import AppText from "../ui/AppText";

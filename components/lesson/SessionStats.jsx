@@ -1,5 +1,5 @@
-import { useLocale } from "../../hooks/useLocale";
-import { useStreakStat } from "../../hooks/useStreakStat";
+import { useLocale } from "../../hooks/app/useLocale";
+import { useStreakStat } from "../../hooks/home/useStreakStat";
 import StatTiles from "../ui/StatTiles";
 
 /** The figures at the end of a lesson or a review. */

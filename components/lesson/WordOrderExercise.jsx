@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { StyleSheet } from "react-native";
-import { useLocale } from "../../hooks/useLocale";
-import { useStyles } from "../../hooks/useTheme";
+import { useLocale } from "../../hooks/app/useLocale";
+import { useStyles } from "../../hooks/ui/useTheme";
 import { shuffleOptions } from "../../src/domain/shuffle";
 import AppText from "../ui/AppText";
 import Card from "../ui/Card";

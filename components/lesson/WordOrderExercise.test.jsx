@@ -1,11 +1,11 @@
 import { fireEvent, render, screen } from "@testing-library/react-native";
 import { I18nextProvider } from "react-i18next";
 import { createTheme } from "../../constants/theme";
-import { ThemeContext } from "../../hooks/useTheme";
+import { ThemeContext } from "../../hooks/ui/useTheme";
 import { createI18n } from "../../src/locales/createI18n";
 import WordOrderExercise from "./WordOrderExercise";
 
-jest.mock("../../hooks/useAppContext", () => ({ useAppStore: () => "en" }));
+jest.mock("../../hooks/app/useAppContext", () => ({ useAppStore: () => "en" }));
 
 const exercise = {
 	format: "word_order",

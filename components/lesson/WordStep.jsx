@@ -1,7 +1,7 @@
 import { StyleSheet, useWindowDimensions } from "react-native";
-import { useIsCompact } from "../../hooks/useIsCompact";
-import { useLocale } from "../../hooks/useLocale";
-import { useSound } from "../../hooks/useSound";
+import { useIsCompact } from "../../hooks/ui/useIsCompact";
+import { useLocale } from "../../hooks/app/useLocale";
+import { useSound } from "../../hooks/audio/useSound";
 import SoundControls from "../audio/SoundControls";
 import AppText from "../ui/AppText";
 import Label from "../ui/Label";

@@ -1,5 +1,5 @@
-import { useAction } from "../../hooks/useAction";
-import { useLocale } from "../../hooks/useLocale";
+import { useAction } from "../../hooks/ui/useAction";
+import { useLocale } from "../../hooks/app/useLocale";
 import AppText from "../ui/AppText";
 import Button from "../ui/Button";
 import Sheet from "./Sheet";

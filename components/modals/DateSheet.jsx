@@ -1,4 +1,4 @@
-import { useLocale } from "../../hooks/useLocale";
+import { useLocale } from "../../hooks/app/useLocale";
 import { addMonths, getDayOfMonth, getMonth, listMonthDates } from "../../src/domain/dates";
 import PickerSheet from "./PickerSheet";
 

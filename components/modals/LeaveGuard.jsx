@@ -1,6 +1,6 @@
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import { useEffect, useState } from "react";
-import { useLocale } from "../../hooks/useLocale";
+import { useLocale } from "../../hooks/app/useLocale";
 import ConfirmSheet from "./ConfirmSheet";
 
 /** While mounted, asks before the screen closes by any means, Android's back button included. */

@@ -1,6 +1,6 @@
-import { useLocale } from "../../hooks/useLocale";
-import { useUser } from "../../hooks/useUser";
-import { useValidatedForm } from "../../hooks/useValidatedForm";
+import { useLocale } from "../../hooks/app/useLocale";
+import { useUser } from "../../hooks/app/useUser";
+import { useValidatedForm } from "../../hooks/ui/useValidatedForm";
 import { nameSchemas } from "../../src/domain/formSchemas";
 import AppText from "../ui/AppText";
 import Button from "../ui/Button";

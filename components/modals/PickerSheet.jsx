@@ -1,9 +1,9 @@
 import { Picker } from "@react-native-picker/picker";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { useAction } from "../../hooks/useAction";
-import { useLocale } from "../../hooks/useLocale";
-import { useStyles, useTheme } from "../../hooks/useTheme";
+import { useAction } from "../../hooks/ui/useAction";
+import { useLocale } from "../../hooks/app/useLocale";
+import { useStyles, useTheme } from "../../hooks/ui/useTheme";
 import Button from "../ui/Button";
 import Row from "../ui/Row";
 import Sheet from "./Sheet";

@@ -1,8 +1,8 @@
 import { BlurView } from "expo-blur";
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { useLocale } from "../../hooks/useLocale";
-import { useStyles } from "../../hooks/useTheme";
+import { useLocale } from "../../hooks/app/useLocale";
+import { useStyles } from "../../hooks/ui/useTheme";
 import AppText from "../ui/AppText";
 import IconButton from "../ui/IconButton";
 import Row from "../ui/Row";

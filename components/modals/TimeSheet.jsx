@@ -1,4 +1,4 @@
-import { useLocale } from "../../hooks/useLocale";
+import { useLocale } from "../../hooks/app/useLocale";
 import { padTwoDigits } from "../../src/locales/formatters";
 import PickerSheet from "./PickerSheet";
 

@@ -1,10 +1,10 @@
 import { Modal, StyleSheet, View } from "react-native";
 import { WebView } from "react-native-webview";
 import { useStore } from "zustand";
-import { useAppContext } from "../../hooks/useAppContext";
-import { useLocale } from "../../hooks/useLocale";
-import { useStyles } from "../../hooks/useTheme";
-import { useToast } from "../../hooks/useToast";
+import { useAppContext } from "../../hooks/app/useAppContext";
+import { useLocale } from "../../hooks/app/useLocale";
+import { useStyles } from "../../hooks/ui/useTheme";
+import { useToast } from "../../hooks/ui/useToast";
 import Button from "../ui/Button";
 import ErrorView from "../ui/ErrorView";
 import IconButton from "../ui/IconButton";

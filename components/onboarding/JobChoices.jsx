@@ -1,8 +1,8 @@
 import { StyleSheet } from "react-native";
 import { PICTURES } from "../../constants/pictures";
 import { SPACING } from "../../constants/theme";
-import { useLocale } from "../../hooks/useLocale";
-import { useTheme } from "../../hooks/useTheme";
+import { useLocale } from "../../hooks/app/useLocale";
+import { useTheme } from "../../hooks/ui/useTheme";
 import { POSITIONS, TRACKS } from "../../src/domain/options";
 import AppText from "../ui/AppText";
 import Card from "../ui/Card";

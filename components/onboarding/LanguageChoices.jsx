@@ -1,4 +1,4 @@
-import { useLocale } from "../../hooks/useLocale";
+import { useLocale } from "../../hooks/app/useLocale";
 import Badge from "../ui/Badge";
 import ChoiceCard from "../ui/ChoiceCard";
 import Stack from "../ui/Stack";

@@ -1,4 +1,4 @@
-import { useLocale } from "../../hooks/useLocale";
+import { useLocale } from "../../hooks/app/useLocale";
 import AppText from "../ui/AppText";
 import ChoiceCard from "../ui/ChoiceCard";
 import Notice from "../ui/Notice";

@@ -1,7 +1,7 @@
-import { useAction } from "../../hooks/useAction";
-import { useAppContext } from "../../hooks/useAppContext";
-import { useLocale } from "../../hooks/useLocale";
-import { useToast } from "../../hooks/useToast";
+import { useAction } from "../../hooks/ui/useAction";
+import { useAppContext } from "../../hooks/app/useAppContext";
+import { useLocale } from "../../hooks/app/useLocale";
+import { useToast } from "../../hooks/ui/useToast";
 import { hasPlan } from "../../src/domain/access";
 import Button from "../ui/Button";
 

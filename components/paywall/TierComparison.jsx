@@ -1,6 +1,6 @@
-import { useIsCompact } from "../../hooks/useIsCompact";
-import { useLocale } from "../../hooks/useLocale";
-import { useTheme } from "../../hooks/useTheme";
+import { useIsCompact } from "../../hooks/ui/useIsCompact";
+import { useLocale } from "../../hooks/app/useLocale";
+import { useTheme } from "../../hooks/ui/useTheme";
 import { PAID_TIERS } from "../../src/domain/options";
 import AppText from "../ui/AppText";
 import Card from "../ui/Card";

@@ -1,10 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 import { SPACING } from "../../constants/theme";
-import { useFittedVariant } from "../../hooks/useFittedVariant";
-import { useIsCompact } from "../../hooks/useIsCompact";
-import { useLocale } from "../../hooks/useLocale";
-import { useSoundOnDemand } from "../../hooks/useSound";
+import { useFittedVariant } from "../../hooks/ui/useFittedVariant";
+import { useIsCompact } from "../../hooks/ui/useIsCompact";
+import { useLocale } from "../../hooks/app/useLocale";
+import { useSoundOnDemand } from "../../hooks/audio/useSound";
 import PlayButton from "../audio/PlayButton";
 import AppText from "../ui/AppText";
 import Card from "../ui/Card";

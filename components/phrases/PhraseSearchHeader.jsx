@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet } from "react-native";
 import { SPACING } from "../../constants/theme";
-import { useLocale } from "../../hooks/useLocale";
+import { useLocale } from "../../hooks/app/useLocale";
 import IconButton from "../ui/IconButton";
 import PageTitle from "../ui/PageTitle";
 import Row from "../ui/Row";

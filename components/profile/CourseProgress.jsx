@@ -1,6 +1,6 @@
-import { useCourses } from "../../hooks/useCourses";
-import { useLocale } from "../../hooks/useLocale";
-import { useUser } from "../../hooks/useUser";
+import { useCourses } from "../../hooks/courses/useCourses";
+import { useLocale } from "../../hooks/app/useLocale";
+import { useUser } from "../../hooks/app/useUser";
 import { isOwnCourse } from "../../src/domain/access";
 import { countDoneLessons } from "../../src/domain/courses";
 import CountBarList from "../ui/CountBarList";

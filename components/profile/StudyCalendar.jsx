@@ -1,9 +1,9 @@
 import { useState } from "react";
 import { StyleSheet } from "react-native";
 import { SPACING } from "../../constants/theme";
-import { useAppStore } from "../../hooks/useAppContext";
-import { useLocale } from "../../hooks/useLocale";
-import { useToday } from "../../hooks/useNow";
+import { useAppStore } from "../../hooks/app/useAppContext";
+import { useLocale } from "../../hooks/app/useLocale";
+import { useToday } from "../../hooks/app/useNow";
 import { addMonths, getDayOfMonth, getMonth, listMonthWeeks } from "../../src/domain/dates";
 import StudyDay from "../home/StudyDay";
 import AppText from "../ui/AppText";

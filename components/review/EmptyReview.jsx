@@ -1,6 +1,6 @@
 import { useEffect, useState } from "react";
-import { useDueCardCount } from "../../hooks/useDueCards";
-import { useLocale } from "../../hooks/useLocale";
+import { useDueCardCount } from "../../hooks/review/useDueCards";
+import { useLocale } from "../../hooks/app/useLocale";
 import ReviewEnd from "./ReviewEnd";
 
 /** Says that nothing is due. On a new phone, cards can still arrive, which calls `onCardsArrive`. */

@@ -7,10 +7,10 @@ import Animated, {
 	withTiming,
 } from "react-native-reanimated";
 import { RADIUS, SPACING } from "../../constants/theme";
-import { useIsCompact } from "../../hooks/useIsCompact";
-import { useLocale } from "../../hooks/useLocale";
-import { useSound } from "../../hooks/useSound";
-import { useUser } from "../../hooks/useUser";
+import { useIsCompact } from "../../hooks/ui/useIsCompact";
+import { useLocale } from "../../hooks/app/useLocale";
+import { useSound } from "../../hooks/audio/useSound";
+import { useUser } from "../../hooks/app/useUser";
 import SoundControls from "../audio/SoundControls";
 import FittedText from "../lesson/FittedText";
 import AppText from "../ui/AppText";

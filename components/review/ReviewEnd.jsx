@@ -1,4 +1,4 @@
-import { useNextReviewText } from "../../hooks/useDueCards";
+import { useNextReviewText } from "../../hooks/review/useDueCards";
 import EndScreen from "../ui/EndScreen";
 
 /** An EndScreen that says when the next cards come. */

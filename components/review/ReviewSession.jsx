@@ -1,5 +1,5 @@
-import { useLocale } from "../../hooks/useLocale";
-import { useReviewSession } from "../../hooks/useReviewSession";
+import { useLocale } from "../../hooks/app/useLocale";
+import { useReviewSession } from "../../hooks/review/useReviewSession";
 import { REVIEW_POINTS } from "../../src/domain/points";
 import SessionStats from "../lesson/SessionStats";
 import Button from "../ui/Button";

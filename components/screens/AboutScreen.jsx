@@ -1,6 +1,6 @@
 import { CREDITS } from "../../constants/credits";
-import { useAppContext } from "../../hooks/useAppContext";
-import { useLocale } from "../../hooks/useLocale";
+import { useAppContext } from "../../hooks/app/useAppContext";
+import { useLocale } from "../../hooks/app/useLocale";
 import Card from "../ui/Card";
 import IconText from "../ui/IconText";
 import ListGroup from "../ui/ListGroup";

@@ -1,5 +1,5 @@
-import { useCertificate } from "../../hooks/useCertificate";
-import { useLocale } from "../../hooks/useLocale";
+import { useCertificate } from "../../hooks/certificates/useCertificate";
+import { useLocale } from "../../hooks/app/useLocale";
 import CertificateCard from "../certificates/CertificateCard";
 import AppText from "../ui/AppText";
 import Button from "../ui/Button";

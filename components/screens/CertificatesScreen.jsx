@@ -1,6 +1,6 @@
-import { useAppStore } from "../../hooks/useAppContext";
-import { useLocale } from "../../hooks/useLocale";
-import { useResource } from "../../hooks/useResource";
+import { useAppStore } from "../../hooks/app/useAppContext";
+import { useLocale } from "../../hooks/app/useLocale";
+import { useResource } from "../../hooks/app/useResource";
 import CertificateList from "../certificates/CertificateList";
 import LoadingView from "../ui/LoadingView";
 import Screen from "../ui/Screen";

@@ -1,4 +1,4 @@
-import { useCourses } from "../../hooks/useCourses";
+import { useCourses } from "../../hooks/courses/useCourses";
 import CourseDetail from "../courses/CourseDetail";
 import LoadingScreen from "../ui/LoadingScreen";
 

@@ -1,5 +1,5 @@
-import { useCourses } from "../../hooks/useCourses";
-import { useLocale } from "../../hooks/useLocale";
+import { useCourses } from "../../hooks/courses/useCourses";
+import { useLocale } from "../../hooks/app/useLocale";
 import CourseSections from "../courses/CourseSections";
 import LoadingView from "../ui/LoadingView";
 import PageTitle from "../ui/PageTitle";

@@ -1,6 +1,6 @@
 import { useState } from "react";
-import { useDownloads } from "../../hooks/useDownloads";
-import { useLocale } from "../../hooks/useLocale";
+import { useDownloads } from "../../hooks/downloads/useDownloads";
+import { useLocale } from "../../hooks/app/useLocale";
 import BrowseCoursesButton from "../courses/BrowseCoursesButton";
 import DownloadProgress from "../downloads/DownloadProgress";
 import ConfirmSheet from "../modals/ConfirmSheet";

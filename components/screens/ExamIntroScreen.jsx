@@ -1,5 +1,5 @@
-import { useLatestAttempt } from "../../hooks/useAttempt";
-import { useLocale } from "../../hooks/useLocale";
+import { useLatestAttempt } from "../../hooks/exam/useAttempt";
+import { useLocale } from "../../hooks/app/useLocale";
 import { isPassedLevelExam, PASS_MARK_PCT, TEST_FORMATS } from "../../src/domain/assessments";
 import LastResultCard from "../exam/LastResultCard";
 import PassControls from "../exam/PassControls";

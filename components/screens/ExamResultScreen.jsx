@@ -1,5 +1,5 @@
-import { useAttempt } from "../../hooks/useAttempt";
-import { useLocale } from "../../hooks/useLocale";
+import { useAttempt } from "../../hooks/exam/useAttempt";
+import { useLocale } from "../../hooks/app/useLocale";
 import { isPassedLevelExam } from "../../src/domain/assessments";
 import MistakeView from "../exam/MistakeView";
 import PassControls from "../exam/PassControls";

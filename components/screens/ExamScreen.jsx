@@ -1,4 +1,4 @@
-import { useExamStart } from "../../hooks/useExamStart";
+import { useExamStart } from "../../hooks/exam/useExamStart";
 import ExamSession from "../exam/ExamSession";
 import LoadingScreen from "../ui/LoadingScreen";
 

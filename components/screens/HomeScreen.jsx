@@ -1,8 +1,8 @@
 import { PICTURES } from "../../constants/pictures";
-import { useHome } from "../../hooks/useHome";
-import { useIsCompact } from "../../hooks/useIsCompact";
-import { useLocale } from "../../hooks/useLocale";
-import { useStreakStat } from "../../hooks/useStreakStat";
+import { useHome } from "../../hooks/home/useHome";
+import { useIsCompact } from "../../hooks/ui/useIsCompact";
+import { useLocale } from "../../hooks/app/useLocale";
+import { useStreakStat } from "../../hooks/home/useStreakStat";
 import ContinueCard from "../home/ContinueCard";
 import ReviewShortcut from "../home/ReviewShortcut";
 import RunningTestCard from "../home/RunningTestCard";

@@ -1,4 +1,4 @@
-import { useLesson } from "../../hooks/useLesson";
+import { useLesson } from "../../hooks/lesson/useLesson";
 import LessonPlayer from "../lesson/LessonPlayer";
 import LoadingScreen from "../ui/LoadingScreen";
 

@@ -1,6 +1,6 @@
-import { useLocale } from "../../hooks/useLocale";
-import { useOnboarding } from "../../hooks/useOnboarding";
-import { useSettings } from "../../hooks/useSettings";
+import { useLocale } from "../../hooks/app/useLocale";
+import { useOnboarding } from "../../hooks/onboarding/useOnboarding";
+import { useSettings } from "../../hooks/settings/useSettings";
 import { EXPLAIN_LANGS, STUDY_LANGS } from "../../src/domain/options";
 import JobChoices from "../onboarding/JobChoices";
 import LanguageChoices from "../onboarding/LanguageChoices";

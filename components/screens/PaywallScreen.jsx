@@ -1,5 +1,5 @@
-import { useLocale } from "../../hooks/useLocale";
-import { usePaywall } from "../../hooks/usePaywall";
+import { useLocale } from "../../hooks/app/useLocale";
+import { usePaywall } from "../../hooks/paywall/usePaywall";
 import { PAID_TIERS } from "../../src/domain/options";
 import WebSheet from "../modals/WebSheet";
 import PlanChoices from "../paywall/PlanChoices";

@@ -1,6 +1,6 @@
-import { useLocale } from "../../hooks/useLocale";
-import { usePhraseEditor } from "../../hooks/usePhraseEditor";
-import { useSheet } from "../../hooks/useSheet";
+import { useLocale } from "../../hooks/app/useLocale";
+import { usePhraseEditor } from "../../hooks/phrases/usePhraseEditor";
+import { useSheet } from "../../hooks/ui/useSheet";
 import ConfirmSheet from "../modals/ConfirmSheet";
 import LeaveGuard from "../modals/LeaveGuard";
 import Button from "../ui/Button";

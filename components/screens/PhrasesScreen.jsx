@@ -1,6 +1,6 @@
 import { useState } from "react";
-import { useLocale } from "../../hooks/useLocale";
-import { usePhrases } from "../../hooks/usePhrases";
+import { useLocale } from "../../hooks/app/useLocale";
+import { usePhrases } from "../../hooks/phrases/usePhrases";
 import SpeakSheet from "../audio/SpeakSheet";
 import PhraseRow from "../phrases/PhraseRow";
 import PhraseSearchHeader from "../phrases/PhraseSearchHeader";

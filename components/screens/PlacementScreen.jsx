@@ -1,4 +1,4 @@
-import { usePlacementTest } from "../../hooks/usePlacement";
+import { usePlacementTest } from "../../hooks/exam/usePlacement";
 import PlacementTest from "../exam/PlacementTest";
 import LoadingScreen from "../ui/LoadingScreen";
 

@@ -1,8 +1,8 @@
 import { PICTURES } from "../../constants/pictures";
-import { useAccess } from "../../hooks/useAccess";
-import { useIsCompact } from "../../hooks/useIsCompact";
-import { useLocale } from "../../hooks/useLocale";
-import { useUser } from "../../hooks/useUser";
+import { useAccess } from "../../hooks/courses/useAccess";
+import { useIsCompact } from "../../hooks/ui/useIsCompact";
+import { useLocale } from "../../hooks/app/useLocale";
+import { useUser } from "../../hooks/app/useUser";
 import CourseProgress from "../profile/CourseProgress";
 import StudyCalendar from "../profile/StudyCalendar";
 import ListGroup from "../ui/ListGroup";

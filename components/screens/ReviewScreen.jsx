@@ -1,4 +1,4 @@
-import { useReviewEntries } from "../../hooks/useReviewEntries";
+import { useReviewEntries } from "../../hooks/review/useReviewEntries";
 import EmptyReview from "../review/EmptyReview";
 import ReviewSession from "../review/ReviewSession";
 import LoadingScreen from "../ui/LoadingScreen";

@@ -1,4 +1,4 @@
-import { useLesson } from "../../hooks/useLesson";
+import { useLesson } from "../../hooks/lesson/useLesson";
 import RolePlay from "../lesson/RolePlay";
 import LoadingScreen from "../ui/LoadingScreen";
 

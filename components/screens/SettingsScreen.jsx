@@ -1,5 +1,5 @@
-import { useLocale } from "../../hooks/useLocale";
-import { useHasPhoneVoice, usePhoneVoices } from "../../hooks/usePhoneVoices";
+import { useLocale } from "../../hooks/app/useLocale";
+import { useHasPhoneVoice, usePhoneVoices } from "../../hooks/audio/usePhoneVoices";
 import { EXPLAIN_LANGS, POSITIONS, STUDY_LANGS, TRACKS } from "../../src/domain/options";
 import AppearanceSettings from "../settings/AppearanceSettings";
 import ChoiceSetting from "../settings/ChoiceSetting";

@@ -1,7 +1,7 @@
-import { useAccess } from "../../hooks/useAccess";
-import { useLocale } from "../../hooks/useLocale";
-import { useSheet } from "../../hooks/useSheet";
-import { useStudyPlanEditor } from "../../hooks/useStudyPlanEditor";
+import { useAccess } from "../../hooks/courses/useAccess";
+import { useLocale } from "../../hooks/app/useLocale";
+import { useSheet } from "../../hooks/ui/useSheet";
+import { useStudyPlanEditor } from "../../hooks/studyPlan/useStudyPlanEditor";
 import { TARGET_KINDS } from "../../src/domain/options";
 import DateSheet from "../modals/DateSheet";
 import Button from "../ui/Button";

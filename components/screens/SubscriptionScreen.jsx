@@ -1,7 +1,7 @@
-import { useAccess } from "../../hooks/useAccess";
-import { useAppStore } from "../../hooks/useAppContext";
-import { useLocale } from "../../hooks/useLocale";
-import { useNow } from "../../hooks/useNow";
+import { useAccess } from "../../hooks/courses/useAccess";
+import { useAppStore } from "../../hooks/app/useAppContext";
+import { useLocale } from "../../hooks/app/useLocale";
+import { useNow } from "../../hooks/app/useNow";
 import { getEntitlementAt } from "../../src/domain/access";
 import RestoreButton from "../paywall/RestoreButton";
 import Button from "../ui/Button";

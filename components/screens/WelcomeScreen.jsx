@@ -1,4 +1,4 @@
-import { useSignIn } from "../../hooks/useSignIn";
+import { useSignIn } from "../../hooks/welcome/useSignIn";
 import CodeStep from "../welcome/CodeStep";
 import EmailStep from "../welcome/EmailStep";
 

@@ -1,6 +1,6 @@
 import { TEXT_SCALES, THEME_MODES } from "../../constants/theme";
-import { useLocale } from "../../hooks/useLocale";
-import { useSettings } from "../../hooks/useSettings";
+import { useLocale } from "../../hooks/app/useLocale";
+import { useSettings } from "../../hooks/settings/useSettings";
 import Section from "../ui/Section";
 import SegmentedControl from "../ui/SegmentedControl";
 

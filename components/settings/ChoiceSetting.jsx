@@ -1,6 +1,6 @@
-import { useLocale } from "../../hooks/useLocale";
-import { useSheet } from "../../hooks/useSheet";
-import { useUpdateUser, useUser } from "../../hooks/useUser";
+import { useLocale } from "../../hooks/app/useLocale";
+import { useSheet } from "../../hooks/ui/useSheet";
+import { useUpdateUser, useUser } from "../../hooks/app/useUser";
 import PickerSheet from "../modals/PickerSheet";
 import ListRow from "../ui/ListRow";
 

@@ -1,6 +1,6 @@
-import { useAppStore } from "../../hooks/useAppContext";
-import { useLocale } from "../../hooks/useLocale";
-import { useSheet } from "../../hooks/useSheet";
+import { useAppStore } from "../../hooks/app/useAppContext";
+import { useLocale } from "../../hooks/app/useLocale";
+import { useSheet } from "../../hooks/ui/useSheet";
 import { hasPlan } from "../../src/domain/access";
 import ConfirmSheet from "../modals/ConfirmSheet";
 import IconText from "../ui/IconText";

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
-import { useLocale } from "../../hooks/useLocale";
-import { useNow } from "../../hooks/useNow";
-import { useUser } from "../../hooks/useUser";
+import { useLocale } from "../../hooks/app/useLocale";
+import { useNow } from "../../hooks/app/useNow";
+import { useUser } from "../../hooks/app/useUser";
 import ListRow from "../ui/ListRow";
 
 export default function PlacementSetting() {

@@ -1,9 +1,9 @@
 import { Switch } from "react-native";
-import { useAction } from "../../hooks/useAction";
-import { useLocale } from "../../hooks/useLocale";
-import { useReminderSetting } from "../../hooks/useReminderSetting";
-import { useSheet } from "../../hooks/useSheet";
-import { useTheme } from "../../hooks/useTheme";
+import { useAction } from "../../hooks/ui/useAction";
+import { useLocale } from "../../hooks/app/useLocale";
+import { useReminderSetting } from "../../hooks/settings/useReminderSetting";
+import { useSheet } from "../../hooks/ui/useSheet";
+import { useTheme } from "../../hooks/ui/useTheme";
 import TimeSheet from "../modals/TimeSheet";
 import ListGroup from "../ui/ListGroup";
 import ListRow from "../ui/ListRow";

@@ -1,6 +1,6 @@
-import { useLocale } from "../../hooks/useLocale";
-import { useSettings } from "../../hooks/useSettings";
-import { useSound } from "../../hooks/useSound";
+import { useLocale } from "../../hooks/app/useLocale";
+import { useSettings } from "../../hooks/settings/useSettings";
+import { useSound } from "../../hooks/audio/useSound";
 import PlayButton from "../audio/PlayButton";
 import ChoiceCard from "../ui/ChoiceCard";
 import Row from "../ui/Row";

@@ -1,5 +1,5 @@
-import { useLocale } from "../../hooks/useLocale";
-import { useVoiceSample } from "../../hooks/useVoiceSample";
+import { useLocale } from "../../hooks/app/useLocale";
+import { useVoiceSample } from "../../hooks/audio/useVoiceSample";
 import Section from "../ui/Section";
 import VoiceChoice from "./VoiceChoice";
 

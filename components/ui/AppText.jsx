@@ -1,5 +1,5 @@
 import { Text } from "react-native";
-import { useTheme } from "../../hooks/useTheme";
+import { useTheme } from "../../hooks/ui/useTheme";
 
 /** `variant` and `color` name theme tokens. `language` tells screen readers how to pronounce the text. */
 export default function AppText({

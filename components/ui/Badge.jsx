@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import { RADIUS } from "../../constants/theme";
-import { useTheme } from "../../hooks/useTheme";
+import { useTheme } from "../../hooks/ui/useTheme";
 import AppText from "./AppText";
 import Icon from "./Icon";
 

@@ -1,6 +1,6 @@
 import { ActivityIndicator, StyleSheet } from "react-native";
-import { useDoubleTapGuard } from "../../hooks/useDoubleTapGuard";
-import { useStyles, useTheme } from "../../hooks/useTheme";
+import { useDoubleTapGuard } from "../../hooks/ui/useDoubleTapGuard";
+import { useStyles, useTheme } from "../../hooks/ui/useTheme";
 import AppText from "./AppText";
 import Gradient from "./Gradient";
 import Icon from "./Icon";

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from "react-native";
-import { useStyles, useTheme } from "../../hooks/useTheme";
+import { useStyles, useTheme } from "../../hooks/ui/useTheme";
 import Touchable from "./Touchable";
 
 /** A surface. `tone` names a status colour that tints it; `onPress` makes it a control. */

@@ -1,5 +1,5 @@
 import { StyleSheet } from "react-native";
-import { useStyles } from "../../hooks/useTheme";
+import { useStyles } from "../../hooks/ui/useTheme";
 import Card from "./Card";
 
 /** A small Card that is a control: a segment, a word tile, a key. */

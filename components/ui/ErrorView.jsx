@@ -1,4 +1,4 @@
-import { useLocale } from "../../hooks/useLocale";
+import { useLocale } from "../../hooks/app/useLocale";
 import Button from "./Button";
 import StatusView from "./StatusView";
 

@@ -1,6 +1,6 @@
 import { useController } from "react-hook-form";
-import { useAnnouncement } from "../../hooks/useAnnouncement";
-import { useLocale } from "../../hooks/useLocale";
+import { useAnnouncement } from "../../hooks/ui/useAnnouncement";
+import { useLocale } from "../../hooks/app/useLocale";
 import AppText from "./AppText";
 import Label from "./Label";
 import Stack from "./Stack";

@@ -1,5 +1,5 @@
 import Ionicons from "@expo/vector-icons/Ionicons";
-import { useTheme } from "../../hooks/useTheme";
+import { useTheme } from "../../hooks/ui/useTheme";
 
 export default function Icon({ name, size = 22, color = "text" }) {
 	const { colors } = useTheme();

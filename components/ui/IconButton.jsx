@@ -1,5 +1,5 @@
 import { StyleSheet } from "react-native";
-import { useStyles } from "../../hooks/useTheme";
+import { useStyles } from "../../hooks/ui/useTheme";
 import AppText from "./AppText";
 import Icon from "./Icon";
 import Touchable from "./Touchable";

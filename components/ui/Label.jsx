@@ -1,5 +1,5 @@
 import { StyleSheet } from "react-native";
-import { useLocale } from "../../hooks/useLocale";
+import { useLocale } from "../../hooks/app/useLocale";
 import { toUpperCase } from "../../src/domain/text";
 import AppText from "./AppText";
 

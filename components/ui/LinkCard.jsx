@@ -1,7 +1,7 @@
 import { StyleSheet } from "react-native";
 import { SPACING } from "../../constants/theme";
-import { useIsCompact } from "../../hooks/useIsCompact";
-import { useLocale } from "../../hooks/useLocale";
+import { useIsCompact } from "../../hooks/ui/useIsCompact";
+import { useLocale } from "../../hooks/app/useLocale";
 import Card from "./Card";
 import Icon from "./Icon";
 import Row from "./Row";

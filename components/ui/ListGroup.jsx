@@ -1,6 +1,6 @@
 import { Children } from "react";
 import { StyleSheet, View } from "react-native";
-import { useStyles } from "../../hooks/useTheme";
+import { useStyles } from "../../hooks/ui/useTheme";
 import Card from "./Card";
 
 /** A card of rows with separators between them. */

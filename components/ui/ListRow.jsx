@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import { SPACING } from "../../constants/theme";
-import { useIsCompact } from "../../hooks/useIsCompact";
+import { useIsCompact } from "../../hooks/ui/useIsCompact";
 import Icon from "./Icon";
 import TitledText from "./TitledText";
 import Touchable from "./Touchable";

@@ -1,4 +1,4 @@
-import { useMediaUri } from "../../hooks/useMediaUri";
+import { useMediaUri } from "../../hooks/downloads/useMediaUri";
 import PictureTile from "./PictureTile";
 
 /** A PictureTile of a media `url`. Without the file it shows `fallback`, or nothing. */

@@ -1,6 +1,6 @@
 import { StyleSheet } from "react-native";
 import { RADIUS, SPACING } from "../../constants/theme";
-import { useTheme } from "../../hooks/useTheme";
+import { useTheme } from "../../hooks/ui/useTheme";
 import IconText from "./IconText";
 import Stack from "./Stack";
 

@@ -1,7 +1,7 @@
 import { StyleSheet } from "react-native";
 import { TITLE_VARIANTS } from "../../constants/theme";
-import { useFittedVariant } from "../../hooks/useFittedVariant";
-import { useIsCompact } from "../../hooks/useIsCompact";
+import { useFittedVariant } from "../../hooks/ui/useFittedVariant";
+import { useIsCompact } from "../../hooks/ui/useIsCompact";
 import AppText from "./AppText";
 import Stack from "./Stack";
 

@@ -1,5 +1,5 @@
-import { useAppContext } from "../../hooks/useAppContext";
-import { useLocale } from "../../hooks/useLocale";
+import { useAppContext } from "../../hooks/app/useAppContext";
+import { useLocale } from "../../hooks/app/useLocale";
 import Button from "./Button";
 import Notice from "./Notice";
 

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from "react-native";
 import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated";
 import { RADIUS } from "../../constants/theme";
-import { useLocale } from "../../hooks/useLocale";
-import { useTheme } from "../../hooks/useTheme";
+import { useLocale } from "../../hooks/app/useLocale";
+import { useTheme } from "../../hooks/ui/useTheme";
 
 /** Takes the free width of a Row. Reanimated skips the animation under reduced motion. */
 export default function ProgressBar({ value, max, color = "primary" }) {

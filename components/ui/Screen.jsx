@@ -2,7 +2,7 @@ import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
 import { useContext, useRef } from "react";
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { useStyles, useTheme } from "../../hooks/useTheme";
+import { useStyles, useTheme } from "../../hooks/ui/useTheme";
 
 /**
  * The frame of every screen: safe areas, a fixed header, scrolling content, and a footer that stays

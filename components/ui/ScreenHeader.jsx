@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { StyleSheet } from "react-native";
 import { SPACING } from "../../constants/theme";
-import { useLocale } from "../../hooks/useLocale";
+import { useLocale } from "../../hooks/app/useLocale";
 import AppText from "./AppText";
 import IconButton from "./IconButton";
 import Row from "./Row";

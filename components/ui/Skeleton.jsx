@@ -6,8 +6,8 @@ import Animated, {
 	withRepeat,
 	withTiming,
 } from "react-native-reanimated";
-import { useLocale } from "../../hooks/useLocale";
-import { useTheme } from "../../hooks/useTheme";
+import { useLocale } from "../../hooks/app/useLocale";
+import { useTheme } from "../../hooks/ui/useTheme";
 
 const DEFAULT_HEIGHTS = [28, 180, 64, 64];
 

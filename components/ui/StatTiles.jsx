@@ -1,6 +1,6 @@
 import { StyleSheet } from "react-native";
 import { SPACING } from "../../constants/theme";
-import { useIsCompact } from "../../hooks/useIsCompact";
+import { useIsCompact } from "../../hooks/ui/useIsCompact";
 import AppText from "./AppText";
 import Card from "./Card";
 import Icon from "./Icon";

@@ -1,4 +1,4 @@
-import { useAppStore } from "../../hooks/useAppContext";
+import { useAppStore } from "../../hooks/app/useAppContext";
 import AppText from "./AppText";
 
 /** Text in the study language. */

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from "react-native";
 import { SPACING } from "../../constants/theme";
-import { useIsCompact } from "../../hooks/useIsCompact";
-import { useLocale } from "../../hooks/useLocale";
-import { useStyles } from "../../hooks/useTheme";
+import { useIsCompact } from "../../hooks/ui/useIsCompact";
+import { useLocale } from "../../hooks/app/useLocale";
+import { useStyles } from "../../hooks/ui/useTheme";
 import AppText from "./AppText";
 import Icon from "./Icon";
 import Touchable from "./Touchable";

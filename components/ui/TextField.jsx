@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { StyleSheet, TextInput } from "react-native";
-import { useStyles, useTheme } from "../../hooks/useTheme";
+import { useStyles, useTheme } from "../../hooks/ui/useTheme";
 import Icon from "./Icon";
 import Row from "./Row";
 

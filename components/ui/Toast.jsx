@@ -1,9 +1,9 @@
 import { useEffect } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { useAnnouncement } from "../../hooks/useAnnouncement";
-import { useAppStore } from "../../hooks/useAppContext";
-import { useStyles, useTheme } from "../../hooks/useTheme";
+import { useAnnouncement } from "../../hooks/ui/useAnnouncement";
+import { useAppStore } from "../../hooks/app/useAppContext";
+import { useStyles, useTheme } from "../../hooks/ui/useTheme";
 import Notice from "./Notice";
 
 const VISIBLE_MS = 5_000;

@@ -2,7 +2,7 @@ import { StyleSheet } from "react-native";
 import Svg, { Defs, RadialGradient, Rect, Stop } from "react-native-svg";
 import { PICTURES } from "../../constants/pictures";
 import { BRAND_COLORS } from "../../constants/theme";
-import { useIsCompact } from "../../hooks/useIsCompact";
+import { useIsCompact } from "../../hooks/ui/useIsCompact";
 import AppText from "../ui/AppText";
 import PictureTile from "../ui/PictureTile";
 import Stack from "../ui/Stack";

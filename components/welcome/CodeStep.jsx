@@ -1,5 +1,5 @@
-import { useLocale } from "../../hooks/useLocale";
-import { useValidatedForm } from "../../hooks/useValidatedForm";
+import { useLocale } from "../../hooks/app/useLocale";
+import { useValidatedForm } from "../../hooks/ui/useValidatedForm";
 import { signInCodeSchema } from "../../src/domain/formSchemas";
 import Button from "../ui/Button";
 import FormField from "../ui/FormField";

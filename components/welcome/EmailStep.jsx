@@ -1,5 +1,5 @@
-import { useLocale } from "../../hooks/useLocale";
-import { useValidatedForm } from "../../hooks/useValidatedForm";
+import { useLocale } from "../../hooks/app/useLocale";
+import { useValidatedForm } from "../../hooks/ui/useValidatedForm";
 import { emailSchema } from "../../src/domain/formSchemas";
 import AppText from "../ui/AppText";
 import Button from "../ui/Button";

@@ -1,7 +1,7 @@
 import { StyleSheet } from "react-native";
-import { useLocale } from "../../hooks/useLocale";
-import { useSettings } from "../../hooks/useSettings";
-import { useStyles } from "../../hooks/useTheme";
+import { useLocale } from "../../hooks/app/useLocale";
+import { useSettings } from "../../hooks/settings/useSettings";
+import { useStyles } from "../../hooks/ui/useTheme";
 import { EXPLAIN_LANGS } from "../../src/domain/options";
 import AppText from "../ui/AppText";
 import Row from "../ui/Row";

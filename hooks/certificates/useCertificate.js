@@ -1,0 +1,57 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { FONTS } from "../../constants/fonts";
+import { renderCertificateHtml } from "../../src/documents/certificateHtml";
+import { createFormatters } from "../../src/locales/formatters";
+import { useAccess } from "../courses/useAccess";
+import { useAction } from "../ui/useAction";
+import { useAppContext } from "../app/useAppContext";
+
+// Employers abroad read the PDF, whatever the learner's interface language is.
+const PDF_LANGUAGE = "en";
+
+/** Returns the wording of `certificate` and the actions that share it. */
+export function useCertificate(certificate) {
+	const navigation = useNavigation();
+	const { links, pdf } = useAppContext().services;
+	const { t, i18n } = useTranslation();
+	const canExport = useAccess().tier === "gold";
+	const { studyLang, level, code, verificationUrl } = certificate;
+
+	function getWording(language) {
+		const translate = i18n.getFixedT(language);
+		return {
+			...translate("certificate.document", { returnObjects: true }),
+			subject: translate(`certificate.subject.${studyLang}`, { level }),
+			levelDescription: translate(`levelDescriptions.${level}`),
+			issueDate: createFormatters(language).formatDate(certificate.issuedAt),
+		};
+	}
+
+	const wording = getWording(i18n.language);
+	const [shareLink] = useAction(() =>
+		links.shareText(
+			t("certificate.shareMessage", { subject: wording.subject, url: verificationUrl }),
+		),
+	);
+	const [exportPdf, isExporting] = useAction(async () => {
+		if (!canExport) return navigation.navigate("Paywall", { tier: "gold" });
+		const fontUrls = {
+			display: await pdf.getFontUrl(FONTS["PlayfairDisplay-Bold"]),
+			body: await pdf.getFontUrl(FONTS["Inter-Regular"]),
+		};
+		await pdf.share({
+			html: renderCertificateHtml({ certificate, wording: getWording(PDF_LANGUAGE), fontUrls }),
+			fileName: `Gangway-${studyLang.toUpperCase()}-${level}-${code}.pdf`,
+		});
+	});
+
+	return {
+		wording,
+		canExport,
+		shareLink,
+		exportPdf,
+		isExporting,
+		openVerification: () => links.openUrl(verificationUrl),
+	};
+}

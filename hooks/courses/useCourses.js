@@ -1,0 +1,20 @@
+import { ignoreAppError } from "../../src/domain/appError";
+import { useAppStore } from "../app/useAppContext";
+import { useUser } from "../app/useUser";
+
+const OFFLINE_ERROR = { code: "offline" };
+
+/** Returns the device's course list for the study language. `courses` is undefined until it has one. */
+export function useCourses() {
+	const { studyLang } = useUser();
+	const { catalogs, error, refresh } = useAppStore("catalog");
+	const isConnected = useAppStore("connection", (state) => state.isConnected);
+	const lessonProgress = useAppStore("progress", (state) => state.progress.lessons);
+
+	return {
+		courses: catalogs[studyLang]?.courses,
+		lessonProgress,
+		error: isConnected ? error : OFFLINE_ERROR,
+		reload: () => refresh().catch(ignoreAppError),
+	};
+}

@@ -1,0 +1,54 @@
+import { useNavigation, useRoute } from "@react-navigation/native";
+import { useEffect, useEffectEvent } from "react";
+import { countDoneLessons, findNextLesson } from "../../src/domain/courses";
+import { selectIsOnline } from "../../src/stores/connectionStore";
+import { useAccess } from "../courses/useAccess";
+import { useAppStore } from "../app/useAppContext";
+import { useCourses } from "../courses/useCourses";
+import { useDueCardCount } from "../review/useDueCards";
+import { useNow } from "../app/useNow";
+import { useUser } from "../app/useUser";
+
+/** Returns what Home shows. After a tap on the reminder it opens the review or the next lesson. */
+export function useHome() {
+	const navigation = useNavigation();
+	const isReminderTap = useRoute().params?.isReminderTap;
+	const user = useUser();
+	const hour = new Date(useNow().wallMs).getHours();
+	const catalog = useCourses();
+	const { courses = [], lessonProgress } = catalog;
+	const { canPlay, openLesson } = useAccess();
+	const dueCount = useDueCardCount();
+	const isOnline = useAppStore("connection", selectIsOnline);
+	const lessonIndex = useAppStore("lessons", (state) => state.index);
+	const canLoad = ({ id }) => isOnline || id in lessonIndex;
+	const next = findNextLesson({ courses, user, lessonProgress, canPlay, canLoad });
+	const openNextLesson = () => openLesson(next.lesson, next.course);
+
+	const handleReminderTap = useEffectEvent(() => {
+		navigation.setParams({ isReminderTap: false });
+		if (dueCount > 0) navigation.navigate("Review");
+		else if (next && canPlay(next.lesson, next.course)) openNextLesson();
+	});
+	useEffect(() => {
+		if (isReminderTap) handleReminderTap();
+	}, [isReminderTap]);
+
+	return {
+		user,
+		dayPeriod: getDayPeriod(hour),
+		catalog,
+		dueCount,
+		next: next && {
+			...next,
+			doneCount: countDoneLessons(next.course, lessonProgress),
+			isLocked: !canPlay(next.lesson, next.course),
+		},
+		openNextLesson,
+	};
+}
+
+function getDayPeriod(hour) {
+	if (hour < 5 || hour >= 18) return "evening";
+	return hour < 12 ? "morning" : "afternoon";
+}

@@ -1,0 +1,36 @@
+import { useIsFocused, useNavigation, useRoute } from "@react-navigation/native";
+import { useEffect, useRef } from "react";
+import { useAction } from "../ui/useAction";
+import { useLocale } from "../app/useLocale";
+import { useIsOnboarded, useUpdateUser, useUser } from "../app/useUser";
+
+/** Returns one onboarding step. Each step is a route, so the back button returns to the last one. */
+export function useOnboarding() {
+	const navigation = useNavigation();
+	const isFocused = useIsFocused();
+	const { params } = useRoute();
+	const { language: explainLang } = useLocale();
+	const user = useUser();
+	const isOnboarded = useIsOnboarded();
+	const updateUser = useUpdateUser();
+	const nextRoutes = useRef([{ name: "Tabs" }]);
+	const { stepIndex, studyLang = user.studyLang, track, position } = params;
+
+	// A sync can also complete onboarding, when another phone has done it.
+	useEffect(() => {
+		if (isOnboarded && isFocused) navigation.reset({ routes: nextRoutes.current });
+	}, [isOnboarded, isFocused, navigation]);
+
+	const [finishOnboarding] = useAction(({ withPlacement }) => {
+		nextRoutes.current = [{ name: "Tabs" }, ...(withPlacement ? [{ name: "Placement" }] : [])];
+		return updateUser({ studyLang, explainLang, track, position });
+	});
+
+	return {
+		stepIndex,
+		choices: { studyLang, explainLang, track, position },
+		setChoice: navigation.setParams,
+		openNextStep: () => navigation.push("Onboarding", { ...params, stepIndex: stepIndex + 1 }),
+		finishOnboarding,
+	};
+}

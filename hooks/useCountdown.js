@@ -1,7 +1,0 @@
-import { computeRemainingSeconds } from "../src/domain/assessments";
-import { useNow } from "./useNow";
-
-/** Returns the seconds left of `anchor.remainingSeconds`, renewed every second. */
-export function useCountdown(anchor) {
-	return computeRemainingSeconds(anchor, useNow(1000));
-}

@@ -1,9 +1,0 @@
-import { useAction } from "./useAction";
-import { useAppStore } from "./useAppContext";
-
-/** Returns the phone's settings and a function that changes them. */
-export function useSettings() {
-	const { values, update } = useAppStore("settings");
-	const [updateSettings] = useAction(update);
-	return { ...values, updateSettings };
-}
