@@ -1,6 +1,6 @@
 import { createInstance } from "i18next";
-import en from "./en.json";
-import tr from "./tr.json";
+import en from "./en";
+import tr from "./tr";
 
 /** Creates the translator of the interface text, starting in `language`. */
 export function createI18n(language) {

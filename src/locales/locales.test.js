@@ -1,6 +1,6 @@
 import { createI18n } from "./createI18n";
-import en from "./en.json";
-import tr from "./tr.json";
+import en from "./en";
+import tr from "./tr";
 
 /** Replaces each text with the names of its placeholders. */
 function describePlaceholders(node) {
