@@ -14,6 +14,7 @@ import (
 	"gangway/internal/app"
 	"gangway/internal/apperror"
 	"gangway/internal/assessment/assessmenttest"
+	"gangway/internal/httpapi"
 )
 
 type devRoutes struct {
@@ -109,7 +110,7 @@ func handleErrors(handler func(c *gin.Context) error) gin.HandlerFunc {
 		c.Status(http.StatusNoContent)
 		err := handler(c)
 		if appErr, ok := errors.AsType[*apperror.Error](err); ok {
-			c.JSON(appErr.Status, api.Error{Code: appErr.Code, Message: appErr.Message})
+			c.JSON(httpapi.GetStatus(appErr), api.Error{Code: appErr.Code, Message: appErr.Message})
 		} else if err != nil {
 			c.JSON(http.StatusInternalServerError, api.Error{Code: "internal", Message: err.Error()})
 		}

@@ -2,7 +2,6 @@
 package access
 
 import (
-	"net/http"
 	"time"
 
 	"gangway/internal/apperror"
@@ -10,7 +9,7 @@ import (
 )
 
 // ErrPlanRequired means that the content needs Premium or Gold.
-var ErrPlanRequired = apperror.New(http.StatusForbidden, "plan_required", "this content requires a Premium or Gold plan")
+var ErrPlanRequired = apperror.New(apperror.KindForbidden, "plan_required", "this content requires a Premium or Gold plan")
 
 // Lesson holds a lesson's FreeTier flag and its course's attributes, empty where they do not apply.
 type Lesson struct {

@@ -5,7 +5,6 @@ import (
 	"context"
 	"errors"
 	"fmt"
-	"net/http"
 
 	"gorm.io/gorm"
 
@@ -17,7 +16,7 @@ import (
 )
 
 // ErrAccountDeleted tells a device to erase its local data.
-var ErrAccountDeleted = apperror.New(http.StatusUnauthorized, "account_deleted", "the account was deleted")
+var ErrAccountDeleted = apperror.New(apperror.KindUnauthenticated, "account_deleted", "the account was deleted")
 
 // Service implements the account operations.
 type Service struct {

@@ -8,7 +8,6 @@ import (
 	"errors"
 	"fmt"
 	"math/big"
-	"net/http"
 	"strings"
 	"time"
 
@@ -27,8 +26,8 @@ const (
 
 // Errors of the e-mail sign-in.
 var (
-	ErrInvalidCode     = apperror.New(http.StatusUnauthorized, "invalid_code", "the code is wrong or has expired")
-	ErrMailUnavailable = apperror.New(http.StatusServiceUnavailable, "mail_unavailable", "the code could not be sent")
+	ErrInvalidCode     = apperror.New(apperror.KindUnauthenticated, "invalid_code", "the code is wrong or has expired")
+	ErrMailUnavailable = apperror.New(apperror.KindUnavailable, "mail_unavailable", "the code could not be sent")
 )
 
 type signInCode struct {

@@ -2,14 +2,13 @@ package account
 
 import (
 	"context"
-	"net/http"
 
 	"gangway/api"
 	"gangway/internal/apperror"
 )
 
 // ErrInvalidIDToken means that a social provider's token failed verification.
-var ErrInvalidIDToken = apperror.New(http.StatusUnauthorized, "invalid_id_token", "idToken is invalid")
+var ErrInvalidIDToken = apperror.New(apperror.KindUnauthenticated, "invalid_id_token", "idToken is invalid")
 
 // IDTokenVerifier checks the ID token of a social provider.
 type IDTokenVerifier interface {

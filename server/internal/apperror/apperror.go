@@ -3,32 +3,50 @@ package apperror
 
 import (
 	"errors"
-	"net/http"
 	"time"
+)
+
+// Kind is the transport-independent category of an error. Package httpapi maps it to a status.
+type Kind int
+
+// The kinds of error.
+const (
+	KindInternal Kind = iota
+	KindInvalid
+	KindUnauthenticated
+	KindForbidden
+	KindNotFound
+	KindUnsupportedOperation
+	KindConflict
+	KindTooLarge
+	KindUnsupportedType
+	KindRateLimited
+	KindCanceled
+	KindUnavailable
 )
 
 // Errors that several packages return.
 var (
-	ErrInvalidRequest = New(http.StatusBadRequest, "invalid_request", "the request is invalid")
-	ErrUnauthorized   = New(http.StatusUnauthorized, "unauthorized", "the bearer token is missing, invalid or expired")
-	ErrNotFound       = New(http.StatusNotFound, "not_found", "the resource does not exist")
-	ErrTooLarge       = New(http.StatusRequestEntityTooLarge, "payload_too_large", "the request body is too large")
-	ErrRateLimited    = New(http.StatusTooManyRequests, "rate_limited", "too many requests")
-	ErrUnavailable    = New(http.StatusServiceUnavailable, "unavailable", "the service is temporarily unavailable")
+	ErrInvalidRequest = New(KindInvalid, "invalid_request", "the request is invalid")
+	ErrUnauthorized   = New(KindUnauthenticated, "unauthorized", "the bearer token is missing, invalid or expired")
+	ErrNotFound       = New(KindNotFound, "not_found", "the resource does not exist")
+	ErrTooLarge       = New(KindTooLarge, "payload_too_large", "the request body is too large")
+	ErrRateLimited    = New(KindRateLimited, "rate_limited", "too many requests")
+	ErrUnavailable    = New(KindUnavailable, "unavailable", "the service is temporarily unavailable")
 )
 
 // Error is an expected failure whose fields are safe to send to the client.
 type Error struct {
-	Status  int
+	Kind    Kind
 	Code    string
 	Message string
 	Field   string
 	RetryAt *time.Time
 }
 
-// New returns an error that the API reports with the HTTP status and code.
-func New(status int, code, message string) *Error {
-	return &Error{Status: status, Code: code, Message: message}
+// New returns an error that clients identify by code.
+func New(kind Kind, code, message string) *Error {
+	return &Error{Kind: kind, Code: code, Message: message}
 }
 
 // NewInvalidField returns an ErrInvalidRequest that names the field.

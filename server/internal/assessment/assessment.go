@@ -3,7 +3,6 @@ package assessment
 
 import (
 	"errors"
-	"net/http"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -15,10 +14,10 @@ import (
 )
 
 var (
-	errTestUnavailable   = apperror.New(http.StatusNotFound, "test_unavailable", "this test is not published")
-	errRetryNotAvailable = apperror.New(http.StatusConflict, "retry_not_available", "the test cannot be taken again before retryAt")
-	errLessonsIncomplete = apperror.New(http.StatusForbidden, "lessons_incomplete", "every lesson of the level must be finished first")
-	errExamClosed        = apperror.New(http.StatusConflict, "exam_closed", "the attempt is submitted or past its deadline")
+	errTestUnavailable   = apperror.New(apperror.KindNotFound, "test_unavailable", "this test is not published")
+	errRetryNotAvailable = apperror.New(apperror.KindConflict, "retry_not_available", "the test cannot be taken again before retryAt")
+	errLessonsIncomplete = apperror.New(apperror.KindForbidden, "lessons_incomplete", "every lesson of the level must be finished first")
+	errExamClosed        = apperror.New(apperror.KindConflict, "exam_closed", "the attempt is submitted or past its deadline")
 )
 
 // Service implements the assessment operations.

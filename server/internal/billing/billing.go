@@ -5,7 +5,6 @@ package billing
 import (
 	"context"
 	"fmt"
-	"net/http"
 	"net/url"
 	"strconv"
 	"time"
@@ -24,7 +23,7 @@ import (
 const ReturnURL = "gangway://checkout"
 
 // ErrPurchasesUnavailable means that no provider is configured.
-var ErrPurchasesUnavailable = apperror.New(http.StatusConflict, "purchases_unavailable", "no payment provider is configured")
+var ErrPurchasesUnavailable = apperror.New(apperror.KindConflict, "purchases_unavailable", "no payment provider is configured")
 
 // Service implements the billing operations.
 type Service struct {

@@ -4,7 +4,6 @@ import (
 	"cmp"
 	"context"
 	"fmt"
-	"net/http"
 	"slices"
 	"time"
 
@@ -18,7 +17,7 @@ import (
 )
 
 // ErrPaymentConflict means that one id was used for two different purchases.
-var ErrPaymentConflict = apperror.New(http.StatusConflict, "payment_conflict", "the id is already used for another learner or plan")
+var ErrPaymentConflict = apperror.New(apperror.KindConflict, "payment_conflict", "the id is already used for another learner or plan")
 
 // Of two events with the same time, the status that comes later in this list wins.
 var statusOrder = []api.PaymentStatus{api.PaymentStatusPastDue, api.PaymentStatusPaid, api.PaymentStatusCanceled}

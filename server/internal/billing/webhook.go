@@ -14,8 +14,8 @@ import (
 
 // Errors of the webhook.
 var (
-	ErrInvalidSignature = apperror.New(http.StatusUnauthorized, "invalid_signature", "the webhook signature or timestamp is invalid")
-	ErrPriceMismatch    = apperror.New(http.StatusConflict, "price_mismatch", "priceMinorUnits and currency differ from the checkout's")
+	ErrInvalidSignature = apperror.New(apperror.KindUnauthenticated, "invalid_signature", "the webhook signature or timestamp is invalid")
+	ErrPriceMismatch    = apperror.New(apperror.KindConflict, "price_mismatch", "priceMinorUnits and currency differ from the checkout's")
 )
 
 // VerifySignature checks the Standard Webhooks signature over the message id, timestamp and body.

@@ -5,7 +5,6 @@ import (
 	"context"
 	"fmt"
 	"maps"
-	"net/http"
 	"path"
 	"reflect"
 	"slices"
@@ -23,7 +22,7 @@ import (
 const upsertBatchSize = 1000
 
 // ErrInvalidContent carries one "file:line: cause" line for each violation in its message.
-var ErrInvalidContent = apperror.New(http.StatusBadRequest, "invalid_content", "the content is invalid")
+var ErrInvalidContent = apperror.New(apperror.KindInvalid, "invalid_content", "the content is invalid")
 
 // ImportCourse makes course the published version, in one transaction. It writes only the lessons
 // that changed, and retires those that course no longer lists. The media must be in the store.

@@ -4,7 +4,6 @@ package certificate
 import (
 	"context"
 	"fmt"
-	"net/http"
 	"time"
 
 	"gorm.io/gorm"
@@ -17,8 +16,8 @@ import (
 )
 
 var (
-	errExamNotPassed = apperror.New(http.StatusForbidden, "exam_not_passed", "the learner has not passed the exam of this studyLang and level")
-	errNameRequired  = apperror.New(http.StatusConflict, "certificate_name_required", "certificateName must be set before a certificate is issued")
+	errExamNotPassed = apperror.New(apperror.KindForbidden, "exam_not_passed", "the learner has not passed the exam of this studyLang and level")
+	errNameRequired  = apperror.New(apperror.KindConflict, "certificate_name_required", "certificateName must be set before a certificate is issued")
 )
 
 // Service implements the certificate operations.

@@ -17,9 +17,29 @@ import (
 const statusClientClosedRequest = 499
 
 var (
-	errInternal = apperror.New(http.StatusInternalServerError, "internal", "internal server error")
-	errCanceled = apperror.New(statusClientClosedRequest, "canceled", "the client closed the connection")
+	errInternal = apperror.New(apperror.KindInternal, "internal", "internal server error")
+	errCanceled = apperror.New(apperror.KindCanceled, "canceled", "the client closed the connection")
 )
+
+var statusByKind = map[apperror.Kind]int{
+	apperror.KindInvalid:              http.StatusBadRequest,
+	apperror.KindUnauthenticated:      http.StatusUnauthorized,
+	apperror.KindForbidden:            http.StatusForbidden,
+	apperror.KindNotFound:             http.StatusNotFound,
+	apperror.KindUnsupportedOperation: http.StatusMethodNotAllowed,
+	apperror.KindConflict:             http.StatusConflict,
+	apperror.KindTooLarge:             http.StatusRequestEntityTooLarge,
+	apperror.KindUnsupportedType:      http.StatusUnsupportedMediaType,
+	apperror.KindRateLimited:          http.StatusTooManyRequests,
+	apperror.KindCanceled:             statusClientClosedRequest,
+	apperror.KindInternal:             http.StatusInternalServerError,
+	apperror.KindUnavailable:          http.StatusServiceUnavailable,
+}
+
+// GetStatus returns the HTTP status that reports err.
+func GetStatus(err *apperror.Error) int {
+	return statusByKind[err.Kind]
+}
 
 // abortRequest ends the request. writeErrorResponse reports err.
 func abortRequest(c *gin.Context, err error) {
@@ -44,7 +64,7 @@ func writeErrorResponse(c *gin.Context) {
 	if appErr.RetryAt != nil {
 		c.Header("Retry-After", appErr.RetryAt.Format(http.TimeFormat))
 	}
-	c.JSON(appErr.Status, body)
+	c.JSON(GetStatus(appErr), body)
 }
 
 // classifyError hides the text of every error that was not written for clients.

@@ -15,7 +15,7 @@ import (
 // Below this size the gzip header and trailer cost more than compression saves.
 const minCompressedBytes = 256
 
-var errMethodNotAllowed = apperror.New(http.StatusMethodNotAllowed, "method_not_allowed", "the path does not support this method")
+var errMethodNotAllowed = apperror.New(apperror.KindUnsupportedOperation, "method_not_allowed", "the path does not support this method")
 
 func init() {
 	gin.SetMode(gin.ReleaseMode)

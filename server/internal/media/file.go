@@ -3,7 +3,6 @@ package media
 import (
 	"crypto/sha256"
 	"fmt"
-	"net/http"
 	"path"
 	"regexp"
 	"strings"
@@ -20,7 +19,7 @@ const MaxFileBytes = 10 << 20
 const URLPrefix = "/media/"
 
 // ErrUnsupportedType means that a file's bytes are not of an accepted format.
-var ErrUnsupportedType = apperror.New(http.StatusUnsupportedMediaType, "unsupported_media_type", "the file's type is not accepted")
+var ErrUnsupportedType = apperror.New(apperror.KindUnsupportedType, "unsupported_media_type", "the file's type is not accepted")
 
 // contentTypesByExtension holds the formats that both iOS and Android play or show. SVG is left
 // out because it can carry scripts.

@@ -162,5 +162,5 @@ func (c *connection) writeMessage(messageType string) error {
 
 func asUnauthorized(err error) (*apperror.Error, bool) {
 	appErr, ok := errors.AsType[*apperror.Error](err)
-	return appErr, ok && appErr.Status == http.StatusUnauthorized
+	return appErr, ok && appErr.Kind == apperror.KindUnauthenticated
 }
