@@ -32,7 +32,7 @@ export function createServices({ apiUrl, appVersion, google }) {
 		appVersion,
 		deviceLanguage: getLocales()[0].languageCode,
 		doubleTapIntervalMs: DOUBLE_TAP_INTERVAL_MS,
-		createApi: (options) => createApi({ ...options, baseUrl: apiUrl, fetch }),
+		createApi: (options) => createApi({ ...options, baseUrl: apiUrl, fetch, WebSocket }),
 		createBilling: (api) => createBilling({ api, webSheet }),
 		appearance,
 		audio: createAudio(),

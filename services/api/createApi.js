@@ -10,7 +10,7 @@ import { createSyncService } from "./syncService";
 /**
  * Creates the API for one session, so that a late request can never carry another user's token.
  *
- * @param {Parameters<typeof createHttpClient>[0]} options
+ * @param {Parameters<typeof createHttpClient>[0] & {WebSocket: typeof WebSocket}} options
  */
 export function createApi(options) {
 	const sendRequest = createHttpClient(options);

@@ -1,9 +1,10 @@
 import { computeRetryDelayMs } from "../../src/domain/backoff";
 
 const TOPICS = ["entitlement", "progress", "certificates"];
+const UNAUTHORIZED_CLOSE_CODE = 4401;
 
 /** Creates the subscription to the server's hints that something changed. */
-export function createLiveUpdateService({ baseUrl, getToken }) {
+export function createLiveUpdateService({ baseUrl, getToken, WebSocket }) {
 	const socketUrl = `${baseUrl.replace(/^http/, "ws")}/ws`;
 
 	return {
@@ -29,7 +30,9 @@ export function createLiveUpdateService({ baseUrl, getToken }) {
 				};
 				// Every error is followed by a close event, which schedules the retry.
 				socket.onerror = () => {};
-				socket.onclose = () => {
+				socket.onclose = ({ code }) => {
+					// The refetch gets the 401 that ends the session, unless the token was renewed since.
+					if (code === UNAUTHORIZED_CLOSE_CODE) onChange("entitlement");
 					failureCount += 1;
 					retryTimer = setTimeout(openSocket, computeRetryDelayMs(failureCount));
 				};

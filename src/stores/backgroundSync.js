@@ -4,13 +4,9 @@ import { createRetryingTask } from "./retryingTask";
 // A request that always fails while the probe succeeds would otherwise retry without backoff.
 const MIN_RECOVERY_INTERVAL_MS = 30_000;
 
-/**
- * Refreshes everything once, then keeps the learner's stores in step with the server until the
- * returned function is called. It runs while the app is in the foreground and has a link.
- */
-export function startBackgroundSync({ learner: { api, stores }, connection, clock }) {
+function createTasks(stores) {
 	const { progress, examAnswers, entitlement, certificates, catalog, lessons, downloads } = stores;
-	const tasks = {
+	return {
 		progress: createRetryingTask(progress.getState().sync),
 		examAnswers: createRetryingTask(examAnswers.getState().sendAnswers, TEST_RETRY_OPTIONS),
 		entitlement: createRetryingTask(entitlement.getState().refresh),
@@ -22,33 +18,48 @@ export function startBackgroundSync({ learner: { api, stores }, connection, cloc
 			await downloads.getState().enqueueSmallUpdates();
 		}),
 	};
-	let lastRecoveryMs = -Infinity;
+}
 
-	function triggerOnRequest(storeName) {
-		return stores[storeName].subscribe((state, previous) => {
-			if (state.requestCount !== previous.requestCount) tasks[storeName].trigger();
-		});
+/** Creates the runner of the tasks that synchronize one learner's stores with the server. */
+export function createBackgroundSync({ api, clock }) {
+	let tasks = {};
+
+	/**
+	 * Runs the task named `taskName` now, with retries. It does nothing while background sync is
+	 * stopped, because `start` runs every task.
+	 *
+	 * @param {keyof ReturnType<typeof createTasks>} taskName
+	 */
+	function requestRun(taskName) {
+		tasks[taskName]?.trigger();
 	}
 
-	function handleReachability({ isReachable }, previous) {
-		// The smallest request probes an unreachable API, so that the offline state ends by itself.
-		if (!isReachable) return tasks.entitlement.scheduleRetry();
+	/** Runs every task once, and then on request, until the returned function is called. */
+	function start({ stores, connection }) {
+		let lastRecoveryMs = -Infinity;
 
-		const { monotonicMs } = clock.takeReading();
-		if (previous.isReachable || monotonicMs - lastRecoveryMs < MIN_RECOVERY_INTERVAL_MS) return;
-		lastRecoveryMs = monotonicMs;
-		Object.values(tasks).forEach((task) => task.skipRetryDelay());
+		function handleReachability({ isReachable }, previous) {
+			// The smallest request probes an unreachable API, so that the offline state ends by itself.
+			if (!isReachable) return tasks.entitlement.scheduleRetry();
+
+			const { monotonicMs } = clock.takeReading();
+			if (previous.isReachable || monotonicMs - lastRecoveryMs < MIN_RECOVERY_INTERVAL_MS) return;
+			lastRecoveryMs = monotonicMs;
+			Object.values(tasks).forEach((task) => task.skipRetryDelay());
+		}
+
+		tasks = createTasks(stores);
+		const subscriptions = [
+			api.liveUpdates.subscribe(requestRun),
+			connection.subscribe(handleReachability),
+		];
+		Object.keys(tasks).forEach(requestRun);
+
+		return function stop() {
+			subscriptions.forEach((unsubscribe) => unsubscribe());
+			Object.values(tasks).forEach((task) => task.stop());
+		};
 	}
 
-	const subscriptions = [
-		api.liveUpdates.subscribe((topic) => tasks[topic]?.trigger()),
-		connection.subscribe(handleReachability),
-		...["progress", "examAnswers", "lessons", "downloads"].map(triggerOnRequest),
-	];
-
-	Object.values(tasks).forEach((task) => task.trigger());
-	return function stopBackgroundSync() {
-		subscriptions.forEach((unsubscribe) => unsubscribe());
-		Object.values(tasks).forEach((task) => task.stop());
-	};
+	return { requestRun, start };
 }

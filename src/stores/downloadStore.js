@@ -18,7 +18,7 @@ export function listOutdatedLessons(catalogs, index) {
 }
 
 /** Loads the store of the download queue, which survives a restart. */
-export async function openDownloadStore({ storage, lessons, catalog }) {
+export async function openDownloadStore({ storage, lessons, catalog, requestDownload }) {
 	const storedQueue = await storage.readValue(QUEUE_KEY);
 	const runWorker = createMutex();
 	const skippedIds = new Set();
@@ -50,12 +50,10 @@ export async function openDownloadStore({ storage, lessons, catalog }) {
 			queuedIds: storedQueue ?? [],
 			/** A failure that pauses the queue until the learner retries or cancels. */
 			error: null,
-			/** Background sync watches this counter. */
-			requestCount: 0,
 
 			async enqueue(lessonIds) {
 				await writeQueue(orderUpdatesLast([...new Set([...get().queuedIds, ...lessonIds])]));
-				set({ requestCount: get().requestCount + 1 });
+				requestDownload();
 			},
 
 			dequeue: (lessonIds) => writeQueue(get().queuedIds.filter((id) => !lessonIds.includes(id))),

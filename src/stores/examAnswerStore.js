@@ -6,7 +6,7 @@ const QUEUE_KEY = "examAnswers";
 const FINAL_ERROR_CODES = ["exam_closed", "not_found"];
 
 /** Loads the queue of exam answers that the server lacks. Background sync sends it, on any screen. */
-export async function openExamAnswerStore({ storage, api }) {
+export async function openExamAnswerStore({ storage, api, requestSend }) {
 	const storedQueue = await storage.readValue(QUEUE_KEY);
 	// Keeps an earlier choice from overtaking a later one on the way to the server.
 	const runSender = createMutex();
@@ -42,15 +42,13 @@ export async function openExamAnswerStore({ storage, api }) {
 		return {
 			/** @type {{attemptId: string, questionIndex: number, optionIndex: number}[]} Oldest first. */
 			queue: storedQueue ?? [],
-			/** Background sync watches this counter. */
-			requestCount: 0,
 
 			async enqueue(answer) {
 				try {
 					await writeQueue([...get().queue, answer]);
 				} finally {
 					// The answer is sent even when the device cannot store it.
-					set({ requestCount: get().requestCount + 1 });
+					requestSend();
 				}
 			},
 

@@ -2,6 +2,7 @@ import { createLessonFiles } from "../../services/storage/lessonFiles";
 import { createMediaCache } from "../../services/storage/mediaCache";
 import { createPlacementDrafts } from "../../services/storage/placementDrafts";
 import { createUserStorage } from "../../services/storage/userStorage";
+import { createBackgroundSync } from "./backgroundSync";
 import { openCatalogStore } from "./catalogStore";
 import { openCertificateStore } from "./certificateStore";
 import { openDownloadStore } from "./downloadStore";
@@ -19,22 +20,36 @@ export async function openLearnerStores({ services, api, user, saveToken }) {
 	const media = createMediaCache({ storage, api, crypto });
 	const lessonFiles = createLessonFiles({ storage, media, api, crypto });
 	const billing = services.createBilling(api);
+	const backgroundSync = createBackgroundSync({ api, clock });
+	const requestSync = () => backgroundSync.requestRun("progress");
+	const requestSend = () => backgroundSync.requestRun("examAnswers");
+	const requestMedia = () => backgroundSync.requestRun("lessons");
+	const requestDownload = () => backgroundSync.requestRun("downloads");
 
 	const [progress, catalog, entitlement, certificates, examAnswers, runningTest] =
 		await Promise.all([
-			openProgressStore({ storage, api, clock, crypto, user, saveToken }),
+			openProgressStore({ storage, api, clock, crypto, user, saveToken, requestSync }),
 			openCatalogStore({ storage, api }),
 			openEntitlementStore({ storage, billing, clock }),
 			openCertificateStore({ storage, api }),
-			openExamAnswerStore({ storage, api }),
+			openExamAnswerStore({ storage, api, requestSend }),
 			openRunningTestStore({ storage, clock }),
 		]);
-	const lessons = await openLessonStore({ storage, api, media, lessonFiles, catalog, progress });
-	const downloads = await openDownloadStore({ storage, lessons, catalog });
+	const lessons = await openLessonStore({
+		storage,
+		api,
+		media,
+		lessonFiles,
+		catalog,
+		progress,
+		requestMedia,
+	});
+	const downloads = await openDownloadStore({ storage, lessons, catalog, requestDownload });
 	const phrases = createPhraseStore({ lessonFiles });
 
 	return {
 		api,
+		backgroundSync,
 		billing,
 		storage,
 		media,

@@ -11,7 +11,15 @@ import { createMutex } from "./mutex";
 const INDEX_KEY = "lessons";
 
 /** Loads the store of the lessons that the device holds. */
-export async function openLessonStore({ storage, api, media, lessonFiles, catalog, progress }) {
+export async function openLessonStore({
+	storage,
+	api,
+	media,
+	lessonFiles,
+	catalog,
+	progress,
+	requestMedia,
+}) {
 	const storedIndex = await storage.readValue(INDEX_KEY);
 	const runIndexUpdate = createMutex();
 	const incompleteLessonsById = new Map();
@@ -60,15 +68,13 @@ export async function openLessonStore({ storage, api, media, lessonFiles, catalo
 
 		function requestMediaRetry(error) {
 			ignoreAppError(error);
-			set({ requestCount: get().requestCount + 1 });
+			requestMedia();
 		}
 
 		return {
 			/** @type {Record<string, {version: string, hasMedia: boolean}>} By lesson id. */
 			index: storedIndex ?? {},
 
-			/** Background sync watches this counter. */
-			requestCount: 0,
 			readLesson: lessonFiles.readLesson,
 
 			/**

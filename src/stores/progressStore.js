@@ -11,7 +11,15 @@ const SYNC_BATCH_SIZE = 200;
 const DEFERRED_EVENT_TYPES = ["lesson_step", "card_reviewed"];
 
 /** Loads the store whose `progress` is the server's snapshot with the queued events applied. */
-export async function openProgressStore({ storage, api, clock, crypto, user, saveToken }) {
+export async function openProgressStore({
+	storage,
+	api,
+	clock,
+	crypto,
+	user,
+	saveToken,
+	requestSync,
+}) {
 	const queue = await openEventQueue(storage);
 	let snapshot = await readSnapshot(storage, user);
 	const runWrite = createMutex();
@@ -84,8 +92,6 @@ export async function openProgressStore({ storage, api, clock, crypto, user, sav
 			...replayEvents(),
 			/** The events that the server has refused since the learner was last told. */
 			rejectedCount: 0,
-			/** Background sync watches this counter. */
-			requestCount: 0,
 
 			/**
 			 * The only way in which progress is written. Resolves once the event is durable.
@@ -99,11 +105,12 @@ export async function openProgressStore({ storage, api, clock, crypto, user, sav
 				return runWrite(async () => {
 					await queue.appendEvent(event);
 					set({ progress: applyEvent(get().progress, event), pendingCount: queue.countEvents() });
-					if (!DEFERRED_EVENT_TYPES.includes(type)) get().requestSync();
+					if (!DEFERRED_EVENT_TYPES.includes(type)) requestSync();
 				});
 			},
 
-			requestSync: () => set({ requestCount: get().requestCount + 1 }),
+			/** Asks background sync to run `sync`, with retries. */
+			requestSync,
 
 			clearRejections: () => set({ rejectedCount: 0 }),
 

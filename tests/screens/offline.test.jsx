@@ -143,6 +143,18 @@ it("shows another phone's progress through a live update", async () => {
 	await expectLabel("50 points");
 });
 
+it("signs out an open app whose account is deleted on another phone", async () => {
+	const { account, device } = await createLearner(server);
+	launchApp(device);
+	await screen.findByText(/LESSON 1/);
+	// The points arrive through a live update, so the WebSocket is open and no request is pending.
+	await account.finishLessons(["en-a1-lesson-1"]);
+	await expectLabel("50 points");
+
+	await account.callApi("DELETE", "/me");
+	await waitFor(() => expect(device.session).toBeNull());
+});
+
 it("syncs on return to the foreground", async () => {
 	const { account, device } = await createLearner(server);
 	launchApp(device);

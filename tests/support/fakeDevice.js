@@ -1,5 +1,6 @@
 import { createHash, randomUUID } from "node:crypto";
 import { fn as createMock } from "jest-mock";
+import { WebSocket } from "ws";
 import { createFakeBilling } from "../../dev/fakeBilling";
 import { createFakeFiles } from "../../dev/fakeFiles";
 import { createFakeReminders } from "../../dev/fakeReminders";
@@ -68,7 +69,8 @@ export function createFakeDevice(server, session = null) {
 		appVersion: "1.0.0",
 		deviceLanguage: "en",
 		doubleTapIntervalMs: 0,
-		createApi: (options) => createApi({ ...options, baseUrl: server.url, fetch: sendRequest }),
+		createApi: (options) =>
+			createApi({ ...options, baseUrl: server.url, fetch: sendRequest, WebSocket }),
 		createBilling: (api) =>
 			createFakeBilling({ api, apiUrl: server.url, outcome: device.checkoutOutcome }),
 		appearance: { setThemeMode: createMock() },

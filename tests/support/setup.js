@@ -1,5 +1,4 @@
 import { configure } from "@testing-library/react-native";
-import { WebSocket } from "ws";
 import { abortUnansweredRequests } from "./transports";
 
 jest.mock("react-native-worklets", () => jest.requireActual("react-native-worklets/src/mock"));
@@ -9,7 +8,7 @@ jest.mock(
 );
 jest.mock("react-native-webview", () => ({ WebView: "WebView" }));
 
-Object.assign(global, global.nodeFetchGlobals, { WebSocket });
+Object.assign(global, global.nodeFetchGlobals);
 configure({ asyncUtilTimeout: 15_000 });
 
 beforeEach(() => {
