@@ -7,6 +7,8 @@ import (
 	"gangway/internal/app/apptest"
 )
 
+const signInEmail = "deniz@example.com"
+
 func TestMain(m *testing.M) {
 	os.Exit(apptest.RunWithTemplates(m))
 }

@@ -1,4 +1,4 @@
-package httpapi_test
+package realtime_test
 
 import (
 	"net/http"
@@ -13,7 +13,7 @@ import (
 )
 
 func syncSettingsChange(server *apptest.Server, client *apptest.Client) {
-	server.Sync(client, newSettingsChanged(server.Clock.Now(), apptest.JSON{"studyLang": "de"}))
+	server.Sync(client, apptest.NewEvent("settings_changed", server.Clock.Now(), apptest.JSON{"settings": apptest.JSON{"studyLang": "de"}}))
 }
 
 func TestWebSocket_HintsOtherDeviceAfterSync(t *testing.T) {

@@ -1,4 +1,4 @@
-package httpapi_test
+package account_test
 
 import (
 	"net/http"
@@ -11,6 +11,8 @@ import (
 
 	"gangway/internal/app/apptest"
 )
+
+const oneDay = 24 * time.Hour
 
 func TestSession_RejectsForgedToken(t *testing.T) {
 	t.Parallel()
@@ -65,17 +67,18 @@ func TestDeleteSession_RevokesOnlyCallersSession(t *testing.T) {
 
 func TestSync_RenewsTokenAfterOneWeek(t *testing.T) {
 	t.Parallel()
-	f := newSyncFixture(t)
-	require.Nil(t, f.syncEvents().Token)
-	f.server.Clock.Advance(7 * oneDay)
+	server := apptest.New(t)
+	client := server.SignIn(signInEmail)
+	require.Nil(t, server.Sync(client).Token)
+	server.Clock.Advance(7 * oneDay)
 
-	renewedToken := f.syncEvents().Token
+	renewedToken := server.Sync(client).Token
 
 	require.NotNil(t, renewedToken)
-	f.client.Get("/me").RequireStatus(http.StatusOK)
-	f.server.Clock.Advance(269 * oneDay)
-	require.NoError(t, f.server.App.Accounts.PurgeExpired(t.Context()))
-	f.client.WithToken(*renewedToken).Get("/me").RequireStatus(http.StatusOK)
+	client.Get("/me").RequireStatus(http.StatusOK)
+	server.Clock.Advance(269 * oneDay)
+	require.NoError(t, server.App.Accounts.PurgeExpired(t.Context()))
+	client.WithToken(*renewedToken).Get("/me").RequireStatus(http.StatusOK)
 }
 
 func TestPurgeExpired_DeletesOnlyRowsWithoutEffect(t *testing.T) {

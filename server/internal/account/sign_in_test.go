@@ -1,4 +1,4 @@
-package httpapi_test
+package account_test
 
 import (
 	"net/http"
@@ -11,8 +11,6 @@ import (
 	"gangway/api"
 	"gangway/internal/app/apptest"
 )
-
-const signInEmail = "deniz@example.com"
 
 func startSignIn(server *apptest.Server) *apptest.Response {
 	return server.NewClient().Post("/auth/email/start", apptest.JSON{"email": signInEmail})

@@ -1,4 +1,4 @@
-package httpapi_test
+package billing_test
 
 import (
 	"net/http"

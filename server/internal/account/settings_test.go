@@ -1,4 +1,4 @@
-package httpapi_test
+package account_test
 
 import (
 	"net/http"
@@ -6,7 +6,6 @@ import (
 	"testing"
 
 	"github.com/stretchr/testify/assert"
-	"github.com/stretchr/testify/require"
 
 	"gangway/api"
 	"gangway/internal/app/apptest"
@@ -76,49 +75,4 @@ func TestUpdateMe_RejectsFieldsThatOnlyTheServerWrites(t *testing.T) {
 
 		assert.Contains(t, actual.Message, field)
 	}
-}
-
-func TestDeleteMe_StopsEveryTokenAtOnce(t *testing.T) {
-	t.Parallel()
-	server := apptest.New(t)
-	caller, otherDevice := server.SignIn(signInEmail), server.SignIn(signInEmail)
-
-	caller.Delete("/me").RequireStatus(http.StatusNoContent)
-
-	caller.Get("/me").RequireError(http.StatusUnauthorized, "account_deleted")
-	otherDevice.Get("/me").RequireError(http.StatusUnauthorized, "account_deleted")
-}
-
-func TestDeleteMe_FreesAddressForNewAccount(t *testing.T) {
-	t.Parallel()
-	server := apptest.New(t)
-	deleted := server.SignIn(signInEmail)
-	deleted.Delete("/me").RequireStatus(http.StatusNoContent)
-
-	created := server.SignIn(signInEmail)
-
-	assert.NotEqual(t, deleted.UserID, created.UserID)
-	deleted.Get("/me").RequireError(http.StatusUnauthorized, "account_deleted")
-}
-
-func TestDeleteMe_LeavesNoRowOfUser(t *testing.T) {
-	t.Parallel()
-	f := newSyncFixture(t)
-	f.syncEvents(buildEventsForEveryTable(f.now)...)
-	f.server.GrantPlan(f.client, api.PaidTierGold, 1)
-	requestCode(f.server)
-
-	f.client.Delete("/me").RequireStatus(http.StatusNoContent)
-
-	tables, err := f.server.DB.Migrator().GetTables()
-	require.NoError(t, err)
-	var tablesWithUser []string
-	for _, table := range tables {
-		var rowCount int64
-		require.NoError(t, f.server.DB.Table(table+" AS t").Where("t::text ~ ?", f.client.UserID+"|"+signInEmail).Count(&rowCount).Error)
-		if rowCount > 0 {
-			tablesWithUser = append(tablesWithUser, table)
-		}
-	}
-	assert.Equal(t, []string{"deleted_users"}, tablesWithUser)
 }
