@@ -1,6 +1,7 @@
 package account
 
 import (
+	"cmp"
 	"errors"
 	"fmt"
 	"time"
@@ -34,10 +35,8 @@ type User struct {
 	TargetKind        api.TargetKind
 	SettingsChangedAt map[string]time.Time `gorm:"serializer:json"`
 
-	LevelEn            api.Level
-	LevelDe            api.Level
-	PlacementRetryAtEn *time.Time
-	PlacementRetryAtDe *time.Time
+	Levels           map[api.StudyLang]api.Level  `gorm:"serializer:json"`
+	PlacementRetryAt map[api.StudyLang]*time.Time `gorm:"serializer:json"`
 
 	Points          int
 	Streak          streak.Streak `gorm:"embedded;embeddedPrefix:streak_"`
@@ -75,36 +74,22 @@ func RunWithUserLock(db *gorm.DB, userID string, change func(tx *gorm.DB, user *
 
 // GetLevel returns the current level in studyLang.
 func (u *User) GetLevel(studyLang api.StudyLang) api.Level {
-	if studyLang == api.StudyLangDe {
-		return u.LevelDe
-	}
-	return u.LevelEn
+	return cmp.Or(u.Levels[studyLang], api.LevelA1)
 }
 
 // SetLevel sets the current level in studyLang.
 func (u *User) SetLevel(studyLang api.StudyLang, level api.Level) {
-	if studyLang == api.StudyLangDe {
-		u.LevelDe = level
-	} else {
-		u.LevelEn = level
-	}
+	u.Levels[studyLang] = level
 }
 
 // GetPlacementRetryAt returns when the placement test of studyLang reopens, or nil if it was never taken.
 func (u *User) GetPlacementRetryAt(studyLang api.StudyLang) *time.Time {
-	if studyLang == api.StudyLangDe {
-		return u.PlacementRetryAtDe
-	}
-	return u.PlacementRetryAtEn
+	return u.PlacementRetryAt[studyLang]
 }
 
 // SetPlacementRetryAt sets when the placement test of studyLang reopens.
 func (u *User) SetPlacementRetryAt(studyLang api.StudyLang, retryAt time.Time) {
-	if studyLang == api.StudyLangDe {
-		u.PlacementRetryAtDe = &retryAt
-	} else {
-		u.PlacementRetryAtEn = &retryAt
-	}
+	u.PlacementRetryAt[studyLang] = &retryAt
 }
 
 // GetEntitlement returns the user's plan at now.
@@ -154,7 +139,7 @@ func (u *User) ToAPI(today civil.Date) api.User {
 		StreakDays:      u.Streak.CountDays(today),
 		LastStudyDate:   u.Streak.LastDate,
 	}
-	result.Levels.En, result.Levels.De = u.LevelEn, u.LevelDe
-	result.PlacementRetryAt.En, result.PlacementRetryAt.De = u.PlacementRetryAtEn, u.PlacementRetryAtDe
+	result.Levels.En, result.Levels.De = u.GetLevel(api.StudyLangEn), u.GetLevel(api.StudyLangDe)
+	result.PlacementRetryAt.En, result.PlacementRetryAt.De = u.GetPlacementRetryAt(api.StudyLangEn), u.GetPlacementRetryAt(api.StudyLangDe)
 	return result
 }
