@@ -108,8 +108,8 @@ grammar:
   title:
     text: Questions with do
     tr: Do ile sorular
-  tr: Türkçede soru "mi" ekiyle yapılır; İngilizcede you'dan önce do gelir. Where, when ve what gibi soru sözcükleri do'nun da önüne geçer. Kısa yanıt Yes, I do ya da No, I don't olur.
-  en: With most verbs, put "do" before "you" to ask a question. A question word such as "where" or "when" goes before "do". The short answers are "Yes, I do" and "No, I don't".
+  tr: Türkçede soru "mi" ekiyle yapılır; İngilizcede çoğu fiilde you'dan önce do gelir. Am, is, are ve can ile do kullanılmaz; bunlar kendileri başa geçer (Are you hungry? Can you swim?). Where, when ve what gibi soru sözcükleri do'nun da önüne geçer. Kısa yanıt Yes, I do ya da No, I don't olur.
+  en: With most verbs, put "do" before "you" to ask a question. "Am", "is", "are" and "can" take no "do" and go first themselves. A question word such as "where" or "when" goes before "do". The short answers are "Yes, I do" and "No, I don't".
   examples:
     - text: Do you play soccer? Yes, I do.
       tr: Futbol oynar mısın? Evet, oynarım.
