@@ -15,8 +15,9 @@ export function useAccess() {
 	const lessonProgress = useAppStore("progress", (state) => state.progress.lessons);
 
 	function canPlay(lesson, course) {
-		const isOnDevice = lesson.id in lessonIndex || isLessonDone(lessonProgress, lesson.id);
-		return canPlayLesson({ lesson, course, user, cached, isOnDevice, nowMs });
+		const isOnDevice = lesson.id in lessonIndex;
+		const isFinished = isLessonDone(lessonProgress, lesson.id);
+		return canPlayLesson({ lesson, course, user, cached, isOnDevice, isFinished, nowMs });
 	}
 
 	function isCourseLocked(course) {

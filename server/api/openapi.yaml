@@ -436,6 +436,28 @@ paths:
       responses:
         "204": { description: Retired. Learners keep their history. }
         default: { $ref: "#/components/responses/Error" }
+  /admin/collections/{id}:
+    put:
+      operationId: importCollection
+      tags: [content]
+      description: "Publishes `en-phrasebook`, `de-interview-questions` or their like as a course, as `importCourse` does. `retireCourse` retires it."
+      security: [admin: []]
+      x-max-body-bytes: 10485760
+      parameters: [$ref: "#/components/parameters/IdPath"]
+      requestBody:
+        required: true
+        content:
+          multipart/form-data:
+            schema:
+              type: object
+              required: [files, mediaNames]
+              properties:
+                files: { type: array, items: { type: string, format: binary }, description: "The seed files, under their own names." }
+                pronunciation: { type: string, format: binary }
+                mediaNames: { $ref: "#/components/schemas/MediaNamesFile" }
+      responses:
+        "204": { description: Published. }
+        default: { $ref: "#/components/responses/Error" }
   /admin/banks/{id}:
     put:
       operationId: importBank
@@ -743,7 +765,12 @@ components:
       properties:
         id: { type: string }
         studyLang: { $ref: "#/components/schemas/StudyLang" }
-        kind: { type: string, enum: [life_board, life_hotel, position, level, interview] }
+        kind:
+          description: |
+            `phrasebook` and `interview_questions` are collections, whose lessons are not played: each is the shift phrases
+            of one position (or of all), or one interview question. An app skips a kind that it does not know.
+          type: string
+          enum: [life_board, life_hotel, position, level, interview, starter, phrasebook, interview_questions]
         track: { type: string, nullable: true }
         position: { type: string, nullable: true }
         level: { type: string, nullable: true }
@@ -754,9 +781,11 @@ components:
         descriptionEn: { type: string }
         imageUrl: { type: string }
         order: { type: integer }
-        hasExam: { type: boolean, description: The level's exam bank is published. }
+        hasExam: { type: boolean, description: The course is a level whose exam is published. }
+        examBankId: { type: string, description: "The published exam of a level or position course, such as `en-bar-exam`." }
         lessons: { type: array, items: { $ref: "#/components/schemas/LessonSummary" } }
     LessonSummary:
+      description: In a collection, `position` or `track` is present when the lesson is only for learners who have it.
       type: object
       required: [id, courseId, order, title, titleTr, titleEn, objectiveTr, objectiveEn, freeTier, stepCount, exerciseCount, version]
       properties:
@@ -770,6 +799,8 @@ components:
         objectiveEn: { type: string }
         imageUrl: { type: string, description: The picture of the first word that has one. }
         freeTier: { type: boolean }
+        position: { $ref: "#/components/schemas/Position" }
+        track: { $ref: "#/components/schemas/Track" }
         stepCount: { type: integer, description: The number of items. }
         exerciseCount: { type: integer }
         version: { type: string, description: A short hash that changes with the lesson or its media. }
@@ -787,7 +818,9 @@ components:
                 learner: { $ref: "#/components/schemas/LocalizedText" }
                 partner: { $ref: "#/components/schemas/LocalizedText" }
             items:
-              description: Words, sentences, the grammar card and exercises, in this order.
+              description: |
+                Words, sentences, the grammar card and exercises, in this order. In a phrasebook, each `situation` is
+                followed by its sentences. An interview question has `interview_question`, `model_answer` and `follow_up`.
               type: array
               items: { $ref: "#/components/schemas/Item" }
     Item:
@@ -796,7 +829,7 @@ components:
       properties:
         id: { type: string }
         lessonId: { type: string }
-        type: { type: string, enum: [word, sentence, grammar, exercise] }
+        type: { type: string, enum: [word, sentence, grammar, exercise, situation, interview_question, model_answer, follow_up] }
         textTarget: { type: string, description: "The word, line, grammar title or exercise prompt (empty for `word_order`)." }
         explanationTr: { type: string }
         explanationEn: { type: string }
@@ -809,6 +842,21 @@ components:
         speaker: { type: string, enum: [learner, partner] }
         grammar: { $ref: "#/components/schemas/Grammar" }
         exercise: { $ref: "#/components/schemas/Exercise" }
+        answerFrame: { $ref: "#/components/schemas/AnswerFrame" }
+    AnswerFrame:
+      description: An interview answer to complete. Each language of `template` holds each blank once, as `{id}`.
+      type: object
+      required: [template, blanks]
+      properties:
+        template: { $ref: "#/components/schemas/LocalizedText" }
+        blanks: { type: array, items: { $ref: "#/components/schemas/AnswerBlank" } }
+    AnswerBlank:
+      type: object
+      required: [id, label, choices]
+      properties:
+        id: { type: string }
+        label: { $ref: "#/components/schemas/LocalizedText" }
+        choices: { type: array, items: { $ref: "#/components/schemas/LocalizedText" }, description: Empty for a blank that the learner types. }
     Grammar:
       type: object
       required: [title, examples]

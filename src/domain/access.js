@@ -3,6 +3,8 @@ import { HOUR_MS } from "./dates";
 /** @import { Course, Entitlement, LessonSummary, User } from "../../services/api/schema" */
 /** @typedef {{entitlement: Entitlement, refreshedAtMs: number}} CachedEntitlement */
 
+// Every learner has the free tier of these courses.
+const COMMON_COURSE_KINDS = ["starter", "phrasebook", "interview_questions"];
 const ENTITLEMENT_MAX_AGE_MS = 72 * HOUR_MS;
 
 /** @type {Entitlement} */
@@ -22,17 +24,21 @@ export const FREE_ENTITLEMENT = {
  * @param {number} nowMs
  */
 export function hasPlan({ tier, status, periodEnd }, nowMs) {
-	const isPaidUp = status === "active" || status === "canceled";
-	return tier !== "free" && isPaidUp && Date.parse(periodEnd) > nowMs;
+	const isPaid = status === "active" || status === "canceled";
+	return tier !== "free" && isPaid && Date.parse(periodEnd) > nowMs;
 }
 
 /**
  * The access rule that the server enforces too.
  *
- * @param {{lesson: LessonSummary, course: Course, user: User, entitlement: Entitlement, nowMs: number}} context
+ * @param {{lesson: LessonSummary, course: Course, user: User, entitlement: Entitlement, isFinished?: boolean, nowMs: number}} context
  */
-export function canOpenLesson({ lesson, course, user, entitlement, nowMs }) {
-	return (lesson.freeTier && isOwnCourse(course, user)) || hasPlan(entitlement, nowMs);
+export function canOpenLesson({ lesson, course, user, entitlement, isFinished = false, nowMs }) {
+	const hasFreeTier =
+		COMMON_COURSE_KINDS.includes(course.kind) ||
+		isOwnCourse(course, user) ||
+		(isFinished && course.kind !== "interview");
+	return (lesson.freeTier && hasFreeTier) || hasPlan(entitlement, nowMs);
 }
 
 /**
@@ -84,13 +90,13 @@ export function getEntitlementAt(entitlement, nowMs) {
  * The device's access rule. A lesson that the device holds locks only when a successful refresh
  * shows no access, so a paying learner without a connection is never locked out.
  *
- * @param {{lesson: LessonSummary, course: Course, user: User, cached: CachedEntitlement, isOnDevice: boolean, nowMs: number}} context
+ * @param {{lesson: LessonSummary, course: Course, user: User, cached: CachedEntitlement, isOnDevice: boolean, isFinished?: boolean, nowMs: number}} context
  */
 export function canPlayLesson({ cached, isOnDevice, nowMs, ...context }) {
 	const entitlement = getEffectiveEntitlement(cached, nowMs);
 	if (canOpenLesson({ ...context, entitlement, nowMs })) return true;
 	return (
-		isOnDevice &&
+		Boolean(isOnDevice || context.isFinished) &&
 		canOpenLesson({ ...context, entitlement: cached.entitlement, nowMs: cached.refreshedAtMs })
 	);
 }

@@ -3,11 +3,21 @@ import { canOpenLesson, canPlayLesson, FREE_ENTITLEMENT } from "./access";
 import { HOUR_MS } from "./dates";
 
 describe("canOpenLesson", () => {
-	it.each(vectors)("$name", ({ freeTier, course, user, entitlement, now, expected }) => {
-		expect(
-			canOpenLesson({ lesson: { freeTier }, course, user, entitlement, nowMs: Date.parse(now) }),
-		).toBe(expected);
-	});
+	it.each(vectors)(
+		"$name",
+		({ freeTier, isFinished, course, user, entitlement, now, expected }) => {
+			expect(
+				canOpenLesson({
+					lesson: { freeTier },
+					course,
+					user,
+					entitlement,
+					isFinished,
+					nowMs: Date.parse(now),
+				}),
+			).toBe(expected);
+		},
+	);
 });
 
 describe("canPlayLesson", () => {

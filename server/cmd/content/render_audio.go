@@ -47,7 +47,7 @@ func renderAudio(ctx context.Context, directory string, renderClip renderClipFun
 	missingAssets := map[string]seed.Asset{}
 	for _, asset := range content.ListAssets() {
 		if asset.Image == "" {
-			missingAssets[asset.Path] = asset
+			missingAssets[asset.Clip.RenderedPath] = asset
 		}
 	}
 	existingPaths, err := fs.Glob(os.DirFS(directory), "audio/*/*.mp3")
@@ -82,7 +82,7 @@ func writeClips(ctx context.Context, directory string, assets map[string]seed.As
 			if err != nil {
 				return fmt.Errorf("%s:%d: render %q: %w", filepath.Join(directory, asset.File), asset.Line, asset.Clip.SpokenText, err)
 			}
-			path := filepath.Join(directory, asset.Path)
+			path := filepath.Join(directory, asset.Clip.RenderedPath)
 			if err := os.MkdirAll(filepath.Dir(path), 0o755); err != nil {
 				return err
 			}

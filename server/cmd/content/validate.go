@@ -56,15 +56,11 @@ func runValidate(_ context.Context, command *cli.Command) error {
 // listSeedFiles returns the set of files that were loaded or that have an error.
 func listSeedFiles(content *seed.Content, errs seed.ErrorList) map[string]bool {
 	files := map[string]bool{}
-	for _, course := range content.Courses {
-		files[course.File] = true
-		files[seed.PronunciationPath(course.Language)] = true
-		for _, lesson := range course.Lessons {
-			files[lesson.File] = true
-		}
+	for _, file := range content.ListFiles() {
+		files[file] = true
 	}
-	for _, bank := range content.Banks {
-		files[bank.File] = true
+	for _, course := range content.Courses {
+		files[seed.PronunciationPath(course.Language)] = true
 	}
 	for _, err := range errs {
 		files[err.File] = true

@@ -58,7 +58,7 @@ func TestValidate_RefusesAMissingDirectory(t *testing.T) {
 func TestValidate_RequiresTheWholeCurriculumWithComplete(t *testing.T) {
 	_, err := runCommand(t, "validate", "--complete", "--directory", writeDirectory(t, seedtest.NewSubsetFS("en/bar")))
 
-	assert.ErrorContains(t, err, "lessons has 4 items; expected 20")
-	assert.ErrorContains(t, err, "de/cabin/course.yaml:1: the course is not published")
-	assert.ErrorContains(t, err, "en/c2/exam.yaml:1: the bank is not published")
+	assert.ErrorContains(t, err, "lessons has 4 items; expected 22")
+	assert.ErrorContains(t, err, "de/cabin/course.yaml:1: the file is not published")
+	assert.ErrorContains(t, err, "en/c2/exam.yaml:1: the file is not published")
 }

@@ -6,6 +6,7 @@ import (
 
 	"github.com/stretchr/testify/assert"
 
+	"gangway/api"
 	"gangway/internal/access"
 	"gangway/internal/entitlement"
 	"gangway/internal/vectortest"
@@ -15,8 +16,9 @@ type vector struct {
 	Name        string
 	Now         time.Time
 	User        struct{ Track, Position, CurrentLevel string }
-	Course      struct{ Track, Position, Level string }
+	Course      struct{ Kind, Track, Position, Level string }
 	FreeTier    bool
+	IsFinished  bool
 	Entitlement entitlement.Entitlement
 	Expected    bool
 }
@@ -25,7 +27,10 @@ func TestCanOpenLesson_MatchesSharedVectors(t *testing.T) {
 	for _, v := range vectortest.Load[vector](t, "access") {
 		t.Run(v.Name, func(t *testing.T) {
 			learner := access.Learner{Track: v.User.Track, Position: v.User.Position, Level: v.User.CurrentLevel, Entitlement: v.Entitlement}
-			lesson := access.Lesson{FreeTier: v.FreeTier, Track: v.Course.Track, Position: v.Course.Position, Level: v.Course.Level}
+			lesson := access.Lesson{
+				FreeTier: v.FreeTier, IsFinished: v.IsFinished, CourseKind: api.CourseKind(v.Course.Kind),
+				Track: v.Course.Track, Position: v.Course.Position, Level: v.Course.Level,
+			}
 
 			assert.Equal(t, v.Expected, access.CanOpenLesson(learner, lesson, v.Now))
 		})

@@ -64,7 +64,7 @@ func convertBank(bank *seed.Bank, names MediaNames) bankRow {
 				Prompt:      source.Prompt,
 				Instruction: convertExplanation(source.Instruction),
 				Passage:     toOptional(source.Passage),
-				AudioURL:    names.getURL(source.Clip.Path),
+				AudioURL:    names.getURL(source.Clip.Path()),
 				Options:     append([]string{source.Answer}, source.Distractors...),
 			},
 			CorrectOptionIndex: 0,

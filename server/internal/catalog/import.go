@@ -141,7 +141,7 @@ func (s *Service) describeMissingUploads(items []itemRow) []string {
 	const format = `%[1]s: the uploaded %[2]s is missing; run "content upload %[1]s FILE" or "content reset-media %[1]s %[2]s"`
 	var messages []string
 	for _, item := range items {
-		if item.IsRecording && !s.Media.Contains(path.Base(item.Recording.URL)) {
+		if item.usesUploadedRecording() && !s.Media.Contains(path.Base(item.Recording.URL)) {
 			messages = append(messages, fmt.Sprintf(format, item.ID, api.MediaKindAudio))
 		}
 		if item.PictureURL != nil && !s.Media.Contains(path.Base(*item.PictureURL)) {

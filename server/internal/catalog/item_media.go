@@ -22,7 +22,7 @@ func (s *Service) SetItemMedia(ctx context.Context, itemID string, kind api.Medi
 		url := media.URLPrefix + file.Name
 		switch {
 		case kind == api.MediaKindAudio && item.Source.AudioURL != nil:
-			item.Recording = &recording{URL: url, Text: item.getAudioText()}
+			item.Recording = &recording{URL: url, Text: GetAudioText(item.Source)}
 		case kind == api.MediaKindImage && item.Type == api.ItemTypeWord:
 			item.PictureURL = &url
 		default:
@@ -104,7 +104,7 @@ func (s *Service) ListItemAudio(ctx context.Context, filter api.ListItemAudioPar
 	entries := []api.ItemAudio{}
 	for _, item := range items {
 		if status := s.getAudioStatus(item); filter.Status == nil || *filter.Status == status {
-			entries = append(entries, api.ItemAudio{ItemID: item.ID, Text: item.getAudioText(), AudioURL: *item.AudioURL, Status: status})
+			entries = append(entries, api.ItemAudio{ItemID: item.ID, Text: GetAudioText(item.Source), AudioURL: *item.AudioURL, Status: status})
 		}
 	}
 	return entries, nil

@@ -37,10 +37,9 @@ func (s *Service) GetLesson(ctx context.Context, revision int64, lessonID string
 			access.Lesson
 			GzipBody []byte
 		}
-		err := requireAffectedRow(s.db.WithContext(ctx).Raw(`
-			SELECT gzip_body, free_tier, study_lang, track, position, level
-			FROM lessons JOIN courses ON courses.id = course_id
-			WHERE lessons.id = ? AND NOT lessons.is_retired`, lessonID).Scan(&row))
+		err := requireAffectedRow(queryPublishedLessons(s.db.WithContext(ctx)).
+			Select("gzip_body, free_tier, study_lang, kind AS course_kind, track, position, level").
+			Where("lessons.id = ?", lessonID).Scan(&row))
 		if err != nil {
 			return nil, fmt.Errorf("read lesson: %w", err)
 		}
@@ -117,8 +116,7 @@ func listCourses(tx *gorm.DB, studyLang api.StudyLang) ([]api.Course, error) {
 	}
 	courses := make([]api.Course, len(rows))
 	for index, row := range rows {
-		hasExam := row.Level != nil &&
-			slices.Contains(bankIDs, seed.BankKey{Language: string(studyLang), Kind: seed.BankExam, Level: *row.Level}.ID())
+		examBankID := findExamBankID(row, bankIDs)
 		courses[index] = api.Course{
 			ID:            row.ID,
 			StudyLang:     row.StudyLang,
@@ -133,11 +131,31 @@ func listCourses(tx *gorm.DB, studyLang api.StudyLang) ([]api.Course, error) {
 			DescriptionEn: row.DescriptionEn,
 			ImageURL:      row.ImageURL,
 			Order:         row.SortOrder,
-			HasExam:       hasExam,
+			HasExam:       examBankID != nil && row.Level != nil,
+			ExamBankID:    examBankID,
 			Lessons:       lessonsByCourseID[row.ID],
 		}
 	}
 	return courses, nil
+}
+
+func queryPublishedLessons(tx *gorm.DB) *gorm.DB {
+	return tx.Table("lessons").Joins("JOIN courses ON courses.id = course_id").Where("NOT lessons.is_retired")
+}
+
+// findExamBankID returns nil for a course without an exam, or whose bank is not among bankIDs.
+func findExamBankID(course courseRow, bankIDs []string) *string {
+	key := seed.BankKey{Language: string(course.StudyLang), Kind: seed.BankExam}
+	if course.Level != nil {
+		key.Level = *course.Level
+	}
+	if course.Position != nil {
+		key.Position = *course.Position
+	}
+	if !slices.Contains(bankIDs, key.ID()) {
+		return nil
+	}
+	return new(key.ID())
 }
 
 func listLessonSummaries(tx *gorm.DB, studyLang api.StudyLang) (map[string][]api.LessonSummary, error) {
@@ -145,9 +163,7 @@ func listLessonSummaries(tx *gorm.DB, studyLang api.StudyLang) (map[string][]api
 		Header    api.LessonSummary `gorm:"serializer:json"`
 		PackBytes int
 	}
-	err := tx.Raw(`
-		SELECT header, pack_bytes FROM lessons JOIN courses ON courses.id = course_id
-		WHERE study_lang = ? AND NOT lessons.is_retired ORDER BY lessons.sort_order`, studyLang).Scan(&rows).Error
+	err := queryPublishedLessons(tx).Select("header, pack_bytes").Where("study_lang = ?", studyLang).Order("lessons.sort_order").Scan(&rows).Error
 	summariesByCourseID := map[string][]api.LessonSummary{}
 	for _, row := range rows {
 		summary := row.Header

@@ -63,7 +63,7 @@ type itemRow struct {
 
 func (itemRow) TableName() string { return "items" }
 
-// recording is an editor's audio. It applies only while the item still has Text.
+// recording is an editor's uploaded audio. It applies only while the item still has Text.
 type recording struct {
 	URL  string `json:"url"`
 	Text string `json:"text"`
@@ -77,12 +77,12 @@ type bankRow struct {
 
 func (bankRow) TableName() string { return "banks" }
 
-// getAudioText returns the text that the item's audio speaks.
-func (row *itemRow) getAudioText() string {
-	if exercise := row.Source.Exercise; exercise != nil && exercise.AudioText != nil {
+// GetAudioText returns the text that the audio of item speaks.
+func GetAudioText(item api.Item) string {
+	if exercise := item.Exercise; exercise != nil && exercise.AudioText != nil {
 		return *exercise.AudioText
 	}
-	return row.Source.TextTarget
+	return item.TextTarget
 }
 
 // deriveColumns sets the columns that follow from Source and from the uploads.
@@ -91,11 +91,14 @@ func (row *itemRow) deriveColumns() {
 	row.ID, row.LessonID, row.Type = source.ID, source.LessonID, source.Type
 	row.TextTarget, row.ExplanationTr, row.ExplanationEn = source.TextTarget, source.ExplanationTr, source.ExplanationEn
 	row.ImageURL = cmp.Or(row.PictureURL, source.ImageURL)
-	row.AudioURL = source.AudioURL
-	row.IsRecording = source.AudioURL != nil && row.Recording != nil && row.Recording.Text == row.getAudioText()
-	if row.IsRecording {
-		row.AudioURL = &row.Recording.URL
+	row.AudioURL, row.IsRecording = source.AudioURL, source.IsRecording != nil
+	if row.usesUploadedRecording() {
+		row.AudioURL, row.IsRecording = &row.Recording.URL, true
 	}
+}
+
+func (row *itemRow) usesUploadedRecording() bool {
+	return row.Source.AudioURL != nil && row.Recording != nil && row.Recording.Text == GetAudioText(row.Source)
 }
 
 func (row *itemRow) toAPI() api.Item {

@@ -8,13 +8,17 @@ import (
 	"gangway/internal/seed"
 )
 
-// maxLessonBytes keeps a compressed lesson within the first round trip of a satellite link.
+// maxLessonBytes keeps a compressed lesson within the first round trip of a satellite connection.
 const maxLessonBytes = 5000
 
 // CheckLessonSizes reports each lesson whose response body would exceed maxLessonBytes.
 func CheckLessonSizes(content *seed.Content) seed.ErrorList {
 	var errs seed.ErrorList
 	for _, course := range content.Courses {
+		// The app fetches a collection in the background, so nobody waits for it.
+		if course.IsCollection() {
+			continue
+		}
 		for index, lesson := range convertCourse(course, newPlaceholderMediaNames(course)).lessons {
 			deriveLessonFields(&lesson)
 			body := encodeJSON(lesson)

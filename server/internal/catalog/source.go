@@ -2,15 +2,11 @@ package catalog
 
 import (
 	"cmp"
-	"slices"
-	"strings"
 
 	"gangway/api"
 	"gangway/internal/media"
 	"gangway/internal/seed"
 )
-
-const freeLessonsPerCourse = 3
 
 // MediaNames maps a seed.Asset's Path to the name of its file in the media store.
 type MediaNames map[string]string
@@ -21,6 +17,11 @@ func (names MediaNames) getURL(assetPath string) *string {
 		return nil
 	}
 	return new(media.URLPrefix + names[assetPath])
+}
+
+func (names MediaNames) addAudio(clip seed.Clip, item api.Item) api.Item {
+	item.AudioURL, item.IsRecording = names.getURL(clip.Path()), toOptional(clip.HasRecording)
+	return item
 }
 
 // courseSource is a course as its seed files define it, before editors' uploads apply.
@@ -41,13 +42,8 @@ func ComputeCourseManifest(course *seed.Course, names MediaNames) api.CourseMani
 }
 
 // ComputeLessonHash returns the source hash that lesson has at index in its course.
-func ComputeLessonHash(courseID string, index int, lesson *seed.Lesson, names MediaNames) string {
-	return computeShortHash(encodeJSON(convertLesson(courseID, index, lesson, names)))
-}
-
-// IsFreeLesson reports whether the lesson at index in a course belongs to the free tier.
-func IsFreeLesson(index int) bool {
-	return index < freeLessonsPerCourse
+func ComputeLessonHash(course *seed.Course, index int, lesson *seed.Lesson, names MediaNames) string {
+	return computeShortHash(encodeJSON(convertLesson(course, index, lesson, names)))
 }
 
 func convertCourse(course *seed.Course, names MediaNames) courseSource {
@@ -62,7 +58,7 @@ func convertCourse(course *seed.Course, names MediaNames) courseSource {
 			Level:         toOptional(course.Level),
 			Title:         course.Title.Text,
 			TitleTr:       course.Title.Tr,
-			TitleEn:       cmp.Or(course.Title.En, course.Title.Text),
+			TitleEn:       getEnglishText(course.Title),
 			DescriptionTr: course.Description.Tr,
 			DescriptionEn: course.Description.En,
 			ImageURL:      names.getURL(course.Image.Path()),
@@ -70,7 +66,7 @@ func convertCourse(course *seed.Course, names MediaNames) courseSource {
 		},
 	}
 	for index, seedLesson := range course.Lessons {
-		lesson := convertLesson(course.ID(), index, seedLesson, names)
+		lesson := convertLesson(course, index, seedLesson, names)
 		source.lessons = append(source.lessons, lesson)
 		source.lessonHashes[lesson.ID] = computeShortHash(encodeJSON(lesson))
 	}
@@ -78,108 +74,45 @@ func convertCourse(course *seed.Course, names MediaNames) courseSource {
 	return source
 }
 
-func convertLesson(courseID string, index int, source *seed.Lesson, names MediaNames) api.Lesson {
+func convertLesson(course *seed.Course, index int, source *seed.Lesson, names MediaNames) api.Lesson {
 	lesson := api.Lesson{
 		ID:            source.ID,
-		CourseID:      courseID,
+		CourseID:      course.ID(),
 		Order:         index + 1,
-		FreeTier:      IsFreeLesson(index),
+		FreeTier:      course.IsFreeLesson(source, index),
+		Position:      toOptional(api.Position(source.Position)),
+		Track:         toOptional(api.Track(source.Track)),
 		Title:         source.Title.Text,
 		TitleTr:       source.Title.Tr,
-		TitleEn:       cmp.Or(source.Title.En, source.Title.Text),
+		TitleEn:       getEnglishText(source.Title),
 		ObjectiveTr:   source.Objective.Tr,
 		ObjectiveEn:   source.Objective.En,
 		ExerciseCount: len(source.Exercises),
 	}
 	lesson.Roles.Learner = convertTranslatedText(source.Roles.Learner.Title())
 	lesson.Roles.Partner = convertTranslatedText(source.Roles.Partner.Title())
-	addItem := func(localID string, item api.Item) {
-		item.ID, item.LessonID = lesson.ID+"."+localID, lesson.ID
+	for _, item := range convertItems(source, names) {
+		item.ID, item.LessonID = lesson.ID+"."+item.ID, lesson.ID
 		lesson.Items = append(lesson.Items, item)
-	}
-	for _, word := range source.Words {
-		addItem(word.ID, convertWord(word, names))
-	}
-	for _, sentence := range source.Sentences {
-		addItem(sentence.ID, convertSentence(sentence, names))
-	}
-	addItem(source.Grammar.ID, convertGrammar(source.Grammar))
-	for _, exercise := range source.Exercises {
-		addItem(exercise.ID, convertExercise(exercise, names))
 	}
 	lesson.StepCount = len(lesson.Items)
 	return lesson
 }
 
-func convertWord(word seed.Word, names MediaNames) api.Item {
-	return api.Item{
-		Type:          api.ItemTypeWord,
-		TextTarget:    word.Text,
-		ExplanationTr: word.Tr,
-		ExplanationEn: word.En,
-		Plural:        toOptional(word.Plural),
-		Forms:         toOptional(word.Forms),
-		Note:          convertExplanation(word.Note),
-		ImageURL:      names.getURL(word.Image.Path()),
-		AudioURL:      names.getURL(word.Clip.Path),
-	}
-}
-
-func convertSentence(sentence seed.Sentence, names MediaNames) api.Item {
-	return api.Item{
-		Type:          api.ItemTypeSentence,
-		TextTarget:    sentence.Text,
-		ExplanationTr: sentence.Tr,
-		ExplanationEn: sentence.En,
-		Speaker:       new(api.ItemSpeaker(sentence.Speaker)),
-		Note:          convertExplanation(sentence.Note),
-		AudioURL:      names.getURL(sentence.Clip.Path),
-	}
-}
-
-func convertGrammar(grammar seed.Grammar) api.Item {
-	examples := make([]api.LocalizedText, len(grammar.Examples))
-	for index, example := range grammar.Examples {
-		examples[index] = convertTranslatedText(example)
-	}
-	return api.Item{
-		Type:          api.ItemTypeGrammar,
-		TextTarget:    grammar.Title.Text,
-		ExplanationTr: grammar.Tr,
-		ExplanationEn: grammar.En,
-		Grammar:       &api.Grammar{Title: convertTranslatedText(grammar.Title), Examples: examples},
-	}
-}
-
-func convertExercise(source seed.Exercise, names MediaNames) api.Item {
-	exercise := &api.Exercise{
-		Format:      api.ExerciseFormat(source.Format),
-		Answer:      source.Answer,
-		Options:     []string{},
-		AudioText:   toOptional(source.AudioText),
-		Instruction: convertExplanation(source.Instruction),
-	}
-	if source.Format == seed.FormatWordOrder {
-		exercise.Options = strings.Fields(source.Answer)
-	} else if source.Format != seed.FormatFillIn {
-		exercise.Options = append([]string{source.Answer}, source.Distractors...)
-	}
-	slices.Sort(exercise.Options)
-	if len(source.AcceptedAnswers) > 0 {
-		exercise.AcceptedAnswers = &source.AcceptedAnswers
-	}
-	return api.Item{
-		Type:          api.ItemTypeExercise,
-		TextTarget:    source.Prompt,
-		ExplanationTr: source.Tr,
-		ExplanationEn: source.En,
-		AudioURL:      names.getURL(source.Clip.Path),
-		Exercise:      exercise,
-	}
-}
-
 func convertTranslatedText(text seed.TranslatedText) api.LocalizedText {
 	return api.LocalizedText{Text: &text.Text, Tr: &text.Tr, En: toOptional(text.En)}
+}
+
+func convertTranslatedTexts(texts []seed.TranslatedText) []api.LocalizedText {
+	converted := make([]api.LocalizedText, len(texts))
+	for index, text := range texts {
+		converted[index] = convertTranslatedText(text)
+	}
+	return converted
+}
+
+func getEnglishText(text seed.TranslatedText) string {
+	return cmp.Or(text.En, text.Text)
 }
 
 func convertExplanation(explanation *seed.Explanation) *api.LocalizedText {

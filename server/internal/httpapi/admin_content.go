@@ -21,24 +21,55 @@ func (s *Server) GetContentManifest(c *gin.Context) {
 
 // ImportCourse handles PUT /admin/courses/{id}.
 func (s *Server) ImportCourse(c *gin.Context, id string) {
-	language, courseName, _ := strings.Cut(id, "-")
-	if !slices.Contains(seed.Languages, language) {
-		abortRequest(c, apperror.NewInvalidField("id", "must start with en- or de-"))
+	language, courseName, ok := bindCourseID(c, id)
+	if !ok {
 		return
 	}
-	upload, ok := bindSeedUpload(c, language, "course", seed.CoursePath(language, courseName))
+	upload, ok := bindSeedUpload(c, language, "course", func(string) string { return seed.CoursePath(language, courseName) })
 	if !ok {
 		return
 	}
 	for _, file := range upload.form["lessons"] {
 		upload.dataByPath[seed.LessonPath(language, courseName, strings.TrimSuffix(file.name, ".yaml"))] = file.data
 	}
-	course, err := seed.LoadCourse(upload.readFile, language, courseName)
+	course, err := seed.LoadCourse(upload, language, courseName)
 	if err != nil {
 		abortRequest(c, catalog.ErrInvalidContent.WithMessage(err.Error()))
 		return
 	}
 	respondNoContent(c, s.Catalog.ImportCourse(c.Request.Context(), course, upload.mediaNames))
+}
+
+// ImportCollection handles PUT /admin/collections/{id}.
+func (s *Server) ImportCollection(c *gin.Context, id string) {
+	language, name, ok := bindCourseID(c, id)
+	if !ok {
+		return
+	}
+	collection, isKnown := seed.FindCollectionType(name)
+	if !isKnown {
+		abortRequest(c, apperror.NewInvalidField("id", "must be a collection id such as en-phrasebook or de-interview-questions"))
+		return
+	}
+	upload, ok := bindSeedUpload(c, language, "files", func(fileName string) string { return collection.FilePath(language, fileName) })
+	if !ok {
+		return
+	}
+	course, err := seed.LoadCollection(upload, language, collection)
+	if err != nil {
+		abortRequest(c, catalog.ErrInvalidContent.WithMessage(err.Error()))
+		return
+	}
+	respondNoContent(c, s.Catalog.ImportCourse(c.Request.Context(), course, upload.mediaNames))
+}
+
+// bindCourseID splits id. If ok is false, the request is aborted.
+func bindCourseID(c *gin.Context, id string) (language, name string, ok bool) {
+	language, name, _ = strings.Cut(id, "-")
+	if ok = slices.Contains(seed.Languages, language); !ok {
+		abortRequest(c, apperror.NewInvalidField("id", "must start with en- or de-"))
+	}
+	return language, name, ok
 }
 
 // RetireCourse handles DELETE /admin/courses/{id}.
@@ -53,11 +84,11 @@ func (s *Server) ImportBank(c *gin.Context, id string) {
 		abortRequest(c, apperror.NewInvalidField("id", "must be a bank id such as en-placement, en-screening or de-a1-exam"))
 		return
 	}
-	upload, ok := bindSeedUpload(c, key.Language, "bank", key.Path())
+	upload, ok := bindSeedUpload(c, key.Language, "bank", func(string) string { return key.Path() })
 	if !ok {
 		return
 	}
-	bank, err := seed.LoadBank(upload.readFile, key)
+	bank, err := seed.LoadBank(upload, key)
 	if err != nil {
 		abortRequest(c, catalog.ErrInvalidContent.WithMessage(err.Error()))
 		return
@@ -77,8 +108,8 @@ type seedUpload struct {
 	mediaNames catalog.MediaNames
 }
 
-// bindSeedUpload puts the file of field at path. If ok is false, the request is aborted.
-func bindSeedUpload(c *gin.Context, language, field, path string) (upload seedUpload, ok bool) {
+// bindSeedUpload puts each file of field at the path for its name. If ok is false, the request is aborted.
+func bindSeedUpload(c *gin.Context, language, field string, getPath func(fileName string) string) (upload seedUpload, ok bool) {
 	if upload.form, ok = bindFormFiles(c, field, "mediaNames"); !ok {
 		return upload, false
 	}
@@ -86,14 +117,21 @@ func bindSeedUpload(c *gin.Context, language, field, path string) (upload seedUp
 		abortRequest(c, apperror.NewInvalidField("mediaNames", "must be a JSON object of strings"))
 		return upload, false
 	}
-	upload.dataByPath = map[string][]byte{path: upload.form[field][0].data}
+	upload.dataByPath = map[string][]byte{}
+	for _, file := range upload.form[field] {
+		upload.dataByPath[getPath(file.name)] = file.data
+	}
 	for _, file := range upload.form["pronunciation"] {
 		upload.dataByPath[seed.PronunciationPath(language)] = file.data
 	}
 	return upload, true
 }
 
-func (upload seedUpload) readFile(path string) ([]byte, error) {
+func (upload seedUpload) HasRecording(path string) bool {
+	return upload.mediaNames[path] != ""
+}
+
+func (upload seedUpload) ReadFile(path string) ([]byte, error) {
 	data, isUploaded := upload.dataByPath[path]
 	if !isUploaded {
 		return nil, fs.ErrNotExist

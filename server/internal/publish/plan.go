@@ -13,7 +13,7 @@ import (
 	"gangway/internal/seed"
 )
 
-// An upload is small enough to finish within the server's timeout on a slow link.
+// An upload is small enough to finish within the server's timeout on a slow connection.
 const (
 	maxUploadBytes     = 2 << 20
 	maxUploadFileCount = 250
@@ -175,10 +175,10 @@ func (plan *Plan) addCourses(published map[string]api.CourseManifest) {
 func (plan *Plan) addMove(course *seed.Course, publishedIndex, index int, publishedHash string) {
 	lesson := course.Lessons[index]
 	change := Change{Action: ActionMove, Kind: "lesson", ID: lesson.ID, Detail: fmt.Sprintf("position %d to %d", publishedIndex+1, index+1)}
-	if catalog.ComputeLessonHash(course.ID(), publishedIndex, lesson, plan.source.mediaNames) != publishedHash {
+	if catalog.ComputeLessonHash(course, publishedIndex, lesson, plan.source.mediaNames) != publishedHash {
 		change.Action = ActionUpdate
 	}
-	switch wasFree, isFree := catalog.IsFreeLesson(publishedIndex), catalog.IsFreeLesson(index); {
+	switch wasFree, isFree := course.IsFreeLesson(lesson, publishedIndex), course.IsFreeLesson(lesson, index); {
 	case isFree && !wasFree:
 		change.Detail += ", now free"
 	case wasFree && !isFree:

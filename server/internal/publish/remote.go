@@ -60,11 +60,11 @@ func (target remoteTarget) UploadMedia(ctx context.Context, files []media.File) 
 }
 
 func (target remoteTarget) ImportCourse(ctx context.Context, course *seed.Course, names catalog.MediaNames) error {
-	filesByField := map[string][]string{"course": {course.File}}
-	for _, lesson := range course.Lessons {
-		filesByField["lessons"] = append(filesByField["lessons"], lesson.File)
+	urlPath, filesByField := "/admin/courses/", map[string][]string{"course": {course.File}, "lessons": course.ListLessonFiles()}
+	if course.IsCollection() {
+		urlPath, filesByField = "/admin/collections/", map[string][]string{"files": course.ListLessonFiles()}
 	}
-	return target.sendSeedFiles(ctx, "/admin/courses/"+course.ID(), course.Language, filesByField, selectMediaNames(names, course.ListAssets()))
+	return target.sendSeedFiles(ctx, urlPath+course.ID(), course.Language, filesByField, selectMediaNames(names, course.ListAssets()))
 }
 
 func (target remoteTarget) ImportBank(ctx context.Context, bank *seed.Bank, names catalog.MediaNames) error {

@@ -29,8 +29,8 @@ type Asset struct {
 type assetList []Asset
 
 func (list *assetList) addClip(location Location, clip Clip) {
-	if clip.Path != "" {
-		*list = append(*list, Asset{Location: location, Path: clip.Path, Clip: clip})
+	if clip.Path() != "" {
+		*list = append(*list, Asset{Location: location, Path: clip.Path(), Clip: clip})
 	}
 }
 
@@ -52,6 +52,17 @@ func (lesson *Lesson) ListAssets() []Asset {
 	}
 	for _, exercise := range lesson.Exercises {
 		assets.addClip(exercise.Location, exercise.Clip)
+	}
+	for _, situation := range lesson.Situations {
+		assets.addImage(situation.Location, situation.Image)
+	}
+	for _, phrase := range lesson.listPhrases() {
+		assets.addClip(phrase.Location, phrase.Clip)
+	}
+	if question := lesson.InterviewQuestion; question != nil {
+		assets.addClip(question.Location, question.Clip)
+		assets.addClip(question.ModelAnswer.Location, question.ModelAnswer.Clip)
+		assets.addClip(question.FollowUp.Location, question.FollowUp.Clip)
 	}
 	return assets
 }

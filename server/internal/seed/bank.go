@@ -34,17 +34,21 @@ var quotasByBankKind = map[string][]Quota{
 	BankScreening: {{SkillListening, 14}, {SkillGrammar, 19}, {SkillVocabulary, 12}, {SkillNumbers, 4}, {SkillReading, 1}},
 }
 
+// positionExamQuotas favours listening, since the job is to understand a guest and reply.
+var positionExamQuotas = []Quota{{SkillListening, 12}, {SkillReading, 3}, {SkillGrammar, 7}, {SkillVocabulary, 8}}
+
 var skillsByBankKind = map[string][]string{
 	BankExam:      {SkillListening, SkillReading, SkillGrammar, SkillVocabulary},
 	BankPlacement: {SkillReading, SkillGrammar, SkillVocabulary},
 	BankScreening: {SkillListening, SkillReading, SkillGrammar, SkillVocabulary, SkillNumbers},
 }
 
-// BankKey identifies a question bank. Only an exam bank has a Level.
+// BankKey identifies a question bank. An exam bank has either a Level or a Position.
 type BankKey struct {
 	Language string
 	Kind     string
 	Level    string
+	Position string
 }
 
 // ListBankKeys returns the key of every bank that a language can have.
@@ -52,6 +56,9 @@ func ListBankKeys(language string) []BankKey {
 	keys := []BankKey{{Language: language, Kind: BankPlacement}, {Language: language, Kind: BankScreening}}
 	for _, level := range Levels {
 		keys = append(keys, BankKey{Language: language, Kind: BankExam, Level: level})
+	}
+	for _, position := range Positions {
+		keys = append(keys, BankKey{Language: language, Kind: BankExam, Position: position})
 	}
 	return keys
 }
@@ -68,18 +75,21 @@ func ParseBankID(id string) (key BankKey, isKnown bool) {
 	return BankKey{}, false
 }
 
-// ID returns the bank's stable identifier, such as "en-a1-exam" or "de-placement".
+// ID returns the bank's stable identifier, such as "en-a1-exam", "en-bar-exam" or "de-placement".
 func (key BankKey) ID() string {
 	return strings.ReplaceAll(strings.TrimSuffix(key.Path(), ".yaml"), "/", "-")
 }
 
 // Path returns the path of the published bank within the content directory.
 func (key BankKey) Path() string {
-	return path.Join(key.Language, strings.ToLower(key.Level), key.Kind+".yaml")
+	return path.Join(key.Language, strings.ToLower(key.Level), key.Position, key.Kind+".yaml")
 }
 
 // Quotas returns the composition of one test, in the order in which it is asked.
 func (key BankKey) Quotas() []Quota {
+	if key.Position != "" {
+		return positionExamQuotas
+	}
 	return quotasByBankKind[key.Kind]
 }
 

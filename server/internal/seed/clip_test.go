@@ -12,7 +12,7 @@ import (
 
 // A change to the naming would orphan every committed clip.
 func TestClip_IsNamedByAHashOfVoiceAndText(t *testing.T) {
-	assert.Equal(t, "audio/en/7475d39d33284415.mp3", loadFirstLesson(t, seedtest.NewSubsetFS("en/bar")).Words[0].Clip.Path)
+	assert.Equal(t, "audio/en/7475d39d33284415.mp3", loadFirstLesson(t, seedtest.NewSubsetFS("en/bar")).Words[0].Clip.Path())
 }
 
 func TestClip_UsesTheVoiceOfTheSpeaker(t *testing.T) {

@@ -12,9 +12,15 @@ const (
 	KindPosition  = "position"
 	KindLevel     = "level"
 	KindInterview = "interview"
+	KindStarter   = "starter"
+	// These two are collections, which have no course.yaml.
+	KindPhrasebook         = "phrasebook"
+	KindInterviewQuestions = "interview_questions"
 )
 
-// Course is a course.yaml with its lessons.
+const freeLessonsPerCourse = 3
+
+// Course is a course.yaml with its lessons, or a collection.
 type Course struct {
 	Location
 	Kind          string         `yaml:"kind"`
@@ -47,6 +53,28 @@ func containsLesson(entries []LessonEntry, name string) bool {
 // ID returns the course's stable identifier, such as "en-restaurant".
 func (course *Course) ID() string {
 	return course.Language + "-" + course.Name
+}
+
+// IsCollection reports whether the course consists of shift phrases or interview questions.
+func (course *Course) IsCollection() bool {
+	return course.Kind == KindPhrasebook || course.Kind == KindInterviewQuestions
+}
+
+// IsFreeLesson reports whether lesson belongs to the course's free tier when it stands at index.
+func (course *Course) IsFreeLesson(lesson *Lesson, index int) bool {
+	if course.IsCollection() {
+		return index == 0 && lesson.Position == ""
+	}
+	return course.Kind == KindStarter || index < freeLessonsPerCourse
+}
+
+// ListLessonFiles returns the paths of the files that hold the course's lessons.
+func (course *Course) ListLessonFiles() []string {
+	files := make([]string, len(course.Lessons))
+	for index, lesson := range course.Lessons {
+		files[index] = lesson.File
+	}
+	return slices.Compact(files)
 }
 
 // CoursePath returns the path of a course.yaml within the content directory.

@@ -48,7 +48,14 @@ type editorialChecker struct {
 func CheckEditorialRules(content *Content) ErrorList {
 	c := &editorialChecker{}
 	for _, course := range content.Courses {
-		c.checkCourse(course)
+		if course.IsCollection() {
+			c.checkCollection(course)
+		} else {
+			c.checkCourse(course)
+		}
+		for _, lesson := range course.Lessons {
+			c.checkClips(lesson.ListAssets())
+		}
 	}
 	for _, bank := range content.Banks {
 		c.checkBank(bank)
@@ -79,12 +86,21 @@ func (c *editorialChecker) checkCourse(course *Course) {
 	c.checkRepeatedWords(course)
 }
 
+func (c *editorialChecker) checkCollection(course *Course) {
+	for _, lesson := range course.Lessons {
+		if question := lesson.InterviewQuestion; question != nil {
+			c.checkParaphrase(course.Language, question.Location, question.Text, question.En)
+		} else {
+			c.checkPhrasebook(course.Language, lesson)
+		}
+	}
+}
+
 func (c *editorialChecker) checkWords(language string, lesson *Lesson) {
 	c.checkCount(lesson.Location, "words", len(lesson.Words), wordCountRange)
 	pictureCount := 0
 	for _, word := range lesson.Words {
 		c.checkParaphrase(language, word.Location, word.Text, word.En)
-		c.checkClip(word.Location, word.Clip)
 		if word.Image != "" {
 			pictureCount++
 		}
@@ -106,7 +122,6 @@ func (c *editorialChecker) checkDialogue(language string, lesson *Lesson) {
 	}
 	for _, sentence := range lesson.Sentences {
 		c.checkParaphrase(language, sentence.Location, sentence.Text, sentence.En)
-		c.checkClip(sentence.Location, sentence.Clip)
 	}
 }
 
@@ -118,7 +133,6 @@ func (c *editorialChecker) checkExercises(lesson *Lesson, isInstructionRequired 
 		}
 	}
 	for _, exercise := range lesson.Exercises {
-		c.checkClip(exercise.Location, exercise.Clip)
 		isQuestion := strings.HasSuffix(exercise.Prompt, "?") && !strings.Contains(exercise.Prompt, gapMarker)
 		if isInstructionRequired && isQuestion && exercise.Instruction == nil {
 			c.errs.addf(exercise.Location, "prompt", "a prompt that is a question needs an instruction at A1 and in job courses")
@@ -150,10 +164,10 @@ func (c *editorialChecker) checkBank(bank *Bank) {
 	}
 	var choices choiceStatistics
 	for _, question := range bank.Questions {
-		c.checkClip(question.Location, question.Clip)
 		choices.addQuestion(question.Answer, question.Distractors)
 	}
 	c.checkAnswerLengths(bank.Location, choices)
+	c.checkClips(bank.ListAssets())
 }
 
 func (c *editorialChecker) checkCount(location Location, key string, count int, expected countRange) {
@@ -168,11 +182,13 @@ func (c *editorialChecker) checkParaphrase(language string, location Location, t
 	}
 }
 
-func (c *editorialChecker) checkClip(location Location, clip Clip) {
-	// Even segments lie outside the slashes; X-SAMPA itself uses digits.
-	for index, segment := range strings.Split(clip.SpokenText, "/") {
-		if clip.Language == German && index%2 == 0 && strings.ContainsFunc(segment, unicode.IsDigit) {
-			c.errs.addf(location, "spokenText", "the German voice does not inflect digits; write the numbers of %q as words, or add spokenText", segment)
+func (c *editorialChecker) checkClips(assets []Asset) {
+	for _, asset := range assets {
+		// Even segments lie outside the slashes; X-SAMPA itself uses digits.
+		for index, segment := range strings.Split(asset.Clip.SpokenText, "/") {
+			if asset.Clip.Language == German && index%2 == 0 && strings.ContainsFunc(segment, unicode.IsDigit) {
+				c.errs.addf(asset.Location, "spokenText", "the German voice does not inflect digits; write the numbers of %q as words, or add spokenText", segment)
+			}
 		}
 	}
 }

@@ -22,7 +22,7 @@ var (
 	speakers        = []string{SpeakerLearner, SpeakerPartner}
 )
 
-// Lesson is one lesson file.
+// Lesson is one lesson file. In a collection it is one phrasebook file or one interview question.
 type Lesson struct {
 	Location
 	Title     TranslatedText `yaml:"title"`
@@ -35,8 +35,14 @@ type Lesson struct {
 
 	// ID is the course's ID and the file's name, such as "en-restaurant-allergies".
 	ID string
-	// IsDraft reports that course.yaml does not list the lesson.
+	// IsDraft reports that course.yaml does not list the lesson, or that its file is a *.draft.yaml.
 	IsDraft bool
+
+	// Only the lessons of a collection have the fields below.
+	Position          string
+	Track             string
+	Situations        []Situation
+	InterviewQuestion *InterviewQuestion
 }
 
 // Roles are the two people of a dialogue.

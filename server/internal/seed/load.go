@@ -13,25 +13,27 @@ import (
 	"golang.org/x/sync/errgroup"
 )
 
+const (
+	publishedExtension = ".yaml"
+	draftExtension     = ".draft.yaml"
+)
+
 var emptyLessonListPattern = regexp.MustCompile(`(?m)^lessons:\s*\[\s*\]`)
 
-// ReadFileFunc returns the seed file at a path within the content directory, or fs.ErrNotExist.
-type ReadFileFunc func(path string) ([]byte, error)
-
 // Load reads the published content of directory: the lessons that a course.yaml lists, and the banks
-// that are not drafts. Files that cannot be parsed are reported and left out of the result.
+// and collections that are not drafts. Files that cannot be parsed are reported and left out of the result.
 func Load(directory fs.FS) (*Content, ErrorList) {
 	return loadDirectory(directory, false)
 }
 
-// LoadWithDrafts is Load with unlisted lessons and *.draft.yaml banks included.
+// LoadWithDrafts is Load with unlisted lessons and *.draft.yaml files included.
 func LoadWithDrafts(directory fs.FS) (*Content, ErrorList) {
 	return loadDirectory(directory, true)
 }
 
 // LoadCourse reads one course and the lessons that it lists. The error is an ErrorList.
-func LoadCourse(readFile ReadFileFunc, language, name string) (*Course, error) {
-	l := newLoader(readFile, language)
+func LoadCourse(files Files, language, name string) (*Course, error) {
+	l := newLoader(files, language)
 	course := &Course{Language: language, Name: name}
 	if l.decode(CoursePath(language, name), course) {
 		l.report(checkCourseStructure(course))
@@ -40,9 +42,16 @@ func LoadCourse(readFile ReadFileFunc, language, name string) (*Course, error) {
 	return course, l.errs.Err()
 }
 
+// LoadCollection reads the published files of one collection. The error is an ErrorList.
+func LoadCollection(files Files, language string, collection CollectionType) (*Course, error) {
+	l := newLoader(files, language)
+	course := l.loadCollection(collection, []string{publishedExtension})
+	return course, l.errs.Err()
+}
+
 // LoadBank reads one published bank. The error is an ErrorList.
-func LoadBank(readFile ReadFileFunc, key BankKey) (*Bank, error) {
-	l := newLoader(readFile, key.Language)
+func LoadBank(files Files, key BankKey) (*Bank, error) {
+	l := newLoader(files, key.Language)
 	bank := l.loadBank(key, key.Path())
 	return bank, l.errs.Err()
 }
@@ -52,13 +61,18 @@ func loadDirectory(directory fs.FS, includeDrafts bool) (*Content, ErrorList) {
 	if _, err := fs.ReadDir(directory, "."); err != nil {
 		return content, ErrorList{newReadError(".", err)}
 	}
+	extensions := []string{publishedExtension}
+	if includeDrafts {
+		extensions = append(extensions, draftExtension)
+	}
+	files := newDirectoryFiles(directory)
 	var errs ErrorList
 	for _, language := range Languages {
-		l := newLoader(func(path string) ([]byte, error) { return fs.ReadFile(directory, path) }, language)
+		l := newLoader(files, language)
 		content.Courses = append(content.Courses, l.loadCourses(directory, includeDrafts)...)
-		content.Banks = append(content.Banks, l.loadBanks(directory, ".yaml")...)
-		if includeDrafts {
-			content.Banks = append(content.Banks, l.loadBanks(directory, ".draft.yaml")...)
+		content.Courses = append(content.Courses, l.loadCollections(extensions)...)
+		for _, extension := range extensions {
+			content.Banks = append(content.Banks, l.loadBanks(extension)...)
 		}
 		errs = append(errs, l.errs...)
 	}
@@ -67,22 +81,20 @@ func loadDirectory(directory fs.FS, includeDrafts bool) (*Content, ErrorList) {
 
 // loader reads the files of one language. Its methods are safe for concurrent use.
 type loader struct {
-	readFile ReadFileFunc
+	files    Files
 	language string
-	lexicon  *lexicon
+	clips    clipFactory
 
 	mutex sync.Mutex
 	errs  ErrorList
 }
 
-func newLoader(readFile ReadFileFunc, language string) *loader {
-	l := &loader{readFile: readFile, language: language}
+func newLoader(files Files, language string) *loader {
+	l := &loader{files: files, language: language}
 	forms := map[string]locatedText{}
-	if _, err := readFile(PronunciationPath(language)); !errors.Is(err, fs.ErrNotExist) {
-		l.decode(PronunciationPath(language), &forms)
-	}
+	l.decodeOptionalFile(PronunciationPath(language), &forms)
 	lexicon, errs := newLexicon(language, forms)
-	l.lexicon = lexicon
+	l.clips = clipFactory{lexicon: lexicon, files: files}
 	l.report(errs)
 	return l
 }
@@ -98,9 +110,15 @@ func (l *loader) decode(file string, target any) bool {
 	return l.decodeReferencedFile(Location{File: file, Line: 1}, file, target)
 }
 
+// decodeOptionalFile is decode that does not report a missing file.
+func (l *loader) decodeOptionalFile(file string, target any) bool {
+	_, err := l.files.ReadFile(file)
+	return !errors.Is(err, fs.ErrNotExist) && l.decode(file, target)
+}
+
 // decodeReferencedFile is decode that reports a missing file at reference.
 func (l *loader) decodeReferencedFile(reference Location, file string, target any) bool {
-	data, err := l.readFile(file)
+	data, err := l.files.ReadFile(file)
 	if errors.Is(err, fs.ErrNotExist) {
 		l.report(ErrorList{{File: reference.File, Line: reference.Line, Message: file + " does not exist"}})
 		return false
@@ -133,7 +151,7 @@ func (l *loader) listDirectory(directory fs.FS, name string) []fs.DirEntry {
 func (l *loader) loadCourses(directory fs.FS, includeDrafts bool) []*Course {
 	return loadInParallel(l.listDirectory(directory, l.language), func(entry fs.DirEntry) *Course {
 		file := CoursePath(l.language, entry.Name())
-		if !entry.IsDir() || !includeDrafts && l.isUnpublishedCourse(file) {
+		if !entry.IsDir() || entry.Name() == phrasebookDirectory || !includeDrafts && l.isUnpublishedCourse(file) {
 			return nil
 		}
 		course := &Course{Location: Location{File: file}, Language: l.language, Name: entry.Name()}
@@ -152,7 +170,7 @@ func (l *loader) loadCourses(directory fs.FS, includeDrafts bool) []*Course {
 // isUnpublishedCourse reports whether file is absent or says "lessons: []", even if it is not valid
 // YAML. Any other broken file counts as published, so that it is reported instead of dropped.
 func (l *loader) isUnpublishedCourse(file string) bool {
-	data, err := l.readFile(file)
+	data, err := l.files.ReadFile(file)
 	return errors.Is(err, fs.ErrNotExist) || emptyLessonListPattern.Match(data)
 }
 
@@ -176,28 +194,24 @@ func (l *loader) loadLessons(course *Course, drafts []LessonEntry) {
 			return nil
 		}
 		l.report(checkLessonStructure(l.language, lesson))
-		lesson.assignClips(l.lexicon)
+		lesson.assignClips(l.clips)
 		return lesson
 	})
 }
 
-func (l *loader) loadBanks(directory fs.FS, extension string) []*Bank {
+func (l *loader) loadBanks(extension string) []*Bank {
 	return loadInParallel(ListBankKeys(l.language), func(key BankKey) *Bank {
-		file := strings.TrimSuffix(key.Path(), ".yaml") + extension
-		if _, err := fs.Stat(directory, file); errors.Is(err, fs.ErrNotExist) {
-			return nil
-		}
-		return l.loadBank(key, file)
+		return l.loadBank(key, strings.TrimSuffix(key.Path(), publishedExtension)+extension)
 	})
 }
 
 func (l *loader) loadBank(key BankKey, file string) *Bank {
 	bank := &Bank{BankKey: key, IsDraft: file != key.Path()}
-	if !l.decode(file, bank) {
+	if !l.decodeOptionalFile(file, bank) {
 		return nil
 	}
 	l.report(checkBankStructure(bank))
-	bank.assignClips(l.lexicon)
+	bank.assignClips(l.clips)
 	return bank
 }
 

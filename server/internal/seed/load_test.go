@@ -98,12 +98,12 @@ func TestLoad_ReportsARefusedValueOnce(t *testing.T) {
 func TestCheckAssets_NamesTheItemOfAMissingClipAndPicture(t *testing.T) {
 	files := seedtest.NewSubsetFS("en/bar")
 	word := loadFirstLesson(t, files).Words[0]
-	delete(files, word.Clip.Path)
+	delete(files, word.Clip.Path())
 	delete(files, word.Image.Path())
 
 	errs := seed.CheckAssets(loadValidContent(t, files), files)
 
-	assert.ErrorContains(t, errs, lessonFile+":17: missing media file "+word.Clip.Path)
+	assert.ErrorContains(t, errs, lessonFile+":17: missing media file "+word.Clip.Path())
 	assert.ErrorContains(t, errs, lessonFile+":17: missing media file pictures/fluent-emoji-flat/wine-glass.webp")
 }
 

@@ -16,8 +16,8 @@ var (
 	namePattern  = regexp.MustCompile(`^[a-z0-9]+(-[a-z0-9]+)*$`)
 	imagePattern = regexp.MustCompile(`^(fluent-emoji-flat|illustrations|hugeicons|game-icons):[a-z0-9]+(-[a-z0-9]+)*$`)
 
-	courseKinds        = []string{KindLifeBoard, KindLifeHotel, KindPosition, KindLevel, KindInterview}
-	positions          = []string{"restaurant", "bar", "galley", "reception", "cabin"}
+	courseKinds        = []string{KindLifeBoard, KindLifeHotel, KindPosition, KindLevel, KindInterview, KindStarter}
+	tracks             = []string{"ocean", "river", "hotel"}
 	tracksByCourseKind = map[string][]string{KindLifeBoard: {"ocean", "river"}, KindLifeHotel: {"hotel"}}
 )
 
@@ -37,12 +37,12 @@ func checkCourseStructure(course *Course) ErrorList {
 	c.checkName(course.Location, "directory name", course.Name)
 	if c.requireOneOf(course.Location, "kind", course.Kind, courseKinds) {
 		owner := "kind " + course.Kind
-		tracks, hasTrack := tracksByCourseKind[course.Kind]
+		allowedTracks, hasTrack := tracksByCourseKind[course.Kind]
 		if c.requireOnlyIf(hasTrack, course.Location, "track", course.Track, owner) {
-			c.requireOneOf(course.Location, "track", course.Track, tracks)
+			c.requireOneOf(course.Location, "track", course.Track, allowedTracks)
 		}
 		if c.requireOnlyIf(course.Kind == KindPosition, course.Location, "position", course.Position, owner) {
-			c.requireOneOf(course.Location, "position", course.Position, positions)
+			c.requireOneOf(course.Location, "position", course.Position, Positions)
 		}
 		if c.requireOnlyIf(course.Kind == KindLevel, course.Location, "level", course.Level, owner) {
 			c.requireOneOf(course.Location, "level", course.Level, Levels)

@@ -28,6 +28,19 @@ func (c *structureChecker) requireOneOf(location Location, key, value string, al
 	return isAllowed
 }
 
+// checkOneOf is requireOneOf for an optional value.
+func (c *structureChecker) checkOneOf(location Location, key, value string, allowed []string) {
+	if value != "" {
+		c.requireOneOf(location, key, value, allowed)
+	}
+}
+
+func (c *structureChecker) requireItems(location Location, key string, itemCount int) {
+	if itemCount == 0 {
+		c.errs.addf(location, key, "%s is required and must have an item", key)
+	}
+}
+
 // requireOnlyIf requires value when isRequired is true and forbids it otherwise.
 func (c *structureChecker) requireOnlyIf(isRequired bool, location Location, key, value, owner string) bool {
 	c.forbidIf(!isRequired && value != "", location, key, owner)
@@ -107,9 +120,7 @@ func (c *structureChecker) checkAudioOptions(location Location, audioText, spoke
 	const owner = "an item without audioText"
 	c.forbidIf(audioText == "" && spokenText != "", location, "spokenText", owner)
 	c.forbidIf(audioText == "" && voice != "", location, "voice", owner)
-	if voice != "" {
-		c.requireOneOf(location, "voice", voice, voices)
-	}
+	c.checkOneOf(location, "voice", voice, voices)
 }
 
 func (c *structureChecker) checkDistractors(location Location, answer string, distractors []string) {

@@ -1,15 +1,18 @@
 // Package seedtest provides small fixture content, so that editing a real lesson breaks no test.
 //
-// Each language has the courses life-ocean, life-river, life-hotel, restaurant, bar, interview and a2
-// to c2 with 4 lessons each, a1 with 40, and every bank at full size. A lesson's id is
-// "<language>-<course>-lesson-<number>" and its items are w1, w2, s1, s2, g1 and e1 to e4.
+// Each language has the courses starter, life-ocean, life-river, life-hotel, restaurant, bar,
+// interview and a2 to c2 with 4 lessons each, and a1 with 40. A lesson's id is
+// "<language>-<course>-lesson-<number>" and its items are w1, w2, s1, s2, g1 and e1 to e4. Banks have
+// their full size; of the positions, only restaurant has an exam. The phrasebooks
+// and interview questions are the files under collections.
 package seedtest
 
 import (
 	"bytes"
-	_ "embed"
+	"embed"
 	"fmt"
 	"hash/crc32"
+	"io/fs"
 	"maps"
 	"os"
 	"slices"
@@ -31,6 +34,9 @@ var (
 	//go:embed files.tmpl
 	templateText string
 	templates    = template.Must(template.New("").Parse(templateText))
+
+	//go:embed collections
+	collectionFiles embed.FS
 
 	// Picture is a valid WebP file.
 	//
@@ -65,6 +71,7 @@ func listCourses() []courseFixture {
 		{"restaurant", 4, "Restaurant", seed.KindPosition, "position: restaurant", 4},
 		{"bar", 4, "Bar", seed.KindPosition, "position: bar", 5},
 		{"interview", 4, "Job Interview", seed.KindInterview, "", 9},
+		{"starter", 4, "Starter", seed.KindStarter, "", 10},
 		{"a1", 40, "A1", seed.KindLevel, "level: A1", 11},
 	}
 	for index, level := range seed.Levels[1:] {
@@ -124,12 +131,24 @@ var getSharedFS = sync.OnceValue(func() fstest.MapFS {
 			}
 		}
 		for _, key := range seed.ListBankKeys(language) {
-			directory[key.Path()] = renderFile("bank", listQuestions(key))
+			if key.Position == "" || key.Position == "restaurant" {
+				directory[key.Path()] = renderFile("bank", listQuestions(key))
+			}
 		}
 	}
+	addCollections(directory)
 	AddMedia(directory)
 	return directory
 })
+
+func addCollections(directory fstest.MapFS) {
+	// Neither call can fail on embedded files.
+	paths, _ := fs.Glob(collectionFiles, "collections/*/*/*.yaml")
+	for _, path := range paths {
+		data, _ := collectionFiles.ReadFile(path)
+		directory[strings.TrimPrefix(path, "collections/")] = &fstest.MapFile{Data: data}
+	}
+}
 
 func listQuestions(key seed.BankKey) []seed.Question {
 	var questions []seed.Question

@@ -1,0 +1,18 @@
+/** @import { Course, LessonSummary, User } from "../../services/api/schema" */
+
+/**
+ * Returns the lessons of the shift phrases or of the interview questions that fit the learner's
+ * position and track, in their published order.
+ *
+ * @param {Course[]} courses
+ * @param {"phrasebook" | "interview_questions"} kind
+ * @param {User} user
+ * @returns {{course: Course, lesson: LessonSummary}[]}
+ */
+export function listCollectionLessons(courses, kind, user) {
+	const fitsUser = ({ position = user.position, track = user.track }) =>
+		position === user.position && track === user.track;
+	return courses
+		.filter((course) => course.kind === kind)
+		.flatMap((course) => course.lessons.filter(fitsUser).map((lesson) => ({ course, lesson })));
+}
