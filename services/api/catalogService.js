@@ -49,7 +49,7 @@ export function createCatalogService(sendRequest) {
 	};
 }
 
-// On Android, a link that drops during the body gives a short body and no error.
+// On Android, a connection that drops during the body gives a short body and no error.
 function isCompleteFile({ data, response: { ok, headers } }) {
 	return (
 		ok &&

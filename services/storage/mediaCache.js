@@ -41,7 +41,7 @@ export function createMediaCache({ storage, api, crypto }) {
 		findUri,
 		fetchUri,
 
-		/** Downloads a few files at a time, in order, so that the first ones arrive first on a slow link. */
+		/** Downloads a few files at a time, in order, so that the first ones arrive first on a slow connection. */
 		async fetchAll(urls) {
 			for (let index = 0; index < urls.length; index += PARALLEL_DOWNLOAD_COUNT) {
 				await Promise.all(urls.slice(index, index + PARALLEL_DOWNLOAD_COUNT).map(fetchUri));

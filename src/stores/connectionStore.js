@@ -1,6 +1,6 @@
 import { createStore } from "zustand/vanilla";
 
-/** A link alone proves nothing behind a captive portal, so the last request's outcome counts too. */
+/** A connection alone proves nothing behind a captive portal, so the last request's outcome counts too. */
 export function selectIsOnline({ isConnected, isReachable }) {
 	return isConnected && isReachable;
 }
@@ -10,7 +10,7 @@ export function selectIsActive({ isConnected, isForeground }) {
 	return isConnected && isForeground;
 }
 
-/** Creates the store of the network link, the API's reachability and the app's visibility. */
+/** Creates the store of the network connection, the API's reachability and the app's visibility. */
 export function createConnectionStore({ network, foreground }) {
 	return createStore((set) => ({
 		isConnected: true,

@@ -71,7 +71,7 @@ export async function openDownloadStore({ storage, lessons, catalog, requestDown
 				}
 			},
 
-			/** Downloads the queue one lesson at a time, so that a dropped link costs one lesson. */
+			/** Downloads the queue one lesson at a time, so that a dropped connection costs one lesson. */
 			processQueue: () =>
 				runWorker(async () => {
 					try {

@@ -25,7 +25,7 @@ export async function openExamAnswerStore({ storage, api, requestSend }) {
 			}
 		}
 
-		/** Sends the last choice for each question: one to try the link, then the rest in parallel. */
+		/** Sends the last choice for each question: one to try the connection, then the rest in parallel. */
 		async function sendBatch(batch) {
 			const answersByQuestion = new Map(
 				batch.map((answer) => [`${answer.attemptId}/${answer.questionIndex}`, answer]),

@@ -5,7 +5,7 @@ import { applyEvent } from "../domain/progressReducer";
 import { createProgress, mergeChanges } from "../domain/progressState";
 import { createMutex } from "./mutex";
 
-// Below the server's limit of 500, so that a batch fits the timeout on a slow link.
+// Below the server's limit of 500, so that a batch fits the timeout on a slow connection.
 const SYNC_BATCH_SIZE = 200;
 // These occur in the middle of a lesson or a review, whose end requests the sync.
 const DEFERRED_EVENT_TYPES = ["lesson_step", "card_reviewed"];

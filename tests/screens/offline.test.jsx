@@ -32,7 +32,7 @@ async function downloadCourse() {
 	await expectText("This course works offline.");
 }
 
-it("syncs a downloaded lesson that was finished offline once the link returns", async () => {
+it("syncs a downloaded lesson that was finished offline once the connection returns", async () => {
 	const { account, device } = await launchAtRestaurantCourse();
 	const lesson = await account.getLesson("en-restaurant-lesson-1");
 	await pressButton(/^Download lesson 1, \d+\skB/);

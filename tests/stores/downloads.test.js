@@ -71,7 +71,7 @@ it("refuses a clip that does not match its digest", async () => {
 	await expect(media.fetchUri(audioUrl)).rejects.toMatchObject({ code: "corrupt_download" });
 });
 
-it("fetches only the remaining packs after a dropped link and a restart", async () => {
+it("fetches only the remaining packs after a dropped connection and a restart", async () => {
 	const { device, stores } = await openLearner();
 	device.transport = routeRequests(LESSON_IDS[2], refuseConnection);
 	await downloadLessons(stores, LESSON_IDS);

@@ -38,7 +38,7 @@ it("sends an answer again after its request has failed", async () => {
 	expect(await getSavedAnswers()).toEqual([0, 3, 0]);
 });
 
-it("makes one request while the link is down", async () => {
+it("makes one request while the connection is down", async () => {
 	const { device, sendAnswers } = await queueAnswers();
 	device.transport = refuseConnection;
 	await expect(sendAnswers()).rejects.toMatchObject({ code: "offline" });

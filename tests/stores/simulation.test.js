@@ -20,7 +20,7 @@ const server = setUpServer();
 const DAY_COUNT = 210;
 const SEED_COUNT = Number(process.env.SIMULATION_SEED_COUNT ?? 1);
 const REVOCATION_DAY_INDEX = 100;
-// The first phone has no link at all for these days, which gives it several batches to send.
+// The first phone has no connection at all for these days, which gives it several batches to send.
 const OUTAGE_DAY_RANGE = [40, 130];
 
 const LESSON_IDS = [...listLessonIds("en-a1", 40), ...listLessonIds("de-a1", 40)];

@@ -222,7 +222,7 @@ describe("with 5,000 cards", () => {
 		expect(progress.cards.size).toBe(5004);
 	});
 
-	it("counts points once when the link drops between two pages of changes", async () => {
+	it("counts points once when the connection drops between two pages of changes", async () => {
 		const { account, device, stores } = await openLearner();
 		await addPhraseCards(account);
 		await recordFinishedLesson(stores, LESSON_ID);

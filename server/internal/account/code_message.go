@@ -7,7 +7,7 @@ import (
 	"gangway/internal/mail"
 )
 
-// The subject holds the code, so that a learner on a slow link need not open the message.
+// The subject holds the code, so that a learner on a slow connection need not open the message.
 var codeMessageFormats = map[api.ExplainLang]struct{ subject, body string }{
 	api.ExplainLangEn: {
 		subject: "Your Gangway code: %s",

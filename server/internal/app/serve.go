@@ -11,7 +11,7 @@ import (
 	"time"
 )
 
-// The read and write timeouts allow for a satellite link of 256 kbit/s.
+// The read and write timeouts allow for a satellite connection of 256 kbit/s.
 const (
 	readHeaderTimeout = 20 * time.Second
 	readTimeout       = 2 * time.Minute
