@@ -36,6 +36,8 @@ Appetit: /?a.pe."ti:t/
 Archäologen: /?a6.CE.o."lo:.g@n/
 Archiv: /?a6."Ci:f/
 Archivar: /?a6.Ci."va:6/
+Armatur: /?a6.ma."tu:6/
+Armaturen: /?a6.ma."tu:.R@n/
 Armprothese: /"?a6m.pRo.te:.z@/
 Armprothesen: /"?a6m.pRo.te:.z@n/
 Askese: /?as."ke:.z@/
@@ -68,6 +70,7 @@ Balkone: /bal."ko:.n@/
 Bankett: /baN."kEt/
 Barchef: /"ba:6.SEf/
 Barchefin: /"ba:6.SE.fIn/
+barfuß: /"ba:6.fu:s/
 Barhocker: /"ba:6.hO.k6/
 Barlöffel: /"ba:6.l9.f@l/
 Barmaß: /"ba:6.ma:s/
@@ -105,6 +108,7 @@ Brillanz: /bRIl."jants/
 Brokkoli: /"bRO.ko.li/
 Buchungsportal: /"bu:.xUNs.pO6.ta:l/
 Buchungsportale: /"bu:.xUNs.pO6.ta:.l@/
+Budapest: /"bu:.da.pEst/
 Budget: /by."dZe:/
 Büfett: /bY."fe:/
 Büfetts: /bY."fe:s/
@@ -169,6 +173,7 @@ Derya: /"dER.ja/
 Desinfektionsmittel: /dEs.?In.fEk."tsjo:ns.mI.t@l/
 desinfiziere: /dEs.?In.fi."tsi:.R@/
 desinfizieren: /dEs.?In.fi."tsi:.R@n/
+desinfizierst: /dEs.?In.fi."tsi:6st/
 desinfiziert: /dEs.?In.fi."tsi:6t/
 Dessert: /dE."se:6/
 Dessertkarte: /dE."se:6.ka6.t@/
@@ -193,6 +198,7 @@ E-Mail-Adresse: /"?i:.me:l.?a.dRE.s@/
 E-Mail-Adressen: /"?i:.me:l.?a.dRE.s@n/
 E-Mails: /"?i:.me:ls/
 Ece: /?E."dZE/
+Eigelb: /"?aI.gElp/
 einbüßen: /"?aIn.by:.s@n/
 einbüßt: /"?aIn.by:st/
 Einweghandschuh: /"?aIn.ve:k.hant.Su:/
@@ -299,6 +305,7 @@ goutiert: /gu."ti:6t/
 Gräfin: /"gRE:.fIn/
 Granatapfel: /gRa."na:t.?a.pf@l/
 Gravur: /gRa."vu:6/
+Grüezi: /"gRy:.@.tsi/
 Gulasch: /"gu:.laS/
 Gulaschsuppe: /"gu:.laS.zU.p@/
 Haas: /"ha:s/
@@ -310,6 +317,7 @@ Händen weg: Händen weck
 Handy: /"hEn.di/
 Handys: /"hEn.dis/
 hanebüchen: /"ha:.n@.by:.C@n/
+Happy Hour: /hE.pi."?aU.6/
 hattest: /"ha.t@st/
 Hauscocktail: /"haUs.kOk.te:l/
 Haustiere: /"haUs.ti:.R@/
@@ -402,6 +410,7 @@ Konfetti: /kOn."fE.ti/
 Konserve: /kOn."zE6.v@/
 Konserven: /kOn."zE6.v@n/
 Konsul: /"kOn.zUl/
+Konsulat: /kOn.zu."la:t/
 Konsum: /kOn."zu:m/
 Konzertkarten: /kOn."tsE6t.ka6.t@n/
 Koryphäe: /ko.Ry."fE:.@/
@@ -536,6 +545,8 @@ neunhundert: /"nOYn.hUn.d6t/
 nicht weg: nicht weck
 nichts weg: nichts weck
 Nilay: /ni."laI/
+Norovirus: /"no:.Ro.vi:.RUs/
+Notfallpen: /"no:t.fal.pEn/
 Novak: /"no:.vak/
 Nuance: /ny."a~:.s@/
 Nuancen: /ny."a~:.s@n/
@@ -557,6 +568,7 @@ Olive: /o."li:.v@/
 Oliven: /o."li:.v@n/
 Olivenöl: /o."li:.v@n.?2:l/
 Omas: /"?o:.mas/
+Omelett: /?Om."lEt/
 Orange: /o."RaN.Z@/
 Orangen: /o."RaN.Z@n/
 Orangensaft: /o."Ra~:.Z@n.zaft/
@@ -693,9 +705,12 @@ Sellerie: /"zE.l@.Ri/
 Service: /"s2:6.vIs/
 serviere: /zER."vi:.R@/
 servieren: /zE6."vi:.R@n/
+Servierglocke: /zE6."vi:6.glO.k@/
 servierst: /zE6."vi:6st/
+Servierwagen: /zE6."vi:6.va:.g@n/
 Serviette: /zE6."vjE.t@/
 Servietten: /zE6."vjE.t@n/
+Servus: /"zE6.vUs/
 Sesam: /"ze:.zam/
 seziert: /ze."tsi:6t/
 Shaker: /"Se:.k6/
@@ -820,6 +835,8 @@ Vasen: /"va:.z@n/
 vegan: /ve."ga:n/
 vegetarisch: /ve.ge."ta:.RIS/
 vegetarische: /ve.ge."ta:.RI.S@/
+Velo: /"ve:.lo/
+Velos: /"ve:.los/
 Venus: /"ve:.nUs/
 veräußern: /fE6."?OY.s6n/
 verhökere: /fE6."h2:.k@.R@/
@@ -868,7 +885,10 @@ Yoga: /"jo:.ga/
 Ypsilon: /"?Yp.si.lOn/
 Zepter: /"tsEp.t6/
 zerbersten: /tsE6."bE6s.t@n/
+Zertifikat: /tsE6.ti.fi."ka:t/
+Zertifikate: /tsE6.ti.fi."ka:.t@/
 Ziegenkäse: /"tsi:.g@n.kE:.z@/
+Zimmerservice: /"tsI.m6.s2:6.vIs/
 Zirkuszelt: /"tsI6.kUs.tsElt/
 Zitrone: /tsi."tRo:.n@/
 Zitronen: /tsi."tRo:.n@n/

@@ -163,7 +163,7 @@ exercises:
     instruction:
       tr: İş arkadaşınız lavaboyu tuvalet beziyle siliyor. Ne dersiniz?
       en: A colleague is wiping the sink with the toilet cloth. What do you say?
-    answer: Stopp, putz es mit einem frischen Tuch neu!
+    answer: Stopp, putz noch mal mit einem frischen Tuch!
     distractors:
       - Gut, mach damit auch gleich die Gläser!
       - Spül das Tuch kurz aus und mach weiter!

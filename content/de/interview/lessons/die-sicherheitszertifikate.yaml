@@ -110,7 +110,7 @@ grammar:
   id: g1
   title:
     text: Schon, noch nicht, nicht mehr
-    tr: Schon, henüz değil, artık değil
+    tr: Çoktan, henüz değil, artık değil
     en: Already, not yet, no longer
   tr: '"Schon" ile sorulan soruya olumsuz cevap "noch nicht" (henüz değil) ile verilir; "ein" alan ya da artikelsiz bir isimle "noch kein" denir. Bu, yalın bir "nein"dan iyidir, çünkü o işi yapacağınızı gösterir. "Noch" (hâlâ) sözcüğünün karşıtı ise "nicht mehr"dir (artık değil).'
   en: The negative answer to a question with "schon" is "noch nicht" (not yet), or "noch kein" before a noun that would have "ein" or no article. It sounds better than a bare "nein", since it shows that you mean to do it. The opposite of "noch" (still) is "nicht mehr" (no longer).
