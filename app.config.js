@@ -45,6 +45,14 @@ module.exports = {
 				enableBackgroundRecording: false,
 			},
 		],
+		[
+			"expo-speech-recognition",
+			{
+				// The App Store requires this text of every app that links the Speech framework.
+				speechRecognitionPermission:
+					"Gangway shows which of your words your phone heard. Your speech stays on your phone.",
+			},
+		],
 		["expo-notifications", { icon: "./assets/notification-icon.png", color: "#F59E0B" }],
 		["expo-secure-store", { faceIDPermission: false }],
 		["expo-localization", { supportedLocales: ["tr", "en"] }],

@@ -5,8 +5,10 @@ const TRANSFORMED_PACKAGES = [
 	"@react-navigation",
 	"expo",
 	"@expo",
+	"n2words",
 	"standard-navigation",
 ];
+const transformIgnorePatterns = [`/node_modules/(?!${TRANSFORMED_PACKAGES.join("|")})`];
 
 function createProject(platform) {
 	return {
@@ -18,7 +20,7 @@ function createProject(platform) {
 		testMatch: ["**/*.test.{js,jsx}"],
 		testEnvironment: "<rootDir>/tests/support/environment.js",
 		setupFilesAfterEnv: ["<rootDir>/tests/support/setup.js"],
-		transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join("|")})`],
+		transformIgnorePatterns,
 	};
 }
 
@@ -27,7 +29,7 @@ module.exports = {
 	projects: [
 		createProject("ios"),
 		createProject("android"),
-		{ displayName: "content", roots: ["<rootDir>/tests/content"] },
+		{ displayName: "content", roots: ["<rootDir>/tests/content"], transformIgnorePatterns },
 	],
 	maxWorkers: "100%",
 	testTimeout: 120_000,
