@@ -12,9 +12,14 @@ export default function ChoiceExercise({
 	const [options] = useState(() => shuffleOptions(exercise));
 	return (
 		<>
-			<Prompt text={textTarget} instruction={exercise.instruction} />
+			<Prompt
+				text={textTarget}
+				instruction={exercise.instruction}
+				textLanguage={exercise.promptLanguage}
+			/>
 			<OptionList
 				options={options}
+				language={exercise.optionLanguage}
 				selectedIndex={options.indexOf(response)}
 				correctIndex={grade && options.indexOf(exercise.answer)}
 				onSelect={(index) => onChange(options[index])}

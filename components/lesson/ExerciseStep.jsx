@@ -1,37 +1,85 @@
 import { useLocale } from "../../hooks/app/useLocale";
+import { useExercise } from "../../hooks/lesson/useExercise";
+import { parseGapChoices } from "../../src/domain/gaps";
+import { gradeResponse as gradeLessonResponse } from "../../src/domain/grading";
+import Button from "../ui/Button";
 import Label from "../ui/Label";
-import Pill from "../ui/Pill";
 import Row from "../ui/Row";
+import ScreenBody from "../ui/ScreenBody";
 import ChoiceExercise from "./ChoiceExercise";
+import Feedback from "./Feedback";
 import FillInExercise from "./FillInExercise";
-import ListeningExercise from "./ListeningExercise";
+import GapChoiceExercise from "./GapChoiceExercise";
+import { getGradeTone } from "./gradeTone";
+import ListeningCard from "./ListeningCard";
 import WordOrderExercise from "./WordOrderExercise";
+import WordPicture from "./WordPicture";
 
 const EXERCISES_BY_FORMAT = {
 	multiple_choice: ChoiceExercise,
-	listen_and_pick: ListeningExercise,
+	listen_and_pick: ChoiceExercise,
 	fill_in: FillInExercise,
 	word_order: WordOrderExercise,
 };
 
-export default function ExerciseStep({ player }) {
+/**
+ * The ScreenBody of one exercise, of a lesson or of practice: question, check button and feedback.
+ * Each question needs its own `key`. `children` show above the question.
+ *
+ * @param {object} props
+ * @param {import("../../services/api/schema").Item} props.item A generated item's `exercise` may
+ *   add `promptLanguage`, `optionLanguage` and, for a word order, the written `sentence`.
+ * @param {string} [props.label] Replaces the name of the format.
+ * @param {import("react").ReactNode} [props.badge] Shows beside the label.
+ * @param {boolean} [props.isScored] A correct answer shows its points.
+ * @param {object} [props.inputProps] For the text field of a gap.
+ * @param {(answer: {grade: object, response: string}) => import("react").ReactNode} [props.renderFeedback]
+ * @param {(grade: {isCorrect: boolean}, response: string) => Promise<void> | void} props.onAnswer
+ */
+export default function ExerciseStep({
+	item,
+	label,
+	badge,
+	isScored,
+	inputProps,
+	gradeResponse = gradeLessonResponse,
+	renderFeedback,
+	onAnswer,
+	onContinue,
+	children,
+}) {
 	const { t } = useLocale();
-	const { item, isRetry, retryCount, response, grade, setResponse, checkResponse } = player;
-	const Exercise = EXERCISES_BY_FORMAT[item.exercise.format];
+	const { response, setResponse, grade, canCheck, checkResponse } = useExercise(item, {
+		gradeResponse,
+		onAnswer,
+	});
+	const { format, audioText } = item.exercise;
+	const Exercise = parseGapChoices(item) ? GapChoiceExercise : EXERCISES_BY_FORMAT[format];
 
+	const footer = grade ? (
+		<Feedback item={item} grade={grade} isScored={isScored} onContinue={onContinue}>
+			{renderFeedback?.({ grade, response })}
+		</Feedback>
+	) : (
+		<Button label={t("lesson.check")} disabled={!canCheck} onPress={checkResponse} />
+	);
 	return (
-		<>
+		<ScreenBody showsOverflow footer={footer} footerTone={grade && getGradeTone(grade)}>
 			<Row wrap gap="sm" justify="space-between">
-				<Label>{t(`lesson.formats.${item.exercise.format}`)}</Label>
-				{isRetry && <Pill icon="refresh" label={t("lesson.retry", { retryCount })} />}
+				<Label>{label ?? t(`lesson.formats.${format}`)}</Label>
+				{badge}
 			</Row>
+			{children}
+			{item.imageUrl && <WordPicture url={item.imageUrl} heightShare={0.18} />}
+			{Boolean(audioText) && <ListeningCard item={item} isAnswered={Boolean(grade)} />}
 			<Exercise
 				item={item}
 				response={response}
 				grade={grade}
+				inputProps={inputProps}
 				onChange={setResponse}
 				onSubmit={checkResponse}
 			/>
-		</>
+		</ScreenBody>
 	);
 }

@@ -1,59 +1,57 @@
-import { ScrollView, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 import { SPACING } from "../../constants/theme";
-import { useAnnouncement } from "../../hooks/ui/useAnnouncement";
 import { useLocale } from "../../hooks/app/useLocale";
+import { useStudyLang } from "../../hooks/app/useStudyLang";
+import { useAnnouncement } from "../../hooks/ui/useAnnouncement";
 import { EXERCISE_POINTS } from "../../src/domain/points";
+import { formatSentence } from "../../src/domain/wordOrder";
 import AppText from "../ui/AppText";
 import Button from "../ui/Button";
 import Icon from "../ui/Icon";
 import Row from "../ui/Row";
+import ScrollArea from "../ui/ScrollArea";
 import Stack from "../ui/Stack";
-import { getGradeTone } from "./gradeTone";
+import { getGradeTone, GRADE_ICONS } from "./gradeTone";
 
-export default function Feedback({ item, grade, isRetry, onContinue }) {
+/** The verdict on an answer, with the right answer and its explanation. `children` follow them. */
+export default function Feedback({ item, grade, isScored, onContinue, children }) {
 	const { t, translateField } = useLocale();
+	const studyLang = useStudyLang();
 	const tone = getGradeTone(grade);
 	const verdict = t(`lesson.verdicts.${tone}`);
+	// The explanation of a word order is its cue, which is on the screen already.
+	const isWordOrder = item.exercise.format === "word_order";
+	const answer = isWordOrder ? formatSentence(item, studyLang) : item.exercise.answer;
 	useAnnouncement(verdict);
 
 	return (
 		<>
-			<ScrollView contentContainerStyle={styles.content}>
+			<ScrollArea showsOverflow contentStyle={styles.content}>
 				<Row gap="sm">
-					<Icon
-						name={grade.isCorrect ? "checkmark-circle" : "close-circle"}
-						size={26}
-						color={tone}
-					/>
+					<Icon name={GRADE_ICONS[tone]} size={26} color={tone} />
 					<Stack fill>
 						<AppText variant="heading" color={tone}>
 							{verdict}
 						</AppText>
 					</Stack>
-					{grade.isCorrect && !isRetry && (
+					{grade.isCorrect && isScored && (
 						<AppText variant="strong" color={tone}>
 							+{EXERCISE_POINTS}
 						</AppText>
 					)}
 				</Row>
 				{!grade.isCorrect && (
-					<AppText variant="strong">
-						{t("lesson.correctAnswer", { answer: formatAnswer(item.exercise) })}
-					</AppText>
+					<AppText variant="strong">{t("lesson.correctAnswer", { answer })}</AppText>
 				)}
 				{grade.standardSpelling && (
 					<AppText variant="strong">{t("lesson.standardSpelling", grade)}</AppText>
 				)}
-				<AppText variant="small">{translateField(item, "explanation")}</AppText>
-			</ScrollView>
+				{!isWordOrder && <AppText variant="small">{translateField(item, "explanation")}</AppText>}
+				{children}
+			</ScrollArea>
 			<Button variant={tone} label={t("common.continue")} onPress={onContinue} />
 		</>
 	);
-}
-
-/** A word-order answer is stored in mid-sentence case, so that no tile gives away the first word. */
-function formatAnswer({ format, answer }) {
-	return format === "word_order" ? answer[0].toUpperCase() + answer.slice(1) : answer;
 }
 
 const styles = StyleSheet.create({ content: { gap: SPACING.sm, paddingVertical: SPACING.xs } });

@@ -1,6 +1,6 @@
 import { useRef } from "react";
 import { useLocale } from "../../hooks/app/useLocale";
-import { getStudyLang } from "../../src/domain/contentIds";
+import { useStudyLang } from "../../hooks/app/useStudyLang";
 import Chip from "../ui/Chip";
 import Row from "../ui/Row";
 import StudyText from "../ui/StudyText";
@@ -10,10 +10,10 @@ import Prompt from "./Prompt";
 
 const GERMAN_LETTERS = ["ä", "ö", "ü", "ß"];
 
-export default function FillInExercise({ item, response, grade, onChange, onSubmit }) {
+export default function FillInExercise({ item, response, grade, inputProps, onChange, onSubmit }) {
 	const { t } = useLocale();
 	const selection = useRef(null);
-	const hasLetterKeys = getStudyLang(item.id) === "de" && !grade;
+	const hasLetterKeys = useStudyLang() === "de" && !grade && !inputProps?.keyboardType;
 
 	function insertLetter(letter) {
 		const { start = response.length, end = response.length } = selection.current ?? {};
@@ -23,7 +23,11 @@ export default function FillInExercise({ item, response, grade, onChange, onSubm
 
 	return (
 		<>
-			<Prompt text={item.textTarget} instruction={item.exercise.instruction} />
+			<Prompt
+				text={item.textTarget}
+				instruction={item.exercise.instruction}
+				textLanguage={item.exercise.promptLanguage}
+			/>
 			<TextField
 				{...VERBATIM_INPUT_PROPS}
 				label={t("lesson.yourAnswer")}
@@ -39,6 +43,7 @@ export default function FillInExercise({ item, response, grade, onChange, onSubm
 					selection.current = nativeEvent.selection;
 				}}
 				onSubmitEditing={onSubmit}
+				{...inputProps}
 			/>
 			{hasLetterKeys && (
 				<Row gap="sm">

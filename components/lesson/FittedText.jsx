@@ -1,15 +1,13 @@
+import { useStudyLang } from "../../hooks/app/useStudyLang";
 import { useFittedVariant } from "../../hooks/ui/useFittedVariant";
-import StudyText from "../ui/StudyText";
+import WordFitText from "../ui/WordFitText";
 
 const VARIANTS = ["display", "prompt", "heading", "strong"];
 
-/** Study text in the largest variant that fits, from `maxVariant` down. */
-export default function FittedText({ text, maxVariant = "display", ...props }) {
+/** Text in the largest variant that fits, from `maxVariant` down. `language` defaults to the study language. */
+export default function FittedText({ text, maxVariant = "display", language, ...props }) {
+	const studyLang = useStudyLang();
 	const variants = VARIANTS.slice(VARIANTS.indexOf(maxVariant));
 	const variant = useFittedVariant(text, { variants, reservedWidth: 72 });
-	return (
-		<StudyText variant={variant} {...props}>
-			{text}
-		</StudyText>
-	);
+	return <WordFitText text={text} variant={variant} language={language ?? studyLang} {...props} />;
 }

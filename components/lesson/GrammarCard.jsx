@@ -9,7 +9,7 @@ import Stack from "../ui/Stack";
 import StudyText from "../ui/StudyText";
 import TitledText from "../ui/TitledText";
 
-export default function GrammarStep({ item }) {
+export default function GrammarCard({ item }) {
 	const { t, language, translateField } = useLocale();
 	const { title, examples } = item.grammar;
 

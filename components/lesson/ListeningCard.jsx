@@ -4,27 +4,22 @@ import SoundControls from "../audio/SoundControls";
 import AppText from "../ui/AppText";
 import Card from "../ui/Card";
 import StudyText from "../ui/StudyText";
-import ChoiceExercise from "./ChoiceExercise";
 
 /** The transcript shows after the answer, or at once when the clip is missing or slow. */
-export default function ListeningExercise(props) {
-	const { item, grade } = props;
+export default function ListeningCard({ item, isAnswered }) {
 	const { t } = useLocale();
 	const { audioText } = item.exercise;
 	const sound = useSound({ ...item, textTarget: audioText }, { autoPlay: true });
 
 	return (
-		<>
-			<Card>
-				<SoundControls sound={sound} />
-				{sound.isUnavailable && (
-					<AppText variant="caption" color="secondaryText" align="center">
-						{t("audio.unavailable")}
-					</AppText>
-				)}
-				{(sound.isUnavailable || grade) && <StudyText align="center">{audioText}</StudyText>}
-			</Card>
-			<ChoiceExercise {...props} />
-		</>
+		<Card>
+			<SoundControls sound={sound} />
+			{sound.isUnavailable && (
+				<AppText variant="caption" color="secondaryText" align="center">
+					{t("audio.unavailable")}
+				</AppText>
+			)}
+			{(sound.isUnavailable || isAnswered) && <StudyText align="center">{audioText}</StudyText>}
+		</Card>
 	);
 }

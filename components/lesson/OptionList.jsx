@@ -2,16 +2,13 @@ import Card from "../ui/Card";
 import Icon from "../ui/Icon";
 import Row from "../ui/Row";
 import Stack from "../ui/Stack";
-import StudyText from "../ui/StudyText";
+import FittedText from "./FittedText";
+import { GRADE_ICONS } from "./gradeTone";
 
-const TONE_ICONS = {
-	accent: "radio-button-on",
-	correct: "checkmark-circle",
-	wrong: "close-circle",
-};
+const TONE_ICONS = { ...GRADE_ICONS, accent: "radio-button-on" };
 
 /** The options of a question. Once `correctIndex` is given, they show the result and take no input. */
-export default function OptionList({ options, selectedIndex, correctIndex, onSelect }) {
+export default function OptionList({ options, language, selectedIndex, correctIndex, onSelect }) {
 	const isGraded = correctIndex !== undefined;
 
 	function getTone(index) {
@@ -34,7 +31,7 @@ export default function OptionList({ options, selectedIndex, correctIndex, onSel
 						onPress={() => onSelect(index)}
 					>
 						<Row justify="space-between">
-							<StudyText variant="strong">{option}</StudyText>
+							<FittedText text={option} maxVariant="strong" language={language} />
 							<Icon name={TONE_ICONS[tone] ?? "radio-button-off"} color={tone ?? "secondaryText"} />
 						</Row>
 					</Card>

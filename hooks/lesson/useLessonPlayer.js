@@ -1,6 +1,4 @@
 import { useState } from "react";
-import { Keyboard } from "react-native";
-import { gradeResponse } from "../../src/domain/grading";
 import {
 	advanceRun,
 	describeRun,
@@ -17,13 +15,13 @@ import { useSyncOnLeave } from "../app/useSyncOnLeave";
  * so closing the app never repeats it.
  */
 export function useLessonPlayer(lesson) {
-	const { services, stores } = useAppContext();
+	const { stores } = useAppContext();
 	const { recordEvent, progress } = stores.progress.getState();
 	const [step, setStep] = useState(() => ({
 		run: resumeRun(lesson, progress.lessons.get(lesson.id)),
 		key: 0,
 	}));
-	const { run, key, response = "", grade, nextRun } = step;
+	const { run, key, nextRun } = step;
 	const item = getCurrentItem(lesson, run);
 	useSyncOnLeave();
 
@@ -34,14 +32,8 @@ export function useLessonPlayer(lesson) {
 		return advancedRun;
 	}
 
-	const canCheck = !grade && response.trim() !== "";
-	const [checkResponse] = useAction(async () => {
-		if (!canCheck) return;
-		const newGrade = gradeResponse(item.exercise, response);
-		setStep({ ...step, grade: newGrade, nextRun: await saveAdvance(newGrade.isCorrect) });
-		Keyboard.dismiss();
-		services.haptics.signalAnswer(newGrade.isCorrect);
-	});
+	const saveAnswer = async ({ isCorrect }) =>
+		setStep({ ...step, nextRun: await saveAdvance(isCorrect) });
 	const [showNextStep] = useAction(async () => {
 		setStep({ run: nextRun ?? (await saveAdvance()), key: key + 1 });
 	});
@@ -53,11 +45,7 @@ export function useLessonPlayer(lesson) {
 		isRetry: isRetrying(lesson, run),
 		retryCount: run.retryItemIds.length,
 		correctCount: run.correctItemIds.length,
-		response,
-		setResponse: (text) => setStep((current) => ({ ...current, response: text })),
-		grade,
-		canCheck,
-		checkResponse,
+		saveAnswer,
 		showNextStep,
 	};
 }

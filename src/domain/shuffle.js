@@ -1,5 +1,11 @@
-/** Returns a copy of `values` in random order (Fisher-Yates). */
-function shuffleValues(values, random) {
+/**
+ * Returns a copy of `values` in random order (Fisher-Yates).
+ *
+ * @template T
+ * @param {T[]} values
+ * @param {() => number} [random]
+ */
+export function shuffleValues(values, random = Math.random) {
 	const shuffled = [...values];
 	for (let index = shuffled.length - 1; index > 0; index -= 1) {
 		const swapIndex = Math.floor(random() * (index + 1));

@@ -1,0 +1,78 @@
+import { useImperativeHandle, useRef, useState } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
+import { SPACING } from "../../constants/theme";
+import { useStyles } from "../../hooks/ui/useTheme";
+import Icon from "./Icon";
+
+// An overflow of up to this height hides only the content's padding.
+const MAX_IGNORED_OVERFLOW = SPACING.xxl;
+
+/**
+ * A vertical ScrollView that takes the free height.
+ *
+ * @param {object} props
+ * @param {boolean} [props.followsEnd] Keeps the end of growing content in view.
+ * @param {boolean} [props.showsOverflow] Shows an arrow while content is hidden below.
+ * @param {import("react").Ref<ScrollView>} [props.scrollRef]
+ */
+export default function ScrollArea({
+	followsEnd,
+	showsOverflow,
+	scrollRef,
+	contentStyle,
+	children,
+}) {
+	const styles = useStyles(createStyles);
+	const scrollView = useRef(null);
+	const metrics = useRef({ contentHeight: 0, viewportHeight: Infinity, offset: 0 });
+	const [hasOverflow, setHasOverflow] = useState(false);
+	useImperativeHandle(scrollRef, () => scrollView.current, []);
+
+	function updateMetrics(changes) {
+		const { contentHeight, viewportHeight, offset } = Object.assign(metrics.current, changes);
+		if (showsOverflow)
+			setHasOverflow(contentHeight - viewportHeight - offset > MAX_IGNORED_OVERFLOW);
+	}
+
+	function handleResize(changes) {
+		updateMetrics(changes);
+		if (followsEnd) scrollView.current?.scrollToEnd();
+	}
+
+	return (
+		<View style={styles.area}>
+			<ScrollView
+				ref={scrollView}
+				keyboardShouldPersistTaps="handled"
+				scrollEventThrottle={16}
+				onScroll={({ nativeEvent }) => updateMetrics({ offset: nativeEvent.contentOffset.y })}
+				onLayout={({ nativeEvent }) => handleResize({ viewportHeight: nativeEvent.layout.height })}
+				onContentSizeChange={(_, contentHeight) => handleResize({ contentHeight })}
+				contentContainerStyle={contentStyle}
+			>
+				{children}
+			</ScrollView>
+			{hasOverflow && (
+				<View style={styles.arrow}>
+					<Icon name="chevron-down" size={18} color="onPrimary" />
+				</View>
+			)}
+		</View>
+	);
+}
+
+function createStyles({ colors, radius, spacing }) {
+	return StyleSheet.create({
+		area: { flexGrow: 1, flexShrink: 1 },
+		arrow: {
+			position: "absolute",
+			bottom: -spacing.xs,
+			alignSelf: "center",
+			paddingHorizontal: spacing.md,
+			paddingVertical: 2,
+			borderRadius: radius.round,
+			backgroundColor: colors.primary,
+			pointerEvents: "none",
+		},
+	});
+}
