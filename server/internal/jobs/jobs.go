@@ -47,12 +47,20 @@ func NewRunner(redisURL string, interval time.Duration, logger *slog.Logger, job
 	if redisURL == "" {
 		return runner, nil
 	}
-	var err error
-	if runner.redis, err = asynq.ParseRedisURI(redisURL); err != nil {
+	options, err := redis.ParseURL(redisURL) // asynq's parser drops the user name and the default port.
+	if err != nil {
 		// The parser's error can quote the password.
 		return nil, errors.New("REDIS_URL must be a URL such as redis://host:6379/0")
 	}
+	runner.redis = redisOptions(*options)
 	return runner, nil
+}
+
+// redisOptions implements asynq.RedisConnOpt.
+type redisOptions redis.Options
+
+func (o redisOptions) MakeRedisClient() any {
+	return redis.NewClient(new(redis.Options(o)))
 }
 
 // Run enqueues each job once per interval and processes the queue, until ctx ends.

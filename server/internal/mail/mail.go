@@ -3,8 +3,13 @@ package mail
 
 import (
 	"context"
+	"crypto/tls"
+	"errors"
 	"fmt"
+	"io"
+	"net"
 	netmail "net/mail"
+	"strconv"
 	"strings"
 	"time"
 
@@ -14,11 +19,11 @@ import (
 	"gangway/internal/config"
 )
 
-const (
-	sendTimeout = 10 * time.Second
-	// gomail cannot cancel an exchange, so this bounds the sockets that a stalled server can hold.
-	maxConcurrentSends = 64
-)
+// The app waits 25 seconds for the response to a sign-in request.
+const sendTimeout = 20 * time.Second
+
+// ErrUnconfirmed means that the server received the message and did not answer, so it may arrive.
+var ErrUnconfirmed = errors.New("the SMTP server did not confirm the message")
 
 // Message is one plain-text e-mail.
 type Message struct {
@@ -27,7 +32,7 @@ type Message struct {
 	Body    string
 }
 
-// Sender delivers messages.
+// Sender delivers messages. After any error but ErrUnconfirmed, the message does not arrive.
 type Sender interface {
 	Send(ctx context.Context, message Message) error
 }
@@ -35,8 +40,11 @@ type Sender interface {
 // SMTPSender delivers each message over its own SMTP connection.
 type SMTPSender struct {
 	config    config.SMTP
+	address   string
+	tlsConfig *tls.Config
 	from      *netmail.Address
-	semaphore chan struct{}
+	// domain is that of from. It names this client in EHLO and in message ids.
+	domain string
 }
 
 // NewSMTPSender returns a sender for the configured server. It does not connect.
@@ -45,41 +53,40 @@ func NewSMTPSender(config config.SMTP) (*SMTPSender, error) {
 	if err != nil {
 		return nil, fmt.Errorf("parse SMTP_FROM: %w", err)
 	}
-	return &SMTPSender{config: config, from: from, semaphore: make(chan struct{}, maxConcurrentSends)}, nil
+	_, domain, _ := strings.Cut(from.Address, "@")
+	return &SMTPSender{
+		config:    config,
+		address:   net.JoinHostPort(config.Host, strconv.Itoa(config.Port)),
+		tlsConfig: &tls.Config{ServerName: config.Host},
+		from:      from,
+		domain:    domain,
+	}, nil
 }
 
-// Send returns when the server has accepted the message, or after sendTimeout.
+// Send makes one attempt. It returns when the server has accepted the message, or after sendTimeout.
+//
+// It does not use gomail's dialer, which has no deadline, redials without limit and authenticates
+// without TLS.
 func (s *SMTPSender) Send(ctx context.Context, message Message) error {
 	ctx, cancel := context.WithTimeout(ctx, sendTimeout)
 	defer cancel()
-
-	select {
-	case s.semaphore <- struct{}{}:
-	case <-ctx.Done():
-		return fmt.Errorf("wait for a free SMTP connection: %w", ctx.Err())
+	var deliveryErr error // gomail.Send keeps only the text of this error.
+	err := gomail.Send(gomail.SendFunc(func(from string, to []string, content io.WriterTo) error {
+		deliveryErr = s.deliver(ctx, from, to[0], content)
+		return deliveryErr
+	}), s.buildMIMEMessage(message))
+	if deliveryErr != nil {
+		return errors.Join(deliveryErr, ctx.Err())
 	}
-	result := make(chan error, 1)
-	go func() {
-		defer func() { <-s.semaphore }()
-		// A gomail.Dialer modifies itself while dialing, so it cannot be shared.
-		dialer := gomail.NewDialer(s.config.Host, s.config.Port, s.config.Username, s.config.Password)
-		result <- dialer.DialAndSend(s.buildMIMEMessage(message))
-	}()
-	select {
-	case err := <-result:
-		return err
-	case <-ctx.Done():
-		return fmt.Errorf("wait for the SMTP server: %w", ctx.Err())
-	}
+	return err
 }
 
 func (s *SMTPSender) buildMIMEMessage(message Message) *gomail.Message {
-	_, domain, _ := strings.Cut(s.from.Address, "@")
 	mimeMessage := gomail.NewMessage()
 	mimeMessage.SetAddressHeader("From", s.from.Address, s.from.Name)
 	mimeMessage.SetAddressHeader("To", message.To, "")
 	mimeMessage.SetHeader("Subject", message.Subject)
-	mimeMessage.SetHeader("Message-ID", fmt.Sprintf("<%s@%s>", uuid.NewString(), domain))
+	mimeMessage.SetHeader("Message-ID", fmt.Sprintf("<%s@%s>", uuid.NewString(), s.domain))
 	mimeMessage.SetBody("text/plain", message.Body)
 	return mimeMessage
 }
