@@ -4,13 +4,15 @@ info:
   version: 1.0.0
   description: |
     Errors are `{code, message}`; clients translate `code`. Media URLs are relative to the server.
-    A JSON body is at most 1 MB after decompression, and may be sent with `Content-Encoding: gzip`.
+    A JSON body may be sent with `Content-Encoding: gzip`. Before and after decompression a body is at most
+    16 kB, or the `x-max-body-bytes` of its operation.
 
     Outside this file: `GET /media/{sha256}.{extension}`, the public HTML pages under `/verify`, and
     the WebSocket `/ws`. On `/ws` the client's first message is `{"token": "..."}`; the server answers
     `{"type": "ready"}`, then sends `{"type": "entitlement" | "progress" | "certificates"}` as a hint
     to refetch. A session gets no hint for its own sync. Close code 4401 means an invalid or revoked
-    session, with `unauthorized` or `account_deleted` as the reason.
+    session, with `unauthorized` or `account_deleted` as the reason. Close code 1013 with the reason
+    `rate_limited` means that the account has too many connections.
 security:
   - session: []
 paths:
@@ -26,8 +28,9 @@ paths:
     post:
       operationId: startEmailSignIn
       tags: [account]
-      description: "Errors: 429 `rate_limited` with `retryAt`, 503 `mail_unavailable`."
+      description: "Earlier codes stay valid. Errors: 429 `rate_limited` with `retryAt`, 503 `mail_unavailable`."
       security: []
+      x-max-body-bytes: 4096
       requestBody:
         required: true
         content:
@@ -45,8 +48,11 @@ paths:
     post:
       operationId: verifyEmailSignIn
       tags: [account]
-      description: "Errors: 401 `invalid_code` (wrong, expired, used or out of attempts)."
+      description: |
+        Only the digits of `code` count. Errors: 401 `invalid_code` (wrong, expired or used), 401 `code_attempts_exhausted`
+        (five wrong codes from this client since the newest code was sent), 429 `rate_limited` with `retryAt`.
       security: []
+      x-max-body-bytes: 4096
       requestBody:
         required: true
         content:
@@ -163,6 +169,7 @@ paths:
     post:
       operationId: syncProgress
       tags: [progress]
+      x-max-body-bytes: 1048576
       description: |
         Applies each event at most once and returns what changed since `cursor`. Every event that
         is not in `rejectedEvents` is accepted.
@@ -331,7 +338,7 @@ paths:
     post:
       operationId: createCheckout
       tags: [billing]
-      description: "Errors: 409 `purchases_unavailable`."
+      description: "Errors: 409 `purchases_unavailable`, 429 `rate_limited` with `retryAt`."
       requestBody:
         required: true
         content:
@@ -516,6 +523,7 @@ paths:
       operationId: listMissingMedia
       tags: [content]
       security: [admin: []]
+      x-max-body-bytes: 1048576
       requestBody:
         required: true
         content:
@@ -654,6 +662,7 @@ components:
         message: { type: string }
         field: { type: string }
         retryAt: { type: string, format: date-time }
+        retrySeconds: { type: integer, description: "The time until `retryAt`, for a device whose clock is wrong." }
     StudyLang: { type: string, enum: [en, de] }
     ExplainLang: { type: string, enum: [tr, en] }
     Track: { type: string, enum: [river, ocean, hotel] }

@@ -29,6 +29,13 @@ type Identity struct {
 	Email  string
 }
 
+// Token holds the claims of a genuine session token. Its session may have been revoked.
+type Token struct {
+	SessionID string
+	UserID    string
+	IssuedAt  time.Time
+}
+
 // Session is an authenticated caller.
 type Session struct {
 	ID            string
@@ -94,31 +101,44 @@ const loadSessionQuery = `
 	FROM sessions JOIN users ON users.id = sessions.user_id
 	WHERE sessions.id = ?`
 
-// Authenticate returns the session that token names, apperror.ErrUnauthorized or ErrAccountDeleted.
-func (s *Service) Authenticate(ctx context.Context, token string) (*Session, error) {
+// Authenticate is ParseToken followed by LoadSession.
+func (s *Service) Authenticate(ctx context.Context, signedToken string) (*Session, error) {
+	token, err := s.ParseToken(signedToken)
+	if err != nil {
+		return nil, err
+	}
+	return s.LoadSession(ctx, token)
+}
+
+// ParseToken returns apperror.ErrUnauthorized unless signedToken is genuine and unexpired.
+func (s *Service) ParseToken(signedToken string) (Token, error) {
 	var claims jwt.RegisteredClaims
-	_, err := jwt.ParseWithClaims(token, &claims, func(*jwt.Token) (any, error) { return s.Secret, nil },
+	_, err := jwt.ParseWithClaims(signedToken, &claims, func(*jwt.Token) (any, error) { return s.Secret, nil },
 		jwt.WithValidMethods([]string{jwt.SigningMethodHS256.Name}), jwt.WithExpirationRequired(), jwt.WithTimeFunc(s.Clock.Now))
 	if err != nil || claims.IssuedAt == nil {
-		return nil, apperror.ErrUnauthorized
+		return Token{}, apperror.ErrUnauthorized
 	}
+	return Token{SessionID: claims.ID, UserID: claims.Subject, IssuedAt: claims.IssuedAt.Time}, nil
+}
 
+// LoadSession returns the session that token names, apperror.ErrUnauthorized or ErrAccountDeleted.
+func (s *Service) LoadSession(ctx context.Context, token Token) (*Session, error) {
 	var row struct {
 		User
 		UserVersion            string
 		CurrentContentRevision int64
 		ExamDeadlineAt         *time.Time
 	}
-	result := s.DB.WithContext(ctx).Raw(loadSessionQuery, claims.ID).Find(&row)
+	result := s.DB.WithContext(ctx).Raw(loadSessionQuery, token.SessionID).Find(&row)
 	if result.Error != nil {
 		return nil, fmt.Errorf("load session: %w", result.Error)
 	}
 	if result.RowsAffected == 0 {
-		return nil, s.explainMissingSession(ctx, claims.Subject)
+		return nil, s.explainMissingSession(ctx, token.UserID)
 	}
 	return &Session{
-		ID:              claims.ID,
-		TokenIssuedAt:   claims.IssuedAt.Time,
+		ID:              token.SessionID,
+		TokenIssuedAt:   token.IssuedAt,
 		User:            &row.User,
 		UserVersion:     row.UserVersion,
 		ContentRevision: row.CurrentContentRevision,

@@ -21,7 +21,7 @@ type Config struct {
 	ListenHost             string        `env:"LISTEN_HOST"`
 	Port                   uint16        `env:"PORT" envDefault:"8080"`
 	PublicURL              string        `env:"PUBLIC_URL,notEmpty"`
-	TrustedProxies         []string      `env:"TRUSTED_PROXIES"`
+	TrustedProxies         []string      `env:"TRUSTED_PROXIES" envDefault:"127.0.0.0/8,10.0.0.0/8,172.16.0.0/12,192.168.0.0/16,::1/128,fc00::/7"`
 	LogLevel               slog.Level    `env:"LOG_LEVEL" envDefault:"info"`
 	DatabaseURL            string        `env:"DATABASE_URL,notEmpty"`
 	DatabaseMaxConnections int           `env:"DATABASE_MAX_CONNECTIONS" envDefault:"20"`

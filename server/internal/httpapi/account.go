@@ -11,7 +11,7 @@ import (
 // StartEmailSignIn handles POST /auth/email/start.
 func (s *Server) StartEmailSignIn(c *gin.Context) {
 	body, ok := bindJSON[api.StartEmailSignInJSONBody](c)
-	if !ok || !s.allowSignIn(c) {
+	if !ok {
 		return
 	}
 	explainLang := account.DefaultExplainLang
@@ -24,7 +24,7 @@ func (s *Server) StartEmailSignIn(c *gin.Context) {
 // VerifyEmailSignIn handles POST /auth/email/verify.
 func (s *Server) VerifyEmailSignIn(c *gin.Context) {
 	body, ok := bindJSON[api.VerifyEmailSignInJSONBody](c)
-	if !ok || !s.allowSignIn(c) {
+	if !ok {
 		return
 	}
 	session, err := s.Accounts.VerifyEmailSignIn(c.Request.Context(), body.Email, body.Code)
@@ -34,20 +34,11 @@ func (s *Server) VerifyEmailSignIn(c *gin.Context) {
 // SignInSocially handles POST /auth/social.
 func (s *Server) SignInSocially(c *gin.Context) {
 	body, ok := bindJSON[api.SignInSociallyJSONBody](c)
-	if !ok || !s.allowSignIn(c) {
+	if !ok {
 		return
 	}
 	session, err := s.Accounts.SignInSocially(c.Request.Context(), body.IDToken)
 	respondJSON(c, session, err)
-}
-
-// allowSignIn applies the per-IP limit. If it returns false, the request is aborted.
-func (s *Server) allowSignIn(c *gin.Context) bool {
-	if err := s.SignInLimiter.Take(c.ClientIP(), 1); err != nil {
-		abortRequest(c, err)
-		return false
-	}
-	return true
 }
 
 // DeleteSession handles DELETE /auth/session.

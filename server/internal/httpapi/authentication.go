@@ -1,7 +1,6 @@
 package httpapi
 
 import (
-	"context"
 	"crypto/subtle"
 	"fmt"
 	"strings"
@@ -14,42 +13,48 @@ import (
 
 const sessionKey = "session"
 
-// authenticate checks the request against one of the security schemes of openapi.yaml.
-func (s *Server) authenticate(c *gin.Context, securityScheme string) error {
-	token := getBearerToken(c)
-	switch securityScheme {
+// checkCaller applies the operation's rate limit and security scheme without a database query. It
+// returns a token only for the scheme "session".
+func (s *Server) checkCaller(c *gin.Context, operation operation) (*account.Token, error) {
+	if operation.isSignIn() {
+		s.reportUnresolvedClient(c)
+		return nil, s.SignInLimiter.Take(c.ClientIP(), 1)
+	}
+	bearerToken := getBearerToken(c)
+	switch operation.securityScheme {
 	case "":
-		return nil
+		return nil, nil
 	case "admin":
-		if token == "" || subtle.ConstantTimeCompare([]byte(token), []byte(s.Config.AdminToken)) != 1 {
-			return apperror.ErrUnauthorized
+		if bearerToken == "" || subtle.ConstantTimeCompare([]byte(bearerToken), []byte(s.Config.AdminToken)) != 1 {
+			return nil, apperror.ErrUnauthorized
 		}
-		return nil
+		return nil, nil
 	case "session":
-		session, err := s.loadSession(c.Request.Context(), token)
-		if err != nil {
-			return err
-		}
-		c.Set(sessionKey, session)
-		return nil
+		token, err := s.Accounts.ParseToken(bearerToken)
+		return &token, err
 	default:
-		return fmt.Errorf("unknown security scheme %q", securityScheme)
+		return nil, fmt.Errorf("unknown security scheme %q", operation.securityScheme)
 	}
 }
 
-// loadSession first scores the user's overdue exams, so that the level and the certificates in a
-// response never depend on the background job.
-func (s *Server) loadSession(ctx context.Context, token string) (*account.Session, error) {
-	ctx, cancel := context.WithTimeout(ctx, defaultTimeout)
-	defer cancel()
-	session, err := s.Accounts.Authenticate(ctx, token)
-	if err != nil || session.ExamDeadlineAt == nil || session.ExamDeadlineAt.After(s.Clock.Now()) {
-		return session, err
+// loadSession stores the session of token in c. It first scores the user's overdue exams, so that
+// the level and the certificates in a response never depend on the background job.
+func (s *Server) loadSession(c *gin.Context, token account.Token) error {
+	ctx := c.Request.Context()
+	session, err := s.Accounts.LoadSession(ctx, token)
+	if err != nil {
+		return err
 	}
-	if err := s.Assessments.CloseExpiredAttemptsOfUser(ctx, session.User.ID); err != nil {
-		return nil, err
+	if session.ExamDeadlineAt != nil && !session.ExamDeadlineAt.After(s.Clock.Now()) {
+		if err := s.Assessments.CloseExpiredAttemptsOfUser(ctx, session.User.ID); err != nil {
+			return err
+		}
+		if session, err = s.Accounts.LoadSession(ctx, token); err != nil {
+			return err
+		}
 	}
-	return s.Accounts.Authenticate(ctx, token)
+	c.Set(sessionKey, session)
+	return nil
 }
 
 func getBearerToken(c *gin.Context) string {

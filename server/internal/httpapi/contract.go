@@ -1,9 +1,6 @@
 package httpapi
 
 import (
-	"context"
-	"errors"
-	"net/http"
 	"strings"
 	"time"
 	"unicode/utf8"
@@ -13,12 +10,11 @@ import (
 	"github.com/getkin/kin-openapi/routers"
 	"github.com/gin-gonic/gin"
 
-	"gangway/api"
 	"gangway/internal/apperror"
 )
 
 const (
-	defaultMaxBodyBytes = 1 << 20
+	defaultMaxBodyBytes = 16 << 10
 	defaultTimeout      = 15 * time.Second
 	uploadTimeout       = 2 * time.Minute
 )
@@ -47,7 +43,10 @@ func indexOperations(spec *openapi3.T) map[string]operation {
 func newOperation(route *routers.Route) operation {
 	result := operation{route: route, maxBodyBytes: defaultMaxBodyBytes, timeout: defaultTimeout}
 	if limit, ok := route.Operation.Extensions["x-max-body-bytes"].(float64); ok {
-		result.maxBodyBytes, result.timeout = int64(limit), uploadTimeout
+		result.maxBodyBytes = int64(limit)
+	}
+	if result.acceptsBody(gin.MIMEMultipartPOSTForm) {
+		result.timeout = uploadTimeout
 	}
 	requirements := route.Spec.Security
 	if route.Operation.Security != nil {
@@ -61,33 +60,16 @@ func newOperation(route *routers.Route) operation {
 	return result
 }
 
-// enforceContract authenticates before it reads the body, and starts the timeout only afterwards,
-// so that a slow upload does not use up the handler's time.
-func (s *Server) enforceContract() gin.HandlerFunc {
-	operations := indexOperations(api.GetSpec())
-	return func(c *gin.Context) {
-		operation := operations[c.Request.Method+" "+c.FullPath()]
-		if err := s.authenticate(c, operation.securityScheme); err != nil {
-			abortRequest(c, err)
-			return
-		}
-		if err := operation.validateRequest(c); err != nil {
-			abortRequest(c, err)
-			return
-		}
-		ctx, cancel := context.WithTimeout(c.Request.Context(), operation.timeout)
-		defer cancel()
-		c.Request = c.Request.WithContext(ctx)
-		c.Next()
-	}
+func (o operation) acceptsBody(mediaType string) bool {
+	body := o.route.Operation.RequestBody
+	return body != nil && body.Value.Content[mediaType] != nil
 }
 
-func (o operation) validateRequest(c *gin.Context) error {
-	if c.Request.ContentLength > o.maxBodyBytes {
-		return &http.MaxBytesError{Limit: o.maxBodyBytes}
-	}
-	c.Request.Body = http.MaxBytesReader(c.Writer, c.Request.Body, o.maxBodyBytes)
+func (o operation) isSignIn() bool {
+	return o.securityScheme == "" && strings.HasPrefix(o.route.Path, "/auth/")
+}
 
+func (o operation) newValidationInput(c *gin.Context) *openapi3filter.RequestValidationInput {
 	input := &openapi3filter.RequestValidationInput{
 		Request:    c.Request,
 		Route:      o.route,
@@ -97,6 +79,11 @@ func (o operation) validateRequest(c *gin.Context) error {
 	for _, param := range c.Params {
 		input.PathParams[param.Key] = param.Value
 	}
+	return input
+}
+
+func (o operation) validateParameters(c *gin.Context) error {
+	input := o.newValidationInput(c)
 	for _, parameter := range o.route.Operation.Parameters {
 		name := parameter.Value.Name
 		if !isStorableText(c.Param(name)) || !isStorableText(c.Query(name)) {
@@ -106,19 +93,14 @@ func (o operation) validateRequest(c *gin.Context) error {
 			return apperror.FromValidation(err)
 		}
 	}
-	return o.validateJSONBody(input)
+	return nil
 }
 
-func (o operation) validateJSONBody(input *openapi3filter.RequestValidationInput) error {
-	body := o.route.Operation.RequestBody
-	if body == nil || body.Value.Content[gin.MIMEJSON] == nil {
-		return nil
+func (o operation) validateJSONBody(c *gin.Context) error {
+	if err := openapi3filter.ValidateRequestBody(c.Request.Context(), o.newValidationInput(c), o.route.Operation.RequestBody.Value); err != nil {
+		return apperror.FromValidation(err)
 	}
-	err := openapi3filter.ValidateRequestBody(input.Request.Context(), input, body.Value)
-	if _, isTooLarge := errors.AsType[*http.MaxBytesError](err); err == nil || isTooLarge {
-		return err
-	}
-	return apperror.FromValidation(err)
+	return nil
 }
 
 // isStorableText reports whether PostgreSQL accepts value as text.

@@ -4,6 +4,7 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"math"
 	"net/http"
 	"runtime/debug"
 
@@ -51,7 +52,7 @@ func abortWithPanic(c *gin.Context, recovered any) {
 	abortRequest(c, fmt.Errorf("panic: %v\n%s", recovered, debug.Stack()))
 }
 
-func writeErrorResponse(c *gin.Context) {
+func (s *Server) writeErrorResponse(c *gin.Context) {
 	c.Next()
 	if len(c.Errors) == 0 || c.Writer.Written() {
 		return
@@ -62,6 +63,7 @@ func writeErrorResponse(c *gin.Context) {
 		body.Field = &appErr.Field
 	}
 	if appErr.RetryAt != nil {
+		body.RetrySeconds = new(max(0, int(math.Ceil(appErr.RetryAt.Sub(s.Clock.Now()).Seconds()))))
 		c.Header("Retry-After", appErr.RetryAt.Format(http.TimeFormat))
 	}
 	c.JSON(GetStatus(appErr), body)

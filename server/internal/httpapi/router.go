@@ -3,6 +3,7 @@ package httpapi
 import (
 	"fmt"
 	"net/http"
+	"time"
 
 	"github.com/gin-gonic/gin"
 	"github.com/klauspost/compress/gzhttp"
@@ -23,13 +24,14 @@ func init() {
 
 // NewHandler returns the handler of every route.
 func (s *Server) NewHandler() (http.Handler, error) {
+	s.proxyReport.Interval = time.Hour
 	router := gin.New()
 	router.HandleMethodNotAllowed = true
-	router.RemoteIPHeaders = []string{"X-Forwarded-For"}
+	router.RemoteIPHeaders = []string{forwardedForHeader}
 	if err := router.SetTrustedProxies(s.Config.TrustedProxies); err != nil {
 		return nil, fmt.Errorf("parse TRUSTED_PROXIES: %w", err)
 	}
-	router.Use(s.logRequest, writeErrorResponse, gin.CustomRecoveryWithWriter(nil, abortWithPanic), setDefaultHeaders)
+	router.Use(s.logRequest, s.writeErrorResponse, gin.CustomRecoveryWithWriter(nil, abortWithPanic), setDefaultHeaders)
 	router.NoRoute(func(c *gin.Context) { abortRequest(c, apperror.ErrNotFound) })
 	router.NoMethod(func(c *gin.Context) { abortRequest(c, errMethodNotAllowed) })
 
@@ -37,14 +39,13 @@ func (s *Server) NewHandler() (http.Handler, error) {
 	router.Match([]string{http.MethodGet, http.MethodHead}, "/media/:name", s.serveMedia)
 	web.RegisterRoutes(router, s.Certificates, s.Clock)
 
-	api.RegisterHandlersWithOptions(router.Group("", s.enforceContract()), s, api.GinServerOptions{
+	api.RegisterHandlersWithOptions(router.Group("", newAdmission(s).admitRequest), s, api.GinServerOptions{
 		ErrorHandler: func(c *gin.Context, err error, _ int) {
 			abortRequest(c, apperror.ErrInvalidRequest.WithMessage(err.Error()))
 		},
 	})
 
 	compress, err := gzhttp.NewWrapper(
-		gzhttp.AllowCompressedRequests(true),
 		gzhttp.EnableZstd(false),
 		gzhttp.MinSize(minCompressedBytes),
 		gzhttp.ContentTypes([]string{gin.MIMEJSON, gin.MIMEHTML}),

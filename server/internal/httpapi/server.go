@@ -5,6 +5,7 @@ package httpapi
 import (
 	"log/slog"
 
+	"golang.org/x/time/rate"
 	"gorm.io/gorm"
 
 	"gangway/internal/account"
@@ -34,4 +35,6 @@ type Server struct {
 	Certificates *certificate.Service
 	Progress     *progress.Service
 	Billing      *billing.Service
+
+	proxyReport rate.Sometimes
 }

@@ -52,6 +52,11 @@ func (c *Client) WithHeader(name, value string) *Client {
 	return &clone
 }
 
+// WithClientIP returns a copy that acts as a proxy which forwards the requests of clientIP.
+func (c *Client) WithClientIP(clientIP string) *Client {
+	return c.WithHeader("X-Forwarded-For", clientIP)
+}
+
 // WithToken returns a copy that sends token as its bearer token.
 func (c *Client) WithToken(token string) *Client {
 	clone := c.WithHeader("Authorization", "Bearer "+token)
