@@ -732,6 +732,13 @@ components:
           x-go-type-skip-optional-pointer: true
         targetKind: { $ref: "#/components/schemas/TargetKind" }
     TargetKind: { type: string, enum: [interview, joining], description: What happens on the study plan's `targetDate`. }
+    DailyReview:
+      description: The number of cards that the daily review asked on the newest date with an answer, on all devices.
+      type: object
+      required: [date, answeredCount]
+      properties:
+        date: { $ref: "#/components/schemas/LocalDate" }
+        answeredCount: { type: integer }
     User:
       description: "`track` and `position` are absent until onboarding sets them. Unset names are empty."
       type: object
@@ -763,6 +770,7 @@ components:
         points: { type: integer }
         streakDays: { type: integer, description: "As of the request's `localDate` in /sync, and of the UTC date elsewhere." }
         lastStudyDate: { type: string, format: date, nullable: true, x-go-type: civil.Date }
+        dailyReview: { $ref: "#/components/schemas/DailyReview" }
         reminderTime: { type: string, nullable: true }
         targetDate: { type: string, format: date, nullable: true, x-go-type: civil.Date }
         planStartDate: { type: string, format: date, nullable: true, x-go-type: civil.Date }
@@ -939,27 +947,35 @@ components:
       description: |
         Fields by `type`:
         - `lesson_step`: `lessonId`, `stepIndex`, `correctItemIds`, `retryItemIds`
-        - `lesson_finished`: `lessonId`, `correctItemIds`
+        - `lesson_finished`: `lessonId`, `correctItemIds` or `score`, `missedItemIds`
+        - `card_added`: `itemId` (of a word or a sentence)
         - `card_reviewed`: `itemId`, `rating`
+        - `card_review_undone`: `itemId`, `reviewEventId` (no effect once another event has rated the card)
+        - `practice_answered`: `isCorrect`, and `itemId` if the question was about a card or a lesson's exercise
         - `review_finished`: `studyLang`, `answeredCount`
         - `settings_changed`: `settings` (last write per field)
         - `phrase_saved`: `phraseId`, `studyLang`, `textTarget`, `explanation` (last write wins). The first save adds
           a review card whose `itemId` is `phraseId`, due the next day.
-        - `phrase_deleted`: `phraseId` (final; removes the card)
+        - `phrase_deleted`: `phraseId` (last write wins; removes the card)
         - `favorite_changed`: `itemId` (of an item or a phrase), `isFavorite` (last write wins)
       type: object
       required: [id, type, occurredAt, localDate]
       properties:
         id: { type: string, minLength: 1, maxLength: 64 }
-        type: { type: string, enum: [lesson_step, lesson_finished, card_reviewed, review_finished, settings_changed, phrase_saved, phrase_deleted, favorite_changed] }
-        occurredAt: { type: string, format: date-time }
+        type: { type: string, enum: [lesson_step, lesson_finished, card_reviewed, review_finished, settings_changed, phrase_saved, phrase_deleted, favorite_changed, card_added, card_review_undone, practice_answered] }
+        occurredAt: { type: string, format: date-time, description: With the device's UTC offset. }
         localDate: { $ref: "#/components/schemas/LocalDate" }
+        origin: { $ref: "#/components/schemas/EventOrigin" }
         lessonId: { type: string }
         stepIndex: { type: integer, minimum: 0, description: "The next item to show; `stepCount` while wrong exercises return." }
         correctItemIds: { type: array, items: { type: string } }
         retryItemIds: { type: array, items: { type: string } }
+        missedItemIds: { type: array, items: { type: string }, description: The exercises whose first answer was wrong. }
+        score: { type: integer, minimum: 0, description: "Replaces `correctItemIds` in a lesson that is sent again after `isReset`." }
         itemId: { type: string }
         rating: { type: string, enum: [knew, forgot] }
+        reviewEventId: { type: string, description: The id of the event that rated the card. }
+        isCorrect: { type: boolean }
         studyLang: { $ref: "#/components/schemas/StudyLang" }
         answeredCount: { type: integer, minimum: 0 }
         settings: { $ref: "#/components/schemas/UserSettings" }
@@ -967,6 +983,17 @@ components:
         textTarget: { type: string, minLength: 1, maxLength: 200 }
         explanation: { type: string, minLength: 1, maxLength: 200 }
         isFavorite: { type: boolean }
+    EventOrigin:
+      description: |
+        What the device had seen when it recorded the event. A write wins over those of its queue with a lower `sequence`
+        and over those up to `cursor`; `occurredAt` decides between all others. Events without an origin form one queue for
+        each request, and have seen the request's `cursor` if they are less than a day old.
+      type: object
+      required: [queueId, sequence, cursor]
+      properties:
+        queueId: { type: string, pattern: '^[\w-]{1,36}$' }
+        sequence: { type: integer, format: int64, minimum: 0 }
+        cursor: { type: integer, format: int64, minimum: 0 }
     SyncResponse:
       description: The lists hold what changed since `cursor`. While `hasMore` is true, call again with the new `cursor`.
       type: object
@@ -974,13 +1001,18 @@ components:
       properties:
         cursor: { type: integer, format: int64 }
         hasMore: { type: boolean }
-        isReset: { type: boolean, description: "The request's `cursor` was ahead of the server's (a restored backup), so the lists start from nothing." }
+        isReset: { type: boolean, description: "The request's `cursor` is from changes that a restored backup lacks, so the lists start from nothing." }
         token: { type: string, description: A renewed session token that replaces the caller's. }
         rejectedEvents: { type: array, items: { $ref: "#/components/schemas/RejectedEvent" } }
         user: { $ref: "#/components/schemas/User" }
         lessonProgress: { type: array, items: { $ref: "#/components/schemas/LessonProgress" } }
         reviewCards: { type: array, items: { $ref: "#/components/schemas/ReviewCard" } }
         studyDates: { type: array, items: { $ref: "#/components/schemas/LocalDate" } }
+        studyTimes:
+          description: When the learner studied on each of `studyDates`, with the device's UTC offset, where that is known.
+          type: object
+          additionalProperties: { type: string, format: date-time }
+          x-go-type-skip-optional-pointer: true
         phrases: { type: array, items: { $ref: "#/components/schemas/Phrase" } }
         favorites: { type: array, items: { $ref: "#/components/schemas/Favorite" } }
     RejectedEvent:
@@ -988,12 +1020,12 @@ components:
       required: [id, code]
       properties:
         id: { type: string }
-        code: { type: string, description: "`invalid_event`, `not_found` (lesson, card or item) or `plan_required`." }
-        field: { type: string, description: "The invalid field of an `invalid_event`." }
+        code: { type: string, description: "`invalid_event`, `not_found` (lesson, card or item), `plan_required` or `phrase_limit_reached`." }
+        field: { type: string, description: "The invalid field of an `invalid_event`. If it is `type`, a newer server may accept the event, so the device keeps it." }
     LessonProgress:
       description: |
-        `stepIndex`, `correctItemIds` and `retryItemIds` describe the unfinished run, also in a replay. The event with the
-        newest `occurredAt` (kept as `updatedAt`; the later arrival wins a tie) sets them, and `lesson_finished` resets them.
+        `stepIndex`, `correctItemIds` and `retryItemIds` describe the unfinished run, also in a replay. The last write
+        (see EventOrigin), whose `occurredAt` is kept as `updatedAt`, sets them, and `lesson_finished` resets them.
       type: object
       required: [lessonId, status, stepIndex, correctItemIds, retryItemIds, score, completedAt, updatedAt]
       properties:
@@ -1002,32 +1034,46 @@ components:
         stepIndex: { type: integer }
         correctItemIds: { type: array, items: { type: string } }
         retryItemIds: { type: array, items: { type: string } }
+        mistakeItemIds:
+          description: The exercises that finished runs missed, and that no replay or practice has answered correctly since.
+          type: array
+          items: { type: string }
+          x-go-type-skip-optional-pointer: true
         score: { type: integer, description: Correct exercises in the newest finished run. }
         completedAt: { type: string, format: date-time, nullable: true, description: The end of the earliest finished run. }
         scoredAt: { type: string, format: date-time, description: The end of the run that `score` comes from. }
         updatedAt: { type: string, format: date-time }
-    ReviewCard:
-      description: |
-        The item's fields (`textTarget` to `isRecording`) are sent only when they are new to a device at `cursor`.
-        The card of a learner's own phrase has none.
+    ItemContent:
+      description: What a device needs to show a word or a sentence without its lesson.
       type: object
-      required: [itemId, studyLang, intervalDays, ease, dueDate, lapses, reviewCount, addedAt]
       properties:
-        itemId: { type: string }
-        studyLang: { $ref: "#/components/schemas/StudyLang" }
-        intervalDays: { type: integer }
-        ease: { type: number, format: double }
-        dueDate: { $ref: "#/components/schemas/LocalDate" }
-        lapses: { type: integer }
-        reviewCount: { type: integer }
-        lastReviewDate: { $ref: "#/components/schemas/LocalDate" }
-        addedAt: { type: string, format: date-time, description: "`occurredAt` of the event that added the card." }
         textTarget: { type: string }
         explanationTr: { type: string }
         explanationEn: { type: string }
         imageUrl: { type: string }
         audioUrl: { type: string }
         isRecording: { type: boolean }
+        speaker: { type: string, enum: [learner, partner], x-go-type: ItemSpeaker }
+        plural: { type: string }
+        replyToItemId: { type: string, description: "The preceding line of the dialogue, if the other speaker says it." }
+    ReviewCard:
+      description: |
+        The ItemContent is omitted where a device at `cursor` is known to have it. The card of a learner's own phrase has none.
+      allOf:
+        - $ref: "#/components/schemas/ItemContent"
+        - type: object
+          required: [itemId, studyLang, intervalDays, ease, dueDate, lapses, reviewCount, addedAt]
+          properties:
+            itemId: { type: string }
+            studyLang: { $ref: "#/components/schemas/StudyLang" }
+            intervalDays: { type: integer }
+            ease: { type: number, format: double }
+            dueDate: { $ref: "#/components/schemas/LocalDate" }
+            lapses: { type: integer }
+            reviewCount: { type: integer, description: "The ratings that changed the card, in review and in practice." }
+            lastReviewDate: { $ref: "#/components/schemas/LocalDate" }
+            lastPracticeDate: { $ref: "#/components/schemas/LocalDate" }
+            addedAt: { type: string, format: date-time, description: "`occurredAt` of the event that added the card." }
     Phrase:
       description: A deleted phrase has only `id`, `isDeleted` and `updatedAt`.
       type: object
@@ -1045,6 +1091,7 @@ components:
       properties:
         itemId: { type: string }
         isFavorite: { type: boolean }
+        item: { $ref: "#/components/schemas/ItemContent" }
     Question:
       description: Holds neither the key nor a listening transcript.
       type: object
