@@ -30,3 +30,5 @@ lessons:
   - ausschank-ablehnen
   - inventur
   - bar-schliessen
+  - an-der-poolbar
+  - ein-gast-braucht-hilfe

@@ -30,3 +30,5 @@ lessons:
   - ein-kranker-gast
   - der-wechseltag
   - ein-besonderer-tag
+  - die-farben-der-tuecher
+  - reinigung-bei-einem-ausbruch

@@ -30,3 +30,5 @@ lessons:
   - die-uebergabe
   - die-hygienekontrolle
   - den-posten-leiten
+  - an-der-eierstation
+  - die-kuehlung-faellt-aus

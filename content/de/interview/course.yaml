@@ -19,3 +19,5 @@ lessons:
   - stelle-in-der-kueche
   - stelle-an-der-rezeption
   - stelle-im-housekeeping
+  - der-visumtermin
+  - die-sicherheitszertifikate

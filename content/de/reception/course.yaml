@@ -30,3 +30,5 @@ lessons:
   - notfall
   - ueberbuchung-und-storno
   - nachtdienst
+  - moin-und-gruess-gott
+  - der-koffer-fehlt

@@ -30,3 +30,5 @@ lessons:
   - beschwerde
   - rechnung
   - galaabend
+  - notfall-am-tisch
+  - zimmerservice
