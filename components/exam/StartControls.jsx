@@ -27,7 +27,7 @@ export default function StartControls({ test: { kind, studyLang, level }, label,
 			<Button
 				variant="secondary"
 				label={t("exam.retryWithGold")}
-				onPress={() => navigation.navigate("Paywall", { tier: "gold" })}
+				onPress={() => navigation.navigate("Paywall", { reason: "retry" })}
 			/>
 		</>
 	);

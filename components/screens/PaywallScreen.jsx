@@ -1,47 +1,66 @@
 import { useLocale } from "../../hooks/app/useLocale";
 import { usePaywall } from "../../hooks/paywall/usePaywall";
-import { PAID_TIERS } from "../../src/domain/options";
 import WebSheet from "../modals/WebSheet";
-import PlanChoices from "../paywall/PlanChoices";
+import LengthChoices from "../paywall/LengthChoices";
+import PaywallReason from "../paywall/PaywallReason";
 import RestoreButton from "../paywall/RestoreButton";
-import TierComparison from "../paywall/TierComparison";
+import SubscriptionNotices from "../paywall/SubscriptionNotices";
+import TierChoices from "../paywall/TierChoices";
+import AppText from "../ui/AppText";
 import Button from "../ui/Button";
-import LoadingScreen from "../ui/LoadingScreen";
-import PageTitle from "../ui/PageTitle";
+import Notice from "../ui/Notice";
 import Screen from "../ui/Screen";
 import ScreenHeader from "../ui/ScreenHeader";
-import SegmentedControl from "../ui/SegmentedControl";
+import Skeleton from "../ui/Skeleton";
+import Stack from "../ui/Stack";
 
-export default function PaywallScreen() {
-	const { t } = useLocale();
-	const { priceList, selection, changeSelection, startCheckout, isCheckingOut } = usePaywall();
-	if (!priceList.data) return <LoadingScreen resource={priceList} />;
+/**
+ * The route says why the learner came: with the `courseId` of a locked course or lesson, or with a
+ * `reason` that is a key of `paywall.reasons` in the locales.
+ */
+export default function PaywallScreen({ route }) {
+	const { t, translateError } = useLocale();
+	const { reason = "general", courseId } = route.params ?? {};
+	const { priceList, selection, target, changeSelection, startCheckout, isCheckingOut } =
+		usePaywall(reason);
 
-	const { purchasesAvailable } = priceList.data;
 	const checkoutLabel = t("paywall.checkout", {
 		tier: t(`tiers.${selection.tier}`),
 		duration: t("paywall.months", { count: selection.planMonths }),
 	});
+	const footer = priceList.data?.purchasesAvailable && (
+		<>
+			<Button label={checkoutLabel} isPending={isCheckingOut} onPress={startCheckout} />
+			<AppText variant="caption" color="secondaryText" align="center">
+				{t("paywall.prepaid")}
+			</AppText>
+		</>
+	);
 	return (
-		<Screen
-			header={<ScreenHeader isClosable />}
-			footer={
-				purchasesAvailable && (
-					<Button label={checkoutLabel} isPending={isCheckingOut} onPress={startCheckout} />
-				)
-			}
-		>
-			<PageTitle title={t("paywall.title")} subtitle={t("paywall.prepaid")} />
-			<SegmentedControl
-				label={t("paywall.tier")}
-				values={PAID_TIERS}
-				getLabel={(tier) => t(`tiers.${tier}`)}
-				selectedValue={selection.tier}
-				onChange={(tier) => changeSelection({ tier })}
-			/>
-			<PlanChoices priceList={priceList.data} selection={selection} onChange={changeSelection} />
-			<TierComparison selectedTier={selection.tier} />
-			<RestoreButton />
+		<Screen header={<ScreenHeader isClosable />} footer={footer}>
+			<Stack>
+				<PaywallReason reason={reason} courseId={courseId} />
+				<SubscriptionNotices />
+				<TierChoices selectedTier={selection.tier} onChange={(tier) => changeSelection({ tier })} />
+				{priceList.isLoading && <Skeleton heights={[92]} />}
+				{priceList.error && (
+					<Notice icon="cloud-offline" message={translateError(priceList.error)}>
+						<Button variant="link" label={t("common.retry")} onPress={priceList.reload} />
+					</Notice>
+				)}
+				{priceList.data && (
+					<LengthChoices
+						priceList={priceList.data}
+						selection={selection}
+						target={target}
+						onChange={(planMonths) => changeSelection({ planMonths })}
+					/>
+				)}
+				<AppText variant="caption" color="secondaryText">
+					{t("paywall.certificateCondition")}
+				</AppText>
+				<RestoreButton />
+			</Stack>
 			<WebSheet />
 		</Screen>
 	);

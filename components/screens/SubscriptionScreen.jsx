@@ -1,9 +1,7 @@
-import { useAccess } from "../../hooks/courses/useAccess";
-import { useAppStore } from "../../hooks/app/useAppContext";
 import { useLocale } from "../../hooks/app/useLocale";
-import { useNow } from "../../hooks/app/useNow";
-import { getEntitlementAt } from "../../src/domain/access";
+import { useSubscription } from "../../hooks/paywall/useSubscription";
 import RestoreButton from "../paywall/RestoreButton";
+import SubscriptionNotices from "../paywall/SubscriptionNotices";
 import Button from "../ui/Button";
 import Card from "../ui/Card";
 import IconText from "../ui/IconText";
@@ -13,17 +11,14 @@ import ScreenHeader from "../ui/ScreenHeader";
 import StatusView from "../ui/StatusView";
 
 export default function SubscriptionScreen({ navigation }) {
-	const { t, formatDate } = useLocale();
-	const cached = useAppStore("entitlement", (state) => state.cached);
-	const entitlement = getEntitlementAt(cached.entitlement, useNow().wallMs);
-	const isPaid = entitlement.tier !== "free";
-	const isUnverified = useAccess().tier === "free" && isPaid;
+	const { t } = useLocale();
+	const { entitlement, isPaid, formatEnd } = useSubscription();
 
 	const footer = (
 		<>
 			<Button
 				label={t(isPaid ? "subscription.extend" : "common.seePlans")}
-				onPress={() => navigation.navigate("Paywall")}
+				onPress={() => navigation.navigate("Paywall", { reason: isPaid ? "extend" : "general" })}
 			/>
 			<RestoreButton />
 		</>
@@ -32,24 +27,21 @@ export default function SubscriptionScreen({ navigation }) {
 		<Screen header={<ScreenHeader title={t("subscription.title")} />} footer={footer}>
 			<StatusView
 				picture="plan"
-				title={t(`tiers.${isPaid ? entitlement.tier : "free"}`)}
+				title={t(`tiers.${entitlement.tier}`)}
 				message={
 					isPaid
-						? t("subscription.activeUntil", { date: formatDate(entitlement.periodEnd) })
+						? t("subscription.activeUntil", { date: formatEnd(entitlement.periodEnd) })
 						: t("subscription.freeSummary")
 				}
 			>
-				{isUnverified && <Notice icon="cloud-offline" message={t("subscription.unverified")} />}
-				{cached.entitlement.status === "past_due" && (
-					<Notice tone="wrong" message={t("subscription.pastDue")} />
-				)}
+				<SubscriptionNotices />
 				{entitlement.upcomingPeriods.map(({ tier, endsAt }) => (
 					<Notice
 						key={endsAt}
 						icon="calendar"
 						message={t("subscription.upcoming", {
 							tier: t(`tiers.${tier}`),
-							date: formatDate(endsAt),
+							date: formatEnd(endsAt),
 						})}
 					/>
 				))}

@@ -35,7 +35,7 @@ export function useCertificate(certificate) {
 		),
 	);
 	const [exportPdf, isExporting] = useAction(async () => {
-		if (!canExport) return navigation.navigate("Paywall", { tier: "gold" });
+		if (!canExport) return navigation.navigate("Paywall", { reason: "pdf" });
 		const fontUrls = {
 			display: await pdf.getFontUrl(FONTS["PlayfairDisplay-Bold"]),
 			body: await pdf.getFontUrl(FONTS["Inter-Regular"]),

@@ -5,7 +5,7 @@ import { useAppStore } from "../app/useAppContext";
 import { useNow } from "../app/useNow";
 import { useUser } from "../app/useUser";
 
-/** Returns the learner's plan, the lock state of content, and navigation that respects the locks. */
+/** Returns the learner's tier, the lock state of content, and navigation that respects the locks. */
 export function useAccess() {
 	const navigation = useNavigation();
 	const user = useUser();
@@ -13,6 +13,7 @@ export function useAccess() {
 	const cached = useAppStore("entitlement", (state) => state.cached);
 	const lessonIndex = useAppStore("lessons", (state) => state.index);
 	const lessonProgress = useAppStore("progress", (state) => state.progress.lessons);
+	const { tier } = getEffectiveEntitlement(cached, nowMs);
 
 	function canPlay(lesson, course) {
 		const isOnDevice = lesson.id in lessonIndex;
@@ -24,26 +25,28 @@ export function useAccess() {
 		return !course.lessons.some((lesson) => canPlay(lesson, course));
 	}
 
-	function navigateIfUnlocked(isUnlocked, routeName, params) {
-		if (isUnlocked) navigation.navigate(routeName, params);
-		else navigation.navigate("Paywall");
+	function openLesson(lesson, course) {
+		if (canPlay(lesson, course)) navigation.navigate("Lesson", { lessonId: lesson.id });
+		else navigation.navigate("Paywall", { courseId: course.id });
 	}
 
-	const { tier } = getEffectiveEntitlement(cached, nowMs);
+	function openCourse(course) {
+		navigation.navigate(isCourseLocked(course) ? "Paywall" : "Course", { courseId: course.id });
+	}
+
+	function openScreening() {
+		if (tier === "free") navigation.navigate("Paywall", { reason: "screening" });
+		else navigation.navigate("ExamIntro", { kind: "screening", studyLang: user.studyLang });
+	}
+
 	return {
 		tier,
-		/** Unlike `tier`, it does not become free when the plan cannot be refreshed. */
+		/** Unlike `tier`, it does not become free when the entitlement cannot be refreshed. */
 		purchasedTier: getEntitlementAt(cached.entitlement, nowMs).tier,
 		canPlay,
 		isCourseLocked,
-		openLesson: (lesson, course) =>
-			navigateIfUnlocked(canPlay(lesson, course), "Lesson", { lessonId: lesson.id }),
-		openCourse: (course) =>
-			navigateIfUnlocked(!isCourseLocked(course), "Course", { courseId: course.id }),
-		openScreening: () =>
-			navigateIfUnlocked(tier !== "free", "ExamIntro", {
-				kind: "screening",
-				studyLang: user.studyLang,
-			}),
+		openLesson,
+		openCourse,
+		openScreening,
 	};
 }

@@ -1,13 +1,14 @@
 import { createStore } from "zustand/vanilla";
 import { FREE_ENTITLEMENT } from "../domain/access";
 import { ignoreAppError } from "../domain/appError";
+import { getPaidUntilMs } from "../domain/paywall";
 import { createMutex } from "./mutex";
 
 const ENTITLEMENT_KEY = "entitlement";
 const CONFIRMATION_POLL_COUNT = 10;
 const CONFIRMATION_POLL_INTERVAL_MS = 1_000;
 
-/** Loads the store of the last known plan and the time of its refresh. */
+/** Loads the store of the last known entitlement and the time of its refresh. */
 export async function openEntitlementStore({ storage, billing, clock }) {
 	const stored = await storage.readValue(ENTITLEMENT_KEY);
 	// Keeps a slow, older response from replacing a newer one.
@@ -23,15 +24,17 @@ export async function openEntitlementStore({ storage, billing, clock }) {
 			});
 		}
 
-		async function checkForChange(previous) {
+		// Only a payment adds paid time. Any other change, such as an expiry, confirms nothing.
+		async function checkForPayment(previous) {
 			await get().refresh();
-			return JSON.stringify(get().cached.entitlement) !== JSON.stringify(previous);
+			const { entitlement, refreshedAtMs } = get().cached;
+			return getPaidUntilMs(entitlement, refreshedAtMs) > getPaidUntilMs(previous, refreshedAtMs);
 		}
 
 		// The provider's webhook can reach the server after the learner has returned.
-		async function pollForChange(previous) {
+		async function pollForPayment(previous) {
 			for (let pollIndex = 0; pollIndex < CONFIRMATION_POLL_COUNT; pollIndex += 1) {
-				if (await checkForChange(previous)) return true;
+				if (await checkForPayment(previous)) return true;
 				await new Promise((resolve) => setTimeout(resolve, CONFIRMATION_POLL_INTERVAL_MS));
 			}
 			return false;
@@ -46,15 +49,15 @@ export async function openEntitlementStore({ storage, billing, clock }) {
 			restore: () => refreshFrom(billing.restore),
 
 			/** @returns {Promise<"confirmed" | "unconfirmed" | "canceled" | "failed">} */
-			async purchasePlan(tier, months) {
+			async purchaseSubscription(tier, months) {
 				await get().refresh();
 				const previous = get().cached.entitlement;
 				const outcome = await billing.startCheckout(tier, months);
 				if (outcome !== "completed") {
 					// The learner may have paid, and closed a sheet that never reached the return link.
-					return (await checkForChange(previous).catch(ignoreAppError)) ? "confirmed" : outcome;
+					return (await checkForPayment(previous).catch(ignoreAppError)) ? "confirmed" : outcome;
 				}
-				const isConfirmed = await pollForChange(previous).catch(ignoreAppError);
+				const isConfirmed = await pollForPayment(previous).catch(ignoreAppError);
 				return isConfirmed ? "confirmed" : "unconfirmed";
 			},
 		};

@@ -17,7 +17,7 @@ it("opens the Paywall for lesson 4 of A1 without a plan", async () => {
 	launchApp((await createLearner(server)).device);
 	await openCourse("A1, current level");
 	await pressButton(/^Lesson 4, locked/);
-	await expectText("Unlock every course");
+	await expectText("Continue A1");
 });
 
 it.each([1, 2, 3])("opens lesson %i of A1 without a plan", async (order) => {
@@ -30,7 +30,7 @@ it.each([1, 2, 3])("opens lesson %i of A1 without a plan", async (order) => {
 it("opens the Paywall for a locked level", async () => {
 	launchApp((await createLearner(server)).device);
 	await openCourse("B1, locked");
-	await expectText("Unlock every course");
+	await expectText(/^Unlock /);
 });
 
 it("locks the exam row while 39 of 40 lessons are done", async () => {

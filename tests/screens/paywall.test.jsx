@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { createBilling } from "../../services/billing";
+import { addDays, DAY_MS, toLocalDate } from "../../src/domain/dates";
 import {
 	chooseOption,
 	expectLabel,
@@ -44,7 +45,7 @@ it.each([
 	expect((await account.callApi("GET", "/billing/entitlement")).tier).toBe("free");
 });
 
-it("unlocks through the real Billing when the web sheet reaches the return link", async () => {
+it("unlocks through the real Billing when the web sheet reaches the return URL", async () => {
 	const { device } = await createLearner(server);
 	installRealBilling(device);
 	await buyPremium(device);
@@ -64,7 +65,7 @@ it("treats closing the web sheet as a cancelled checkout", async () => {
 	await expectText("Checkout was cancelled.");
 });
 
-it("confirms the account's plan on restore", async () => {
+it("confirms the account's subscription on restore", async () => {
 	launchApp((await createLearner(server, { tier: "gold" })).device);
 	await openProfileLink("Manage subscription");
 	await pressButton("Restore purchases");
@@ -81,7 +82,7 @@ it("asks for a connection when offline", async () => {
 	await expectText("Connect to continue.");
 });
 
-it("confirms a payment whose web sheet was closed before the return link", async () => {
+it("confirms a payment whose web sheet was closed before the return URL", async () => {
 	const { device } = await createLearner(server);
 	installRealBilling(device);
 	await buyPremium(device);
@@ -89,4 +90,38 @@ it("confirms a payment whose web sheet was closed before the return link", async
 	await server.payOnProviderPage(screen.UNSAFE_getByType("WebView").props.source.uri);
 	await pressButton("Cancel payment");
 	await expectText("Your plan is active.");
+});
+
+it("names a locked course and lists its lesson titles", async () => {
+	const { account, device } = await createLearner(server);
+	const { courses } = await account.callApi("GET", "/courses?studyLang=en");
+	launchApp(device);
+	await openCourse("C2, locked");
+	await expectText("Unlock C2");
+	await pressButton(/See all/);
+	await expectText(courses.find(({ level }) => level === "C2").lessons.at(-1).titleEn);
+});
+
+it("preselects the length that covers the learner's interview", async () => {
+	const targetDate = addDays(toLocalDate(server.getNow()), 45);
+	launchApp((await createLearner(server, { targetDate })).device);
+	await openCourse("C2, locked");
+	await expectText("Get Premium for 3 months");
+	await expectText(/^Covers your interview on/);
+});
+
+it("preselects Gold for a learner who has Gold", async () => {
+	launchApp((await createLearner(server, { tier: "gold" })).device);
+	await openProfileLink("Manage subscription");
+	await pressButton("Extend or upgrade");
+	await expectText("Get Gold for 6 months");
+});
+
+it("says when a subscription ended", async () => {
+	await server.setClock("2027-03-10T12:00:00Z");
+	const { device } = await createLearner(server, { tier: "premium" });
+	await server.advanceClock(40 * DAY_MS);
+	launchApp(device);
+	await openProfileLink("Manage subscription");
+	await expectText("Your plan ended on 10 April 2027.");
 });

@@ -15,7 +15,7 @@ const server = setUpServer();
 it("opens the Paywall without a plan", async () => {
 	launchApp((await createLearner(server)).device);
 	await openCourse(/^Screening test practice/);
-	await expectText("Unlock every course");
+	await expectText("Practise the agency's test");
 });
 
 it("shows the score by skill and explains each mistake", async () => {
