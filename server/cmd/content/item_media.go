@@ -68,7 +68,14 @@ func newListAudioCommand() *cli.Command {
 }
 
 func runListAudio(ctx context.Context, command *cli.Command, client *publish.Client) error {
-	items, err := client.ListItemAudio(ctx, command.String("course"), api.AudioStatus(command.String("status")))
+	var filter api.ListItemAudioParams
+	if command.IsSet("course") {
+		filter.CourseID = new(command.String("course"))
+	}
+	if command.IsSet("status") {
+		filter.Status = new(api.AudioStatus(command.String("status")))
+	}
+	items, err := client.ListItemAudio(ctx, filter)
 	for _, item := range items {
 		fmt.Fprintf(command.Writer, "%s\t%s\t%s\n", item.ItemID, item.Status, item.Text)
 	}

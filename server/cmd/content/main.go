@@ -33,6 +33,8 @@ func newRootCommand() *cli.Command {
 		Commands: []*cli.Command{
 			newValidateCommand(),
 			newRenderAudioCommand(),
+			newExportScriptCommand(),
+			newImportRecordingsCommand(),
 			newPublishCommand(),
 			newUploadCommand(),
 			newResetMediaCommand(),

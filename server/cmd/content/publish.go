@@ -34,20 +34,20 @@ func runPublish(ctx context.Context, command *cli.Command, client *publish.Clien
 	if err != nil {
 		return err
 	}
-	plan, err := publish.NewPlan(ctx, source, publish.NewRemoteTarget(client, source), publish.Options{Prune: command.Bool("prune")})
+	publishPlan, err := publish.NewPlan(ctx, source, publish.NewRemoteTarget(client, source), publish.Options{Prune: command.Bool("prune")})
 	if err != nil {
 		return err
 	}
-	printPlan(command.Writer, plan)
+	printPlan(command.Writer, publishPlan)
 	result := "Published."
 	switch {
-	case plan.CountSteps() == 0:
+	case publishPlan.CountSteps() == 0:
 		result = "The server is up to date."
 	case command.Bool("dry-run"):
 		result = "Dry run: nothing was sent."
 	default:
-		progressBar := newProgressBar("Publishing", plan.CountSteps())
-		if err := plan.Apply(ctx, func() { _ = progressBar.Add(1) }); err != nil {
+		progressBar := newProgressBar("Publishing", publishPlan.CountSteps())
+		if err := publishPlan.Apply(ctx, func() { _ = progressBar.Add(1) }); err != nil {
 			return fmt.Errorf("%w\nThe steps before this one are published; fix this error, then publish again", err)
 		}
 	}
@@ -55,18 +55,21 @@ func runPublish(ctx context.Context, command *cli.Command, client *publish.Clien
 	return err
 }
 
-func printPlan(output io.Writer, plan *publish.Plan) {
-	for _, change := range plan.Changes {
+func printPlan(output io.Writer, publishPlan *publish.Plan) {
+	for _, change := range publishPlan.Changes {
 		fmt.Fprintf(output, "%-6s %-6s %s", change.Action, change.Kind, change.ID)
 		if change.Detail != "" {
 			fmt.Fprintf(output, " (%s)", change.Detail)
 		}
 		fmt.Fprintln(output)
 	}
-	if plan.MediaFileCount > 0 {
-		fmt.Fprintf(output, "upload media  files: %d (%.1f MB)\n", plan.MediaFileCount, float64(plan.MediaBytes)/1e6)
+	if publishPlan.MediaFileCount > 0 {
+		fmt.Fprintf(output, "upload media  files: %d (%.1f MB)\n", publishPlan.MediaFileCount, float64(publishPlan.MediaBytes)/1e6)
 	}
-	if len(plan.UnprunedIDs) > 0 {
-		fmt.Fprintf(output, "Only on the server (--prune retires them): %s\n", strings.Join(plan.UnprunedIDs, ", "))
+	for _, path := range publishPlan.UnusedRecordingPaths {
+		fmt.Fprintf(output, "Detached recording, which matches no published text: %s\n", path)
+	}
+	if len(publishPlan.UnprunedIDs) > 0 {
+		fmt.Fprintf(output, "Only on the server (--prune retires them): %s\n", strings.Join(publishPlan.UnprunedIDs, ", "))
 	}
 }

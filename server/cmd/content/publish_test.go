@@ -58,6 +58,18 @@ func TestPublish_MakesLessonsAndMediaAvailable(t *testing.T) {
 	learner.Get(*lesson.Items[0].AudioURL).RequireStatus(http.StatusOK)
 }
 
+func TestPublish_OpensOnlyTheFirstInterviewQuestionWithoutASubscription(t *testing.T) {
+	session := newEditorSession(t)
+	session.files = seedtest.NewSubsetFS("en/interview/questions")
+
+	session.requireOutput("publish")
+
+	learner := session.server.SignIn("deniz@example.com")
+	lesson := apptest.Decode[api.Lesson](learner.Get("/lessons/en-interview-questions-about-yourself"))
+	assert.Equal(t, "My name is {name}. I am {strength}.", *lesson.Items[0].AnswerFrame.Template.Text)
+	learner.Get("/lessons/en-interview-questions-strength").RequireStatus(http.StatusForbidden)
+}
+
 func TestPublish_SendsNothingForUnchangedContent(t *testing.T) {
 	assert.Equal(t, "The server is up to date.\n", newPublishedSession(t).requireOutput("publish"))
 }

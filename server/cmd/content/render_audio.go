@@ -39,10 +39,9 @@ func newRenderAudioCommand() *cli.Command {
 }
 
 func renderAudio(ctx context.Context, directory string, renderClip renderClipFunc) (audioSummary, error) {
-	content, errs := seed.Load(os.DirFS(directory))
-	// The clips of a file that failed to load would look unused.
-	if len(errs) > 0 {
-		return audioSummary{}, formatSeedErrors(directory, errs)
+	content, err := loadContent(directory)
+	if err != nil {
+		return audioSummary{}, err
 	}
 	missingAssets := map[string]seed.Asset{}
 	for _, asset := range content.ListAssets() {

@@ -93,11 +93,3 @@ func selectFiles(directory string, files map[string]bool, paths []string) (map[s
 	}
 	return selected, nil
 }
-
-// formatSeedErrors prefixes each file with directory, so that a terminal or an editor can open it.
-func formatSeedErrors(directory string, errs seed.ErrorList) error {
-	for index := range errs {
-		errs[index].File = filepath.Join(directory, errs[index].File)
-	}
-	return fmt.Errorf("%w\nErrors: %d", errs.Err(), len(errs))
-}

@@ -11,6 +11,13 @@ import (
 	"gangway/api"
 	"gangway/internal/apperror"
 	"gangway/internal/media"
+	"gangway/internal/seed"
+)
+
+// An upload joins its lesson's pack, which learners download on a slow connection.
+const (
+	maxRecordingBytesPerSecond = 128_000 / 8
+	maxPictureBytes            = 100_000
 )
 
 // SetItemMedia gives an item an editor's recording or picture in place of the seed's file.
@@ -20,13 +27,21 @@ func (s *Service) SetItemMedia(ctx context.Context, itemID string, kind api.Medi
 	}
 	return s.updateItem(ctx, itemID, func(item *itemRow) error {
 		url := media.URLPrefix + file.Name
+		var maxBytes int
+		var remedy string
 		switch {
 		case kind == api.MediaKindAudio && item.Source.AudioURL != nil:
 			item.Recording = &recording{URL: url, Text: GetAudioText(item.Source)}
+			maxBytes = int(seed.GetMaxRecordingDuration(item.Recording.Text).Seconds() * maxRecordingBytesPerSecond)
+			remedy = `encode it as MP3 at 128 kbit/s or less, or convert it with "content import-recordings"`
 		case kind == api.MediaKindImage && item.Type == api.ItemTypeWord:
 			item.PictureURL = &url
+			maxBytes, remedy = maxPictureBytes, "scale it to 384 pixels and save it as WebP"
 		default:
 			return apperror.NewInvalidField("id", fmt.Sprintf("this %s item has no %s", item.Type, kind))
+		}
+		if len(file.Data) > maxBytes {
+			return apperror.ErrTooLarge.WithMessage(fmt.Sprintf("the file has %d bytes; the limit for this item is %d, so %s", len(file.Data), maxBytes, remedy))
 		}
 		return s.Media.Save(file)
 	})

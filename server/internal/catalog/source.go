@@ -46,6 +46,15 @@ func ComputeLessonHash(course *seed.Course, index int, lesson *seed.Lesson, name
 	return computeShortHash(encodeJSON(convertLesson(course, index, lesson, names)))
 }
 
+// ListSourceItems returns the items of course as its seed files define them.
+func ListSourceItems(course *seed.Course, names MediaNames) []api.Item {
+	var items []api.Item
+	for _, lesson := range convertCourse(course, names).lessons {
+		items = append(items, lesson.Items...)
+	}
+	return items
+}
+
 func convertCourse(course *seed.Course, names MediaNames) courseSource {
 	source := courseSource{
 		lessonHashes: map[string]string{},

@@ -55,14 +55,14 @@ func (client *Client) ResetItemMedia(ctx context.Context, itemID string, kind ap
 	return item, err
 }
 
-// ListItemAudio lists the items that have audio. An empty courseID or status matches every item.
-func (client *Client) ListItemAudio(ctx context.Context, courseID string, status api.AudioStatus) ([]api.ItemAudio, error) {
+// ListItemAudio lists the items that have audio and match filter.
+func (client *Client) ListItemAudio(ctx context.Context, filter api.ListItemAudioParams) ([]api.ItemAudio, error) {
 	query := url.Values{}
-	if courseID != "" {
-		query.Set("courseId", courseID)
+	if filter.CourseID != nil {
+		query.Set("courseId", *filter.CourseID)
 	}
-	if status != "" {
-		query.Set("status", string(status))
+	if filter.Status != nil {
+		query.Set("status", string(*filter.Status))
 	}
 	var list api.ItemAudioList
 	err := client.send(ctx, http.MethodGet, "/admin/audio?"+query.Encode(), requestBody{}, &list)

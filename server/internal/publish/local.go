@@ -19,11 +19,11 @@ func ImportDirectory(ctx context.Context, service *catalog.Service, directory fs
 
 // ImportSource makes source the only content of service.
 func ImportSource(ctx context.Context, service *catalog.Service, source *Source) error {
-	plan, err := NewPlan(ctx, source, localTarget{service}, Options{Prune: true})
+	publishPlan, err := NewPlan(ctx, source, localTarget{service}, Options{Prune: true})
 	if err != nil {
 		return err
 	}
-	return plan.Apply(ctx, func() {})
+	return publishPlan.Apply(ctx, func() {})
 }
 
 type localTarget struct {

@@ -25,15 +25,16 @@ const (
 	ActionUpdate = "update"
 	ActionMove   = "move"
 	ActionRetire = "retire"
+	ActionDetach = "detach"
 )
 
 // Change is one difference between the source and the target.
 type Change struct {
 	Action string
-	// Kind is "course", "lesson" or "bank".
+	// Kind is "course", "lesson", "bank" or "recording".
 	Kind string
 	ID   string
-	// Detail describes the change of a lesson's position, if any.
+	// Detail describes the change of a lesson's position or of a recording's text.
 	Detail string
 }
 
@@ -51,6 +52,8 @@ type Plan struct {
 	MediaBytes     int64
 	// UnprunedIDs lists the courses and banks that Options.Prune would retire.
 	UnprunedIDs []string
+	// UnusedRecordingPaths lists the recordings of the source that match no published text.
+	UnusedRecordingPaths []string
 
 	source  *Source
 	target  Target
@@ -69,24 +72,27 @@ func NewPlan(ctx context.Context, source *Source, target Target, options Options
 	if err != nil {
 		return nil, err
 	}
-	plan := &Plan{source: source, target: target, options: options}
+	publishPlan := &Plan{source: source, target: target, options: options}
 	// Media goes first, so that no published lesson ever refers to a missing file.
-	if err := plan.addMedia(ctx); err != nil {
+	if err := publishPlan.addMedia(ctx); err != nil {
 		return nil, err
 	}
-	plan.addCourses(manifest.Courses)
-	plan.addBanks(manifest.Banks)
-	return plan, nil
+	if err := publishPlan.addCourses(ctx, manifest.Courses); err != nil {
+		return nil, err
+	}
+	publishPlan.addBanks(manifest.Banks)
+	publishPlan.UnusedRecordingPaths = seed.ListUnusedRecordings(source.content, source.directory)
+	return publishPlan, nil
 }
 
 // CountSteps returns how often Apply calls onStepDone.
-func (plan *Plan) CountSteps() int {
-	return len(plan.steps)
+func (publishPlan *Plan) CountSteps() int {
+	return len(publishPlan.steps)
 }
 
 // Apply runs the plan. Each step is atomic, so after a failure a new plan continues from there.
-func (plan *Plan) Apply(ctx context.Context, onStepDone func()) error {
-	for _, step := range plan.steps {
+func (publishPlan *Plan) Apply(ctx context.Context, onStepDone func()) error {
+	for _, step := range publishPlan.steps {
 		if err := ctx.Err(); err != nil {
 			return err
 		}
@@ -98,84 +104,90 @@ func (plan *Plan) Apply(ctx context.Context, onStepDone func()) error {
 	return nil
 }
 
-func (plan *Plan) addStep(description string, run func(context.Context) error) {
-	plan.steps = append(plan.steps, step{description: description, run: run})
+func (publishPlan *Plan) addStep(description string, run func(context.Context) error) {
+	publishPlan.steps = append(publishPlan.steps, step{description: description, run: run})
 }
 
 // addMedia asks about the media of unchanged lessons too, which restores a lost media directory.
-func (plan *Plan) addMedia(ctx context.Context) error {
+func (publishPlan *Plan) addMedia(ctx context.Context) error {
 	assetPathsByName := map[string]string{}
-	for assetPath, name := range plan.source.mediaNames {
+	for assetPath, name := range publishPlan.source.mediaNames {
 		assetPathsByName[name] = assetPath
 	}
-	missingNames, err := plan.target.ListMissingMedia(ctx, slices.Collect(maps.Keys(assetPathsByName)))
+	missingNames, err := publishPlan.target.ListMissingMedia(ctx, slices.Collect(maps.Keys(assetPathsByName)))
 	if err != nil {
 		return err
 	}
 	var batch []string
 	var batchBytes int64
 	for _, name := range missingNames {
-		info, err := fs.Stat(plan.source.directory, assetPathsByName[name])
+		info, err := fs.Stat(publishPlan.source.directory, assetPathsByName[name])
 		if err != nil {
 			return err
 		}
 		if len(batch) == maxUploadFileCount || batchBytes+info.Size() > maxUploadBytes {
-			plan.addUpload(batch, batchBytes)
+			publishPlan.addUpload(batch, batchBytes)
 			batch, batchBytes = nil, 0
 		}
 		batch, batchBytes = append(batch, assetPathsByName[name]), batchBytes+info.Size()
 	}
-	plan.addUpload(batch, batchBytes)
+	publishPlan.addUpload(batch, batchBytes)
 	return nil
 }
 
-func (plan *Plan) addUpload(assetPaths []string, byteCount int64) {
+func (publishPlan *Plan) addUpload(assetPaths []string, byteCount int64) {
 	if len(assetPaths) == 0 {
 		return
 	}
-	plan.MediaFileCount += len(assetPaths)
-	plan.MediaBytes += byteCount
-	plan.addStep("upload media", func(ctx context.Context) (err error) {
+	publishPlan.MediaFileCount += len(assetPaths)
+	publishPlan.MediaBytes += byteCount
+	publishPlan.addStep("upload media", func(ctx context.Context) (err error) {
 		files := make([]media.File, len(assetPaths))
 		for index, assetPath := range assetPaths {
-			if files[index], err = plan.source.readMedia(assetPath); err != nil {
+			if files[index], err = publishPlan.source.readMedia(assetPath); err != nil {
 				return err
 			}
 		}
-		return plan.target.UploadMedia(ctx, files)
+		return publishPlan.target.UploadMedia(ctx, files)
 	})
 }
 
-func (plan *Plan) addCourses(published map[string]api.CourseManifest) {
-	for _, course := range plan.source.content.Courses {
-		current, next := published[course.ID()], catalog.ComputeCourseManifest(course, plan.source.mediaNames)
+func (publishPlan *Plan) addCourses(ctx context.Context, published map[string]api.CourseManifest) error {
+	for _, course := range publishPlan.source.content.Courses {
+		current, next := published[course.ID()], catalog.ComputeCourseManifest(course, publishPlan.source.mediaNames)
 		delete(published, course.ID())
-		if !plan.addChange("course", course.ID(), current.SourceHash, next.SourceHash) {
+		if !publishPlan.addChange("course", course.ID(), current.SourceHash, next.SourceHash) {
 			continue
 		}
 		for index, lesson := range course.Lessons {
 			if publishedIndex := slices.Index(current.LessonOrder, lesson.ID); publishedIndex >= 0 && publishedIndex != index {
-				plan.addMove(course, publishedIndex, index, current.Lessons[lesson.ID])
+				publishPlan.addMove(course, publishedIndex, index, current.Lessons[lesson.ID])
 			} else {
-				plan.addChange("lesson", lesson.ID, current.Lessons[lesson.ID], next.Lessons[lesson.ID])
+				publishPlan.addChange("lesson", lesson.ID, current.Lessons[lesson.ID], next.Lessons[lesson.ID])
 			}
 			delete(current.Lessons, lesson.ID)
 		}
 		for _, lessonID := range slices.Sorted(maps.Keys(current.Lessons)) {
-			plan.Changes = append(plan.Changes, Change{Action: ActionRetire, Kind: "lesson", ID: lessonID})
+			publishPlan.Changes = append(publishPlan.Changes, Change{Action: ActionRetire, Kind: "lesson", ID: lessonID})
 		}
-		plan.addStep("import course "+course.ID(), func(ctx context.Context) error {
-			return plan.target.ImportCourse(ctx, course, plan.source.mediaNames)
+		if current.SourceHash != "" {
+			if err := publishPlan.addDetachedRecordings(ctx, course); err != nil {
+				return err
+			}
+		}
+		publishPlan.addStep("import course "+course.ID(), func(ctx context.Context) error {
+			return publishPlan.target.ImportCourse(ctx, course, publishPlan.source.mediaNames)
 		})
 	}
-	plan.addPruning("course", slices.Sorted(maps.Keys(published)), plan.target.RetireCourse)
+	publishPlan.addPruning("course", slices.Sorted(maps.Keys(published)), publishPlan.target.RetireCourse)
+	return nil
 }
 
 // addMove records a lesson's new index. A lesson that was also edited counts as an update.
-func (plan *Plan) addMove(course *seed.Course, publishedIndex, index int, publishedHash string) {
+func (publishPlan *Plan) addMove(course *seed.Course, publishedIndex, index int, publishedHash string) {
 	lesson := course.Lessons[index]
 	change := Change{Action: ActionMove, Kind: "lesson", ID: lesson.ID, Detail: fmt.Sprintf("position %d to %d", publishedIndex+1, index+1)}
-	if catalog.ComputeLessonHash(course, publishedIndex, lesson, plan.source.mediaNames) != publishedHash {
+	if catalog.ComputeLessonHash(course, publishedIndex, lesson, publishPlan.source.mediaNames) != publishedHash {
 		change.Action = ActionUpdate
 	}
 	switch wasFree, isFree := course.IsFreeLesson(lesson, publishedIndex), course.IsFreeLesson(lesson, index); {
@@ -184,23 +196,23 @@ func (plan *Plan) addMove(course *seed.Course, publishedIndex, index int, publis
 	case wasFree && !isFree:
 		change.Detail += ", no longer free"
 	}
-	plan.Changes = append(plan.Changes, change)
+	publishPlan.Changes = append(publishPlan.Changes, change)
 }
 
-func (plan *Plan) addBanks(publishedHashes map[string]string) {
-	for _, bank := range plan.source.content.Banks {
-		if plan.addChange("bank", bank.ID(), publishedHashes[bank.ID()], catalog.ComputeBankHash(bank, plan.source.mediaNames)) {
-			plan.addStep("import bank "+bank.ID(), func(ctx context.Context) error {
-				return plan.target.ImportBank(ctx, bank, plan.source.mediaNames)
+func (publishPlan *Plan) addBanks(publishedHashes map[string]string) {
+	for _, bank := range publishPlan.source.content.Banks {
+		if publishPlan.addChange("bank", bank.ID(), publishedHashes[bank.ID()], catalog.ComputeBankHash(bank, publishPlan.source.mediaNames)) {
+			publishPlan.addStep("import bank "+bank.ID(), func(ctx context.Context) error {
+				return publishPlan.target.ImportBank(ctx, bank, publishPlan.source.mediaNames)
 			})
 		}
 		delete(publishedHashes, bank.ID())
 	}
-	plan.addPruning("bank", slices.Sorted(maps.Keys(publishedHashes)), plan.target.DeleteBank)
+	publishPlan.addPruning("bank", slices.Sorted(maps.Keys(publishedHashes)), publishPlan.target.DeleteBank)
 }
 
 // addChange reports whether the hashes differ. An empty publishedHash means that the target lacks id.
-func (plan *Plan) addChange(kind, id, publishedHash, sourceHash string) bool {
+func (publishPlan *Plan) addChange(kind, id, publishedHash, sourceHash string) bool {
 	if publishedHash == sourceHash {
 		return false
 	}
@@ -208,17 +220,17 @@ func (plan *Plan) addChange(kind, id, publishedHash, sourceHash string) bool {
 	if publishedHash == "" {
 		action = ActionAdd
 	}
-	plan.Changes = append(plan.Changes, Change{Action: action, Kind: kind, ID: id})
+	publishPlan.Changes = append(publishPlan.Changes, Change{Action: action, Kind: kind, ID: id})
 	return true
 }
 
-func (plan *Plan) addPruning(kind string, ids []string, retire func(ctx context.Context, id string) error) {
-	if !plan.options.Prune {
-		plan.UnprunedIDs = append(plan.UnprunedIDs, ids...)
+func (publishPlan *Plan) addPruning(kind string, ids []string, retire func(ctx context.Context, id string) error) {
+	if !publishPlan.options.Prune {
+		publishPlan.UnprunedIDs = append(publishPlan.UnprunedIDs, ids...)
 		return
 	}
 	for _, id := range ids {
-		plan.Changes = append(plan.Changes, Change{Action: ActionRetire, Kind: kind, ID: id})
-		plan.addStep("retire "+kind+" "+id, func(ctx context.Context) error { return retire(ctx, id) })
+		publishPlan.Changes = append(publishPlan.Changes, Change{Action: ActionRetire, Kind: kind, ID: id})
+		publishPlan.addStep("retire "+kind+" "+id, func(ctx context.Context) error { return retire(ctx, id) })
 	}
 }

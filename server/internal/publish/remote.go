@@ -34,6 +34,10 @@ func (target remoteTarget) GetManifest(ctx context.Context) (manifest api.Conten
 	return manifest, err
 }
 
+func (target remoteTarget) ListItemAudio(ctx context.Context, filter api.ListItemAudioParams) ([]api.ItemAudio, error) {
+	return target.client.ListItemAudio(ctx, filter)
+}
+
 func (target remoteTarget) ListMissingMedia(ctx context.Context, names []string) ([]string, error) {
 	var missingNames []string
 	for chunk := range slices.Chunk(names, maxNamesPerRequest) {

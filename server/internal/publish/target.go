@@ -12,6 +12,7 @@ import (
 // Target is where content is published: a catalog.Service in this process, or a server's admin API.
 type Target interface {
 	GetManifest(ctx context.Context) (api.ContentManifest, error)
+	ListItemAudio(ctx context.Context, filter api.ListItemAudioParams) ([]api.ItemAudio, error)
 	ListMissingMedia(ctx context.Context, names []string) ([]string, error)
 	UploadMedia(ctx context.Context, files []media.File) error
 	ImportCourse(ctx context.Context, course *seed.Course, names catalog.MediaNames) error

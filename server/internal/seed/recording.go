@@ -5,6 +5,8 @@ import (
 	"regexp"
 	"slices"
 	"strings"
+	"time"
+	"unicode"
 )
 
 const (
@@ -20,6 +22,19 @@ func getRecordingPath(language string, line Line) string {
 	words := recordingNameWordPattern.FindAllString(strings.ToLower(removeDiacritics(line.Text)), recordingNameWordCount)
 	parts := slices.Concat([]string{language}, words, []string{hashVoicedText(line.Voice, line.Text)[:recordingNameHashLength]})
 	return "recordings/" + language + "/" + strings.Join(parts, "-") + ".mp3"
+}
+
+// GetMaxRecordingDuration returns the longest plausible reading of text, about twice a normal one.
+func GetMaxRecordingDuration(text string) time.Duration {
+	duration := 2 * time.Second
+	for _, character := range text {
+		duration += 120 * time.Millisecond
+		// A digit or a spelled letter is a whole word.
+		if unicode.IsDigit(character) || unicode.IsUpper(character) {
+			duration += 500 * time.Millisecond
+		}
+	}
+	return duration
 }
 
 // listRecordingPaths returns the recordings of a content directory, sorted.

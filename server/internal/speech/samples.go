@@ -5,8 +5,6 @@ import (
 	"slices"
 )
 
-const sampleRate = 16000
-
 // Levels as fractions of full scale: -18 dB, -1 dB and -45 dB.
 const (
 	targetRMS  = 0.126
@@ -14,33 +12,31 @@ const (
 	silenceRMS = 0.0056
 )
 
-// Lengths in samples.
 const (
-	windowLength   = sampleRate / 100
-	headLength     = 2 * windowLength
-	maxPauseLength = 25 * windowLength
+	windowsPerSecond = 100
 	// Some decoders drop the last frames of an MP3 that has no Xing header.
-	tailLength = 8 * windowLength
+	tailWindowCount = 8
 )
 
-// trimSilence shortens the silence of normalized samples to headLength, maxPauseLength and tailLength.
+// trimSilence shortens the silence of normalized samples at both ends and in pauses.
 // SoX's silence effect, given the same job, leaves a long pause at the end of many clips.
-func trimSilence(samples []int16) []int16 {
+func (p profile) trimSilence(samples []int16) []int16 {
+	windowLength := p.sampleRate / windowsPerSecond
 	var trimmed, pause []int16
 	for window := range slices.Chunk(samples, windowLength) {
 		if _, rms := measureLevels(window); rms < silenceRMS {
 			pause = append(pause, window...)
 			continue
 		}
-		keptLength := maxPauseLength
+		keptLength := p.maxPauseWindowCount * windowLength
 		if len(trimmed) == 0 {
-			keptLength = headLength
+			keptLength = p.headWindowCount * windowLength
 		}
 		trimmed = append(trimmed, pause[max(len(pause)-keptLength, 0):]...)
 		trimmed = append(trimmed, window...)
 		pause = pause[:0]
 	}
-	tail := make([]int16, tailLength)
+	tail := make([]int16, tailWindowCount*windowLength)
 	copy(tail, pause)
 	return append(trimmed, tail...)
 }

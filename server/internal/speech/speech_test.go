@@ -8,13 +8,13 @@ import (
 )
 
 func newSignal(amplitude int16, windowCount int) []int16 {
-	return slices.Repeat([]int16{amplitude}, windowCount*windowLength)
+	return slices.Repeat([]int16{amplitude}, windowCount*renderedProfile.sampleRate/windowsPerSecond)
 }
 
 func TestTrimSilence_ShortensBothEndsAndLongPauses(t *testing.T) {
 	sound, shortPause, longPause := newSignal(4000, 10), newSignal(0, 5), newSignal(0, 100)
 
-	actual := trimSilence(slices.Concat(longPause, sound, shortPause, sound, longPause, sound, longPause))
+	actual := renderedProfile.trimSilence(slices.Concat(longPause, sound, shortPause, sound, longPause, sound, longPause))
 
 	assert.Equal(t, slices.Concat(newSignal(0, 2), sound, shortPause, sound, newSignal(0, 25), sound, newSignal(0, 8)), actual)
 }

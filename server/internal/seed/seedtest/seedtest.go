@@ -185,6 +185,16 @@ func AddMedia(directory fstest.MapFS) {
 	}
 }
 
+// AddRecording gives the first clip with text a recording, and returns its path.
+func AddRecording(directory fstest.MapFS, text string) string {
+	content, _ := seed.Load(directory)
+	assets := content.ListAssets()
+	path := assets[slices.IndexFunc(assets, func(asset seed.Asset) bool { return asset.Clip.Text == text })].Clip.RecordingPath
+	// No rendered clip of the fixture has this length.
+	directory[path] = &fstest.MapFile{Data: bytes.Repeat(NewMP3(0), 3)}
+	return path
+}
+
 func renderFile(templateName string, data any) *fstest.MapFile {
 	var output bytes.Buffer
 	if err := templates.ExecuteTemplate(&output, templateName, data); err != nil {
