@@ -5,6 +5,7 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"log/slog"
 
 	"gorm.io/gorm"
 
@@ -22,13 +23,20 @@ var ErrAccountDeleted = apperror.New(apperror.KindUnauthenticated, "account_dele
 type Service struct {
 	DB              *gorm.DB
 	Clock           clock.Clock
+	Logger          *slog.Logger
 	Mailer          mail.Sender
 	IDTokenVerifier IDTokenVerifier
 	Hub             *realtime.Hub
 	// Secret signs session tokens and keys the hashes of sign-in codes.
 	Secret []byte
+	// TombstoneDirectory is shared by all instances.
+	TombstoneDirectory string
 	// BeforeDelete runs in the deletion's transaction, for data that must outlive the user row.
 	BeforeDelete []func(tx *gorm.DB, userID string) error
+}
+
+type deletedUser struct {
+	ID string
 }
 
 // FindUserByEmail returns apperror.ErrNotFound if no account has the address.
@@ -81,10 +89,12 @@ func (s *Service) DeleteUser(ctx context.Context, userID string) error {
 				return err
 			}
 		}
-		if err := tx.Delete(&signInCode{}, "email = ?", user.Email).Error; err != nil {
-			return err
+		for _, model := range []any{&signInCode{}, &failedSignIn{}} {
+			if err := tx.Delete(model, "email = ?", user.Email).Error; err != nil {
+				return err
+			}
 		}
-		if err := tx.Exec("INSERT INTO deleted_users (id) VALUES (?)", userID).Error; err != nil {
+		if err := tx.Create(&deletedUser{ID: userID}).Error; err != nil {
 			return err
 		}
 		return tx.Delete(user).Error // Foreign keys and the review_cards trigger delete the other rows.
@@ -92,15 +102,17 @@ func (s *Service) DeleteUser(ctx context.Context, userID string) error {
 	if err != nil {
 		return fmt.Errorf("delete user %s: %w", userID, err)
 	}
+	s.writeTombstone(userTombstones, userID)
 	s.Hub.Publish(userID, realtime.TopicSessions)
 	return nil
 }
 
-// PurgeExpired deletes the sessions and sign-in codes that no longer have any effect.
+// PurgeExpired deletes the sessions, sign-in codes and failed attempts that no longer have any effect.
 func (s *Service) PurgeExpired(ctx context.Context) error {
 	db, now := s.DB.WithContext(ctx), s.Clock.Now()
 	return errors.Join(
-		db.Delete(&signInCode{}, "created_at <= ?", now.Add(-codeRateInterval)).Error,
+		db.Delete(&signInCode{}, "created_at <= ?", now.Add(-codeLimitWindow)).Error,
+		db.Delete(&failedSignIn{}, "created_at <= ?", now.Add(-failureWindow)).Error,
 		db.Delete(&sessionRow{}, "expires_at <= ?", now).Error,
 	)
 }

@@ -48,6 +48,7 @@ func TestDeleteMe_LeavesNoRowOfUser(t *testing.T) {
 	).RejectedEvents)
 	server.GrantPlan(client, api.PaidTierGold, 1)
 	requestCode(server)
+	submitCode(server, "wrong")
 
 	client.Delete("/me").RequireStatus(http.StatusNoContent)
 

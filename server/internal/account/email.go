@@ -21,3 +21,13 @@ func NormalizeEmail(rawEmail string) (string, error) {
 	}
 	return email, nil
 }
+
+// getMailbox maps the variants of a normalized address that reach one inbox to one value.
+func getMailbox(email string) string {
+	localPart, domain, _ := strings.Cut(email, "@")
+	localPart, _, _ = strings.Cut(localPart, "+")
+	if domain == "gmail.com" || domain == "googlemail.com" {
+		return strings.ReplaceAll(localPart, ".", "") + "@gmail.com"
+	}
+	return localPart + "@" + domain
+}

@@ -9,6 +9,7 @@ import (
 	"github.com/golang-jwt/jwt/v5"
 	"github.com/google/uuid"
 	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
 
 	"gangway/api"
 	"gangway/internal/apperror"
@@ -61,18 +62,16 @@ type sessionRow struct {
 func (sessionRow) TableName() string { return "sessions" }
 
 // The no-op update makes RETURNING yield an existing row, and locks it against deletion.
-const upsertUserQuery = `
-	INSERT INTO users (auth_id, email, explain_lang, created_at) VALUES (?, ?, ?, ?)
-	ON CONFLICT (email) DO UPDATE SET email = excluded.email
-	RETURNING *`
+var onEmailConflict = clause.OnConflict{Columns: []clause.Column{{Name: "email"}}, DoUpdates: clause.AssignmentColumns([]string{"email"})}
 
 // signIn opens a session on the account with the identity's address, which it creates if necessary.
 func (s *Service) signIn(ctx context.Context, identity Identity, explainLang api.ExplainLang) (api.Session, error) {
 	now := s.Clock.Now()
-	var user User
+	user := User{AuthID: identity.AuthID, Email: identity.Email, ExplainLang: explainLang, CreatedAt: now}
 	sessionID := uuid.NewString()
 	err := s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		if err := tx.Raw(upsertUserQuery, identity.AuthID, identity.Email, explainLang, now).Scan(&user).Error; err != nil {
+		err := tx.Select("AuthID", "Email", "ExplainLang", "CreatedAt").Clauses(onEmailConflict, clause.Returning{}).Create(&user).Error
+		if err != nil {
 			return err
 		}
 		return tx.Create(&sessionRow{ID: sessionID, UserID: user.ID, ExpiresAt: now.Add(sessionLifetime)}).Error
@@ -148,7 +147,7 @@ func (s *Service) LoadSession(ctx context.Context, token Token) (*Session, error
 
 func (s *Service) explainMissingSession(ctx context.Context, userID string) error {
 	var rowCount int64
-	if err := s.DB.WithContext(ctx).Table("deleted_users").Where("id = ?", userID).Count(&rowCount).Error; err != nil {
+	if err := s.DB.WithContext(ctx).Model(&deletedUser{}).Where("id = ?", userID).Count(&rowCount).Error; err != nil {
 		return fmt.Errorf("look up deleted user: %w", err)
 	}
 	if rowCount > 0 {
@@ -177,6 +176,7 @@ func (s *Service) DeleteSession(ctx context.Context, session *Session) error {
 	if err := s.DB.WithContext(ctx).Delete(&sessionRow{ID: session.ID}).Error; err != nil {
 		return fmt.Errorf("delete session: %w", err)
 	}
+	s.writeTombstone(sessionTombstones, session.ID)
 	s.Hub.Publish(session.User.ID, realtime.TopicSessions)
 	return nil
 }

@@ -84,13 +84,16 @@ func TestSync_RenewsTokenAfterOneWeek(t *testing.T) {
 func TestPurgeExpired_DeletesOnlyRowsWithoutEffect(t *testing.T) {
 	t.Parallel()
 	server := apptest.New(t)
-	submitCode(server, requestCode(server))
-	server.Clock.Advance(270 * oneDay)
-	submitCode(server, requestCode(server))
+	for range 2 {
+		server.Clock.Advance(270 * oneDay)
+		code := requestCode(server)
+		submitCode(server, "wrong")
+		submitCode(server, code)
+	}
 
 	require.NoError(t, server.App.Accounts.PurgeExpired(t.Context()))
 
-	for _, table := range []string{"sessions", "sign_in_codes"} {
+	for _, table := range []string{"sessions", "sign_in_codes", "failed_sign_ins"} {
 		var rowCount int64
 		require.NoError(t, server.DB.Table(table).Count(&rowCount).Error)
 		assert.EqualValues(t, 1, rowCount, table)

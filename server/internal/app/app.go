@@ -5,6 +5,7 @@ import (
 	"context"
 	"log/slog"
 	"net/http"
+	"path/filepath"
 	"time"
 
 	"gorm.io/gorm"
@@ -60,13 +61,15 @@ func New(config config.Config, deps Dependencies) (*App, error) {
 	}
 	server.Catalog = catalog.NewService(deps.DB, mediaStore)
 	server.Accounts = &account.Service{
-		DB:              deps.DB,
-		Clock:           deps.Clock,
-		Mailer:          deps.Mailer,
-		IDTokenVerifier: deps.IDTokenVerifier,
-		Hub:             hub,
-		Secret:          []byte(config.JWTSecret),
-		BeforeDelete:    []func(*gorm.DB, string) error{certificate.RevokeAll},
+		DB:                 deps.DB,
+		Clock:              deps.Clock,
+		Logger:             deps.Logger,
+		Mailer:             deps.Mailer,
+		IDTokenVerifier:    deps.IDTokenVerifier,
+		Hub:                hub,
+		Secret:             []byte(config.JWTSecret),
+		TombstoneDirectory: filepath.Join(config.MediaDirectory, "tombstones"),
+		BeforeDelete:       []func(*gorm.DB, string) error{certificate.RevokeAll},
 	}
 	server.Progress = progress.NewService(deps.DB, deps.Clock, hub)
 	server.Certificates = &certificate.Service{DB: deps.DB, Clock: deps.Clock, Hub: hub, PublicURL: config.PublicURL}

@@ -24,6 +24,10 @@ const (
 // Serve runs the HTTP server and the background workers until ctx ends, then lets the requests in
 // flight finish.
 func (a *App) Serve(ctx context.Context, listener net.Listener) error {
+	if err := a.Accounts.ApplyTombstones(context.WithoutCancel(ctx)); err != nil {
+		return err
+	}
+
 	// The workers outlive ctx, because requests in flight still use them.
 	workerCtx, stopWorkers := context.WithCancel(context.WithoutCancel(ctx))
 	var workers sync.WaitGroup

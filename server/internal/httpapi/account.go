@@ -18,7 +18,7 @@ func (s *Server) StartEmailSignIn(c *gin.Context) {
 	if body.ExplainLang != nil {
 		explainLang = *body.ExplainLang
 	}
-	respondNoContent(c, s.Accounts.StartEmailSignIn(c.Request.Context(), body.Email, explainLang))
+	respondNoContent(c, s.Accounts.StartEmailSignIn(c.Request.Context(), body.Email, c.ClientIP(), explainLang))
 }
 
 // VerifyEmailSignIn handles POST /auth/email/verify.
@@ -27,7 +27,7 @@ func (s *Server) VerifyEmailSignIn(c *gin.Context) {
 	if !ok {
 		return
 	}
-	session, err := s.Accounts.VerifyEmailSignIn(c.Request.Context(), body.Email, body.Code)
+	session, err := s.Accounts.VerifyEmailSignIn(c.Request.Context(), body.Email, body.Code, c.ClientIP())
 	respondJSON(c, session, err)
 }
 

@@ -1,4 +1,4 @@
-// Package ratelimit limits request rates per client address, in the memory of one instance.
+// Package ratelimit limits the rate and the concurrency of requests.
 package ratelimit
 
 import (
@@ -17,7 +17,7 @@ const (
 	ipv6NetworkBits = 64
 )
 
-// Limiter holds one token bucket for each recently seen client.
+// Limiter holds one token bucket for each recently seen client, in the memory of one instance.
 type Limiter struct {
 	clock         clock.Clock
 	burst         int
@@ -33,7 +33,7 @@ func New(clock clock.Clock, count int, interval time.Duration) *Limiter {
 
 // Take consumes count tokens of clientIP, or returns apperror.ErrRateLimited with the retry time.
 func (l *Limiter) Take(clientIP string, count int) error {
-	bucket := l.getBucket(getBucketKey(clientIP))
+	bucket := l.getBucket(GetClientKey(clientIP))
 	now := l.clock.Now()
 	if bucket.AllowN(now, count) {
 		return nil
@@ -42,8 +42,8 @@ func (l *Limiter) Take(clientIP string, count int) error {
 	return apperror.ErrRateLimited.WithRetryAt(now.Add(time.Duration(missingTokens * float64(l.tokenInterval))))
 }
 
-// getBucketKey groups IPv6 addresses by network, because one client can use every address of a /64.
-func getBucketKey(clientIP string) string {
+// GetClientKey groups IPv6 addresses by network, because one client can use every address of a /64.
+func GetClientKey(clientIP string) string {
 	address, err := netip.ParseAddr(clientIP)
 	if err != nil || address.Unmap().Is4() {
 		return clientIP

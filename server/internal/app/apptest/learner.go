@@ -51,7 +51,7 @@ func (s *Server) FinishLessons(client *Client, lessonIDs ...string) api.SyncResp
 	return response
 }
 
-// GrantPlan gives the client's learner a plan through the admin endpoint.
+// GrantPlan gives the client's learner a subscription through the admin endpoint.
 func (s *Server) GrantPlan(client *Client, tier api.PaidTier, planMonths int) api.Grant {
 	s.t.Helper()
 	return client.grantPlan(tier, planMonths)
@@ -63,7 +63,7 @@ func (c *Client) grantPlan(tier api.PaidTier, planMonths int) api.Grant {
 	return Decode[api.Grant](c.WithToken(AdminToken).Post("/admin/entitlements", body))
 }
 
-// StartA1Exam grants a plan, finishes the fixture's English A1 course and starts its exam.
+// StartA1Exam grants a subscription, finishes the fixture's English A1 course and starts its exam.
 func (c *Client) StartA1Exam(now time.Time) (attemptID string, correctAnswers []int) {
 	c.t.Helper()
 	c.grantPlan(api.PaidTierPremium, 1)

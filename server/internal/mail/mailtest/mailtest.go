@@ -12,6 +12,7 @@ import (
 	"sync"
 	"sync/atomic"
 	"testing"
+	"time"
 
 	"github.com/emersion/go-smtp"
 	"github.com/stretchr/testify/require"
@@ -29,9 +30,10 @@ type Server struct {
 	// IsRejecting makes the server refuse every message while it is true.
 	IsRejecting atomic.Bool
 
-	smtpServer *smtp.Server
-	mutex      sync.Mutex
-	messages   map[string][]mail.Message
+	smtpServer        *smtp.Server
+	mutex             sync.Mutex
+	messages          map[string][]mail.Message
+	confirmationDelay time.Duration
 }
 
 // NewServer returns a running server that stops when the test ends.
@@ -63,6 +65,20 @@ func StartServer() (*Server, error) {
 // Close stops the server.
 func (s *Server) Close() {
 	_ = s.smtpServer.Close()
+}
+
+// SetConfirmationDelay sets how long the server waits between recording a message and confirming it.
+func (s *Server) SetConfirmationDelay(delay time.Duration) {
+	s.mutex.Lock()
+	defer s.mutex.Unlock()
+	s.confirmationDelay = delay
+}
+
+func (s *Server) recordMessage(message mail.Message) (confirmationDelay time.Duration) {
+	s.mutex.Lock()
+	defer s.mutex.Unlock()
+	s.messages[message.To] = append(s.messages[message.To], message)
+	return s.confirmationDelay
 }
 
 // GetMessages returns the decoded messages that recipient has received, oldest first.
@@ -117,10 +133,7 @@ func (s *session) Data(reader io.Reader) error {
 	if err != nil {
 		return err
 	}
-	s.server.mutex.Lock()
-	defer s.server.mutex.Unlock()
-	message := mail.Message{To: s.recipient, Subject: subject, Body: string(body)}
-	s.server.messages[s.recipient] = append(s.server.messages[s.recipient], message)
+	time.Sleep(s.server.recordMessage(mail.Message{To: s.recipient, Subject: subject, Body: string(body)}))
 	return nil
 }
 
