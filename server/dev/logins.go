@@ -63,7 +63,7 @@ func (l testLogin) create(ctx context.Context, instance *app.App) error {
 	}
 	if l.tier != "" {
 		grant := api.GrantRequest{Tier: l.tier, PlanMonths: 6, GrantID: new("dev-" + string(l.tier))}
-		if _, err := instance.Billing.GrantPlan(ctx, signIn.User.ID, grant); err != nil {
+		if _, err := instance.Billing.GrantSubscription(ctx, signIn.User.ID, grant); err != nil {
 			return err
 		}
 	}

@@ -37,12 +37,12 @@ func TestCreateTestLogins(t *testing.T) {
 
 	t.Run("SecondRunChangesNothing", func(t *testing.T) {
 		client := server.SignIn("gold@example.com")
-		expectedProgress, expectedPlan := server.Sync(client), client.Get("/billing/entitlement").Body
+		expectedProgress, expectedEntitlement := server.Sync(client), client.Get("/billing/entitlement").Body
 
 		require.NoError(t, createTestLogins(t.Context(), server.App))
 
 		assert.Equal(t, expectedProgress, server.Sync(client))
-		assert.Equal(t, expectedPlan, client.Get("/billing/entitlement").Body)
+		assert.Equal(t, expectedEntitlement, client.Get("/billing/entitlement").Body)
 	})
 }
 

@@ -38,7 +38,7 @@ func newRouter(instance *app.App, clock *FakeClock, mailer *FakeMailer, localURL
 	routes := devRoutes{app: instance, clock: clock, mailer: mailer}
 	router.GET("/dev/sign-in-codes", handleErrors(routes.getSignInCode))
 	router.POST("/dev/clock", handleErrors(routes.setClock))
-	router.POST("/dev/entitlements", handleErrors(routes.grantPlan))
+	router.POST("/dev/entitlements", handleErrors(routes.grantSubscription))
 	router.GET("/dev/answer-keys/:id", handleErrors(routes.getAnswerKey))
 
 	provider := &FakeProvider{billing: instance.Billing, webhookURL: localURL + "/billing/webhook"}
@@ -72,7 +72,7 @@ func (r devRoutes) setClock(c *gin.Context) error {
 	return nil
 }
 
-func (r devRoutes) grantPlan(c *gin.Context) error {
+func (r devRoutes) grantSubscription(c *gin.Context) error {
 	request, err := bindRequest[api.GrantRequest](c, binding.JSON)
 	if err != nil {
 		return err
@@ -84,7 +84,7 @@ func (r devRoutes) grantPlan(c *gin.Context) error {
 	if err != nil {
 		return err
 	}
-	_, err = r.app.Billing.GrantPlan(c.Request.Context(), user.ID, request)
+	_, err = r.app.Billing.GrantSubscription(c.Request.Context(), user.ID, request)
 	return err
 }
 

@@ -65,7 +65,7 @@ func TestSetClock_ReplacesOffsetFromRealTime(t *testing.T) {
 	assert.WithinDuration(t, time.Now().Add(24*time.Hour), f.clock.Now(), time.Hour)
 }
 
-func TestGrantPlan_SetsTier(t *testing.T) {
+func TestGrantSubscription_SetsTier(t *testing.T) {
 	t.Parallel()
 	f := newRouterFixture(t)
 
@@ -86,7 +86,7 @@ func TestCheckoutPage_PaysAndRedirectsToApp(t *testing.T) {
 	assert.Equal(t, api.EntitlementTierPremium, f.getTier())
 }
 
-func TestFinishCheckout_GrantsPlanOnlyWhenCompleted(t *testing.T) {
+func TestFinishCheckout_GrantsSubscriptionOnlyWhenCompleted(t *testing.T) {
 	t.Parallel()
 	f := newRouterFixture(t)
 	var actual []api.EntitlementTier

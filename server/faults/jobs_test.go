@@ -54,7 +54,7 @@ func TestJobs_CloseAbandonedExamAndMailItsCertificate(t *testing.T) {
 	d.waitForCertificateMail()
 }
 
-func TestJobs_HintDeviceWhenPlanEnds(t *testing.T) {
+func TestJobs_HintDeviceWhenPeriodEnds(t *testing.T) {
 	t.Parallel()
 	d, redis := newDeployment(t), startRedis(t)
 	socket := d.signIn(d.startServer(redis.getEnvironment()...), learnerEmail).Subscribe()

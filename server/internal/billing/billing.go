@@ -1,4 +1,4 @@
-// Package billing sells prepaid plans through any provider that can call a signed webhook.
+// Package billing sells prepaid subscriptions through any provider that can call a signed webhook.
 // docs/billing.md describes the protocol.
 package billing
 
@@ -13,9 +13,11 @@ import (
 	"gorm.io/gorm"
 
 	"gangway/api"
+	"gangway/internal/account"
 	"gangway/internal/apperror"
 	"gangway/internal/clock"
 	"gangway/internal/config"
+	"gangway/internal/ratelimit"
 	"gangway/internal/realtime"
 )
 
@@ -24,6 +26,8 @@ const ReturnURL = "gangway://checkout"
 
 // ErrPurchasesUnavailable means that no provider is configured.
 var ErrPurchasesUnavailable = apperror.New(apperror.KindConflict, "purchases_unavailable", "no payment provider is configured")
+
+var checkoutLimit = ratelimit.Window{MaxCount: 30, Duration: 24 * time.Hour}
 
 // Service implements the billing operations.
 type Service struct {
@@ -72,11 +76,28 @@ func (s *Service) CreateCheckout(ctx context.Context, userID string, tier api.Pa
 		Currency:        s.Config.Currency,
 		CreatedAt:       s.Clock.Now(),
 	}
-	if err := s.DB.WithContext(ctx).Create(&checkout).Error; err != nil {
+	err := account.RunWithUserLock(s.DB.WithContext(ctx), userID, func(tx *gorm.DB, _ *account.User) error {
+		if err := checkCheckoutLimit(tx, checkout); err != nil {
+			return err
+		}
+		return tx.Create(&checkout).Error
+	})
+	if err != nil {
 		return api.Checkout{}, fmt.Errorf("create checkout: %w", err)
 	}
 	pageURL, err := s.buildPageURL(checkout)
 	return api.Checkout{ID: checkout.ID, URL: pageURL, ReturnURL: ReturnURL}, err
+}
+
+// checkCheckoutLimit returns apperror.ErrRateLimited if the learner has started too many checkouts.
+func checkCheckoutLimit(tx *gorm.DB, checkout Checkout) error {
+	var startTimes []time.Time
+	err := tx.Model(&Checkout{}).Where("user_id = ?", checkout.UserID).
+		Order("created_at DESC").Limit(checkoutLimit.MaxCount).Pluck("created_at", &startTimes).Error
+	if err != nil {
+		return err
+	}
+	return checkoutLimit.Check(startTimes, checkout.CreatedAt)
 }
 
 // GetCheckout returns apperror.ErrNotFound for an unknown checkout, or one of a deleted account.

@@ -8,8 +8,10 @@ import (
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
+	"gorm.io/gorm"
 
 	"gangway/api"
+	"gangway/internal/account"
 	"gangway/internal/app/apptest"
 	"gangway/internal/billing/billingtest"
 )
@@ -24,8 +26,20 @@ func getEntitlement(client *apptest.Client) api.Entitlement {
 	return apptest.Decode[api.Entitlement](client.Get("/billing/entitlement"))
 }
 
+func requestPremiumCheckout(client *apptest.Client) *apptest.Response {
+	return client.Post("/billing/checkouts", apptest.JSON{"tier": "premium", "planMonths": 3})
+}
+
 func createPremiumCheckout(client *apptest.Client) api.Checkout {
-	return apptest.Decode[api.Checkout](client.Post("/billing/checkouts", apptest.JSON{"tier": "premium", "planMonths": 3}))
+	return apptest.Decode[api.Checkout](requestPremiumCheckout(client))
+}
+
+// sendDuringDeletion deletes the client's account while the request of send waits for its row.
+func sendDuringDeletion(server *apptest.Server, client *apptest.Client, send func() *apptest.Response) (response *apptest.Response) {
+	server.RunWhileUserIsLocked(client.UserID, func() { response = send() }, func(tx *gorm.DB) error {
+		return tx.Delete(&account.User{ID: client.UserID}).Error
+	})
+	return response
 }
 
 func TestListPlans_ReturnsConfiguredPrices(t *testing.T) {
@@ -61,13 +75,36 @@ func TestCreateCheckout_AddsReferenceAndPriceToProviderURL(t *testing.T) {
 	assert.Equal(t, "https://pay.example.com/checkout?"+expectedQuery.Encode(), checkout.URL)
 }
 
-func TestCreateCheckout_GrantsNoPlan(t *testing.T) {
+func TestCreateCheckout_GrantsNothing(t *testing.T) {
 	t.Parallel()
 	_, client := newBillingServer(t)
 
 	createPremiumCheckout(client)
 
 	assert.Equal(t, api.EntitlementTierFree, getEntitlement(client).Tier)
+}
+
+func TestCreateCheckout_AllowsThirtyInOneDay(t *testing.T) {
+	t.Parallel()
+	server, client := newBillingServer(t)
+	for range 30 {
+		createPremiumCheckout(client)
+	}
+
+	actual := requestPremiumCheckout(client).RequireError(http.StatusTooManyRequests, "rate_limited")
+
+	require.Equal(t, new(server.Clock.Now().Add(24*time.Hour)), actual.RetryAt)
+	server.Clock.Set(*actual.RetryAt)
+	requestPremiumCheckout(client).RequireStatus(http.StatusOK)
+}
+
+func TestCreateCheckout_ReportsConcurrentAccountDeletion(t *testing.T) {
+	t.Parallel()
+	server, client := newBillingServer(t)
+
+	actual := sendDuringDeletion(server, client, func() *apptest.Response { return requestPremiumCheckout(client) })
+
+	actual.RequireError(http.StatusUnauthorized, "account_deleted")
 }
 
 func TestCreateCheckout_RejectsUnlistedDuration(t *testing.T) {
@@ -124,7 +161,7 @@ func TestGrantPlan_RejectsUnknownAddress(t *testing.T) {
 	apptest.New(t).NewAdminClient().Post("/admin/entitlements", body).RequireError(http.StatusNotFound, "not_found")
 }
 
-func TestRevokeGrant_EndsPlan(t *testing.T) {
+func TestRevokeGrant_EndsSubscription(t *testing.T) {
 	t.Parallel()
 	server, client := newBillingServer(t)
 	grant := server.GrantPlan(client, api.PaidTierGold, 6)

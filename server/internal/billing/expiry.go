@@ -11,8 +11,8 @@ import (
 	"gangway/internal/realtime"
 )
 
-// ExpirePeriods tells the devices of each user whose period has ended to refetch the plan. Access
-// does not depend on it: every read derives the plan from the current time.
+// ExpirePeriods tells the devices of each user whose period has ended to refetch the subscription. Access
+// does not depend on it: every read derives the subscription from the current time.
 func (s *Service) ExpirePeriods(ctx context.Context) error {
 	db, now := s.DB.WithContext(ctx), s.Clock.Now()
 	var userIDs []string

@@ -15,13 +15,13 @@ import (
 // A grant is stored as a payment. The prefix keeps its id apart from the provider's ids.
 const grantIDPrefix = "grant:"
 
-// GrantPlan adds a free period. Repeating a grantId adds nothing.
-func (s *Service) GrantPlan(ctx context.Context, userID string, request api.GrantRequest) (api.Grant, error) {
+// GrantSubscription adds a free period. Repeating a grantId adds nothing.
+func (s *Service) GrantSubscription(ctx context.Context, userID string, request api.GrantRequest) (api.Grant, error) {
 	grantID := uuid.NewString()
 	if request.GrantID != nil {
 		grantID = *request.GrantID
 	}
-	plan, err := s.recordPayment(ctx, payment{
+	result, err := s.recordPayment(ctx, payment{
 		ID:              grantIDPrefix + grantID,
 		UserID:          userID,
 		Tier:            request.Tier,
@@ -29,7 +29,7 @@ func (s *Service) GrantPlan(ctx context.Context, userID string, request api.Gran
 		Status:          api.PaymentStatusPaid,
 		StatusChangedAt: s.Clock.Now(),
 	})
-	return api.Grant{GrantID: grantID, Entitlement: api.Entitlement(plan)}, err
+	return api.Grant{GrantID: grantID, Entitlement: api.Entitlement(result)}, err
 }
 
 // RevokeGrant removes the unused time of a grant.

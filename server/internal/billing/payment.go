@@ -3,6 +3,7 @@ package billing
 import (
 	"cmp"
 	"context"
+	"errors"
 	"fmt"
 	"slices"
 	"time"
@@ -17,7 +18,7 @@ import (
 )
 
 // ErrPaymentConflict means that one id was used for two different purchases.
-var ErrPaymentConflict = apperror.New(apperror.KindConflict, "payment_conflict", "the id is already used for another learner or plan")
+var ErrPaymentConflict = apperror.New(apperror.KindConflict, "payment_conflict", "the id is already used for another learner or subscription")
 
 // Of two events with the same time, the status that comes later in this list wins.
 var statusOrder = []api.PaymentStatus{api.PaymentStatusPastDue, api.PaymentStatusPaid, api.PaymentStatusCanceled}
@@ -38,8 +39,8 @@ type payment struct {
 	PaidAt          *time.Time
 }
 
-// recordPayment merges update into the stored payment and returns the user's plan. It is the only
-// code that changes a plan.
+// recordPayment merges update into the stored payment and returns the user's subscription. It is the only
+// code that changes a subscription.
 func (s *Service) recordPayment(ctx context.Context, update payment) (entitlement.Entitlement, error) {
 	update.StatusChangedAt = update.StatusChangedAt.Truncate(time.Microsecond) // The precision of timestamptz.
 	var result entitlement.Entitlement
@@ -59,6 +60,10 @@ func (s *Service) recordPayment(ctx context.Context, update payment) (entitlemen
 		}
 		return saveSchedule(tx, user, now)
 	})
+	if errors.Is(err, account.ErrAccountDeleted) {
+		// The caller is the provider or an admin, whose own credentials are valid.
+		return result, apperror.ErrNotFound.WithMessage("the account was deleted")
+	}
 	if err != nil {
 		return result, fmt.Errorf("record payment %s: %w", update.ID, err)
 	}

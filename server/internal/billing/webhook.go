@@ -39,7 +39,7 @@ func (s *Service) ApplyEvent(ctx context.Context, event api.PaymentEvent) error 
 	if err != nil || event.Status == api.PaymentStatusFailed {
 		return err
 	}
-	// The learner can edit the checkout URL, so the provider may have charged for a cheaper plan.
+	// The learner can edit the checkout URL, so the provider may have charged for a cheaper subscription.
 	if event.Status == api.PaymentStatusPaid && (event.PriceMinorUnits != checkout.PriceMinorUnits || !strings.EqualFold(event.Currency, checkout.Currency)) {
 		return ErrPriceMismatch
 	}

@@ -52,7 +52,7 @@ func (f webhookFixture) sendBody(body []byte) *apptest.Response {
 	return f.newSignedClient(billingtest.WebhookSecret, time.Now(), body).Post("/billing/webhook", body)
 }
 
-func TestWebhook_PaidEventStartsPlan(t *testing.T) {
+func TestWebhook_PaidEventStartsSubscription(t *testing.T) {
 	t.Parallel()
 	f := newWebhookFixture(t)
 
@@ -139,6 +139,15 @@ func TestWebhook_RejectsCheckoutOfDeletedAccount(t *testing.T) {
 	f.client.Delete("/me").RequireStatus(http.StatusNoContent)
 
 	f.sendBody(f.buildBody("paid", 0)).RequireError(http.StatusNotFound, "not_found")
+}
+
+func TestWebhook_RejectsCheckoutOfConcurrentlyDeletedAccount(t *testing.T) {
+	t.Parallel()
+	f := newWebhookFixture(t)
+
+	actual := sendDuringDeletion(f.server, f.client, func() *apptest.Response { return f.sendBody(f.buildBody("paid", 0)) })
+
+	actual.RequireError(http.StatusNotFound, "not_found")
 }
 
 func TestWebhook_GivesSameEntitlementInEitherDeliveryOrder(t *testing.T) {

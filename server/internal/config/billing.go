@@ -8,7 +8,7 @@ import (
 	"golang.org/x/text/currency"
 )
 
-// Billing describes the checkout provider. Prices map plan months to hundredths of Currency.
+// Billing describes the checkout provider. Prices map planMonths to hundredths of Currency.
 type Billing struct {
 	CheckoutURL   string      `env:"CHECKOUT_URL"`
 	WebhookSecret string      `env:"WEBHOOK_SECRET"`

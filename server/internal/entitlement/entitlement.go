@@ -1,4 +1,4 @@
-// Package entitlement derives a learner's plan from their prepaid payments. It does no I/O.
+// Package entitlement derives a learner's subscription from their prepaid payments. It does no I/O.
 package entitlement
 
 import (
@@ -7,17 +7,17 @@ import (
 	"gangway/api"
 )
 
-// Entitlement is the plan at one instant.
+// Entitlement is the subscription at one instant.
 type Entitlement api.Entitlement
 
-// Unlocks reports whether the plan opens all content at now.
+// Unlocks reports whether the subscription opens all content at now.
 func (e Entitlement) Unlocks(now time.Time) bool {
 	isPaid := e.Status == api.EntitlementStatusActive || e.Status == api.EntitlementStatusCanceled
 	return e.Tier != api.EntitlementTierFree && isPaid && e.PeriodEnd != nil && now.Before(*e.PeriodEnd)
 }
 
-// GetEntitlement returns the plan at now. After the last period the tier is free, the status is
-// expired and PeriodEnd tells when the plan ended.
+// GetEntitlement returns the subscription at now. After the last period the tier is free, the status is
+// expired and PeriodEnd tells when the subscription ended.
 func (s Schedule) GetEntitlement(now time.Time) Entitlement {
 	result := Entitlement{Tier: api.EntitlementTierFree, Status: api.EntitlementStatusActive, UpcomingPeriods: []api.Period{}}
 	if len(s) == 0 {

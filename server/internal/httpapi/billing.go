@@ -56,7 +56,7 @@ func (s *Server) GrantPlan(c *gin.Context) {
 		abortRequest(c, err)
 		return
 	}
-	grant, err := s.Billing.GrantPlan(c.Request.Context(), user.ID, request)
+	grant, err := s.Billing.GrantSubscription(c.Request.Context(), user.ID, request)
 	respondJSON(c, grant, err)
 }
 

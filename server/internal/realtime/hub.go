@@ -7,6 +7,8 @@ import (
 	"sync"
 
 	"gorm.io/gorm"
+
+	"gangway/internal/apperror"
 )
 
 // Topic names the data that changed.
@@ -25,6 +27,8 @@ const TopicSessions Topic = "sessions"
 const (
 	outboxCapacity       = 4096
 	subscriptionCapacity = 32
+	// A dropped connection counts until pongTimeout, so one phone can hold several.
+	maxConnectionsPerUser = 20
 )
 
 type hint struct {
@@ -71,10 +75,13 @@ func (h *Hub) PublishToOtherSessions(userID, sessionID string, topic Topic) {
 	trySend(h.outbox, hint{UserID: userID, Topic: topic, ExcludedSessionID: sessionID})
 }
 
-func (h *Hub) subscribe(userID string) (hints <-chan hint, unsubscribe func()) {
+func (h *Hub) subscribe(userID string) (hints <-chan hint, unsubscribe func(), err error) {
 	subscription := make(chan hint, subscriptionCapacity)
 	h.mutex.Lock()
 	defer h.mutex.Unlock()
+	if len(h.subscriptions[userID]) >= maxConnectionsPerUser {
+		return nil, nil, apperror.ErrRateLimited
+	}
 	if h.subscriptions[userID] == nil {
 		h.subscriptions[userID] = map[chan hint]struct{}{}
 	}
@@ -87,7 +94,7 @@ func (h *Hub) subscribe(userID string) (hints <-chan hint, unsubscribe func()) {
 		if len(h.subscriptions[userID]) == 0 {
 			delete(h.subscriptions, userID)
 		}
-	}
+	}, nil
 }
 
 func (h *Hub) deliver(hint hint) {

@@ -55,11 +55,17 @@ func (h *Hub) ServeWebSocket(writer http.ResponseWriter, request *http.Request, 
 
 	connection := connection{hub: h, socket: socket, authenticate: authenticate}
 	err = connection.serve(request.Context())
-	closeMessage := websocket.FormatCloseMessage(websocket.CloseTryAgainLater, "")
+	_ = socket.WriteControl(websocket.CloseMessage, buildCloseMessage(err), time.Now().Add(operationTimeout))
+}
+
+func buildCloseMessage(err error) []byte {
 	if appErr, ok := asUnauthorized(err); ok {
-		closeMessage = websocket.FormatCloseMessage(CloseUnauthorized, appErr.Code)
+		return websocket.FormatCloseMessage(CloseUnauthorized, appErr.Code)
 	}
-	_ = socket.WriteControl(websocket.CloseMessage, closeMessage, time.Now().Add(operationTimeout))
+	if errors.Is(err, apperror.ErrRateLimited) {
+		return websocket.FormatCloseMessage(websocket.CloseTryAgainLater, apperror.ErrRateLimited.Code)
+	}
+	return websocket.FormatCloseMessage(websocket.CloseTryAgainLater, "")
 }
 
 func (c *connection) serve(ctx context.Context) error {
@@ -86,7 +92,10 @@ func (c *connection) serve(ctx context.Context) error {
 	case <-ctx.Done():
 		return nil
 	}
-	hints, unsubscribe := c.hub.subscribe(subscriber.UserID)
+	hints, unsubscribe, err := c.hub.subscribe(subscriber.UserID)
+	if err != nil {
+		return err
+	}
 	defer unsubscribe()
 	if err := c.writeMessage("ready"); err != nil {
 		return err

@@ -80,3 +80,16 @@ func TestWebSocket_HintsEveryTopicAfterListenerReconnects(t *testing.T) {
 	actual := []string{socket.ReadHint().Type, socket.ReadHint().Type, socket.ReadHint().Type}
 	assert.ElementsMatch(t, []string{"entitlement", "progress", "certificates"}, actual)
 }
+
+func TestWebSocket_RefusesConnectionBeyondTwentyForOneAccount(t *testing.T) {
+	t.Parallel()
+	server := apptest.New(t)
+	client := apptest.NewClient(t, server.URL).WithToken(server.SignIn(signInEmail).Token)
+
+	for range 20 {
+		client.Subscribe()
+	}
+
+	assert.Equal(t, &websocket.CloseError{Code: 1013, Text: "rate_limited"}, client.DialWebSocket().ReadClose())
+	server.SignIn("other@example.com").Subscribe()
+}
