@@ -51,6 +51,7 @@ Izmir: iz meer
 Kaan: kahn
 Kerem: keh rem
 Konya: cone yah
+lagers: loggers
 lanyard: lannyerd
 lifebuoy: life buoy
 little use: little use

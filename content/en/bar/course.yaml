@@ -29,3 +29,5 @@ lessons:
   - refusing-service
   - counting-stock
   - closing-time
+  - a-loud-night
+  - a-spiked-drink

@@ -29,3 +29,5 @@ lessons:
   - a-sick-guest
   - cabin-inspection
   - turnaround-day
+  - cloth-colors
+  - outbreak-cleaning

@@ -29,3 +29,5 @@ lessons:
   - a-dish-comes-back
   - health-inspection
   - leading-a-briefing
+  - cooling-food-safely
+  - a-pan-on-fire

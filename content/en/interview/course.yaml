@@ -18,3 +18,5 @@ lessons:
   - galley-interview
   - reception-interview
   - cabin-interview
+  - safety-certificates
+  - the-visa-interview

@@ -29,3 +29,5 @@ lessons:
   - an-overbooked-night
   - night-shift
   - shift-handover
+  - a-missing-child
+  - a-change-of-plan

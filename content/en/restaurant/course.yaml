@@ -29,3 +29,5 @@ lessons:
   - reporting-a-spill
   - dessert-and-coffee
   - the-bill
+  - an-allergic-reaction
+  - a-guest-is-choking

@@ -187,6 +187,7 @@ exercises:
     acceptedAnswers:
       - carry
       - transfer
+      - transmit
     tr: Spread, yaymak demektir; can'den sonra yalın kalır.
     en: To "spread" germs is to move them to other places.
   - id: e8

@@ -174,7 +174,7 @@ exercises:
     distractors:
       - in the ice bath
       - in the walk-in
-      - in the freezer downstairs
+      - in the freezer
     tr: Tavuk şok soğutucuya girecek; buzlu suda fasulye, soğuk odada makarna var.
     en: The chicken goes in the blast chiller. The beans and the pasta are in the other places.
   - id: e7

@@ -17,7 +17,7 @@ words:
   - id: w1
     text: allergic reaction
     tr: alerjik reaksiyon
-    en: What happens in the body after a food that the person must not eat.
+    en: A sudden illness after eating or touching something that your body can't accept.
     note:
       tr: Hayatı tehdit eden türüne "anaphylaxis" denir. Telefonda bu sözcüğü söyleyin.
       en: The kind that can kill is called "anaphylaxis". Say this word on the phone.
