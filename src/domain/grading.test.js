@@ -12,6 +12,7 @@ describe("typed answers", () => {
 		["is", "ıs"],
 		["wine", "WINE"],
 		["has gone", " has  gone."],
+		["One moment, please.", "One moment please"],
 	])("accepts answer %j typed as %j", (answer, response) => {
 		expect(gradeTyped(answer, response)).toEqual({ isCorrect: true });
 	});
@@ -20,6 +21,9 @@ describe("typed answers", () => {
 		["Straße", "Strasse"],
 		["möchte", "moechte"],
 		["möchte", "mo\u0308chte"],
+		["Sie", "sie"],
+		["Gabel", "gabel"],
+		["die Gabel", "die gabel"],
 	])("accepts answer %j typed as %j and gives the standard spelling", (answer, response) => {
 		expect(gradeTyped(answer, response)).toEqual({ isCorrect: true, standardSpelling: answer });
 	});
@@ -28,10 +32,19 @@ describe("typed answers", () => {
 		["möchte", "mochte"],
 		["dem", "den"],
 		["we'll", "well"],
+		["3,50", "350"],
 		["is", ""],
 	])("rejects answer %j typed as %j", (answer, response) => {
 		expect(gradeTyped(answer, response)).toEqual({ isCorrect: false });
 	});
+
+	it.each(["___ you have a table?", "Good evening. ___ you have a table?"])(
+		"gives no standard spelling for the capital that starts %j",
+		(prompt) => {
+			const exercise = { format: "fill_in", answer: "Do" };
+			expect(gradeResponse(exercise, "do", prompt)).toEqual({ isCorrect: true });
+		},
+	);
 
 	it("accepts any answer typed in capitals on a Turkish keyboard", () => {
 		fc.assert(
