@@ -23,11 +23,11 @@ export function useNextReviewText() {
 }
 
 function useCardQuery(runQuery) {
-	const { studyLang } = useUser();
+	const user = useUser();
 	const today = useToday();
 	const cards = useAppStore("progress", (state) => state.progress.cards);
 	return useMemo(
-		() => runQuery([...cards.values()], { studyLang, today }),
-		[runQuery, cards, studyLang, today],
+		() => runQuery([...cards.values()], { studyLang: user.studyLang, today, user }),
+		[runQuery, cards, user, today],
 	);
 }

@@ -14,7 +14,11 @@ export function useReviewEntries() {
 		useCallback(async () => {
 			const { user, cards, phrases } = progress.getState().progress;
 			const today = services.clock.getLocalDate(services.clock.now());
-			const dueCards = selectDueCards([...cards.values()], { studyLang: user.studyLang, today });
+			const dueCards = selectDueCards([...cards.values()], {
+				studyLang: user.studyLang,
+				today,
+				user,
+			});
 
 			async function readEntry(card) {
 				if (card.textTarget) return { ...card, id: card.itemId };

@@ -56,6 +56,7 @@ async function recordDay(stores, day) {
 	const dueCards = selectDueCards([...progress.cards.values()], {
 		studyLang,
 		today: toLocalDate(server.getNow()),
+		user: progress.user,
 	});
 	if (day.rating && dueCards.length > 0) {
 		await recordReview(

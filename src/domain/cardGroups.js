@@ -1,0 +1,65 @@
+import { compareTimestamps } from "./dates";
+import { shareSense } from "./meanings";
+
+/** @import { ReviewCard, User } from "../../services/api/schema" */
+/** @typedef {{card: ReviewCard, group: number}} GroupedCard */
+
+/** What a card is worth to the learner, most first. `job` includes the learner's own phrases. */
+export const CARD_GROUPS = { job: 0, general: 1, partner: 2 };
+
+/**
+ * Returns the cards of `studyLang` with their groups. Of the cards that teach the same text with
+ * the same meaning only one is returned, in the best of their groups.
+ *
+ * @param {ReviewCard[]} cards
+ * @param {{studyLang: string, user: User}} filter
+ * @returns {GroupedCard[]}
+ */
+export function groupCards(cards, { studyLang, user }) {
+	const jobCoursePattern = new RegExp(`^..-(${user.position}|life-${user.track}|interview)-`);
+
+	function getGroup(card) {
+		if (card.speaker === "partner") return CARD_GROUPS.partner;
+		const isJobCard = jobCoursePattern.test(card.itemId) || isChosenCard(card);
+		return isJobCard ? CARD_GROUPS.job : CARD_GROUPS.general;
+	}
+
+	const groupedByText = new Map();
+	for (const card of cards) {
+		if (card.studyLang !== studyLang) continue;
+		const text = card.textTarget ?? card.itemId;
+		const entry = { card, group: getGroup(card) };
+		if (groupedByText.has(text)) groupedByText.get(text).push(entry);
+		else groupedByText.set(text, [entry]);
+	}
+	return [...groupedByText.values()].flatMap(mergeDuplicates);
+}
+
+/**
+ * Reports whether the learner chose `card`: an own phrase, whose id is a UUID, or a shift phrase.
+ *
+ * @param {ReviewCard} card
+ */
+export function isChosenCard({ itemId }) {
+	return !itemId.includes(".") || itemId.startsWith("-phrasebook-", 2);
+}
+
+function mergeDuplicates(sameTextCards) {
+	if (sameTextCards.length === 1) return sameTextCards;
+	return sameTextCards.flatMap(({ card }) => {
+		const duplicates = sameTextCards.filter(
+			(other) => other.card.speaker === card.speaker && shareSense(other.card, card),
+		);
+		if (duplicates.some((other) => compareDuplicates(other.card, card) < 0)) return [];
+		return { card, group: Math.min(...duplicates.map(({ group }) => group)) };
+	});
+}
+
+/** The most answered duplicate comes first, so the card that is asked stays the one that is asked. */
+function compareDuplicates(first, second) {
+	return (
+		second.reviewCount - first.reviewCount ||
+		compareTimestamps(first.addedAt, second.addedAt) ||
+		(first.itemId < second.itemId ? -1 : 1)
+	);
+}
