@@ -51,7 +51,6 @@ Izmir: iz meer
 Kaan: kahn
 Kerem: keh rem
 Konya: cone yah
-lagers: loggers
 lanyard: lannyerd
 lifebuoy: life buoy
 little use: little use
