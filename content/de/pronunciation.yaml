@@ -13,6 +13,7 @@ Akku: /"?a.ku/
 Aksoy: /"?ak.sOY/
 Alchemie: /?al.Ce."mi:/
 Alkohol: /"?al.ko.ho:l/
+alkoholfreies: /?al.ko."ho:l.fRaI.@s/
 Alleinstellungsmerkmal: /?a."laIn.StE.lUNs.mE6k.ma:l/
 Allergen: /a.lE6."ge:n/
 Allergene: /a.lE6."ge:.n@/
@@ -118,6 +119,7 @@ Bügeleisen: /"by:.g@l.?aI.z@n/
 Bullauge: /"bUl.?aU.g@/
 Bumerang: /"bu:.m@.RaN/
 Bursa: /"bU6.sa/
+Bushaltestelle: /"bUs.hal.t@.StE.l@/
 Café: /ka."fe:/
 Cafés: /ka."fe:s/
 Cappuccino: /ka.pU."tSi:.no/
@@ -128,6 +130,7 @@ Champagner: /Sam."pan.j6/
 Chancen: /"SaN.s@n/
 Chancengleichheit: /"Sa~:.s@n.glaIC.haIt/
 Charme: /"SaRm/
+checken: /"tSE.k@n/
 Checkliste: /"tSEk.lIs.t@/
 Checklisten: /"tSEk.lIs.t@n/
 Chef: /"SEf/
@@ -193,6 +196,7 @@ Duisburg: /"dy:s.bURk/
 durchführen: /"dU6C.fy:.R@n/
 durftest: /"dU6f.t@st/
 Dürresommer: /"dY.R@.zO.m6/
+Duschgel: /"du:S.ge:l/
 E-Mail: /"?i:.me:l/
 E-Mail-Adresse: /"?i:.me:l.?a.dRE.s@/
 E-Mail-Adressen: /"?i:.me:l.?a.dRE.s@n/
@@ -201,6 +205,7 @@ Ece: /?E."dZE/
 Eigelb: /"?aI.gElp/
 einbüßen: /"?aIn.by:.s@n/
 einbüßt: /"?aIn.by:st/
+einchecken: /"?aIn.tSE.k@n/
 Einweghandschuh: /"?aIn.ve:k.hant.Su:/
 Einzelkabine: /"?aIn.ts@l.ka.bi:.n@/
 Einzelzimmer: /"?aIn.ts@l.tsI.m6/
@@ -264,6 +269,7 @@ Frischhaltefolie: /"fRIS.hal.t@.fo:.lj@/
 Friseur: /fRi."z2:6/
 Friseure: /fRi."z2:.R@/
 Fritteuse: /fRI."t2:.z@/
+frittieren: /fRI."ti:.R@n/
 Frittieröl: /fRI."ti:6.?2:l/
 Funkloch: /"fUNk.lOx/
 Gabelstapler: /"ga:.b@l.Sta:.pl6/
@@ -300,6 +306,8 @@ Gitarre: /gi."ta.R@/
 Globus: /"glo:.bUs/
 Gluten: /glu."te:n/
 glutenfrei: /glu."te:n.fRaI/
+glutenfreie: /glu."te:n.fRaI.@/
+glutenfreies: /glu."te:n.fRaI.@s/
 goutieren: /gu."ti:.R@n/
 goutiert: /gu."ti:6t/
 Gräfin: /"gRE:.fIn/
@@ -428,6 +436,7 @@ Kurtaxe: /"ku:6.tak.s@/
 Kurtaxen: /"ku:6.tak.s@n/
 Laken: /"la:.k@n/
 laktosefrei: /lak."to:.z@.fRaI/
+laktosefreie: /lak."to:.z@.fRaI.@/
 laktosefreies: /lak."to:.z@.fRaI.@s/
 Lapsus: /"lap.sUs/
 Laptop: /"lEp.tOp/
@@ -473,6 +482,7 @@ mangelnden: /"ma.N@ln.d@n/
 Manuskript: /ma.nu."skRIpt/
 Marco: /"ma6.ko/
 Maria: /ma."Ri:.a/
+mariniert: /ma.Ri."ni:6t/
 Marionette: /ma.Rjo."nE.t@/
 Marionetten: /ma.Rjo."nE.t@n/
 markig: /"ma6.kIC/
@@ -599,6 +609,7 @@ penetrant: /pe.ne."tRant/
 penibel: /pe."ni:.b@l/
 Penibelsein: /pe."ni:.b@l.zaIn/
 persiflieren: /pE6.zi."fli:.R@n/
+Personalessen: /pE6.zo."na:l.?E.s@n/
 Petra: /"pe:.tRa/
 Petrischale: /"pe:.tRi.Sa:.l@/
 Pfau: /"pfaU/
@@ -633,6 +644,7 @@ Puzzleteil: /"pU.z@l.taIl/
 Pyrrhussieg: /"pY.RUs.zi:k/
 Querulant: /kve.Ru."lant/
 Radler: /"Ra:d.l6/
+Raki: /"Ra:.ki/
 Rampe: /"Ram.p@/
 Reagenzglas: /Re.a."gEnts.gla:s/
 Reagenzgläser: /Re.a."gEnts.glE:.z6/
@@ -661,6 +673,7 @@ Rezeption: /Re.tsEp."tsjo:n/
 Richard: /"RI.Ca6t/
 Robbe: /"RO.b@/
 Röntgenbild: /"R9nt.g@n.bIlt/
+Rosé: /Ro."ze:/
 routinemäßigen: /Ru."ti:.n@.mE:.sI.g@n/
 Rührei: /"Ry:6.?aI/
 Safe: /"se:f/
@@ -794,6 +807,7 @@ Tierhaare: /"ti:6.ha:.R@/
 Tim: /"tIm/
 Timer: /"taI.m6/
 Toilette: /to.a."lE.t@/
+Toiletten: /to.a."lE.t@n/
 Toilettenpapier: /to.a."lE.t@n.pa.pi:6/
 Tom: /"tOm/
 Tomatensoße: /to."ma:.t@n.zo:.s@/
