@@ -9,7 +9,6 @@ import (
 
 	"gorm.io/gorm"
 
-	"gangway/api"
 	"gangway/internal/apperror"
 	"gangway/internal/clock"
 	"gangway/internal/mail"
@@ -56,31 +55,6 @@ func (s *Service) FindUserByEmail(ctx context.Context, rawEmail string) (*User, 
 	return &user, nil
 }
 
-// UpdateSettings writes the fields that settings holds.
-func (s *Service) UpdateSettings(ctx context.Context, userID string, settings api.UserSettings) (*User, error) {
-	if err := NormalizeSettings(&settings); err != nil {
-		return nil, err
-	}
-	var updated *User
-	err := RunWithUserLock(s.DB.WithContext(ctx), userID, func(tx *gorm.DB, user *User) error {
-		// An online edit must also win over events from a device whose clock runs ahead.
-		changedAt := s.Clock.Now()
-		for _, previous := range user.SettingsChangedAt {
-			if previous.After(changedAt) {
-				changedAt = previous
-			}
-		}
-		user.ApplySettings(settings, changedAt)
-		updated = user
-		return tx.Save(user).Error
-	})
-	if err != nil {
-		return nil, fmt.Errorf("update settings: %w", err)
-	}
-	s.Hub.Publish(userID, realtime.TopicProgress)
-	return updated, nil
-}
-
 // DeleteUser erases the user's personal data and ends every session.
 func (s *Service) DeleteUser(ctx context.Context, userID string) error {
 	err := RunWithUserLock(s.DB.WithContext(ctx), userID, func(tx *gorm.DB, user *User) error {
@@ -97,7 +71,7 @@ func (s *Service) DeleteUser(ctx context.Context, userID string) error {
 		if err := tx.Create(&deletedUser{ID: userID}).Error; err != nil {
 			return err
 		}
-		return tx.Delete(user).Error // Foreign keys and the review_cards trigger delete the other rows.
+		return tx.Delete(user).Error // Foreign keys delete the other rows.
 	})
 	if err != nil {
 		return fmt.Errorf("delete user %s: %w", userID, err)

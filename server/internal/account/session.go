@@ -42,8 +42,6 @@ type Session struct {
 	ID            string
 	TokenIssuedAt time.Time
 	User          *User
-	// UserVersion changes with every write to the user's row. It is PostgreSQL's xmin.
-	UserVersion string
 
 	// These two are read with the session, which saves every request a round trip.
 
@@ -94,7 +92,7 @@ func SignToken(secret []byte, sessionID, userID string, now time.Time) (string, 
 }
 
 const loadSessionQuery = `
-	SELECT users.*, users.xmin::text AS user_version,
+	SELECT users.*,
 	    (SELECT revision FROM content_revision) AS current_content_revision,
 	    (SELECT min(deadline_at) FROM exam_attempts WHERE user_id = users.id AND submitted_at IS NULL) AS exam_deadline_at
 	FROM sessions JOIN users ON users.id = sessions.user_id
@@ -124,7 +122,6 @@ func (s *Service) ParseToken(signedToken string) (Token, error) {
 func (s *Service) LoadSession(ctx context.Context, token Token) (*Session, error) {
 	var row struct {
 		User
-		UserVersion            string
 		CurrentContentRevision int64
 		ExamDeadlineAt         *time.Time
 	}
@@ -139,7 +136,6 @@ func (s *Service) LoadSession(ctx context.Context, token Token) (*Session, error
 		ID:              token.SessionID,
 		TokenIssuedAt:   token.IssuedAt,
 		User:            &row.User,
-		UserVersion:     row.UserVersion,
 		ContentRevision: row.CurrentContentRevision,
 		ExamDeadlineAt:  row.ExamDeadlineAt,
 	}, nil

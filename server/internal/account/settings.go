@@ -2,13 +2,13 @@ package account
 
 import (
 	"strings"
-	"time"
 	"unicode"
 
 	"github.com/oapi-codegen/nullable"
 
 	"gangway/api"
 	"gangway/internal/apperror"
+	"gangway/internal/conflict"
 	"gangway/internal/usertext"
 )
 
@@ -41,13 +41,13 @@ func isVisible(character rune) bool {
 		!unicode.Is(unicode.Other_Default_Ignorable_Code_Point, character)
 }
 
-// ApplySettings writes each field of settings unless a write after changedAt has set it.
-func (u *User) ApplySettings(settings api.UserSettings, changedAt time.Time) {
+// ApplySettings writes each field of settings for which write wins over the last write.
+func (u *User) ApplySettings(settings api.UserSettings, write conflict.Write) {
 	recordWrite := func(field string, isPresent bool) bool {
-		if !isPresent || u.SettingsChangedAt[field].After(changedAt) {
+		if !isPresent || !write.Supersedes(u.SettingsWrites[field]) {
 			return false
 		}
-		u.SettingsChangedAt[field] = changedAt
+		u.SettingsWrites[field] = write.Stamp
 		return true
 	}
 	if recordWrite("displayName", settings.DisplayName != nil) {

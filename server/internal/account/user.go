@@ -12,6 +12,7 @@ import (
 
 	"gangway/api"
 	"gangway/internal/access"
+	"gangway/internal/conflict"
 	"gangway/internal/entitlement"
 	"gangway/internal/streak"
 )
@@ -23,23 +24,24 @@ type User struct {
 	Email     string
 	CreatedAt time.Time
 
-	DisplayName       string
-	CertificateName   string
-	StudyLang         api.StudyLang
-	ExplainLang       api.ExplainLang
-	Track             *api.Track
-	Position          *api.Position
-	ReminderTime      *string
-	TargetDate        *civil.Date `gorm:"type:date"`
-	PlanStartDate     *civil.Date `gorm:"type:date"`
-	TargetKind        api.TargetKind
-	SettingsChangedAt map[string]time.Time `gorm:"serializer:json"`
+	DisplayName     string
+	CertificateName string
+	StudyLang       api.StudyLang
+	ExplainLang     api.ExplainLang
+	Track           *api.Track
+	Position        *api.Position
+	ReminderTime    *string
+	TargetDate      *civil.Date `gorm:"type:date"`
+	PlanStartDate   *civil.Date `gorm:"type:date"`
+	TargetKind      api.TargetKind
+	SettingsWrites  map[string]conflict.Stamp `gorm:"serializer:json"`
 
 	Levels           map[api.StudyLang]api.Level  `gorm:"serializer:json"`
 	PlacementRetryAt map[api.StudyLang]*time.Time `gorm:"serializer:json"`
 
 	Points          int
-	Streak          streak.Streak `gorm:"embedded;embeddedPrefix:streak_"`
+	Streak          streak.Streak    `gorm:"embedded;embeddedPrefix:streak_"`
+	DailyReview     *api.DailyReview `gorm:"serializer:json"`
 	Revision        int64
 	ContentRevision int64
 
@@ -92,14 +94,9 @@ func (u *User) SetPlacementRetryAt(studyLang api.StudyLang, retryAt time.Time) {
 	u.PlacementRetryAt[studyLang] = &retryAt
 }
 
-// GetEntitlement returns the user's plan at now.
+// GetEntitlement returns the user's subscription at now.
 func (u *User) GetEntitlement(now time.Time) entitlement.Entitlement {
 	return u.PlanSchedule.GetEntitlement(now)
-}
-
-// HasEverHadPlan stays true after a plan expires or is refunded.
-func (u *User) HasEverHadPlan() bool {
-	return u.PlanSchedule != nil
 }
 
 // CanOpenLesson applies the access rule to the user.
@@ -136,8 +133,9 @@ func (u *User) ToAPI(today civil.Date) api.User {
 		TargetKind:      u.TargetKind,
 		CurrentLevel:    u.GetLevel(u.StudyLang),
 		Points:          u.Points,
-		StreakDays:      u.Streak.CountDays(today),
+		StreakDays:      u.Streak.CountDays(streak.Day{Date: today}),
 		LastStudyDate:   u.Streak.LastDate,
+		DailyReview:     u.DailyReview,
 	}
 	result.Levels.En, result.Levels.De = u.GetLevel(api.StudyLangEn), u.GetLevel(api.StudyLangDe)
 	result.PlacementRetryAt.En, result.PlacementRetryAt.De = u.GetPlacementRetryAt(api.StudyLangEn), u.GetPlacementRetryAt(api.StudyLangDe)

@@ -46,6 +46,10 @@ func (s *Service) ImportCourse(ctx context.Context, course *seed.Course, names M
 		if err := s.writeLessons(tx, revision, changedLessons, source.lessonHashes); err != nil {
 			return err
 		}
+		// The mark outlasts a move out of the free tier, for learners who play the lesson offline meanwhile.
+		if err := tx.Model(&lessonRow{}).Where("course_id = ? AND free_tier AND NOT was_free_tier", course.ID()).Update("was_free_tier", true).Error; err != nil {
+			return err
+		}
 		return tx.Model(&lessonRow{}).Where("course_id = ? AND id NOT IN ?", course.ID(), lessonIDs).Update("is_retired", true).Error
 	})
 }

@@ -57,7 +57,7 @@ func (s *Server) UpdateMe(c *gin.Context) {
 	if !ok {
 		return
 	}
-	user, err := s.Accounts.UpdateSettings(c.Request.Context(), getUser(c).ID, settings)
+	user, err := s.Progress.UpdateSettings(c.Request.Context(), getSession(c), settings)
 	if err == nil {
 		err = s.issueCertificatesIfNameAdded(c, getUser(c).CertificateName, user.CertificateName)
 	}

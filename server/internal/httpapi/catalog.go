@@ -64,11 +64,25 @@ func (s *Server) GetLessonPack(c *gin.Context, id string) {
 // openLesson applies the access rule. If ok is false, the request is aborted.
 func (s *Server) openLesson(c *gin.Context, id string) (lesson *catalog.Lesson, ok bool) {
 	lesson, err := s.Catalog.GetLesson(c.Request.Context(), getSession(c).ContentRevision, id)
-	if err == nil && !getUser(c).CanOpenLesson(lesson.Access, s.Clock.Now()) {
-		err = access.ErrPlanRequired
+	if err == nil {
+		err = s.checkLessonAccess(c, id, lesson.Access)
 	}
 	if err != nil {
 		abortRequest(c, err)
 	}
 	return lesson, err == nil
+}
+
+// checkLessonAccess reads the learner's progress only if the lesson is locked without it.
+func (s *Server) checkLessonAccess(c *gin.Context, id string, lesson access.Lesson) (err error) {
+	user, now := getUser(c), s.Clock.Now()
+	if lesson.FreeTier && !user.CanOpenLesson(lesson, now) {
+		if lesson.IsFinished, err = s.Progress.IsLessonFinished(c.Request.Context(), user.ID, id); err != nil {
+			return err
+		}
+	}
+	if !user.CanOpenLesson(lesson, now) {
+		return access.ErrPlanRequired
+	}
+	return nil
 }

@@ -12,7 +12,7 @@ func (s *Server) SyncProgress(c *gin.Context) {
 	if !ok {
 		return
 	}
-	previousName := getUser(c).CertificateName // Sync changes the session's user.
+	previousName := getUser(c).CertificateName
 	response, err := s.Progress.Sync(c.Request.Context(), getSession(c), request)
 	if err == nil {
 		err = s.issueCertificatesIfNameAdded(c, previousName, response.User.CertificateName)

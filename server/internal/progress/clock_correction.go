@@ -4,53 +4,57 @@ import (
 	"time"
 
 	"cloud.google.com/go/civil"
+
+	"gangway/internal/streak"
 )
 
-const maxClockSkew = 24 * time.Hour
+// A clock that was set by hand to a ship's time stays within this. One with a wrong date does not.
+const maxClockSkew = 23 * time.Hour
+
+// No time zone has a later date than this one.
+var easternmostZone = time.FixedZone("UTC+14", 14*60*60)
 
 // clockCorrection converts a device's timestamps and dates to server time.
 type clockCorrection struct {
 	now    time.Time
 	offset time.Duration
+	// today is the device's corrected date and time at the request.
+	today streak.Day
 }
 
-// newClockCorrection trusts a device whose sentAt is within maxClockSkew of now.
-func newClockCorrection(sentAt, now time.Time) clockCorrection {
-	offset := now.Sub(sentAt)
-	if offset.Abs() <= maxClockSkew {
-		return clockCorrection{now: now}
+// newClockCorrection trusts a device whose clock, at the request, is within maxClockSkew of now.
+func newClockCorrection(sent streak.Day, now time.Time) clockCorrection {
+	c := clockCorrection{now: now.Truncate(time.Millisecond)}
+	if offset := c.now.Sub(sent.Time); offset.Abs() > maxClockSkew {
+		c.offset = offset
 	}
-	return clockCorrection{now: now, offset: offset}
+	c.today = c.addOffset(sent)
+	return c
 }
 
-func (c clockCorrection) correctTime(deviceTime time.Time) time.Time {
-	corrected := c.addOffset(deviceTime).UTC().Truncate(time.Millisecond)
-	if c.isInFuture(corrected) {
-		return c.now // Otherwise it would win against every later write.
-	}
-	return corrected
-}
-
-// correctDate moves deviceDate by as many days as the offset moves deviceTime. It returns no date
-// after tomorrow (UTC), which no time zone has reached.
-func (c clockCorrection) correctDate(deviceDate civil.Date, deviceTime time.Time) civil.Date {
-	offsetDays := civil.DateOf(c.addOffset(deviceTime)).DaysSince(civil.DateOf(deviceTime))
-	corrected, tomorrow := deviceDate.AddDays(offsetDays), civil.DateOf(c.now).AddDays(1)
-	if corrected.After(tomorrow) {
-		return tomorrow
+// correctDay returns the date and time of an event. An event from the future happened at the
+// latest now; otherwise it would mark a future date and win against every later write.
+func (c clockCorrection) correctDay(recorded streak.Day) streak.Day {
+	corrected := c.addOffset(recorded)
+	if corrected.Time.After(c.now) {
+		return streak.Day{Date: getEarlierDate(corrected.Date, c.today.Date), Time: c.now.In(recorded.Time.Location())}
 	}
 	return corrected
 }
 
-// addOffset leaves a time long after sentAt unchanged: it was recorded before the clock was set back.
-func (c clockCorrection) addOffset(deviceTime time.Time) time.Time {
-	shifted := deviceTime.Add(c.offset)
-	if c.isInFuture(shifted) {
-		return deviceTime
+// addOffset moves the date by as many days as the offset moves the time.
+func (c clockCorrection) addOffset(recorded streak.Day) streak.Day {
+	shifted := recorded.Time.Add(c.offset)
+	if shifted.Sub(c.now) > maxClockSkew {
+		shifted = recorded.Time // It was recorded before the clock was set back.
 	}
-	return shifted
+	date := recorded.Date.AddDays(civil.DateOf(shifted).DaysSince(civil.DateOf(recorded.Time)))
+	return streak.Day{Date: getEarlierDate(date, civil.DateOf(c.now.In(easternmostZone))), Time: shifted.Truncate(time.Millisecond)}
 }
 
-func (c clockCorrection) isInFuture(instant time.Time) bool {
-	return instant.Sub(c.now) > maxClockSkew
+func getEarlierDate(a, b civil.Date) civil.Date {
+	if a.Before(b) {
+		return a
+	}
+	return b
 }

@@ -4,45 +4,43 @@ import (
 	jsonv1 "encoding/json"
 	"errors"
 	"strings"
+	"time"
 
 	"github.com/go-json-experiment/json"
 	"github.com/go-json-experiment/json/jsontext"
+	"github.com/google/uuid"
 
 	"gangway/api"
-	"gangway/internal/account"
 	"gangway/internal/apperror"
-	"gangway/internal/usertext"
+	"gangway/internal/streak"
 )
 
 const (
 	codeInvalidEvent = "invalid_event"
-	maxPhraseLength  = 200
+	// An older event is part of a backlog, whose first batches may have fetched the request's cursor.
+	maxRecentEventAge = 24 * time.Hour
 )
 
-// requiredFields lists the fields that are never nil in a parsed event of each type.
-var requiredFields = map[api.SyncEventType][]string{
-	api.SyncEventTypeLessonStep:      {"lessonId", "stepIndex"},
-	api.SyncEventTypeLessonFinished:  {"lessonId"},
-	api.SyncEventTypeCardReviewed:    {"itemId", "rating"},
-	api.SyncEventTypeReviewFinished:  {"answeredCount"},
-	api.SyncEventTypeSettingsChanged: {"settings"},
-	api.SyncEventTypePhraseSaved:     {"phraseId", "studyLang", "textTarget", "explanation"},
-	api.SyncEventTypePhraseDeleted:   {"phraseId"},
-	api.SyncEventTypeFavoriteChanged: {"itemId", "isFavorite"},
-}
-
-// parseEvents returns the valid events in server time, and a rejection for each other one.
-func parseEvents(rawEvents []jsonv1.RawMessage, correction clockCorrection) ([]api.SyncEvent, []api.RejectedEvent) {
+// parseEvents returns the valid events, in server time and each with an Origin, and a rejection
+// for each other one.
+func parseEvents(rawEvents []jsonv1.RawMessage, cursor int64, correction clockCorrection) ([]api.SyncEvent, []api.RejectedEvent) {
 	var events []api.SyncEvent
 	rejections := []api.RejectedEvent{}
-	for _, rawEvent := range rawEvents {
+	defaultQueueID := uuid.NewString()
+	for index, rawEvent := range rawEvents {
 		event, err := parseEvent(rawEvent)
 		if fieldErr, isInvalid := errors.AsType[*apperror.Error](err); isInvalid {
 			rejections = append(rejections, api.RejectedEvent{ID: event.ID, Code: codeInvalidEvent, Field: &fieldErr.Field})
 			continue
 		}
-		event.LocalDate = correction.correctDate(event.LocalDate, event.OccurredAt)
-		event.OccurredAt = correction.correctTime(event.OccurredAt)
+		day := correction.correctDay(streak.Day{Date: event.LocalDate, Time: event.OccurredAt})
+		event.LocalDate, event.OccurredAt = day.Date, day.Time
+		if event.Origin == nil {
+			event.Origin = &api.EventOrigin{QueueID: defaultQueueID, Sequence: int64(index)}
+			if correction.now.Sub(event.OccurredAt) < maxRecentEventAge {
+				event.Origin.Cursor = cursor
+			}
+		}
 		events = append(events, event)
 	}
 	return events, rejections
@@ -56,36 +54,37 @@ func parseEvent(rawEvent []byte) (event api.SyncEvent, err error) {
 	if err != nil {
 		return event, apperror.FromValidation(err)
 	}
-	if err := api.GetSpec().Components.Schemas["SyncEvent"].Value.VisitJSON(fields); err != nil {
-		return event, apperror.FromValidation(err)
+	// The type is checked first, since a device keeps an event only if the rejection names this field.
+	typeName, _ := fields["type"].(string)
+	eventType, isKnown := eventTypes[api.SyncEventType(typeName)]
+	if !isKnown {
+		return event, apperror.NewInvalidField("type", "is unknown")
+	}
+	if err := checkFields(fields, eventType.requiredFields); err != nil {
+		return event, err
 	}
 	if err := json.Unmarshal(rawEvent, &event, jsontext.AllowInvalidUTF8(true)); err != nil {
 		return event, apperror.FromValidation(err)
 	}
-	for _, field := range requiredFields[event.Type] {
+	if eventType.normalize == nil {
+		return event, nil
+	}
+	return event, eventType.normalize(event)
+}
+
+func checkFields(fields map[string]any, requiredFields []string) error {
+	if err := api.GetSpec().Components.Schemas["SyncEvent"].Value.VisitJSON(fields); err != nil {
+		return apperror.FromValidation(err)
+	}
+	for _, field := range requiredFields {
 		if fields[field] == nil {
-			return event, apperror.NewInvalidField(field, "is required")
+			return apperror.NewInvalidField(field, "is required")
 		}
 	}
 	for field, value := range fields {
 		if text, ok := value.(string); ok && strings.ContainsRune(text, 0) {
-			return event, apperror.NewInvalidField(field, "must not contain a NUL byte")
+			return apperror.NewInvalidField(field, "must not contain a NUL byte")
 		}
 	}
-	return event, normalizeText(event)
-}
-
-func normalizeText(event api.SyncEvent) (err error) {
-	switch event.Type {
-	case api.SyncEventTypeSettingsChanged:
-		return account.NormalizeSettings(event.Settings)
-	case api.SyncEventTypePhraseSaved:
-		if *event.TextTarget, err = usertext.Normalize("textTarget", *event.TextTarget, 1, maxPhraseLength); err != nil {
-			return err
-		}
-		*event.Explanation, err = usertext.Normalize("explanation", *event.Explanation, 1, maxPhraseLength)
-		return err
-	default:
-		return nil
-	}
+	return nil
 }

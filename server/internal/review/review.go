@@ -17,14 +17,22 @@ const (
 	forgotEaseDecrement = 2
 )
 
-// Schedule is the scheduling state of one card. The JSON names are its column names.
+// Schedule is the scheduling state of one card.
 type Schedule struct {
-	IntervalDays   int         `json:"interval_days"`
-	EaseTenths     int         `json:"ease_tenths"`
-	DueDate        civil.Date  `json:"due_date"`
-	Lapses         int         `json:"lapses"`
-	ReviewCount    int         `json:"review_count"`
-	LastReviewDate *civil.Date `json:"last_review_date"`
+	IntervalDays     int         `json:"intervalDays"`
+	EaseTenths       int         `json:"easeTenths"`
+	DueDate          civil.Date  `json:"dueDate" gorm:"type:date"`
+	Lapses           int         `json:"lapses,omitzero"`
+	ReviewCount      int         `json:"reviewCount,omitzero"`
+	LastReviewDate   *civil.Date `json:"lastReviewDate,omitzero" gorm:"type:date"`
+	LastPracticeDate *civil.Date `json:"lastPracticeDate,omitzero" gorm:"type:date"`
+}
+
+// Answer is a rating of a card, from the daily review or from practice.
+type Answer struct {
+	Rating     api.SyncEventRating
+	LocalDate  civil.Date
+	IsPractice bool
 }
 
 // NewSchedule returns the state of a card that was added on date.
@@ -32,12 +40,12 @@ func NewSchedule(date civil.Date) Schedule {
 	return Schedule{IntervalDays: initialIntervalDays, EaseTenths: initialEaseTenths, DueDate: date.AddDays(initialIntervalDays)}
 }
 
-// Answer returns the state after a rating on date. A card that is not due stays unchanged.
-func (s Schedule) Answer(rating api.SyncEventRating, date civil.Date) Schedule {
-	if date.Before(s.DueDate) {
+// ApplyAnswer returns the state after answer.
+func (s Schedule) ApplyAnswer(answer Answer) Schedule {
+	if !s.acceptsAnswer(answer) {
 		return s
 	}
-	if rating == api.SyncEventRatingKnew {
+	if answer.Rating == api.SyncEventRatingKnew {
 		s.IntervalDays = (s.IntervalDays*s.EaseTenths + 5) / 10 // Rounds half up.
 		s.EaseTenths = min(s.EaseTenths+knewEaseIncrement, maxEaseTenths)
 	} else {
@@ -45,8 +53,20 @@ func (s Schedule) Answer(rating api.SyncEventRating, date civil.Date) Schedule {
 		s.EaseTenths = max(s.EaseTenths-forgotEaseDecrement, minEaseTenths)
 		s.Lapses++
 	}
-	s.DueDate = date.AddDays(s.IntervalDays)
+	s.DueDate = answer.LocalDate.AddDays(s.IntervalDays)
 	s.ReviewCount++
-	s.LastReviewDate = &date
+	if answer.IsPractice {
+		s.LastPracticeDate = &answer.LocalDate
+	} else {
+		s.LastReviewDate = &answer.LocalDate
+	}
 	return s
+}
+
+// acceptsAnswer holds for a due card. It also holds for a "forgot" dated after the last answer,
+// which comes from a device that had not received that answer.
+func (s Schedule) acceptsAnswer(answer Answer) bool {
+	isDue := !answer.LocalDate.Before(s.DueDate)
+	isAfterLastAnswer := s.ReviewCount > 0 && answer.LocalDate.After(s.DueDate.AddDays(-s.IntervalDays))
+	return isDue || (answer.Rating == api.SyncEventRatingForgot && isAfterLastAnswer)
 }

@@ -22,16 +22,13 @@ type vectorCard struct {
 }
 
 type vector struct {
-	Name    string
-	Card    vectorCard
-	Answers []struct {
-		Rating    api.SyncEventRating
-		LocalDate civil.Date
-	}
+	Name     string
+	Card     vectorCard
+	Answers  []review.Answer
 	Expected vectorCard
 }
 
-func TestAnswer_MatchesSharedVectors(t *testing.T) {
+func TestApplyAnswer_MatchesSharedVectors(t *testing.T) {
 	for _, v := range vectortest.Load[vector](t, "review") {
 		t.Run(v.Name, func(t *testing.T) {
 			schedule := review.Schedule{
@@ -39,7 +36,7 @@ func TestAnswer_MatchesSharedVectors(t *testing.T) {
 			}
 
 			for _, answer := range v.Answers {
-				schedule = schedule.Answer(answer.Rating, answer.LocalDate)
+				schedule = schedule.ApplyAnswer(answer)
 			}
 
 			assert.Equal(t, v.Expected, vectorCard{schedule.IntervalDays, float64(schedule.EaseTenths) / 10, schedule.DueDate, schedule.Lapses})
@@ -47,14 +44,15 @@ func TestAnswer_MatchesSharedVectors(t *testing.T) {
 	}
 }
 
-func TestAnswer_KeepsEaseInRangeAndDueDateInFuture(t *testing.T) {
+func TestApplyAnswer_KeepsEaseInRangeAndDueDateInFuture(t *testing.T) {
 	rapid.Check(t, func(t *rapid.T) {
 		date := civil.Date{Year: 2027, Month: 1, Day: 8}
 		schedule := review.NewSchedule(date)
 		for range rapid.IntRange(1, 40).Draw(t, "answerCount") {
 			date = date.AddDays(rapid.IntRange(0, 400).Draw(t, "dayOffset"))
+			rating := rapid.SampledFrom([]api.SyncEventRating{"knew", "forgot"}).Draw(t, "rating")
 
-			schedule = schedule.Answer(rapid.SampledFrom([]api.SyncEventRating{"knew", "forgot"}).Draw(t, "rating"), date)
+			schedule = schedule.ApplyAnswer(review.Answer{Rating: rating, LocalDate: date})
 
 			require.GreaterOrEqual(t, schedule.EaseTenths, 13)
 			require.LessOrEqual(t, schedule.EaseTenths, 30)

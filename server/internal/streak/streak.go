@@ -3,41 +3,67 @@ package streak
 
 import (
 	"slices"
+	"time"
 
 	"cloud.google.com/go/civil"
 )
 
+// Only a journey west across the date line raises the UTC offset by this much: from Los Angeles
+// to Tokyo it is 16 hours, and on a ship about 24.
+const dateLineOffsetChange = 16 * time.Hour
+
+// Day is a local date and an instant of it, in the device's UTC offset. Time is zero if unknown.
+type Day struct {
+	Date civil.Date
+	Time time.Time
+}
+
 // Streak is the newest run of consecutive study dates. The zero value has no dates.
 type Streak struct {
 	LastDate *civil.Date
+	LastTime time.Time `gorm:"serializer:json"`
 	Length   int
 }
 
-// CountDays returns the length of the run, or 0 once its last date is before yesterday.
-func (s Streak) CountDays(today civil.Date) int {
-	if s.LastDate == nil || today.DaysSince(*s.LastDate) > 1 {
+// CountDays returns the length of the run, or 0 once a day has been missed since its last date.
+func (s Streak) CountDays(today Day) int {
+	if s.LastDate == nil || hasMissedDay(Day{Date: *s.LastDate, Time: s.LastTime}, today) {
 		return 0
 	}
 	return s.Length
 }
 
-// StartsAfter reports whether date precedes the run. Such a date can join the run to an older one,
-// so the streak must be rebuilt from every study date.
-func (s Streak) StartsAfter(date civil.Date) bool {
-	return s.LastDate != nil && s.LastDate.DaysSince(date) >= s.Length
+// EndsAfter reports whether day precedes the run's last date. Such a day can join the run to an
+// older one, so the streak must be rebuilt from every study date.
+func (s Streak) EndsAfter(day Day) bool {
+	return s.LastDate != nil && s.LastDate.After(day.Date)
 }
 
-// Extend returns the streak with dates added in any order. Dates up to LastDate have no effect.
-func (s Streak) Extend(dates []civil.Date) Streak {
-	for _, date := range slices.SortedFunc(slices.Values(dates), civil.Date.Compare) {
-		if s.LastDate == nil || date.After(*s.LastDate) {
-			s = Streak{LastDate: &date, Length: s.CountDays(date) + 1}
+// Extend returns the streak with days added in any order. Days up to LastDate have no effect.
+func (s Streak) Extend(days []Day) Streak {
+	for _, day := range slices.SortedFunc(slices.Values(days), func(a, b Day) int { return a.Date.Compare(b.Date) }) {
+		if s.LastDate == nil || day.Date.After(*s.LastDate) {
+			s = Streak{LastDate: &day.Date, LastTime: day.Time, Length: s.CountDays(day) + 1}
 		}
 	}
 	return s
 }
 
-// Contains reports whether date is one of the run's dates.
-func (s Streak) Contains(date civil.Date) bool {
-	return s.LastDate != nil && !date.After(*s.LastDate) && !s.StartsAfter(date)
+func hasMissedDay(previous, next Day) bool {
+	dayCount := next.Date.DaysSince(previous.Date)
+	return dayCount > 2 || (dayCount == 2 && !hasCrossedDateLine(previous.Time, next.Time))
+}
+
+// hasCrossedDateLine takes two instants whose local dates are two days apart.
+func hasCrossedDateLine(previous, next time.Time) bool {
+	if previous.IsZero() || next.IsZero() {
+		return false
+	}
+	_, previousOffset := previous.Zone()
+	_, nextOffset := next.Zone()
+	if nextOffset == previousOffset {
+		// Timestamps in UTC hide the offset, but can still leave no room for a whole date.
+		return next.Sub(previous) <= 24*time.Hour
+	}
+	return time.Duration(nextOffset-previousOffset)*time.Second >= dateLineOffsetChange
 }

@@ -3,6 +3,7 @@ package streak_test
 import (
 	"slices"
 	"testing"
+	"time"
 
 	"cloud.google.com/go/civil"
 	"github.com/stretchr/testify/assert"
@@ -16,14 +17,26 @@ import (
 type vector struct {
 	Name       string
 	StudyDates []civil.Date
+	StudyTimes map[civil.Date]time.Time
+	Now        time.Time
 	Today      civil.Date
 	Expected   int
+}
+
+func buildStreak(dates []civil.Date, times map[civil.Date]time.Time) streak.Streak {
+	var days []streak.Day
+	for _, date := range dates {
+		days = append(days, streak.Day{Date: date, Time: times[date]})
+	}
+	return streak.Streak{}.Extend(days)
 }
 
 func TestCountDays_MatchesSharedVectors(t *testing.T) {
 	for _, v := range vectortest.Load[vector](t, "streak") {
 		t.Run(v.Name, func(t *testing.T) {
-			assert.Equal(t, v.Expected, streak.Streak{}.Extend(v.StudyDates).CountDays(v.Today))
+			actual := buildStreak(v.StudyDates, v.StudyTimes).CountDays(streak.Day{Date: v.Today, Time: v.Now})
+
+			assert.Equal(t, v.Expected, actual)
 		})
 	}
 }
@@ -37,6 +50,6 @@ func TestExtend_EqualsCountingBackFromNewestDate(t *testing.T) {
 			expected++
 		}
 
-		require.Equal(t, expected, streak.Streak{}.Extend(dates).Length)
+		require.Equal(t, expected, buildStreak(dates, nil).Length)
 	})
 }

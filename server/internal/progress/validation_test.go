@@ -1,4 +1,4 @@
-package httpapi_test
+package progress_test
 
 import (
 	"net/http"

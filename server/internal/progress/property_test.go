@@ -1,4 +1,4 @@
-package httpapi_test
+package progress_test
 
 import (
 	"testing"
@@ -32,6 +32,8 @@ func newEventGenerator(now time.Time) *rapid.Generator[generatedEvent] {
 			{newPhraseSaved(occurredAt, occurredAt.String()), 0},
 			{newFavoriteChanged(occurredAt, itemID, count%2 == 0), 0},
 			{newSettingsChanged(occurredAt, apptest.JSON{"displayName": occurredAt.String()}), 0},
+			{newPracticeAnswered(occurredAt, itemID, count%2 == 1), 10 * (count % 2)},
+			{newCardAdded(occurredAt, syncWordID), 0},
 			{newPhraseDeleted(occurredAt), 0},
 		}).Draw(t, "event")
 	})
@@ -45,14 +47,14 @@ func TestSync_ConvergesUnderReorderingDuplicatesAndLostResponses(t *testing.T) {
 		devices := []*deviceReplica{newDeviceReplica(), newDeviceReplica()}
 		queues := make([][]apptest.JSON, len(devices))
 		var expectedPoints int
-		var expectedDates []civil.Date
+		var expectedDates []streak.Day
 
 		for _, batch := range rapid.SliceOfN(rapid.SliceOfN(newEventGenerator(f.now), 1, 6), 1, 8).Draw(t, "batches") {
 			index := rapid.IntRange(0, len(devices)-1).Draw(t, "deviceIndex")
 			for _, event := range batch {
 				queues[index] = append(queues[index], event.Fields)
-				if expectedPoints += event.Points; event.Points > 0 {
-					expectedDates = append(expectedDates, civil.DateOf(event.Fields["occurredAt"].(time.Time)))
+				if expectedPoints += event.Points; event.Points > 0 && event.Fields["type"] != "practice_answered" {
+					expectedDates = append(expectedDates, streak.Day{Date: civil.DateOf(event.Fields["occurredAt"].(time.Time))})
 				}
 			}
 			if rapid.Bool().Draw(t, "isResponseLost") {
@@ -66,7 +68,7 @@ func TestSync_ConvergesUnderReorderingDuplicatesAndLostResponses(t *testing.T) {
 		newDevice := newDeviceReplica()
 		f.syncReplica(newDevice)
 		require.Equal(t, expectedPoints, newDevice.User.Points)
-		require.Equal(t, streak.Streak{}.Extend(expectedDates).CountDays(civil.DateOf(f.now)), newDevice.User.StreakDays)
+		require.Equal(t, streak.Streak{}.Extend(expectedDates).CountDays(streak.Day{Date: civil.DateOf(f.now)}), newDevice.User.StreakDays)
 		for _, device := range devices {
 			f.syncReplica(device)
 			require.Equal(t, newDevice, device)

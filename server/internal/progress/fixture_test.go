@@ -1,6 +1,7 @@
-package httpapi_test
+package progress_test
 
 import (
+	"os"
 	"slices"
 	"testing"
 	"time"
@@ -13,12 +14,17 @@ import (
 )
 
 const (
+	signInEmail      = "deniz@example.com"
 	syncLessonID     = "en-a1-lesson-1"
 	syncPaidLessonID = "en-a1-lesson-4"
 	syncWordID       = syncLessonID + ".w1"
 	syncPhraseID     = "phrase-00000000-0000-4000-8000-000000000001"
 	oneDay           = 24 * time.Hour
 )
+
+func TestMain(m *testing.M) {
+	os.Exit(apptest.RunWithTemplates(m))
+}
 
 // syncFixture is a free learner on a server with the fixture content, at noon on 8 January 2027.
 type syncFixture struct {
@@ -39,6 +45,14 @@ func (f syncFixture) syncEvents(events ...apptest.JSON) api.SyncResponse {
 	f.t.Helper()
 	response := f.server.Sync(f.client, events...)
 	require.Empty(f.t, response.RejectedEvents)
+	return response
+}
+
+// requireRejection requires that event is rejected with code, and returns the learner's whole state.
+func (f syncFixture) requireRejection(event apptest.JSON, code string) api.SyncResponse {
+	f.t.Helper()
+	response := f.server.Sync(f.client, event)
+	require.Equal(f.t, []api.RejectedEvent{{ID: event["id"].(string), Code: code}}, response.RejectedEvents)
 	return response
 }
 
@@ -80,6 +94,14 @@ func newCardReviewed(occurredAt time.Time, itemID, rating string) apptest.JSON {
 	return apptest.NewEvent("card_reviewed", occurredAt, apptest.JSON{"itemId": itemID, "rating": rating})
 }
 
+func newCardAdded(occurredAt time.Time, itemID string) apptest.JSON {
+	return apptest.NewEvent("card_added", occurredAt, apptest.JSON{"itemId": itemID})
+}
+
+func newPracticeAnswered(occurredAt time.Time, itemID string, isCorrect bool) apptest.JSON {
+	return apptest.NewEvent("practice_answered", occurredAt, apptest.JSON{"itemId": itemID, "isCorrect": isCorrect})
+}
+
 func newReviewFinished(occurredAt time.Time, answeredCount int) apptest.JSON {
 	return apptest.NewEvent("review_finished", occurredAt, apptest.JSON{"studyLang": "en", "answeredCount": answeredCount})
 }
@@ -100,6 +122,11 @@ func newPhraseDeleted(occurredAt time.Time) apptest.JSON {
 
 func newFavoriteChanged(occurredAt time.Time, itemID string, isFavorite bool) apptest.JSON {
 	return apptest.NewEvent("favorite_changed", occurredAt, apptest.JSON{"itemId": itemID, "isFavorite": isFavorite})
+}
+
+// setOrigin makes event the one at sequence in the queue of a device that had synced up to cursor.
+func setOrigin(event apptest.JSON, queueID string, sequence int, cursor int64) apptest.JSON {
+	return setEventField(event, "origin", apptest.JSON{"queueId": queueID, "sequence": sequence, "cursor": cursor})
 }
 
 func setEventField(event apptest.JSON, field string, value any) apptest.JSON {

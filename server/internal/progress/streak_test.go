@@ -1,4 +1,4 @@
-package httpapi_test
+package progress_test
 
 import (
 	"testing"
@@ -138,12 +138,41 @@ func TestSync_KeepsDatesRecordedBeforeClockWasSetBack(t *testing.T) {
 	assert.Equal(t, 5, actual.User.StreakDays)
 }
 
-func TestSync_ClampsEventFromFuture(t *testing.T) {
+func TestSync_CountsEventFromFutureForToday(t *testing.T) {
 	t.Parallel()
 	f := newSyncFixture(t)
 
-	actual := f.syncEvents(newLessonFinished(f.now.AddDate(1, 0, 0)))
+	actual := f.syncEvents(newLessonFinished(f.now.AddDate(0, 1, 0)))
 
-	assert.Equal(t, []civil.Date{newJanuaryDate(9)}, actual.StudyDates)
+	assert.Equal(t, []civil.Date{newJanuaryDate(8)}, actual.StudyDates)
 	assert.Equal(t, f.now, actual.LessonProgress[0].UpdatedAt)
+}
+
+func TestSync_MarksNoFutureDateForClockOneDayAhead(t *testing.T) {
+	t.Parallel()
+	f := newSyncFixture(t)
+	sentAt := f.now.Add(oneDay - time.Second)
+
+	assert.Equal(t, []civil.Date{newJanuaryDate(8)}, f.syncEventsSentAt(sentAt, newReviewFinished(sentAt, 1)).StudyDates)
+}
+
+func TestStreak_ContinuesWestAcrossDateLine(t *testing.T) {
+	t.Parallel()
+	f := newSyncFixture(t)
+	before, after := parseTimestamp(t, "2027-03-10T20:00:00-11:00"), parseTimestamp(t, "2027-03-12T22:00:00+13:00")
+	f.server.Clock.Set(before)
+	f.syncEventsSentAt(before, buildStreakEvents(before, 5)...)
+	f.server.Clock.Set(after)
+
+	assert.Equal(t, 5, f.syncEventsSentAt(after).User.StreakDays)
+	assert.Equal(t, 6, f.syncEventsSentAt(after, newLessonFinished(after)).User.StreakDays)
+}
+
+func TestSync_KeepsLaterDateFromBeforeCrossingDateLineEastward(t *testing.T) {
+	t.Parallel()
+	f := newSyncFixture(t)
+	before, after := parseTimestamp(t, "2027-01-10T08:00:00+13:00"), parseTimestamp(t, "2027-01-09T20:00:00-11:00")
+	f.server.Clock.Set(after)
+
+	assert.Equal(t, []civil.Date{newJanuaryDate(10)}, f.syncEventsSentAt(after, newLessonFinished(before)).StudyDates)
 }

@@ -1,11 +1,13 @@
-package httpapi_test
+package progress_test
 
 import (
 	"testing"
+	"time"
 
 	"github.com/stretchr/testify/assert"
 
 	"gangway/api"
+	"gangway/internal/app/apptest"
 	"gangway/internal/seed"
 	"gangway/internal/seed/seedtest"
 )
@@ -118,4 +120,60 @@ func TestSync_ResendsCorrectedTextAndKeepsSchedule(t *testing.T) {
 	expected.ExplanationTr = new("kırmızı şarap")
 	assert.Equal(t, []api.ReviewCard{expected}, after.ReviewCards)
 	assert.Empty(t, f.server.SyncSince(f.client, after.Cursor).ReviewCards)
+}
+
+func TestSync_SendsSpeakerAndAnsweredLineOfDialogue(t *testing.T) {
+	t.Parallel()
+	f := newSyncFixture(t)
+
+	response := f.syncEvents(newLessonFinished(f.now))
+
+	firstLine, secondLine := f.findCard(response, syncLessonID+".s1"), f.findCard(response, syncLessonID+".s2")
+	assert.Nil(t, firstLine.ReplyToItemID)
+	assert.Equal(t, &firstLine.ItemID, secondLine.ReplyToItemID)
+	assert.Equal(t, new(api.ItemSpeakerPartner), secondLine.Speaker)
+}
+
+func TestSync_SendsPluralOfNoun(t *testing.T) {
+	t.Parallel()
+	f := newSyncFixture(t)
+
+	response := f.server.FinishLessons(f.client, "de-a1-lesson-1")
+
+	assert.Equal(t, new("die Weine"), f.findCard(response, "de-a1-lesson-1.w1").Plural)
+}
+
+func TestSync_CountsRatingsThatFollowEarlierCompletionArrivingLate(t *testing.T) {
+	t.Parallel()
+	f := newSyncFixture(t)
+	f.syncEvents(newLessonFinished(f.now))
+
+	response := f.syncEvents(newLessonFinished(f.now.Add(-3*oneDay)), newCardReviewed(f.now.Add(-2*oneDay), syncWordID, "knew"))
+
+	assert.Equal(t, 3, f.findCard(response, syncWordID).IntervalDays)
+}
+
+func newReviewUndone(occurredAt time.Time, undone apptest.JSON) apptest.JSON {
+	return apptest.NewEvent("card_review_undone", occurredAt, apptest.JSON{"itemId": undone["itemId"], "reviewEventId": undone["id"]})
+}
+
+func TestSync_IgnoresUndoOnceOtherDeviceHasRatedCard(t *testing.T) {
+	t.Parallel()
+	f := newSyncFixture(t)
+	undone := newCardReviewed(f.now.Add(-oneDay), syncWordID, "knew")
+	expected := f.syncEvents(newLessonFinished(f.now.Add(-2*oneDay)), undone, newCardReviewed(f.now, syncWordID, "forgot"))
+
+	actual := f.syncEvents(newReviewUndone(f.now.Add(-oneDay), undone))
+
+	assert.Equal(t, expected.ReviewCards, actual.ReviewCards)
+}
+
+func TestSync_KeepsMistakeMadeAgainAfterLatePracticeAnswer(t *testing.T) {
+	t.Parallel()
+	f := newSyncFixture(t)
+	f.syncEvents(setEventField(newLessonFinished(f.now), "missedItemIds", buildItemIDs("e1")))
+
+	actual := f.syncEvents(newPracticeAnswered(f.now.Add(-oneDay), syncLessonID+".e1", true))
+
+	assert.Equal(t, buildItemIDs("e1"), actual.LessonProgress[0].MistakeItemIds)
 }

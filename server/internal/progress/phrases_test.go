@@ -1,12 +1,14 @@
-package httpapi_test
+package progress_test
 
 import (
 	"testing"
 	"time"
 
+	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 
 	"gangway/api"
+	"gangway/internal/app/apptest"
 )
 
 func TestSync_SavesPhraseWithCardDueNextDay(t *testing.T) {
@@ -45,13 +47,39 @@ func TestSync_MovesCardWithItsScheduleWhenPhraseChangesLanguage(t *testing.T) {
 	assert.Equal(t, expected, actual)
 }
 
-func TestSync_DeletesPhraseAndCardPermanently(t *testing.T) {
+func TestSync_KeepsPhraseEditedAfterDeletionOnOtherDevice(t *testing.T) {
 	t.Parallel()
 	f := newSyncFixture(t)
 	f.syncEvents(newPhraseSaved(f.now, "Cheers"))
+
+	actual := f.syncEvents(newPhraseDeleted(f.now.Add(-time.Hour)))
+
+	assert.False(t, actual.Phrases[0].IsDeleted)
+	assert.Len(t, actual.ReviewCards, 1)
+}
+
+func TestSync_LimitsPhrasesTo5000(t *testing.T) {
+	t.Parallel()
+	f := newSyncFixture(t)
+	f.savePhrases(4999)
+	extra := setEventField(newPhraseSaved(f.now, "One more"), "phraseId", "phrase-"+uuid.NewString())
+	sendEvents := func(events ...apptest.JSON) []api.RejectedEvent {
+		return f.server.Sync(f.client, events...).RejectedEvents
+	}
+
+	expected := []api.RejectedEvent{{ID: extra["id"].(string), Code: "phrase_limit_reached"}}
+	assert.Equal(t, expected, sendEvents(newPhraseSaved(f.now, "Last"), extra))
+	assert.Empty(t, sendEvents(newPhraseSaved(f.now, "Edited")), "an edit at the limit")
+	assert.Empty(t, sendEvents(newPhraseDeleted(f.now), extra), "a save after a deletion")
+}
+
+func TestSync_KeepsPhraseDeletedWhenOlderEditArrives(t *testing.T) {
+	t.Parallel()
+	f := newSyncFixture(t)
+	f.syncEvents(newPhraseSaved(f.now.Add(-oneDay), "Cheers"))
 	f.syncEvents(newPhraseDeleted(f.now))
 
-	actual := f.syncEvents(newPhraseSaved(f.now.Add(time.Hour), "Cheers again"))
+	actual := f.syncEvents(newPhraseSaved(f.now.Add(-time.Hour), "Cheers again"))
 
 	assert.Equal(t, []api.Phrase{{ID: syncPhraseID, IsDeleted: true, UpdatedAt: f.now}}, actual.Phrases)
 	assert.Empty(t, actual.ReviewCards)

@@ -1,0 +1,30 @@
+// Package conflict decides which of two writes to the same value wins. It does no I/O.
+package conflict
+
+import "time"
+
+// Stamp is stored beside a value and identifies its last write. Every write supersedes the zero Stamp.
+type Stamp struct {
+	OccurredAt time.Time `json:"occurredAt,omitzero"`
+	// Revision is the user's revision at which the server applied the write.
+	Revision int64 `json:"revision,omitzero"`
+	// QueueID and Sequence are the write's position in its device's event queue.
+	QueueID  string `json:"queueId,omitzero"`
+	Sequence int64  `json:"sequence,omitzero"`
+}
+
+// Write is an incoming write. Its QueueID is never empty.
+type Write struct {
+	Stamp
+	// Cursor is the newest revision that the device had received when it made the write.
+	Cursor int64
+}
+
+// Supersedes reports whether w wins over stored. A write wins over every write that its device had
+// seen, whatever the clocks say. Time decides only between writes that did not see each other.
+func (w Write) Supersedes(stored Stamp) bool {
+	if w.QueueID == stored.QueueID {
+		return w.Sequence > stored.Sequence
+	}
+	return stored.Revision <= w.Cursor || !w.OccurredAt.Before(stored.OccurredAt)
+}
