@@ -5,6 +5,7 @@ export function createFakeFiles(contentsByPath) {
 
 	return {
 		findUri: (path) => (contentsByPath.has(path) ? `file:///documents/${path}` : null),
+		getSize: (path) => contentsByPath.get(path)?.length ?? 0,
 		readText: async (path) => contentsByPath.get(path) ?? null,
 		write: async (path, content) => contentsByPath.set(path, content),
 		remove: async (path) => contentsByPath.delete(path),

@@ -35,9 +35,8 @@ export default function CourseDetail({ course, lessonProgress }) {
 				progress={lessonProgress.get(lesson.id)}
 				isNext={lesson === nextLesson}
 				isLocked={!canPlay(lesson, course)}
-				downloadState={download.getLessonState(lesson)}
+				hasDownloadMark={!download.isComplete && download.isInstalled(lesson)}
 				onPress={() => selectLesson(lesson)}
-				onDownload={() => download.downloadLesson(lesson)}
 			/>
 		);
 	}

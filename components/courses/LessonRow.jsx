@@ -5,22 +5,18 @@ import { getStudyLang } from "../../src/domain/contentIds";
 import Badge from "../ui/Badge";
 import Card from "../ui/Card";
 import Icon from "../ui/Icon";
-import IconButton from "../ui/IconButton";
 import TitledText from "../ui/TitledText";
 import Touchable from "../ui/Touchable";
-
-const DOWNLOAD_ICONS = { installed: "cloud-done", queued: "hourglass-outline" };
 
 export default function LessonRow({
 	lesson,
 	progress,
 	isNext,
 	isLocked,
-	downloadState,
+	hasDownloadMark,
 	onPress,
-	onDownload,
 }) {
-	const { t, translateField, formatBytes } = useLocale();
+	const { t, translateField } = useLocale();
 	const isDone = progress?.status === "done";
 
 	function getSubtitle() {
@@ -65,25 +61,9 @@ export default function LessonRow({
 					</View>
 				)}
 			</Touchable>
-			{!isLocked && downloadState === "missing" && (
-				<IconButton
-					icon="cloud-download-outline"
-					color="accent"
-					label={t("downloads.downloadLesson", {
-						order: lesson.order,
-						size: formatBytes(lesson.packBytes),
-					})}
-					caption={formatBytes(lesson.packBytes)}
-					onPress={onDownload}
-				/>
-			)}
-			{!isLocked && downloadState !== "missing" && (
-				<View
-					accessible
-					aria-label={t(`downloads.lessonStates.${downloadState}`, lesson)}
-					style={styles.status}
-				>
-					<Icon name={DOWNLOAD_ICONS[downloadState]} size={20} color="secondaryText" />
+			{!isLocked && hasDownloadMark && (
+				<View accessible aria-label={t("downloads.lessonInstalled", lesson)} style={styles.status}>
+					<Icon name="cloud-done" size={20} color="secondaryText" />
 				</View>
 			)}
 		</Card>

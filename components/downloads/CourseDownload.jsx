@@ -1,39 +1,35 @@
 import { useLocale } from "../../hooks/app/useLocale";
 import Button from "../ui/Button";
 import Notice from "../ui/Notice";
+import DownloadFailure from "./DownloadFailure";
 import DownloadProgress from "./DownloadProgress";
 
+/** The download state of a course, for a `download` from `useCourseDownload`. */
 export default function CourseDownload({ download }) {
 	const { t, formatBytes } = useLocale();
-	const { installedBytes, queuedBytes, missingBytes, isWholeCourse } = download;
+	const { queueStatus, unrequestedBytes, isWholeCourse } = download;
+	const size = formatBytes(unrequestedBytes);
 
-	if (queuedBytes > 0)
-		return (
-			<DownloadProgress
-				installedBytes={installedBytes}
-				queuedBytes={queuedBytes}
-				onCancel={download.cancelDownload}
-			/>
-		);
-	if (missingBytes > 0) {
-		const label = t(isWholeCourse ? "downloads.downloadCourse" : "downloads.downloadFree", {
-			size: formatBytes(missingBytes),
-		});
-		return (
-			<Button
-				variant="secondary"
-				icon="cloud-download-outline"
-				label={label}
-				onPress={download.downloadCourse}
-			/>
-		);
-	}
-	if (installedBytes === 0) return null;
 	return (
-		<Notice
-			tone="correct"
-			icon="cloud-done"
-			message={t(isWholeCourse ? "downloads.courseReady" : "downloads.freeReady")}
-		/>
+		<>
+			<DownloadProgress queueStatus={queueStatus} />
+			<DownloadFailure queueStatus={queueStatus} />
+			{download.isAwaitingEntitlement && <Notice message={t("downloads.awaitingEntitlement")} />}
+			{unrequestedBytes > 0 && (
+				<Button
+					variant="secondary"
+					icon="cloud-download-outline"
+					label={t(isWholeCourse ? "downloads.downloadCourse" : "downloads.downloadFree", { size })}
+					onPress={download.downloadCourse}
+				/>
+			)}
+			{download.isComplete && (
+				<Notice
+					tone="correct"
+					icon="cloud-done"
+					message={t(isWholeCourse ? "downloads.courseReady" : "downloads.freeReady")}
+				/>
+			)}
+		</>
 	);
 }

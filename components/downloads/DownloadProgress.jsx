@@ -1,7 +1,4 @@
-import { useAction } from "../../hooks/ui/useAction";
-import { useAppStore } from "../../hooks/app/useAppContext";
 import { useLocale } from "../../hooks/app/useLocale";
-import { selectIsOnline } from "../../src/stores/connectionStore";
 import Button from "../ui/Button";
 import Card from "../ui/Card";
 import IconButton from "../ui/IconButton";
@@ -10,34 +7,33 @@ import ProgressBar from "../ui/ProgressBar";
 import Row from "../ui/Row";
 import TitledText from "../ui/TitledText";
 
-/** The running download: its progress, or why it is paused. */
-export default function DownloadProgress({ installedBytes, queuedBytes, onCancel }) {
+/** The running download, if any, for a `queueStatus` from `useQueueStatus`. */
+export default function DownloadProgress({ queueStatus }) {
 	const { t, formatBytes, translateError } = useLocale();
-	const isOnline = useAppStore("connection", selectIsOnline);
-	const { error, retry } = useAppStore("downloads");
-	const [retryDownload] = useAction(retry);
-	const status = isOnline ? "downloads.inProgress" : "downloads.waiting";
+	const { pendingBytes, completedBytes, isWaiting, storageError } = queueStatus;
+	if (pendingBytes === 0) return null;
 
+	const titleKey = isWaiting ? "downloads.waiting" : "downloads.inProgress";
 	return (
 		<Card>
 			<Row>
 				<TitledText
-					title={t(error ? "downloads.paused" : status)}
-					subtitle={t("downloads.remaining", { size: formatBytes(queuedBytes) })}
+					title={t(storageError ? "downloads.paused" : titleKey)}
+					subtitle={t("downloads.remaining", { size: formatBytes(pendingBytes) })}
 				/>
 				<IconButton
 					icon="close-circle"
 					color="secondaryText"
 					label={t("downloads.cancel")}
-					onPress={onCancel}
+					onPress={queueStatus.cancelPending}
 				/>
 			</Row>
 			<Row>
-				<ProgressBar value={installedBytes} max={installedBytes + queuedBytes} />
+				<ProgressBar value={completedBytes} max={completedBytes + pendingBytes} />
 			</Row>
-			{error && (
-				<Notice tone="wrong" message={translateError(error)}>
-					<Button variant="link" label={t("common.retry")} onPress={retryDownload} />
+			{storageError && (
+				<Notice tone="wrong" message={translateError(storageError)}>
+					<Button variant="link" label={t("common.retry")} onPress={queueStatus.retryDownloads} />
 				</Notice>
 			)}
 		</Card>

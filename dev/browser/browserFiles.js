@@ -11,6 +11,7 @@ export function createBrowserFiles() {
 
 	return {
 		listNames: files.listNames,
+		getSize: files.getSize,
 		findUri: (path) =>
 			files.findUri(path) && URL.createObjectURL(new Blob([contentsByPath.get(path)])),
 		// The app's first file operation is a read, so only reads wait for the stored copy.

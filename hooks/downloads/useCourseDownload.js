@@ -1,35 +1,36 @@
 import { sumPackBytes } from "../../src/domain/courses";
+import { canDownloadLesson } from "../../src/domain/downloadJobs";
+import { useAppStore } from "../app/useAppContext";
 import { useAccess } from "../courses/useAccess";
 import { useAction } from "../ui/useAction";
-import { useAppStore } from "../app/useAppContext";
+import { useDownloadContext } from "./useDownloadContext";
+import { useQueueStatus } from "./useQueueStatus";
 
-/** Returns the download state and actions of the lessons of `course` that the learner may open. */
+/** Returns the download state and actions of the lessons of `course` that the learner may fetch. */
 export function useCourseDownload(course) {
 	const { canPlay } = useAccess();
-	const lessonIndex = useAppStore("lessons", (state) => state.index);
-	const { queuedIds, enqueue, dequeue } = useAppStore("downloads");
+	const context = useDownloadContext();
+	const enqueue = useAppStore("downloads", (state) => state.enqueue);
+	const queueStatus = useQueueStatus(course.lessons.map(({ id }) => id));
 
-	/** @returns {"installed" | "queued" | "missing"} */
-	function getLessonState({ id }) {
-		if (lessonIndex[id]?.hasMedia) return "installed";
-		return queuedIds.includes(id) ? "queued" : "missing";
-	}
-
-	const openLessons = course.lessons.filter((lesson) => canPlay(lesson, course));
-	const listLessons = (state) => openLessons.filter((lesson) => getLessonState(lesson) === state);
-	const getIds = (lessons) => lessons.map(({ id }) => id);
-
-	const [downloadLessons] = useAction((lessons) => enqueue(getIds(lessons)));
-	const [cancelDownload] = useAction(() => dequeue(getIds(course.lessons)));
+	const isInstalled = ({ id }) => Boolean(context.index[id]?.hasMedia);
+	const openLessons = course.lessons.filter((lesson) =>
+		canDownloadLesson({ lesson, course }, context),
+	);
+	const missingLessons = openLessons.filter((lesson) => !isInstalled(lesson));
+	const unrequestedLessons = missingLessons.filter(
+		({ id }) => !queueStatus.pendingIds.includes(id) && !queueStatus.failedIds.includes(id),
+	);
+	const [downloadCourse] = useAction(() => enqueue(unrequestedLessons.map(({ id }) => id)));
 
 	return {
+		queueStatus,
 		isWholeCourse: openLessons.length === course.lessons.length,
-		installedBytes: sumPackBytes(listLessons("installed")),
-		queuedBytes: sumPackBytes(listLessons("queued")),
-		missingBytes: sumPackBytes(listLessons("missing")),
-		getLessonState,
-		downloadLesson: (lesson) => downloadLessons([lesson]),
-		downloadCourse: () => downloadLessons(listLessons("missing")),
-		cancelDownload,
+		isComplete: openLessons.length > 0 && missingLessons.length === 0,
+		/** The subscription covers lessons that are locked until it has been refreshed. */
+		isAwaitingEntitlement: missingLessons.some((lesson) => !canPlay(lesson, course)),
+		unrequestedBytes: sumPackBytes(unrequestedLessons),
+		isInstalled,
+		downloadCourse,
 	};
 }

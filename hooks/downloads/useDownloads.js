@@ -1,37 +1,56 @@
 import { sumPackBytes } from "../../src/domain/courses";
-import { listAllCourses } from "../../src/stores/catalogStore";
-import { listOutdatedLessons } from "../../src/stores/downloadStore";
-import { useAction } from "../ui/useAction";
+import { listUpdateJobs } from "../../src/domain/downloadJobs";
+import { sumBytes } from "../../src/domain/downloadQueue";
 import { useAppStore } from "../app/useAppContext";
+import { useAction } from "../ui/useAction";
+import { useDownloadContext } from "./useDownloadContext";
 
-/** Returns what the device holds of each course, in both languages, and the actions that change it. */
-export function useDownloads() {
-	const catalogs = useAppStore("catalog", (state) => state.catalogs);
-	const { index, removeLessons } = useAppStore("lessons");
-	const { queuedIds, enqueue, dequeue } = useAppStore("downloads");
-	const courses = listAllCourses(catalogs);
-	const isQueued = ({ id }) => queuedIds.includes(id);
+/**
+ * @typedef {object} Download What the device holds of a course or, without one, of review cards.
+ * @property {import("../../services/api/schema").Course} [course]
+ * @property {number} [lessonCount]
+ * @property {number} byteCount
+ * @property {string[]} lessonIds The argument of `removeLessons` that frees it.
+ */
 
-	const downloads = courses
-		.map((course) => {
-			const lessons = course.lessons.filter(({ id }) => index[id]?.hasMedia);
-			return { course, lessonIds: lessons.map(({ id }) => id), packBytes: sumPackBytes(lessons) };
-		})
-		.filter(({ lessonIds }) => lessonIds.length > 0);
-	const outdated = listOutdatedLessons(catalogs, index).filter((lesson) => !isQueued(lesson));
+/**
+ * Returns what the device holds, in both languages, and the actions that change it.
+ *
+ * @param {import("../../src/stores/contentRetention").CardMedia[]} cardMedia
+ */
+export function useDownloads(cardMedia) {
+	const context = useDownloadContext();
+	const { queue, enqueueJobs, removeLessons } = useAppStore("downloads");
+	const { courses, index } = context;
+	const queuedIds = queue.jobs.map(({ lessonId }) => lessonId);
 
-	const [updateLessons] = useAction(() => enqueue(outdated.map(({ id }) => id)));
-	const [cancelQueue] = useAction(() => dequeue(queuedIds));
+	const courseDownloads = courses.map((course) => {
+		const lessons = course.lessons.filter(({ id }) => index[id]?.hasMedia);
+		const lessonIds = course.lessons.map(({ id }) => id);
+		return { course, lessonCount: lessons.length, byteCount: sumPackBytes(lessons), lessonIds };
+	});
+	const cardDownload = {
+		byteCount: cardMedia.reduce((sum, { storedBytes }) => sum + storedBytes, 0),
+		lessonIds: cardMedia.map(({ lessonId }) => lessonId),
+	};
+	const downloads = [...courseDownloads, cardDownload].filter(({ byteCount }) => byteCount > 0);
+
+	const updateJobs = listUpdateJobs(context).filter(
+		({ lessonId }) => !queuedIds.includes(lessonId),
+	);
+	const [updateLessons] = useAction(() => enqueueJobs(updateJobs));
 
 	return {
+		/** @type {Download[]} */
 		downloads,
-		// Includes retired lessons, which the catalog no longer lists.
-		total: { lessonIds: Object.keys(index), packBytes: sumPackBytes(downloads) },
-		queuedBytes: sumPackBytes(courses.flatMap(({ lessons }) => lessons.filter(isQueued))),
-		outdatedCount: outdated.length,
-		outdatedBytes: sumPackBytes(outdated),
+		/** @type {Download} It includes retired lessons, which the catalog no longer lists. */
+		total: {
+			byteCount: sumBytes(downloads),
+			lessonIds: [...new Set([...Object.keys(index), ...cardDownload.lessonIds, ...queuedIds])],
+		},
+		outdatedCount: updateJobs.length,
+		outdatedBytes: sumBytes(updateJobs),
 		updateLessons,
-		cancelQueue,
 		removeLessons,
 	};
 }

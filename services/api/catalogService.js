@@ -28,23 +28,24 @@ export function createCatalogService(sendRequest) {
 		},
 
 		/** @returns {Promise<Lesson>} */
-		async getLesson(id) {
-			const options = { params: { path: { id } }, isExpected: hasField("items") };
+		async getLesson(id, signal) {
+			const options = { params: { path: { id } }, signal, isExpected: hasField("items") };
 			return (await sendRequest("GET", "/lessons/{id}", options)).data;
 		},
 
 		/** @returns {Promise<{bytes: Uint8Array, sha256: string}>} */
-		async downloadPack(id) {
+		async downloadPack(id, signal) {
 			const { bytes, headers } = await downloadBytes("/lessons/{id}/pack", {
 				params: { path: { id } },
+				signal,
 			});
 			return { bytes, sha256: headers.get("X-Content-SHA256") };
 		},
 
 		/** @returns {Promise<Uint8Array>} */
-		async downloadMedia(url) {
+		async downloadMedia(url, signal) {
 			// Some ship networks block media files while the API works.
-			return (await downloadBytes(url, { reportsUnreachable: false })).bytes;
+			return (await downloadBytes(url, { signal, reportsUnreachable: false })).bytes;
 		},
 	};
 }

@@ -16,7 +16,7 @@ function isNoContent({ response }) {
 /**
  * Creates the function through which every API call goes. It resolves to openapi-fetch's result or
  * rejects with an AppError. A reply that is not the API's own (a captive portal's page, a redirect,
- * a timeout) has the code `offline`.
+ * a timeout) has the code `offline`, and a request that its `signal` option aborts has `canceled`.
  *
  * @param {object} options
  * @param {string} options.baseUrl
@@ -43,10 +43,14 @@ export function createHttpClient({
 			isExpected = isNoContent,
 			timeoutMs = DEFAULT_TIMEOUT_MS,
 			reportsUnreachable = true,
+			signal,
 			...init
 		} = options;
 		const controller = new AbortController();
-		const timer = setTimeout(() => controller.abort(), timeoutMs);
+		const abortRequest = () => controller.abort();
+		const timer = setTimeout(abortRequest, timeoutMs);
+		signal?.addEventListener("abort", abortRequest);
+		if (signal?.aborted) abortRequest();
 		try {
 			const headers = { ...init.headers, Authorization: getToken && `Bearer ${getToken()}` };
 			const reply = await client.request(method, path, {
@@ -57,6 +61,7 @@ export function createHttpClient({
 			if (isApiError(reply.error) || isExpected(reply)) return reply;
 			throw new Error(`unexpected reply with status ${reply.response.status}`);
 		} catch (cause) {
+			if (signal?.aborted) throw new AppError("canceled", `${method} ${path} was aborted`);
 			if (reportsUnreachable) onReachabilityChange(false);
 			throw new AppError("offline", `${method} ${path} did not reach the API`, { cause });
 		} finally {

@@ -8,6 +8,9 @@ export const files = {
 		return file.exists ? file.uri : null;
 	},
 
+	/** @returns {number} The size in bytes, or 0 when the file does not exist. */
+	getSize: (path) => new File(Paths.document, path).size,
+
 	/** @returns {Promise<string | null>} Null when the file does not exist. */
 	async readText(path) {
 		const file = new File(Paths.document, path);

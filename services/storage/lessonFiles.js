@@ -5,9 +5,11 @@ import { getMediaPath } from "./mediaCache";
 
 /** @import { Lesson } from "../api/schema" */
 
-/** Creates the device's copy of lesson bodies, and the installer of lesson packs. */
+const LESSON_DIRECTORY = "lessons";
+
+/** Creates the device's copy of lesson bodies, and the extractor of lesson packs. */
 export function createLessonFiles({ storage, media, api, crypto }) {
-	const getPath = (lessonId) => `lessons/${lessonId}.json`;
+	const getPath = (lessonId) => `${LESSON_DIRECTORY}/${lessonId}.json`;
 
 	/** @returns {Promise<Lesson | null>} */
 	function readLesson(lessonId) {
@@ -25,14 +27,25 @@ export function createLessonFiles({ storage, media, api, crypto }) {
 
 		removeLesson: (lessonId) => storage.removeFile(getPath(lessonId)),
 
+		/** Builds the lesson index from the stored files. */
+		async scanLessons() {
+			const index = {};
+			for (const name of await storage.listFileNames(LESSON_DIRECTORY)) {
+				const lesson = await readLesson(name.replace(/\.json$/, ""));
+				if (!lesson) continue;
+				const hasMedia = listMediaUrls(lesson).every(media.findUri);
+				index[lesson.id] = { version: lesson.version, hasMedia };
+			}
+			return index;
+		},
+
 		/**
-		 * Downloads, verifies and unpacks a pack. The body is written last, so a failure leaves an
-		 * earlier version of the lesson whole.
+		 * Downloads and verifies a pack, and stores its media.
 		 *
-		 * @returns {Promise<Lesson>}
+		 * @returns {Promise<Lesson>} The pack's lesson body, which is not stored yet.
 		 */
-		async installPack(lessonId) {
-			const { bytes, sha256: expectedSha256 } = await api.catalog.downloadPack(lessonId);
+		async extractPack(lessonId, signal) {
+			const { bytes, sha256: expectedSha256 } = await api.catalog.downloadPack(lessonId, signal);
 			const actualSha256 = await crypto.computeSha256(bytes);
 			if (actualSha256 !== expectedSha256) {
 				const message = `pack ${lessonId} has SHA-256 ${actualSha256}, expected ${expectedSha256}`;
@@ -44,21 +57,22 @@ export function createLessonFiles({ storage, media, api, crypto }) {
 			for (const url of listMediaUrls(lesson)) {
 				if (!media.findUri(url)) await media.writeFile(url, entries[getMediaPath(url)]);
 			}
-			await writeLesson(lesson);
 			return lesson;
 		},
 
-		/** Removes the media that is neither in `keptUrls` nor used by a lesson of `keptLessonIds`. */
-		async removeUnusedMedia({ keptLessonIds, keptUrls }) {
-			const storedUrls = await media.listUrls();
-			const usedUrls = new Set(keptUrls);
-			for (const lessonId of keptLessonIds) {
+		/**
+		 * Resolves to the URLs that `listUrls` finds in the stored lessons of `lessonIds`.
+		 *
+		 * @param {string[]} lessonIds
+		 * @param {(lesson: Lesson) => string[]} [listUrls]
+		 */
+		async collectMediaUrls(lessonIds, listUrls = listMediaUrls) {
+			const urls = [];
+			for (const lessonId of lessonIds) {
 				const lesson = await readLesson(lessonId);
-				if (lesson) listMediaUrls(lesson).forEach((url) => usedUrls.add(url));
+				if (lesson) urls.push(...listUrls(lesson));
 			}
-			for (const url of storedUrls) {
-				if (!usedUrls.has(url)) await media.removeFile(url);
-			}
+			return urls;
 		},
 	};
 }

@@ -73,6 +73,9 @@ export function createUserStorage({ keyValue, files }, userId) {
 		/** @returns {string | null} */
 		findFileUri: (path) => files.findUri(toPath(path)),
 
+		/** @returns {number} 0 when the file does not exist. */
+		getFileSize: (path) => files.getSize(toPath(path)),
+
 		/** Makes later operations fail, so that a request that outlives its session writes nothing. */
 		close() {
 			isClosed = true;

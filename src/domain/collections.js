@@ -1,6 +1,15 @@
 /** @import { Course, LessonSummary, User } from "../../services/api/schema" */
 
 /**
+ * Reports whether `course` holds shift phrases or interview questions, and not lessons to play.
+ *
+ * @param {Course} course
+ */
+export function isCollection({ kind }) {
+	return kind === "phrasebook" || kind === "interview_questions";
+}
+
+/**
  * Returns the lessons of the shift phrases or of the interview questions that fit the learner's
  * position and track, in their published order.
  *

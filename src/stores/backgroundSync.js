@@ -1,22 +1,30 @@
 import { TEST_RETRY_OPTIONS } from "../domain/assessments";
+import { enqueueAutomaticDownloads } from "./automaticDownloads";
 import { createRetryingTask } from "./retryingTask";
 
 // A request that always fails while the probe succeeds would otherwise retry without backoff.
 const MIN_RECOVERY_INTERVAL_MS = 30_000;
 
-function createTasks(stores) {
-	const { progress, examAnswers, entitlement, certificates, catalog, lessons, downloads } = stores;
+function createTasks(stores, clock) {
+	const { progress, examAnswers, entitlement, certificates, catalog, downloads } = stores;
+
+	// The automatic downloads depend on the learner's settings, the entitlement and the catalog.
+	function createRefreshTask(refresh) {
+		return createRetryingTask(async () => {
+			await refresh();
+			await enqueueAutomaticDownloads(stores, clock);
+		});
+	}
+
 	return {
-		progress: createRetryingTask(progress.getState().sync),
+		progress: createRefreshTask(progress.getState().sync),
 		examAnswers: createRetryingTask(examAnswers.getState().sendAnswers, TEST_RETRY_OPTIONS),
-		entitlement: createRetryingTask(entitlement.getState().refresh),
+		entitlement: createRefreshTask(entitlement.getState().refresh),
 		certificates: createRetryingTask(certificates.getState().refresh),
-		lessons: createRetryingTask(lessons.getState().fetchMissingMedia),
-		downloads: createRetryingTask(downloads.getState().processQueue),
-		catalog: createRetryingTask(async () => {
-			await catalog.getState().refresh();
-			await downloads.getState().enqueueSmallUpdates();
-		}),
+		downloads: createRetryingTask((resetBackoff) =>
+			downloads.getState().processQueue(resetBackoff),
+		),
+		catalog: createRefreshTask(catalog.getState().refresh),
 	};
 }
 
@@ -48,7 +56,7 @@ export function createBackgroundSync({ api, clock }) {
 			Object.values(tasks).forEach((task) => task.skipRetryDelay());
 		}
 
-		tasks = createTasks(stores);
+		tasks = createTasks(stores, clock);
 		const subscriptions = [
 			api.liveUpdates.subscribe(requestRun),
 			connection.subscribe(handleReachability),

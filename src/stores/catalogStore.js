@@ -6,6 +6,14 @@ export function listAllCourses(catalogs) {
 	return STUDY_LANGS.flatMap((studyLang) => catalogs[studyLang]?.courses ?? []);
 }
 
+/** @returns {import("../../services/api/schema").LessonSummary | undefined} */
+export function findLessonSummary(catalogs, lessonId) {
+	return listAllCourses(catalogs)
+		.filter((course) => lessonId.startsWith(course.id))
+		.flatMap((course) => course.lessons)
+		.find(({ id }) => id === lessonId);
+}
+
 /** Loads the store of course lists. It keeps every language, so that switching works offline. */
 export async function openCatalogStore({ storage, api }) {
 	const getPath = (studyLang) => `catalog-${studyLang}.json`;

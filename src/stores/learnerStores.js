@@ -5,6 +5,7 @@ import { createUserStorage } from "../../services/storage/userStorage";
 import { createBackgroundSync } from "./backgroundSync";
 import { openCatalogStore } from "./catalogStore";
 import { openCertificateStore } from "./certificateStore";
+import { createContentRetention } from "./contentRetention";
 import { openDownloadStore } from "./downloadStore";
 import { openEntitlementStore } from "./entitlementStore";
 import { openExamAnswerStore } from "./examAnswerStore";
@@ -23,7 +24,6 @@ export async function openLearnerStores({ services, api, user, saveToken }) {
 	const backgroundSync = createBackgroundSync({ api, clock });
 	const requestSync = () => backgroundSync.requestRun("progress");
 	const requestSend = () => backgroundSync.requestRun("examAnswers");
-	const requestMedia = () => backgroundSync.requestRun("lessons");
 	const requestDownload = () => backgroundSync.requestRun("downloads");
 
 	const [progress, catalog, entitlement, certificates, examAnswers, runningTest] =
@@ -35,14 +35,22 @@ export async function openLearnerStores({ services, api, user, saveToken }) {
 			openExamAnswerStore({ storage, api, requestSend }),
 			openRunningTestStore({ storage, clock }),
 		]);
+	const listReservedUrls = () => [];
+	const retention = createContentRetention({
+		media,
+		lessonFiles,
+		catalog,
+		progress,
+		listReservedUrls,
+	});
 	const lessons = await openLessonStore({
 		storage,
 		api,
 		media,
 		lessonFiles,
-		catalog,
+		retention,
 		progress,
-		requestMedia,
+		requestMedia: (lessonId) => downloads.getState().enqueueJobs([{ lessonId, kind: "media" }]),
 	});
 	const downloads = await openDownloadStore({ storage, lessons, catalog, requestDownload });
 	const phrases = createPhraseStore({ lessonFiles });

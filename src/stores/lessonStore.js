@@ -1,28 +1,30 @@
 import { createStore } from "zustand/vanilla";
 import { ignoreAppError } from "../domain/appError";
-import { getLessonId } from "../domain/contentIds";
-import { isLessonDone } from "../domain/courses";
+import { groupCardMediaUrls } from "../domain/cardMedia";
 import { listMediaUrls } from "../domain/lessonItems";
-import { listAllCourses } from "./catalogStore";
+import { listSituationImageUrls } from "../domain/shiftPhrases";
 import { createMutex } from "./mutex";
 
 /** @import { Lesson } from "../../services/api/schema" */
 
 const INDEX_KEY = "lessons";
 
-/** Loads the store of the lessons that the device holds. */
+/**
+ * Loads the store of the lessons that the device holds. Only the download queue calls
+ * the `install…` functions and `evictLessons`, one at a time.
+ */
 export async function openLessonStore({
 	storage,
 	api,
 	media,
 	lessonFiles,
-	catalog,
+	retention,
 	progress,
 	requestMedia,
 }) {
-	const storedIndex = await storage.readValue(INDEX_KEY);
+	// An iPhone that was restored from a backup has the files, but not the key-value store.
+	const storedIndex = (await storage.readValue(INDEX_KEY)) ?? (await lessonFiles.scanLessons());
 	const runIndexUpdate = createMutex();
-	const incompleteLessonsById = new Map();
 
 	/** The free lessons depend on settings that may still be queued, so a refusal is retried after a sync. */
 	async function requestWithCurrentSettings(sendRequest) {
@@ -35,8 +37,8 @@ export async function openLessonStore({
 		}
 	}
 
-	function fetchLesson(lessonId) {
-		return requestWithCurrentSettings(() => api.catalog.getLesson(lessonId));
+	function fetchLesson(lessonId, signal) {
+		return requestWithCurrentSettings(() => api.catalog.getLesson(lessonId, signal));
 	}
 
 	return createStore((set, get) => {
@@ -49,88 +51,99 @@ export async function openLessonStore({
 			});
 		}
 
-		function indexLesson({ id, version }, { hasMedia }) {
-			return updateIndex((index) => {
-				index[id] = { version, hasMedia };
-			});
-		}
-
-		async function fetchMedia(lesson) {
-			const { id, version } = lesson;
-			incompleteLessonsById.set(id, lesson);
-			await media.fetchAll(listMediaUrls(lesson));
-			incompleteLessonsById.delete(id);
-			// The lesson may have been removed or updated meanwhile.
+		async function saveLesson(lesson, { hasMedia }) {
+			await lessonFiles.writeLesson(lesson);
 			await updateIndex((index) => {
-				if (index[id]?.version === version) index[id] = { version, hasMedia: true };
+				index[lesson.id] = { version: lesson.version, hasMedia };
 			});
 		}
 
-		function requestMediaRetry(error) {
-			ignoreAppError(error);
-			requestMedia();
+		/** Resolves to the stored text, which it fetches first if the device lacks it. */
+		async function loadLesson(lessonId, signal) {
+			const storedLesson = await lessonFiles.readLesson(lessonId);
+			const lesson = storedLesson ?? (await fetchLesson(lessonId, signal));
+			if (!storedLesson || !get().index[lessonId]) await saveLesson(lesson, { hasMedia: false });
+			return lesson;
+		}
+
+		/** The text is saved last, so a failure leaves an earlier version of the lesson whole. */
+		async function installFiles(lesson, signal) {
+			await media.fetchAll(listMediaUrls(lesson), signal);
+			await saveLesson(lesson, { hasMedia: true });
+		}
+
+		async function installPack(lessonId, signal) {
+			try {
+				const extractPack = () => lessonFiles.extractPack(lessonId, signal);
+				await saveLesson(await requestWithCurrentSettings(extractPack), { hasMedia: true });
+			} catch (error) {
+				if (error.code !== "not_found") throw error;
+				// The server has no pack while it lacks one of the files. The others are still of use.
+				await get().installMedia(lessonId, signal);
+			}
 		}
 
 		return {
 			/** @type {Record<string, {version: string, hasMedia: boolean}>} By lesson id. */
-			index: storedIndex ?? {},
+			index: storedIndex,
 
 			readLesson: lessonFiles.readLesson,
 
 			/**
-			 * Resolves to the device's copy, or else after one request. Missing media follows in the
-			 * background, so a lesson that was played online is complete offline.
+			 * Resolves to the device's copy, or else after one request. Missing media joins the download
+			 * queue, so a lesson that was played online is complete offline.
 			 *
 			 * @returns {Promise<Lesson>}
 			 */
 			async openLesson(lessonId) {
-				let lesson = await lessonFiles.readLesson(lessonId);
-				if (!lesson) {
-					lesson = await fetchLesson(lessonId);
-					await lessonFiles.writeLesson(lesson);
-				}
-				if (!get().index[lessonId]) await indexLesson(lesson, { hasMedia: false });
-				if (!get().index[lessonId]?.hasMedia) fetchMedia(lesson).catch(requestMediaRetry);
+				const lesson = await loadLesson(lessonId);
+				if (!get().index[lessonId]?.hasMedia) await requestMedia(lessonId).catch(ignoreAppError);
 				return lesson;
 			},
 
-			/** Fetches the media that the lessons opened since the app's start still lack. */
-			async fetchMissingMedia() {
-				for (const lesson of incompleteLessonsById.values()) await fetchMedia(lesson);
+			measureCardMedia: () => retention.measureCardMedia(get().index),
+
+			/** Installs the lesson's pack. An update fetches only the text and the changed media. */
+			async installLesson(lessonId, signal) {
+				if (!get().index[lessonId]?.hasMedia) await installPack(lessonId, signal);
+				else await installFiles(await fetchLesson(lessonId, signal), signal);
 			},
 
-			/** Installs the lesson's pack. An update fetches only the body and the changed media. */
-			async installLesson(lessonId) {
-				let lesson;
-				if (get().index[lessonId]?.hasMedia) {
-					lesson = await fetchLesson(lessonId);
-					await media.fetchAll(listMediaUrls(lesson));
-					await lessonFiles.writeLesson(lesson);
-				} else {
-					lesson = await requestWithCurrentSettings(() => lessonFiles.installPack(lessonId));
-				}
-				await indexLesson(lesson, { hasMedia: true });
+			async installMedia(lessonId, signal) {
+				await installFiles(await loadLesson(lessonId, signal), signal);
 			},
 
-			/** Frees the lessons' media. A lesson keeps its text if it is finished or has a favourite. */
-			async removeLessons(lessonIds) {
-				lessonIds.forEach((id) => incompleteLessonsById.delete(id));
-				const { lessons: lessonProgress, favoriteIds } = progress.getState().progress;
-				const favoriteLessonIds = [...favoriteIds].map(getLessonId);
-				const discardedIds = lessonIds.filter(
-					(id) => !isLessonDone(lessonProgress, id) && !favoriteLessonIds.includes(id),
-				);
+			/** Installs the current text of a phrasebook and, if they arrive, its situations' pictures. */
+			async installText(lessonId, signal) {
+				const lesson = await fetchLesson(lessonId, signal);
+				await saveLesson(lesson, { hasMedia: false });
+				await media.fetchAll(listSituationImageUrls(lesson), signal).catch(ignoreAppError);
+			},
+
+			installCardMedia(lessonId, signal) {
+				const urlsByLessonId = groupCardMediaUrls(progress.getState().progress.cards.values());
+				return media.fetchAll(urlsByLessonId.get(lessonId) ?? [], signal);
+			},
+
+			/**
+			 * Deletes the media of `lessonIds`, and the text that the learner no longer needs. It can be
+			 * repeated after an interruption. What has arrived of the lessons of `queuedIds` stays.
+			 */
+			async evictLessons(lessonIds, { queuedIds }) {
+				const discardedIds = retention.listDiscardableTextIds(lessonIds);
 				await updateIndex((index) => {
-					for (const id of lessonIds) index[id] = { ...index[id], hasMedia: false };
+					for (const id of lessonIds) if (index[id]) index[id] = { ...index[id], hasMedia: false };
 					for (const id of discardedIds) delete index[id];
 				});
 				await Promise.all(discardedIds.map(lessonFiles.removeLesson));
 
 				const { index } = get();
-				await lessonFiles.removeUnusedMedia({
-					keptLessonIds: Object.keys(index).filter((id) => index[id].hasMedia),
-					keptUrls: listAllCourses(catalog.getState().catalogs).map(({ imageUrl }) => imageUrl),
+				const unusedUrls = await retention.listUnusedUrls({
+					index,
+					queuedIds,
+					removedIds: lessonIds,
 				});
+				for (const url of unusedUrls) await media.removeFile(url);
 			},
 		};
 	});

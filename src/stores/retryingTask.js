@@ -5,7 +5,8 @@ import { computeRetryDelayMs } from "../domain/backoff";
  * Wraps `work` so that it runs once at a time and retries with backoff after a failure. A trigger
  * during a run causes one more run.
  *
- * @param {() => Promise<unknown>} work
+ * @param {(resetBackoff: () => void) => Promise<unknown>} work Work of several steps calls
+ *   `resetBackoff` after each step that succeeds.
  * @param {{maxDelayMs?: number}} [options]
  */
 export function createRetryingTask(work, { maxDelayMs } = {}) {
@@ -18,6 +19,10 @@ export function createRetryingTask(work, { maxDelayMs } = {}) {
 	function cancelRetry() {
 		clearTimeout(retryTimer);
 		retryTimer = null;
+	}
+
+	function resetBackoff() {
+		failureCount = 0;
 	}
 
 	function scheduleRetry() {
@@ -34,8 +39,8 @@ export function createRetryingTask(work, { maxDelayMs } = {}) {
 
 		isRunning = true;
 		try {
-			await work();
-			failureCount = 0;
+			await work(resetBackoff);
+			resetBackoff();
 		} catch (error) {
 			scheduleRetry();
 			ignoreAppError(error);

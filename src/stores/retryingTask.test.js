@@ -46,6 +46,16 @@ it("retries at once when the delay is skipped", async () => {
 	expect(work).toHaveBeenCalledTimes(2);
 });
 
+it("keeps the shortest delay while each failing run makes progress", async () => {
+	const work = jest.fn(async (resetBackoff) => {
+		resetBackoff();
+		throw offlineError;
+	});
+	createRetryingTask(work).trigger();
+	await jest.advanceTimersByTimeAsync(60_000);
+	expect(work.mock.calls.length).toBeGreaterThanOrEqual(13);
+});
+
 it("never waits longer than maxDelayMs", async () => {
 	const work = jest.fn().mockRejectedValue(offlineError);
 	createRetryingTask(work, { maxDelayMs: 5_000 }).trigger();

@@ -16,7 +16,7 @@ import {
 import { createLearner } from "../support/fakeDevice";
 import { openStores, recordFinishedLesson } from "../support/storeDriver";
 import { setUpServer } from "../support/testServer";
-import { neverReply } from "../support/transports";
+import { neverReply, refuseConnection, routeRequests } from "../support/transports";
 
 const server = setUpServer();
 
@@ -35,8 +35,8 @@ async function downloadCourse() {
 it("syncs a downloaded lesson that was finished offline once the connection returns", async () => {
 	const { account, device } = await launchAtRestaurantCourse();
 	const lesson = await account.getLesson("en-restaurant-lesson-1");
-	await pressButton(/^Download lesson 1, \d+\skB/);
-	await expectLabel("Lesson 1 is downloaded");
+	await pressButton(/^Download free lessons · \d+\skB/);
+	await expectText("Your open lessons work offline.");
 
 	device.setConnected(false);
 	restartApp(device);
@@ -109,6 +109,21 @@ it("resumes a queued download after a restart", async () => {
 	await expectText("This course works offline.");
 });
 
+it("keeps a paid download waiting after 72 hours offline, and says why its lessons lock", async () => {
+	const { device } = await launchAtRestaurantCourse({ tier: "premium" });
+	await screen.findByText(/^Download course/);
+	device.transport = routeRequests("lesson-4/pack", refuseConnection);
+	await pressButton(/^Download course/);
+	await expectLabel("Lesson 3 is downloaded");
+	device.setConnected(false);
+	await server.advanceClock(4 * DAY_MS);
+
+	restartApp(device);
+	await openCourse(/restaurant/i);
+	await expectText("Waiting for a connection");
+	await expectText(/lessons that are not on this phone are locked/);
+});
+
 it("pauses a download on a full disk and finishes it on retry", async () => {
 	const { device } = await launchAtRestaurantCourse({ tier: "premium" });
 	await screen.findByText(/^Download course/);
@@ -128,7 +143,7 @@ it("deletes the clips when downloads are removed", async () => {
 	await downloadCourse();
 	await pressButton("Back");
 	await openProfileLink("Downloads");
-	await pressButton("Remove all downloads");
+	await pressButton(/^Remove all downloads/);
 	await pressButton("Remove");
 
 	await expectText("Nothing downloaded yet");

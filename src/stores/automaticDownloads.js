@@ -1,0 +1,17 @@
+import { listPhrasebookJobs, listSmallUpdateJobs } from "../domain/downloadJobs";
+import { listAllCourses } from "./catalogStore";
+
+/** Queues what arrives without being asked for: the shift phrases' text, and small updates. */
+export function enqueueAutomaticDownloads(stores, clock) {
+	const { user, lessons: lessonProgress } = stores.progress.getState().progress;
+	const context = {
+		courses: listAllCourses(stores.catalog.getState().catalogs),
+		index: stores.lessons.getState().index,
+		user,
+		lessonProgress,
+		entitlement: stores.entitlement.getState().cached.entitlement,
+		nowMs: clock.now().getTime(),
+	};
+	const jobs = [...listPhrasebookJobs(context), ...listSmallUpdateJobs(context)];
+	return stores.downloads.getState().enqueueOnce(jobs);
+}
