@@ -16,6 +16,7 @@ export default function App({ services }) {
 	const stores = { ...deviceStores, ...learner?.stores };
 
 	useEffect(() => deviceStores.connection.getState().watchDevice(), [deviceStores]);
+	useEffect(() => deviceStores.session.getState().startRevocations(), [deviceStores]);
 
 	return (
 		<AppContext value={{ services, stores, learner }}>

@@ -10,15 +10,16 @@ import { useResource } from "../hooks/app/useResource";
 
 /** Renders `children` once the fonts and the device's data are loaded. It makes no request. */
 export default function StartupGate({ children }) {
-	const { settings, session } = useAppContext().stores;
+	const { settings, session, signIn } = useAppContext().stores;
 	const loadDeviceData = useCallback(
 		() =>
 			Promise.all([
 				loadAsync({ ...FONTS, ...Ionicons.font }),
 				settings.getState().load(),
 				session.getState().restore(),
+				signIn.getState().load(),
 			]),
-		[settings, session],
+		[settings, session, signIn],
 	);
 	const { isLoading, error, reload } = useResource(loadDeviceData);
 

@@ -4,5 +4,5 @@ import EmailStep from "../welcome/EmailStep";
 
 export default function WelcomeScreen() {
 	const signIn = useSignIn();
-	return signIn.isCodeSent ? <CodeStep signIn={signIn} /> : <EmailStep signIn={signIn} />;
+	return signIn.isCodeStep ? <CodeStep signIn={signIn} /> : <EmailStep signIn={signIn} />;
 }

@@ -8,10 +8,10 @@ import TextField from "./TextField";
 
 /** A labelled field of a form from `useValidatedForm`, with its error beneath it. */
 export default function FormField({ control, name, label, ...inputProps }) {
-	const { t } = useLocale();
+	const { t, translateError } = useLocale();
 	const { field, fieldState } = useController({ control, name });
 	const { error } = fieldState;
-	const errorText = error && t([error.message, "errors.unknown"]);
+	const errorText = error && (error.type === "submit" ? translateError(error) : t(error.message));
 	useAnnouncement(errorText);
 
 	return (

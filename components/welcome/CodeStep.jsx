@@ -3,18 +3,24 @@ import { useValidatedForm } from "../../hooks/ui/useValidatedForm";
 import { signInCodeSchema } from "../../src/domain/formSchemas";
 import Button from "../ui/Button";
 import FormField from "../ui/FormField";
-import Notice from "../ui/Notice";
 import PageTitle from "../ui/PageTitle";
 import Row from "../ui/Row";
 import Screen from "../ui/Screen";
+import CodeRequestNotice from "./CodeRequestNotice";
 
 export default function CodeStep({ signIn }) {
 	const { t } = useLocale();
-	const { control, submitForm, isSubmitting } = useValidatedForm({
+	const { email, outcome } = signIn.codeRequest;
+	const { control, submitForm, clearErrors, isSubmitting } = useValidatedForm({
 		schema: signInCodeSchema,
 		defaultValues: { code: "" },
 		onSubmit: ({ code }) => signIn.verifyCode(code),
 	});
+
+	function resendCode() {
+		clearErrors();
+		return signIn.resendCode();
+	}
 
 	return (
 		<Screen
@@ -22,7 +28,7 @@ export default function CodeStep({ signIn }) {
 		>
 			<PageTitle
 				title={t("welcome.checkInbox")}
-				subtitle={t("welcome.codeSent", { email: signIn.email })}
+				subtitle={t(outcome === "sent" ? "welcome.codeSent" : "welcome.enterCode", { email })}
 			/>
 			<FormField
 				control={control}
@@ -41,11 +47,11 @@ export default function CodeStep({ signIn }) {
 					variant="link"
 					label={t("welcome.resendCode")}
 					isPending={signIn.isResending}
-					onPress={signIn.resendCode}
+					onPress={resendCode}
 				/>
 				<Button variant="link" label={t("welcome.changeEmail")} onPress={signIn.editEmail} />
 			</Row>
-			<Notice icon="mail" message={t("welcome.spamHint")} />
+			<CodeRequestNotice codeRequest={signIn.codeRequest} />
 		</Screen>
 	);
 }

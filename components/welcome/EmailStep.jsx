@@ -24,7 +24,12 @@ export default function EmailStep({ signIn }) {
 			followsEnd
 			header={<LanguageSwitch />}
 			footer={
-				<Button label={t("welcome.sendCode")} isPending={isSubmitting} onPress={submitForm} />
+				<>
+					<Button label={t("welcome.sendCode")} isPending={isSubmitting} onPress={submitForm} />
+					{signIn.codeRequest && (
+						<Button variant="link" label={t("welcome.haveCode")} onPress={signIn.returnToCode} />
+					)}
+				</>
 			}
 		>
 			<BrandHeader caption={t("welcome.tagline")} />

@@ -6,6 +6,7 @@ import { createBrowserFiles } from "./browserFiles";
 import { useBrowserRecorder } from "./useBrowserRecorder";
 
 const SESSION_KEY = "session";
+const SIGNED_OUT_TOKENS_KEY = "signedOutTokens";
 
 /** Creates stand-ins for the native modules that the browser preview lacks. */
 export function createBrowserServices({ links }) {
@@ -29,6 +30,10 @@ export function createBrowserServices({ links }) {
 			read: async () => JSON.parse(localStorage.getItem(SESSION_KEY)),
 			write: async (session) => localStorage.setItem(SESSION_KEY, JSON.stringify(session)),
 			remove: async () => localStorage.removeItem(SESSION_KEY),
+			readSignedOutTokens: async () =>
+				JSON.parse(localStorage.getItem(SIGNED_OUT_TOKENS_KEY)) ?? [],
+			writeSignedOutTokens: async (tokens) =>
+				localStorage.setItem(SIGNED_OUT_TOKENS_KEY, JSON.stringify(tokens)),
 		},
 		links: {
 			...links,

@@ -6,7 +6,7 @@ import { useForm } from "react-hook-form";
  * and the error appears beside the last field.
  */
 export function useValidatedForm({ schema, defaultValues, onSubmit }) {
-	const { control, handleSubmit, setError, formState } = useForm({
+	const { control, handleSubmit, setError, clearErrors, formState } = useForm({
 		defaultValues,
 		resolver: joiResolver(schema),
 	});
@@ -15,8 +15,8 @@ export function useValidatedForm({ schema, defaultValues, onSubmit }) {
 	const validateAndSubmit = handleSubmit(async (values) => {
 		try {
 			await onSubmit(values);
-		} catch (error) {
-			setError(Object.keys(defaultValues).at(-1), { message: `errors.${error.code}` });
+		} catch ({ code, retrySeconds }) {
+			setError(Object.keys(defaultValues).at(-1), { type: "submit", code, retrySeconds });
 		}
 	});
 
@@ -24,5 +24,5 @@ export function useValidatedForm({ schema, defaultValues, onSubmit }) {
 		if (!isSubmitting) validateAndSubmit();
 	}
 
-	return { control, submitForm, isSubmitting, isDirty };
+	return { control, submitForm, clearErrors, isSubmitting, isDirty };
 }

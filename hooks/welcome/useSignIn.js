@@ -1,8 +1,8 @@
 import { useEffect, useState } from "react";
 import { BackHandler } from "react-native";
-import { useAction } from "../ui/useAction";
 import { useAppContext, useAppStore } from "../app/useAppContext";
 import { useLocale } from "../app/useLocale";
+import { useAction } from "../ui/useAction";
 import { useToast } from "../ui/useToast";
 
 /** Returns the state and actions of the two sign-in steps: the address, then the code. */
@@ -11,40 +11,44 @@ export function useSignIn() {
 	const { t, language } = useLocale();
 	const { showToast } = useToast();
 	const session = useAppStore("session");
-	const [email, setEmail] = useState(session.endReason === "unauthorized" ? session.lastEmail : "");
-	const [isCodeSent, setIsCodeSent] = useState(false);
+	const { codeRequest, requestCode } = useAppStore("signIn");
+	const [isEditingEmail, setIsEditingEmail] = useState(false);
+	const isCodeStep = codeRequest !== null && !isEditingEmail;
+	const email =
+		codeRequest?.email ?? (session.endReason === "unauthorized" ? session.lastEmail : "");
 
 	const [signInWithGoogle, isGooglePending] = useAction(session.signInWithGoogle);
 	const [resendCode, isResending] = useAction(async () => {
-		await session.sendSignInCode(email, language);
-		showToast("correct", t("welcome.codeResent"));
+		const outcome = await requestCode(email, language);
+		if (outcome === "sent") showToast("correct", t("welcome.codeResent"));
 	});
 
 	async function sendCode(address) {
-		await session.sendSignInCode(address, language);
-		setEmail(address);
-		setIsCodeSent(true);
+		await requestCode(address, language);
+		setIsEditingEmail(false);
 	}
 
 	// Android's back button returns from the code to the address.
 	useEffect(() => {
-		if (!isCodeSent) return;
+		if (!isCodeStep) return;
 		const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
-			setIsCodeSent(false);
+			setIsEditingEmail(true);
 			return true;
 		});
 		return () => subscription.remove();
-	}, [isCodeSent]);
+	}, [isCodeStep]);
 
 	return {
 		email,
-		isCodeSent,
+		codeRequest,
+		isCodeStep,
 		endReason: session.endReason,
 		sendCode,
 		resendCode,
 		isResending,
 		verifyCode: (code) => session.signInWithCode(email, code),
-		editEmail: () => setIsCodeSent(false),
+		editEmail: () => setIsEditingEmail(true),
+		returnToCode: () => setIsEditingEmail(false),
 		isGoogleAvailable: googleSignIn.isAvailable,
 		signInWithGoogle,
 		isGooglePending,

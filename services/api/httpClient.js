@@ -9,6 +9,15 @@ export function hasField(fieldName) {
 	return ({ data }) => data?.[fieldName] !== undefined;
 }
 
+/**
+ * Reports whether an API error means that the request's token will never work again.
+ *
+ * @param {string} code
+ */
+export function isSessionEndCode(code) {
+	return code === "unauthorized" || code === "account_deleted";
+}
+
 function isNoContent({ response }) {
 	return response.status === 204;
 }
@@ -74,9 +83,9 @@ export function createHttpClient({
 		onReachabilityChange(true);
 		if (!isApiError(reply.error)) return reply;
 
-		const { code, message } = reply.error;
-		if (code === "unauthorized" || code === "account_deleted") onUnauthorized?.(code);
-		throw new AppError(code, `${method} ${path}: ${message}`);
+		const { code, message, retrySeconds } = reply.error;
+		if (isSessionEndCode(code)) onUnauthorized?.(code);
+		throw new AppError(code, `${method} ${path}: ${message}`, { retrySeconds });
 	};
 }
 

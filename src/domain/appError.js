@@ -3,12 +3,13 @@ export class AppError extends Error {
 	/**
 	 * @param {string} code `offline`, `storage_failed`, `corrupt_download`, or a code of the API.
 	 * @param {string} message
-	 * @param {{cause?: unknown}} [options]
+	 * @param {{cause?: unknown, retrySeconds?: number}} [options] `retrySeconds` is the wait that the server asks for.
 	 */
 	constructor(code, message, options) {
 		super(message, options);
 		this.name = "AppError";
 		this.code = code;
+		this.retrySeconds = options?.retrySeconds;
 	}
 }
 

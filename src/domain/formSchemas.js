@@ -27,15 +27,20 @@ const phraseTextRule = createTextRule({
 
 export const emailSchema = Joi.object({
 	email: Joi.string()
+		// A Turkish keyboard gives İ or ı for i, and pasted text can have invisible characters.
+		.replace(/[İı]|i\u0307/g, "i")
+		.replace(/\p{Cf}/gu, "")
 		.trim()
 		.max(254)
 		.email({ tlds: { allow: false }, allowUnicode: false })
+		// Joi's `lowercase` follows the phone's locale, in which I can become ı.
+		.custom((email) => email.toLowerCase())
 		.messages({ "*": "validation.email" }),
 });
 
 export const signInCodeSchema = Joi.object({
 	code: Joi.string()
-		.replace(/\s/g, "")
+		.replace(/\D/g, "")
 		.pattern(/^\d{6}$/)
 		.messages({ "*": "validation.code" }),
 });

@@ -1,4 +1,4 @@
-import { nameSchemas, signInCodeSchema } from "./formSchemas";
+import { emailSchema, nameSchemas, signInCodeSchema } from "./formSchemas";
 
 const validateName = (certificateName) => nameSchemas.certificateName.validate({ certificateName });
 
@@ -25,6 +25,13 @@ it("removes the direction marks of a pasted name", () => {
 	expect(validateName("\u202AAyşe Öz\u202C").value.certificateName).toBe("Ayşe Öz");
 });
 
-it("accepts a pasted code with a space", () => {
-	expect(signInCodeSchema.validate({ code: "123 456" })).toEqual({ value: { code: "123456" } });
+it.each(["123 456", "123456.", "\u200B123456"])("accepts the pasted code %j", (code) => {
+	expect(signInCodeSchema.validate({ code })).toEqual({ value: { code: "123456" } });
 });
+
+it.each(["DENİZ@example.com", "denız@example.com", " Deniz@Example.com\u200B"])(
+	"reads the address %j as deniz@example.com",
+	(email) => {
+		expect(emailSchema.validate({ email })).toEqual({ value: { email: "deniz@example.com" } });
+	},
+);

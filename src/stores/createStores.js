@@ -3,17 +3,20 @@ import { createPlaybackStore } from "./playbackStore";
 import { createReminderStore } from "./reminderStore";
 import { createSessionStore } from "./sessionStore";
 import { createSettingsStore } from "./settingsStore";
+import { createSignInStore } from "./signInStore";
 import { createToastStore } from "./toastStore";
 
 /** Builds the stores that exist without a session. `session` opens the learner's own stores. */
 export function createStores(services) {
 	const connection = createConnectionStore(services);
+	const session = createSessionStore(services, connection);
 	return {
 		connection,
 		playback: createPlaybackStore(services),
 		reminder: createReminderStore(services),
-		session: createSessionStore(services, connection),
+		session,
 		settings: createSettingsStore(services),
+		signIn: createSignInStore(services, { connection, session }),
 		toast: createToastStore(),
 	};
 }

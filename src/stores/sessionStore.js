@@ -1,32 +1,38 @@
 import { createStore } from "zustand/vanilla";
 import { removeSnapshot } from "../../services/storage/snapshotFile";
-import { ignoreAppError } from "../domain/appError";
 import { openLearnerStores } from "./learnerStores";
+import { createRevocationQueue } from "./revocationQueue";
 
 /** Creates the store that signs in and out, and holds the signed-in learner's stores. */
 export function createSessionStore(services, connection) {
 	const onReachabilityChange = connection.getState().setReachable;
 	const { account } = services.createApi({ onReachabilityChange });
+	const revocations = createRevocationQueue(services, connection);
 
 	return createStore((set, get) => {
 		/** Opens the learner's local data. It makes no request. */
 		async function openSession({ token, user }) {
 			let currentToken = token;
+			const getToken = () => currentToken;
 			const api = services.createApi({
 				onReachabilityChange,
-				getToken: () => currentToken,
+				getToken,
 				onUnauthorized: (code) => get().learner?.api === api && closeSession(code),
 			});
 
 			async function saveToken(renewedToken) {
 				// A response that arrives after sign-out must not store the session again.
 				if (get().learner?.api !== api) return;
-				await services.credentials.write({ token: renewedToken, user });
-				currentToken = renewedToken;
+				try {
+					await services.credentials.write({ token: renewedToken, user });
+					currentToken = renewedToken;
+				} catch {
+					// The old token stays valid, and the next sync with it brings another renewal.
+				}
 			}
 
 			const learner = await openLearnerStores({ services, api, user, saveToken });
-			set({ learner, endReason: null, lastEmail: user.email });
+			set({ learner: { ...learner, getToken }, endReason: null, lastEmail: user.email });
 		}
 
 		async function startSession(session) {
@@ -52,9 +58,11 @@ export function createSessionStore(services, connection) {
 			lastEmail: "",
 
 			async restore() {
-				const session = await services.credentials.read();
+				const [session] = await Promise.all([services.credentials.read(), revocations.load()]);
 				if (session) await openSession(session);
 			},
+
+			startRevocations: revocations.start,
 
 			sendSignInCode: account.sendSignInCode,
 
@@ -68,10 +76,9 @@ export function createSessionStore(services, connection) {
 			},
 
 			async signOut() {
-				const { api, storage } = get().learner;
+				const { getToken, storage } = get().learner;
 				await removeSnapshot(storage);
-				// Not awaited: signing out must work without a connection.
-				api.account.revokeSession().catch(ignoreAppError);
+				await revocations.add(getToken());
 				await closeSession(null);
 			},
 

@@ -1,4 +1,4 @@
-import { screen, waitFor } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 import { createFakeGoogleSignIn } from "../../dev/fakeGoogleSignIn";
 import { HOUR_MS } from "../../src/domain/dates";
 import {
@@ -13,6 +13,7 @@ import { createFakeDevice, createLearner } from "../support/fakeDevice";
 import { createEmail } from "../support/serverClient";
 import { openStores, recordFinishedLesson } from "../support/storeDriver";
 import { setUpServer } from "../support/testServer";
+import { loseResponse, routeRequests } from "../support/transports";
 
 const server = setUpServer();
 
@@ -26,6 +27,10 @@ async function requestCode(email) {
 async function submitCode(code) {
 	await typeText("6-digit code", code);
 	await pressButton("Sign in");
+}
+
+async function expectSignIn(device) {
+	await waitFor(() => expect(device.session).not.toBeNull());
 }
 
 it("starts in the phone's language", async () => {
@@ -67,6 +72,71 @@ it("shows a message for an expired code", async () => {
 	await server.advanceClock(HOUR_MS);
 	await submitCode(code);
 	await expectText(/This code is wrong or has expired/);
+});
+
+it("keeps the code field across a restart", async () => {
+	const device = createFakeDevice(server);
+	launchApp(device);
+	const code = await requestCode(createEmail());
+	restartApp(device);
+	await submitCode(code);
+	await expectSignIn(device);
+});
+
+it("shows the code field when the reply to the request is lost", async () => {
+	const device = createFakeDevice(server);
+	device.transport = routeRequests("/auth/email/start", loseResponse);
+	launchApp(device);
+	const code = await requestCode(createEmail());
+	await expectText(/We got no reply/);
+	await submitCode(code);
+	await expectSignIn(device);
+});
+
+it("returns from the address to the code field without a new code", async () => {
+	const device = createFakeDevice(server);
+	launchApp(device);
+	await requestCode(createEmail());
+	await pressButton("Change e-mail");
+	await pressButton("I already have a code");
+	await screen.findByLabelText("6-digit code");
+	expect(device.requestedPaths).toEqual(["/auth/email/start"]);
+});
+
+it("shows the code field and the waiting time at the hourly limit, whatever the phone's clock says", async () => {
+	const [device, email] = [createFakeDevice(server), createEmail()];
+	const { sendSignInCode } = (await openStores(device)).session.getState();
+	for (let count = 0; count < 5; count += 1) await sendSignInCode(email);
+	device.clockErrorMs = -3 * HOUR_MS;
+	launchApp(device);
+	const code = await requestCode(email);
+	await expectText(/a new one in 60 minutes/);
+	await submitCode(code);
+	await expectSignIn(device);
+});
+
+it("says that the tries are used up, until a new code is sent", async () => {
+	const [device, email] = [createFakeDevice(server), createEmail()];
+	const { signInWithCode } = (await openStores(device)).session.getState();
+	launchApp(device);
+	const code = await requestCode(email);
+	await Promise.allSettled(Array.from({ length: 5 }, () => signInWithCode(email, "wrong")));
+	await submitCode(code);
+	await expectText(/You have used all 5 tries/);
+
+	await pressButton("Send a new code");
+	await waitFor(() => expect(screen.queryByText(/You have used all 5 tries/)).toBeNull());
+});
+
+it("revokes a signed-out token when the connection returns", async () => {
+	const account = await server.createAccount();
+	const device = createFakeDevice(server);
+	device.signedOutTokens = [(await account.createSession()).token];
+	device.setConnected(false);
+	launchApp(device);
+	await screen.findByLabelText("E-mail");
+	act(() => device.setConnected(true));
+	await waitFor(() => expect(device.signedOutTokens).toEqual([]));
 });
 
 it("saves a new learner's onboarding choices to the account", async () => {

@@ -48,6 +48,7 @@ export function createFakeDevice(server, session = null) {
 
 	const device = {
 		session,
+		signedOutTokens: [],
 		transport: fetch,
 		requestedPaths: [],
 		clockErrorMs: 0,
@@ -84,6 +85,8 @@ export function createFakeDevice(server, session = null) {
 			read: async () => device.session,
 			write: async (newSession) => Object.assign(device, { session: newSession }),
 			remove: async () => Object.assign(device, { session: null }),
+			readSignedOutTokens: async () => device.signedOutTokens,
+			writeSignedOutTokens: async (signedOutTokens) => Object.assign(device, { signedOutTokens }),
 		},
 		crypto: {
 			createUuid: randomUUID,

@@ -1,0 +1,28 @@
+import { useLocale } from "../../hooks/app/useLocale";
+import { useNow } from "../../hooks/app/useNow";
+import Notice from "../ui/Notice";
+
+/**
+ * Says what to do if no code arrives.
+ *
+ * @param {{codeRequest: import("../../src/stores/signInStore").CodeRequest}} props
+ */
+export default function CodeRequestNotice({ codeRequest }) {
+	const { t } = useLocale();
+	const { outcome, retryAtMs } = codeRequest;
+	if (outcome === "rate_limited") return <WaitNotice key={retryAtMs} retryAtMs={retryAtMs} />;
+	if (outcome === "unconfirmed") {
+		return <Notice tone="accent" icon="cloud-offline" message={t("welcome.unconfirmedHint")} />;
+	}
+	return <Notice icon="mail" message={t("welcome.spamHint")} />;
+}
+
+function WaitNotice({ retryAtMs }) {
+	const { t, formatWait } = useLocale();
+	const remainingSeconds = (retryAtMs - useNow(1000).wallMs) / 1000;
+	const message =
+		remainingSeconds > 0
+			? t("welcome.waitHint", { wait: formatWait(remainingSeconds) })
+			: t("welcome.waitOverHint");
+	return <Notice tone="accent" icon="time" message={message} />;
+}
