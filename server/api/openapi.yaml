@@ -9,7 +9,7 @@ info:
 
     Outside this file: `GET /media/{sha256}.{extension}`, the public HTML pages under `/verify`, and
     the WebSocket `/ws`. On `/ws` the client's first message is `{"token": "..."}`; the server answers
-    `{"type": "ready"}`, then sends `{"type": "entitlement" | "progress" | "certificates"}` as a hint
+    `{"type": "ready"}`, then sends `{"type": "entitlement" | "progress" | "certificates" | "exams"}` as a hint
     to refetch. A session gets no hint for its own sync. Close code 4401 means an invalid or revoked
     session, with `unauthorized` or `account_deleted` as the reason. Close code 1013 with the reason
     `rate_limited` means that the account has too many connections.
@@ -202,7 +202,7 @@ paths:
     post:
       operationId: submitPlacement
       tags: [assessment]
-      description: Sets the current level. A repeated submission returns the first result.
+      description: Sets the current level, but never back to one passed by exam. A repeated submission returns the first result.
       parameters: [$ref: "#/components/parameters/IdPath"]
       requestBody: { $ref: "#/components/requestBodies/AnswersBody" }
       responses:
@@ -216,10 +216,13 @@ paths:
     get:
       operationId: listExams
       tags: [assessment]
-      parameters: [$ref: "#/components/parameters/StudyLangQuery"]
+      parameters:
+        - { name: studyLang, in: query, schema: { $ref: "#/components/schemas/StudyLang" } }
       responses:
         "200":
-          description: The newest attempt of each level and of the screening test, without `questions`, `answers` and `mistakes`.
+          description: |
+            One attempt of each exam (the open one, else the pass, else the newest) and the last 20 screening
+            tests of each language, newest first. None has `questions` or `mistakes`; only an open one has `answers`.
           content:
             application/json:
               schema:
@@ -232,9 +235,14 @@ paths:
       operationId: startExam
       tags: [assessment]
       description: |
-        Resumes an open attempt. Errors: 403 `lessons_incomplete` or `plan_required`,
-        409 `retry_not_available` with `retryAt`, 404 `test_unavailable`.
-      requestBody: { $ref: "#/components/requestBodies/LevelBody" }
+        Returns the exam's open or passed attempt if there is one. Errors: 403 `lessons_incomplete` or
+        `plan_required`, 409 `retry_not_available` with `retryAt`, 404 `test_unavailable`, and 429 `rate_limited`
+        with `retryAt` after 10 starts of one test in an hour or 30 in 24 hours.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: "#/components/schemas/ExamStart" }
       responses:
         "200": { $ref: "#/components/responses/ExamAttempt" }
         default: { $ref: "#/components/responses/Error" }
@@ -244,7 +252,8 @@ paths:
       tags: [assessment]
       description: |
         Starts or resumes a practice test of 50 questions in 30 minutes, which continues under
-        `/exams/{id}` and has no retry wait. Errors: 403 `plan_required`, 404 `test_unavailable`.
+        `/exams/{id}` and has no retry wait. Errors: 403 `plan_required`, 404 `test_unavailable`,
+        and 429 `rate_limited` as for an exam.
       requestBody: { $ref: "#/components/requestBodies/StudyLangBody" }
       responses:
         "200": { $ref: "#/components/responses/ExamAttempt" }
@@ -254,6 +263,21 @@ paths:
       operationId: getExam
       tags: [assessment]
       parameters: [$ref: "#/components/parameters/IdPath"]
+      responses:
+        "200": { $ref: "#/components/responses/ExamAttempt" }
+        default: { $ref: "#/components/responses/Error" }
+    patch:
+      operationId: updateExam
+      tags: [assessment]
+      description: |
+        Saves answers and may submit. The response has `questions` only once the attempt is closed. Answers
+        that arrive after that count towards `lateAnswerCount`.
+      parameters: [$ref: "#/components/parameters/IdPath"]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: "#/components/schemas/ExamUpdate" }
       responses:
         "200": { $ref: "#/components/responses/ExamAttempt" }
         default: { $ref: "#/components/responses/Error" }
@@ -293,6 +317,12 @@ paths:
     get:
       operationId: listCertificates
       tags: [certificate]
+      parameters:
+        - name: includePositions
+          in: query
+          description: Without it, every entry has a `level`, which version 1.0.0 of the app requires.
+          schema: { type: boolean }
+          x-go-type-skip-optional-pointer: true
       responses:
         "200":
           description: The learner's certificates.
@@ -304,7 +334,11 @@ paths:
       operationId: issueCertificate
       tags: [certificate]
       description: "Returns the existing certificate, if any. Errors: 403 `exam_not_passed`, 409 `certificate_name_required`."
-      requestBody: { $ref: "#/components/requestBodies/LevelBody" }
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: "#/components/schemas/CertificateRequest" }
       responses:
         "200":
           description: The certificate.
@@ -614,11 +648,6 @@ components:
             required: [studyLang]
             properties:
               studyLang: { $ref: "#/components/schemas/StudyLang" }
-    LevelBody:
-      required: true
-      content:
-        application/json:
-          schema: { $ref: "#/components/schemas/LanguageLevel" }
     AnswersBody:
       required: true
       content:
@@ -678,12 +707,20 @@ components:
       description: A calendar date without a time zone.
       x-go-type: civil.Date
       x-go-type-import: { path: cloud.google.com/go/civil }
-    LanguageLevel:
+    UtcOffsetMinutes:
+      description: The device's local time minus UTC, which gives a certificate its `issueDate`.
+      type: integer
+      minimum: -720
+      maximum: 840
+      x-go-type-skip-optional-pointer: true
+    ExamSubject:
+      description: Has either `level` or `position`.
       type: object
-      required: [studyLang, level]
+      required: [studyLang]
       properties:
         studyLang: { $ref: "#/components/schemas/StudyLang" }
         level: { $ref: "#/components/schemas/Level" }
+        position: { $ref: "#/components/schemas/Position" }
     LocalizedText:
       description: "`text` is in the study language. Where `en` is absent, English readers see `text`."
       type: object
@@ -703,7 +740,7 @@ components:
       additionalProperties: false
       properties:
         displayName: { type: string, description: At most 60 characters. }
-        certificateName: { type: string, description: 2 to 60 characters. }
+        certificateName: { type: string, description: "2 to 60 characters, of which at least two are letters." }
         studyLang: { $ref: "#/components/schemas/StudyLang" }
         explainLang: { $ref: "#/components/schemas/ExplainLang" }
         track: { $ref: "#/components/schemas/Track" }
@@ -1111,29 +1148,67 @@ components:
         questions: { type: array, items: { $ref: "#/components/schemas/Question" } }
     PlacementResult:
       type: object
-      required: [correct, level]
+      description: "`level` is the new current level. It is above `scoredLevel` when the learner has passed that level's exam."
+      required: [correct, level, scoredLevel, retryAt]
       properties:
         correct: { type: integer }
         level: { $ref: "#/components/schemas/Level" }
+        scoredLevel: { $ref: "#/components/schemas/Level" }
+        retryAt: { type: string, format: date-time }
+    ExamStart:
+      description: Has either `level` or `position`.
+      type: object
+      required: [studyLang]
+      properties:
+        studyLang: { $ref: "#/components/schemas/StudyLang" }
+        level: { $ref: "#/components/schemas/Level" }
+        position: { $ref: "#/components/schemas/Position" }
+        utcOffsetMinutes: { $ref: "#/components/schemas/UtcOffsetMinutes" }
+    ExamAnswer:
+      type: object
+      required: [questionIndex, optionIndex]
+      properties:
+        questionIndex: { type: integer, minimum: 0, maximum: 49 }
+        optionIndex: { $ref: "#/components/schemas/OptionIndex" }
+        timeMs:
+          description: The attempt's `elapsedMs` when the option was chosen; by default, on arrival. The latest choice counts.
+          type: integer
+          minimum: 0
+    ExamUpdate:
+      type: object
+      required: [answers]
+      properties:
+        answers: { type: array, maxItems: 50, items: { $ref: "#/components/schemas/ExamAnswer" } }
+        isSubmitted: { type: boolean, x-go-type-skip-optional-pointer: true }
     ExamAttempt:
-      description: The result fields, from `scorePct` on, are present once `submittedAt` is set.
+      description: The result fields, from `scorePct` on, are present once `submittedAt` is set. A pass has the learner's `currentLevel`.
       type: object
       required: [id, kind, studyLang, startedAt, submittedAt, remainingSeconds, questionCount]
       properties:
         id: { type: string }
-        kind: { type: string, enum: [level, screening] }
+        kind: { type: string, enum: [level, position, screening] }
         studyLang: { $ref: "#/components/schemas/StudyLang" }
         level: { $ref: "#/components/schemas/Level" }
+        position: { $ref: "#/components/schemas/Position" }
         startedAt: { type: string, format: date-time }
         submittedAt: { type: string, format: date-time, nullable: true }
         remainingSeconds: { type: integer }
         questionCount: { type: integer }
         questions: { type: array, items: { $ref: "#/components/schemas/Question" } }
         answers: { type: array, items: { $ref: "#/components/schemas/OptionIndex" } }
+        elapsedMs: { type: integer, description: "The time since `startedAt`, while the attempt is open." }
+        answerTimesMs: { type: array, items: { type: integer }, description: "The `timeMs` of each answer, while the attempt is open." }
         scorePct: { type: integer }
         correctCount: { type: integer }
         passed: { type: boolean }
-        skillScores: { type: array, items: { $ref: "#/components/schemas/SkillScore" } }
+        skillScores:
+          description: Empty when fewer than half of the questions are answered.
+          type: array
+          items: { $ref: "#/components/schemas/SkillScore" }
+        isTimedOut: { type: boolean }
+        isVoid: { type: boolean, description: "It timed out with no answer saved, and causes no wait." }
+        lateAnswerCount: { type: integer, description: The answers that arrived after the attempt had closed. }
+        currentLevel: { $ref: "#/components/schemas/Level" }
         certificate: { $ref: "#/components/schemas/Certificate" }
         retryAt: { type: string, format: date-time, description: Absent when the learner may start again now. }
         retrySeconds: { type: integer, description: "The time until `retryAt`, for a device whose clock is wrong." }
@@ -1157,16 +1232,29 @@ components:
         audioText: { type: string }
         explanationTr: { type: string }
         explanationEn: { type: string }
-    Certificate:
+    CertificateRequest:
+      description: Has either `level` or `position`.
       type: object
-      required: [id, code, nameOnCertificate, studyLang, level, issuedAt, revoked, verificationUrl]
+      required: [studyLang]
+      properties:
+        studyLang: { $ref: "#/components/schemas/StudyLang" }
+        level: { $ref: "#/components/schemas/Level" }
+        position: { $ref: "#/components/schemas/Position" }
+        certificateName: { type: string, description: "The name to print; by default, the user's `certificateName`." }
+        utcOffsetMinutes: { $ref: "#/components/schemas/UtcOffsetMinutes" }
+    Certificate:
+      description: Has either `level` or `position`.
+      type: object
+      required: [id, code, nameOnCertificate, studyLang, issuedAt, issueDate, revoked, verificationUrl]
       properties:
         id: { type: string }
         code: { type: string }
         nameOnCertificate: { type: string }
         studyLang: { $ref: "#/components/schemas/StudyLang" }
         level: { $ref: "#/components/schemas/Level" }
+        position: { $ref: "#/components/schemas/Position" }
         issuedAt: { type: string, format: date-time }
+        issueDate: { $ref: "#/components/schemas/LocalDate" }
         revoked: { type: boolean }
         verificationUrl: { type: string, description: Absolute. }
     CertificateList:
@@ -1177,7 +1265,7 @@ components:
         unissued:
           description: Passed exams that wait for a `certificateName`.
           type: array
-          items: { $ref: "#/components/schemas/LanguageLevel" }
+          items: { $ref: "#/components/schemas/ExamSubject" }
     Plan:
       type: object
       required: [tier, planMonths, priceMinorUnits]

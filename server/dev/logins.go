@@ -81,13 +81,9 @@ func (l testLogin) create(ctx context.Context, instance *app.App) error {
 	return passExam(ctx, instance, session.User)
 }
 
-// passExam does nothing if the user has a certificate or the exam is not published.
+// passExam does nothing if the exam is passed or not published.
 func passExam(ctx context.Context, instance *app.App, user *account.User) error {
-	list, err := instance.Certificates.ListCertificates(ctx, user)
-	if err != nil || len(list.Certificates) > 0 {
-		return err
-	}
-	attempt, err := instance.Assessments.StartExam(ctx, user, api.LanguageLevel{StudyLang: api.StudyLangEn, Level: api.LevelA1})
+	attempt, err := instance.Assessments.StartExam(ctx, user, api.ExamStart{StudyLang: api.StudyLangEn, Level: new(api.LevelA1)})
 	if _, isRefused := errors.AsType[*apperror.Error](err); isRefused {
 		return nil
 	}
@@ -98,7 +94,7 @@ func passExam(ctx context.Context, instance *app.App, user *account.User) error 
 	if err != nil {
 		return err
 	}
-	_, err = instance.Assessments.SubmitExam(ctx, user, attempt.ID, answers)
+	_, err = instance.Assessments.SubmitExam(ctx, user.ID, attempt.ID, answers)
 	return err
 }
 

@@ -1,21 +1,14 @@
 package account
 
 import (
-	"strings"
-	"unicode"
-
 	"github.com/oapi-codegen/nullable"
 
 	"gangway/api"
-	"gangway/internal/apperror"
 	"gangway/internal/conflict"
 	"gangway/internal/usertext"
 )
 
-const (
-	minCertificateNameLength = 2
-	maxNameLength            = 60
-)
+const maxNameLength = 60
 
 // NormalizeSettings normalizes the names in settings and checks the rules that the OpenAPI schema
 // cannot express.
@@ -26,19 +19,11 @@ func NormalizeSettings(settings *api.UserSettings) (err error) {
 		}
 	}
 	if name := settings.CertificateName; name != nil {
-		if *name, err = usertext.Normalize("certificateName", *name, minCertificateNameLength, maxNameLength); err != nil {
+		if *name, err = NormalizeCertificateName(*name); err != nil {
 			return err
-		}
-		if !strings.ContainsFunc(*name, isVisible) {
-			return apperror.NewInvalidField("certificateName", "must contain a visible character")
 		}
 	}
 	return nil
-}
-
-func isVisible(character rune) bool {
-	return unicode.In(character, unicode.Letter, unicode.Number, unicode.Punct, unicode.Symbol) &&
-		!unicode.Is(unicode.Other_Default_Ignorable_Code_Point, character)
 }
 
 // ApplySettings writes each field of settings for which write wins over the last write.

@@ -1,4 +1,4 @@
-// Package assessment draws, times and scores placement tests, level exams and screening tests.
+// Package assessment draws, times and scores placement tests, exams and screening tests.
 package assessment
 
 import (
@@ -16,7 +16,7 @@ import (
 var (
 	errTestUnavailable   = apperror.New(apperror.KindNotFound, "test_unavailable", "this test is not published")
 	errRetryNotAvailable = apperror.New(apperror.KindConflict, "retry_not_available", "the test cannot be taken again before retryAt")
-	errLessonsIncomplete = apperror.New(apperror.KindForbidden, "lessons_incomplete", "every lesson of the level must be finished first")
+	errLessonsIncomplete = apperror.New(apperror.KindForbidden, "lessons_incomplete", "every lesson of the course must be finished first")
 	errExamClosed        = apperror.New(apperror.KindConflict, "exam_closed", "the attempt is submitted or past its deadline")
 )
 

@@ -7,6 +7,7 @@ import (
 	"github.com/stretchr/testify/assert"
 
 	"gangway/api"
+	"gangway/internal/bank"
 	"gangway/internal/catalog"
 	"gangway/internal/seed"
 )
@@ -42,4 +43,20 @@ func TestDrawQuestions_MovesTheAnswerToEveryIndexWithItsKey(t *testing.T) {
 	}
 
 	assert.Len(t, answerIndexes, 4)
+}
+
+func TestGetMinimumLevel(t *testing.T) {
+	for name, test := range map[string]struct {
+		currentLevel  api.Level
+		passedBankIDs []bank.ID
+		expected      api.Level
+	}{
+		"is above the highest passed level": {"C1", []bank.ID{"en-b1-exam", "en-a1-exam"}, "B2"},
+		"stays at C2 after its exam":        {"C2", []bank.ID{"en-c2-exam"}, "C2"},
+		"never raises the current level":    {"A2", []bank.ID{"en-c1-exam"}, "A2"},
+		"ignores the other language":        {"B1", []bank.ID{"de-a2-exam"}, "A1"},
+		"ignores a position exam":           {"B1", []bank.ID{"en-bar-exam"}, "A1"},
+	} {
+		assert.Equal(t, test.expected, getMinimumLevel(api.StudyLangEn, test.currentLevel, test.passedBankIDs), name)
+	}
 }

@@ -7,14 +7,24 @@ import (
 
 	"gangway/api"
 	"gangway/internal/account"
-	"gangway/internal/certificate"
+	"gangway/internal/bank"
+	"gangway/internal/seed"
 )
 
-// ListExams summarizes the user's newest attempt of the screening test and of each level.
-func (s *Service) ListExams(ctx context.Context, user *account.User, studyLang api.StudyLang) ([]api.ExamAttempt, error) {
+const listedScreeningCount = 20
+
+// ListExams summarizes the user's current attempt of each exam and latest screening tests, newest
+// first. A nil studyLang selects both languages.
+func (s *Service) ListExams(ctx context.Context, user *account.User, studyLang *api.StudyLang) ([]api.ExamAttempt, error) {
+	ranked := s.DB.Model(&examAttempt{}).Where("user_id = ?", user.ID).
+		Select("*, row_number() OVER (PARTITION BY bank_id ORDER BY " + currentFirst + ") AS rank")
+	if studyLang != nil {
+		ranked = ranked.Where("bank_id LIKE ?", *studyLang+"-%")
+	}
 	var attempts []*examAttempt
-	err := s.DB.WithContext(ctx).Select("DISTINCT ON (level) *").Order("level, sequence_number DESC").
-		Find(&attempts, "user_id = ? AND study_lang = ?", user.ID, studyLang).Error
+	err := s.DB.WithContext(ctx).Table("(?) AS exam_attempts", ranked).Omit("questions").
+		Where("rank = 1 OR (bank_id LIKE ? AND rank <= ?)", "%-"+seed.BankScreening, listedScreeningCount).
+		Order("sequence_number DESC").Find(&attempts).Error
 	if err != nil {
 		return nil, fmt.Errorf("list attempts: %w", err)
 	}
@@ -35,19 +45,19 @@ func (s *Service) GetExam(ctx context.Context, user *account.User, attemptID str
 }
 
 func (s *Service) summarizeAttempts(ctx context.Context, user *account.User, attempts ...*examAttempt) ([]api.ExamAttempt, error) {
-	var certificates api.CertificateList
+	var certificates map[bank.ID]*api.Certificate
 	if slices.ContainsFunc(attempts, func(attempt *examAttempt) bool { return attempt.Passed }) {
 		var err error
-		if certificates, err = s.Certificates.ListCertificates(ctx, user); err != nil {
+		if certificates, err = s.Certificates.IndexByBank(ctx, user.ID); err != nil {
 			return nil, err
 		}
 	}
 	now := s.Clock.Now()
 	summaries := make([]api.ExamAttempt, len(attempts))
 	for index, attempt := range attempts {
-		summaries[index] = attempt.toSummary(user.GetEntitlement(now), now)
+		summaries[index] = attempt.toSummary(user, now)
 		if attempt.Passed {
-			summaries[index].Certificate = certificate.FindInList(certificates, api.LanguageLevel{StudyLang: attempt.StudyLang, Level: attempt.Level})
+			summaries[index].Certificate = certificates[attempt.BankID]
 		}
 	}
 	return summaries, nil

@@ -10,8 +10,9 @@ import (
 
 	"gangway/api"
 	"gangway/internal/account"
+	"gangway/internal/bank"
+	"gangway/internal/certificate"
 	"gangway/internal/realtime"
-	"gangway/internal/seed"
 )
 
 const placementRetryInterval = 7 * 24 * time.Hour
@@ -38,7 +39,7 @@ func (s *Service) StartPlacement(ctx context.Context, userID string, studyLang a
 		if result := attempts.Find(&attempt, "taken_at IS NULL"); result.Error != nil || result.RowsAffected > 0 {
 			return result.Error
 		}
-		questions, err := drawTest(tx, seed.BankKey{Language: string(studyLang), Kind: seed.BankPlacement}, attempts)
+		questions, err := drawTest(tx, bank.NewPlacementID(studyLang).Key(), attempts)
 		if err != nil {
 			return err
 		}
@@ -61,10 +62,15 @@ func (s *Service) SubmitPlacement(ctx context.Context, userID, attemptID string,
 		if err := attempt.Questions.validateAnswers(answers); err != nil {
 			return err
 		}
+		passedBankIDs, err := certificate.ListPassedBanks(tx, userID)
+		if err != nil {
+			return err
+		}
+		minimumLevel := getMinimumLevel(attempt.StudyLang, user.GetLevel(attempt.StudyLang), passedBankIDs)
 		now := s.Clock.Now()
 		attempt.Answers, attempt.TakenAt = answers, &now
 		attempt.CorrectCount = attempt.Questions.countCorrect(answers)
-		attempt.Level = new(getPlacementLevel(attempt.CorrectCount))
+		attempt.Level = new(max(getPlacementLevel(attempt.CorrectCount), minimumLevel))
 		if err := tx.Save(attempt).Error; err != nil {
 			return err
 		}
@@ -76,22 +82,10 @@ func (s *Service) SubmitPlacement(ctx context.Context, userID, attemptID string,
 		return api.PlacementResult{}, fmt.Errorf("submit placement test: %w", err)
 	}
 	s.Hub.Publish(userID, realtime.TopicProgress)
-	return api.PlacementResult{Correct: attempt.CorrectCount, Level: *attempt.Level}, nil
-}
-
-func getPlacementLevel(correctCount int) api.Level {
-	switch {
-	case correctCount <= 4:
-		return api.LevelA1
-	case correctCount <= 8:
-		return api.LevelA2
-	case correctCount <= 11:
-		return api.LevelB1
-	case correctCount <= 14:
-		return api.LevelB2
-	case correctCount <= 17:
-		return api.LevelC1
-	default:
-		return api.LevelC2
-	}
+	return api.PlacementResult{
+		Correct:     attempt.CorrectCount,
+		Level:       *attempt.Level,
+		ScoredLevel: getPlacementLevel(attempt.CorrectCount),
+		RetryAt:     attempt.TakenAt.Add(placementRetryInterval),
+	}, nil
 }

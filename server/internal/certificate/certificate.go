@@ -1,23 +1,19 @@
-// Package certificate issues, lists and revokes level certificates.
+// Package certificate issues, lists and revokes level and position certificates.
 package certificate
 
 import (
 	"context"
 	"fmt"
+	"slices"
 	"time"
 
+	"cloud.google.com/go/civil"
 	"gorm.io/gorm"
 
 	"gangway/api"
-	"gangway/internal/account"
-	"gangway/internal/apperror"
+	"gangway/internal/bank"
 	"gangway/internal/clock"
 	"gangway/internal/realtime"
-)
-
-var (
-	errExamNotPassed = apperror.New(apperror.KindForbidden, "exam_not_passed", "the learner has not passed the exam of this studyLang and level")
-	errNameRequired  = apperror.New(apperror.KindConflict, "certificate_name_required", "certificateName must be set before a certificate is issued")
 )
 
 // Service implements the certificate operations.
@@ -25,7 +21,7 @@ type Service struct {
 	DB    *gorm.DB
 	Clock clock.Clock
 	Hub   *realtime.Hub
-	// PublicURL is the base of verification links.
+	// PublicURL is the base of verification URLs.
 	PublicURL string
 }
 
@@ -34,46 +30,72 @@ type certificateRow struct {
 	Code              string
 	UserID            *string
 	NameOnCertificate string
-	StudyLang         api.StudyLang
-	Level             api.Level
+	BankID            bank.ID
 	IssuedAt          time.Time
+	IssueDate         civil.Date `gorm:"type:date"`
 	Revoked           bool
 	MailDueAt         *time.Time
 }
 
 func (certificateRow) TableName() string { return "certificates" }
 
-// ListCertificates returns the user's certificates. It first issues any that a failure left
-// unissued when the certificateName was set.
-func (s *Service) ListCertificates(ctx context.Context, user *account.User) (api.CertificateList, error) {
+// ListCertificates returns the user's certificates, newest first, and the passed exams that have none.
+// Those of positions are omitted unless includePositions is true.
+func (s *Service) ListCertificates(ctx context.Context, userID string, includePositions bool) (api.CertificateList, error) {
 	db := s.DB.WithContext(ctx)
-	unissued, err := listUnissued(db, user.ID)
+	rows, err := findRows(db.Where("user_id = ?", userID))
 	if err != nil {
 		return api.CertificateList{}, err
 	}
-	if len(unissued) > 0 && user.CertificateName != "" {
-		if err := s.IssuePendingOfUser(ctx, user.ID); err != nil {
-			return api.CertificateList{}, err
-		}
-		unissued = []api.LanguageLevel{}
+	passedBankIDs, err := ListPassedBanks(db, userID)
+	if err != nil {
+		return api.CertificateList{}, err
 	}
-	certificates, err := s.findCertificates(db.Where("user_id = ?", user.ID))
-	return api.CertificateList{Certificates: certificates, Unissued: unissued}, err
-}
+	isListed := func(bankID bank.ID) bool { return includePositions || bankID.Key().Position == "" }
 
-// FindInList returns nil if list has no certificate for exam.
-func FindInList(list api.CertificateList, exam api.LanguageLevel) *api.Certificate {
-	for _, certificate := range list.Certificates {
-		if certificate.StudyLang == exam.StudyLang && certificate.Level == exam.Level {
-			return &certificate
+	list := api.CertificateList{Certificates: []api.Certificate{}, Unissued: []api.ExamSubject{}}
+	for _, row := range rows {
+		if isListed(row.BankID) {
+			list.Certificates = append(list.Certificates, s.toAPI(row))
 		}
 	}
-	return nil
+	for _, bankID := range passedBankIDs {
+		isIssued := slices.ContainsFunc(rows, func(row certificateRow) bool { return row.BankID == bankID })
+		if isListed(bankID) && !isIssued {
+			list.Unissued = append(list.Unissued, bankID.Subject())
+		}
+	}
+	return list, nil
 }
 
-// FindByCodes returns the certificates, revoked ones included, of the normalized codes that exist.
-func (s *Service) FindByCodes(ctx context.Context, codes []string) ([]api.Certificate, error) {
-	return s.findCertificates(s.DB.WithContext(ctx).Where("code IN ?", codes))
+// ListPassedBanks returns the banks whose exam the user has passed.
+func ListPassedBanks(db *gorm.DB, userID string) ([]bank.ID, error) {
+	var bankIDs []bank.ID
+	err := db.Table("exam_attempts").Where("user_id = ? AND passed", userID).Distinct().Order("bank_id").Pluck("bank_id", &bankIDs).Error
+	if err != nil {
+		return nil, fmt.Errorf("list passed exams: %w", err)
+	}
+	return bankIDs, nil
+}
+
+// IndexByBank returns the user's certificates.
+func (s *Service) IndexByBank(ctx context.Context, userID string) (map[bank.ID]*api.Certificate, error) {
+	rows, err := findRows(s.DB.WithContext(ctx).Where("user_id = ?", userID))
+	certificates := map[bank.ID]*api.Certificate{}
+	for _, row := range rows {
+		certificates[row.BankID] = new(s.toAPI(row))
+	}
+	return certificates, err
+}
+
+// IndexByCode returns the certificates, revoked ones included, of the normalized codes that exist.
+func (s *Service) IndexByCode(ctx context.Context, codes []string) (map[string]*api.Certificate, error) {
+	rows, err := findRows(s.DB.WithContext(ctx).Where("code IN ?", codes))
+	certificates := map[string]*api.Certificate{}
+	for _, row := range rows {
+		certificates[row.Code] = new(s.toAPI(row))
+	}
+	return certificates, err
 }
 
 // RevokeAll revokes a user's certificates and erases the personal data on them.
@@ -82,26 +104,25 @@ func RevokeAll(tx *gorm.DB, userID string) error {
 	return tx.Model(&certificateRow{}).Where("user_id = ?", userID).Updates(columns).Error
 }
 
-func (s *Service) findCertificates(query *gorm.DB) ([]api.Certificate, error) {
+func findRows(query *gorm.DB) ([]certificateRow, error) {
 	var rows []certificateRow
-	if err := query.Order("issued_at DESC, level DESC").Find(&rows).Error; err != nil {
+	if err := query.Order("issued_at DESC, bank_id DESC").Find(&rows).Error; err != nil {
 		return nil, fmt.Errorf("read certificates: %w", err)
 	}
-	certificates := make([]api.Certificate, len(rows))
-	for index, row := range rows {
-		certificates[index] = s.toAPI(row)
-	}
-	return certificates, nil
+	return rows, nil
 }
 
 func (s *Service) toAPI(row certificateRow) api.Certificate {
+	subject := row.BankID.Subject()
 	return api.Certificate{
 		ID:                row.ID,
 		Code:              row.Code,
 		NameOnCertificate: row.NameOnCertificate,
-		StudyLang:         row.StudyLang,
-		Level:             row.Level,
+		StudyLang:         subject.StudyLang,
+		Level:             subject.Level,
+		Position:          subject.Position,
 		IssuedAt:          row.IssuedAt,
+		IssueDate:         row.IssueDate,
 		Revoked:           row.Revoked,
 		VerificationURL:   s.PublicURL + "/verify/" + row.Code,
 	}

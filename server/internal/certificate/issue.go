@@ -4,76 +4,75 @@ import (
 	"context"
 	"fmt"
 	"slices"
+	"time"
 
+	"cloud.google.com/go/civil"
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
 	"gangway/api"
 	"gangway/internal/account"
+	"gangway/internal/apperror"
+	"gangway/internal/bank"
 	"gangway/internal/realtime"
 )
 
-// IssueCertificate returns the user's one certificate for a passed exam, which it issues if necessary.
-func (s *Service) IssueCertificate(ctx context.Context, user *account.User, exam api.LanguageLevel) (*api.Certificate, error) {
-	list, err := s.ListCertificates(ctx, user)
-	if err != nil {
-		return nil, err
-	}
-	if certificate := FindInList(list, exam); certificate != nil {
-		return certificate, nil
-	}
-	if slices.Contains(list.Unissued, exam) {
-		return nil, errNameRequired
-	}
-	return nil, errExamNotPassed
-}
+var (
+	errExamNotPassed = apperror.New(apperror.KindForbidden, "exam_not_passed", "the learner has not passed this exam")
+	errNameRequired  = apperror.New(apperror.KindConflict, "certificate_name_required", "certificateName must be set before a certificate is issued")
+)
 
-// IssuePendingOfUser runs IssuePending in its own transaction and notifies the user's devices.
-func (s *Service) IssuePendingOfUser(ctx context.Context, userID string) error {
-	if err := account.RunWithUserLock(s.DB.WithContext(ctx), userID, s.IssuePending); err != nil {
+// RequestCertificate returns the certificate of an exam that the user has passed, with the request's
+// certificateName if it has to be issued. The user's own certificateName is the default.
+func (s *Service) RequestCertificate(ctx context.Context, userID string, request api.CertificateRequest) (certificate api.Certificate, err error) {
+	bankID, err := bank.NewExamID(api.ExamSubject{StudyLang: request.StudyLang, Level: request.Level, Position: request.Position})
+	if err != nil {
+		return api.Certificate{}, err
+	}
+	err = account.RunWithUserLock(s.DB.WithContext(ctx), userID, func(tx *gorm.DB, user *account.User) error {
+		passedBankIDs, err := ListPassedBanks(tx, userID)
+		if err != nil {
+			return err
+		}
+		if !slices.Contains(passedBankIDs, bankID) {
+			return errExamNotPassed
+		}
+		name := user.CertificateName
+		if request.CertificateName != nil {
+			if name, err = account.NormalizeCertificateName(*request.CertificateName); err != nil {
+				return err
+			}
+		}
+		certificate, err = s.Issue(tx, userID, bankID, name, request.UtcOffsetMinutes)
 		return err
+	})
+	if err != nil {
+		return api.Certificate{}, fmt.Errorf("request certificate of %s: %w", bankID, err)
 	}
 	s.Hub.Publish(userID, realtime.TopicCertificates)
-	return nil
+	return certificate, nil
 }
 
-// IssuePending issues a certificate for each passed exam that has none, provided that the user has
-// a certificateName. tx must hold the user's lock.
-func (s *Service) IssuePending(tx *gorm.DB, user *account.User) error {
-	if user.CertificateName == "" {
-		return nil
+// Issue is the only creator of certificates. It returns the user's existing certificate of bankID
+// unchanged. tx must hold the user's lock, and the user must have passed the exam.
+func (s *Service) Issue(tx *gorm.DB, userID string, bankID bank.ID, name string, utcOffsetMinutes int) (api.Certificate, error) {
+	var row certificateRow
+	if result := tx.Find(&row, "user_id = ? AND bank_id = ?", userID, bankID); result.Error != nil || result.RowsAffected > 0 {
+		return s.toAPI(row), result.Error
 	}
-	unissued, err := listUnissued(tx, user.ID)
-	if err != nil {
-		return err
+	if !account.IsValidCertificateName(name) {
+		return api.Certificate{}, errNameRequired
 	}
 	now := s.Clock.Now()
-	for _, exam := range unissued {
-		err := tx.Create(&certificateRow{
-			ID:                uuid.NewString(),
-			Code:              generateCode(),
-			UserID:            &user.ID,
-			NameOnCertificate: user.CertificateName,
-			StudyLang:         exam.StudyLang,
-			Level:             exam.Level,
-			IssuedAt:          now,
-			MailDueAt:         &now,
-		}).Error
-		if err != nil {
-			return fmt.Errorf("issue certificate: %w", err)
-		}
+	row = certificateRow{
+		ID:                uuid.NewString(),
+		Code:              generateCode(),
+		UserID:            &userID,
+		NameOnCertificate: name,
+		BankID:            bankID,
+		IssuedAt:          now,
+		IssueDate:         civil.DateOf(now.In(time.FixedZone("", 60*utcOffsetMinutes))),
+		MailDueAt:         &now,
 	}
-	return nil
-}
-
-func listUnissued(db *gorm.DB, userID string) ([]api.LanguageLevel, error) {
-	exams := []api.LanguageLevel{}
-	err := db.Raw(`
-		SELECT study_lang, level FROM exam_attempts WHERE user_id = ? AND passed
-		EXCEPT SELECT study_lang, level FROM certificates WHERE user_id = ?
-		ORDER BY study_lang, level`, userID, userID).Scan(&exams).Error
-	if err != nil {
-		return nil, fmt.Errorf("list passed exams without a certificate: %w", err)
-	}
-	return exams, nil
+	return s.toAPI(row), tx.Create(&row).Error
 }

@@ -58,9 +58,6 @@ func (s *Server) UpdateMe(c *gin.Context) {
 		return
 	}
 	user, err := s.Progress.UpdateSettings(c.Request.Context(), getSession(c), settings)
-	if err == nil {
-		err = s.issueCertificatesIfNameAdded(c, getUser(c).CertificateName, user.CertificateName)
-	}
 	if err != nil {
 		abortRequest(c, err)
 		return

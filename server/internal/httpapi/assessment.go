@@ -30,7 +30,7 @@ func (s *Server) ListExams(c *gin.Context, params api.ListExamsParams) {
 
 // StartExam handles POST /exams.
 func (s *Server) StartExam(c *gin.Context) {
-	if body, ok := bindJSON[api.LanguageLevel](c); ok {
+	if body, ok := bindJSON[api.ExamStart](c); ok {
 		attempt, err := s.Assessments.StartExam(c.Request.Context(), getUser(c), body)
 		respondJSON(c, attempt, err)
 	}
@@ -50,17 +50,26 @@ func (s *Server) GetExam(c *gin.Context, id string) {
 	respondJSON(c, attempt, err)
 }
 
+// UpdateExam handles PATCH /exams/{id}.
+func (s *Server) UpdateExam(c *gin.Context, id string) {
+	if body, ok := bindJSON[api.ExamUpdate](c); ok {
+		attempt, err := s.Assessments.UpdateExam(c.Request.Context(), getUser(c).ID, id, body)
+		respondJSON(c, attempt, err)
+	}
+}
+
 // SaveExamAnswer handles PUT /exams/{id}/answers/{questionIndex}.
 func (s *Server) SaveExamAnswer(c *gin.Context, id string, questionIndex int) {
 	if body, ok := bindJSON[api.SaveExamAnswerJSONBody](c); ok {
-		respondNoContent(c, s.Assessments.SaveAnswer(c.Request.Context(), getUser(c).ID, id, questionIndex, body.OptionIndex))
+		answer := api.ExamAnswer{QuestionIndex: questionIndex, OptionIndex: body.OptionIndex}
+		respondNoContent(c, s.Assessments.SaveAnswer(c.Request.Context(), getUser(c).ID, id, answer))
 	}
 }
 
 // SubmitExam handles POST /exams/{id}/submit.
 func (s *Server) SubmitExam(c *gin.Context, id string) {
 	if body, ok := bindJSON[api.AnswersBody](c); ok {
-		attempt, err := s.Assessments.SubmitExam(c.Request.Context(), getUser(c), id, body.Answers)
+		attempt, err := s.Assessments.SubmitExam(c.Request.Context(), getUser(c).ID, id, body.Answers)
 		respondJSON(c, attempt, err)
 	}
 }

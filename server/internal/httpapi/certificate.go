@@ -7,23 +7,15 @@ import (
 )
 
 // ListCertificates handles GET /certificates.
-func (s *Server) ListCertificates(c *gin.Context) {
-	list, err := s.Certificates.ListCertificates(c.Request.Context(), getUser(c))
+func (s *Server) ListCertificates(c *gin.Context, params api.ListCertificatesParams) {
+	list, err := s.Certificates.ListCertificates(c.Request.Context(), getUser(c).ID, params.IncludePositions)
 	respondJSON(c, list, err)
 }
 
 // IssueCertificate handles POST /certificates.
 func (s *Server) IssueCertificate(c *gin.Context) {
-	if body, ok := bindJSON[api.LanguageLevel](c); ok {
-		certificate, err := s.Certificates.IssueCertificate(c.Request.Context(), getUser(c), body)
+	if body, ok := bindJSON[api.CertificateRequest](c); ok {
+		certificate, err := s.Certificates.RequestCertificate(c.Request.Context(), getUser(c).ID, body)
 		respondJSON(c, certificate, err)
 	}
-}
-
-// issueCertificatesIfNameAdded issues the certificates that were waiting for the caller's certificateName.
-func (s *Server) issueCertificatesIfNameAdded(c *gin.Context, previousName, name string) error {
-	if previousName != "" || name == "" {
-		return nil
-	}
-	return s.Certificates.IssuePendingOfUser(c.Request.Context(), getUser(c).ID)
 }

@@ -12,11 +12,7 @@ func (s *Server) SyncProgress(c *gin.Context) {
 	if !ok {
 		return
 	}
-	previousName := getUser(c).CertificateName
 	response, err := s.Progress.Sync(c.Request.Context(), getSession(c), request)
-	if err == nil {
-		err = s.issueCertificatesIfNameAdded(c, previousName, response.User.CertificateName)
-	}
 	if err != nil {
 		abortRequest(c, err)
 		return

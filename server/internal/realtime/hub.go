@@ -19,6 +19,7 @@ const (
 	TopicEntitlement  Topic = "entitlement"
 	TopicProgress     Topic = "progress"
 	TopicCertificates Topic = "certificates"
+	TopicExams        Topic = "exams"
 )
 
 // TopicSessions makes the user's connections check their session. Apps do not receive it.

@@ -85,7 +85,7 @@ func (n notificationHandler) HandleNotification(_ context.Context, message *pgco
 
 // HandleBacklog runs after each LISTEN. Anything may have changed while the listener was disconnected.
 func (n notificationHandler) HandleBacklog(context.Context, string, *pgx.Conn) error {
-	for _, topic := range []Topic{TopicSessions, TopicEntitlement, TopicProgress, TopicCertificates} {
+	for _, topic := range []Topic{TopicSessions, TopicEntitlement, TopicProgress, TopicExams, TopicCertificates} {
 		n.hub.broadcast(topic)
 	}
 	n.hub.listeningOnce.Do(func() { close(n.hub.listening) })

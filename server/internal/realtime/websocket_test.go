@@ -77,8 +77,8 @@ func TestWebSocket_HintsEveryTopicAfterListenerReconnects(t *testing.T) {
 	require.NoError(t, server.DB.Exec(
 		"SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = current_database() AND query LIKE 'listen %'").Error)
 
-	actual := []string{socket.ReadHint().Type, socket.ReadHint().Type, socket.ReadHint().Type}
-	assert.ElementsMatch(t, []string{"entitlement", "progress", "certificates"}, actual)
+	actual := []string{socket.ReadHint().Type, socket.ReadHint().Type, socket.ReadHint().Type, socket.ReadHint().Type}
+	assert.ElementsMatch(t, []string{"entitlement", "progress", "exams", "certificates"}, actual)
 }
 
 func TestWebSocket_RefusesConnectionBeyondTwentyForOneAccount(t *testing.T) {

@@ -14,6 +14,10 @@ const byteOrderMark = "\uFEFF"
 // a time or a date: "=1+1", "true", "007", "12:30", "7 pm", "May 5".
 var convertedCellPattern = regexp.MustCompile(`^\s*[=+\-@]|^[\t\r]|^(?i:true|false|wahr|falsch|doğru|yanlış)$|^(\pL+ )?\PL*\d\PL*( \pL+)?$`)
 
+// embeddedFormulaPattern matches a formula after a separator. A program that expects the other
+// separator splits even a quoted cell there.
+var embeddedFormulaPattern = regexp.MustCompile(`([,;])("*[=+\-@])`)
+
 // WriteCSV writes rows with separator between the cells. A cell that a spreadsheet would convert
 // gets a leading apostrophe.
 func WriteCSV(output io.Writer, separator rune, rows [][]string) error {
@@ -26,7 +30,7 @@ func WriteCSV(output io.Writer, separator rune, rows [][]string) error {
 			if convertedCellPattern.MatchString(cell) {
 				cell = "'" + cell
 			}
-			escapedRows[index] = append(escapedRows[index], cell)
+			escapedRows[index] = append(escapedRows[index], embeddedFormulaPattern.ReplaceAllString(cell, "$1'$2"))
 		}
 	}
 	writer := csv.NewWriter(output)

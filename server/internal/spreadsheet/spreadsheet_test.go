@@ -28,3 +28,7 @@ func TestWriteCSV_EscapesACellThatASpreadsheetWouldConvert(t *testing.T) {
 		assert.Equal(t, "\uFEFF'"+cell+"\r\n", writeRow(t, cell))
 	}
 }
+
+func TestWriteCSV_EscapesAFormulaAfterTheOtherSeparator(t *testing.T) {
+	assert.Equal(t, "\uFEFFAli;'=1+1\r\n", writeRow(t, "Ali;=1+1"))
+}

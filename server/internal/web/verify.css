@@ -73,9 +73,22 @@ dd { font-weight: 600; }
 .table { overflow-x: auto; }
 table { width: 100%; border-collapse: collapse; overflow-wrap: normal; }
 th, td { padding: 12px 16px; text-align: left; }
-th, td:nth-child(6) { white-space: nowrap; }
+th, td:nth-child(5) { white-space: nowrap; }
 tbody tr { border-top: 1px solid var(--border); }
 td b { padding: 3px 10px; border: 1px solid; border-radius: 14px; font-size: .8125rem; white-space: nowrap; }
+
+.download { justify-self: start; padding: 12px 20px; border: 1px solid; border-radius: 14px; text-decoration: none; }
+
+.coverage { display: grid; gap: 12px; padding: 20px; }
+.coverage h2 { font-size: 1.25rem; }
+.coverage p + h2 { padding-top: 16px; border-top: 1px solid var(--border); }
+.coverage b { color: var(--text); }
+.coverage ul { display: grid; grid-template-columns: repeat(auto-fill, minmax(120px, 1fr)); gap: 8px 12px; padding: 0; }
+.coverage li { margin-left: 1em; padding-left: 8px; font-weight: 600; list-style: "✓"; }
+.coverage li::marker { color: var(--correct); }
+.coverage small { display: block; color: var(--secondary); font-weight: 400; }
+.coverage .untested li { list-style: "✕"; }
+.coverage .untested li::marker { color: var(--wrong); }
 
 form { gap: 10px; margin-top: 8px; padding: 20px; }
 form h2 { margin-bottom: 6px; font-size: 1.25rem; }
@@ -100,12 +113,12 @@ button:active { opacity: .8; }
 	th { flex: 1 45%; }
 	td:nth-child(3) { width: 100%; }
 	td:nth-child(n + 4) { color: var(--secondary); font-size: .875rem; }
-	td:nth-child(6) { margin-left: auto; }
+	td:nth-child(5) { margin-left: auto; }
 }
 @media print {
 	html { font-size: 10pt; }
 	body { background: none; }
 	th, td { padding: 6px 8px; }
 	tr { break-inside: avoid; }
-	form, .language { display: none; }
+	form, .language, .download { display: none; }
 }

@@ -2,21 +2,18 @@
 package web
 
 import (
-	"bytes"
 	"cmp"
 	"context"
-	"embed"
 	"errors"
 	"fmt"
-	"html/template"
 	"net/http"
 	"net/url"
 	"strings"
 	"time"
 
+	"cloud.google.com/go/civil"
 	"github.com/gin-gonic/gin"
 
-	"gangway/api"
 	"gangway/internal/apperror"
 	"gangway/internal/certificate"
 	"gangway/internal/clock"
@@ -31,45 +28,14 @@ const (
 	contentSecurityPolicy = "default-src 'none'; style-src 'unsafe-inline'; img-src data:; form-action 'self'; base-uri 'none'; frame-ancestors 'none'"
 )
 
-var (
-	//go:embed verify.html verify.css
-	templateFiles embed.FS
-	pageTemplate  = template.Must(template.ParseFS(templateFiles, "verify.html", "verify.css"))
-)
-
 type verifyHandler struct {
 	certificates *certificate.Service
 	clock        clock.Clock
 	limiter      *ratelimit.Limiter
 }
 
-// page is the data of verify.html.
-type page struct {
-	Texts            *texts
-	FormURL          string
-	OtherLanguageURL string
-	CheckedAt        time.Time
-	// Input is kept in the form when the visitor may want to correct it.
-	Input        string
-	ErrorMessage string
-	Results      []result
-}
-
-// The statuses of a result, which are also CSS classes.
-const (
-	statusValid    = "valid"
-	statusRevoked  = "revoked"
-	statusNotFound = "not-found"
-)
-
-type result struct {
-	Code   string
-	Status string
-	// Certificate is set only for a valid one.
-	Certificate *api.Certificate
-}
-
-// RegisterRoutes adds /verify, /verify?code= and /verify/{code} to router.
+// RegisterRoutes adds /verify, /verify?code= and /verify/{code} to router. With format=csv the
+// results are a download.
 func RegisterRoutes(router gin.IRoutes, certificates *certificate.Service, clock clock.Clock) {
 	handler := &verifyHandler{certificates: certificates, clock: clock, limiter: ratelimit.New(clock, codesPerHour, time.Hour)}
 	router.GET("/verify", handler.servePage)
@@ -79,24 +45,31 @@ func RegisterRoutes(router gin.IRoutes, certificates *certificate.Service, clock
 func (h *verifyHandler) servePage(c *gin.Context) {
 	input := strings.ToValidUTF8(cmp.Or(c.Param("code"), c.Query("code")), "")
 	texts := selectTexts(c.Query("lang"), c.GetHeader("Accept-Language"))
-	data := &page{Texts: texts, Input: input, CheckedAt: h.clock.Now(), FormURL: "verify"}
-	// Links are relative, since a proxy may serve the server under a path prefix.
+	data := &page{Texts: texts, Input: input, CheckDate: civil.DateOf(h.clock.Now()), FormURL: "verify"}
+	// URLs are relative, since a proxy may serve the server under a path prefix.
 	if c.Param("code") != "" {
 		data.FormURL = "../verify"
 	}
 	codes := parseCodes(input)
-	data.OtherLanguageURL = data.FormURL + "?" + url.Values{"lang": {string(texts.OtherLang)}, "code": {strings.Join(codes, "\n")}}.Encode()
+	codeList := strings.Join(codes, "\n")
+	data.OtherLanguageURL = data.FormURL + "?" + url.Values{"lang": {string(texts.OtherLang)}, "code": {codeList}}.Encode()
+	data.DownloadURL = data.FormURL + "?" + url.Values{"lang": {string(texts.Lang)}, "code": {codeList}, "format": {"csv"}}.Encode()
 	status := h.lookUpCodes(c, codes, data)
 
-	var body bytes.Buffer
-	if err := pageTemplate.Execute(&body, data); err != nil {
+	render, contentType := renderHTML, "text/html; charset=utf-8"
+	if c.Query("format") == "csv" && len(data.Results) > 0 {
+		render, contentType = renderCSV, "text/csv; charset=utf-8"
+		c.Header("Content-Disposition", fmt.Sprintf(`attachment; filename="gangway-certificates-%s.csv"`, data.CheckDate))
+	}
+	body, err := render(data)
+	if err != nil {
 		_ = c.Error(err)
 		return
 	}
 	c.Header("Content-Security-Policy", contentSecurityPolicy)
 	c.Header("Referrer-Policy", "no-referrer")
 	c.Header("X-Robots-Tag", "noindex, nofollow")
-	c.Data(status, "text/html; charset=utf-8", body.Bytes())
+	c.Data(status, contentType, body)
 }
 
 // lookUpCodes sets either the Results or the ErrorMessage of data, and returns the HTTP status.
@@ -115,14 +88,14 @@ func (h *verifyHandler) lookUpCodes(c *gin.Context, codes []string, data *page) 
 	}
 	ctx, cancel := context.WithTimeout(c.Request.Context(), lookupTimeout)
 	defer cancel()
-	certificates, err := h.certificates.FindByCodes(ctx, codes)
+	certificates, err := h.certificates.IndexByCode(ctx, codes)
 	if err != nil {
 		_ = c.Error(err)
 		data.ErrorMessage = data.Texts.Unavailable
 		return http.StatusServiceUnavailable
 	}
 	for _, code := range codes {
-		data.Results = append(data.Results, newResult(code, certificates))
+		data.Results = append(data.Results, newResult(code, certificates[code]))
 	}
 	if len(certificates) == len(codes) {
 		data.Input = ""
@@ -130,16 +103,4 @@ func (h *verifyHandler) lookUpCodes(c *gin.Context, codes []string, data *page) 
 		return http.StatusNotFound
 	}
 	return http.StatusOK
-}
-
-func newResult(code string, certificates []api.Certificate) result {
-	for _, candidate := range certificates {
-		if candidate.Code == code && candidate.Revoked {
-			return result{Code: code, Status: statusRevoked}
-		}
-		if candidate.Code == code {
-			return result{Code: code, Status: statusValid, Certificate: &candidate}
-		}
-	}
-	return result{Code: code, Status: statusNotFound}
 }

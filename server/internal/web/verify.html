@@ -31,10 +31,10 @@
 			<path d="m15 28-6 13 7-1 4 6 4-11 4 11 4-6 7 1-6-13"/><circle cx="24" cy="18" r="14"/><circle cx="24" cy="18" r="7"/>
 		</svg>
 		<h2 dir="auto">{{.NameOnCertificate}}</h2>
-		<p class="level">{{$texts.GetLanguageName .StudyLang}} · {{.Level}}</p>
+		<p class="level">{{$texts.FormatSubject .}}</p>
 		<dl>
-			<div><dt>{{$texts.Level}}</dt><dd>{{index $texts.LevelDescriptions .Level}}</dd></div>
-			<div><dt>{{$texts.IssueDate}}</dt><dd>{{$texts.FormatDate .IssuedAt}}</dd></div>
+			{{- with .Level}}<div><dt>{{$texts.Level}}</dt><dd>{{$texts.GetLevelDescription .}}</dd></div>{{end}}
+			<div><dt>{{$texts.IssueDate}}</dt><dd>{{$texts.FormatDate .IssueDate}}</dd></div>
 			<div><dt>{{$texts.Code}}</dt><dd><code>{{.Code}}</code></dd></div>
 		</dl>
 	</section>
@@ -43,23 +43,37 @@
 	<h1>{{$texts.Title}}</h1>
 	{{- if .Results}}
 	<div class="card table" role="region" aria-label="{{$texts.Title}}" tabindex="0"><table>
-	<thead><tr><th>{{$texts.Code}}<th>{{$texts.Status}}<th>{{$texts.Name}}<th>{{$texts.Language}}<th>{{$texts.Level}}<th>{{$texts.IssueDate}}</thead>
+	<thead><tr><th>{{$texts.Code}}<th>{{$texts.Status}}<th>{{$texts.Name}}<th>{{$texts.Certificate}}<th>{{$texts.IssueDate}}</thead>
 	<tbody>
 	{{- range .Results -}}
 		<tr><th scope="row">{{.Code}}<td><b class="{{.Status}}">{{(index $texts.Statuses .Status).Label}}</b>
 		{{- with .Certificate -}}
-			<td>{{.NameOnCertificate}}<td>{{$texts.GetLanguageName .StudyLang}}<td>{{.Level}}<td>{{$texts.FormatDate .IssuedAt}}
+			<td>{{.NameOnCertificate}}<td>{{$texts.FormatSubject .}}<td>{{$texts.FormatDate .IssueDate}}
 		{{- else -}}
-			<td colspan="4">{{if eq .Status "revoked"}}{{(index $texts.Statuses .Status).Explanation}}{{end}}
+			<td colspan="3">{{if eq .Status "revoked"}}{{(index $texts.Statuses .Status).Explanation}}{{end}}
 		{{- end}}
 	{{- end -}}
 	</tbody></table></div>
+	<a class="download" href="{{.DownloadURL}}">{{$texts.DownloadLabel}}</a>
 	{{- else}}
 	<p>{{$texts.Introduction}}</p>
 	{{- end}}
 {{- end}}
+	{{- with .DescribeExams}}
+	<section class="card coverage">
+		<h2>{{$texts.TestedHeading}}</h2>
+		{{- range .}}
+		<p><b>{{.Name}}.</b> {{.Scope}}</p>
+		<ul>{{range .Quotas}}<li>{{index $texts.SkillNames .Group}} <small>{{.Count}} {{$texts.Questions}}</small>{{end}}</ul>
+		{{- end}}
+		<p class="note">{{$texts.ExamFormat}}</p>
+		<h2>{{$texts.UntestedHeading}}</h2>
+		<ul class="untested">{{range $texts.Untested}}<li>{{.}}{{end}}</ul>
+		<p class="note">{{$texts.Disclaimer}}</p>
+	</section>
+	{{- end}}
 	{{- if .Results}}
-	<p class="note">{{$texts.Disclaimer}} {{$texts.CheckedOn}} {{$texts.FormatDate .CheckedAt}}.</p>
+	<p class="note">{{$texts.CheckDate}}: {{$texts.FormatDate .CheckDate}} (UTC)</p>
 	{{- end}}
 	<form class="card" action="{{.FormURL}}">
 		{{- if .Results}}<h2>{{$texts.AnotherHeading}}</h2>{{end}}

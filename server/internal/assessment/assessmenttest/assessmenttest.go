@@ -12,21 +12,20 @@ import (
 
 // GetAnswerKey returns the correct option indexes of an exam, screening or placement attempt.
 func GetAnswerKey(ctx context.Context, db *gorm.DB, attemptID string) ([]int, error) {
-	var attempt struct {
-		Questions []catalog.BankQuestion `gorm:"serializer:json"`
+	var answers []int
+	for _, table := range []string{"exam_attempts", "placement_attempts"} {
+		var attempt struct {
+			Questions []catalog.BankQuestion `gorm:"serializer:json"`
+		}
+		if err := db.WithContext(ctx).Table(table).Find(&attempt, "id::text = ?", attemptID).Error; err != nil {
+			return nil, err
+		}
+		for _, question := range attempt.Questions {
+			answers = append(answers, question.CorrectOptionIndex)
+		}
 	}
-	err := db.WithContext(ctx).Raw(`
-		SELECT questions FROM exam_attempts WHERE id::text = ?
-		UNION ALL SELECT questions FROM placement_attempts WHERE id::text = ?`, attemptID, attemptID).Scan(&attempt).Error
-	if err != nil {
-		return nil, err
-	}
-	if attempt.Questions == nil {
+	if answers == nil {
 		return nil, apperror.ErrNotFound
-	}
-	answers := make([]int, len(attempt.Questions))
-	for index, question := range attempt.Questions {
-		answers[index] = question.CorrectOptionIndex
 	}
 	return answers, nil
 }

@@ -1,4 +1,4 @@
-package httpapi_test
+package assessment_test
 
 import (
 	"net/http"
@@ -11,31 +11,18 @@ import (
 
 	"gangway/api"
 	"gangway/internal/app/apptest"
-	"gangway/internal/seed/seedtest"
 )
 
 var englishTestBody = apptest.JSON{"studyLang": "en"}
 
-// buildAnswers answers the first correctCount questions correctly and the others wrongly.
-func buildAnswers(questions []api.Question, correctCount int) []int {
-	answers := make([]int, len(questions))
-	for index, question := range questions {
-		answers[index] = slices.Index(question.Options, seedtest.CorrectOption)
-		if index >= correctCount {
-			answers[index] = (answers[index] + 1) % len(question.Options)
-		}
-	}
-	return answers
-}
-
 func startPlacement(t *testing.T) (*apptest.Server, *apptest.Client, api.Placement) {
 	server := apptest.NewWithSubset(t, "en/placement", "de/placement")
-	client := server.SignIn(signInEmail)
+	client := server.SignIn(apptest.CandidateEmail)
 	return server, client, apptest.Decode[api.Placement](client.Post("/placements", englishTestBody))
 }
 
 func submitPlacement(client *apptest.Client, placement api.Placement, correctCount int) *apptest.Response {
-	return client.Post("/placements/"+placement.ID+"/submit", apptest.JSON{"answers": buildAnswers(placement.Questions, correctCount)})
+	return client.Post("/placements/"+placement.ID+"/submit", apptest.JSON{"answers": apptest.BuildAnswers(placement.Questions, correctCount)})
 }
 
 func TestStartPlacement_DrawsTwentyQuestionsEasiestFirst(t *testing.T) {
@@ -83,7 +70,7 @@ func TestStartPlacement_DoesNotWaitForAnotherLanguage(t *testing.T) {
 func TestStartPlacement_Returns404WithoutABank(t *testing.T) {
 	t.Parallel()
 
-	apptest.New(t).SignIn(signInEmail).Post("/placements", englishTestBody).RequireError(http.StatusNotFound, "test_unavailable")
+	apptest.New(t).SignIn(apptest.CandidateEmail).Post("/placements", englishTestBody).RequireError(http.StatusNotFound, "test_unavailable")
 }
 
 func TestSubmitPlacement_SetsB2For13Correct(t *testing.T) {
@@ -92,7 +79,8 @@ func TestSubmitPlacement_SetsB2For13Correct(t *testing.T) {
 
 	actual := apptest.Decode[api.PlacementResult](submitPlacement(client, placement, 13))
 
-	assert.Equal(t, api.PlacementResult{Correct: 13, Level: api.LevelB2}, actual)
+	assert.Equal(t, 13, actual.Correct)
+	assert.Equal(t, api.LevelB2, actual.Level)
 	user := apptest.Decode[api.User](client.Get("/me"))
 	assert.Equal(t, api.LevelB2, user.CurrentLevel)
 	assert.Equal(t, api.LevelA1, user.Levels.De)
@@ -105,7 +93,8 @@ func TestSubmitPlacement_ReturnsTheFirstResultAgain(t *testing.T) {
 
 	actual := apptest.Decode[api.PlacementResult](submitPlacement(client, placement, 20))
 
-	assert.Equal(t, api.PlacementResult{Correct: 0, Level: api.LevelA1}, actual)
+	assert.Zero(t, actual.Correct)
+	assert.Equal(t, api.LevelA1, actual.Level)
 }
 
 func TestSubmitPlacement_RefusesAWrongNumberOfAnswers(t *testing.T) {
@@ -120,4 +109,17 @@ func TestSubmitPlacement_HidesAnotherLearnersTest(t *testing.T) {
 	server, _, placement := startPlacement(t)
 
 	submitPlacement(server.SignIn("other@example.com"), placement, 20).RequireError(http.StatusNotFound, "not_found")
+}
+
+func TestSubmitPlacement_DoesNotMoveBackToAPassedLevel(t *testing.T) {
+	t.Parallel()
+	candidate := apptest.NewExamCandidate(t, "")
+	candidate.TakeExam(apptest.A1Exam, 21)
+	placement := apptest.Decode[api.Placement](candidate.Post("/placements", englishTestBody))
+
+	actual := apptest.Decode[api.PlacementResult](submitPlacement(candidate.Client, placement, 0))
+
+	assert.Equal(t, api.LevelA1, actual.ScoredLevel)
+	assert.Equal(t, api.LevelA2, actual.Level)
+	assert.Equal(t, api.LevelA2, candidate.GetLevel())
 }

@@ -1,4 +1,4 @@
-package httpapi_test
+package assessment_test
 
 import (
 	"net/http"
@@ -14,19 +14,19 @@ import (
 
 func TestSubmitExam_PassesAt21Correct(t *testing.T) {
 	t.Parallel()
-	candidate := newExamCandidate(t, "")
+	candidate := apptest.NewExamCandidate(t, "")
 
-	actual := candidate.takeExam(21)
+	actual := candidate.TakeExam(apptest.A1Exam, 21)
 
 	assert.True(t, *actual.Passed)
 	assert.Equal(t, 70, *actual.ScorePct)
-	assert.Equal(t, api.LevelA2, candidate.getLevel())
+	assert.Equal(t, api.LevelA2, candidate.GetLevel())
 }
 
 func TestSubmitExam_FailsAt20CorrectWithScoresBySkill(t *testing.T) {
 	t.Parallel()
 
-	actual := newExamCandidate(t, "Deniz Kaya").takeExam(20)
+	actual := apptest.NewExamCandidate(t, "Deniz Kaya").TakeExam(apptest.A1Exam, 20)
 
 	assert.False(t, *actual.Passed)
 	assert.Nil(t, actual.Certificate)
@@ -41,20 +41,20 @@ func TestSubmitExam_FailsAt20CorrectWithScoresBySkill(t *testing.T) {
 
 func TestSubmitExam_KeepsTheLevelAfterPassingAnotherLevel(t *testing.T) {
 	t.Parallel()
-	candidate := newExamCandidate(t, "")
-	candidate.server.GrantPlan(candidate.Client, api.PaidTierPremium, 1)
-	candidate.server.FinishLessons(candidate.Client, "en-c2-lesson-1", "en-c2-lesson-2", "en-c2-lesson-3", "en-c2-lesson-4")
+	candidate := apptest.NewExamCandidate(t, "")
+	candidate.Server.GrantPlan(candidate.Client, api.PaidTierPremium, 1)
+	candidate.Server.FinishLessons(candidate.Client, "en-c2-lesson-1", "en-c2-lesson-2", "en-c2-lesson-3", "en-c2-lesson-4")
 	attempt := apptest.Decode[api.ExamAttempt](candidate.Post("/exams", apptest.JSON{"studyLang": "en", "level": "C2"}))
 
-	require.True(t, *apptest.Decode[api.ExamAttempt](submitExam(candidate.Client, attempt, 30)).Passed)
+	require.True(t, *apptest.Decode[api.ExamAttempt](candidate.SubmitExam(attempt, 30)).Passed)
 
-	assert.Equal(t, api.LevelA1, candidate.getLevel())
+	assert.Equal(t, api.LevelA1, candidate.GetLevel())
 }
 
 func TestSubmitExam_KeepsSavedAnswersThatItOmits(t *testing.T) {
 	t.Parallel()
-	candidate := newExamCandidate(t, "")
-	attempt := candidate.startExamWithAnswers(5)
+	candidate := apptest.NewExamCandidate(t, "")
+	attempt := candidate.StartExamWithAnswers(5)
 
 	response := candidate.Post("/exams/"+attempt.ID+"/submit", apptest.JSON{"answers": slices.Repeat([]int{-1}, 30)})
 
@@ -63,12 +63,12 @@ func TestSubmitExam_KeepsSavedAnswersThatItOmits(t *testing.T) {
 
 func TestSubmitExam_GivesOneResultAndCertificateFor20ParallelCalls(t *testing.T) {
 	t.Parallel()
-	candidate := newExamCandidate(t, "Deniz Kaya")
-	attempt := candidate.startExam()
+	candidate := apptest.NewExamCandidate(t, "Deniz Kaya")
+	attempt := candidate.StartExam(apptest.A1Exam)
 	bodies := make(chan []byte, 20)
 
 	statuses := apptest.CountParallelStatuses(20, func() *apptest.Response {
-		response := submitExam(candidate.Client, attempt, 23)
+		response := candidate.SubmitExam(attempt, 23)
 		bodies <- response.Body
 		return response
 	})
@@ -78,15 +78,15 @@ func TestSubmitExam_GivesOneResultAndCertificateFor20ParallelCalls(t *testing.T)
 	for range 20 {
 		assert.Equal(t, expected, <-bodies)
 	}
-	assert.Len(t, candidate.listCertificates().Certificates, 1)
+	assert.Len(t, candidate.ListCertificates().Certificates, 1)
 }
 
 func TestSubmitExam_ScoresItsOwnCopyOfADeletedBank(t *testing.T) {
 	t.Parallel()
-	candidate := newExamCandidate(t, "")
-	attempt := candidate.startExam()
+	candidate := apptest.NewExamCandidate(t, "")
+	attempt := candidate.StartExam(apptest.A1Exam)
 
-	candidate.server.NewAdminClient().Delete("/admin/banks/en-a1-exam").RequireStatus(http.StatusNoContent)
+	candidate.Server.NewAdminClient().Delete("/admin/banks/en-a1-exam").RequireStatus(http.StatusNoContent)
 
-	assert.Equal(t, 23, *apptest.Decode[api.ExamAttempt](submitExam(candidate.Client, attempt, 23)).CorrectCount)
+	assert.Equal(t, 23, *apptest.Decode[api.ExamAttempt](candidate.SubmitExam(attempt, 23)).CorrectCount)
 }

@@ -1,0 +1,12 @@
+package certificate_test
+
+import (
+	"os"
+	"testing"
+
+	"gangway/internal/app/apptest"
+)
+
+func TestMain(m *testing.M) {
+	os.Exit(apptest.RunWithTemplates(m))
+}
