@@ -130,6 +130,21 @@ func TestPublish_RestoresMediaThatTheServerLost(t *testing.T) {
 	assert.Empty(t, session.requireOutput("list-audio", "--status", "missing"))
 }
 
+func TestPublish_RepairsATruncatedClip(t *testing.T) {
+	session := newPublishedSession(t)
+	clipPaths, err := filepath.Glob(filepath.Join(session.server.Config.MediaDirectory, "*.mp3"))
+	require.NoError(t, err)
+	expected, err := os.ReadFile(clipPaths[0])
+	require.NoError(t, err)
+	require.NoError(t, os.Truncate(clipPaths[0], 0))
+
+	session.requireOutput("publish")
+
+	actual, err := os.ReadFile(clipPaths[0])
+	require.NoError(t, err)
+	assert.Equal(t, expected, actual)
+}
+
 func TestPublish_ReportsAllSeedErrorsAndSendsNothing(t *testing.T) {
 	session := newEditorSession(t)
 	seedtest.ReplaceText(session.files, barLessonFile, "id: w2", "id: w1")

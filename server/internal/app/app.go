@@ -46,7 +46,7 @@ type App struct {
 
 // New builds an instance on a migrated database.
 func New(config config.Config, deps Dependencies) (*App, error) {
-	mediaStore, err := media.NewStore(config.MediaDirectory)
+	mediaStore, err := media.NewStore(config.MediaDirectory, deps.Logger)
 	if err != nil {
 		return nil, err
 	}

@@ -2,6 +2,7 @@ package catalog_test
 
 import (
 	"encoding/json"
+	"log/slog"
 	"strings"
 	"testing"
 	"testing/fstest"
@@ -37,7 +38,7 @@ type fixture struct {
 func newFixture(t *testing.T) *fixture {
 	t.Parallel()
 	mediaDirectory := t.TempDir()
-	store, err := media.NewStore(mediaDirectory)
+	store, err := media.NewStore(mediaDirectory, slog.New(slog.DiscardHandler))
 	require.NoError(t, err)
 	f := &fixture{t: t, db: databasetest.New(t), files: seedtest.NewSubsetFS("en/bar"), mediaDirectory: mediaDirectory}
 	f.service = catalog.NewService(f.db, store)

@@ -4,11 +4,7 @@ import (
 	"archive/zip"
 	"bytes"
 	"encoding/json"
-	"errors"
-	"fmt"
 	"io"
-	"io/fs"
-	"os"
 	"path"
 	"slices"
 
@@ -17,18 +13,18 @@ import (
 
 // Pack is an open ZIP of lesson.json and the lesson's media. The caller closes File.
 type Pack struct {
-	File      *os.File
+	File      io.ReadCloser
 	ByteCount int64
 	// Digest is the SHA-256 of the ZIP in hexadecimal.
 	Digest string
 }
 
-// OpenPack returns the stored pack of lesson. It builds the pack at the first call for a cached
-// lesson, and again if the file has been deleted.
+// OpenPack returns the pack of lesson. It builds the pack at the first call for a cached lesson, and
+// again whenever the media directory does not have it whole.
 func (s *Service) OpenPack(lesson *Lesson) (Pack, error) {
-	if stored := lesson.pack.Load(); stored != nil {
-		if pack, err := s.openStoredPack(*stored); !errors.Is(err, fs.ErrNotExist) {
-			return pack, err
+	if built := lesson.pack.Load(); built != nil {
+		if file, isCached := s.Media.OpenPack(built.Digest, built.ByteCount); isCached {
+			return Pack{File: file, ByteCount: built.ByteCount, Digest: built.Digest}, nil
 		}
 	}
 	lessonJSON, err := lesson.Body.Decompress()
@@ -39,19 +35,9 @@ func (s *Service) OpenPack(lesson *Lesson) (Pack, error) {
 	if err != nil {
 		return Pack{}, err
 	}
-	digest, err := s.Media.SavePack(data)
-	if err != nil {
-		return Pack{}, fmt.Errorf("store pack: %w", err)
-	}
-	stored := Pack{ByteCount: int64(len(data)), Digest: digest}
-	lesson.pack.Store(&stored)
-	return s.openStoredPack(stored)
-}
-
-func (s *Service) openStoredPack(pack Pack) (Pack, error) {
-	var err error
-	pack.File, err = s.Media.OpenPack(pack.Digest)
-	return pack, err
+	built := &Pack{ByteCount: int64(len(data)), Digest: s.Media.CachePack(data)}
+	lesson.pack.Store(built)
+	return Pack{File: io.NopCloser(bytes.NewReader(data)), ByteCount: built.ByteCount, Digest: built.Digest}, nil
 }
 
 // buildPack always returns the same bytes for one lesson version.

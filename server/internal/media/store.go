@@ -7,6 +7,7 @@ import (
 	"errors"
 	"fmt"
 	"io/fs"
+	"log/slog"
 	"os"
 	"path/filepath"
 	"slices"
@@ -17,26 +18,27 @@ import (
 	"gangway/internal/apperror"
 )
 
-// Each write waits for its own fsync, which a disk serves faster in groups.
-const maxConcurrentWrites = 8
+// Each write waits for its own fsync, and each read for the disk, which serves both faster in groups.
+const maxConcurrentFiles = 8
 
 // Store is a directory of media files.
 type Store struct {
 	directory string
+	logger    *slog.Logger
 }
 
 // NewStore creates directory if necessary.
-func NewStore(directory string) (*Store, error) {
+func NewStore(directory string, logger *slog.Logger) (*Store, error) {
 	if err := os.MkdirAll(directory, 0o755); err != nil {
 		return nil, fmt.Errorf("create MEDIA_DIRECTORY: %w", err)
 	}
-	return &Store{directory: directory}, nil
+	return &Store{directory: directory, logger: logger}, nil
 }
 
-// Save writes each file that the store lacks.
+// Save writes each file that is missing or damaged.
 func (s *Store) Save(files ...File) error {
 	var group errgroup.Group
-	group.SetLimit(maxConcurrentWrites)
+	group.SetLimit(maxConcurrentFiles)
 	for _, file := range files {
 		if !s.Contains(file.Name) {
 			group.Go(func() error { return WriteFileAtomically(filepath.Join(s.directory, file.Name), file.Data) })
@@ -53,37 +55,44 @@ func WriteFileAtomically(path string, data []byte) error {
 	return os.Chmod(path, 0o644)
 }
 
-// Contains reports whether the store has the file. name may be any text.
+// Contains reports whether the store has the file intact. name may be any text.
 func (s *Store) Contains(name string) bool {
 	if !namePattern.MatchString(name) {
 		return false
 	}
-	_, err := os.Stat(filepath.Join(s.directory, name))
-	return err == nil
+	return isIntact(filepath.Join(s.directory, name))
 }
 
-// ListMissing returns the names that the store lacks. It suits thousands of names, since it reads
-// the directory once.
+// ListMissing returns the names whose file is missing or damaged.
 func (s *Store) ListMissing(names []string) ([]string, error) {
-	entries, err := os.ReadDir(s.directory)
-	if err != nil {
-		return nil, fmt.Errorf("list MEDIA_DIRECTORY: %w", err)
+	if _, err := os.Stat(s.directory); err != nil {
+		return nil, fmt.Errorf("read MEDIA_DIRECTORY: %w", err)
 	}
-	isStored := make(map[string]bool, len(entries))
-	for _, entry := range entries {
-		isStored[entry.Name()] = true
+	missingNames := slices.Clone(names)
+	var group errgroup.Group
+	group.SetLimit(maxConcurrentFiles)
+	for index, name := range names {
+		group.Go(func() error {
+			if s.Contains(name) {
+				missingNames[index] = ""
+			}
+			return nil
+		})
 	}
-	return slices.DeleteFunc(slices.Clone(names), func(name string) bool { return isStored[name] }), nil
+	err := group.Wait()
+	return slices.DeleteFunc(missingNames, func(name string) bool { return name == "" }), err
 }
 
-// Open returns apperror.ErrNotFound unless the store has the file. name may be any text.
+// Open returns apperror.ErrNotFound, and logs name, for a missing or damaged file. name may be any
+// text.
 func (s *Store) Open(name string) (*os.File, error) {
 	if !namePattern.MatchString(name) {
 		return nil, apperror.ErrNotFound
 	}
-	file, err := os.Open(filepath.Join(s.directory, name))
-	if errors.Is(err, fs.ErrNotExist) {
-		return nil, apperror.ErrNotFound.WithMessage("media file " + name + " does not exist")
+	file, err := openVerified(filepath.Join(s.directory, name))
+	if errors.Is(err, fs.ErrNotExist) || errors.Is(err, errDamaged) {
+		s.logger.Warn("media file is unavailable", "name", name, "error", err)
+		return nil, apperror.ErrNotFound.WithMessage("media file " + name + " is missing or damaged")
 	}
 	return file, err
 }

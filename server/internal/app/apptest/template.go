@@ -4,6 +4,7 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"log/slog"
 	"os"
 	"testing"
 
@@ -59,7 +60,7 @@ func (t *template) create(ctx context.Context, hasContent bool) error {
 	if t.mediaDirectory, err = os.MkdirTemp("", "gangway-media-"); err != nil {
 		return err
 	}
-	store, err := media.NewStore(t.mediaDirectory)
+	store, err := media.NewStore(t.mediaDirectory, slog.New(slog.DiscardHandler))
 	if err != nil {
 		return err
 	}
