@@ -1,12 +1,18 @@
-import { getCalendars } from "expo-localization";
-import { clock } from "./clock";
+import { installNativeModules } from "../../tests/support/nativeModules";
 
-jest.mock("expo-localization", () => ({ getCalendars: jest.fn() }));
+const { ExpoLocalization } = installNativeModules({
+	ExpoLocalization: { getCalendars: jest.fn() },
+});
+const { clock } = require("./clock");
 
 it.each([
-	["Europe/Istanbul", "2027-01-09"],
-	["America/New_York", "2027-01-08"],
-])("follows the system's time zone %s", (timeZone, expected) => {
-	getCalendars.mockReturnValue([{ timeZone }]);
-	expect(clock.getLocalDate(new Date("2027-01-08T23:00:00Z"))).toBe(expected);
+	["Europe/Istanbul", "2027-01-08T23:00:00Z", "2027-01-09"],
+	["America/New_York", "2027-01-08T23:00:00Z", "2027-01-08"],
+	["GMT+03:00", "2027-01-08T21:00:00Z", "2027-01-09"],
+	["GMT+0300", "2027-01-08T20:59:00Z", "2027-01-08"],
+	["GMT-03:30", "2027-01-09T03:29:00Z", "2027-01-08"],
+])("follows the system's time zone %s", (timeZone, timestamp, expected) => {
+	ExpoLocalization.getCalendars.mockReturnValue([{ timeZone }]);
+
+	expect(clock.getLocalDate(new Date(timestamp))).toBe(expected);
 });

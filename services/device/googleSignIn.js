@@ -23,16 +23,16 @@ export function createGoogleSignIn({ clientId, applicationId }) {
 				prompt: Prompt.SelectAccount,
 			});
 			const result = await request.promptAsync(discovery);
-			if (result.type === "error") {
-				throw new AppError("invalid_id_token", "Google authorization failed", {
-					cause: result.error,
-				});
-			}
+			if (result.type === "error") throwSignInError(result.error);
 			if (result.type !== "success") return null;
 
 			const extraParams = { code_verifier: request.codeVerifier };
 			const exchange = { clientId, redirectUri, code: result.params.code, extraParams };
-			return (await exchangeCodeAsync(exchange, discovery)).idToken;
+			return (await exchangeCodeAsync(exchange, discovery).catch(throwSignInError)).idToken;
 		},
 	};
+}
+
+function throwSignInError(cause) {
+	throw new AppError("invalid_id_token", "Google authorization failed", { cause });
 }
