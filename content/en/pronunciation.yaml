@@ -49,6 +49,7 @@ ID: eye dee
 idiosyncrasy: idio sinkrasy
 Izmir: iz meer
 Kaan: kahn
+keep it separate: Keep it sepret
 Kerem: keh rem
 Konya: cone yah
 lanyard: lannyerd
