@@ -1,6 +1,7 @@
 package main
 
 import (
+	"cmp"
 	"context"
 	"errors"
 	"fmt"
@@ -13,7 +14,10 @@ import (
 	"gangway/internal/database"
 )
 
-const defaultPort = "8080"
+const (
+	defaultPort     = "8080"
+	loopbackAddress = "127.0.0.1"
+)
 
 var defaultEnvironment = []string{
 	"DATABASE_URL=postgres:///gangway_dev",
@@ -77,6 +81,22 @@ func findLANAddress() string {
 	return "localhost"
 }
 
-func formatURL(host string, listener net.Listener) string {
-	return fmt.Sprintf("http://%s:%d", host, listener.Addr().(*net.TCPAddr).Port)
+// openListener binds LISTEN_HOST. By default only the fixture is hidden from the local network.
+func openListener(usesFixture bool) (net.Listener, error) {
+	host := os.Getenv("LISTEN_HOST")
+	if host == "" && usesFixture {
+		host = loopbackAddress
+	}
+	return net.Listen("tcp", net.JoinHostPort(host, cmp.Or(os.Getenv("PORT"), defaultPort)))
+}
+
+// formatURL returns the URL of listener, with defaultHost if it is bound to every interface.
+func formatURL(listener net.Listener, defaultHost string) string {
+	host, port, _ := net.SplitHostPort(listener.Addr().String())
+	if net.ParseIP(host).IsUnspecified() {
+		host = defaultHost
+	} else if host == loopbackAddress {
+		host = "localhost"
+	}
+	return "http://" + net.JoinHostPort(host, port)
 }

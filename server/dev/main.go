@@ -3,7 +3,6 @@
 package main
 
 import (
-	"cmp"
 	"context"
 	"flag"
 	"fmt"
@@ -38,16 +37,12 @@ func main() {
 }
 
 func run(ctx context.Context, usesFixture bool) error {
-	listenHost, publicHost := "", findLANAddress()
-	if usesFixture {
-		listenHost, publicHost = "127.0.0.1", "localhost"
-	}
-	listener, err := net.Listen("tcp", net.JoinHostPort(listenHost, cmp.Or(os.Getenv("PORT"), defaultPort)))
+	listener, err := openListener(usesFixture)
 	if err != nil {
-		return fmt.Errorf("bind PORT: %w", err)
+		return fmt.Errorf("bind LISTEN_HOST and PORT: %w", err)
 	}
 	defer listener.Close()
-	config, err := loadConfig(formatURL(publicHost, listener))
+	config, err := loadConfig(formatURL(listener, findLANAddress()))
 	if err != nil {
 		return err
 	}
@@ -70,6 +65,9 @@ func serve(ctx context.Context, config config.Config, listener net.Listener, use
 		return err
 	}
 	defer database.Close(db)
+	if err := refuseProductionDatabase(ctx, db); err != nil {
+		return err
+	}
 	if err := database.Migrate(ctx, db); err != nil {
 		return err
 	}
@@ -85,7 +83,7 @@ func serve(ctx context.Context, config config.Config, listener net.Listener, use
 	if err != nil {
 		return err
 	}
-	localURL := formatURL("localhost", listener)
+	localURL := formatURL(listener, "localhost")
 	instance.Handler = newRouter(instance, clock, mailer, localURL)
 
 	if usesFixture {

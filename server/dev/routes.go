@@ -5,7 +5,6 @@ import (
 	"net/http"
 	"time"
 
-	"github.com/gin-contrib/cors"
 	"github.com/gin-gonic/gin"
 	"github.com/gin-gonic/gin/binding"
 
@@ -23,16 +22,10 @@ type devRoutes struct {
 	mailer *FakeMailer
 }
 
-// newRouter puts CORS for the browser preview and the /dev routes in front of instance.Handler.
+// newRouter puts the browser guards and the /dev routes in front of instance.Handler.
 func newRouter(instance *app.App, clock *FakeClock, mailer *FakeMailer, localURL string) http.Handler {
 	router := gin.New()
-	router.Use(cors.New(cors.Config{
-		AllowAllOrigins: true,
-		AllowMethods:    []string{http.MethodGet, http.MethodPost, http.MethodPut, http.MethodPatch, http.MethodDelete},
-		AllowHeaders:    []string{"Authorization", "Content-Type", "Content-Encoding", "If-None-Match", "Range"},
-		ExposeHeaders:   []string{"ETag", "X-Content-SHA256"},
-		MaxAge:          time.Hour,
-	}))
+	router.Use(refuseForeignHost(instance.Config.PublicURL), allowOnlyPreviewOrigin())
 	router.NoRoute(gin.WrapH(instance.Handler))
 
 	routes := devRoutes{app: instance, clock: clock, mailer: mailer}

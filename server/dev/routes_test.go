@@ -104,6 +104,27 @@ func TestRouter_ExposesHeadersToBrowserPreview(t *testing.T) {
 
 	header := newRouterFixture(t).WithHeader("Origin", "http://localhost:8081").Get("/me").RequireStatus(http.StatusOK).Header
 
-	assert.Equal(t, "*", header.Get("Access-Control-Allow-Origin"))
+	assert.Equal(t, "http://localhost:8081", header.Get("Access-Control-Allow-Origin"))
 	assert.Equal(t, "Etag,X-Content-Sha256", header.Get("Access-Control-Expose-Headers"))
+}
+
+func TestRouter_RefusesRequestFromOtherWebsite(t *testing.T) {
+	t.Parallel()
+	f := newRouterFixture(t)
+
+	for _, origin := range []string{"https://example.com", "http://localhost.example.com", "null"} {
+		f.WithHeader("Origin", origin).Post("/dev/clock", apptest.JSON{"offsetSeconds": 86400}).RequireStatus(http.StatusForbidden)
+	}
+
+	assert.WithinDuration(t, time.Now(), f.clock.Now(), time.Hour)
+}
+
+func TestRouter_RefusesDomainNameOfOtherWebsite(t *testing.T) {
+	t.Parallel()
+	router := newRouter(apptest.New(t).App, &FakeClock{}, &FakeMailer{}, "")
+	actual := httptest.NewRecorder()
+
+	router.ServeHTTP(actual, httptest.NewRequest(http.MethodGet, "http://example.com:8080/dev/sign-in-codes?email="+learnerEmail, nil))
+
+	assert.Equal(t, http.StatusForbidden, actual.Code)
 }

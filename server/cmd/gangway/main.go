@@ -85,6 +85,9 @@ func serve(ctx context.Context) error {
 	if err := database.Migrate(ctx, db); err != nil {
 		return err
 	}
+	if err := database.MarkAsProduction(ctx, db); err != nil {
+		return err
+	}
 
 	instance, err := app.New(config, app.Dependencies{
 		DB: db, Clock: clock.System{}, Logger: logger, Mailer: mailer, IDTokenVerifier: verifier,

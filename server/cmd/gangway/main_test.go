@@ -15,6 +15,7 @@ import (
 	"gangway/api"
 	"gangway/internal/account/accounttest"
 	"gangway/internal/app/apptest"
+	"gangway/internal/database"
 	"gangway/internal/database/databasetest"
 	"gangway/internal/mail/mailtest"
 	"gangway/internal/processtest"
@@ -39,7 +40,8 @@ func TestBinary(t *testing.T) {
 	binaries, err := processtest.BuildBinaries(t.Context(), t.TempDir())
 	require.NoError(t, err)
 	mailServer := mailtest.NewServer(t)
-	environment := apptest.GetEnvironment(databasetest.CreateEmpty(t), t.TempDir(), mailServer.Config)
+	databaseURL := databasetest.CreateEmpty(t)
+	environment := apptest.GetEnvironment(databaseURL, t.TempDir(), mailServer.Config)
 	server, err := binaries.NewServer(environment)
 	require.NoError(t, err)
 	require.NoError(t, server.Start())
@@ -60,6 +62,13 @@ func TestBinary(t *testing.T) {
 
 		require.NoError(t, err)
 		assert.True(t, databasetest.Open(t, databaseURL).Migrator().HasTable("users"))
+	})
+
+	t.Run("MarksDatabaseAsProduction", func(t *testing.T) {
+		isMarked, err := database.IsMarkedAsProduction(t.Context(), databasetest.Open(t, databaseURL))
+
+		require.NoError(t, err)
+		assert.True(t, isMarked)
 	})
 
 	t.Run("HasNoDevRoutes", func(t *testing.T) {

@@ -11,6 +11,9 @@ import (
 // FakeTokenPrefix followed by an e-mail address is an ID token that FakeIDTokenVerifier accepts.
 const FakeTokenPrefix = "fake:"
 
+// FakeAuthIDPrefix followed by the e-mail address is the AuthID of a fake identity.
+const FakeAuthIDPrefix = "google:"
+
 // FakeIDTokenVerifier implements account.IDTokenVerifier without a provider.
 type FakeIDTokenVerifier struct{}
 
@@ -20,5 +23,5 @@ func (FakeIDTokenVerifier) Verify(_ context.Context, idToken string) (account.Id
 	if !ok {
 		return account.Identity{}, account.ErrInvalidIDToken
 	}
-	return account.Identity{AuthID: "google:" + email, Email: email}, nil
+	return account.Identity{AuthID: FakeAuthIDPrefix + email, Email: email}, nil
 }
