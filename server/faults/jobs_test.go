@@ -54,6 +54,17 @@ func TestJobs_CloseAbandonedExamAndMailItsCertificate(t *testing.T) {
 	d.waitForCertificateMail()
 }
 
+func TestJobs_RunWithRedisUserName(t *testing.T) {
+	t.Parallel()
+	d := newDeployment(t)
+	redis := startRedis(t, strings.Fields("--user default off --user gangway on >secret ~* &* +@all")...)
+	server := d.startServer("REDIS_URL=redis://gangway:secret@127.0.0.1:"+redis.port, "JOB_INTERVAL=1s")
+
+	d.abandonPassingExam(d.signIn(server, learnerEmail))
+
+	d.waitForCertificateMail()
+}
+
 func TestJobs_HintDeviceWhenPeriodEnds(t *testing.T) {
 	t.Parallel()
 	d, redis := newDeployment(t), startRedis(t)

@@ -16,14 +16,15 @@ import (
 type redisServer struct {
 	t       *testing.T
 	port    string
+	args    []string
 	command *exec.Cmd
 }
 
-func startRedis(t *testing.T) *redisServer {
+func startRedis(t *testing.T, args ...string) *redisServer {
 	t.Helper()
 	port, err := processtest.FindFreePort()
 	require.NoError(t, err)
-	r := &redisServer{t: t, port: port}
+	r := &redisServer{t: t, port: port, args: args}
 	r.start()
 	t.Cleanup(r.kill)
 	return r
@@ -36,6 +37,7 @@ func (r *redisServer) getEnvironment() []string {
 func (r *redisServer) start() {
 	r.t.Helper()
 	r.command = exec.Command("redis-server", "--bind", "127.0.0.1", "--port", r.port, "--save", "", "--dir", r.t.TempDir())
+	r.command.Args = append(r.command.Args, r.args...)
 	require.NoError(r.t, r.command.Start())
 	waitUntil(r.t, "Redis listens", func() bool {
 		conn, err := net.Dial("tcp", "127.0.0.1:"+r.port)
