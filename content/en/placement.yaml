@@ -136,45 +136,45 @@ questions:
   - id: q13
     level: A1
     skill: reading
-    passage: I'm Nora. On Monday, I work in the morning, and I go to the gym in the evening. On Sunday, I stay at home all day.
+    passage: I'm Nora. On Monday, I go to the gym in the morning, and I work in the evening. On Sunday, I stay at home all day.
     prompt: When does Nora go to the gym?
     instruction:
       tr: Nora spor salonuna ne zaman gidiyor?
-    answer: on Monday evening
+    answer: on Monday morning
     distractors:
-      - on Monday morning
+      - on Monday evening
       - on Sunday morning
       - on Sunday evening
-    tr: Nora pazartesi sabah çalışıyor, akşam spor salonuna gidiyor.
-    en: On Monday she works in the morning and goes to the gym in the evening.
+    tr: Nora pazartesi sabahı spora gidiyor, akşam çalışıyor.
+    en: On Monday she goes to the gym in the morning and works in the evening.
   - id: q14
     level: A1
     skill: reading
-    passage: Dan, please buy some milk. The money is on the table, under your book. Your keys are in the red bag on the chair. Love, Mom
+    passage: Dan, please buy some milk. The money is in the red bag on the chair. Your keys are on the kitchen table, under your book. Love, Mom
     prompt: Where is the money for Dan?
     instruction:
       tr: Dan için bırakılan para nerede?
-    answer: under the book
+    answer: in the bag on the chair
     distractors:
-      - on the chair
-      - in the red bag
+      - under the book
+      - on the kitchen table
       - next to the keys
-    tr: Notta paranın kitabın altında olduğu yazıyor.
-    en: The note says that the money is under the book.
+    tr: Para sandalyedeki kırmızı çantada; masadaki kitabın altında anahtarlar var.
+    en: The money is in the bag. The keys are under the book.
   - id: q15
     level: A1
     skill: reading
-    passage: Leo has a brother and a sister. His brother lives with their mother and has a cat. His sister lives in Rome. She has a dog. Leo doesn't like animals.
+    passage: Leo has a brother and a sister. His sister lives with their mother and has a cat. His brother lives in Rome. He has a dog. Leo doesn't like animals.
     prompt: Who has a dog?
     instruction:
       tr: Kimin köpeği var?
-    answer: Leo's sister
+    answer: Leo's brother
     distractors:
       - Leo
-      - Leo's brother
+      - Leo's sister
       - Leo's mother
-    tr: Köpeği olan kişi "she" diye anılıyor; bu, Leo'nun kız kardeşidir.
-    en: "\"She has a dog\" is about Leo's sister."
+    tr: "\"He has a dog\" cümlesindeki he, Leo'nun erkek kardeşidir."
+    en: '"He" in "He has a dog" is the brother.'
   - id: q16
     level: A2
     skill: grammar
@@ -288,27 +288,27 @@ questions:
   - id: q26
     level: A2
     skill: reading
-    passage: Hi Josh, I've already bought our movie tickets. We planned to meet at the café, but it's closed this week, so wait for me outside the theater instead. Six o'clock is still fine. Mia
+    passage: Hi Josh, I tried to pay for our movie tickets online, but my card didn't work. You walk past the theater on your way, so could you do it? The café at six o'clock is still fine for me. Mia
     prompt: Why is Mia writing to Josh?
-    answer: to change the meeting place
+    answer: to ask him to get the tickets
     distractors:
-      - to change the time of the movie
-      - to ask him to buy the tickets
-      - to say that she can't come
-    tr: Saat aynı kalıyor; Mia kafe yerine sinemanın önünde buluşmayı öneriyor.
-    en: The time is the same, but she wants to meet at the theater instead of the café.
+      - to change the meeting place
+      - to change the meeting time
+      - to suggest a different movie
+    tr: Mia biletleri alamamış ve Josh'tan almasını istiyor; yer ve saat aynı.
+    en: She couldn't pay online, so Josh must buy the tickets. The place and time are the same.
   - id: q27
     level: A2
     skill: reading
-    passage: Last summer, Hannah stayed at a hotel only two minutes from the beach. It didn't rain once, and the meals were better than at home. But her room was above a club, and the music woke her up every night.
+    passage: Last summer, Hannah stayed at a hotel only two minutes from the beach. It didn't rain once, and although her room was above a club, she slept better than at home. But after ten days of the same chicken and rice, she was happy to leave.
     prompt: What was the problem with Hannah's vacation?
-    answer: She couldn't sleep well.
+    answer: The meals were boring.
     distractors:
       - The weather was bad.
-      - The hotel was far from the beach.
-      - She didn't like the food.
-    tr: Oda bir kulübün üstündeymiş; müzik onu her gece uyandırmış.
-    en: The music from the club woke her up every night.
+      - The beach was far away.
+      - The room was noisy.
+    tr: Her akşam aynı yemek çıkmış; hava, plaj ve oda iyiymiş.
+    en: She got the same dinner every night. Everything else was fine.
   - id: q28
     level: B1
     skill: grammar
@@ -390,26 +390,26 @@ questions:
     level: B1
     skill: reading
     passage: When Pedro's company closed its office, he expected to hate working from home. In fact, he gets more done than he used to. He does miss chatting with his coworkers over lunch, but he wouldn't go back to spending two hours a day in traffic, even for a higher salary.
-    prompt: What has changed for Pedro since his office closed?
-    answer: He finishes more work.
+    prompt: What does Pedro miss about the office?
+    answer: the conversations at lunchtime
     distractors:
-      - He works longer hours.
-      - He has more money.
-      - He takes longer lunch breaks.
-    tr: '"He gets more done than he used to", eskisinden daha çok iş bitirdiğini söyler.'
-    en: '"He gets more done than he used to" means that he finishes more work, not that he works longer.'
+      - the higher salary he earned
+      - having fixed working hours
+      - getting help from coworkers
+    tr: Pedro öğle yemeğinde iş arkadaşlarıyla sohbet etmeyi özlüyor.
+    en: He misses "chatting with his coworkers over lunch".
   - id: q36
     level: B1
     skill: reading
-    passage: Even if you cancel early, fees for cooking classes are not refunded unless we find someone to take your place. Students who miss a class because of illness will be offered another date instead, as long as they provide a doctor's note.
+    passage: Even if you cancel early or find someone to take your place, fees for cooking classes are not refunded unless we have had to reschedule. Students who miss a class because of illness will be sent the recipes and a video instead, as long as they provide a doctor's note.
     prompt: Who can get money back, according to the notice?
-    answer: anyone who is replaced by another student
+    answer: anyone whose class is moved to another date
     distractors:
+      - anyone who is replaced by another student
       - anyone who cancels well before the class
       - anyone who brings a note from a doctor
-      - anyone whose class is moved to another date
-    tr: '"Unless" tek istisnayı verir: ücret yalnızca yerinize biri bulunursa iade edilir. Hastalananlara başka bir tarih verilir.'
-    en: '"Unless" gives the only exception: someone takes your place. People who are sick get another date.'
+    tr: Ücret yalnızca okul dersin tarihini değiştirirse iade ediliyor.
+    en: Fees are refunded only if the school reschedules the class.
   - id: q37
     level: B2
     skill: grammar
@@ -490,27 +490,27 @@ questions:
   - id: q44
     level: B2
     skill: reading
-    passage: Tourist taxes are often presented as a cure for overcrowding, yet there is little evidence that a few extra euros put anyone off. That is not to say that they are pointless. Provided the revenue goes toward promoting lesser-known regions rather than disappearing into the budget for buses and street cleaning, some of the crowds may eventually be drawn elsewhere.
+    passage: Tourist taxes are often presented as a cure for overcrowding, yet there is little evidence that even steep summer rates put anyone off. That is not to say that they are pointless. Provided the revenue goes toward buses and street cleaning rather than disappearing into campaigns for lesser-known regions, residents may at least find the crowds easier to live with.
     prompt: What is the writer's main point about tourist taxes?
-    answer: They can help if they pay to advertise quieter areas.
+    answer: They can help if they pay for everyday local services.
     distractors:
+      - They can help if they pay to advertise quieter areas.
       - They can help if they apply only in the peak season.
-      - They can help if they put off day visitors.
-      - They can help if they pay for everyday local services.
-    tr: Yazara göre vergi kimseyi caydırmıyor; ama geliri az bilinen bölgelerin tanıtımına harcanırsa işe yarayabilir.
-    en: The writer doubts that the taxes put anyone off, but thinks that they can help if the revenue promotes "lesser-known regions".
+      - They can help if they are high enough to deter visitors.
+    tr: Yazara göre vergi kalabalığı azaltmaz ama gelir otobüs ve sokak temizliğine giderse işe yarar.
+    en: The tax won't reduce crowds, but it is useful if it pays for buses and street cleaning.
   - id: q45
     level: B2
     skill: reading
-    passage: Given the praise heaped on this novel, I had high hopes, and for two hundred gripping pages they were more than met. It is all the more frustrating, then, that the author seems to lose interest in her carefully drawn characters, tying up the plot with a string of coincidences as though she had a train to catch.
+    passage: Given the praise heaped on this novel, I had high hopes, and the last two hundred pages more than met them. It is all the more frustrating, then, that many readers will never get that far, having been hurled at top speed through three centuries and a dozen narrators without the faintest idea of who is speaking.
     prompt: What does the reviewer suggest about the novel?
-    answer: Its ending feels rushed.
+    answer: Its opening is confusing.
     distractors:
-      - Its ending goes on too long.
       - Its opening is too slow.
-      - Its opening is confusing.
-    tr: İlk bölümler sürükleyici bulunuyor, ama son kısmın aceleye geldiği söyleniyor.
-    en: The opening is gripping, but the final part is described as rushed.
+      - Its ending feels rushed.
+      - Its ending is predictable.
+    tr: Eleştirmen sonunu övüyor; ilk bölümlerde ise kimin kim olduğu anlaşılmıyor.
+    en: The ending is praised. In the first chapters the reader can't tell who is who.
   - id: q46
     level: C1
     skill: grammar
@@ -591,27 +591,27 @@ questions:
   - id: q53
     level: C1
     skill: reading
-    passage: The board was at pains to stress that no option had been ruled out, and employees duly submitted their views on the relocation by the hundred. That the lease on the new premises had been signed a month before the consultation opened was, we are asked to believe, a mere administrative precaution.
-    prompt: Which claim does the writer treat with skepticism?
-    answer: The lease was signed only as a safeguard.
+    passage: The board, genuinely undecided about the relocation, was at pains to stress that every view would be weighed, and employees duly submitted theirs by the hundred. That a single afternoon had been set aside for the weighing, and that the verdict has since been deferred three times, reflects, we are asked to believe, nothing more than a crowded calendar.
+    prompt: What does the writer imply about the consultation?
+    answer: It drew a far larger response than the board had bargained for.
     distractors:
-      - The board found its decision painful.
-      - Most employees were in favor of the move.
-      - A month was long enough to consult the staff.
-    tr: '"We are asked to believe", yazarın kira sözleşmesinin yalnızca tedbir olarak imzalandığına inanmadığını gösterir.'
-    en: '"We are asked to believe" signals doubt that the lease was a mere precaution. "At pains" means making an effort.'
+      - Its outcome had been settled well before it was launched.
+      - Its questions were worded so as to produce approval.
+      - Its deadline was timed to keep most staff from replying.
+    tr: Yönetim yalnızca birkaç yanıt bekliyormuş; yüzlercesi gelince hazırlıksız yakalanmış.
+    en: The board set aside one afternoon to read the replies, and they came by the hundred.
   - id: q54
     level: C1
     skill: reading
-    passage: One need not assume bad faith to see why targets so often backfire. Once rewards hinge on an indicator, even conscientious employees gravitate toward whatever moves it, at the expense of the less tangible work for which it was only ever a proxy. The figures duly improve; whether anything else does is another matter.
+    passage: One need not assume bad faith to see why targets so often backfire. Once rewards hinge on an indicator, most employees gravitate toward whatever moves it. The less tangible work does not thereby disappear; it merely devolves upon the conscientious few who cannot bear to see it left undone. The figures duly improve; whether anything else does is another matter.
     prompt: What does the writer say that targets do to conscientious employees?
-    answer: They lead them to neglect part of their work.
+    answer: They leave them with the work that others avoid.
     distractors:
-      - They leave them with the work that others avoid.
+      - They lead them to neglect what is not measured.
       - They make them lose faith in their managers.
-      - They cost them the rewards that they deserve.
-    tr: Özenli çalışanlar bile göstergeyi yükselten işlere yönelir; "at the expense of", daha az somut işlerin ihmal edildiğini anlatır.
-    en: Even they "gravitate toward" whatever is measured, "at the expense of" less tangible work.
+      - They tempt them to misreport their results.
+    tr: Ölçülmeyen işleri başkaları bırakır; bu işler vicdanlı çalışanların üzerine kalır.
+    en: The unmeasured work "devolves upon" the few who can't bear to leave it undone.
   - id: q55
     level: C2
     skill: vocabulary

@@ -24,58 +24,58 @@ questions:
   - id: q3
     skill: listening
     audioText: My daughter just doesn't like the taste of mustard, but please be careful with my husband's plate. He's allergic to sesame.
-    prompt: Which allergy note must go to the galley?
-    answer: "husband: sesame"
+    prompt: What do you learn about the guest's daughter?
+    answer: She just dislikes mustard.
     distractors:
-      - "husband: mustard"
-      - "daughter: sesame"
-      - "daughter: mustard"
-    tr: Eşinin susama alerjisi var; kızı ise hardalı yalnızca sevmiyor.
-    en: The husband has a sesame allergy. The daughter only dislikes mustard.
+      - She just dislikes sesame.
+      - She is allergic to sesame.
+      - She is allergic to nuts.
+    tr: Kızı hardalın tadını sevmiyor; susama alerjisi olan eşi.
+    en: The daughter only dislikes mustard. The husband has the sesame allergy.
   - id: q4
     skill: listening
     audioText: We don't mind the music, and the view is lovely, but the air conditioning is blowing right on us. We're freezing. Could we move?
-    prompt: What does this couple say about their table?
-    answer: good view, too cold
+    prompt: Why does this couple want another table?
+    answer: They are feeling much too cold.
     distractors:
-      - good view, too loud
-      - poor view, too cold
-      - poor view, too loud
-    tr: Manzara güzel (lovely), müzik de sorun değil; ama klima üzerlerine üflüyor. "We're freezing" "donuyoruz" demektir.
-    en: The view is lovely and the music is no problem, but they are "freezing", which means very cold.
+      - The music is too loud there.
+      - They can't see the sea.
+      - The kitchen door is too near.
+    tr: Klima üzerlerine üflüyor ve üşüyorlar; müzik ve manzara sorun değil.
+    en: The air conditioning is blowing on them. The music and the view are fine.
   - id: q5
     skill: listening
     audioText: Go around and refill everyone's water before you clear table nine. The polishing can wait, and I'll get the bread myself.
-    prompt: What should the assistant waiter do before anything else?
-    answer: top up the water
+    prompt: Which job will the speaker do personally?
+    answer: fetching some more bread
     distractors:
-      - clear table nine
-      - polish the glasses
-      - get more bread
-    tr: '"Can wait" acil olmayan işi gösterir; masa toplanmadan önce sular tazelenecek.'
-    en: '"Refill" means top up, and it comes "before you clear table nine". The polishing "can wait".'
+      - clearing table nine
+      - polishing the glasses
+      - topping up the water
+    tr: "\"I'll get the bread myself\": ekmeği konuşan kişi kendisi getirecek."
+    en: You hear "I'll get the bread myself".
   - id: q6
     skill: listening
     audioText: It's nice and hot and the seasoning is fine, but I asked for medium rare, and there's no pink in it at all.
     prompt: What is the complaint about the steak?
-    answer: It is overcooked.
+    answer: It has been cooked too long.
     distractors:
-      - It is undercooked.
+      - It is still raw inside.
       - It is too salty.
       - It arrived cold.
-    tr: Misafir orta-az pişmiş istemiş, ama etin içi hiç pembe değil; yani fazla pişmiş.
-    en: The guest wanted medium rare, but the meat has no pink in it.
+    tr: Misafir az-orta istemiş ama etin içinde hiç pembelik kalmamış.
+    en: The guest asked for medium rare, but there is no pink in it.
   - id: q7
     skill: listening
     audioText: I'm afraid the dining room and the buffet have just closed. The pool cafe is still serving, but room service doesn't start until noon.
-    prompt: Where can these guests have breakfast now?
-    answer: in the café by the pool
+    prompt: What does the speaker say about room service?
+    answer: It hasn't started yet today.
     distractors:
-      - in the dining room
-      - at the buffet
-      - in their own cabin
-    tr: Yemek salonu ve açık büfe kapanmış, oda servisi öğlen başlıyor; yalnızca kafe açık.
-    en: Only the café is still serving. Room service does not start until noon.
+      - It is still serving breakfast.
+      - It has just closed.
+      - It costs extra before noon.
+    tr: Oda servisi öğlen başlıyor; şu anda yalnızca havuz kafesi açık.
+    en: Room service doesn't start until noon. Only the pool café is serving.
   - id: q8
     skill: listening
     audioText: I usually have a single whiskey, but tonight make it a double. And hold the ice, please.
@@ -104,9 +104,9 @@ questions:
     prompt: What must the bar waiter fetch from the storeroom?
     answer: limes and straws
     distractors:
-      - lemons and straws
-      - limes and tonic
       - lemons and tonic
+      - limes and tonic
+      - tonic and straws
     tr: '"Out of" tükenmiş, "low on" azalmış demektir: misket limonu ve pipet gerekiyor.'
     en: The bar is out of limes and low on straws. It has enough of the rest.
   - id: q11
@@ -123,25 +123,25 @@ questions:
   - id: q12
     skill: listening
     audioText: Apart from specialty coffees like espresso, your package covers all drinks without alcohol, as well as house wine and draft beer.
-    prompt: Which of these drinks does the package include?
-    answer: house wine, but not espresso
+    prompt: Which of these drinks is not in the package?
+    answer: an espresso
     distractors:
-      - espresso, but not house wine
-      - both house wine and espresso
-      - neither house wine nor espresso
-    tr: '"Apart from" "dışında" demektir; espresso gibi özel kahveler pakete dâhil değil, sofra şarabı ise dâhil.'
-    en: '"Apart from" names the exception: specialty coffees such as espresso. House wine is covered.'
+      - a draft beer
+      - a glass of house wine
+      - a fresh orange juice
+    tr: Paket, espresso gibi özel kahveler dışındaki bütün alkolsüz içecekleri kapsıyor.
+    en: The package covers all drinks without alcohol apart from specialty coffees.
   - id: q13
     skill: listening
     audioText: I know red goes better with beef, but it gives me a headache. And I can't stand anything sweet.
-    prompt: What kind of wine should you suggest to this guest?
-    answer: a dry white
+    prompt: Why doesn't the guest want red wine?
+    answer: It makes the guest feel unwell.
     distractors:
-      - a sweet white
-      - a dry red
-      - a sweet red
-    tr: Kırmızı şarap başını ağrıtıyor; "can't stand" "hiç sevmem" demektir.
-    en: Red gives the guest a headache, and "can't stand" means strongly dislike.
+      - It is too heavy for the dish.
+      - It doesn't go well with fish.
+      - It is usually too dry.
+    tr: Kırmızı şarap misafirin başını ağrıtıyor.
+    en: Red wine gives the guest a headache.
   - id: q14
     skill: listening
     audioText: Slice the onions and dice the potatoes. The carrots are for the salad, so don't boil them. Just grate them.
@@ -167,23 +167,23 @@ questions:
   - id: q16
     skill: listening
     audioText: Yes, it was in the fridge, and it smells fine. But there's nothing on the container to say when it was made, so throw it out.
-    prompt: Why must the food in this container be thrown out?
-    answer: It has no date on it.
+    prompt: What does the chef say about this food?
+    answer: It has been kept cold.
     distractors:
-      - It was not kept cold.
-      - It was not covered.
       - It has a strange smell.
-    tr: Kabın üzerinde tarih yazmıyor; ne zaman yapıldığı bilinmiyor.
-    en: The container does not say when the food was made. It was kept cold, and it smells fine.
+      - It is past its date.
+      - It was left uncovered.
+    tr: Yemek buzdolabındaymış ve kokusu normal; sorun, üzerinde hiç tarih olmaması.
+    en: It was in the fridge and smells fine. The problem is that it has no date at all.
   - id: q17
     skill: listening
     audioText: You already have four trout on order. Now I need three more for table eleven.
     prompt: How many portions of trout must the cook prepare in total?
     answer: "7"
     distractors:
-      - "4"
-      - "3"
       - "11"
+      - "14"
+      - "3"
     tr: "Dört porsiyona üç tane daha ekleniyor: toplam yedi."
     en: "Three more are added to the four already ordered: 4 + 3 = 7. Eleven is the table number."
   - id: q18
@@ -203,22 +203,22 @@ questions:
     prompt: How should the oven and the timer be set?
     answer: 180 degrees, 15 minutes
     distractors:
-      - 180 degrees, 50 minutes
-      - 160 degrees, 15 minutes
-      - 160 degrees, 50 minutes
+      - 180 degrees, 25 minutes
+      - 160 degrees, 25 minutes
+      - 160 degrees, 45 minutes
     tr: '"A quarter of an hour" 15 dakikadır; sıcaklık 180 dereceye çıkarılacak.'
     en: A quarter of an hour is 15 minutes, and the oven goes up to 180.
   - id: q20
     skill: listening
     audioText: The inspector was happy with our logs, boards and uniforms. We only lost points because someone had parked a cart in front of the hand sink.
-    prompt: What did the inspector criticize?
-    answer: a cart blocking a sink
+    prompt: What did the galley lose points for?
+    answer: where a cart had been left
     distractors:
-      - a cart blocking an exit
-      - boards left in a sink
-      - boards left on a cart
-    tr: Tek sorun, el yıkama lavabosunun önüne bırakılan arabaydı.
-    en: The only problem was a cart in front of the sink.
+      - how the logs were filled in
+      - how the boards were stored
+      - what the cooks were wearing
+    tr: Bir araba el yıkama evyesinin önüne bırakılmış; kayıtlar, tahtalar ve üniformalar uygun bulunmuş.
+    en: A cart was parked in front of the hand sink. The logs, boards and uniforms were fine.
   - id: q21
     skill: listening
     audioText: I'd like a room with two separate beds, please. We're arriving on Friday and leaving on Monday morning.
@@ -238,7 +238,7 @@ questions:
     distractors:
       - in the restaurant
       - on the tour bus
-      - at the spa
+      - by the pool
     tr: Gözlüğünü gösteri sırasında çıkarmış; "must have left" (bırakmış olmalıyım) güçlü bir tahmin bildirir.
     en: The guest took the glasses off "during the show". "Must have left them there" is a strong guess.
   - id: q23
@@ -266,14 +266,14 @@ questions:
   - id: q25
     skill: listening
     audioText: I wish I could let you keep the room until your taxi comes, but we're full tonight. We can look after your luggage, though.
-    prompt: What does the receptionist offer the departing guest?
-    answer: bag storage, but no late checkout
+    prompt: What does the receptionist offer to do?
+    answer: keep the guest's bags
     distractors:
-      - a free taxi, but no late checkout
-      - bag storage and a late checkout
-      - a free taxi and a late checkout
-    tr: Otel dolu olduğu için geç çıkış mümkün değil; resepsiyon bavulları saklamayı (look after) öneriyor.
-    en: The room is not available, but reception can look after the luggage.
+      - call an earlier taxi
+      - find a room for an hour
+      - ask about a late checkout
+    tr: Otel dolu olduğu için oda verilemiyor; yalnızca bagaj saklanabiliyor.
+    en: The hotel is full, so the receptionist can only look after the luggage.
   - id: q26
     skill: listening
     audioText: This is Mister Dalton's sister. I can't reach him or his wife. Please tell him I'll wait in the lobby rather than at the museum.
@@ -290,11 +290,11 @@ questions:
     skill: listening
     audioText: Your manager promised to phone yesterday, and I'm still waiting. That's what really bothers me. I can put up with a small room and some traffic noise.
     prompt: What annoys this guest most?
-    answer: a call that never came
+    answer: The manager hasn't been in touch.
     distractors:
-      - a refund that never came
-      - a room that is too small
-      - a room that is too noisy
+      - The refund hasn't arrived.
+      - The room hasn't been changed.
+      - The traffic is too noisy.
     tr: "\"That's what really bothers me\" asıl şikâyeti gösterir: Müdür söz verdiği hâlde aramamış. \"Put up with\" katlanmak demektir."
     en: "\"That's what really bothers me\" marks the main complaint: the promised call never came. \"Put up with\" means accept."
   - id: q28
@@ -312,35 +312,35 @@ questions:
     skill: listening
     audioText: Not now, please, the baby's asleep. But don't leave it until this evening. Could you come while we're having lunch?
     prompt: When may the steward clean this cabin?
-    answer: during lunch
+    answer: at lunchtime
     distractors:
-      - during dinner
-      - right after lunch
-      - right after dinner
+      - in an hour
+      - this evening
+      - tomorrow morning
     tr: Bebek şu an uyuyor; aile öğle yemeğindeyken kabin temizlenebilir.
     en: The baby is asleep now, and the family will be out at lunch.
   - id: q30
     skill: listening
     audioText: The shower is nice and hot, but the water doesn't go down. After two minutes, it's up to my ankles.
-    prompt: Which defect should you report to maintenance?
-    answer: a blocked drain
+    prompt: What does the guest say about the shower?
+    answer: The water is hot enough.
     distractors:
-      - a leaky faucet
-      - no hot water
-      - a broken toilet
-    tr: Duştaki su gitmiyor; yani gider tıkalı.
-    en: The water stays in the shower, so the drain is blocked.
+      - The water only drips out.
+      - The water leaks onto the floor.
+      - The water turns cold quickly.
+    tr: Su sıcak; sorun, suyun giderden akmaması.
+    en: The water is "nice and hot". The problem is that it doesn't go down.
   - id: q31
     skill: listening
     audioText: The jacket is perfectly clean. It just needs to be ironed. These shirts need washing, and one has lost a button.
-    prompt: What does the guest want done with the jacket?
-    answer: pressing
+    prompt: What does the guest say about the shirts?
+    answer: One of them is missing a button.
     distractors:
-      - dry cleaning
-      - washing
-      - a new button
-    tr: Gömlekler yıkanacak; ceket temiz, yalnızca ütülenecek.
-    en: The shirts need washing. The jacket is clean and only needs ironing.
+      - One of them has a wine stain.
+      - They only need to be ironed.
+      - They are needed by tonight.
+    tr: Gömlekler yıkanacak ve birinin düğmesi kopmuş; yalnızca ütülenecek olan ceket.
+    en: The shirts need washing, and one has lost a button. Only the jacket just needs ironing.
   - id: q32
     skill: listening
     audioText: The bed looks perfect, but look under the desk. That wastebasket is still full. The mirror is spotless, though, and the towels are all there.
@@ -348,7 +348,7 @@ questions:
     answer: to empty the trash
     distractors:
       - to wipe the mirror
-      - to change the sheets
+      - to dust the desk
       - to bring towels
     tr: Yatak, ayna ve havlular tamam; çöp sepeti ise hâlâ dolu.
     en: Everything is fine except the wastebasket, which is still full.
@@ -360,7 +360,7 @@ questions:
     distractors:
       - on the plane
       - in the lobby
-      - at baggage claim
+      - at the airport
     tr: Uçakları planlanandan önce (ahead of schedule) inmiş; şu anda taksideler, yani yoldalar.
     en: They landed early and are "already in a taxi", so they are on the road.
   - id: q34
@@ -369,9 +369,9 @@ questions:
     prompt: Which part of the room should the attendant leave alone?
     answer: the nightstand
     distractors:
-      - the closet
+      - the bathroom
       - the desk
-      - the coffee table
+      - the bed
     tr: "\"I'd rather you didn't touch\" kibarca \"dokunmayın\" demektir; söz konusu yer komodin (nightstand)."
     en: "\"I'd rather you didn't touch\" politely asks you to leave the nightstand as it is."
   - id: q35
@@ -388,14 +388,14 @@ questions:
   - id: q36
     skill: listening
     audioText: There is smoke on the midship stairs, and the port side is closed. Send all passengers along the starboard side to the forward stairs.
-    prompt: Which route must the passengers take?
-    answer: forward stairs, starboard side
+    prompt: What does the announcement say about the port side?
+    answer: It has been closed off.
     distractors:
-      - forward stairs, port side
-      - midship stairs, starboard side
-      - midship stairs, port side
-    tr: Orta merdivende duman var, iskele tarafı kapalı; yolcular sancak tarafından baş taraftaki merdivene gidecek.
-    en: The midship stairs and the port side cannot be used, so passengers go along the starboard side to the forward stairs.
+      - It has smoke on it.
+      - It is the route to use.
+      - It is for crew only.
+    tr: İskele tarafı kapalı; duman orta merdivende, yolcular sancak tarafından gidecek.
+    en: The port side is closed. The smoke is on the midship stairs.
   - id: q37
     skill: listening
     audioText: Today's safety training is for everyone who signed on this week. Lifeboat teams and the rest of housekeeping will have theirs tomorrow.
@@ -421,36 +421,36 @@ questions:
   - id: q39
     skill: listening
     audioText: Due to rough seas, we will not be calling at the island tomorrow and will spend the day at sea. Tonight's show will go ahead as planned.
-    prompt: What does the captain announce about the next port and the show?
-    answer: port canceled, show unchanged
+    prompt: What will happen tomorrow?
+    answer: The ship will stay at sea all day.
     distractors:
-      - port canceled, show postponed
-      - port delayed, show unchanged
-      - port delayed, show postponed
-    tr: '"Call at" bir limana uğramaktır; gemi adaya uğramayacak. Gösteri ise planlandığı gibi yapılacak (go ahead).'
-    en: To "call at" a place is to stop there. The ship will not call at the island, but the show goes ahead.
+      - The ship will visit another island.
+      - The ship will reach port late.
+      - The postponed show will be held.
+    tr: Adaya uğranmayacak ve gün denizde geçecek; gösteri bu akşam yapılıyor.
+    en: The ship will skip the island and spend the day at sea. The show is tonight.
   - id: q40
     skill: listening
     audioText: Marco was carrying a box when he lost his footing on the wet floor. He can walk normally, but his wrist is badly swollen.
-    prompt: How was the crew member injured?
-    answer: He slipped and hurt his wrist.
+    prompt: What was Marco doing when he was injured?
+    answer: carrying a box
     distractors:
-      - He slipped and hurt his ankle.
-      - A box fell on his wrist.
-      - A box fell on his ankle.
-    tr: Islak zeminde kaymış; yürüyebiliyor ama el bileği şişmiş.
-    en: He lost his footing on the wet floor, and his wrist is swollen.
+      - mopping the floor
+      - going down the stairs
+      - reaching for a shelf
+    tr: Marco kutu taşırken ıslak zeminde kaymış.
+    en: He was carrying a box when he slipped on the wet floor.
   - id: q41
     skill: listening
     audioText: Bridge, this is station three. We have forty names on our list, and thirty-eight people are accounted for.
-    prompt: What does the roll call show at this station?
-    answer: Two people are missing.
+    prompt: How many people are present at this station?
+    answer: "38"
     distractors:
-      - Three people are missing.
-      - One person is missing.
-      - Everybody is present.
-    tr: "Listede kırk kişi var, otuz sekizi gelmiş: iki kişi eksik."
-    en: '"Accounted for" means that they have been found and counted: 40 − 38 = 2 are missing.'
+      - "40"
+      - "43"
+      - "48"
+    tr: Listede kırk kişi var; otuz sekizi istasyonda ("accounted for").
+    en: There are forty names, and thirty-eight people are accounted for.
   - id: q42
     skill: listening
     audioText: We sail at six this evening. Guests have to be back by half past five, and crew one hour before the guests.
@@ -459,7 +459,7 @@ questions:
     distractors:
       - 5:00 p.m.
       - 5:30 p.m.
-      - 6:00 p.m.
+      - 6:30 p.m.
     tr: Misafirler beş buçukta dönecek; mürettebat bir saat önce, yani dört buçukta.
     en: Crew must return one hour before the guests' time of 5:30.
   - id: q43
@@ -1504,37 +1504,37 @@ questions:
     en: Ninety minutes later it is 11:45, a quarter to twelve.
   - id: q147
     skill: reading
-    passage: "Notice to all hotel crew: Thursday's drill has been moved from 10:30 to 9:30 a.m. Bring your life jacket and your emergency card. Crew who are serving guests at that time are excused, provided that their supervisor sends their names to the safety officer by Wednesday. They must attend the session at 3 p.m. instead. Shore leave begins only after the morning drill has ended."
+    passage: "Notice to all hotel crew: Thursday's drill has been moved from 10:30 to 9:30 a.m. Bring your life jacket and your emergency card. Crew who are serving guests at that time are excused, provided that they sign the safety officer's list in person. A message from a supervisor is not enough. They must attend Friday's 8 a.m. session instead. Afternoon shore leave is not affected."
     prompt: A waiter is serving breakfast during the drill. According to the notice, what must happen?
-    answer: His supervisor gives his name, and he attends that afternoon.
+    answer: He gives his name himself, and he attends the following morning.
     distractors:
-      - His supervisor gives his name, and he attends an hour later.
+      - His supervisor gives his name, and he attends that afternoon.
+      - His supervisor gives his name, and he attends the next morning.
       - He gives his name himself, and he attends that afternoon.
-      - He gives his name himself, and he attends the following morning.
-    tr: Misafirlere hizmet eden personel, amiri adını bildirirse sabahki tatbikattan muaf olur; ama saat 15.00'tekine katılmak zorundadır.
-    en: Crew who are serving guests are excused if their supervisor sends their names, but they must attend at 3 p.m.
+    tr: Serviste olanlar adlarını kendileri bildirir ve cuma sabahki oturuma katılır.
+    en: Crew on duty must sign the list in person and attend on Friday morning.
   - id: q148
     skill: reading
-    passage: "Handover, 3 p.m.: Ms. Ferris in 418 has complained twice about her air conditioning. A technician replaced a part at 2 p.m., while she was out. Please call her after six to ask whether the room is cool enough. If it is not, offer her 520, which I have blocked until tomorrow. She has asked for a free night, but only the duty manager can approve that, so do not promise anything."
+    passage: "Handover, 3 p.m.: Ms. Ferris in 418 has complained twice about her air conditioning. A technician looked at it at 2 p.m., but the fan that he needs won't be delivered until tomorrow. I tried to block 520 for her, but it had already been sold. Please call her after six and tell her that the duty manager has agreed not to charge her for tonight."
     prompt: According to the handover note, what has been done for Ms. Ferris so far?
-    answer: A part was changed, and another room is being held.
+    answer: A part is on order, and a free night has been approved.
     distractors:
       - A part is on order, and another room is being held.
-      - A part was changed, and a free night has been approved.
-      - A part is on order, and a free night has been approved.
-    tr: Teknisyen bir parçayı değiştirmiş, 520 numaralı oda da misafir için ayrılmış (blocked). Ücretsiz gece ise onaylanmış değil.
-    en: A technician replaced a part, and room 520 is "blocked", or held, for her. Nobody has approved a free night.
+      - A part was changed, and a free night was approved.
+      - A part was changed, and another room is being held.
+    tr: Parça yarın gelecek; müdür bir gecenin ücretini almamayı kabul etmiş. Boş oda yok.
+    en: The part comes tomorrow, and the duty manager has agreed not to charge for tonight.
   - id: q149
     skill: reading
-    passage: "Memo on items left behind: If you find cash, jewelry, a passport or an electronic device after guests have checked out, do not move it. Call security from the cabin immediately. Open food and drinks should be thrown away. All other items, whether used or new, must be bagged, marked with the cabin number and taken to the housekeeping office by the end of your shift."
+    passage: "Memo on items left behind: If you find cash, jewelry or a passport after guests have checked out, do not move it. Call security from the cabin immediately. Open food and drinks should be thrown away. All other items, including electronic devices, must be bagged, marked with the cabin number and taken to the housekeeping office by the end of your shift."
     prompt: According to the memo, what must a steward do with a camera that a guest left behind?
-    answer: leave it there and call security
+    answer: bag it and take it to housekeeping
     distractors:
-      - leave it there and call housekeeping
+      - leave it there and call security
+      - leave it there and call reception
       - bag it and take it to security
-      - bag it and take it to housekeeping
-    tr: Fotoğraf makinesi elektronik bir cihazdır; yerinden oynatılmaz ve kabinden hemen güvenlik aranır.
-    en: A camera is an electronic device, so the steward must not move it and must call security from the cabin.
+    tr: Güvenlik yalnızca nakit, takı ve pasaport için çağrılır; elektronik eşya torbalanıp kat hizmetleri ofisine götürülür.
+    en: Security is called only for cash, jewelry and passports. Electronic devices go to the housekeeping office.
   - id: q150
     skill: vocabulary
     prompt: Rina is sick today. Can you ___ her shift until we find someone else?

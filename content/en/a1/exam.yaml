@@ -6,8 +6,8 @@ questions:
     answer: "13"
     distractors:
       - "30"
-      - "33"
-      - "3"
+      - "14"
+      - "40"
     tr: '"Thirteen" (13) "-teen" ile, "thirty" (30) "-ty" ile biter.'
     en: '"Thirteen" (13) ends in "-teen". "Thirty" (30) ends in "-ty".'
   - id: q2
@@ -18,7 +18,7 @@ questions:
     distractors:
       - doctor
       - cook
-      - taxi driver
+      - nurse
     tr: Anne doktor, erkek kardeş aşçı, kız kardeş ise öğretmen.
     en: The mother is a doctor, the brother is a cook and the sister is a teacher.
   - id: q3
@@ -29,7 +29,7 @@ questions:
     distractors:
       - "9:15"
       - "9:45"
-      - "8:15"
+      - "10:15"
     tr: '"A quarter to nine" dokuza çeyrek var demektir.'
     en: '"A quarter to nine" is fifteen minutes before nine.'
   - id: q4
@@ -90,34 +90,34 @@ questions:
   - id: q9
     skill: listening
     audioText: Mrs. Costa is the tall woman near the door. Her hat is white, and her dress is blue.
-    prompt: What is Mrs. Costa wearing?
-    answer: a blue dress and a white hat
+    prompt: What color is Mrs. Costa's hat?
+    answer: white
     distractors:
-      - a white dress and a blue hat
-      - a blue jacket and a white hat
-      - a white jacket and a blue hat
-    tr: Elbisesi mavi, şapkası beyaz.
-    en: Her dress is blue and her hat is white.
+      - blue
+      - red
+      - black
+    tr: Şapkası beyaz, elbisesi mavi.
+    en: Her hat is white, and her dress is blue.
   - id: q10
     skill: listening
     audioText: The post office? Go straight on this street, and turn left at the bridge. It's next to the bank.
-    prompt: Which way is the post office?
-    answer: straight, then left
+    prompt: Where do you turn left for the post office?
+    answer: at the bridge
     distractors:
-      - straight, then right
-      - left, then right
-      - right, then left
-    tr: Önce düz gidiliyor, sonra köprüde sola dönülüyor.
-    en: First go straight, then turn left at the bridge.
+      - at the bank
+      - at the park
+      - at the hotel
+    tr: '"Turn left at the bridge": köprüden sola dönülür. Banka postanenin yanında.'
+    en: You hear "turn left at the bridge". The bank is next to the post office.
   - id: q11
     skill: listening
     audioText: Good morning, Doctor. My hand is fine now, but today my left foot hurts.
     prompt: What hurts today?
-    answer: a foot
+    answer: the left foot
     distractors:
-      - a hand
-      - an eye
-      - a leg
+      - the right foot
+      - the left hand
+      - the right hand
     tr: Eli artık iyi; bugün ağrıyan ayağı.
     en: The hand is fine now. The foot hurts.
   - id: q12
@@ -127,8 +127,8 @@ questions:
     answer: cloudy and cold
     distractors:
       - sunny and hot
-      - sunny and cold
-      - cloudy and hot
+      - rainy and cold
+      - windy and rainy
     tr: Dün hava güneşli ve sıcaktı; şimdi bulutlu ve soğuk.
     en: Yesterday was sunny and hot. Now it is cloudy and cold.
   - id: q13
@@ -146,11 +146,11 @@ questions:
     skill: listening
     audioText: Hello, this is room twelve. We have soap, but can you bring us one blanket and two towels, please?
     prompt: What does the guest in room twelve need?
-    answer: two towels and a blanket
+    answer: two towels and one blanket
     distractors:
-      - two blankets and a towel
       - two towels and some soap
-      - two blankets and some soap
+      - one towel and some soap
+      - one blanket and some soap
     tr: İki havlu ve bir battaniye istiyor; sabunu var.
     en: The guest asks for two towels and one blanket, and has soap.
   - id: q15
@@ -159,8 +159,8 @@ questions:
     prompt: In which two ways does the speaker go to work?
     answer: by bike and by bus
     distractors:
-      - by bike and by train
-      - by car and by bus
+      - by bus and on foot
+      - by train and on foot
       - by car and by train
     tr: Yazın bisikletle, kışın otobüsle gidiyor.
     en: The speaker goes by bike in summer and by bus in winter.
@@ -170,7 +170,7 @@ questions:
     prompt: What can Daniel do well?
     answer: play the piano
     distractors:
-      - play the guitar
+      - cook
       - sing
       - dance
     tr: Şarkı söyleyemiyor, dans edemiyor ama iyi piyano çalıyor.
@@ -189,14 +189,14 @@ questions:
   - id: q18
     skill: listening
     audioText: We're at the beach. The children are swimming, my father is sleeping, and my mother is reading.
-    prompt: What is the father doing now?
-    answer: sleeping
+    prompt: Who is reading?
+    answer: the mother
     distractors:
-      - swimming
-      - reading
-      - eating ice cream
-    tr: Çocuklar yüzüyor, anne okuyor, baba uyuyor.
-    en: The children are swimming, the mother is reading and the father is sleeping.
+      - the father
+      - the children
+      - the speaker
+    tr: Anne kitap okuyor; baba uyuyor, çocuklar yüzüyor.
+    en: The mother is reading. The father is sleeping, and the children are swimming.
   - id: q19
     skill: listening
     audioText: Sorry I wasn't at your party yesterday. I was sick, so I was at home all day.
@@ -204,7 +204,7 @@ questions:
     answer: at home
     distractors:
       - at a party
-      - at a concert
+      - at the doctor's
       - at work
     tr: Partide değildi; hasta olduğu için evdeydi.
     en: The speaker was sick and was at home, not at the party.
@@ -226,7 +226,7 @@ questions:
     answer: the floor
     distractors:
       - the bathroom
-      - the cups
+      - the windows
       - the plates
     tr: "\"I didn't clean the floor\" diyor; yeri temizlememiş."
     en: The speaker says "I didn't clean the floor". The other things are clean.
@@ -247,9 +247,9 @@ questions:
     prompt: What is the speaker's plan for next year?
     answer: to learn to drive
     distractors:
-      - to buy a new computer
-      - to travel to Spain
-      - to work on a ship
+      - to learn Spanish
+      - to visit Spain
+      - to buy a house
     tr: Seyahate çıkmayacak; araba kullanmayı öğrenecek.
     en: The speaker is not going to travel, but is going to learn to drive.
   - id: q24
@@ -259,65 +259,65 @@ questions:
     answer: the grandfather's
     distractors:
       - the grandmother's
-      - the speaker's
-      - the brother's
+      - the father's
+      - the mother's
     tr: Gözlük büyükannenin, fotoğraf makinesi dedenin.
     en: The glasses are the grandmother's. The camera is the grandfather's.
   - id: q25
     skill: reading
     passage: "Sea View Restaurant. Breakfast: Monday to Friday 7:00–10:00, weekend 8:00–11:00. Lunch: 12:30–2:30. Dinner: 7:00–9:30. Coffee all day."
-    prompt: It is Sunday at 10:30. What can a guest have in the restaurant?
-    answer: breakfast
+    prompt: When does breakfast end on Sunday?
+    answer: at 11:00
     distractors:
-      - lunch
-      - dinner
-      - only coffee
-    tr: Hafta sonu kahvaltı 8.00 ile 11.00 arasında.
-    en: On the weekend, breakfast is from 8:00 to 11:00.
+      - at 10:00
+      - at 11:30
+      - at 10:30
+    tr: Pazar hafta sonudur (weekend); kahvaltı 8.00 ile 11.00 arasındadır.
+    en: Sunday is on the weekend, so breakfast is from 8:00 to 11:00.
   - id: q26
     skill: reading
-    passage: Hi Leo, I'm at the hospital with Grandmother. There is some chicken and rice in the fridge. We don't have any bread. Can you go to the supermarket? Thanks! Maya
-    prompt: What does Maya ask Leo to do?
-    answer: buy some bread
+    passage: Hi Leo, I'm at the hospital with Grandmother. We have bread and rice, and there is milk in the fridge. We don't have any chicken. Can you go to the supermarket? Thanks! Maya
+    prompt: What does Maya ask Leo to buy?
+    answer: some chicken
     distractors:
-      - cook the chicken
-      - buy some rice
-      - go to the hospital
-    tr: Buzdolabında tavuk ve pilav var ama evde ekmek yok; Maya bu yüzden Leo'dan markete gitmesini istiyor.
-    en: They have chicken and rice but no bread, so Maya asks Leo to go to the supermarket.
+      - some bread
+      - some rice
+      - some milk
+    tr: Evde ekmek, pirinç ve süt var; eksik olan tavuk.
+    en: They have bread, rice and milk, but no chicken.
   - id: q27
     skill: reading
-    passage: My name is Marta. I'm from a small village in Poland. My mother and father live there. Now my home is in Germany. I have a room in a big city, near my school.
+    passage: My name is Marta. I'm from a big city in Germany. My mother and father live there. Now my home is in Poland. I'm a teacher in a small village, and I have a room there, near the school.
     prompt: Where does Marta live now?
-    answer: in a city in Germany
+    answer: in a village in Poland
     distractors:
-      - in a village in Poland
+      - in a city in Germany
       - in a village in Germany
       - in a city in Poland
-    tr: Marta aslen Polonya'nın bir köyünden ama şimdi Almanya'da bir şehirde yaşıyor.
-    en: She is from a village in Poland, but her home now is a German city.
+    tr: Marta Almanya'daki bir şehirden geliyor ama şimdi Polonya'da bir köyde yaşıyor.
+    en: She is from a city in Germany, but now her home is a village in Poland.
   - id: q28
     skill: reading
     passage: "Boat to Green Island. Every day at 9:30. Tickets: €10. Children: €5. Please buy your tickets at the hotel."
     prompt: How much are tickets for a man and his two children?
     answer: €20
     distractors:
-      - €15
       - €25
       - €30
+      - €35
     tr: "Bir yetişkin 10 €, iki çocuk 5'er €: toplam 20 €."
     en: The man's ticket is €10, and the two children's tickets are €5 each. That is €20.
   - id: q29
     skill: reading
-    passage: Hi Sam, I'm home again! It was sunny every day, and the food was great. We visited three museums. But our room was very small, and we didn't sleep well. See you soon, Nora
+    passage: Hi Sam, I'm home again! Our room was big, and the food was great. We visited three museums. But it rained every day, and we didn't go to the beach. See you soon, Nora
     prompt: What was the problem on Nora's vacation?
-    answer: the hotel
+    answer: the weather
     distractors:
       - the food
-      - the weather
+      - the hotel
       - the plane
-    tr: Hava güneşli, yemekler harikaydı ama oda çok küçüktü.
-    en: The weather and the food were good, but the room was very small.
+    tr: Her gün yağmur yağmış; oda ve yemekler iyiymiş.
+    en: It rained every day. The room and the food were good.
   - id: q30
     skill: reading
     passage: "This week in the kitchen: Pavel works in the morning from Monday to Thursday. Aisha works at night on Tuesday and Wednesday. Ken works in the morning on Friday and on the weekend."
@@ -331,70 +331,70 @@ questions:
     en: Pavel works mornings from Monday to Thursday, so also on Wednesday.
   - id: q31
     skill: reading
-    passage: Room for a student, €60 a week. It has a bed, a table, a lamp and a big window. The shower is next to the kitchen, and it is for all four students in the house.
+    passage: Room for a student, €60 a week. It has a bed, a table, a big window and a small shower. Please bring a lamp. The kitchen is for all four students in the house.
     prompt: What is not in the room?
-    answer: a shower
+    answer: a lamp
     distractors:
       - a table
-      - a lamp
-      - a big window
-    tr: Duş odada değil, mutfağın yanında.
-    en: The shower is next to the kitchen, not in the room.
+      - a shower
+      - a bed
+    tr: Öğrenci lambayı kendisi getirecek; diğerleri odada var.
+    en: The student must bring a lamp. The other things are in the room.
   - id: q32
     skill: reading
-    passage: Ali, please take this bag to Mr. Berg. He is sitting near the swimming pool with a friend. His friend is short and is wearing a red cap. Mr. Berg is tall and has glasses, but no cap.
+    passage: Ali, please take this bag to Mr. Berg. He is sitting near the swimming pool with a friend. His friend is tall and is wearing a red cap. Mr. Berg is short and has glasses, but no cap.
     prompt: Which man is Mr. Berg?
-    answer: the tall man with glasses
+    answer: the short man with glasses
     distractors:
-      - the short man with glasses
-      - the tall man with a red cap
-      - the short man with a red cap
-    tr: Bay Berg uzun boylu ve gözlüklü; kırmızı şapkalı olan arkadaşı.
-    en: Mr. Berg is tall and wears glasses. His friend has the red cap.
+      - the tall man with glasses
+      - the tall man with a cap
+      - the short man with a cap
+    tr: Bay Berg kısa boylu ve gözlüklü; şapkalı olan arkadaşı.
+    en: Mr. Berg is short and has glasses. His friend has the cap.
   - id: q33
     skill: reading
-    passage: Tomas always listens to music on the bus. At night he sometimes reads. On the weekend he watches soccer with his friends. They play in the park, too, but Tomas doesn't. He doesn't like to run.
+    passage: Tomas always reads a book on the bus. On the weekend he plays soccer in the park, and he sometimes watches it on TV. His friends listen to music every day, but Tomas doesn't like music.
     prompt: What does Tomas never do?
-    answer: play soccer
+    answer: listen to music
     distractors:
       - watch soccer
       - read books
-      - listen to music
-    tr: Futbol izliyor ama hiç oynamıyor.
-    en: He watches soccer, but he does not play it.
+      - play soccer
+    tr: Tomas müziği sevmiyor; arkadaşları dinliyor ama o dinlemiyor.
+    en: His friends listen to music, "but Tomas doesn't".
   - id: q34
     skill: reading
-    passage: From the station, go straight and turn right at the supermarket. My house is white, and there's a park behind it. The school is next to my house. See you at six! Emma
+    passage: From the station, go straight and turn right at the supermarket. My house is white, and there's a school behind it. The park is next to my house. See you at six! Emma
     prompt: What is behind Emma's house?
-    answer: a park
+    answer: a school
     distractors:
-      - a school
+      - a park
       - a station
       - a supermarket
-    tr: Ev okulun yanında; arkasında park var.
-    en: The house is next to a school, and the park is behind it.
+    tr: Evin arkasında okul var; park evin yanında.
+    en: The school is behind the house. The park is next to it.
   - id: q35
     skill: reading
-    passage: "Yesterday was Yusuf's day off. He had lunch with a friend at one o'clock and bought new shoes at three. At night he saw a movie. The morning was boring: he went to the bank and waited for an hour."
+    passage: "Yesterday was Yusuf's day off. He had lunch with a friend at one o'clock and went to the bank at three. At night he saw a movie. The morning was expensive: he bought new shoes."
     prompt: What did Yusuf do first?
-    answer: He went to the bank.
+    answer: He bought some new shoes.
     distractors:
-      - He had lunch with a friend.
-      - He bought new shoes.
+      - He met a friend.
+      - He went to the bank.
       - He saw a movie.
-    tr: Bankaya sabah gitti; ötekileri daha sonra yaptı.
-    en: He went to the bank in the morning, before the other things.
+    tr: Ayakkabıyı sabah aldı; diğerlerini öğleden sonra ve gece yaptı.
+    en: He bought the shoes in the morning, before everything else.
   - id: q36
     skill: reading
     passage: Lina is a student. She wants a new computer, but it is very expensive. In the summer her sister is going to travel to Italy by car. Lina isn't going to go with her. She is going to work in a restaurant.
-    prompt: Why is Lina going to work in the summer?
-    answer: She needs money for a computer.
+    prompt: What is Lina going to do in the summer?
+    answer: work in a restaurant
     distractors:
-      - She wants to travel with her sister.
-      - She needs money for a car.
-      - She wants to learn to cook.
-    tr: Yeni bir bilgisayar istiyor ama bilgisayar çok pahalı; paraya ihtiyacı var.
-    en: She wants a new computer, and it is very expensive, so she needs money.
+      - travel to Italy
+      - work in a hotel
+      - visit her sister
+    tr: İtalya'ya kız kardeşi gidecek; Lina restoranda çalışacak.
+    en: Her sister is going to travel. Lina is going to work in a restaurant.
   - id: q37
     skill: grammar
     prompt: Omar and I ___ from the same village.

@@ -3,24 +3,24 @@ questions:
     skill: listening
     audioText: Sorry! There were so many cars on the road that the trip took an hour. I heard my alarm and caught the usual bus.
     prompt: Why was the speaker late this morning?
-    answer: There was a lot of traffic.
+    answer: The roads were very busy.
     distractors:
-      - The alarm clock didn't ring.
+      - The alarm didn't ring.
       - The bus left early.
-      - The car didn't start.
+      - The bus didn't come.
     tr: Alarmı duymuş, otobüse de yetişmiş ama yol arabalarla doluymuş.
     en: The speaker woke up and caught the bus, but the road was full of cars.
   - id: q2
     skill: listening
     audioText: That bicycle belongs to the woman who lives in the next apartment. Mine is in the garage, and my son keeps his on the balcony.
-    prompt: Who does the bicycle belong to?
-    answer: a neighbor
+    prompt: Where is the speaker's own bicycle?
+    answer: in the garage
     distractors:
-      - the speaker
-      - the speaker's son
-      - a visitor
-    tr: Bisiklet yan dairede oturan kadının, yani bir komşunun.
-    en: It belongs to the woman in the next apartment, so she is a neighbor.
+      - on the balcony
+      - in the apartment
+      - at a neighbor's
+    tr: '"Mine is in the garage": konuşanın bisikleti garajda. Balkondaki oğlunun.'
+    en: "\"Mine is in the garage.\" The son's bicycle is on the balcony."
   - id: q3
     skill: listening
     audioText: Leo hurt his finger while he was washing a glass. So I had to cut the bread and open the jar of jam for him.
@@ -29,7 +29,7 @@ questions:
     distractors:
       - cutting some bread
       - opening a jar
-      - cleaning the oven
+      - closing a window
     tr: '"While he was washing" kaza sırasında süren işi anlatır.'
     en: '"While he was washing" tells you what was happening at that moment.'
   - id: q4
@@ -46,14 +46,14 @@ questions:
   - id: q5
     skill: listening
     audioText: The black laptop was cheaper and had a bigger screen, but I travel a lot, so I took the gray one. It's much lighter.
-    prompt: Why did the speaker choose the gray laptop?
-    answer: It weighs less.
+    prompt: What was better about the black laptop?
+    answer: the price and the screen
     distractors:
-      - It costs less.
-      - Its screen is bigger.
-      - Its battery is better.
-    tr: Lighter "daha hafif" demektir. Daha ucuz ve büyük ekranlı olan siyahtı.
-    en: Lighter means that it weighs less. The black one was cheaper and bigger.
+      - the price and the weight
+      - the weight and the battery
+      - the price and the battery
+    tr: Siyah olan daha ucuz ve ekranı daha büyüktü; hafif olan gri.
+    en: The black one was cheaper and had a bigger screen. The gray one is lighter.
   - id: q6
     skill: listening
     audioText: The castle is our most famous building, and the mosque is the most beautiful. The tower is older than both, and the bridge is the newest.
@@ -73,7 +73,7 @@ questions:
     distractors:
       - gate 14, 6:15
       - gate 40, 6:50
-      - gate 40, 6:15
+      - gate 40, 7:15
     tr: Uçak artık 6.50'de (six fifty), 14 (fourteen) numaralı kapıdan kalkıyor.
     en: The flight now leaves at six fifty from gate fourteen.
   - id: q8
@@ -82,7 +82,7 @@ questions:
     prompt: On which evening can the speaker meet?
     answer: Wednesday
     distractors:
-      - Monday
+      - Friday
       - Tuesday
       - Thursday
     tr: Pazartesi, salı ve perşembe için planı var; yalnızca çarşamba boş.
@@ -90,14 +90,14 @@ questions:
   - id: q9
     skill: listening
     audioText: Tomorrow will start with fog. We'll see a little sun at about eleven, but there will probably be a storm after lunch.
-    prompt: What will the weather probably be like tomorrow afternoon?
-    answer: stormy
+    prompt: When will there be some sun tomorrow?
+    answer: late in the morning
     distractors:
-      - foggy
-      - sunny and dry
-      - snowy
-    tr: Sis sabah, güneş öğleye doğru; öğle yemeğinden sonra fırtına bekleniyor.
-    en: The fog and the sun come in the morning. A storm will probably come after lunch.
+      - early in the day
+      - just after lunch
+      - in the evening
+    tr: Güneş on bir civarında görünecek; gün sisle başlayacak.
+    en: There will be a little sun at about eleven.
   - id: q10
     skill: listening
     audioText: I'll send someone to fix the lamp right away, sir. I'm afraid the mirror and the television will have to wait until tomorrow.
@@ -105,7 +105,7 @@ questions:
     answer: the lamp
     distractors:
       - the mirror
-      - the door
+      - the shower
       - the television
     tr: Lamba için hemen ("right away") biri gelecek; ayna ve televizyon yarına kalıyor.
     en: "\"Right away\" means now, so the lamp is today's job. The mirror and the television must wait."
@@ -123,22 +123,22 @@ questions:
   - id: q12
     skill: listening
     audioText: Take one pill in the morning and another at night. You shouldn't take them on an empty stomach, so eat something first.
-    prompt: How many pills should the customer take each day?
-    answer: two
+    prompt: When should the customer take the pills?
+    answer: morning and night, after food
     distractors:
-      - one
-      - three
-      - four
-    tr: "Sabah bir tane, gece bir tane daha (another): günde iki hap."
-    en: One in the morning and another at night make two pills a day.
+      - morning and night, before food
+      - three times a day, after food
+      - three times a day, before food
+    tr: Sabah ve gece birer hap alınacak; önce bir şey yemek gerekiyor.
+    en: Take one in the morning and one at night, and eat something first.
   - id: q13
     skill: listening
     audioText: The soup was lovely, thanks. We'll think about dessert later. Oh, I've just dropped my fork. Could I have another one?
     prompt: What does the customer ask the waiter to bring?
-    answer: a clean fork
+    answer: another fork
     distractors:
-      - some more soup
-      - a dessert
+      - another spoon
+      - the dessert menu
       - the bill
     tr: Çatalını düşürmüş; "another one" başka bir çatal demektir.
     en: The customer dropped a fork, and "another one" means another fork.
@@ -156,14 +156,14 @@ questions:
   - id: q15
     skill: listening
     audioText: Nadia is a nurse, and her parents wanted her to become a lawyer. But she has decided to change jobs and learn to fly planes.
-    prompt: What job does Nadia hope to have?
-    answer: pilot
+    prompt: What did Nadia's parents want her to be?
+    answer: a lawyer
     distractors:
-      - nurse
-      - chef
-      - lawyer
-    tr: '"Learn to fly planes" pilot olmak istediğini gösterir.'
-    en: She has decided to learn to fly planes, and that is a pilot's job. Being a lawyer was her parents' idea.
+      - a nurse
+      - a doctor
+      - a pilot
+    tr: Ailesi avukat olmasını istemiş. Nadia hemşire ve pilot olmak istiyor.
+    en: Her parents wanted her to become a lawyer. She is a nurse and wants to fly.
   - id: q16
     skill: listening
     audioText: I've been on two cruises, and I've ridden an elephant. I saw camels in the desert once, but I was too afraid to get on one.
@@ -192,53 +192,53 @@ questions:
     prompt: What was still in the bag when the police found it?
     answer: the passport and the wallet
     distractors:
-      - the passport and the camera
-      - the keys and the wallet
-      - the keys and the camera
+      - the passport and the keys
+      - the wallet and the money
+      - the keys and the phone
     tr: Çanta, pasaport ve cüzdan bulunmuş; yalnızca para yok.
     en: The bag, the passport and the wallet came back. Only the money is gone.
   - id: q19
     skill: listening
     audioText: I've lived in this city for eight years. I worked in a factory for five, and then I started at this office three years ago.
-    prompt: How long has the speaker worked at this office?
-    answer: for three years
+    prompt: How long did the speaker work in a factory?
+    answer: for five years
     distractors:
+      - for three years
       - for eight years
-      - for five years
-      - for thirteen years
-    tr: Şimdiki ofiste üç yıl önce başlamış; sekiz yıl şehirde yaşadığı süredir.
-    en: '"Started three years ago" means "for three years". Eight years is his time in the city.'
+      - for two years
+    tr: Fabrikada beş yıl çalışmış; üç yıldır ofiste, sekiz yıldır bu şehirde.
+    en: The factory job lasted five years. Three is the office, and eight is the city.
   - id: q20
     skill: listening
     audioText: I bought my son a wooden toy. My daughter already has a lot of rings, so I got her a necklace. It's made of silver.
-    prompt: What did the speaker buy for his daughter?
-    answer: a silver necklace
+    prompt: Why did the speaker choose a necklace for his daughter?
+    answer: She already has many rings.
     distractors:
-      - a wooden necklace
-      - a silver ring
-      - a wooden toy
-    tr: Oyuncak oğluna, kolye kızına; kolye gümüşten yapılmış.
-    en: The toy is for the son. The daughter's necklace is made of silver.
+      - She has lost her old one.
+      - She is too old for toys.
+      - She asked him for one.
+    tr: Kızının zaten çok yüzüğü olduğu için kolye almış.
+    en: She "already has a lot of rings", so he got her something different.
   - id: q21
     skill: listening
     audioText: I like the color of these jeans, and the legs aren't too long. But they aren't big enough for me. I can't sit down in them!
     prompt: Why is the customer returning the jeans?
-    answer: They are too tight.
+    answer: They are too small.
     distractors:
-      - They are too loose.
+      - They are too short.
       - They are too long.
-      - They are the wrong color.
+      - They are too dark.
     tr: '"Not big enough" yeterince büyük değil, yani dar demektir.'
     en: '"Not big enough" means that they are too tight.'
   - id: q22
     skill: listening
     audioText: Walk along the river, past the church, and then cross the bridge. You'll see a statue there. The subway entrance is right next to it.
     prompt: Where is the subway entrance?
-    answer: across the bridge, by a statue
+    answer: next to a statue
     distractors:
-      - across the bridge, by a church
-      - before the bridge, by a statue
-      - before the bridge, by a church
+      - next to a church
+      - under the bridge
+      - across from the church
     tr: Kilise geçilecek, köprüden karşıya geçilecek; giriş heykelin yanında.
     en: You pass the church and cross the bridge. The entrance is next to the statue.
   - id: q23
@@ -247,8 +247,8 @@ questions:
     prompt: What will the friends do if the weather is bad?
     answer: visit a castle
     distractors:
-      - climb a hill
-      - have a picnic
+      - visit a museum
+      - go to a restaurant
       - stay at the hotel
     tr: Hava kuru olmazsa otelde kalmayıp kaleye gidecekler.
     en: If it rains, they will go to the castle and not stay at the hotel.
@@ -258,33 +258,33 @@ questions:
     prompt: What does the manager want Omar to improve?
     answer: the way he speaks
     distractors:
-      - the way he walks
-      - his speed
-      - his uniform
+      - the way he carries trays
+      - the way he looks
+      - the speed of his work
     tr: 'Yönetici yalnızca daha anlaşılır konuşmasını istiyor: "more clearly".'
     en: The manager only asks him to talk more clearly.
   - id: q25
     skill: reading
     passage: Dear neighbors, workers are coming to fix the elevator on Tuesday. You won't be able to use it from 8 a.m. to 1 p.m. If you need help with heavy bags, call Mr. Reed by Monday evening. You don't have to move your cars.
-    prompt: When will the elevator start working again?
-    answer: on Tuesday afternoon
+    prompt: What should people do by Monday evening?
+    answer: call if they need help
     distractors:
-      - on Monday evening
-      - on Tuesday morning
-      - on Wednesday morning
-    tr: Asansör salı günü 08.00 ile 13.00 arasında kapalı; öğleden sonra yeniden çalışacak.
-    en: The work on Tuesday ends at 1 p.m., so the elevator will work again that afternoon.
+      - move their cars
+      - take their bags downstairs
+      - leave a key with Mr. Reed
+    tr: Ağır çantalar için yardım isteyenler pazartesi akşamına kadar aramalı. Arabaları çekmek gerekmiyor.
+    en: People who need help with bags should call by Monday evening. The cars can stay.
   - id: q26
     skill: reading
-    passage: Hi Kim, I've already cleaned the sink, and your socks are in the washing machine with mine. I wanted to take out the garbage too, but I had to hurry to work. Could you do it? Don't go shopping. I'll get bread on my way home. Ela
+    passage: Hi Kim, I've already taken out the garbage, and your socks are in the washing machine with mine. I wanted to clean the sink too, but I had to hurry to work. Could you do it? Don't go shopping. I'll get bread on my way home. Ela
     prompt: Which job does Ela ask Kim to do?
-    answer: take out the garbage
+    answer: clean the kitchen sink
     distractors:
-      - clean the kitchen sink
+      - take out the garbage
       - wash the socks
       - buy some bread
-    tr: Lavabo ve çoraplar tamam, ekmeği Ela alacak; çöp Kim'e kalıyor.
-    en: Ela has done the sink and the socks and will buy the bread. The garbage is Kim's job.
+    tr: Ela evyeyi temizleyemeden çıkmış; "Could you do it?" bunu kastediyor.
+    en: Ela had no time for the sink. "Could you do it?" means that job.
   - id: q27
     skill: reading
     passage: Victor was born in a small village and grew up on a farm. At eighteen, he moved to the city and found a job in a shoe factory. There he met Rosa, who worked in the office. Two years after their wedding, he started university. He retired five years ago.
@@ -298,103 +298,103 @@ questions:
     en: Rosa worked in the office of the same factory. University came later.
   - id: q28
     skill: reading
-    passage: Each passenger can take one suitcase and one small bag for free. The suitcase can weigh up to 20 kilos and the small bag up to 8 kilos. If your suitcase is heavier, you will have to pay €10 for each extra kilo.
+    passage: Each passenger can take one suitcase and one small bag for free. The suitcase can weigh up to 20 kilos and the small bag up to 8 kilos. If your suitcase is heavier, you will have to pay €20 for each extra kilo.
     prompt: Your suitcase weighs 22 kilos and your small bag weighs 6. What happens?
-    answer: You pay €20.
+    answer: You pay €40.
     distractors:
+      - You pay €20.
       - You pay €10.
-      - You pay €60.
       - You pay nothing.
-    tr: Bavul sınırı iki kilo aşıyor; kilo başına 10 avrodan 20 avro eder.
-    en: The suitcase is two kilos too heavy, and each extra kilo costs €10.
+    tr: Bavul iki kilo fazla ve her fazla kilo 20 avro.
+    en: The suitcase is two kilos too heavy, and each extra kilo costs €20.
   - id: q29
     skill: reading
-    passage: Thank you for renting from us. You must not smoke in the car or drive it abroad. You don't have to wash it, clean it or fill it with gas. Just phone us an hour before you bring it back, because someone has to open the gate for you.
+    passage: Thank you for renting from us. You must not smoke in the car or drive it abroad. You don't have to wash it, fill it with gas or phone us before you bring it back. Just brush the seats and the floor, because the next driver won't want your sand.
     prompt: What must every driver do before returning the car?
-    answer: call the office
+    answer: clean the inside of it
     distractors:
       - wash the outside
       - go to a gas station
-      - clean the seats
-    tr: Arabayı getirmeden bir saat önce telefon etmek gerekiyor. Yıkamak, temizlemek ve depoyu doldurmak şart değil.
-    en: Drivers must phone an hour before they return the car. Washing, cleaning and gas aren't necessary.
+      - call the office
+    tr: Koltuklardaki ve yerdeki kum temizlenmeli; diğerleri gerekli değil.
+    en: Drivers must brush the seats and the floor. They don't have to do the other things.
   - id: q30
     skill: reading
-    passage: We ate here last Friday. The mushroom soup was excellent, and I've never had a better steak. It wasn't expensive, either. But we waited fifty minutes for the main course, and our waiter wasn't very polite. We didn't have enough time for dessert.
-    prompt: What did the writer think of the restaurant?
-    answer: The food was better than the service.
+    passage: We ate here last Friday. I've never had a better steak, and our waiter was very polite. We waited thirty minutes for a table, but we didn't mind, because the garden is lovely. I only stopped smiling when I saw the bill. We didn't have enough money for a taxi home.
+    prompt: What didn't the writer like at the restaurant?
+    answer: the price
     distractors:
-      - The service was better than the food.
-      - The dessert was the worst part.
-      - The prices were too high.
-    tr: Yemekleri beğenmiş, ama çok beklemiş ve garson kibar değilmiş.
-    en: The writer liked the food but waited a long time, and the waiter wasn't polite.
+      - the waiter
+      - the steak
+      - the long wait
+    tr: Yemek ve servis iyiymiş ama hesap beklediklerinin iki katı gelmiş.
+    en: The food and the service were good, but the bill was too high.
   - id: q31
     skill: reading
     passage: Mia, I know we agreed to go to the lake on Saturday, but I forgot that I'm seeing the dentist at noon. Why don't we go on Sunday? The weather will probably be warmer, too. I'll bring the food and my tent. Jonas
     prompt: Why can't Jonas go to the lake on Saturday?
-    answer: He has an appointment.
+    answer: He has to see a dentist.
     distractors:
       - He has to go to work.
-      - The weather will be stormy.
-      - His family is visiting him.
+      - His car is at the garage.
+      - His parents are visiting.
     tr: Cumartesi öğlen dişçiye gidecek (I'm seeing the dentist); bu yüzden pazar gününü öneriyor.
     en: He is seeing the dentist at noon on Saturday, so he suggests Sunday.
   - id: q32
     skill: reading
     passage: To get online, open the hotel website and type in your room number and phone number. We will send you a message with your password. You can use it for three days. If you need the printer, ask the staff at the front desk to turn it on.
-    prompt: How does a guest get the internet password?
-    answer: in a phone message
+    prompt: What does a guest have to type in to get a password?
+    answer: a room number and a phone number
     distractors:
-      - from the front desk staff
-      - on the room key
-      - from the printer
-    tr: Oda ve telefon numarası yazılınca şifre mesajla gönderiliyor.
-    en: The hotel sends the password to the guest's phone.
+      - a room number and a last name
+      - a last name and an email address
+      - an email address and a room number
+    tr: Sitede oda numarası ve telefon numarası yazılır; şifre mesajla gelir.
+    en: The guest types in a room number and a phone number.
   - id: q33
     skill: reading
-    passage: Don't they fit? You can return shoes and boots for up to 30 days if you haven't worn them outside. In the first week, we will give you your money back. After that, you can only choose something different at the same price. Please bring your receipt.
+    passage: Don't they fit? You can return sale shoes and boots for up to 30 days if you haven't worn them outside. In the first week, we will give you all your money back. After that, you will get only 50 percent. We don't exchange sale items. Please bring your receipt.
     prompt: Pia bought boots ten days ago. She has the receipt and hasn't worn them. What can she do?
-    answer: only exchange them
+    answer: get half of her money back
     distractors:
-      - get half of her money back
-      - get all of her money back
+      - only exchange them
+      - get all her money back
       - nothing at all
-    tr: Para iadesi yalnızca ilk hafta yapılıyor; sonrasında 30. güne kadar sadece değişim mümkün.
-    en: She can get money back only in the first week. After ten days she can still exchange the boots.
+    tr: İlk haftadan sonra paranın yalnızca yarısı iade ediliyor.
+    en: After the first week, the store gives back only 50 percent.
   - id: q34
     skill: reading
-    passage: Most of our hotel's breakfast is local. The honey is produced by a family in the next village, and they also make our strawberry jam. The cheese is brought from a farm in the hills. Everything is served with warm bread, which is baked in our own kitchen.
+    passage: Most of our hotel's breakfast is local. The honey is produced by a family in the next village, and they also make our strawberry jam. The bread is brought from town while it is still warm. Try it with our white cheese, which is prepared in our own kitchen.
     prompt: Which food is made in the hotel?
-    answer: the bread
+    answer: the cheese
     distractors:
       - the honey
       - the jam
-      - the cheese
-    tr: '"Is baked in our own kitchen" ekmeğin otelde yapıldığını gösterir.'
-    en: The bread is baked in the hotel's own kitchen. The rest comes from other places.
+      - the bread
+    tr: Peynir otelin kendi mutfağında yapılıyor; diğerleri dışarıdan geliyor.
+    en: The cheese is made in the hotel's own kitchen.
   - id: q35
     skill: reading
-    passage: Our evening English classes start on October 3. Beginners can join level one right away. We ask everyone else to take a short test first, so we can find the right class for them. Please bring a notebook. You don't have to buy a dictionary.
+    passage: Our evening English classes start on October 3, and you can pay at the end of the month. Beginners can join level one right away. We ask everyone else to take a short test first. We will give you a notebook, but all students must buy their own dictionary.
     prompt: What does a beginner have to do for this course?
-    answer: bring a notebook
+    answer: buy a dictionary
     distractors:
       - take a short test
-      - buy a dictionary
+      - bring a notebook
       - pay by October 3
-    tr: Herkes defter getirmeli. Yeni başlayanlar sınava girmiyor; sözlük almak da gerekmiyor.
-    en: Everyone needs a notebook. Beginners don't take the test, and nobody has to buy a dictionary.
+    tr: Herkesin sözlük alması gerekiyor. Yeni başlayanlar sınava girmiyor, defteri kurs veriyor.
+    en: Every student must buy a dictionary. Beginners take no test, and notebooks are free.
   - id: q36
     skill: reading
-    passage: Dear Anna, I've passed my English exam, so I can work on a ship next spring! Before I start, I'd like to buy a motorcycle, but I haven't saved enough yet. As soon as the hotel closes for the winter, I'm going to stay with my parents. Keep in touch! Deniz
+    passage: Dear Anna, I've finally got my motorcycle! I saved for a year to pay for it. I'd like to work on a ship next spring, but I haven't taken my English exam yet. As soon as the hotel closes for the winter, I'm going to stay with my parents and study. Keep in touch! Deniz
     prompt: What has Deniz already done?
-    answer: passed a language test
+    answer: bought a motorcycle
     distractors:
-      - bought a motorcycle
-      - started work on a ship
-      - saved enough money
-    tr: "\"I've passed my English exam\": sınavı geçmiş. Gemi ve motosiklet ileriye dönük planlar; parası da henüz yetmiyor."
-    en: Deniz has passed the English exam. The ship and the motorcycle are plans, and there isn't enough money yet.
+      - passed an exam
+      - found a new job
+      - moved back home
+    tr: Deniz motosikleti almış. Sınav, taşınma ve yeni iş henüz gerçekleşmedi.
+    en: Deniz has bought the motorcycle. The exam, the move and the job are in the future.
   - id: q37
     skill: grammar
     prompt: I ___ the answer now, so please don't tell me.

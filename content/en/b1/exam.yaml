@@ -2,14 +2,14 @@ questions:
   - id: q1
     skill: listening
     audioText: I've been working in the bar for the last eight months. Before that, I spent over two years in the restaurant, so I've been with the company for three years now.
-    prompt: How long has the speaker had the bar job?
-    answer: eight months
+    prompt: How long did the speaker work in the restaurant?
+    answer: more than two years
     distractors:
-      - three years
+      - exactly three years
       - eighteen months
-      - two years
-    tr: Üç yıldır bu şirkette, ama yalnızca sekiz aydır barda çalışıyor.
-    en: The speaker has been with the company for three years, but in the bar for eight months.
+      - eight months
+    tr: Restoranda iki yıldan fazla çalışmış; sekiz ay bar, üç yıl ise toplam süre.
+    en: The speaker spent "over two years" there. Three years is the total.
   - id: q2
     skill: listening
     audioText: I've been painting the walls all day, and there's still one to go. I've done the ceiling, but I haven't measured the windows for the curtains or ordered the carpet.
@@ -25,154 +25,154 @@ questions:
     skill: listening
     audioText: The roads were empty, and I reached the harbor at ten with all my luggage. Only then did I realize that they had moved the departure to nine thirty.
     prompt: Why did the traveler miss the ferry?
-    answer: The departure time had changed.
+    answer: It left earlier than first planned.
     distractors:
-      - She had lost her luggage.
-      - There had been a traffic jam.
-      - She had gone to the wrong port.
+      - She had misread her ticket.
+      - She had gone back for her luggage.
+      - Her watch was half an hour slow.
     tr: Limana saat onda varmış, ama kalkış dokuz buçuğa alınmış.
     en: She arrived at ten, but the departure had been moved to nine thirty.
     voice: female
   - id: q4
     skill: listening
     audioText: We've booked two places on the waterfall tour, and I know that it's a long drive and we leave at eight. I was just wondering if lunch is included.
-    prompt: What does the passenger want to know about the excursion?
-    answer: whether the price covers a meal
+    prompt: What does the passenger already know about the excursion?
+    answer: that the drive takes a long time
     distractors:
-      - whether any places are left
-      - how far the waterfall is
-      - what time the bus leaves
-    tr: '"I was just wondering if lunch is included", öğle yemeğinin fiyata dâhil olup olmadığını kibarca sorar.'
-    en: '"I was just wondering if lunch is included" is a polite question about the meal. The passenger already knows the rest.'
+      - that lunch is included
+      - that only two places are left
+      - that the bus returns at eight
+    tr: Yolun uzun olduğunu ve sekizde çıkılacağını biliyor; öğle yemeğini ise soruyor.
+    en: The passenger knows that it's a long drive, and is asking about lunch.
   - id: q5
     skill: listening
     audioText: I get along with Marco really well. He's cheerful, generous and completely reliable. But he snores so loudly that I hardly get any rest.
-    prompt: What is the speaker's problem with Marco?
-    answer: He is noisy at night.
+    prompt: What does the speaker like about Marco?
+    answer: You can depend on him.
     distractors:
-      - He never shares his things.
-      - He is often in a bad mood.
-      - He is always late.
-    tr: Marco öyle yüksek sesle horluyor (snores) ki konuşan kişi uyuyamıyor.
-    en: Marco snores so loudly that the speaker cannot sleep.
+      - He keeps the cabin tidy.
+      - He is quiet at night.
+      - He gives good advice.
+    tr: '"Completely reliable" ona güvenilebileceğini söyler. Geceleri ise horluyor.'
+    en: '"Completely reliable" means that you can depend on him. At night he snores.'
   - id: q6
     skill: listening
     audioText: The landlord won't let us paint anything, and we aren't allowed to smoke, even outside. He doesn't mind cats, although he made our neighbor give away her puppy.
-    prompt: What did the landlord force the neighbor to do?
-    answer: give up her young dog
+    prompt: What does the landlord allow?
+    answer: keeping a cat
     distractors:
-      - paint her walls again
-      - stop playing music
-      - keep her cat indoors
-    tr: '"Made our neighbor give away her puppy": komşuyu yavru köpeğini başkasına vermeye zorlamış.'
-    en: He "made" her give away her puppy, which means that he forced her to.
+      - smoking outside
+      - painting the walls
+      - having small parties
+    tr: "\"He doesn't mind cats\": kediye izin var. Boya ve dışarıda bile sigara yasak."
+    en: He "doesn't mind cats". Painting and smoking, even outside, are not allowed.
   - id: q7
     skill: listening
     audioText: There's no fee as long as you make the transfer online, unless it's less than five hundred dollars. At the counter, we always charge four dollars.
-    prompt: Which transfer is free?
-    answer: $600, sent online
+    prompt: When is there a fee for an online transfer?
+    answer: when it is less than $500
     distractors:
-      - $600, sent at the counter
-      - $300, sent online
-      - $300, sent at the counter
-    tr: Ücretsiz olması için havale internetten yapılmalı ve 500 doların altında olmamalı.
-    en: It must be online and not below five hundred dollars.
+      - when it is over $500
+      - when it is sent abroad
+      - when it is urgent
+    tr: "\"Unless it's less than five hundred dollars\": 500 doların altındaki havale ücretlidir."
+    en: It is free online "unless it's less than five hundred dollars".
   - id: q8
     skill: listening
     audioText: If I won the lottery, I'd give most of the money to the children's hospital and stay at the restaurant. My brother would quit his job and buy a yacht.
-    prompt: What would the speaker do with the prize money?
-    answer: help a hospital
+    prompt: What would the speaker's brother do if he won the lottery?
+    answer: stop working
     distractors:
-      - buy a yacht
-      - stop working
       - open a restaurant
-    tr: Paranın çoğunu çocuk hastanesine bağışlardı; işi bırakıp yat almak ise kardeşinin hayali.
-    en: The speaker would give most of the money to a children's hospital. Quitting and buying a yacht is the brother's dream.
+      - travel around the world
+      - help a children's hospital
+    tr: Kardeşi işi bırakıp yat alırdı; hastaneye yardım edecek olan konuşan kişi.
+    en: The brother would quit his job. It is the speaker who would help the hospital.
   - id: q9
     skill: listening
     audioText: A break would mean six weeks on crutches, but luckily the X-ray shows that it's only swollen. Still, you'd better stay off it for ten days.
     prompt: For how long should the patient avoid walking on the ankle?
     answer: ten days
     distractors:
-      - six days
+      - ten weeks
       - six weeks
-      - two weeks
+      - six days
     tr: Röntgende kırık yok; hastanın on gün ayağının üstüne basmaması gerekiyor.
     en: The X-ray shows no break, and the patient should not walk on the ankle for ten days.
   - id: q10
     skill: listening
     audioText: The palace was designed in eighteen ninety. Most of it was destroyed by fire in nineteen fifty. Ten years later it was restored and turned into a hotel.
-    prompt: What happened to the building in 1950?
-    answer: It was badly damaged.
+    prompt: When did the palace become a hotel?
+    answer: in 1960
     distractors:
-      - It was opened as a hotel.
-      - It was restored.
-      - It was designed.
-    tr: 1950'de yangın binanın çoğunu yok etmiş; onarım on yıl sonra yapılmış.
-    en: A fire destroyed most of it in 1950. It was restored ten years later.
+      - in 1950
+      - in 1990
+      - in 1980
+    tr: Saray 1950'de yanmış, on yıl sonra otele dönüştürülmüş.
+    en: The fire was in 1950, and it became a hotel ten years later.
   - id: q11
     skill: listening
     audioText: Solar panels will be installed next spring, and our glass will be recycled starting in June. The plastic straws have been replaced, but food waste must still be reduced.
-    prompt: What will the hotel start doing in June?
-    answer: recycling its glass
+    prompt: For which change does the speaker give no date, although it is still needed?
+    answer: wasting less food
     distractors:
+      - recycling the glass
       - using solar power
-      - reducing its food waste
       - replacing plastic straws
-    tr: Cam, hazirandan itibaren geri dönüştürülecek. Paneller ilkbaharda takılacak; pipetler ise zaten değiştirilmiş.
-    en: Glass "will be recycled starting in June". The panels come in spring, and the straws have already been replaced.
+    tr: '"Food waste must still be reduced": bunun için tarih verilmiyor. Pipetler zaten değişmiş.'
+    en: Food waste "must still be reduced", with no date. The straws have already been replaced.
   - id: q12
     skill: listening
     audioText: Mrs. Owen called about her table for six on Friday. She said that they would come a day later, and she mentioned that two of her friends had canceled.
     prompt: What is Mrs. Owen's reservation now?
     answer: Saturday, for four
     distractors:
-      - Saturday, for six
-      - Friday, for four
-      - Friday, for six
+      - Saturday, for eight
+      - Thursday, for four
+      - Thursday, for eight
     tr: Bir gün sonra, yani cumartesi gelecekler; altı kişiden ikisi iptal etti.
     en: They are coming a day later, on Saturday, and two of the six have canceled.
   - id: q13
     skill: listening
     audioText: I'd prepared answers about my strengths and my salary, and I had my certificates ready. But all she wanted to know was why I had left my last hotel.
     prompt: What did the interviewer ask about?
-    answer: the reason for leaving a job
+    answer: the speaker's last job
     distractors:
-      - the expected salary
-      - the speaker's strengths
+      - the speaker's weaknesses
+      - the speaker's future plans
       - the speaker's certificates
     tr: Yalnızca önceki işinden neden ayrıldığı sorulmuş.
     en: She only asked why the speaker had left the last hotel.
   - id: q14
     skill: listening
     audioText: It's much too small for Mrs. Lee, so it must be her daughter's. It can't be the previous guest's, because we checked the room after he left.
-    prompt: Who does the speaker think owns the bracelet?
-    answer: Mrs. Lee's daughter
+    prompt: Why can't the bracelet be the previous guest's?
+    answer: The room was checked after he left.
     distractors:
-      - Mrs. Lee herself
-      - the previous guest
-      - a housekeeper
-    tr: "\"It must be her daughter's\" (kızının olmalı) güçlü bir çıkarımdır; \"can't be\" ise önceki misafiri eler."
-    en: "\"It must be her daughter's\" shows that the speaker is almost sure. \"Can't be\" rules out the previous guest."
+      - It is much too small for him.
+      - He has already been asked about it.
+      - He was traveling alone.
+    tr: Önceki misafir ayrıldıktan sonra oda kontrol edilmiş. Bileklik ona değil, Bayan Lee'ye küçük.
+    en: They checked the room after he left. "Too small" is about Mrs. Lee.
   - id: q15
     skill: listening
     audioText: I'm glad the engine is fine, but your estimate is more than I can afford. I'll have the brakes fixed now and get the tires changed next month.
-    prompt: What work does the customer want today?
-    answer: only the brakes
+    prompt: What does the customer decide about the tires?
+    answer: to have them changed in a month
     distractors:
-      - only the tires
-      - the brakes and the tires
-      - the tires and the engine
-    tr: Bugün yalnızca frenleri yaptırıyor; lastikleri gelecek ay değiştirtecek.
-    en: The brakes will be fixed today. The tires can wait until next month.
+      - to buy cheaper ones elsewhere
+      - to change only the front ones
+      - to have them changed today
+    tr: Frenler şimdi yapılacak, lastikler gelecek ay değişecek.
+    en: The brakes will be fixed now, and the tires changed next month.
   - id: q16
     skill: listening
     audioText: We weren't able to reach the cave, and I had to surface after twenty minutes. The dolphins were too fast for my camera, but I managed to get a photo of a turtle.
     prompt: What did the diver succeed in doing?
-    answer: taking a picture of a turtle
+    answer: photographing a turtle
     distractors:
-      - taking a picture of dolphins
-      - reaching the cave
+      - swimming with dolphins
+      - getting into the cave
       - staying down for an hour
     tr: '"Managed to" başarılan işi gösterir: kaplumbağanın fotoğrafını çekmiş.'
     en: '"Managed to" shows success: the diver photographed a turtle.'
@@ -182,8 +182,8 @@ questions:
     prompt: What has the store offered the caller?
     answer: a replacement and a discount
     distractors:
-      - a replacement and free delivery
-      - a repair and a discount
+      - a replacement or a refund
+      - a repair or a refund
       - a repair and free delivery
     tr: Mağaza yeni bir ürün (another one) ve yüzde on indirim (ten percent off) teklif etmiş.
     en: '"Another one" is a replacement, and "ten percent off" is a discount.'
@@ -204,7 +204,7 @@ questions:
     prompt: What does the waiter still find hard on board?
     answer: never being alone
     distractors:
-      - feeling seasick
+      - being far from family
       - understanding accents
       - sleeping in a bunk bed
     tr: Mahremiyetin olmamasına hâlâ alışamamış.
@@ -215,44 +215,44 @@ questions:
     prompt: Why is the school closed?
     answer: It has no electricity.
     distractors:
-      - It is under water.
-      - There was a fire.
-      - The bridge is closed.
+      - Its classrooms are flooded.
+      - The bridge to it is closed.
+      - Lightning damaged its roof.
     tr: Yıldırım yüzünden elektrik kesilmiş; okul bu yüzden kapalı. Sel ise köprüyü etkilemiş.
     en: Lightning cut the power, and the school is closed as a result. The flood affected the bridge.
   - id: q21
     skill: listening
     audioText: A man with curly hair, in a uniform, tried to stop him. But the one who grabbed it had no hair at all and was wearing an expensive suit.
-    prompt: Who took the briefcase?
-    answer: a bald man in a suit
+    prompt: Who tried to stop the thief?
+    answer: a curly-haired man in a uniform
     distractors:
       - a bald man in a uniform
       - a curly-haired man in a suit
-      - a curly-haired man in a uniform
-    tr: Çantayı kapan kel ve takım elbiseliydi; üniformalı adam onu durdurmaya çalıştı.
-    en: The man who grabbed it was bald and wore a suit. The man in uniform tried to stop him.
+      - a bald man in a suit
+    tr: Durdurmaya çalışan kıvırcık saçlı ve üniformalı; hırsız ise kel ve takım elbiseli.
+    en: The man with curly hair and a uniform tried to stop him. The thief was bald.
   - id: q22
     skill: listening
     audioText: I serve my last lunch on Saturday. My flight lands at ten on Sunday morning, and then it's four hours by car to the coast. By three, I'll be sunbathing.
     prompt: What will the speaker be doing at noon on Sunday?
-    answer: driving to the coast
+    answer: sitting in a car
     distractors:
       - lying on the beach
-      - serving lunch on the ship
-      - flying home
+      - serving lunch
+      - sitting on a plane
     tr: Uçak saat onda iniyor, ardından dört saatlik araba yolculuğu var; öğlen yolda olacak.
     en: The flight lands at ten and the drive takes four hours, so at noon the speaker is on the road.
   - id: q23
     skill: listening
     audioText: The majority of guests loved the breakfast, and none of them complained about the staff. A few found the beds too hard. Unfortunately, very few were satisfied with the internet.
-    prompt: What did only a small number of guests criticize in the survey?
-    answer: the beds
+    prompt: What does the speaker say about the beds?
+    answer: A few guests found them too hard.
     distractors:
-      - the pool
-      - the staff
-      - the internet
-    tr: Yatakları birkaç kişi (a few) sert bulmuş. İnternetten memnun olan ise çok az (very few); yani çoğu memnun değil.
-    en: '"Very few" guests were satisfied with the internet, so most were not. Only "a few" disliked the beds.'
+      - A few guests found them too soft.
+      - Very few guests liked them.
+      - Most guests loved them.
+    tr: '"A few found the beds too hard": birkaç misafir sert bulmuş. "Very few" internet için söyleniyor.'
+    en: A few found them too hard. "Very few were satisfied" is about the internet.
   - id: q24
     skill: listening
     audioText: My old boss encouraged me to apply for that promotion. If I had listened to him, I would have had to leave the kitchen, and I would have hated that.
@@ -267,125 +267,125 @@ questions:
     voice: female
   - id: q25
     skill: reading
-    passage: The volcano excursion includes a two-hour climb on narrow paths, so it is not suitable for wheelchairs. Children under twelve are not allowed to take part. Older children and teenagers may join as long as an adult comes with them. We recommend bringing a jacket in case the weather changes.
+    passage: The volcano excursion includes a two-hour climb on narrow paths, so it is not suitable for wheelchairs. Children under twelve pay the full price but are not allowed beyond the halfway café, where a guide will wait with them. Guests over seventy need a doctor's note. We recommend bringing a jacket in case the weather changes.
     prompt: What is the rule for an 11-year-old on the volcano excursion?
-    answer: The child has to stay behind.
+    answer: The child can do half of the climb.
     distractors:
-      - The child has to be with an adult.
-      - The child can do half of the climb.
+      - The child has to stay behind.
+      - The child needs a doctor's note.
       - The child can join for free.
-    tr: 12 yaşından küçükler katılamaz; 12–17 yaş arası bir yetişkinle katılabilir.
-    en: Under-twelves cannot join, and teenagers can as long as an adult is with them.
+    tr: On iki yaşından küçükler yalnızca yolun yarısındaki kafeye kadar çıkabiliyor.
+    en: Children under twelve may go only as far as the halfway café.
   - id: q26
     skill: reading
-    passage: Hi Paul, I hate to let you down. I was going to drive over on Saturday, but my sister has the flu, and there's nobody else to babysit. Could we put it off until the 20th? I'm still really looking forward to seeing your cottage. Dana
+    passage: Hi Paul, I hate to let you down. I'd found a babysitter and even swapped my Saturday shift, but my sister, who was going to drive me, has the flu, and no buses run to your village. Could we put it off until the 20th? I'm still really looking forward to seeing your cottage. Dana
     prompt: Why can't Dana visit Paul on Saturday?
-    answer: She has to look after a child.
+    answer: She has no way of getting there.
     distractors:
+      - She has to look after a child.
       - She has caught the flu.
-      - She has nobody to drive her there.
       - She has to work an extra shift.
-    tr: Grip olan kız kardeşi; çocuğa bakacak (babysit) başka kimse olmadığı için bu iş Dana'ya kalmış.
-    en: It is her sister who has the flu, and nobody but Dana can babysit.
+    tr: Dana'yı arabayla götürecek olan kız kardeşi hastalanmış ve otobüs de yok.
+    en: Her sister was going to drive her, and there is no bus.
   - id: q27
     skill: reading
     passage: Bright, furnished apartment in a peaceful neighborhood, $600 a month. The first month's rent and a deposit of two months' rent must be paid before you get the keys. Electricity, about $50 a month, is not included and is charged at the end of each month.
     prompt: What must a new tenant pay before moving in?
     answer: $1,800
     distractors:
-      - $600
       - $1,200
-      - $1,850
+      - $1,250
+      - $650
     tr: "İlk kira (600) ve iki kira tutarında depozito (1.200): toplam 1.800 dolar. Elektrik sonra ödenir."
     en: The first month ($600) plus a deposit of two months ($1,200). Electricity is paid later.
   - id: q28
     skill: reading
-    passage: For three hundred pages, the plot was so fascinating that I couldn't put the book down. Then, in the final chapter, the detective solves the crime in an absolutely ridiculous way. Despite this, I'd recommend it, even though the author's earlier novels were better.
+    passage: From the first chapter, the plot is fascinating, and the way the detective finally solves the crime is absolutely brilliant. Despite this, I was glad to finish it, since the same story could have been told in half as many pages. The author's earlier novels were better.
     prompt: What is the reviewer's opinion of the novel?
-    answer: It is good, apart from the ending.
+    answer: It is exciting, but much too long.
     distractors:
+      - It is good, apart from the ending.
       - It is slow, but the ending is good.
       - It is the author's best book so far.
-      - It is exciting, but much too long.
-    tr: Kitabı sürükleyici buluyor ve öneriyor; yalnızca son bölümü saçma buluyor.
-    en: The reviewer recommends it, although the final chapter is ridiculous.
+    tr: Olay örgüsü sürükleyici, sonu da iyi; ancak kitap üç yüz sayfa daha kısa olabilirdi.
+    en: The plot and the ending are praised, but the book could lose three hundred pages.
   - id: q29
     skill: reading
-    passage: Leyla was already on the airport bus when she looked for her credit card. She called her hotel in a panic and learned that a waiter had phoned them ten minutes earlier. She had left her purse in his café, and he had found the hotel's key card in it.
+    passage: The airport bus was already waiting outside when the receptionist handed Leyla her bill and she looked for her credit card. She was starting to panic when the phone rang. She had left her purse in a café, and a waiter had found the hotel's key card in it.
     prompt: Where was Leyla when she noticed that something was missing?
-    answer: on her way to the airport
+    answer: in the lobby of her hotel
     distractors:
-      - at the airport check-in desk
+      - on her way to the airport
+      - at the check-in desk
       - at a table in a café
-      - in the lobby of her hotel
-    tr: Kartını aradığında havalimanı otobüsündeydi. Çantasını kafede daha önce unutmuştu (had left).
-    en: She was already on the airport bus. She "had left" her purse in the café earlier.
+    tr: Kartını otelde hesabı öderken aramış; o sırada henüz otobüse binmemişti.
+    en: She looked for her card when the receptionist gave her the bill.
   - id: q30
     skill: reading
-    passage: To reduce waste, towels will no longer be replaced daily unless they have been left on the floor. Those that are hanging up should be changed every third day. When a guest checks out, everything must be sent to the laundry, whether it looks used or not.
+    passage: To reduce waste, towels will no longer be replaced daily unless they have been left on the floor. Those that are hanging up should be changed every second day, and sheets every third. When a guest checks out, everything must be sent to the laundry, whether it looks used or not.
     prompt: How often should housekeepers change a towel that is hanging up in an occupied room?
-    answer: every three days
+    answer: every other day
     distractors:
+      - every three days
       - once a week
-      - every other day
-      - only after check-out
-    tr: Asılı havlular yalnızca üç günde bir değiştirilir; yerdekiler her gün.
-    en: Hanging towels are changed only every third day. Towels on the floor are changed daily.
+      - only on request
+    tr: Asılı havlular iki günde bir (every second day) değiştiriliyor.
+    en: '"Every second day" means every other day.'
   - id: q31
     skill: reading
-    passage: Since we moved out of the city, my commute has been much longer, and I do wish the trains ran more often. But the rent is slightly lower, and the longer we stay in the village, the more I enjoy the quiet. I wouldn't go back even if you paid me. Kemal
+    passage: Since we moved out of the city, my commute has been longer, though the trains are so frequent that I hardly mind. I do wish the rent were lower. But the village has every store we need, and the longer we stay, the more I enjoy the quiet. I wouldn't go back even if you paid me. Kemal
     prompt: What would Kemal like to change about life in the village?
-    answer: the number of trains
+    answer: the cost of his home
     distractors:
-      - the cost of his home
-      - the lack of things to do
+      - the number of trains
+      - the lack of stores
       - the noise at night
-    tr: '"I do wish the trains ran more often": trenlerin daha sık olmasını istiyor. Kirası azalmış, sessizlikten de memnun.'
-    en: He wishes that the trains ran more often. The rent is lower, and he enjoys the quiet.
+    tr: '"I do wish the rent were lower": Kemal kiranın daha düşük olmasını istiyor.'
+    en: He wishes that the rent were lower.
   - id: q32
     skill: reading
-    passage: If your kettle stops working within two years of delivery, it will be repaired free of charge. However, the warranty does not include the cable or any damage caused by dropping the product. It also ends immediately if you have the kettle repaired by anyone except our own service center.
+    passage: If your kettle stops working within two years of the day your order was placed, it will be repaired free of charge, whenever it was delivered. There is no need to register. However, the warranty does not include the cable or any damage caused by dropping the product.
     prompt: When does the warranty on the kettle begin?
-    answer: when you receive it
+    answer: when you order it
     distractors:
-      - when you pay for it
+      - when you receive it
+      - when you register it
       - when you first use it
-      - when you order it
-    tr: '"Within two years of delivery": iki yıllık süre teslimatla başlar.'
-    en: '"Within two years of delivery" means that the two years start when the kettle reaches you.'
+    tr: Garanti süresi teslimattan değil, siparişten itibaren işler.
+    en: The two years are counted from the day of the order.
   - id: q33
     skill: reading
-    passage: On the first morning of the holiday, which lasts three days, families gather for a feast. Afterward, children call on older neighbors to show their respect and are given candy in return. Although many of the younger generation now travel instead, this custom is still alive in most districts.
+    passage: On the first morning of the holiday, families gather for a feast. Nobody sits down until the children have kissed their parents' hands and been given candy in return. Afterward, they call on older neighbors, who hand out coins instead. Although many people now travel, this custom is still alive in most districts.
     prompt: According to the text, when are children given candy?
-    answer: on visits after the family meal
+    answer: at home before the family meal
     distractors:
+      - on visits after the family meal
       - on visits before the family meal
       - at home after the family meal
-      - at home before the family meal
-    tr: '"Afterward" yemekten sonrasını gösterir; "call on" ise ziyaret etmek demektir. Şeker bu ziyaretlerde verilir.'
-    en: '"Afterward" means after the feast, and to "call on" people is to visit them. The candy is given on those visits.'
+    tr: Şeker, sofraya oturmadan önce evde veriliyor; komşular ise para veriyor.
+    en: They get candy from their parents before the feast. The neighbors give coins.
   - id: q34
     skill: reading
     passage: Last year, 400 guests completed our questionnaire and gave us an average score of 8.4. This year's average is 7.9. However, we should be careful with this result, because the forms were not handed out in August, and we received only 250.
     prompt: What do the survey results show?
     answer: Ratings fell, and fewer guests replied.
     distractors:
-      - Ratings fell, and more guests replied.
+      - Ratings fell, but more guests replied.
       - Ratings rose, and more guests replied.
-      - Ratings rose, and fewer guests replied.
+      - Ratings rose, but fewer guests replied.
     tr: Anketi dolduranlar 400'den 250'ye, ortalama puan da 8,4'ten 7,9'a düşmüş.
     en: Replies fell from 400 to 250, and the average went from 8.4 to 7.9.
   - id: q35
     skill: reading
-    passage: "The college offers three options: full-time study, evening lectures or an online course. Nina missed the scholarship deadline, and anyway she would rather keep her day job than borrow money. She has tried studying alone at a computer, and she never wants to do it again. That leaves only one option, and she has just signed up for it."
+    passage: "The college offers three options: full-time study, evening lectures or an online course. Nina missed the scholarship deadline, but she would rather borrow money than lose a year. She has nobody to look after her son after six, and she never wants to study alone at a computer again. That leaves only one option, and she has just signed up for it."
     prompt: What is Nina going to do?
-    answer: attend classes after work
+    answer: become a full-time student
     distractors:
+      - attend classes after work
       - take the online course
-      - become a full-time student
       - wait for a scholarship
-    tr: Gündüz işini bırakmak da bilgisayar başında tek başına çalışmak da istemiyor; geriye akşam dersleri kalıyor.
-    en: She wants to keep her day job and will not study at a computer again, which leaves the evening lectures.
+    tr: Akşamları çocuğuna bakıyor, çevrim içi kursu da istemiyor; geriye tam zamanlı eğitim kalıyor.
+    en: Evenings are impossible and she won't study online, so only full-time study is left.
   - id: q36
     skill: reading
     passage: The Eagles had been leading by a single goal, the only one of the game, for over an hour when the Lions suddenly scored twice. In the last seconds, the Eagles got the ball past the goalkeeper again, but the referee had already blown the final whistle.

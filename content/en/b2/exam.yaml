@@ -2,102 +2,102 @@ questions:
   - id: q1
     skill: listening
     audioText: Whoever was staying upstairs must have left the water running. It can't have been the pipes, since the plumber tested them, and rain couldn't have reached that far from the balcony.
-    prompt: What does the engineer think caused the water damage?
-    answer: A guest did not turn off a faucet.
+    prompt: Why does the engineer rule out rain as the cause?
+    answer: The damage is too far from the balcony.
     distractors:
-      - A pipe in the wall was leaking.
-      - The plumber left the water on.
-      - Rain came in from the balcony.
-    tr: "\"Must have\" vardığı sonucu, \"can't have\" elediği olasılıkları gösterir."
-    en: "\"Must have\" marks the conclusion, and \"can't have\" rules out the other causes."
+      - The balcony door had been kept shut.
+      - The weather had been dry all week.
+      - The roof had just been tested.
+    tr: "\"Rain couldn't have reached that far\": yağmur balkondan oraya kadar ulaşamazdı."
+    en: Rain "couldn't have reached that far from the balcony".
   - id: q2
     skill: listening
     audioText: You should have told me the campsite provided everything. I needn't have bought that sleeping bag, and I could have spent the money on a waterproof jacket.
-    prompt: What did the speaker buy for the camping trip?
-    answer: a sleeping bag but no jacket
+    prompt: What does the speaker regret?
+    answer: spending money on something unnecessary
     distractors:
-      - a jacket but no sleeping bag
-      - both a jacket and a sleeping bag
-      - neither a jacket nor a sleeping bag
-    tr: "\"Needn't have bought\" uyku tulumunun boş yere alındığını, \"could have spent\" ise ceketin alınmadığını anlatır."
-    en: "\"Needn't have bought\" means that the sleeping bag was bought. \"Could have spent\" means that the jacket was not."
+      - leaving a waterproof jacket at home
+      - not bringing a sleeping bag
+      - trusting the campsite's description
+    tr: "\"I needn't have bought\" uyku tulumunu boşuna aldığını gösterir."
+    en: "\"I needn't have bought\" means that the sleeping bag was bought but not needed."
   - id: q3
     skill: listening
     audioText: By the time you reopen in May, we'll have finished every guest room. The electricians will still be working in the lobby, though, and the spa phase has been postponed until the fall.
-    prompt: What will be complete when the hotel reopens?
-    answer: the guest rooms only
+    prompt: What will be happening in the hotel when it reopens?
+    answer: Electrical work will be going on in the lobby.
     distractors:
-      - the guest rooms and the spa
-      - the spa and the lobby
-      - the guest rooms and the lobby
-    tr: Mayısa kadar odalar bitmiş olacak; lobide iş sürecek, spa ise ertelendi.
-    en: The rooms will have been finished. Work on the lobby will continue, and the spa is postponed.
+      - The last guest rooms will be getting painted.
+      - Builders will still be finishing the spa.
+      - The lobby will be serving as a restaurant.
+    tr: Mayısta elektrikçiler hâlâ lobide çalışıyor olacak; spa işi sonbahara ertelendi.
+    en: The electricians will still be in the lobby. Work on the spa won't start until the fall.
   - id: q4
     skill: listening
     audioText: If I hadn't dropped out, I'd probably be sitting behind a microscope today, on a much better salary. Still, I wouldn't swap my life for that one.
-    prompt: What would the speaker probably be today if he had finished his studies?
-    answer: a scientist
+    prompt: What does the speaker say about the career that he missed?
+    answer: It would have paid him more.
     distractors:
-      - an accountant
-      - a radio host
-      - an attorney
-    tr: Okulu bırakmasaydı (if I hadn't dropped out) bugün mikroskop başında olacaktı; bu da bilim insanına işaret eder.
-    en: If he had not dropped out, he would be "sitting behind a microscope", which suggests a scientist.
+      - It would have bored him.
+      - It would have pleased his parents.
+      - It would have been more secure.
+    tr: Okulu bırakmasaydı maaşı çok daha iyi olurdu; yine de hayatını değişmek istemiyor.
+    en: He would be "on a much better salary", though he wouldn't swap his life for it.
   - id: q5
     skill: listening
     audioText: According to legend, the prince was betrayed by his brother and lies in a tomb beneath this tower. However, he is now thought to have fled abroad and died of old age.
     prompt: What does the traditional story say about the prince?
     answer: He is buried under the tower.
     distractors:
+      - He was imprisoned in the tower.
       - He betrayed his own brother.
-      - He escaped to another country.
-      - He hid in the castle for years.
+      - He escaped from the tower in disguise.
     tr: Kulenin altında gömülü olduğu efsanedir; bugün yurt dışına kaçtığı düşünülüyor.
     en: The tomb under the tower is the legend. He is now thought to have fled abroad.
   - id: q6
     skill: listening
     audioText: When we questioned him, he did confess to having forgotten to lock up. He denied taking the bottles, though, and he insisted that he'd never lent anyone his key.
-    prompt: Which two things did the bartender say he had not done?
-    answer: stealing bottles and lending his key
+    prompt: What did the bartender admit?
+    answer: that he had not locked up
     distractors:
-      - stealing bottles and leaving a door open
-      - breaking bottles and lending his key
-      - breaking bottles and leaving a door open
-    tr: Şişeleri aldığını inkâr etmiş (denied), anahtarını da kimseye vermediğini söylemiş. Kapıyı kilitlemeyi unuttuğunu ise kabul etmiş.
-    en: He denied the theft and lending his key, but confessed to not locking up.
+      - that he had lent someone his key
+      - that he had lost his key
+      - that he had taken one bottle
+    tr: Kapıyı kilitlemeyi unuttuğunu itiraf etmiş; şişeleri aldığını ve anahtarını verdiğini reddetmiş.
+    en: He confessed to forgetting to lock up, and denied the rest.
   - id: q7
     skill: listening
     audioText: You needn't stay the full eight months to get a flight home, and overtime makes no difference. We'll pay provided that you give a month's notice. Otherwise, it comes out of your wages.
     prompt: On what condition is the flight home free?
-    answer: giving enough notice
+    answer: warning the company a month ahead
     distractors:
-      - completing the contract
-      - working overtime
+      - completing the full contract
+      - working at least eight months
       - signing a second contract
     tr: '"Provided that" koşulu bildirir: ayrılmadan bir ay önce haber vermek. Sekiz ayı tamamlamak şart değil.'
     en: "\"Provided that\" gives the condition: a month's notice. Staying the full eight months is not necessary."
   - id: q8
     skill: listening
     audioText: Plastic bottles were banned years ago, and our route has already been moved away from the coral. Low-emission engines are being fitted across the fleet, and shore power is expected to be introduced later.
-    prompt: Which measure is in progress at the moment?
-    answer: fitting cleaner engines
+    prompt: What has the company already completed?
+    answer: a change to its route
     distractors:
-      - banning plastic bottles
-      - changing the route near the reef
-      - connecting to power on shore
-    tr: '"Are being fitted" şu anda süren işi gösterir.'
-    en: '"Are being fitted" describes work that is happening now.'
+      - a ban on plastic straws
+      - a switch to shore power
+      - a refit of its engines
+    tr: Rota mercanlardan uzaklaştırılmış bile. Yasaklanan pipet değil şişe; motorlar hâlâ takılıyor.
+    en: The route "has already been moved". The ban was on bottles, and the engines are still being fitted.
   - id: q9
     skill: listening
     audioText: Revenue soared last year and peaked in August. But our costs went up considerably too, so we ended up with a modest decline in profit.
-    prompt: What happened at the resort last year?
-    answer: Revenue rose sharply, and profit fell slightly.
+    prompt: What does the speaker say about last year's costs and profit?
+    answer: Costs rose a lot, and profit fell a little.
     distractors:
-      - Revenue rose slightly, and profit fell sharply.
-      - Revenue fell sharply, and profit rose slightly.
-      - Revenue fell slightly, and profit rose sharply.
-    tr: Soar hızla yükselmek, "a modest decline" ise küçük bir düşüş demektir.
-    en: To soar is to rise sharply, and a modest decline is a slight fall.
+      - Costs rose a little, and profit fell a lot.
+      - Costs rose a lot, but profit rose a little.
+      - Costs rose a lot, and profit stayed the same.
+    tr: '"Considerably" büyük artışı, "a modest decline" küçük bir düşüşü anlatır.'
+    en: Costs went up "considerably", and there was "a modest decline" in profit.
   - id: q10
     skill: listening
     audioText: Everyone assumed the shark picture had been taken in Australia last week. Actually, it does show our beach, but it turns out to date from ten years ago.
@@ -112,36 +112,36 @@ questions:
   - id: q11
     skill: listening
     audioText: I appreciate your letter, and the new room is fine. Nevertheless, a voucher is inadequate compensation. Having paid for two nights surrounded by mold, I expect that amount to be returned.
-    prompt: What has the hotel evidently done for this guest so far?
-    answer: changed the room and offered a voucher
+    prompt: What is the guest asking for?
+    answer: the price of two nights
     distractors:
-      - changed the room and refunded two nights
-      - cleaned the room and offered a voucher
-      - cleaned the room and refunded two nights
-    tr: Misafir yeni odadan ve yetersiz bulduğu kupondan söz ediyor; para iadesini ise hâlâ bekliyor.
-    en: The guest mentions the new room and an inadequate voucher, and is still waiting for the money.
+      - a refund of the whole stay
+      - a voucher of higher value
+      - a written apology
+    tr: Küflü odada geçen iki gecenin ücretini geri istiyor; kuponu yetersiz buluyor.
+    en: The guest expects the amount paid for two nights to be returned.
   - id: q12
     skill: listening
     audioText: He denied ever having been in the bank, and nobody recalled seeing him. Even his partner defended him. He'd have gotten away with it if he'd worn gloves to handle those false contracts.
-    prompt: What gave the man away in the end?
-    answer: He had left fingerprints.
+    prompt: What do we learn about the man's partner?
+    answer: The partner took his side.
     distractors:
-      - He confessed during the trial.
-      - A witness had seen him at the bank.
-      - His business partner accused him.
-    tr: "\"If he'd worn gloves\" eldiven takmadığını gösterir; demek ki sahte sözleşmelerde parmak izi bırakmış."
-    en: "\"If he'd worn gloves\" shows that he wore none, so he must have left fingerprints on the false contracts."
+      - The partner gave him away.
+      - The partner forged the contracts.
+      - The partner was seen at the bank.
+    tr: '"Even his partner defended him": ortağı onu savunmuş. Onu ele veren parmak izleri.'
+    en: '"Even his partner defended him." It was his fingerprints that gave him away.'
   - id: q13
     skill: listening
     audioText: You're unlikely to break even in the first year, and there are bound to be setbacks. After that, though, the truck may well turn a decent profit, so I'm approving the loan.
-    prompt: What does the adviser expect of the food truck?
-    answer: It will start badly but may do well later.
+    prompt: What does the adviser regard as certain?
+    answer: that some things will go wrong
     distractors:
-      - It will start well but may struggle later.
-      - It will start badly and may never recover.
-      - It will start well and may keep growing.
-    tr: İlk yıl başa baş gelmesi pek olası değil, ama sonra pekâlâ kâr edebilir.
-    en: It is unlikely to break even in the first year, but may well be profitable afterward.
+      - that the first year will end in a loss
+      - that the truck will pay off in the end
+      - that a second loan will be needed
+    tr: '"Bound to" kesinlik bildirir; ilk yılın zararı ve sonraki kâr yalnızca olasılıktır.'
+    en: '"There are bound to be setbacks" is certain. "Unlikely" and "may well" are not.'
   - id: q14
     skill: listening
     audioText: There's no point in cutting down on coffee, since you hardly drink any. It's definitely worth increasing the dose. Lying in bed for longer won't help, and I know you can't switch shifts.
@@ -149,7 +149,7 @@ questions:
     answer: taking more medicine
     distractors:
       - drinking less coffee
-      - going to bed earlier
+      - keeping regular hours
       - changing to day shifts
     tr: "\"It's worth increasing the dose\" öneriyi verir: dozu artırmak. \"There's no point\" ise yararsız olanı gösterir."
     en: "\"It's worth\" marks the advice, and \"there's no point\" marks what will not help."
@@ -159,7 +159,7 @@ questions:
     prompt: What does the receptionist say about the kiosks?
     answer: They work without any faults.
     distractors:
-      - They are hard to learn to use.
+      - They confuse the older guests.
       - They put people's jobs at risk.
       - They leave more time for guests.
     tr: '"The kiosks never even break down": hiç bozulmuyorlar. Asıl kaygısı misafirlerle etkileşimin azalması.'
@@ -170,88 +170,88 @@ questions:
     prompt: According to the trainer, why do these guests rarely complain?
     answer: They expect no result.
     distractors:
-      - They are easy to please.
-      - They are unsure of their English.
-      - They want to be polite.
+      - They prefer to do it online later.
+      - They fear getting staff into trouble.
+      - They consider it bad manners.
     tr: Şikâyetin bir şeyi değiştireceğine inanmıyorlar (they doubt it would change anything); neden nezaket değil.
     en: They "doubt it would change anything". "Not out of courtesy" rules out politeness.
   - id: q17
     skill: listening
     audioText: If we're being diverted to Gothenburg, don't bother with accommodation or tomorrow's flight. I have to be in Oslo tonight, however late it is, so put me on the train.
-    prompt: How will the passenger get to Oslo?
-    answer: by train today, from another airport
+    prompt: What does the passenger turn down?
+    answer: a place to stay for the night
     distractors:
-      - by plane today, after a short stopover
-      - by plane tomorrow, after a hotel night
-      - by train tomorrow, after a hotel night
-    tr: Uçak Göteborg'a yönlendiriliyor; yolcu konaklamayı istemeyip bu akşam trenle devam edecek.
-    en: The flight is diverted to Gothenburg, and the passenger will continue by rail tonight.
+      - a seat on a late train
+      - a refund of the fare
+      - a bus ride to Gothenburg
+    tr: "\"Don't bother with accommodation\": konaklamayı ve ertesi günkü uçuşu istemiyor, treni istiyor."
+    en: "\"Don't bother with accommodation\" refuses the hotel. The passenger wants the train."
   - id: q18
     skill: listening
     audioText: The second house, the one on the outskirts, is nowhere near as expensive as the first, and yet it's almost as spacious. We'd need only half the mortgage.
     prompt: How does the second house compare with the first?
     answer: much cheaper and slightly smaller
     distractors:
-      - much cheaper and much smaller
-      - slightly cheaper and much smaller
-      - slightly cheaper and slightly smaller
+      - much cheaper and slightly larger
+      - slightly cheaper and much larger
+      - slightly dearer and much larger
     tr: '"Nowhere near as expensive" çok daha ucuz, "almost as spacious" biraz daha küçük demektir.'
     en: '"Nowhere near as expensive" is a big difference, and "almost as spacious" is a small one.'
   - id: q19
     skill: listening
     audioText: We're expecting two hundred delegates at the banquet, most of whom have gone for the lobster, and a handful of whom have yet to get back to us.
-    prompt: What does the manager say about the delegates' meals?
-    answer: Most want lobster, and a few have not chosen.
+    prompt: What does the manager say about a small number of the delegates?
+    answer: They haven't replied so far.
     distractors:
-      - A few want lobster, and most have not chosen.
-      - All of them have asked for lobster.
-      - None of them has chosen a dish yet.
-    tr: '"Most of whom" çoğunun ıstakoz seçtiğini, "a handful of whom" birkaçının yanıt vermediğini söyler.'
-    en: Most have picked the lobster, and a handful have yet to reply.
+      - They can't eat lobster.
+      - They have changed their order.
+      - They won't be attending.
+    tr: '"Have yet to get back to us" henüz yanıt vermediklerini söyler.'
+    en: A handful "have yet to get back to us", so they haven't replied.
   - id: q20
     skill: listening
     audioText: Having reached the summit and rested there, I was heading for the hut when I heard the avalanche. Knocked off my feet, I lay unconscious for several minutes.
-    prompt: When did the avalanche hit the hiker?
-    answer: on the way down from the top
+    prompt: What happened to the hiker just after the avalanche struck?
+    answer: He passed out for a while.
     distractors:
-      - on the way up to the top
-      - while he was resting at the top
-      - after he had reached the hut
-    tr: '"Having reached the summit" zirveye daha önce varıldığını gösterir; çığ inişte gelmiş.'
-    en: '"Having reached the summit" comes first. He was heading back when it hit.'
+      - He crawled to the hut.
+      - He dug himself out.
+      - He lost sight of the path.
+    tr: '"I lay unconscious": birkaç dakika baygın kalmış.'
+    en: He "lay unconscious for several minutes".
   - id: q21
     skill: listening
     audioText: I don't mind being told when I've mixed a cocktail wrong, and there's no need to involve the manager. I'd just rather you didn't bring it up in front of the guests.
-    prompt: What has the colleague evidently been doing?
-    answer: correcting the speaker in public
+    prompt: What is the speaker willing to accept?
+    answer: having mistakes pointed out
     distractors:
-      - reporting the speaker to the manager
-      - changing the speaker's recipes
-      - serving the speaker's guests
-    tr: "\"I'd rather you didn't bring it up in front of the guests\": iş arkadaşı hatalarını misafirlerin önünde söylüyormuş."
-    en: "\"I'd rather you didn't\" shows what the colleague does now: bringing up mistakes in front of the guests."
+      - talking it over with the manager
+      - following the colleague's recipes
+      - apologizing to the guests
+    tr: Hatasının söylenmesine itirazı yok; yalnızca bunun misafirlerin önünde yapılmasını istemiyor.
+    en: The speaker doesn't mind being told, only being told in front of guests.
   - id: q22
     skill: listening
     audioText: Those of us who signed are actually in favor of the new road, and we want the vote to go ahead. We simply insist that the council build a tunnel instead of demolishing the market.
-    prompt: What does the petition demand?
-    answer: that the road be put underground
+    prompt: What do the people who signed the petition support?
+    answer: building the new road
     distractors:
-      - that the road project be canceled
-      - that the old market be demolished
-      - that the vote be postponed
-    tr: Yola karşı değiller; pazar yıkılmasın diye tünel yapılmasını istiyorlar.
-    en: They support the road, but want a tunnel so that the market is saved.
+      - postponing the vote
+      - moving the market
+      - canceling the tunnel
+    tr: İmzacılar yeni yoldan yana; yalnızca pazarın yıkılması yerine tünel istiyorlar.
+    en: They are "in favor of the new road", as long as it goes through a tunnel.
   - id: q23
     skill: listening
     audioText: We were due to reach Malta at seven, but now anticipate arriving at noon. As a precaution, tonight's deck party has been called off, whereas the show and the captain's dinner are to go ahead.
-    prompt: Which event has been canceled?
-    answer: the deck party
+    prompt: How has the arrival in Malta changed?
+    answer: It will be five hours later.
     distractors:
-      - the theater show
-      - the stop in Malta
-      - the captain's dinner
-    tr: Call off iptal etmek demektir; Malta'ya varış yalnızca gecikiyor.
-    en: '"Called off" means canceled. The arrival in Malta is only delayed.'
+      - It will be seven hours later.
+      - It will be two hours later.
+      - It will be a whole day later.
+    tr: "Varış yediden öğlen on ikiye kaymış: beş saat."
+    en: The ship was due at seven and is now expected at noon.
   - id: q24
     skill: listening
     audioText: The lamb was remarkably tender. What a pity that what they poured over it was utterly bland. The portions were far from small, and the oysters more than lived up to their reputation.
@@ -259,142 +259,142 @@ questions:
     answer: the sauce
     distractors:
       - the oysters
-      - the lamb
+      - the meat
       - the portions
     tr: '"What they poured over it" (üzerine döktükleri) sostur ve "utterly bland", yani tamamen yavan bulunmuş. Ötekiler övülüyor.'
     en: '"What they poured over it" is the sauce, and it was "utterly bland". Everything else is praised.'
   - id: q25
     skill: reading
-    passage: Both candidates are clearly competent. Mr. Silva has been with us considerably longer, and it was he who reorganized the linen system on his own initiative in March. Ms. Rao, by contrast, has never supervised a team. If she had not come across so much better when we questioned them both last week, the post would undoubtedly have gone to him.
+    passage: Both candidates are clearly competent. Mr. Silva came across considerably better when we questioned them last week, and it was he who reorganized the linen system on his own initiative in March. Ms. Rao, moreover, has never supervised a team. If our agreement with the union did not oblige us to put years of service first, the post would undoubtedly have gone to him.
     prompt: Why was Ms. Rao chosen for the post?
-    answer: She had performed better in the interview.
+    answer: She had been with the company for longer.
     distractors:
-      - She had solved a problem without being asked.
-      - She had supervised a team during a shortage.
-      - She had been with the company for longer.
-    tr: Kıdem ve inisiyatif Bay Silva'dan yana; ama görüşmede çok daha iyi izlenim bırakan (come across) Bayan Rao olmuş.
-    en: Length of service and initiative favored Mr. Silva, but she came across much better in the interview.
+      - She had performed better in the interview.
+      - She had solved a problem on her own.
+      - She had led a team during a shortage.
+    tr: Mülakat ve girişkenlik Bay Silva'nın lehineydi; kararı Bayan Rao'nun kıdemi belirledi.
+    en: Mr. Silva had the other strengths. Her extra years of service decided it.
   - id: q26
     skill: reading
-    passage: "Clause 9: The employee shall receive a bonus on condition that the contract is completed in full. Employees who leave early lose this right, whether on medical or on family grounds and even if proper notice has been given. The sole exception is where the remaining hours have already been worked in addition to normal duties."
+    passage: "Clause 9: The employee shall receive a bonus on condition that the contract is completed in full. Employees who leave early lose this right, regardless of any notice given or overtime worked. Those declared unfit for duty are compensated by the insurer instead. The sole exception is where departure is made necessary by the serious illness of a close relative."
     prompt: Who is entitled to the bonus?
-    answer: a cook who made up the lost time in overtime
+    answer: a cook who left early to care for a sick parent
     distractors:
-      - a cook who left early to care for a sick parent
+      - a cook who made up the lost time in overtime
       - a cook who resigned early with proper notice
       - a cook whom the ship's doctor sent home early
-    tr: Erken ayrılanlar ikramiyeyi kaybeder; tek istisna, kalan saatlerin önceden fazla mesaiyle çalışılmış olmasıdır.
-    en: Leaving early means losing the bonus, unless the remaining hours have already been worked as overtime.
+    tr: Tek istisna, yakın bir aile üyesinin ağır hastalığı nedeniyle ayrılmaktır.
+    en: The sole exception is the serious illness of a close relative.
   - id: q27
     skill: reading
-    passage: Regarding the noise, the construction site next door is beyond our control. Moreover, it was mentioned in your booking confirmation and reflected in your rate. Nevertheless, you should not have had to ask three times before being offered another room. This was unacceptable, and we enclose a voucher as a gesture of goodwill.
+    passage: Regarding the noise, the construction site next door is beyond our control. Moreover, it was mentioned in your booking confirmation, and you were offered another room within the hour. Nevertheless, the reduction that applies while the work continues should have appeared on your bill. This was unacceptable, and we enclose a check for the difference.
     prompt: What does the hotel accept responsibility for?
-    answer: the slow response to the complaint
+    answer: the price that the guest was charged
     distractors:
-      - the noise from the building work
+      - the slow response to the complaint
       - the lack of warning about the work
-      - the price that the guest was charged
-    tr: Gürültü komşu inşaattan geliyordu ve önceden bildirilmişti; otel yalnızca geç yanıt verdiğini kabul ediyor.
-    en: The noise was outside its control and had been announced. It admits only the delay.
+      - the noise from the building work
+    tr: Otel yalnızca inşaat dönemindeki indirimin uygulanmamasını kendi hatası sayıyor.
+    en: The hotel admits only that the reduced rate should have been applied.
   - id: q28
     skill: reading
-    passage: "The article claims that shark attacks on this coast have doubled, and its numbers are genuine: I was able to verify them with the coast guard. What it fails to mention is that they were collected over a decade ago, before the safety nets were put up. Not a single attack has been recorded since."
+    passage: "The article warns our swimmers that shark attacks have doubled, and its numbers are both genuine and recent: I was able to verify them with the coast guard. Forty cases in a year is certainly alarming. What it fails to mention is that they were recorded two thousand miles away, beside a different ocean."
     prompt: What is the writer's main criticism of the article?
-    answer: Its figures are out of date.
+    answer: Its figures are for another coast.
     distractors:
+      - Its figures are out of date.
       - Its figures cannot be confirmed.
-      - Its figures are for another coast.
-      - Its figures are invented.
-    tr: Rakamlar gerçek, ama on yıldan daha eski; o zamandan beri hiç saldırı kaydedilmemiş.
-    en: The numbers are genuine but more than ten years old, and there have been no attacks since.
+      - Its figures are too small to matter.
+    tr: Sayılar gerçek ve güncel ama ülkenin öbür kıyısına ait.
+    en: The numbers are genuine and recent, but they were collected on the other side of the country.
   - id: q29
     skill: reading
-    passage: The breakthrough is often described as pure coincidence, since it began when an assistant left some test tubes out overnight. Yet a number of laboratories had had the same accident and simply thrown the samples away. Dr. Okafor not only noticed that the germs had died but also carried out six years of experiments to learn why.
+    passage: The breakthrough is often described as pure coincidence, since it began when an assistant left some test tubes out overnight and Dr. Okafor saw at once that the germs had died. Yet however often the mistake was deliberately copied, in her laboratory or in others, they survived. It took her six years to achieve the same result by an entirely different method.
     prompt: What does the text say about the accident with the test tubes?
-    answer: It had also happened elsewhere.
+    answer: It proved impossible to repeat.
     distractors:
+      - It had also happened elsewhere.
       - It was caused by Dr. Okafor.
-      - It went unnoticed for six years.
-      - It proved impossible to repeat.
-    tr: Aynı kaza başka laboratuvarlarda da yaşanmış; farkı yaratan, sonucu fark edip altı yıl boyunca araştırmak olmuş.
-    en: Other laboratories had the same accident. What made the difference was noticing the result and studying it for six years.
+      - It went unnoticed at first.
+    tr: Kazayı yeniden oluşturma denemeleri sonuç vermemiş; buluş başka bir yöntemle gelmiş.
+    en: No attempt to reproduce the accident ever succeeded.
   - id: q30
     skill: reading
-    passage: We may text you to ask about a suspicious payment or to say that your card has been blocked. Be aware that criminals can copy our logo and may know your full name, so neither proves that a message is genuine. Under no circumstances, however, do we quote your balance in a text, even if you have asked us to.
+    passage: We may text you to confirm your balance, to ask about a suspicious payment or to say that your card has been blocked. Be aware that criminals can copy our logo and often try to win your trust with personal details found online. Under no circumstances, therefore, do we identify you in a text by anything other than your customer number.
     prompt: According to the bank, which message is certainly a scam?
-    answer: one that says how much is in your account
+    answer: one that addresses you by your full name
     distractors:
-      - one that asks whether you made a certain payment
-      - one that addresses you by your full name
-      - one that tells you that your card was blocked
-    tr: Banka şüpheli ödemeyi sorabilir ve kartın bloke edildiğini bildirebilir; ama mesajda asla bakiye yazmaz.
-    en: The bank may ask about a payment or report a blocked card, but never states the balance in a text.
+      - one that says how much is in your account
+      - one that asks about a certain payment
+      - one that says that your card was blocked
+    tr: Banka mesajlarında müşterinin adını hiçbir koşulda kullanmıyor.
+    en: '"Under no circumstances" does the bank use your name in a text.'
   - id: q31
     skill: reading
-    passage: Crowds gather around the huge abstract sculptures, which are widely considered to be the artist's masterpieces. To my eye, they are nowhere near as striking as the little pencil sketches hanging, largely overlooked, in the corridor. Drawn in minutes and never meant to be shown, these alone are worth the price of admission.
+    passage: Crowds gather around the huge abstract sculptures, which are widely considered to be the artist's masterpieces. To my eye, they are nowhere near as striking as the little pencil portraits that have hung for decades, largely overlooked, in the corridor. Sketched for a school exhibition before she had attempted anything else, these alone are worth the price of admission.
     prompt: What do we learn about the sketches in the exhibition?
-    answer: They were not intended for display.
+    answer: They are the artist's earliest works.
     distractors:
+      - They were not intended for display.
       - They were discovered only recently.
       - They were studies for the sculptures.
-      - They are the artist's earliest works.
-    tr: '"Never meant to be shown": eskizler sergilenmek için çizilmemiş. Kalabalığı çeken ise heykeller.'
-    en: The sketches were "never meant to be shown". It is the sculptures that draw the crowds.
+    tr: Eskizler, sanatçı daha başka hiçbir şey üretmeden, okul yıllarında çizilmiş.
+    en: She drew them as a schoolgirl, before she had made anything else.
   - id: q32
     skill: reading
-    passage: Shoppers are often told that milk and eggs are kept at the back so as to lead them past as much temptation as possible. The stores' own planning documents tell a duller story. Impulse purchases are a welcome side effect, but what determines the layout is the need to move chilled goods from truck to shelf within minutes.
+    passage: "Shoppers are often told that milk and eggs are kept at the back so as to lead them past as much temptation as possible, or else to be near the loading dock. The stores' own planning documents tell a duller story. Both are welcome side effects, but what determines the layout is the fire code: wherever these goods stand, carts pile up, and the doors must be kept clear."
     prompt: Why do stores put everyday items at the back, according to the text?
-    answer: so that deliveries are easier to handle
+    answer: so that the entrance is less crowded
     distractors:
-      - so that the entrance is less crowded
-      - so that shoppers can find them quickly
-      - so that shoppers have to pass more products
-    tr: Plansız alışveriş yalnızca bir yan etki; asıl neden soğuk ürünleri kamyondan rafa hızla taşımak.
-    en: Impulse buying is only a side effect. The real reason is to move chilled goods quickly from the truck.
+      - so that deliveries are easier to handle
+      - so that chilled goods stay cold
+      - so that shoppers pass more products
+    tr: Belirleyici olan, herkesin aldığı ürünlerin önündeki kalabalığı kapıdan uzak tutmak.
+    en: The layout keeps the people who gather at those shelves away from the doors.
   - id: q33
     skill: reading
-    passage: I had assumed that I would be handing cardboard boxes to the homeless and the unemployed. Instead, half of the people in line had come straight from work, some still in uniform. With inflation pushing up rent and utilities, a wage is no longer enough to make ends meet. They pick their own items from well-stocked shelves, which helps protect their dignity.
+    passage: I had assumed that we volunteers would do the giving and they the receiving. Instead, the people in line, nearly all of them laid off when the factory closed, unload the truck and fill the racks before collecting a ready-packed box. No money changes hands, but nobody feels that it is charity, which helps protect their dignity.
     prompt: What does the writer say about visitors to the food bank?
-    answer: They select their own food.
+    answer: They help to stock the shelves.
     distractors:
-      - They receive ready-packed boxes.
-      - They help to stock the shelves.
+      - They select their own food.
+      - They mostly have jobs.
       - They pay a small fee.
-    tr: '"They pick their own items": ürünleri raflardan kendileri seçiyor. Evsizlere koli dağıtmak yalnızca yazarın beklentisiymiş.'
-    en: They "pick their own items". Handing boxes to the homeless was only what the writer had expected.
+    tr: Gelenler kutularını almadan önce kamyonu boşaltıp rafları dolduruyor.
+    en: They unload the truck and fill the racks before collecting a box.
   - id: q34
     skill: reading
-    passage: A lawyer assured Elena that, having bought the desk with all its contents, she was under no obligation to mention the banknotes in the drawer. For a week she tried to justify keeping them; after all, the old man who had hidden them was dead. But her conscience would not let her sleep, and on Sunday his daughter received an unexpected envelope.
+    passage: A lawyer informed Elena that, although she had bought the desk with all its contents, the banknotes in the drawer had to be split equally between the finder and the heir. For a week she tried to feel pleased about her share. But her conscience would not let her sleep, and on Sunday the old man's daughter received the entire sum.
     prompt: What was Elena's legal position regarding the money?
-    answer: She was free to keep all of it.
+    answer: She was entitled to only half of it.
     distractors:
-      - She had to inform the man's family.
+      - She was free to keep all of it.
+      - She had to return all of it.
       - She had a week to report it.
-      - She was entitled to only half of it.
-    tr: Yasal zorunluluğu yoktu; vicdanı rahat etmediği için parayı ölen adamın kızına gönderdi.
-    en: She had no legal obligation, but her conscience made her send it to the man's daughter.
+    tr: Avukata göre para, bulan ile mirasçı arasında eşit bölünür.
+    en: By law the finder and the heir share it equally.
   - id: q35
     skill: reading
-    passage: Nobody could object to plastic straws being banned on board, but passengers should not be led to believe that their vacation has become green. By far the largest share of a ship's carbon footprint comes from its fuel, as the company's brochure openly admits. On what becomes of the tons of garbage produced each week, however, it has remarkably little to say.
+    passage: Nobody could object to plastic straws being banned on board, and the brochure's detailed account of what becomes of the garbage appears to be accurate. By far the largest share of a ship's carbon footprint, however, comes from its fuel. The brochure devotes four pages to this, yet the consumption that it quotes is barely half of what the company's own accounts reveal.
     prompt: What does the writer criticize about the company's brochure?
-    answer: It hardly mentions waste.
+    answer: It gives false figures for fuel.
     distractors:
       - It hardly mentions fuel.
-      - It gives false figures for fuel.
+      - It hardly mentions waste.
       - It gives false figures for waste.
-    tr: Broşür yakıtın etkisini açıkça kabul ediyor; çöplere ne olduğu konusunda ise neredeyse hiçbir şey söylemiyor.
-    en: The brochure is open about fuel, but it has "remarkably little to say" about the garbage.
+    tr: Broşürdeki yakıt miktarı, şirketin kendi hesaplarındakinin yarısı.
+    en: The brochure's fuel figure is half of what the company's accounts show.
   - id: q36
     skill: reading
-    passage: Rarely did a day pass in my first year without Mr. Adler sending me back to redo a room. Never once did I hear him say "well done," and I would go home furious. Only when I moved to a hotel where nobody checked anything did I understand what he had given me. If anyone deserves my gratitude tonight, it is that impossible man.
+    passage: Rarely did a day pass in my first year without Mr. Adler sending me back to redo a room, and I would go home furious. Neither a season at another hotel nor having trainees of my own softened my opinion. Only when, six years on, he ran a finger along my shelf and murmured "well done" did I understand what he had given me.
     prompt: When did the speaker come to appreciate her first mentor?
-    answer: after she went to work elsewhere
+    answer: after he finally praised her
     distractors:
+      - after she went to work elsewhere
       - after she began training others
-      - after he finally praised her
       - after he announced his retirement
-    tr: '"Only when I moved to a hotel…": titizliğinin değerini, kimsenin denetim yapmadığı bir otele geçince anlamış.'
-    en: '"Only when" marks the turning point: her move to a hotel where nobody checked anything.'
+    tr: Değerini, ilk kez "aferin" dediği gün anlamış.
+    en: She understood only when he said "well done" for the first time.
   - id: q37
     skill: grammar
     prompt: The floor is completely dry, so the water ___ from this bathroom last night.

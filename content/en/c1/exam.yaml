@@ -2,80 +2,80 @@ questions:
   - id: q1
     skill: listening
     audioText: Julian is arguably the most conscientious on the shortlist, and his rapport with guests is instant. Admittedly, there's something faintly smug about him that the team may find wearing.
-    prompt: What reservation does the speaker have about Julian?
-    answer: He is too pleased with himself.
+    prompt: What does the speaker say in Julian's favor?
+    answer: He takes great care over his work.
     distractors:
-      - He is careless about details.
-      - He is too frank with guests.
-      - He is slow to win people over.
-    tr: Tek çekincesi "smug", yani kendini beğenmiş hâli.
-    en: The only criticism is "smug", which means self-satisfied. "Conscientious" and "rapport" are praise.
+      - He is popular with the whole team.
+      - He is modest about his abilities.
+      - He stays calm with difficult guests.
+    tr: '"Conscientious" işini özenle yapan demektir. Kendini beğenmişliği ise ekibi yorabilir.'
+    en: '"Conscientious" means careful and thorough. His smugness may tire the team.'
   - id: q2
     skill: listening
     audioText: Had we been notified sooner, madam, adjoining suites would have posed no difficulty. Should a pair become free, we will move you, and the upgrade will be complimentary.
-    prompt: Why are the guests not getting adjoining suites?
-    answer: The request reached the hotel too late.
+    prompt: What does the hotel undertake to do?
+    answer: rehouse the guests at no cost if it can
     distractors:
-      - The guests refused to pay extra.
-      - The hotel has no suites of that kind.
-      - The hotel overlooked their request.
-    tr: '"Had we been notified sooner" otele zamanında haber verilmediğini gösterir.'
-    en: '"Had we been notified sooner" shows that the hotel was not told in time.'
+      - upgrade one of the two rooms at once
+      - refund the difference in the rate
+      - hold adjoining suites from tomorrow
+    tr: '"Should a pair become free": yan yana iki süit boşalırsa misafirler ücretsiz taşınacak.'
+    en: If a pair becomes free, the guests will be moved and the upgrade will be complimentary.
   - id: q3
     skill: listening
     audioText: It's the lack of any respite that has taken its toll. My manager's forever phoning, but I can laugh that off, and the shifts are no longer than they were.
-    prompt: What does the speaker say has worn him down?
-    answer: never getting a break
+    prompt: What does the speaker say about his manager's calls?
+    answer: He doesn't take them to heart.
     distractors:
-      - the length of each shift
-      - his manager's constant calls
-      - the difficulty of the work
-    tr: Onu yıpratan, hiç soluklanamaması (lack of respite).
-    en: A "respite" is a break, and "taken its toll" means worn him down. He dismisses the calls and the shift length.
+      - They intrude on his days off.
+      - They have become more frequent.
+      - He has stopped answering them.
+    tr: '"I can laugh that off": aramaları dert etmiyor. Onu yıpratan hiç ara verememek.'
+    en: He can "laugh that off". What has worn him down is the lack of any break.
   - id: q4
     skill: listening
     audioText: I wasn't planning to haggle, and we're happy to order in bulk. I was just wondering whether there might be some leeway on when the invoice falls due.
-    prompt: What is the buyer really asking the supplier for?
-    answer: more time to pay
+    prompt: What is the buyer prepared to do?
+    answer: purchase a large quantity
     distractors:
-      - a lower unit price
-      - an earlier delivery
-      - a smaller minimum order
-    tr: Faturanın vadesi konusunda esneklik (leeway) istiyor.
-    en: '"Leeway on when the invoice falls due" means flexibility about the payment date. He says that he is not haggling over the price.'
+      - settle the invoice early
+      - accept a later delivery
+      - commit to a longer contract
+    tr: '"Happy to order in bulk": toplu alıma razı. İstediği, ödeme vadesinde esneklik.'
+    en: The buyer is "happy to order in bulk" and wants more time to pay.
   - id: q5
     skill: listening
     audioText: The departure of long-standing tenants is attributable less to the rent increases that followed refurbishment, or to the lure of the suburbs, than to the sheer upheaval of construction.
     prompt: According to the planner, what drove most residents away?
-    answer: the disruption caused by the building work
+    answer: the building work itself
     distractors:
-      - what they were charged after the improvements
-      - the loss of their neighborhood stores
-      - the appeal of new homes in the suburbs
+      - the rent increases that followed
+      - the loss of a sense of community
+      - the pressure from new landlords
     tr: '"Less to ... than to ..." kalıbında asıl neden sonda gelir: inşaatın yarattığı kargaşa.'
     en: 'In "less to ... than to ...", the main cause comes last: the upheaval of construction.'
   - id: q6
     skill: listening
     audioText: We were to have spent that August by the sea. The reasons are hazy now, but I would remember those weeks on my aunt's farm all my life.
     prompt: What do we learn about that childhood summer?
-    answer: A planned trip to the coast never happened.
+    answer: It was spent somewhere other than planned.
     distractors:
-      - It was the family's last trip to the sea.
-      - He has forgotten where he spent it.
-      - A trip to his aunt's farm was called off.
+      - It was the family's last one by the sea.
+      - It has almost faded from his memory.
+      - It was the first of many on the farm.
     tr: '"Were to have spent" gerçekleşmemiş bir planı anlatır.'
     en: '"Were to have spent" describes a plan that was not carried out.'
   - id: q7
     skill: listening
     audioText: I'm not suggesting anyone was negligent, and the extinguishers can wait until June. I do insist, though, that the third floor not be occupied until the detectors are working.
-    prompt: What does the auditor require immediately?
-    answer: keeping guests off one floor
+    prompt: What is the auditor willing to leave until later?
+    answer: dealing with the extinguishers
     distractors:
-      - putting detectors on every floor
-      - replacing the extinguishers
-      - finding out who was at fault
-    tr: Dedektörler çalışır duruma gelene kadar üçüncü katın kullanılmamasını şart koşuyor; yangın söndürücüler bekleyebilir.
-    en: He insists that the third floor "not be occupied". The extinguishers can wait, and he blames nobody.
+      - establishing who was negligent
+      - clearing the third floor
+      - retraining the night staff
+    tr: Söndürücüler hazirana kadar bekleyebilir; üçüncü kat ise dedektörler çalışana dek boş kalmalı.
+    en: The extinguishers "can wait until June". The third floor must be empty now.
   - id: q8
     skill: listening
     audioText: The long-awaited sequel has had some scathing reviews, only half deserved. The star's portrayal of the protagonist is riveting; it's the convoluted plot that sinks the movie.
@@ -83,15 +83,15 @@ questions:
     answer: gripping acting, overcomplicated story
     distractors:
       - gripping acting, predictable story
-      - dull acting, overcomplicated story
-      - dull acting, predictable story
-    tr: '"Riveting" sürükleyici, "convoluted" ise aşırı karmaşık demektir.'
-    en: '"Riveting" means gripping, and "convoluted" means overcomplicated.'
+      - stunning effects, predictable story
+      - clever story, miscast leading actor
+    tr: '"Riveting" oyunculuğu över; "convoluted" olay örgüsünün fazla karmaşık olduğunu söyler.'
+    en: The portrayal is "riveting", but the plot is "convoluted".
   - id: q9
     skill: listening
     audioText: Much as I sympathize with those who want the influx curbed, and tempting though higher docking fees may be, too many livelihoods are at stake for me to support either.
     prompt: What position does the port official take?
-    answer: Ship numbers and charges should both be left alone.
+    answer: Ship numbers and charges should both be left as they are.
     distractors:
       - Ship numbers should fall, but charges should not rise.
       - Charges should rise, but ship numbers should not fall.
@@ -104,55 +104,55 @@ questions:
     prompt: What does the editor treat as established fact?
     answer: Papers were destroyed.
     distractors:
-      - A bribe was paid.
-      - The mayor was involved.
-      - Files were leaked.
+      - Money changed hands.
+      - The mayor was questioned.
+      - A contract was awarded.
     tr: Yalnızca dosyaların imha edildiği kesin; ötekiler iddia.
     en: Only the shredding is "beyond dispute". The bribe is "alleged", and the mayor's part is "rumored".
   - id: q11
     skill: listening
     audioText: Served chilled, the orange wine is superb with duck, if a touch acidic. I'd keep it off the set menu, though; it's something of an acquired taste.
-    prompt: Why would the sommelier leave this wine off the set menu?
-    answer: Many people need time to like it.
+    prompt: What minor fault does the sommelier find in the wine?
+    answer: It is slightly sharp.
     distractors:
-      - It is too sharp to go with the duck.
-      - It is hard to obtain in quantity.
-      - It loses its flavor when chilled.
-    tr: '"Acquired taste" zamanla sevilen bir tat demektir.'
-    en: An acquired taste is something people only gradually come to like.
+      - It overpowers the duck.
+      - It looks a little cloudy.
+      - It goes dull when chilled.
+    tr: '"If a touch acidic" şarabın biraz asitli olduğunu kabul eder.'
+    en: '"If a touch acidic" concedes that it is slightly sharp.'
   - id: q12
     skill: listening
     audioText: I'd love to claim years of trial and error, but I owe the method whereby the joints lock to the boy I was training. Neither my old master nor any manual ever mentioned it.
     prompt: How did this craftsman arrive at his technique?
-    answer: by learning from his apprentice
+    answer: by picking it up from a junior
     distractors:
-      - by copying his first employer
-      - by following an old manual
-      - by experimenting until it worked
+      - by taking apart an antique
+      - by misreading an old manual
+      - by correcting his master's mistake
     tr: Yöntemi, yetiştirdiği çırağa borçlu. "I'd love to claim", deneme yanılmayla bulmadığını gösterir.
     en: He owes it to "the boy I was training". "I'd love to claim" shows that it was not trial and error.
   - id: q13
     skill: listening
     audioText: It wasn't until they went through my locker that I confided in a friend and reported it. I'd resented the nickname for months, and the shifts were hardly fair.
     prompt: What finally made the cook complain?
-    answer: Someone interfered with his belongings.
+    answer: Someone searched his things.
     distractors:
-      - He was given an insulting nickname.
-      - He was always put on the worst shifts.
-      - A friend revealed one of his secrets.
+      - A friend urged him to speak up.
+      - A younger cook got the same treatment.
+      - His nickname was used in front of guests.
     tr: Bardağı taşıran damla dolabının karıştırılması olmuş.
     en: "\"It wasn't until\" marks the turning point: someone searched his locker. He had put up with the rest."
   - id: q14
     skill: listening
     audioText: I split my nest egg in two. The shares plummeted within weeks, and the gain on the gold, which was supposed to compensate, turned out to be negligible.
-    prompt: How did the speaker's two investments perform?
-    answer: The shares fell sharply, and gold barely rose.
+    prompt: How did the speaker's gold perform?
+    answer: It went up, but only by a trivial amount.
     distractors:
-      - The shares fell slightly, and gold barely rose.
-      - The shares fell sharply, and gold rose strongly.
-      - The shares fell slightly, and gold rose strongly.
-    tr: '"Plummet" sert biçimde düşmek, "negligible" ise yok denecek kadar az demektir.'
-    en: To "plummet" is to fall sharply, and a "negligible" gain is tiny.
+      - It fell almost as sharply as the shares.
+      - It made up for about half of the loss.
+      - It soared just after being sold.
+    tr: '"The gain ... turned out to be negligible": altın yok denecek kadar az kazandırmış.'
+    en: The gain on the gold was "negligible".
   - id: q15
     skill: listening
     audioText: Daunting the ice wall certainly was, yet nothing tested my stamina like hauling our provisions, not even the descent or picking a way across the glacier.
@@ -160,40 +160,40 @@ questions:
     answer: dragging the supplies
     distractors:
       - crossing the glacier
-      - climbing the ice wall
+      - waiting out the storms
       - coming back down
     tr: Dayanıklılığını asıl sınayan, erzakı çekerek taşımak (hauling our provisions) olmuş.
     en: To haul provisions is to drag supplies. He says that nothing else tested his stamina as much.
   - id: q16
     skill: listening
     audioText: There's no need to opt out of anything. Only after you've given consent is your location shared, and under no circumstances does health data leave the smartwatch.
-    prompt: When does this app pass on a user's location?
-    answer: only once the user has agreed
+    prompt: What does the speaker say about health data?
+    answer: It is kept on the device in every case.
     distractors:
-      - until the user asks it to stop
-      - never, whatever the user chooses
-      - only when health data is also sent
-    tr: Konum ancak kullanıcı onay verdikten sonra paylaşılıyor. Hiçbir koşulda paylaşılmayan ise sağlık verileri.
-    en: Location is shared only after consent. It is health data that is never shared.
+      - It is shared only with the user's consent.
+      - It is shared unless the user opts out.
+      - It is made anonymous before it is sent.
+    tr: '"Under no circumstances": sağlık verisi saatten hiç çıkmaz. Onayla paylaşılan, konumdur.'
+    en: '"Under no circumstances" does it leave the watch. Consent applies to location.'
   - id: q17
     skill: listening
     audioText: The fact that my daughter has become so self-conscious about her Turkish does trouble me. That she misses the odd nuance hardly matters; she gets by, accent and all.
-    prompt: What worries this father about his daughter's Turkish?
-    answer: She feels awkward using it.
+    prompt: What does the father say about his daughter's Turkish?
+    answer: It is good enough for her to manage.
     distractors:
-      - She has a foreign accent.
-      - She misses fine shades of meaning.
-      - She cannot manage daily situations.
-    tr: Onu kaygılandıran, kızının Türkçe konuşurken çekinir ("self-conscious") hâle gelmesi.
-    en: '"Self-conscious" means awkward about how one seems to others. He says that the missed nuances hardly matter.'
+      - It has no trace of a foreign accent.
+      - It is reserved for her grandparents.
+      - It is getting weaker year by year.
+    tr: '"She gets by": aksanına rağmen idare ediyor. Babayı üzen, konuşurken çekinmesi.'
+    en: '"She gets by, accent and all." What troubles him is that she is self-conscious.'
   - id: q18
     skill: listening
     audioText: Our doctor isolated the sick guests, and the captain chose to postpone the announcement. The port was alerted that evening. The cabins were then disinfected on my orders.
     prompt: Which piece of information does the spokesman leave out?
     answer: who informed the port authorities
     distractors:
-      - who separated the sick guests from the rest
-      - who decided when to make the news public
+      - who isolated the sick guests
+      - who delayed the announcement
       - who had the cabins cleaned
     tr: 'Edilgen "the port was alerted" cümlesi limana kimin haber verdiğini söylemiyor. Öteki işlerin sorumluları belli: doktor, kaptan ve sözcünün kendisi.'
     en: The passive "the port was alerted" does not say who did it. The other actions are credited to the doctor, the captain and the speaker.
@@ -201,57 +201,57 @@ questions:
     skill: listening
     audioText: My nephew shall have the orchard and my pocket watch. In the event of his emigrating, he shall relinquish the former, notwithstanding any improvements he has made.
     prompt: Under this will, what happens if the nephew moves abroad?
-    answer: He has to give up the land.
+    answer: He loses the land but keeps the watch.
     distractors:
-      - He has to give up the watch.
-      - He has to give up both items.
-      - He is allowed to keep both items.
+      - He loses the land but is paid for improvements.
+      - He keeps the land if he has improved it.
+      - He loses both the land and the watch.
     tr: '"The former" ilk sayılan şeyi, yani meyve bahçesini gösterir; "relinquish" ise vazgeçmek demektir. Saat onda kalır.'
     en: '"The former" is the first item named, the orchard, and to "relinquish" it is to give it up. The watch remains his.'
   - id: q20
     skill: listening
     audioText: Oh, the hotel was a real treat. I wouldn't say the staff exactly overwhelmed us with attention, and who needs hot water? I won't be rushing back.
-    prompt: What is the speaker actually complaining about?
-    answer: neglectful staff and cold showers
+    prompt: What does the speaker imply about the hotel's staff?
+    answer: They largely ignored the guests.
     distractors:
-      - intrusive staff and cold showers
-      - neglectful staff and hurried meals
-      - intrusive staff and hurried meals
-    tr: 'İronik konuşuyor: "ilgiye boğdular diyemem" personelin ilgisiz olduğunu, "sıcak suya ne gerek var" ise suyun soğuk aktığını anlatır.'
-    en: His understatement means that the staff ignored them, and the ironic "who needs hot water?" means that there was none.
+      - They were suffocatingly attentive.
+      - They were its one redeeming feature.
+      - They hurried the guests out.
+    tr: "\"I wouldn't say the staff exactly overwhelmed us\" alaycı bir ifadedir; personel ilgisizmiş."
+    en: Saying that they didn't exactly overwhelm the guests with attention is ironic understatement.
   - id: q21
     skill: listening
     audioText: The otters' return stems from the abundance of fish. That, in turn, is down to the vegetation that the newly arrived beavers' ponds have given rise to.
-    prompt: According to the ecologist, what started the chain of events?
-    answer: the arrival of beavers
+    prompt: According to the ecologist, what directly caused the increase in fish?
+    answer: the growth of plants
     distractors:
-      - the otters' return
-      - the increase in fish
-      - the growth of plants
-    tr: "Zincir sondan başa anlatılıyor: kunduzların göletleri bitkileri, bitkiler balıkları, balıklar da su samurlarını getirmiş."
-    en: "He traces the chain backward: the beavers' ponds brought the plants, the plants the fish, and the fish the otters."
+      - the beavers' dams
+      - the cleaner water
+      - the otters' absence
+    tr: '"That, in turn, is down to the vegetation": balık bolluğunun doğrudan nedeni bitki örtüsü.'
+    en: The abundance of fish "is down to the vegetation", which the ponds produced.
   - id: q22
     skill: listening
     audioText: I have no quarrel with her streamlining things without our being consulted, or with her phasing out the fax machine. What I can't accept is someone half my age overseeing my desk.
     prompt: What does the head porter object to?
-    answer: having a younger supervisor
+    answer: the age of the person above him
     distractors:
-      - losing the old equipment
-      - not having been asked
-      - working with fewer colleagues
+      - the loss of the old equipment
+      - the failure to consult him
+      - the pace of the changes
     tr: İtirazı, yarı yaşındaki birinin kendisini denetlemesine. "I have no quarrel with", öteki değişikliklere karşı çıkmadığını gösterir.
     en: He cannot accept "someone half my age overseeing my desk". He has "no quarrel with" the other changes.
   - id: q23
     skill: listening
     audioText: But for the exercises, you'd have had spinal surgery by now. Given your progress, and barring a relapse, I think we can put that idea to rest.
-    prompt: What does the specialist expect?
-    answer: Surgery will probably not be needed.
+    prompt: What could still change the specialist's mind?
+    answer: a return of the old trouble
     distractors:
-      - Surgery will probably be needed later on.
-      - Surgery can go ahead after a rest.
-      - Surgery will be simpler than planned.
-    tr: '"Barring a relapse": hastalık nüksetmezse ameliyata gerek kalmayacak.'
-    en: '"Barring a relapse" means unless the problem returns, and to put an idea "to rest" is to drop it.'
+      - the result of the next scan
+      - a failure to keep exercising
+      - the opinion of the surgeon
+    tr: '"Barring a relapse": hastalık nüksetmedikçe ameliyat gerekmeyecek.'
+    en: '"Barring a relapse" means unless the problem comes back.'
   - id: q24
     skill: listening
     audioText: So you'd known since Monday that the strap was worn? Well, you might have mentioned it before I sent two men up to that lifeboat!
@@ -259,142 +259,142 @@ questions:
     answer: criticizing someone for not telling him
     distractors:
       - criticizing someone for not replacing it
-      - admitting that he forgot a warning
-      - admitting that he failed to check it
+      - conceding that he may have been told
+      - explaining why he kept the men back
     tr: Buradaki "you might have mentioned it" tahmin değil, sitemdir.
     en: Here "you might have mentioned it" is a reproach, not a guess.
   - id: q25
     skill: reading
-    passage: The trouble with our curriculum is not so much that it relies on rote learning as that it stops there. Tedious as they are, tables and verb lists give children something to think with. Yet few are ever asked to apply what they have memorized, let alone question it, and those who can recite are assumed to have understood.
+    passage: The usual defense of rote learning, that it gives children something to think with, has never persuaded me; I can still recite my tables and verb lists, and have yet to have a thought with them. Nor do they hearten the slow, whom they merely expose. If they deserve their place, it is because so much of adult life is tedious, and one had better be inured to it early.
     prompt: What does the writer say about tables and verb lists?
-    answer: They supply the raw material for reasoning.
+    answer: They teach children to put up with boredom.
     distractors:
-      - They teach children to put up with boredom.
-      - They are soon forgotten unless they are applied.
-      - They give weaker students a sense of progress.
-    tr: Sıkıcı olsalar da çocuklara düşünürken kullanacakları malzemeyi ("something to think with") verirler.
-    en: Although they are tedious, they give children "something to think with".
+      - They supply the raw material for reasoning.
+      - They are soon forgotten unless applied.
+      - They give weaker students confidence.
+    tr: Yazara göre ezberin tek yararı, çocuğa sıkıcı bir işe katlanmayı öğretmesidir.
+    en: Their one merit is that they accustom a child to tedium.
   - id: q26
     skill: reading
-    passage: My brother owns next to nothing and has delivered many a lecture on our mother's clutter. It escapes him that he parts with things so cheerfully because he can buy them again by lunchtime. She hoards string and jam jars, having had precious few such guarantees. Of the two, it is his bare apartment that strikes me as the extravagance.
+    passage: My brother, who earns little and owns less, has delivered many a lecture on our mother's clutter, none of which dates from our childhood. She counts her jam jars nightly; he, with the same furrowed brow, counts his forty possessions and lies awake over the forty-first. It escapes him that I am the only one in the family who can go a whole day without thinking about things.
     prompt: What does the brother fail to realize, in the writer's view?
-    answer: that his habits depend on being well off
+    answer: that he is as obsessive as their mother
     distractors:
-      - that his habits depend on their mother's help
-      - that his habits are a reaction to his childhood
-      - that he is as obsessive as their mother
-    tr: Eşyalarını atabiliyor çünkü gerekirse yenisini alacak parası var.
-    en: He can discard things only because he can afford to replace them.
+      - that his habits depend on being well off
+      - that he is reacting against his childhood
+      - that he relies on what their mother keeps
+    tr: Kardeşi de eşyayı annesi kadar kafasına takıyor; yalnızca ters yönde.
+    en: He thinks about possessions as constantly as she does.
   - id: q27
     skill: reading
-    passage: The villa's demise was long blamed on the earthquake of 262, by which time, it now appears, its finest rooms were already being used to store amphorae. The harbor may have silted up, in which case the owners would have had little reason to stay. The extent to which either event was decisive is something only further excavation can shed light on.
+    passage: The villa was long thought to have been in decline well before the earthquake of 262. It now appears that its finest rooms were newly decorated at the time and came through without a crack. What the tremor did do was raise the seabed by some two meters, leaving the quay high and dry, whereupon the owners had little reason to stay.
     prompt: What does the evidence now suggest about the villa?
-    answer: It became a storehouse before the earthquake.
+    answer: It lost its harbor because of the earthquake.
     distractors:
-      - It became a storehouse after the earthquake.
-      - It lost its harbor because of the earthquake.
-      - It lost its finest rooms in the earthquake.
-    tr: '"By which time ... already", deprem olduğunda en güzel odaların çoktan depo olarak kullanıldığını gösterir.'
-    en: '"By which time ... already" shows that the rooms were used for storage before the earthquake struck.'
+      - It became a storehouse before the earthquake.
+      - It was rebuilt soon after the earthquake.
+      - It was abandoned long before the earthquake.
+    tr: Deprem binaya zarar vermemiş ama deniz tabanını yükseltip limanı kullanılmaz kılmış.
+    en: The earthquake raised the seabed and left the quay dry.
   - id: q28
     skill: reading
-    passage: Can we outbuild the resorts along the coast? No. Can we undercut them? Not for long. Why, then, do we go on courting the same families with a smaller pool and an older slide? What we have is a pine forest, a silent bay and no signal. There are people who would pay handsomely for precisely that, and we should tailor everything to them.
+    passage: Can we outdo the retreats in the hills for silence? No. Can we lure the laptop crowd or the surfers? Not with this signal and these waves. Why, then, do we go on courting them? What we have is a bay that is knee-deep for a hundred yards and not a car in sight. Anyone who has ever pushed a stroller would pay handsomely for precisely that.
     prompt: What is the consultant recommending?
-    answer: targeting guests who want seclusion
+    answer: targeting guests with young children
     distractors:
+      - targeting guests who want seclusion
       - targeting guests who work remotely
-      - targeting guests with young children
-      - targeting guests who enjoy outdoor sports
-    tr: Herkese değil, sessizlik arayan dar bir kitleye yönelmeyi öneriyor.
-    en: A forest, "a silent bay and no signal" appeal to people who want to be cut off, and everything should be tailored to them.
+      - targeting guests who enjoy sports
+    tr: Danışman sığ koyu ve trafiksiz ortamı, küçük çocuklu ailelere satmayı öneriyor.
+    en: The shallow bay and the lack of traffic suit people who travel with a stroller.
   - id: q29
     skill: reading
-    passage: Leyla Demir spent her savings on a debut album, only to see it vanish without a single review. For years she refused to play anything from it. She went on to win acclaim with a string of polished, eclectic records, yet she has come to regard those first rough accordion tunes as the most honest work she has done.
+    passage: Leyla Demir spent her savings on a debut album, only to see it vanish without a single review. She went on to win acclaim with a string of bolder and more confessional records, all in much the same vein. The debut, she now says, was cautious, accomplished and not especially heartfelt, yet with its tangos, hymns and sea shanties it covered more ground than she ever has since.
     prompt: How does Demir now regard her first album?
-    answer: as her most sincere work
+    answer: as her most varied work
     distractors:
-      - as her most varied work
+      - as her most sincere work
       - as her most daring work
       - as her most immature work
-    tr: İlk ezgilerini zamanla en içten ("most honest") çalışması olarak görmeye başlamış. Eclectic ise sonraki albümlerini niteliyor.
-    en: She "has come to regard" it as her most honest work. It is the later records that are eclectic.
+    tr: İlk albümünde her parça başka bir türdeymiş; sonraki albümleri ise birbirine benziyor.
+    en: She has never since ranged so widely as on that album.
   - id: q30
     skill: reading
-    passage: That Kovac should forfeit his title is not in question, and his remorse, however belated, seems real. Harder to stomach is the federation's outrage. So lucrative were his fights that for six years it turned a blind eye to test results any intern could have read, discovering its principles only on the morning the newspapers did.
+    passage: A lifetime ban is out of all proportion to what Kovac did, and one can say so without being taken in by tears that arrived so punctually for the cameras. Harder still to stomach is the federation's outrage. So lucrative were his fights that for six years it turned a blind eye to test results any intern could have read.
     prompt: What is the writer's view of Kovac?
-    answer: His penalty is fair, and his regret seems sincere.
+    answer: His penalty is harsh, and his regret seems staged.
     distractors:
       - His penalty is fair, and his regret seems staged.
       - His penalty is harsh, and his regret seems sincere.
-      - His penalty is harsh, and his regret seems staged.
-    tr: '"Not in question", unvanını kaybetmesi gerektiğinin tartışmasız olduğunu söyler; pişmanlığı da geç kalmış olsa bile gerçek görünüyor.'
-    en: '"Not in question" means that he clearly deserves to lose the title, and his remorse, though late, "seems real".'
+      - His penalty is fair, and his regret seems sincere.
+    tr: Yazar ömür boyu men cezasını orantısız, gözyaşlarını ise prova edilmiş buluyor.
+    en: The ban is "out of all proportion", and his tears arrived on cue.
   - id: q31
     skill: reading
-    passage: His contract signed and his fare borrowed, my father left for the mines, intending to stay three years. The turmoil at home soon subsided, and by the fifth year he had saved enough for a farm. But with his parents buried and his friends scattered by the same exodus, going back would have meant starting from scratch a second time.
+    passage: His contract signed and his fare borrowed, my father left for the mines, intending to stay three years. The turmoil at home soon subsided, and we children wrote monthly, begging him to return. But with the lender taking one half of his wages and our upkeep the other, the farm without which he would not show his face remained forever three years off.
     prompt: Why did the writer's father stay abroad?
-    answer: He had nobody left to go back to.
+    answer: He had not saved enough to go back.
     distractors:
-      - He had not saved enough to go back.
+      - He had nobody left to go back to.
       - He thought it unsafe to go back.
-      - He had signed a second contract.
-    tr: Parayı biriktirdiğinde anne babası ölmüş, arkadaşları dağılmıştı; dönecek bir hayat kalmamıştı.
-    en: By the time he had the money, his parents had died and his friends had left.
+      - His children had put down roots.
+    tr: Borç ve eve yolladığı para yüzünden hiç birikim yapamamış; eli boş dönmek istememiş.
+    en: His wages went on the debt and the family, so he never had the price of a farm.
   - id: q32
     skill: reading
-    passage: Dear Mr. Hale, Keep the rooster if you must; I have stopped grumbling about it. But if you will persist in cutting through my hedge, despite three requests, you can hardly be surprised that we are at odds. I should much prefer an amicable solution, and I trust I shall not need to ask my lawyer what the alternative would be.
+    passage: Dear Mr. Hale, Keep the rooster if you must; I have stopped grumbling about it. Nor, whatever you may have heard, have I the slightest intention of troubling a lawyer. But since you will persist in cutting through my hedge, you can hardly be surprised to find the nursery's invoice enclosed. I trust that you will know what to do with it.
     prompt: What is the main purpose of this note?
-    answer: to threaten legal action over the hedge
+    answer: to request compensation for the hedge
     distractors:
+      - to threaten legal action over the hedge
       - to threaten legal action over the noise
-      - to request compensation for the hedge
-      - to request compensation for the noise
-    tr: Yazar horozdan şikâyet etmeyi bırakmış; komşusu çitten geçmeyi sürdürürse avukatına başvuracağını kibarca ima ediyor.
-    en: The writer has dropped the complaint about the rooster. The mention of a lawyer is a polite threat about the hedge.
+      - to request an apology for the noise
+    tr: Yazan kişi avukata gitmeyeceğini söylüyor ve fidanlığın faturasının ödenmesini bekliyor.
+    en: The writer rules out lawyers and encloses the bill for new plants.
   - id: q33
     skill: reading
-    passage: With its final tests complete, the Halcyon cargo rocket is set to leave for Mars in March. Its makers claim to be on the verge of sending people, as they have claimed for a decade. Backers stand to make immense sums should that ever prove feasible, though even they concede in private that talk of a colony is far-fetched.
+    passage: "With its final tests complete, the Halcyon rocket is set to leave for Mars in March, a date that nobody disputes. Its makers claim to be on the verge of sending people, as they have claimed for a decade. Backers profess no opinion on that, or on talk of a colony: they stand to make immense sums from the freight contracts, they say, should no human ever set foot aboard."
     prompt: What do we learn about the rocket's backers?
-    answer: They doubt that a settlement is realistic.
+    answer: They expect cargo alone to make them rich.
     distractors:
+      - They doubt that a settlement is realistic.
       - They doubt that it will leave on schedule.
       - They expect a crew to fly within a decade.
-      - They expect cargo alone to make them rich.
-    tr: Yatırımcılar bile koloni fikrinin gerçekçi olmadığını ("far-fetched") kendi aralarında kabul ediyor.
-    en: They "concede in private" that a colony is "far-fetched", which means unrealistic.
+    tr: Yatırımcılar, insanlı uçuş olsun olmasın, yük sözleşmelerinden büyük kazanç bekliyor.
+    en: They count on the freight contracts, whether or not anyone ever flies.
   - id: q34
     skill: reading
-    passage: Dear Mrs. Lang, It is within my discretion to waive a cancellation charge, and after your twenty stays I find it hard not to oblige. To do so at a day's notice in August, however, would set a precedent I could not defend to other guests. I will see to it personally that the penthouse is yours, at the standard rate, when you next visit.
+    passage: Dear Mrs. Lang, It is within my discretion to waive a cancellation charge or to carry it forward, and after your twenty stays I find it hard not to oblige. To do either at a day's notice in August, however, would set a precedent I could not defend. Knowing that you would not exchange number 12 for the penthouse, I will see to it that next summer it is billed as though it were January.
     prompt: What does the manager offer Mrs. Lang?
-    answer: a better room at no extra cost next time
+    answer: a lower rate for her usual room next time
     distractors:
-      - a lower rate for her usual room next time
+      - a better room at no extra cost next time
       - a free cancellation on this occasion only
       - a credit for the amount of the charge
-    tr: İptal ücretinden vazgeçmiyor ama bir sonraki konaklamada çatı katı süitini standart fiyata vermeyi öneriyor.
-    en: The manager will not waive the fee but offers the penthouse next time.
+    tr: Müdür iptal ücretini silmiyor; bir sonraki gelişinde her zamanki odasını kış fiyatından veriyor.
+    en: The charge stands, but her customary room will be billed at the winter rate.
   - id: q35
     skill: reading
-    passage: So this man walks in, says he's the insurer's appraiser. Flawless, his paperwork was, and he knows everyone at head office by name. I'm actually wrapping the gems for him to take away. Then he picks up my magnifying glass and holds it at arm's length, like someone reading a menu. Thirty years in the trade, he'd told me.
+    passage: So this man walks in, says he's the insurer's appraiser. Nothing odd about his paperwork, he's in no hurry, and he handles my magnifying glass like he was born with it. I'm actually wrapping the gems for him. Then I ask after old Perkins at head office, just to see, and he says they had lunch on Friday. Six years ago, I went to that funeral.
     prompt: What made the jeweler suspicious?
-    answer: The visitor handled a tool like an amateur.
+    answer: The visitor knew too little about the insurer.
     distractors:
-      - The visitor's documents contained an error.
-      - The visitor knew too little about the insurer.
+      - The visitor handled a tool like an amateur.
+      - The visitor's documents were too perfect.
       - The visitor was too eager to take the gems.
-    tr: Sözde eksper büyüteci kol mesafesinde tutmuş; gerçek bir uzman böyle tutmazdı.
-    en: A real appraiser would not hold the glass at arm's length.
+    tr: Adam, yıllar önce ölen müdüre selam götüreceğini söyleyince kendini ele vermiş.
+    en: He claimed to have just lunched with a manager who had died years before.
   - id: q36
     skill: reading
-    passage: Junior pursers dread sounding blunt far more than sounding ambiguous. Yet the former merely bruises the recipient for a moment, whereas the latter generates five more emails. Where a request has to be declined, do so in the first line. Such candor can always be softened afterward by a pertinent reason or two; a hope wrongly raised cannot.
+    passage: Junior pursers are commonly told to decline in the first line, or else to prepare the ground with reasons. Yet the former merely bruises the recipient, whereas the latter invites a rebuttal of each reason in turn. Lead instead with whatever you are able to do. By the time the guest reaches what you are not, it will often have ceased to matter.
     prompt: What does the writer advise for messages that refuse a request?
-    answer: refusing first and then explaining why
+    answer: suggesting an alternative before refusing
     distractors:
+      - refusing first and then explaining why
       - explaining why first and then refusing
       - refusing briefly without giving reasons
-      - suggesting an alternative before refusing
-    tr: Ret ilk satırda bildirilmeli; ardından bir iki yerinde gerekçeyle yumuşatılabilir.
-    en: The refusal belongs "in the first line", and a reason or two can soften it "afterward".
+    tr: Yazar, önce yapılabilecek olanın söylenmesini, reddin ondan sonra gelmesini öneriyor.
+    en: The writer says to lead with what can be done and only then to decline.
   - id: q37
     skill: grammar
     prompt: No sooner had the speeches ended ___ the fire alarm went off.

@@ -2,399 +2,399 @@ questions:
   - id: q1
     skill: listening
     audioText: Mr. Dale was nothing if not punctual, and I can't say his handwriting was ever less than legible. Of his eleven years' contribution to our strategy, I need say no more.
-    prompt: What is this reference meant to convey about Mr. Dale?
-    answer: He was undistinguished, though always on time.
+    prompt: Which of these does the referee actually assert about Mr. Dale?
+    answer: What he wrote could always be read.
     distractors:
-      - He was undistinguished, though always courteous.
-      - He was invaluable, though seldom on time.
-      - He was invaluable, though seldom courteous.
-    tr: '"Nothing if not punctual" son derece dakik demektir. Yalnızca böyle önemsiz özellikleri övmek, över gibi yaparak yermektir.'
-    en: '"Nothing if not punctual" means always on time. Praising only such trivial qualities damns him with faint praise.'
+      - He was not absent once in eleven years.
+      - He never gave cause for complaint.
+      - He had no hand in the firm's strategy.
+    tr: "\"I can't say ... ever less than legible\" yazısının hep okunaklı olduğunu söyler. Strateji hakkında ise bilerek hiçbir şey söylenmez."
+    en: '"Never less than legible" means always readable. About strategy the referee pointedly asserts nothing.'
   - id: q2
     skill: listening
     audioText: Far be it from me to dispute my opponent's export figures, which may be impeccable. Be that as it may, in a debate on soil erosion they are the reddest of herrings.
-    prompt: How does the debater treat his opponent's figures?
-    answer: as trade data irrelevant to a debate on land
+    prompt: What does the debater say about his opponent's figures?
+    answer: They may be quite accurate.
     distractors:
-      - as land data irrelevant to a debate on trade
-      - as trade data too shaky for a debate on land
-      - as land data too shaky for a debate on trade
-    tr: İhracat rakamlarına itiraz etmiyor; ama toprak erozyonu tartışmasında onları konuyu saptıran bir ayrıntı (red herring) sayıyor.
-    en: He does not dispute the export figures, but calls them a red herring in a debate on soil erosion.
+      - They have been cherry-picked.
+      - They undermine her own case.
+      - They confuse cause and effect.
+    tr: Rakamların kusursuz olabileceğini kabul ediyor; itirazı konuyla ilgisiz olmaları ("red herring").
+    en: He grants that they "may be impeccable". His objection is that they are irrelevant.
   - id: q3
     skill: listening
     audioText: The charterer shall make good all damage within thirty days, save insofar as it results from weather, failing which the owner may terminate this agreement without further notice.
-    prompt: What does this clause provide about repairs and termination?
-    answer: Storm damage is exempt; the owner need give no more warning.
+    prompt: What follows under this clause if the charterer leaves storm damage unrepaired for two months?
+    answer: The owner acquires no right to terminate.
     distractors:
-      - Storm damage is exempt; the owner must give a final warning.
-      - Storm damage is included; the owner need give no more warning.
-      - Storm damage is included; the owner must give a final warning.
-    tr: Hava kaynaklı hasar kapsam dışıdır (save insofar as); öteki hasarlar giderilmezse sözleşme başka bir ihtar olmadan feshedilebilir.
-    en: '"Save insofar as" excepts weather damage. If other damage is not made good, the owner may terminate without further notice.'
+      - The owner may terminate without warning.
+      - The owner may terminate after giving notice.
+      - The owner may repair it at the charterer's cost.
+    tr: '"Save insofar as it results from weather": hava kaynaklı hasar yükümlülüğün dışındadır; fesih hakkı doğmaz.'
+    en: '"Save insofar as it results from weather" exempts storm damage, so nothing has been breached.'
   - id: q4
     skill: listening
     audioText: To have cleared that shoal, the pilot would have had to have known what no chart then showed. Only with hindsight does the minute he spent confirming his position look culpable.
-    prompt: What does the investigator conclude about the pilot?
-    answer: He is blameless, since the hazard was uncharted.
+    prompt: What do we learn about the pilot's conduct before the accident?
+    answer: He took some time to verify where he was.
     distractors:
-      - He is blameless, since he was given a false position.
-      - He is at fault, since he misread the chart.
-      - He is at fault, since he lingered over his position.
-    tr: Sığlıktan kaçınması için haritada olmayan bir şeyi bilmiş olması gerekirdi; yani kusurlu değil.
-    en: To avoid the shoal he would have had to know something that no chart showed.
+      - He relied on a chart that he knew to be old.
+      - He altered course a minute too early.
+      - He overruled a warning about the shoal.
+    tr: Kılavuz kaptan konumunu doğrulamak için bir dakika harcamış; bu ancak sonradan bakınca kusur gibi görünüyor.
+    en: He spent a minute confirming his position, which looks culpable "only with hindsight".
   - id: q5
     skill: listening
     audioText: Oh, nobody's being dismissed. They're being released into the wider talent ecosystem, so to speak. All forty of them, by Friday, with a security guard on hand to assist the attrition.
-    prompt: What is the speaker telling his colleague?
-    answer: Forty people are being fired within days.
+    prompt: What does the speaker imply about the forty employees?
+    answer: They will be escorted off the premises.
     distractors:
-      - Forty people are being fired in stages over a year.
-      - Forty people are being transferred within days.
-      - Forty people are being transferred in stages over a year.
-    tr: "Konuşan, örtmeceyle alay ediyor: kırk kişi cumaya kadar işten çıkarılacak."
-    en: "He is mocking the euphemism: forty people are being dismissed by Friday."
+      - They will have to reapply for their own jobs.
+      - They will be pressed into resigning.
+      - They will be rehired as contractors.
+    tr: 'Güvenlik görevlisinin "yardımı" alaycı bir ifadedir: çalışanlar kovulup binadan çıkarılacak.'
+    en: A guard "on hand to assist the attrition" is an ironic way to say that they will be marched out.
   - id: q6
     skill: listening
     audioText: I grant that she didn't put a finger wrong, and at fifteen, too. But I was none the more moved for that, and all the swaying struck me as more histrionic than heartfelt.
-    prompt: What is the judge's opinion of the young musician?
-    answer: accurate but unmoving, with an overdone manner
+    prompt: What does the judge concede about the young musician?
+    answer: Her accuracy was notable for her age.
     distractors:
-      - accurate but unmoving, with an inhibited manner
-      - flawed but moving, with an overdone manner
-      - flawed but moving, with an inhibited manner
-    tr: Tekniğini kusursuz buluyor ama hiç duygulanmamış (none the more moved); "histrionic" ise abartılı demektir.
-    en: He grants her technique, but was none the more moved for it and found her swaying histrionic.
+      - Her feeling for the music was genuine.
+      - Her stage presence was beyond her years.
+      - Her choice of piece was courageous.
+    tr: On beş yaşında tek hata yapmadığını kabul ediyor; duygusunu ise yapmacık buluyor.
+    en: She "didn't put a finger wrong, and at fifteen, too". Her feeling struck the judge as histrionic.
   - id: q7
     skill: listening
     audioText: You will appreciate, sir, that since my staff fall so far short of your standards, it would be unkind to detain you. Might I suggest that eleven would be a convenient hour for the car?
-    prompt: What is the manager actually doing?
-    answer: expelling a guest who has faulted the service
+    prompt: What has the guest evidently been doing?
+    answer: finding fault with the employees
     distractors:
-      - expelling a guest who has disturbed other guests
-      - placating a guest who has faulted the service
-      - placating a guest whom other guests have disturbed
-    tr: "Buz gibi nezaketin ardında açık bir mesaj var: personeli yetersiz bulan misafirden otelden ayrılması isteniyor."
-    en: The guest has found fault with the staff, and the icy politeness conceals an order to leave.
+      - disturbing the other guests at night
+      - putting off settling his account
+      - outstaying his reservation
+    tr: Müdür, personeli beğenmeyen misafiri kibar bir dille otelden çıkarıyor.
+    en: '"My staff fall so far short of your standards" echoes his complaints, and the manager is politely expelling him.'
   - id: q8
     skill: listening
     audioText: I'm not sending the thesis back because the sample is small; not all small samples mislead. Had you not cherry-picked which trials to report, we'd be drinking to your doctorate now.
     prompt: Why is the examiner returning the thesis?
     answer: Some results were left out.
     distractors:
-      - Some results were made up.
-      - The sample was too small.
+      - The conclusions were overstated.
+      - The hypothesis was changed afterward.
       - The sample was not random.
     tr: Olumsuzluk reddi değil, gerekçeyi kapsıyor; asıl neden verilerin seçilerek kullanılması.
     en: The negation applies to the reason, not the rejection. The real fault is cherry-picking.
   - id: q9
     skill: listening
     audioText: The chief was never one to use a word where a nod would do. When, fool that I was, I wrecked a pump, he logged it as his own error and never alluded to it.
-    prompt: What kind of man was the chief engineer?
-    answer: a man of few words who covered for a subordinate
+    prompt: What did the chief engineer do after the pump was wrecked?
+    answer: He entered a false account in the records.
     distractors:
-      - a man of few words who confessed to his own blunder
-      - a man of harsh words who covered for a subordinate
-      - a man of harsh words who confessed to his own blunder
-    tr: Az konuşan biriymiş; konuşanın hatasını da üstlenip bir daha sözünü etmemiş.
-    en: He spoke little, and he took the blame for the speaker without ever mentioning it.
+      - He repaired it overnight without a word.
+      - He made the speaker rebuild it unaided.
+      - He alluded to it only once, years later.
+    tr: Hatayı kayıtlara kendi hatası olarak geçirmiş ve bir daha sözünü etmemiş.
+    en: He logged the speaker's error as his own and never mentioned it.
   - id: q10
     skill: listening
     audioText: "Minister, you've prevaricated for ten minutes and offered us a junior clerk as a scapegoat. So let me ask again: who do you suppose told him that the report had better not see daylight?"
-    prompt: What does the interviewer's question take for granted?
-    answer: that someone told the clerk to bury the report
+    prompt: What does the interviewer accuse the minister of doing during the interview?
+    answer: shifting the blame onto a subordinate
     distractors:
-      - that someone told the clerk to leak the report
-      - that someone told the minister to bury the report
-      - that someone told the minister to leak the report
-    tr: '"Sizce ona kim söyledi?" sorusu, birinin memura raporu gizlemesini (not see daylight) söylediğini varsayar.'
-    en: Asking who told the clerk presupposes that somebody did, and a report that does not "see daylight" is suppressed.
+      - feigning ignorance of the report
+      - hiding behind an ongoing inquiry
+      - contradicting an earlier statement
+    tr: '"Offered us a junior clerk as a scapegoat": bakan suçu bir memura yüklemiş.'
+    en: The minister has "offered us a junior clerk as a scapegoat".
   - id: q11
     skill: listening
     audioText: The provenance is faultless, and we can ill afford to lose the sale. Yet, faced with a word coined fifty years after the author's death, I cannot but draw the obvious conclusion.
-    prompt: What is the expert's verdict on the manuscript?
-    answer: forged, to judge by its vocabulary
+    prompt: What does the expert say about the manuscript?
+    answer: Its ownership history is beyond reproach.
     distractors:
-      - forged, to judge by its ownership records
-      - genuine, despite its vocabulary
-      - genuine, despite its ownership records
-    tr: '"Cannot but draw the obvious conclusion" kaçınılmaz bir sonucu bildirir: metindeki bir sözcük, yazarın ölümünden sonra türetilmiş.'
-    en: '"Cannot but draw the obvious conclusion" marks an unavoidable verdict, based on an anachronism.'
+      - Its ink postdates the author's death.
+      - Its handwriting is suspiciously perfect.
+      - Its sale should go ahead with a caveat.
+    tr: '"The provenance is faultless": geçmişi kusursuz. Sahte olduğunu gösteren, sonradan türetilmiş bir sözcük.'
+    en: '"The provenance is faultless." It is a word coined later that shows it to be a forgery.'
   - id: q12
     skill: listening
     audioText: Harris fancies he's masterminding this little gambit. It hasn't dawned on him who's been nudging him up the board, or how cheerfully she'll sacrifice him once the chairman's been ousted.
-    prompt: What is the speaker saying about Harris?
-    answer: He is the unwitting tool of the chairman's enemy.
+    prompt: What does the speaker take for granted?
+    answer: that the chairman is going to lose his position
     distractors:
-      - He is the unwitting tool of the chairman himself.
-      - He is the secret partner of the chairman's enemy.
-      - He is the secret partner of the chairman himself.
-    tr: Satranç benzetmesine göre Harris kendini oyuncu sanıyor; oysa başkanı devirmek isteyen kadının feda edeceği bir piyondur.
-    en: In the chess metaphor, he thinks that he is a player but is the pawn of a woman who wants the chairman ousted.
+      - that Harris knows more than he lets on
+      - that the chairman has seen through the plot
+      - that Harris will end up on the board
+    tr: "\"Once the chairman's been ousted\" başkanın devrileceğini varsayar. \"Board\" burada satranç tahtasıdır."
+    en: "\"Once the chairman's been ousted\" presupposes his fall. The \"board\" is a chessboard."
   - id: q13
     skill: listening
     audioText: The hatch had worked itself loose, and the next lurch knocked me flat. With the hoist jammed solid, there was nothing for it but to claw my way forward, rivet by rivet.
-    prompt: How did the speaker make his way forward?
-    answer: by dragging himself, as the lifting gear was stuck
+    prompt: What threw the speaker to the deck?
+    answer: a sudden movement of the vessel
     distractors:
-      - by dragging himself, as the lifting gear had come loose
-      - by making a dash, as the lifting gear was stuck
-      - by making a dash, as the lifting gear had come loose
-    tr: '"Claw my way" tutuna tutuna, güçlükle ilerlemeyi anlatır. Vinç sıkışmış (jammed); gevşeyen ise ambar kapağıdır.'
-    en: '"Claw my way" describes slow, effortful movement using the hands. The hoist was jammed; it was the hatch that came loose.'
+      - a blow from the loose hatch
+      - a wave coming through the hatch
+      - a jolt from the jammed hoist
+    tr: '"The next lurch knocked me flat": onu geminin ani yalpası devirmiş.'
+    en: A "lurch" is a sudden roll of the ship, and it knocked him flat.
   - id: q14
     skill: listening
     audioText: About this patient, be the odds what they may, I haven't a qualm, nor do I see anything intrinsically wrong in the procedure. I vote no only lest today's mercy become tomorrow's routine.
-    prompt: Where does the board member stand on the request?
-    answer: against, although this case itself does not worry him
+    prompt: How do this patient's chances bear on the board member's vote?
+    answer: They play no part in it whatsoever.
     distractors:
-      - against, although setting a precedent does not worry him
-      - in favor, although this case itself worries him
-      - in favor, although setting a precedent worries him
-    tr: Bu vakada içi rahat; kaygısı, istisnanın kurala dönüşmesi (lest).
-    en: He has no qualms about this case, but refuses lest the exception become the rule.
+      - They are too slim to justify the risk.
+      - They make him regret having to vote no.
+      - They persuade him to make an exception.
+    tr: '"Be the odds what they may": hastanın şansı kararını etkilemiyor; ret oyunun tek nedeni emsal kaygısı.'
+    en: '"Be the odds what they may" sets them aside. He votes no only for fear of a precedent.'
   - id: q15
     skill: listening
     audioText: Say what you will, the man could cook. But for all his genius, and try as I might to be grateful, no sauce was ever worth berating a child of sixteen until she fainted.
-    prompt: How does the chef now regard his former teacher?
-    answer: as gifted, but inexcusable in his verbal abuse
+    prompt: What does the chef say about his own feelings toward his former teacher?
+    answer: He has made a vain effort to feel thankful.
     distractors:
-      - as gifted, but inexcusable in his physical violence
-      - as overrated, and inexcusable in his verbal abuse
-      - as overrated, and inexcusable in his physical violence
-    tr: Yeteneğini teslim ediyor; ama "for all his genius" ile bunun bir çocuğu azarlamayı (berate) haklı çıkarmadığını söylüyor.
-    en: He concedes the genius, but denies that it justified berating, or fiercely scolding, a child.
+      - He is grateful in spite of everything.
+      - He is ashamed of having stayed silent.
+      - He fears that he has come to resemble him.
+    tr: '"Try as I might to be grateful": minnet duymaya çalışsa da ustasının zalimliğini affedemiyor.'
+    en: "\"Try as I might to be grateful\" means that the effort fails in the face of the man's cruelty."
   - id: q16
     skill: listening
     audioText: Were you to see your way to restoring shore leave, I might conceivably be in a position to recommend suspending the stoppage. Short of abandoning the pay claim, that's as far as I can go.
-    prompt: What is the union delegate offering?
-    answer: a possible pause in the strike in return for restored leave
+    prompt: What does the union delegate want from the other side at this point?
+    answer: permission for the crew to go ashore again
     distractors:
-      - a possible pause in the strike in return for restored bonuses
-      - a possible end to the pay claim in return for restored leave
-      - a possible end to the pay claim in return for restored bonuses
-    tr: Kara izni geri verilirse grevin askıya alınmasını önerebilir; "short of" ücret talebinden vazgeçmediğini gösterir.
-    en: He might recommend suspending the stoppage if shore leave is restored, but stops short of abandoning the pay claim.
+      - an improved offer on the pay claim
+      - reinstatement of the suspended strikers
+      - a form of words that saves his face
+    tr: Kara izninin geri verilmesini istiyor; karşılığında greve ara verilmesini önerebilir.
+    en: He asks them to restore shore leave, and might then recommend a pause in the strike.
   - id: q17
     skill: listening
     audioText: Nobody regrets more than I do that my remarks should have been so widely misconstrued, and if umbrage has been taken in some quarters, then that is, of course, a matter of profound sadness.
-    prompt: What does the chief executive treat as fact, and what as only possible?
-    answer: misunderstanding as fact, offense as possible
+    prompt: What does the chief executive present as an established fact?
+    answer: that a great many people misread the remarks
     distractors:
-      - offense as fact, misunderstanding as possible
-      - misquotation as fact, offense as possible
-      - offense as fact, misquotation as possible
-    tr: '"Regrets that" yanlış anlaşılmayı (misconstrued) olgu sayar; "if umbrage has been taken" ise gücenmeyi yalnızca bir olasılık olarak anar.'
-    en: '"Regrets that" presupposes that he was misconstrued, while "if umbrage has been taken" leaves the offense open.'
+      - that some people were offended by the remarks
+      - that the remarks were quoted out of context
+      - that the remarks were clumsily worded
+    tr: Yanlış anlaşılmayı olgu olarak sunuyor; alınganlığı ise "if" ile yalnızca olasılık sayıyor.
+    en: The remarks "have been so widely misconstrued". Offense comes only after an "if".
   - id: q18
     skill: listening
     audioText: The niece would have us believe that he eschewed all company but hers in those last years. Well, she would say that, wouldn't she, with forty canvases and the will still in dispute?
-    prompt: How does the biographer regard the niece, and what does she claim?
-    answer: "skeptically: she says that the painter saw nobody else"
+    prompt: What has the niece claimed, according to the biographer?
+    answer: that the painter shunned everyone except her
     distractors:
-      - "skeptically: she says that the painter promised her his work"
-      - "trustingly: she says that the painter saw nobody else"
-      - "trustingly: she says that the painter promised her his work"
-    tr: Yeğen, ressamın kendisinden başka kimseyle görüşmediğini öne sürüyor; "she would say that" bunun onun işine geldiğini ima eder.
-    en: She claims that he shunned everyone else, and "she would say that" implies that this is just what her interests require.
+      - that the painter promised her forty canvases
+      - that the painter was lucid to the very end
+      - that the painter meant to change his will
+    tr: '"Eschewed all company but hers": yeğenine göre ressam ondan başka kimseyle görüşmüyormuş.'
+    en: She says that he "eschewed all company but hers", which the biographer doubts.
   - id: q19
     skill: listening
     audioText: The consignment can't be permitted to be unloaded until it's been inspected. And inspection, I'm officiously informed, is only allowed to be carried out on goods that have already been set down ashore.
-    prompt: Why is the shipment stuck?
-    answer: It must be checked before it is landed, but can be checked only on land.
+    prompt: What does the speaker convey about the person who explained the rule?
+    answer: The person was self-important about it.
     distractors:
-      - It must be checked before it is loaded, but can be checked only on board.
-      - It must be paid for before it is landed, but can be paid for only on land.
-      - It must be paid for before it is loaded, but can be paid for only on board.
-    tr: Boşaltma için muayene, muayene için de yükün boşaltılmış olması gerekiyor; bu tam bir kısır döngüdür.
-    en: "Unloading requires an inspection, and inspection requires unloading: a catch-22."
+      - The person was unaware of its absurdity.
+      - The person was hinting at a bribe.
+      - The person was speaking off the record.
+    tr: '"Officiously", işgüzar ve kendini önemseyen bir tavırla demektir; "officially" ile karıştırmayın.'
+    en: '"Officiously" means in a bossy, self-important way.'
   - id: q20
     skill: listening
     audioText: He who spills the wine may be forgiven, as may he who forgets it. But to hover, to fawn, to be seen to serve, is to present the guest with a bill for gratitude.
     prompt: What does the butler consider the worst fault in service?
-    answer: making a display of one's devotion
+    answer: making a display of one's attentiveness
     distractors:
-      - making a display of one's expertise
-      - hinting to a guest that a tip is due
+      - presuming on a guest's friendliness
+      - correcting a guest in front of others
       - letting a guest see that one is flustered
     tr: Ona göre hata bağışlanır; göze sokulan, yaltaklanan hizmet ise bağışlanmaz.
     en: He forgives slips, but not obsequious service that asks to be noticed.
   - id: q21
     skill: listening
     audioText: The cannon played their part, as did the allies' indifference. But they merely fixed the date. A treasury moribund for a century had settled the outcome, more surely than is generally allowed.
-    prompt: How does the historian weigh the causes of the city's fall?
-    answer: Finances decided the result, and artillery only the timing.
+    prompt: What does the historian suggest about other accounts of the city's fall?
+    answer: They underrate the state of its finances.
     distractors:
-      - Finances decided the result, and famine only the timing.
-      - Feuding decided the result, and artillery only the timing.
-      - Feuding decided the result, and famine only the timing.
-    tr: Toplar ve müttefikler etkili olmuş; ama belirleyici olan, yüzyıldır can çekişen hazinedir.
-    en: Cannon and allies played a part, but the moribund treasury had settled the outcome.
+      - They underrate the effect of the cannon.
+      - They treat the outcome as inevitable.
+      - They are too lenient toward its allies.
+    tr: '"More surely than is generally allowed": hazinenin payı genellikle küçümseniyor.'
+    en: The treasury settled the outcome "more surely than is generally allowed".
   - id: q22
     skill: listening
     audioText: Rebalance the blood? Clinically proven, my foot. Not that it'll do your guests any injury, other than in the region of the wallet, but so much for your medical spa.
     prompt: What is the doctor's view of the product?
-    answer: It is useless but harmless.
+    answer: It will cost the guests money and do nothing else.
     distractors:
-      - It is useless and dangerous.
-      - It is effective but overpriced.
-      - It is promising but untested.
+      - It may keep guests from seeking real treatment.
+      - It works, but only because guests expect it to.
+      - It has been tested, but only by its own makers.
     tr: '"My foot" iddiayı alayla reddeder; zararının ise yalnızca cüzdana olacağını söylüyor.'
     en: '"My foot" dismisses the claim, and he says that only the wallet will suffer.'
   - id: q23
     skill: listening
     audioText: Mom's better, since you ask. Not that you did. And no, I don't begrudge you the vacation. I'd have told you about her fall, had you called. Even once.
-    prompt: What is the brother's real grievance?
-    answer: His sister never called to ask about their mother.
+    prompt: What does the brother reveal?
+    answer: He did not tell his sister about the accident.
     distractors:
-      - His sister took a vacation while he nursed their mother.
-      - His sister never thanked him for nursing their mother.
-      - His sister ignored his news of their mother's fall.
-    tr: Eksiltili cümleler ("Not that you did", "had you called") kız kardeşinin ilgisizliğine sitemdir.
-    en: The elliptical remarks reproach her for never asking or calling.
+      - He had to cancel a vacation of his own.
+      - He left messages that his sister ignored.
+      - He has been making light of their mother's state.
+    tr: "\"I'd have told you ... had you called\": kız kardeşi hiç aramadığı için düşmeyi ona söylememiş."
+    en: "\"I'd have told you about her fall, had you called\" means that he didn't tell her."
   - id: q24
     skill: listening
     audioText: Whether these tremors are harbingers of anything has yet to be established, and until such time as it is, I'd evacuate nobody. As for the big one, though, it's not if but when.
-    prompt: What is the seismologist's position on a major earthquake?
-    answer: It is inevitable; evacuation would be premature.
+    prompt: What would make the seismologist consider an evacuation?
+    answer: proof that the tremors foreshadow something
     distractors:
-      - It is inevitable; evacuation would be prudent.
-      - It is merely possible; evacuation would be premature.
-      - It is merely possible; evacuation would be prudent.
-    tr: '"Not if but when" depremin kesin olduğunu anlatır; yine de sarsıntıların anlamı anlaşılana dek kimseyi tahliye etmezdi.'
-    en: '"Not if but when" makes the event certain, yet he would evacuate nobody until the tremors are understood.'
+      - any further increase in the tremors' strength
+      - a failure to establish the tremors' cause
+      - a sudden pause in the current tremors
+    tr: '"Until such time as it is": sarsıntıların bir şeyin habercisi olduğu kanıtlanana dek kimseyi tahliye etmez.'
+    en: Nobody should be evacuated until it is established that the tremors are harbingers.
   - id: q25
     skill: reading
-    passage: Gone are the orchestras, and scarcely less spectral is the staff. What remains is a rickety edifice whose proprietors, having discovered that damp photographs well, refer to it as patina and charge accordingly. The buckets on the grand staircase are emptied with a regularity that was never accorded to the gutters. Only the accounts, one gathers, are in an excellent state of repair.
+    passage: Gone are the orchestras, and scarcely less spectral is the staff. What remains is a rickety edifice whose proprietors, lacking the effrontery to call it patina, deploy a mobile grove of potted palms whenever a photographer is expected. The buckets on the grand staircase are whisked away with an alacrity that was never accorded to the gutters. Only the accounts, one gathers, let in more water than the roof.
     prompt: What does the writer suggest about the hotel's present owners?
-    answer: They are prospering, and pass off neglect as charm.
+    answer: They are struggling, and hide the damp from cameras.
     distractors:
       - They are struggling, and pass off neglect as charm.
-      - They are prospering, and hide the damp from cameras.
-      - They are struggling, and hide the damp from cameras.
-    tr: Sahipleri bakımsızlığı "patina" diye pazarlıyor; kasaları doluyken onarım yapmıyorlar.
-    en: They market neglect as patina, although their accounts are in excellent repair.
+      - They are prospering, and pass off neglect as charm.
+      - They are prospering, and keep the damp out of sight.
+    tr: Fotoğrafçı gelince rutubetin önüne palmiye konuyor; hesaplar da çatıdan beter su alıyor.
+    en: Palms are moved in front of the damp for photographers, and the accounts leak worse than the roof.
   - id: q26
     skill: reading
-    passage: The Charterer hereby irrevocably undertakes to indemnify the Owner against all claims brought by passengers, and the costs thereof, save insofar as the same arise from the gross negligence of the Owner or its servants. The Owner shall give notice of any such claim within ten days, failing which it shall have no recourse hereunder.
+    passage: The Charterer hereby irrevocably undertakes to indemnify the Owner against all claims brought by passengers, and the costs thereof, save insofar as the same arise from the gross negligence of the Owner or its servants. The Owner shall give notice of any such claim no later than the third business day thereafter, failing which it shall have no recourse hereunder.
     prompt: A passenger sues over a minor lapse by the Owner's crew, and the Owner gives notice a week later. Who pays?
-    answer: the Charterer, for both the claim and its costs
+    answer: the Owner, since the notice came too late
     distractors:
-      - the Charterer, for the claim but not for its costs
       - the Owner, since its own servants were at fault
-      - the Owner, since the notice came too late
-    tr: '"Save insofar as" yalnızca ağır ihmali kapsam dışında bırakır. Bildirim on gün içinde yapılmıştır; "the costs thereof" masrafları da kapsar.'
-    en: Only gross negligence is excepted, notice came within ten days, and "the costs thereof" are covered too.
+      - the Charterer, for both the claim and its costs
+      - the Charterer, for the claim but not for its costs
+    tr: Hafif kusur tazminat kapsamındadır; ancak bildirim üç iş günü içinde yapılmadığı için donatan başvuru hakkını yitirir.
+    en: A minor lapse would be covered, but notice was due within three business days, so the Owner has no recourse.
   - id: q27
     skill: reading
-    passage: That executives who linger over breakfast earn more is not in dispute; the sample is ample and the arithmetic sound. Nor do the authors omit the customary caveat, though they bury it in a footnote. It seems merely not to have detained them that the liberty to dawdle until ten is among the things that a corner office confers, and that a junior clerk who emulated the habit would be unlikely to be promoted for it.
+    passage: That the habit preceded the fortune is not in dispute; the authors have been scrupulous about dates. It seems merely not to have detained them that, by recruiting their leisurely breakfasters exclusively in the dining room of the Grand Hotel, they were unlikely to meet the many who dawdled their way to ruin. One combs even the footnotes in vain for the customary murmur of diffidence.
     prompt: Which criticism does the reviewer make of the breakfast study?
-    answer: It may have the causation backward, and it plays down its caveat.
+    answer: It may have a biased sample, and it offers no caveat at all.
     distractors:
-      - It may have the causation backward, and it offers no caveat at all.
       - It may have a biased sample, and it plays down its caveat.
-      - It may have a biased sample, and it offers no caveat at all.
-    tr: Yazara göre uzun kahvaltı başarıyı değil, yüksek mevki uzun kahvaltıyı getiriyor olabilir. Çekince ise bir dipnota gömülmüş.
-    en: Seniority may produce leisurely breakfasts, not the reverse, and the caveat is buried in a footnote.
+      - It may have the causation backward, and it buries its caveat.
+      - It may have the causation backward, and it offers no caveat.
+    tr: Denekler yalnızca lüks bir otelin kahvaltı salonundan seçilmiş; çekince ise dipnotta bile yok.
+    en: The subjects were all found in one grand hotel, and not even a footnote qualifies the claim.
   - id: q28
     skill: reading
-    passage: So the Harcourts had not asked him. Well, and what of it? He had always found their evenings insufferable; tomorrow he would have the whole night for his book, and what could be pleasanter? Really, it was a deliverance. Edmund went down to the hall, where it was now quite dark, and ran his hand once more along the inside of the mailbox, the flap of which had been known to stick.
+    passage: So Harcourt was sorry, and had taken four pages to say so. Well, he should have them back by the morning post, without a word; what use had anyone for Harcourt's contrition? Really, it was a deliverance. Edmund strolled down to the corner, where it was now quite dark, and ascertained once more that the slot of the mailbox would not admit a hand beyond the wrist.
     prompt: What does the passage invite the reader to conclude about Edmund?
-    answer: He still hopes for an invitation that he claims not to want.
+    answer: He regrets spurning an apology that he claims not to want.
     distractors:
+      - He still hopes for an invitation that he claims not to want.
       - He regrets spurning an invitation that he claims not to want.
       - He still hopes for an apology that he claims not to want.
-      - He regrets spurning an apology that he claims not to want.
-    tr: Serbest dolaylı anlatım Edmund'un kendini avutmasını verir; davranışları ise umursadığını gösterir.
-    en: The free indirect speech gives his excuses, while his actions show that he cares.
+    tr: Edmund özür mektubunu geri çevirdiğine memnun olduğunu söylüyor ama postayı geri almanın yolunu arıyor.
+    en: He tells himself that he was right to send back the apology, yet he wonders how to retrieve the envelope.
   - id: q29
     skill: reading
-    passage: The conviction, shared by regulators and traders alike and fortified by a decade of burgeoning returns, that the new instruments had so scattered risk as to render it innocuous was precisely what licensed its accumulation. Villains there were, but they are a distraction, as is the quarrel over the austerity that ensued. Each house, believing itself insured by the others, built a story higher; the channels laid to carry losses away proved equally serviceable for contagion.
+    passage: The conviction, fortified by a decade of burgeoning returns, that whatever the watchdogs had not forbidden must be innocuous was precisely what licensed the accumulation of risk; the much-maligned new instruments, which nobody trusted, were incidental. Even so, the edifice might have merely sagged. That it fell is owing to the handful of houses that, at the first tremor, took to falsifying their books.
     prompt: What is the economist's central point about the crash?
-    answer: Faith in new instruments bred risk; misconduct is a side issue.
+    answer: Faith in the regulators bred risk; misconduct then made it fatal.
     distractors:
+      - Faith in new instruments bred risk; misconduct is a side issue.
       - Faith in new instruments bred risk; misconduct made it fatal.
       - Faith in the regulators bred risk; misconduct is a side issue.
-      - Faith in the regulators bred risk; misconduct then made it fatal.
-    tr: Yeni araçların riski dağıttığına duyulan güven herkesi daha fazla risk almaya itmiş; suçlular ise yazara göre asıl mesele değil.
-    en: Confidence that the new instruments had spread risk led everyone to take on more. The villains are "a distraction".
+    tr: Denetçilere duyulan güven riski büyütmüş; sarsıntıyı çöküşe çeviren ise defterlerdeki sahtecilik olmuş.
+    en: Trust in the watchdogs licensed the risk, and falsified books turned a setback into ruin.
   - id: q30
     skill: reading
-    passage: To point out that the ban on split infinitives has no basis in history and does nothing for clarity is to mistake its purpose, and the stickler is right to be unmoved. A rule that made sense could be worked out by anybody. It is exactly because this one must be expensively acquired that it does its job, which was never to help the reader understand the writer, but to help him place her.
+    passage: It is tempting to read the unsplit infinitive as a badge of breeding, or else of timidity, but the ban was drummed into duke and docker alike, and those who observe it do so without a flicker of anxiety. Then, within a decade, the schools let it drop. It does nothing for clarity and never did; what it does, as dependably as the rings of a felled oak, is date her.
     prompt: According to the linguist, what does observing the rule against split infinitives reveal about a writer?
-    answer: her social background
+    answer: her approximate age
     distractors:
-      - her concern for the reader
+      - her social background
       - her fear of criticism
-      - her approximate age
-    tr: Yazara göre kural anlaşılırlığa değil, kimin "bizden" olduğunu göstermeye yarıyor.
-    en: "The rule serves as a shibboleth: it shows who has had a certain schooling."
+      - her concern for the reader
+    tr: Kural yalnızca belli bir dönemde herkese öğretildiği için, ona uymak yazarın kuşağını ele verir.
+    en: The rule was drilled into rich and poor alike until it was dropped, so it dates the writer.
   - id: q31
     skill: reading
-    passage: The bride's father, a great bear of a man who made his fortune in gravel, had laid on too lavish a spread for the groom's people, who winced at the swans and thought the tiara gauche. They themselves came frayed at the cuff, in a car held together by string, and with some forty thousand acres among them. It takes generations to learn to shout so quietly, and I doubt that the swans cost half as much effort.
+    passage: The bride's father, who made his fortune in gravel, had laid on too lavish a spread for the groom's people, who winced at the swans and thought the tiara gauche. They would not have his money as a gift, and I believe them. But their own grandfather kept peacocks, and the family's horror of ostentation can be dated with some precision to the week in which the last of its forty thousand acres went under the hammer.
     prompt: How does the columnist view the old families' disdain for display?
-    answer: as a display that takes more work than their host's
+    answer: as a cover for the loss of their ancestral land
     distractors:
-      - as a display that takes more money than their host's
+      - as a display that takes more work than their host's
       - as a cover for their envy of their host's fortune
-      - as a cover for the loss of their ancestral land
-    tr: Yıpranmış ceket de bir gösteriştir (to shout so quietly); yazara göre kuğular bunun yarısı kadar bile emek istememiştir.
-    en: The frayed cuff is a way to "shout quietly", and the writer doubts that the swans cost half as much effort.
+      - as a way of keeping newcomers in their place
+    tr: Aile gösterişi, toprakları elden gittikten sonra küçümsemeye başlamış; sadelik bir örtü.
+    en: They discovered their distaste for display only when the last of their acres was sold.
   - id: q32
     skill: reading
-    passage: Each time a machine masters some feat once deemed the hallmark of thought, skeptics declare that the feat, qua feat, never required thought at all, and are charged with moving the goalposts. Move them we do. But inasmuch as the tests were only ever conjectures about what cognition involves, to revise one on seeing it passed by mere brute calculation is no more cheating than it is cheating to redraw a map on reaching the coast.
+    passage: Each time a machine masters some feat once deemed the hallmark of thought, skeptics declare that the feat, qua feat, never required thought at all, and liken themselves to mapmakers correcting a coastline. The comparison flatters them. Thought can be tested as well as anything else, and they had themselves stipulated what would count. One who discovers the flaw in a wager only upon losing it is not ordinarily called a cartographer.
     prompt: How does the philosopher regard the habit of changing the tests for machine thought?
-    answer: as legitimate, since the tests were merely provisional
+    answer: as evasive, since the tests had been agreed in advance
     distractors:
-      - as legitimate, since the machines had been fed the answers
-      - as evasive, since the tests had been agreed in advance
+      - as legitimate, since the tests were merely provisional
+      - as legitimate, since the machines were fed the answers
       - as futile, since thought cannot be tested at all
-    tr: Ölçütlerin değiştiğini kabul ediyor, ama bunu hile değil, öğrenme sayıyor.
-    en: She admits that the tests have changed, but regards this as learning, not cheating.
+    tr: Filozofa göre koşulları önceden kabul edip kaybedince değiştirmek, bahisten caymaktır.
+    en: Having accepted the terms beforehand, the skeptics are like a gambler who won't pay.
   - id: q33
     skill: reading
-    passage: I returned to find the cove at once thriving and extinct, what with the smoothie bars and the fishermen mending, for tips, nets that had never been wet. I was by turns indignant and bereft, and had half composed a lament on the commodifying of the pristine when I noticed, laminated beside the cash register, the article in which the place was first pronounced off the beaten track. It was, I thought, rather well written. I had forgotten what a young face they printed above my name.
+    passage: I returned to find the cove at once thriving and extinct, what with the smoothie bars and the fishermen mending, for tips, nets that had never been wet. I had half composed a lament on the commodifying of the pristine when I noticed, laminated beside the cash register, the article that had done the damage. I searched it for one sentence I would not have given a finger to have written. For thirty years that man has been getting everywhere a month before me.
     prompt: What does the travel writer reveal about the article on display at the cove?
-    answer: She admired its prose, and it was her own.
+    answer: She admired its prose, and it was a rival's.
     distractors:
+      - She admired its prose, and it was her own.
       - She winced at its prose, and it was her own.
-      - She admired its prose, and it was a rival's.
       - She winced at its prose, and it was a rival's.
-    tr: Yazıyı beğeniyor; adının üstündeki genç yüz ise koyu ünlü edip bozan bu yazıyı kendisinin yazdığını gösteriyor.
-    en: She finds it well written, and the face above her name shows that she wrote the piece that spoiled the cove.
+    tr: Yazı, hep kendisinden önce davranan bir meslektaşına ait ve yazar her cümlesini kıskanıyor.
+    en: She would have given anything to write it, and it is by the man who always gets there first.
   - id: q34
     skill: reading
-    passage: I am not the least bit squeamish about how Mr. Voss came by his money; few fortunes would survive inspection. Nor has he so much as hinted at a condition, much less stipulated one. He has no need to. A gift amounting to a third of our budget, renewable each year at his pleasure, will see to it that we anticipate his wishes without his ever having to lift a finger.
+    passage: It is a single payment, so we need not fear being kept on a leash. Nor has Mr. Voss stipulated anything; he has merely found occasion, thrice, to wonder aloud how his nephew's application is faring. I could perhaps affect deafness. But few fortunes would survive inspection less well than his, and whatever we carve over the door, the public will read there the names of the men who died in his mines.
     prompt: What position does the trustee take on the donation?
-    answer: No terms have been suggested, but its renewal would breed deference.
+    answer: Terms have been quietly implied, and its origin would bring disgrace.
     distractors:
+      - No terms have been suggested, but its renewal would breed deference.
       - No terms have been suggested, but its origin would bring disgrace.
-      - Terms have been quietly implied, and its renewal would breed deference.
-      - Terms have been quietly implied, and its origin would bring disgrace.
-    tr: Paranın kaynağını dert etmiyor, bağışçı da hiçbir şart ima etmemiş; asıl kaygısı, her yıl yenilenen bağışın kurumu minnet altında bırakması.
-    en: The source does not worry her, and no condition has been hinted at. She fears being beholden to an annual gift.
+      - Terms have been implied, and its renewal would breed deference.
+    tr: Voss yeğeninin başvurusunu anarak koşulunu sezdirmiş; servetinin kaynağı da kurumu lekeleyecek. Bağış tek seferlik.
+    en: He keeps mentioning his nephew's application, and the source of the money would taint the college. The gift is a single payment.
   - id: q35
     skill: reading
-    passage: Nothing in the original has Professor Lane omitted, and nothing added; every pomegranate is present and accounted for. Would that the poem were. Ms. Aydin, who turns the nightingale into a thrush and mislays an entire couplet, would be failed by any examiner, and rightly. Yet it is in her cadences, and hers alone, that a reader without Turkish will catch his breath at the very place where a reader in Istanbul does.
+    passage: Ms. Aydin, who turns the nightingale into a thrush and mislays an entire couplet, has written a ravishing poem; would that it were the one on the facing page. Professor Lane has omitted nothing and added nothing, least of all music, and no reader will catch his breath at a line of it. Yet it is his plodding company, and his alone, that I would wish on anyone who had come to meet the poet rather than her interpreter.
     prompt: Which translation of the poem does the critic prefer, and why?
-    answer: Aydin's, for its effect despite its liberties
+    answer: Lane's, for its fidelity despite its flatness
     distractors:
+      - Aydin's, for its effect despite its liberties
       - Lane's, for its effect despite its liberties
       - Aydin's, for its fidelity despite its flatness
-      - Lane's, for its fidelity despite its flatness
-    tr: Lane'in sözcüğü sözcüğüne çevirisi her şeyi aktarıp şiiri yitirmiş; Aydin'in serbest çevirisi ise aynı etkiyi uyandırıyor.
-    en: Lane's verbatim version keeps everything but the poem, while Aydin's free one recreates its effect.
+    tr: Eleştirmen, sönük de olsa şairin söylediğini aktaran Lane'in çevirisini seçiyor.
+    en: Lane's version plods, but it alone gives the reader what the poet wrote.
   - id: q36
     skill: reading
-    passage: The location is nothing short of superb, and demand in the region anything but meager. Even the conference wing, white elephant though it is, could be borne. I have looked for an external cause commensurate with losses on this scale, and should have been glad to find one. There is, in short, nothing wrong with the Bellevue that would survive the appointment of a general manager with a different surname from yours.
+    passage: The location is nothing short of superb, and demand in the region anything but meager. No hotel of this size, however, can go on feeding a white elephant like the conference wing. Three hired managers in succession have known as much and, having no stake beyond their next bonus, have held their tongues. There is little else wrong with the Bellevue that would survive the appointment of one who shared your surname.
     prompt: What is the consultant's message to the family?
-    answer: An outsider must take charge; the conference wing is bearable.
+    answer: A relative must take charge; the conference wing has to close.
     distractors:
-      - An outsider must take charge; the conference wing has to close.
+      - An outsider must take charge; the conference wing is bearable.
+      - An outsider must take charge; the conference wing must go.
       - A relative must take charge; the conference wing is bearable.
-      - A relative must take charge; the conference wing has to close.
-    tr: Konum ve talep iyi, konferans kanadının yükü de taşınabilir; sorun, genel müdürün aileden biri olması.
-    en: Even the conference wing "could be borne". The problems would end with a manager from outside the family.
+    tr: Danışman konferans kanadının kapatılmasını ve yönetimin yeniden aileden birine geçmesini öneriyor.
+    en: The white elephant can't be kept, and the manager should share the family's surname.
   - id: q37
     skill: grammar
     prompt: She rang the supplier nine times before lunch; she is nothing ___ persistent.
