@@ -3,6 +3,13 @@ const { version } = require("./package.json");
 const APPLICATION_ID = "app.gangway.mobile";
 const BACKGROUND_COLOR = "#0C0F17";
 
+// The stores need a higher number for each upload. The default for version 1.2.3 is 10203000.
+const [major, minor, patch] = version.split(".").map(Number);
+const buildNumber = Number(process.env.BUILD_NUMBER ?? major * 1e7 + minor * 1e5 + patch * 1e3);
+if (!Number.isInteger(buildNumber) || buildNumber < 1) {
+	throw new Error(`BUILD_NUMBER is "${process.env.BUILD_NUMBER}"; expected a positive integer`);
+}
+
 module.exports = {
 	name: "Gangway",
 	slug: "gangway",
@@ -17,11 +24,13 @@ module.exports = {
 	locales: { tr: "./src/locales/native.tr.json" },
 	ios: {
 		bundleIdentifier: APPLICATION_ID,
+		buildNumber: String(buildNumber),
 		config: { usesNonExemptEncryption: false },
 		infoPlist: { CFBundleAllowMixedLocalizations: true },
 	},
 	android: {
 		package: APPLICATION_ID,
+		versionCode: buildNumber,
 		// The account is on the server, and downloads would exceed the backup quota.
 		allowBackup: false,
 		adaptiveIcon: { foregroundImage: "./assets/adaptive-icon.png", backgroundColor: "#FFF7E8" },
@@ -32,6 +41,9 @@ module.exports = {
 		],
 	},
 	plugins: [
+		"./plugins/withHttpPing",
+		// iOS 27 does not launch an app without the scene life cycle.
+		["expo-build-properties", { ios: { enableSceneSupport: true } }],
 		[
 			"expo-splash-screen",
 			{ image: "./assets/splash.png", imageWidth: 128, backgroundColor: BACKGROUND_COLOR },

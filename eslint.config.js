@@ -15,6 +15,19 @@ const IMPORT_ZONES = [
 	{ target: "./src/domain", from: ["./services", "./src/stores"] },
 ];
 
+// Node and Chromium have these, so no test would notice that Hermes lacks them.
+const ITERATOR_SOURCES = "/^(keys|values|entries|matchAll)$/";
+const ITERATOR_HELPERS =
+	"/^(map|filter|flatMap|reduce|forEach|some|every|find|take|drop|toArray)$/";
+const MISSING_IN_HERMES = [
+	"MemberExpression[property.name='toSorted']",
+	"MemberExpression[object.name=/^(Object|Map)$/][property.name='groupBy']",
+	"MemberExpression[object.name='Array'][property.name='fromAsync']",
+	"MemberExpression[object.name='Iterator']",
+	"MemberExpression[object.name='Intl'][property.name!=/^(Collator|DateTimeFormat|NumberFormat)$/]",
+	`MemberExpression[property.name=${ITERATOR_HELPERS}][object.callee.property.name=${ITERATOR_SOURCES}][object.callee.object.name!='Object']`,
+].map((selector) => ({ selector, message: "Hermes lacks this built-in." }));
+
 module.exports = defineConfig([
 	globalIgnores(["build/", "content/", "server/", "**/.expo/", "services/api/schema.d.ts"]),
 	expoConfig,
@@ -38,6 +51,7 @@ module.exports = defineConfig([
 			"no-restricted-syntax": [
 				"error",
 				{ selector: "Literal[value='web']", message: "Browser code belongs in dev/." },
+				...MISSING_IN_HERMES,
 			],
 		},
 	},
@@ -49,7 +63,7 @@ module.exports = defineConfig([
 	},
 	{ files: TEST_FILES, languageOptions: { globals: { ...globals.jest, ...globals.node } } },
 	{
-		files: ["**/*.config.js", "{bench,e2e,scripts}/**"],
+		files: ["**/*.config.js", "{bench,e2e,plugins,scripts}/**"],
 		languageOptions: { globals: globals.node },
 	},
 ]);

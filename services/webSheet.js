@@ -1,8 +1,10 @@
 import { createStore } from "zustand/vanilla";
+import { AppError } from "../src/domain/appError";
+import { listAppUrls } from "../src/domain/appUrls";
 
 /**
  * Creates the promise interface of the web sheet that `WebSheet.jsx` renders. A payment may return
- * through a bank's app, so a link from outside the app closes the sheet too.
+ * through a bank's app, so a URL from outside the app closes the sheet too.
  */
 export function createWebSheet(links) {
 	const store = createStore(() => ({ page: null }));
@@ -10,10 +12,10 @@ export function createWebSheet(links) {
 	return {
 		store,
 
-		/** @returns {Promise<string | null>} The return link, or null when the learner closes the sheet. */
+		/** @returns {Promise<string | null>} The return URL, or null when the learner closes the sheet. */
 		open({ url, returnUrl }) {
 			return new Promise((resolve) => {
-				const unsubscribe = links.subscribe(interceptReturnLink);
+				const unsubscribe = links.subscribe(interceptReturnUrl);
 
 				function closeSheet(finalUrl) {
 					unsubscribe();
@@ -21,14 +23,26 @@ export function createWebSheet(links) {
 					resolve(finalUrl);
 				}
 
-				function interceptReturnLink(nextUrl) {
-					const isReturnLink = nextUrl.startsWith(returnUrl);
-					if (isReturnLink) closeSheet(nextUrl);
-					return isReturnLink;
+				function interceptReturnUrl(nextUrl) {
+					const isReturnUrl = nextUrl.startsWith(returnUrl);
+					if (isReturnUrl) closeSheet(nextUrl);
+					return isReturnUrl;
 				}
 
-				store.setState({ page: { url, interceptReturnLink, cancel: () => closeSheet(null) } });
+				store.setState({ page: { url, interceptReturnUrl, cancel: () => closeSheet(null) } });
 			});
+		},
+
+		/** @param {string} url A page's request to open another app. */
+		async openApp(url) {
+			for (const appUrl of listAppUrls(url)) {
+				try {
+					return await links.openUrl(appUrl);
+				} catch {
+					// No installed app handles appUrl.
+				}
+			}
+			throw new AppError("app_not_installed", "no installed app handles the URL");
 		},
 	};
 }

@@ -14,7 +14,7 @@ import Skeleton from "../ui/Skeleton";
 import TitledText from "../ui/TitledText";
 import Toast from "../ui/Toast";
 
-// The default list drops app links silently, so `shouldLoadUrl` decides on every URL.
+// The default list drops app URLs silently, so `shouldLoadUrl` decides on every URL.
 const ALL_ORIGINS = ["*"];
 const PAGE_URL = /^(https?|about|blob|data):/;
 
@@ -23,15 +23,15 @@ export default function WebSheet() {
 	const styles = useStyles(createStyles);
 	const { t } = useLocale();
 	const { showError } = useToast();
-	const { webSheet, links } = useAppContext().services;
+	const { webSheet } = useAppContext().services;
 	const page = useStore(webSheet.store, (state) => state.page);
 	if (!page) return null;
 
 	function shouldLoadUrl({ url }) {
-		if (page.interceptReturnLink(url)) return false;
+		if (page.interceptReturnUrl(url)) return false;
 		if (PAGE_URL.test(url)) return true;
-		// Any other link belongs to an app, such as a bank's.
-		links.openUrl(url).catch(showError);
+		// Any other URL belongs to an app, such as a bank's.
+		webSheet.openApp(url).catch(showError);
 		return false;
 	}
 
@@ -53,6 +53,9 @@ export default function WebSheet() {
 					source={{ uri: page.url }}
 					originWhitelist={ALL_ORIGINS}
 					onShouldStartLoadWithRequest={shouldLoadUrl}
+					// Android would open a bank's pop-up in a hidden view.
+					setSupportMultipleWindows={false}
+					javaScriptCanOpenWindowsAutomatically
 					startInLoadingState
 					renderLoading={() => (
 						<View style={styles.overlay}>

@@ -51,9 +51,9 @@ it("unlocks through the real Billing when the web sheet reaches the return URL",
 	await buyPremium(device);
 	await screen.findByText("Payment");
 
-	const { source, onShouldStartLoadWithRequest } = screen.UNSAFE_getByType("WebView").props;
+	const { source, onShouldStartLoadWithRequest } = screen.UNSAFE_getByType("RNCWebView").props;
 	const url = await server.payOnProviderPage(source.uri);
-	await act(async () => onShouldStartLoadWithRequest({ url }));
+	await act(async () => onShouldStartLoadWithRequest({ nativeEvent: { url } }));
 	await expectLabel("C2, open");
 });
 
@@ -87,7 +87,7 @@ it("confirms a payment whose web sheet was closed before the return URL", async 
 	installRealBilling(device);
 	await buyPremium(device);
 	await screen.findByText("Payment");
-	await server.payOnProviderPage(screen.UNSAFE_getByType("WebView").props.source.uri);
+	await server.payOnProviderPage(screen.UNSAFE_getByType("RNCWebView").props.source.uri);
 	await pressButton("Cancel payment");
 	await expectText("Your plan is active.");
 });

@@ -1,4 +1,5 @@
 import { configure } from "@testing-library/react-native";
+import { NativeModules } from "react-native";
 import { abortUnansweredRequests } from "./transports";
 
 jest.mock("react-native-worklets", () => jest.requireActual("react-native-worklets/src/mock"));
@@ -6,7 +7,7 @@ jest.mock(
 	"react-native-safe-area-context",
 	() => jest.requireActual("react-native-safe-area-context/jest/mock").default,
 );
-jest.mock("react-native-webview", () => ({ WebView: "WebView" }));
+NativeModules.RNCWebViewModule = { shouldStartLoadWithLockIdentifier: jest.fn() };
 
 Object.assign(global, global.nodeFetchGlobals);
 configure({ asyncUtilTimeout: 15_000 });
