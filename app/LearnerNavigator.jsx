@@ -18,16 +18,14 @@ import SettingsScreen from "../components/screens/SettingsScreen";
 import StudyPlanScreen from "../components/screens/StudyPlanScreen";
 import SubscriptionScreen from "../components/screens/SubscriptionScreen";
 import { useAccountLanguage } from "../hooks/app/useAccountLanguage";
-import { useAppStore } from "../hooks/app/useAppContext";
 import { useBackgroundSync } from "../hooks/app/useBackgroundSync";
-import { usePhoneVoices } from "../hooks/audio/usePhoneVoices";
+import { usePhoneVoiceRefresh } from "../hooks/audio/usePhoneVoices";
 import { useReminderSchedule } from "../hooks/settings/useReminderSchedule";
 import { useIsOnboarded } from "../hooks/app/useUser";
 import TabNavigator from "./TabNavigator";
 
 const Stack = createNativeStackNavigator();
 
-// Only the top two screens render, so an answer does not recompute the lists below them.
 const SCREEN_OPTIONS = { headerShown: false, freezeOnBlur: true };
 const SESSION_OPTIONS = { animation: "fade_from_bottom", gestureEnabled: false };
 
@@ -36,7 +34,7 @@ export default function LearnerNavigator() {
 	useAccountLanguage();
 	useBackgroundSync();
 	useReminderSchedule();
-	usePhoneVoices(useAppStore("settings", (state) => state.values.voice === "phone"));
+	usePhoneVoiceRefresh();
 
 	return (
 		<Stack.Navigator

@@ -1,8 +1,12 @@
+import { listExercises } from "../src/domain/lessonItems";
+import { listSpeakingTurns, listStudySteps } from "../src/domain/lessonSteps";
+import { getTranslatedField } from "../src/domain/text";
 import { createI18n } from "../src/locales/createI18n";
 
 /** Creates the actions of a learner whose phone is set to `locale`. Buttons are named by locale key. */
 export function createAppPage({ page, locale, server }) {
-	const { t } = createI18n(locale.slice(0, 2));
+	const language = locale.slice(0, 2);
+	const { t } = createI18n(language);
 	const getControl = (role, name) => page.getByRole(role, { name, exact: true }).first();
 	const pressButton = (key, values) => getControl("button", t(key, values)).click();
 
@@ -27,11 +31,27 @@ export function createAppPage({ page, locale, server }) {
 		await pressButton("lesson.check");
 	}
 
-	async function playLesson({ items }) {
-		for (const [index, { exercise }] of items.entries()) {
-			await page.getByText(`${index + 1}/${items.length}`).waitFor();
-			if (exercise) await answerExercise(exercise);
+	async function matchPairs(words) {
+		for (const word of words) {
+			await getControl("button", getTranslatedField(word, "explanation", language)).click();
+			await getControl("button", word.textTarget).click();
+		}
+	}
+
+	async function playLesson(lesson) {
+		for (const { kind, items } of listStudySteps(lesson)) {
+			if (kind === "warmUp") await matchPairs(items);
 			await pressButton("common.continue");
+		}
+		for (const { exercise } of listExercises(lesson)) {
+			await answerExercise(exercise);
+			await pressButton("common.continue");
+		}
+		for (const { line } of listSpeakingTurns(lesson)) {
+			await pressButton("yourTurn.speak");
+			await pressButton("speak.stop");
+			await page.getByText(line.textTarget).waitFor();
+			await pressButton("yourTurn.saidRight");
 		}
 		await pressButton("common.done");
 	}

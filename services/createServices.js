@@ -14,8 +14,9 @@ import { haptics } from "./device/haptics";
 import { links } from "./device/links";
 import { createNetwork } from "./device/network";
 import { pdf } from "./device/pdf";
+import { createRecognizer } from "./device/recognizer";
 import { reminders } from "./device/reminders";
-import { speech } from "./device/speech";
+import { createSpeech } from "./device/speech";
 import { useRecorder } from "./device/useRecorder";
 import { createWebSheet } from "./webSheet";
 
@@ -47,8 +48,9 @@ export function createServices({ apiUrl, appVersion, google }) {
 		links,
 		network: createNetwork(),
 		pdf,
+		recognizer: createRecognizer(),
 		reminders,
-		speech,
+		speech: createSpeech(),
 		useRecorder,
 		webSheet,
 	};

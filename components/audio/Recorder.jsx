@@ -1,35 +1,31 @@
 import { useLocale } from "../../hooks/app/useLocale";
+import { useComparison } from "../../hooks/audio/useComparison";
 import { useRecording } from "../../hooks/audio/useRecording";
 import Button from "../ui/Button";
 import PermissionNotice from "../ui/PermissionNotice";
 import Stack from "../ui/Stack";
+import SoundButton from "./SoundButton";
+import StopControls from "./StopControls";
 
-/** Records the learner. With a `modelSound`, the model and the recording play one after the other. */
+/** Records the learner, and then plays `modelSound` and the recording one after the other. */
 export default function Recorder({ modelSound }) {
 	const { t } = useLocale();
-	const { status, isPlaying, startRecording, stopRecording, playRecording } =
-		useRecording(modelSound);
+	const recording = useRecording();
+	const isRecorded = recording.status === "recorded";
+	const recordedSound = useComparison(modelSound, { isActive: isRecorded, uri: recording.uri });
 
-	if (status === "recording")
-		return (
-			<Button variant="wrong" icon="stop-circle" label={t("speak.stop")} onPress={stopRecording} />
-		);
+	if (recording.status === "recording") return <StopControls recording={recording} />;
 	return (
 		<Stack gap="sm">
-			{status === "denied" && <PermissionNotice message={t("speak.denied")} />}
-			{status === "recorded" && (
-				<Button
-					variant="secondary"
-					icon={isPlaying ? "volume-high" : "play"}
-					label={t("speak.playRecording")}
-					onPress={playRecording}
-				/>
+			{recording.status === "denied" && <PermissionNotice message={t("speak.denied")} />}
+			{isRecorded && (
+				<SoundButton sound={recordedSound} icon="play" label={t("speak.playRecording")} />
 			)}
 			<Button
 				variant="secondary"
 				icon="mic"
-				label={t(status === "recorded" ? "speak.recordAgain" : "speak.record")}
-				onPress={startRecording}
+				label={t(isRecorded ? "speak.recordAgain" : "speak.record")}
+				onPress={recording.startRecording}
 			/>
 		</Stack>
 	);

@@ -1,48 +1,49 @@
 import { StyleSheet } from "react-native";
 import { SPACING } from "../../constants/theme";
 import { useLocale } from "../../hooks/app/useLocale";
-import { SLOW_RATE, useSound } from "../../hooks/audio/useSound";
-import PlayButton from "../audio/PlayButton";
-import AppText from "../ui/AppText";
+import { useLinePlayback } from "../../hooks/lesson/useDialoguePlayback";
+import { useIsCompact } from "../../hooks/ui/useIsCompact";
 import Card from "../ui/Card";
-import IconButton from "../ui/IconButton";
-import Label from "../ui/Label";
+import Icon from "../ui/Icon";
+import IconText from "../ui/IconText";
 import Row from "../ui/Row";
-import Stack from "../ui/Stack";
-import StudyText from "../ui/StudyText";
+import LineText from "./LineText";
+import RoleLabel from "./RoleLabel";
 
-/** One line of a dialogue. The current line plays when it appears. */
-export default function DialogueLine({ line, roles, isCurrent }) {
-	const { t, language, translateField, formatNumber } = useLocale();
-	const sound = useSound(line, { autoPlay: isCurrent });
-	const role = roles[line.speaker];
+/** One line of a dialogue, as a button that plays it. It is highlighted while it has a `request`. */
+export default function DialogueLine({ line, roles, request, onFinish, ...cardProps }) {
+	const { language } = useLocale();
+	const { isReady } = useLinePlayback(line, request, onFinish);
+	const indent = useIsCompact() ? SPACING.md : SPACING.xxxl;
+	const indentStyle = line.speaker === "learner" ? { marginLeft: indent } : { marginRight: indent };
 
 	return (
-		<Card tone={isCurrent ? "accent" : undefined} style={[styles.line, styles[line.speaker]]}>
-			<Row gap="xs" style={styles.header}>
-				<Stack fill style={styles.role}>
-					<Label>{role[language] ?? role.text}</Label>
-				</Stack>
-				<IconButton
-					caption={`${formatNumber(SLOW_RATE)}×`}
-					label={t("audio.playSlowly")}
-					disabled={!sound.isReady}
-					onPress={() => sound.play(SLOW_RATE)}
+		<Card
+			disabled={!isReady}
+			tone={request ? "accent" : undefined}
+			style={[styles.line, styles[line.speaker], indentStyle]}
+			{...cardProps}
+		>
+			<Row justify="space-between">
+				<RoleLabel line={line} roles={roles} />
+				<Icon
+					name={isReady ? "volume-medium" : "volume-mute"}
+					size={18}
+					color={request ? "accent" : "secondaryText"}
 				/>
-				<PlayButton sound={sound} />
 			</Row>
-			<StudyText variant="strong">{line.textTarget}</StudyText>
-			<AppText variant="small" color="secondaryText">
-				{translateField(line, "explanation")}
-			</AppText>
+			<LineText line={line} />
+			{line.note && (
+				<IconText icon="bulb" color="accent">
+					{line.note[language]}
+				</IconText>
+			)}
 		</Card>
 	);
 }
 
 const styles = StyleSheet.create({
-	line: { gap: SPACING.xs, paddingTop: 0 },
-	learner: { marginLeft: SPACING.xl, borderBottomRightRadius: SPACING.xs },
-	partner: { marginRight: SPACING.xl, borderBottomLeftRadius: SPACING.xs },
-	role: { paddingVertical: SPACING.sm },
-	header: { marginRight: -SPACING.md, marginBottom: -SPACING.sm },
+	line: { gap: SPACING.sm, paddingVertical: SPACING.md, marginBottom: -SPACING.xs },
+	learner: { borderBottomRightRadius: SPACING.xs },
+	partner: { borderBottomLeftRadius: SPACING.xs },
 });

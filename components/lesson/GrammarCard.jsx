@@ -1,45 +1,44 @@
 import { useLocale } from "../../hooks/app/useLocale";
 import { getStudyLang } from "../../src/domain/contentIds";
+import { formatGrammarText } from "../../src/domain/grammarText";
 import AppText from "../ui/AppText";
-import Card from "../ui/Card";
-import Label from "../ui/Label";
-import Row from "../ui/Row";
 import Section from "../ui/Section";
 import Stack from "../ui/Stack";
-import StudyText from "../ui/StudyText";
-import TitledText from "../ui/TitledText";
+import WordFitText from "../ui/WordFitText";
+import ExampleCard from "./ExampleCard";
+import HighlightedText from "./HighlightedText";
 
-export default function GrammarCard({ item }) {
-	const { t, language, translateField } = useLocale();
+/** The grammar card `item`. With `lessonItems`, more of its forms are recognised and highlighted. */
+export default function GrammarCard({ item, lessonItems = [item] }) {
+	const { t, language } = useLocale();
 	const { title, examples } = item.grammar;
 
 	return (
 		<>
-			<Label>{t("skills.grammar")}</Label>
 			<Stack gap="xs">
-				<StudyText role="heading" variant="cardTitle">
-					{title.text}
-				</StudyText>
+				<WordFitText
+					role="heading"
+					variant="cardTitle"
+					text={title.text}
+					language={getStudyLang(item.id)}
+				/>
 				{title[language] && (
-					<AppText variant="smallStrong" color="accent">
+					<AppText variant="small" color="secondaryText">
 						{title[language]}
 					</AppText>
 				)}
 			</Stack>
-			<Card>
-				<AppText>{translateField(item, "explanation")}</AppText>
-			</Card>
+			<Stack>
+				{formatGrammarText(item, lessonItems, language).map((segments, index) => (
+					<HighlightedText key={index} segments={segments} />
+				))}
+			</Stack>
 			<Section title={t("lesson.examples")}>
-				{examples.map((example) => (
-					<Card key={example.text} tone="information">
-						<Row>
-							<TitledText
-								title={example.text}
-								subtitle={example[language]}
-								language={getStudyLang(item.id)}
-							/>
-						</Row>
-					</Card>
+				{examples.map(({ text, tr, en }) => (
+					<ExampleCard
+						key={text}
+						sentence={{ textTarget: text, explanationTr: tr, explanationEn: en }}
+					/>
 				))}
 			</Section>
 		</>

@@ -1,47 +1,53 @@
-import { useLessonPlayer } from "../../hooks/lesson/useLessonPlayer";
+import { usePreventRemove } from "@react-navigation/native";
+import { useState } from "react";
 import { useLocale } from "../../hooks/app/useLocale";
+import { useLessonPlayer } from "../../hooks/lesson/useLessonPlayer";
+import { useSpeakingPause } from "../../hooks/lesson/useSpeakingPause";
+import { useSpeakingRound } from "../../hooks/lesson/useSpeakingRound";
 import LeaveGuard from "../modals/LeaveGuard";
-import ScreenBody from "../ui/ScreenBody";
+import ProgressBar from "../ui/ProgressBar";
 import ScreenFrame from "../ui/ScreenFrame";
-import StepHeader from "../ui/StepHeader";
-import DialogueStep from "./DialogueStep";
-import ExerciseStep from "./ExerciseStep";
-import GrammarCard from "./GrammarCard";
-import LessonFooter from "./LessonFooter";
+import ScreenHeader from "../ui/ScreenHeader";
+import LessonControls from "./LessonControls";
+import LessonStep from "./LessonStep";
 import LessonSummary from "./LessonSummary";
-import WordStep from "./WordStep";
+import SpeakingStep from "./SpeakingStep";
 
 export default function LessonPlayer({ lesson }) {
 	const { t } = useLocale();
 	const player = useLessonPlayer(lesson);
-	const { item, stepKey, stepNumber, correctCount } = player;
-	if (!item) return <LessonSummary lesson={lesson} correctCount={correctCount} />;
+	const speaking = useSpeakingRound(lesson);
+	const { isPaused, pauseSpeaking } = useSpeakingPause();
+	const [isClosed, setIsClosed] = useState(false);
+	const showsSummary = isClosed || (!player.step && (isPaused || !speaking.turn));
+	// The last answer finishes the lesson, so leaving after it leads to the summary.
+	usePreventRemove(player.isFinished && !showsSummary, () => setIsClosed(true));
+	if (showsSummary) return <LessonSummary lesson={lesson} run={player.run} />;
 
-	const isDialogue = item.type === "sentence";
+	const stepCount = player.stepCount + (isPaused ? 0 : speaking.turnCount);
+	const header = (
+		<ScreenHeader isClosable>
+			<ProgressBar value={player.doneCount + speaking.doneCount + 1} max={stepCount + 1} />
+			<LessonControls player={player} />
+		</ScreenHeader>
+	);
 	return (
-		<>
-			<ScreenFrame header={<StepHeader stepNumber={stepNumber} stepCount={lesson.items.length} />}>
-				{item.type === "exercise" ? (
-					<ExerciseStep
-						key={stepKey}
-						item={item}
-						isScored={!player.isRetry}
-						onAnswer={player.saveAnswer}
-						onContinue={player.showNextStep}
-					/>
-				) : (
-					<ScreenBody
-						footer={<LessonFooter player={player} />}
-						scrollKey={isDialogue ? "dialogue" : stepKey}
-						followsEnd={isDialogue}
-					>
-						{item.type === "word" && <WordStep item={item} />}
-						{isDialogue && <DialogueStep lesson={lesson} item={item} />}
-						{item.type === "grammar" && <GrammarCard item={item} />}
-					</ScreenBody>
-				)}
-			</ScreenFrame>
-			<LeaveGuard title={t("lesson.leaveTitle")} message={t("lesson.leaveMessage")} />
-		</>
+		<ScreenFrame header={header}>
+			{player.step ? (
+				<LessonStep key={player.stepKey} lesson={lesson} player={player} />
+			) : (
+				<SpeakingStep
+					key={speaking.turnKey}
+					label={t("yourTurn.title")}
+					turn={speaking.turn}
+					roles={lesson.roles}
+					onFinish={speaking.finishTurn}
+					onPause={pauseSpeaking}
+				/>
+			)}
+			{!player.isFinished && (
+				<LeaveGuard title={t("lesson.leaveTitle")} message={t("lesson.leaveMessage")} />
+			)}
+		</ScreenFrame>
 	);
 }

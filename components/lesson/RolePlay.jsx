@@ -1,79 +1,47 @@
 import { useLocale } from "../../hooks/app/useLocale";
-import { useRolePlay } from "../../hooks/lesson/useRolePlay";
-import { getStudyLang } from "../../src/domain/contentIds";
-import Recorder from "../audio/Recorder";
-import AppText from "../ui/AppText";
+import { useSpeakingRound } from "../../hooks/lesson/useSpeakingRound";
 import Button from "../ui/Button";
-import Card from "../ui/Card";
 import EndScreen from "../ui/EndScreen";
-import Label from "../ui/Label";
-import Screen from "../ui/Screen";
-import Stack from "../ui/Stack";
+import Notice from "../ui/Notice";
+import ScreenFrame from "../ui/ScreenFrame";
 import StepHeader from "../ui/StepHeader";
-import DialogueLine from "./DialogueLine";
+import SpeakingStep from "./SpeakingStep";
 
 export default function RolePlay({ lesson }) {
-	const { t, translateField } = useLocale();
-	const {
-		line,
-		visibleLines,
-		lineNumber,
-		lineCount,
-		isLearnerTurn,
-		isHidden,
-		revealLine,
-		showNextLine,
-		restartDialogue,
-	} = useRolePlay(lesson);
+	const { t } = useLocale();
+	const { turn, turnKey, turnCount, doneCount, passedCount, finishTurn, restartRound } =
+		useSpeakingRound(lesson);
 
-	if (!line) {
+	if (!turn) {
 		const restartButton = (
 			<Button
 				variant="secondary"
 				icon="refresh"
 				label={t("rolePlay.again")}
-				onPress={restartDialogue}
+				onPress={restartRound}
 			/>
 		);
 		return (
 			<EndScreen
 				picture="dialogue"
 				title={t("rolePlay.complete")}
-				message={t("rolePlay.completeHint")}
+				message={t("rolePlay.result", { passedCount, count: turnCount })}
 				secondaryAction={restartButton}
-			/>
+			>
+				<Notice tone="accent" message={t("rolePlay.completeHint")} />
+			</EndScreen>
 		);
 	}
 
-	const footer = isHidden ? (
-		<Button label={t("rolePlay.reveal")} onPress={revealLine} />
-	) : (
-		<Button label={t("common.continue")} onPress={showNextLine} />
-	);
 	return (
-		<Screen
-			followsEnd
-			header={<StepHeader stepNumber={lineNumber} stepCount={lineCount} />}
-			footer={footer}
-		>
-			<Stack>
-				<Label>{t("rolePlay.title")}</Label>
-				{visibleLines.map((visibleLine) => (
-					<DialogueLine
-						key={visibleLine.id}
-						line={visibleLine}
-						roles={lesson.roles}
-						isCurrent={visibleLine === line}
-					/>
-				))}
-				{isHidden && (
-					<Card tone="information">
-						<Label color="information">{t(`rolePlay.yourTurn.${getStudyLang(lesson.id)}`)}</Label>
-						<AppText variant="heading">{translateField(line, "explanation")}</AppText>
-					</Card>
-				)}
-				{isLearnerTurn && <Recorder key={line.id} />}
-			</Stack>
-		</Screen>
+		<ScreenFrame header={<StepHeader stepNumber={doneCount + 1} stepCount={turnCount} />}>
+			<SpeakingStep
+				key={turnKey}
+				label={t("rolePlay.title")}
+				turn={turn}
+				roles={lesson.roles}
+				onFinish={finishTurn}
+			/>
+		</ScreenFrame>
 	);
 }

@@ -1,54 +1,62 @@
-import { StyleSheet, useWindowDimensions } from "react-native";
-import { useIsCompact } from "../../hooks/ui/useIsCompact";
+import { useMemo } from "react";
+import { StyleSheet } from "react-native";
 import { useLocale } from "../../hooks/app/useLocale";
 import { useSound } from "../../hooks/audio/useSound";
+import { useIsCompact } from "../../hooks/ui/useIsCompact";
+import { findWordExample } from "../../src/domain/wordExamples";
 import SoundControls from "../audio/SoundControls";
+import SpeakButton from "../audio/SpeakButton";
 import AppText from "../ui/AppText";
+import Button from "../ui/Button";
 import Label from "../ui/Label";
-import MediaTile from "../ui/MediaTile";
 import Notice from "../ui/Notice";
+import Row from "../ui/Row";
+import ScreenBody from "../ui/ScreenBody";
+import Section from "../ui/Section";
 import Stack from "../ui/Stack";
-import StudyText from "../ui/StudyText";
+import ExampleCard from "./ExampleCard";
 import FittedText from "./FittedText";
+import WordForms from "./WordForms";
+import WordPicture from "./WordPicture";
 
-const PICTURE_HEIGHT_SHARE = 0.34;
-
-export default function WordStep({ item }) {
+/** A new word with its picture, or else with its sentence from the lesson. */
+export default function WordStep({ lesson, word, onContinue }) {
 	const { t, language, translateField } = useLocale();
-	const { height } = useWindowDimensions();
 	const isCompact = useIsCompact();
-	const sound = useSound(item, { autoPlay: true });
-	const pictureSize = isCompact ? 112 : height * PICTURE_HEIGHT_SHARE;
+	const sound = useSound(word, { autoPlay: true });
+	const example = useMemo(() => !word.imageUrl && findWordExample(lesson, word), [lesson, word]);
 
+	const footer = (
+		<Row gap="sm">
+			<SpeakButton item={word} />
+			<Button fill label={t("common.continue")} onPress={onContinue} />
+		</Row>
+	);
 	return (
-		<>
+		<ScreenBody showsOverflow footer={footer}>
 			<Label>{t("lesson.newWord")}</Label>
-			<MediaTile url={item.imageUrl} size={pictureSize} style={styles.picture} />
-			<Stack gap="lg" style={styles.word}>
-				<Stack gap="xs">
-					<FittedText text={item.textTarget} align="center" />
-					<AppText variant={isCompact ? "small" : "lead"} color="secondaryText" align="center">
-						{translateField(item, "explanation")}
-					</AppText>
-					{item.plural && (
-						<AppText variant="small" color="accent" align="center">
-							{t("lesson.plural", item)}
+			<WordPicture url={word.imageUrl} heightShare={0.3} />
+			<Stack gap={isCompact ? "lg" : "xxxl"} style={styles.word}>
+				<Stack gap="lg">
+					<Stack gap="xs">
+						<FittedText text={word.textTarget} align="center" />
+						<AppText variant={isCompact ? "small" : "lead"} color="secondaryText" align="center">
+							{translateField(word, "explanation")}
 						</AppText>
-					)}
-					{item.forms && (
-						<StudyText variant="small" color="accent" align="center">
-							{item.forms}
-						</StudyText>
-					)}
+						{word.plural && <WordForms text={word.plural} label={t("lesson.plural", word)} />}
+						{word.forms && <WordForms text={word.forms} />}
+					</Stack>
+					<SoundControls sound={sound} />
 				</Stack>
-				<SoundControls sound={sound} />
+				{example && (
+					<Section title={t("lesson.inSentence")}>
+						<ExampleCard {...example} />
+					</Section>
+				)}
 			</Stack>
-			{item.note && <Notice tone="accent" message={item.note[language]} />}
-		</>
+			{word.note && <Notice tone="accent" message={word.note[language]} />}
+		</ScreenBody>
 	);
 }
 
-const styles = StyleSheet.create({
-	picture: { width: "100%" },
-	word: { flexGrow: 1, justifyContent: "center" },
-});
+const styles = StyleSheet.create({ word: { flexGrow: 1, justifyContent: "center" } });

@@ -1,5 +1,4 @@
 import { useLocale } from "../../hooks/app/useLocale";
-import { useHasPhoneVoice, usePhoneVoices } from "../../hooks/audio/usePhoneVoices";
 import { EXPLAIN_LANGS, POSITIONS, STUDY_LANGS, TRACKS } from "../../src/domain/options";
 import AppearanceSettings from "../settings/AppearanceSettings";
 import ChoiceSetting from "../settings/ChoiceSetting";
@@ -17,8 +16,6 @@ import Section from "../ui/Section";
 
 export default function SettingsScreen({ navigation }) {
 	const { t } = useLocale();
-	const hasPhoneVoice = useHasPhoneVoice();
-	usePhoneVoices(true);
 
 	return (
 		<Screen header={<ScreenHeader title={t("settings.title")} />}>
@@ -43,11 +40,11 @@ export default function SettingsScreen({ navigation }) {
 						labelGroup="positions"
 						icon="briefcase"
 					/>
+					<VoiceSetting />
 					<PlacementSetting />
 				</ListGroup>
 				<ReminderSetting />
 			</Section>
-			{hasPhoneVoice && <VoiceSetting />}
 			<AppearanceSettings />
 			<Section title={t("settings.account")}>
 				<ListGroup>

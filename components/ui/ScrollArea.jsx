@@ -13,7 +13,8 @@ const MAX_IGNORED_OVERFLOW = SPACING.xxl;
  * @param {object} props
  * @param {boolean} [props.followsEnd] Keeps the end of growing content in view.
  * @param {boolean} [props.showsOverflow] Shows an arrow while content is hidden below.
- * @param {import("react").Ref<ScrollView>} [props.scrollRef]
+ * @param {import("react").Ref<{scrollIntoView: (layout: {y: number, height: number}) => void}>} [props.scrollRef]
+ *   Scrolls to a direct child. Of one that is taller than the area, it shows the start.
  */
 export default function ScrollArea({
 	followsEnd,
@@ -26,7 +27,14 @@ export default function ScrollArea({
 	const scrollView = useRef(null);
 	const metrics = useRef({ contentHeight: 0, viewportHeight: Infinity, offset: 0 });
 	const [hasOverflow, setHasOverflow] = useState(false);
-	useImperativeHandle(scrollRef, () => scrollView.current, []);
+
+	useImperativeHandle(scrollRef, () => ({
+		scrollIntoView({ y, height }) {
+			const { offset, viewportHeight } = metrics.current;
+			const offsetForEnd = y + height + SPACING.lg - viewportHeight;
+			scrollView.current.scrollTo({ y: Math.min(Math.max(offset, offsetForEnd), y - SPACING.sm) });
+		},
+	}));
 
 	function updateMetrics(changes) {
 		const { contentHeight, viewportHeight, offset } = Object.assign(metrics.current, changes);

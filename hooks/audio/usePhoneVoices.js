@@ -1,17 +1,40 @@
-import { useEffect } from "react";
-import { useAppStore } from "../app/useAppContext";
-import { useUser } from "../app/useUser";
+import { useEffect, useMemo } from "react";
+import { rankVoices } from "../../src/domain/voices";
+import { useAppContext, useAppStore } from "../app/useAppContext";
+import { useStudyLang } from "../app/useStudyLang";
 
-/** Lists the phone's voices while `isEnabled`. That starts its speech engine, so it is done on demand. */
-export function usePhoneVoices(isEnabled) {
+/**
+ * Returns the phone's voices for the study language, best first, or null while they are being
+ * listed. Listing starts the speech engine, so it happens only when `isNeeded`.
+ *
+ * @returns {import("../../src/domain/voices").PhoneVoice[] | null}
+ */
+export function usePhoneVoices(isNeeded = true) {
+	const studyLang = useStudyLang();
+	const voices = useAppStore("playback", (state) => (isNeeded ? state.voices : null));
 	const loadVoices = useAppStore("playback", (state) => state.loadVoices);
+
 	useEffect(() => {
-		if (isEnabled) loadVoices();
-	}, [isEnabled, loadVoices]);
+		if (isNeeded && !voices) loadVoices();
+	}, [isNeeded, voices, loadVoices]);
+
+	return useMemo(
+		() => (isNeeded ? voices && rankVoices(voices, studyLang) : []),
+		[isNeeded, voices, studyLang],
+	);
 }
 
-/** Reports whether the phone has a voice for the study language. */
-export function useHasPhoneVoice() {
-	const { studyLang } = useUser();
-	return useAppStore("playback", (state) => state.voiceLanguages.includes(studyLang));
+/** Lists the voices again on return to the app, since the learner may have installed or removed one. */
+export function usePhoneVoiceRefresh() {
+	const { services, stores } = useAppContext();
+	const { foreground } = services;
+	const { playback } = stores;
+	useEffect(
+		() =>
+			foreground.subscribe((isForeground) => {
+				const { voices, loadVoices } = playback.getState();
+				if (isForeground && voices) loadVoices();
+			}),
+		[foreground, playback],
+	);
 }

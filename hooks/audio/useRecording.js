@@ -1,49 +1,60 @@
-import { useEffect, useEffectEvent, useId, useState } from "react";
+import { useEffect, useEffectEvent, useState } from "react";
+import { useAppContext } from "../app/useAppContext";
 import { useAction } from "../ui/useAction";
-import { useAppContext, useAppStore } from "../app/useAppContext";
-import { useToast } from "../ui/useToast";
+import { useMicrophone } from "./useMicrophone";
 
-const MAX_RECORDING_MS = 30_000;
+const DEFAULT_MAX_DURATION_MS = 30_000;
 
 /**
- * Records the learner and plays the recording. The microphone is requested on first use.
+ * Records the learner. The microphone is requested on first use. A recording stops by itself at
+ * `maxDurationMs` and when the app leaves the foreground, and its file lasts until unmount.
  *
- * @param {ReturnType<typeof import("./useSound").useSound>} [modelSound] Plays before a new recording.
+ * @param {object} [options]
+ * @param {number} [options.maxDurationMs]
+ * @param {"en" | "de"} [options.recognitionLang] Adds a `transcript`, where the phone can make one.
+ * @param {(uri: string | null) => void} [options.onRecorded]
+ * @returns {{status: "idle" | "denied" | "recording" | "recorded", uri?: string | null, transcript?: string, isPending: boolean, startRecording: () => Promise<void>, stopRecording: () => Promise<void>}}
  */
-export function useRecording(modelSound) {
-	const id = useId();
-	const { useRecorder } = useAppContext().services;
-	const recorder = useRecorder();
-	const { showError } = useToast();
-	const { playing, play, stop } = useAppStore("playback");
-	const [{ status, uri }, setRecording] = useState({ status: "idle" });
-	const playRecording = () => play({ id, uri }).catch(showError);
+export function useRecording({
+	maxDurationMs = DEFAULT_MAX_DURATION_MS,
+	recognitionLang,
+	onRecorded,
+} = {}) {
+	const { foreground } = useAppContext().services;
+	const microphone = useMicrophone(recognitionLang);
+	const [recording, setRecording] = useState({ status: "idle" });
+	const isRecording = recording.status === "recording";
 
-	async function playComparison(recordingUri) {
-		const isInterrupted = modelSound?.isReady && !(await modelSound.play());
-		if (!isInterrupted) await play({ id, uri: recordingUri });
-	}
-
-	const [startRecording] = useAction(async () => {
-		stop();
-		if (!(await recorder.requestPermission())) return setRecording({ status: "denied" });
-		await recorder.start();
-		setRecording({ status: "recording" });
+	const [stopRecording, isStopping] = useAction(async () => {
+		try {
+			const result = await microphone.close();
+			setRecording({ status: "recorded", ...result });
+			onRecorded?.(result.uri);
+		} catch (error) {
+			setRecording({ status: "idle" });
+			throw error;
+		}
 	});
-	const [stopRecording] = useAction(async () => {
-		setRecording({ status: "idle" });
-		const recordingUri = await recorder.stop();
-		setRecording({ status: "recorded", uri: recordingUri });
-		playComparison(recordingUri).catch(showError);
+	const [startRecording, isStarting] = useAction(async () => {
+		const isPermitted = await microphone.open({
+			onTranscript: (transcript) => setRecording({ status: "recording", transcript }),
+			onEnd: stopRecording,
+		});
+		setRecording({ status: isPermitted ? "recording" : "denied" });
 	});
 
-	const stopAtLimit = useEffectEvent(() => stopRecording());
+	const stopAutomatically = useEffectEvent(() => stopRecording());
 	useEffect(() => {
-		if (status !== "recording") return;
-		const timer = setTimeout(stopAtLimit, MAX_RECORDING_MS);
-		return () => clearTimeout(timer);
-	}, [status]);
-	useEffect(() => () => stop(id), [stop, id]);
+		if (!isRecording) return;
+		const timer = setTimeout(() => stopAutomatically(), maxDurationMs);
+		const unsubscribe = foreground.subscribe((isForeground) => {
+			if (!isForeground) stopAutomatically();
+		});
+		return () => {
+			clearTimeout(timer);
+			unsubscribe();
+		};
+	}, [isRecording, maxDurationMs, foreground]);
 
-	return { status, isPlaying: playing?.id === id, startRecording, stopRecording, playRecording };
+	return { ...recording, isPending: isStarting || isStopping, startRecording, stopRecording };
 }

@@ -1,46 +1,49 @@
-import { useEffect, useEffectEvent, useId, useState } from "react";
+import { useEffect, useEffectEvent, useState } from "react";
+import { createUtterance, needsPhoneVoice } from "../../src/domain/voices";
 import { selectIsOnline } from "../../src/stores/connectionStore";
 import { useAppContext, useAppStore } from "../app/useAppContext";
 import { useMediaUri } from "../downloads/useMediaUri";
-import { useHasPhoneVoice } from "./usePhoneVoices";
-import { useToast } from "../ui/useToast";
-import { useUser } from "../app/useUser";
+import { usePhoneVoices } from "./usePhoneVoices";
+import { usePlayback } from "./usePlayback";
+import { useChosenVoiceId } from "./useVoiceChoice";
 
 export const SLOW_RATE = 0.7;
 
 /**
- * Returns the playback state and controls of one word, line or question. The phone's voice replaces
- * a rendered clip when the learner chose it, but never an editor's recording.
+ * Returns the playback state and controls of one word, line or question. Text without an
+ * `audioUrl`, such as the learner's own, is spoken by the phone when it has a voice.
  *
- * @param {{audioUrl?: string, textTarget?: string, isRecording?: boolean}} item
- * @param {{autoPlay?: boolean, voice?: "clips" | "phone"}} [options] `voice` overrides the setting.
+ * @param {{audioUrl?: string, textTarget?: string, isRecording?: boolean, speaker?: string}} item
+ * @param {object} [options]
+ * @param {boolean} [options.autoPlay] Plays as soon as it is ready.
+ * @param {string} [options.voiceId] Overrides the learner's choice.
+ * @param {boolean} [options.loadsClip] False leaves the clip unloaded, and so not ready.
  */
-export function useSound({ audioUrl, textTarget: text, isRecording }, { autoPlay, voice } = {}) {
-	const id = useId();
-	const { showError } = useToast();
-	const { studyLang } = useUser();
-	const chosenVoice = useAppStore("settings", (state) => voice ?? state.values.voice);
-	const hasPhoneVoice = useHasPhoneVoice();
-	const playingRate = useAppStore("playback", ({ playing }) =>
-		playing?.id === id ? playing.rate : null,
-	);
-	const playSound = useAppStore("playback", (state) => state.play);
-	const stopSound = useAppStore("playback", (state) => state.stop);
-
-	const usesPhoneVoice = chosenVoice === "phone" && hasPhoneVoice && Boolean(text) && !isRecording;
-	const { uri, isUnavailable } = useMediaUri(usesPhoneVoice ? null : audioUrl);
-	const isReady = usesPhoneVoice || uri !== null;
+export function useSound(item, { autoPlay, voiceId: overridingVoiceId, loadsClip = true } = {}) {
+	const { media } = useAppContext().learner;
+	const { playingRate, hasFailed, playSound, stopSound } = usePlayback();
+	const chosenVoiceId = useChosenVoiceId();
+	const voiceId = overridingVoiceId ?? chosenVoiceId;
+	const voices = usePhoneVoices(needsPhoneVoice(item, voiceId));
+	const utterance = voices ? createUtterance(item, voices, voiceId) : undefined;
+	const usesClip = voices !== null && !utterance;
+	const clip = useMediaUri(usesClip && loadsClip ? item.audioUrl : null);
+	const isReady = Boolean(utterance ?? clip.uri);
+	const getUri = item.audioUrl ? () => clip.uri ?? media.fetchUri(item.audioUrl) : undefined;
 
 	/** Resolves to true when the sound has played to its end. */
-	const play = (rate) => playSound({ id, uri, text, studyLang, rate }).catch(showError);
+	const play = (rate) => playSound({ utterance, getUri, rate });
 
-	const playAutomatically = useEffectEvent(() => play());
+	const startAutoPlay = useEffectEvent(() => {
+		play();
+		return stopSound;
+	});
 	useEffect(() => {
-		if (autoPlay && isReady) playAutomatically();
-		return () => stopSound(id);
-	}, [autoPlay, isReady, stopSound, id]);
+		if (autoPlay && isReady) return startAutoPlay();
+	}, [autoPlay, isReady]);
 
-	return { isReady, isUnavailable: !isReady && isUnavailable, playingRate, play };
+	const isUnavailable = hasFailed || (usesClip && clip.isUnavailable);
+	return { isReady, isUnavailable, playingRate, play, stop: stopSound };
 }
 
 /** A `useSound` for long lists: a clip that the device lacks is downloaded only when it is played. */
@@ -48,12 +51,20 @@ export function useSoundOnDemand(item) {
 	const { media } = useAppContext().learner;
 	const isOnline = useAppStore("connection", selectIsOnline);
 	const [isRequested, setIsRequested] = useState(false);
-	const sound = useSound(
-		{ ...item, audioUrl: isRequested ? item.audioUrl : null },
-		{ autoPlay: isRequested },
-	);
+	const sound = useSound(item, { autoPlay: isRequested, loadsClip: isRequested });
 	if (isRequested || sound.isReady || !item.audioUrl) return sound;
 
 	const isReady = isOnline || media.findUri(item.audioUrl) !== null;
 	return { ...sound, isReady, play: () => setIsRequested(true) };
+}
+
+/**
+ * A `useSound` for one of the learner's recordings.
+ *
+ * @param {string | null} [uri]
+ */
+export function useRecordedSound(uri) {
+	const { playingRate, playSound, stopSound } = usePlayback();
+	const play = () => playSound({ getUri: () => uri });
+	return { isReady: Boolean(uri), playingRate, play, stop: stopSound };
 }

@@ -1,6 +1,6 @@
 import { useCallback } from "react";
 import { isOwnCourse } from "../../src/domain/access";
-import { listDialogueLines } from "../../src/domain/lessonItems";
+import { findVoiceSample } from "../../src/domain/lessonItems";
 import { useAppContext } from "../app/useAppContext";
 import { useCourses } from "../courses/useCourses";
 import { useResource } from "../app/useResource";
@@ -22,7 +22,7 @@ export function useVoiceSample() {
 		useCallback(async () => {
 			if (!lessonId) return undefined;
 			const lesson = (await readLesson(lessonId)) ?? (await api.catalog.getLesson(lessonId));
-			return listDialogueLines(lesson).find(({ isRecording }) => !isRecording);
+			return findVoiceSample(lesson);
 		}, [api, readLesson, lessonId]),
 	);
 	return line ?? {};

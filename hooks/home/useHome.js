@@ -1,10 +1,9 @@
 import { useNavigation, useRoute } from "@react-navigation/native";
 import { useEffect, useEffectEvent } from "react";
-import { countDoneLessons, findNextLesson } from "../../src/domain/courses";
-import { selectIsOnline } from "../../src/stores/connectionStore";
+import { countDoneLessons } from "../../src/domain/courses";
 import { useAccess } from "../courses/useAccess";
-import { useAppStore } from "../app/useAppContext";
 import { useCourses } from "../courses/useCourses";
+import { useNextLesson } from "../courses/useNextLesson";
 import { useDueCardCount } from "../review/useDueCards";
 import { useNow } from "../app/useNow";
 import { useUser } from "../app/useUser";
@@ -16,19 +15,15 @@ export function useHome() {
 	const user = useUser();
 	const hour = new Date(useNow().wallMs).getHours();
 	const catalog = useCourses();
-	const { courses = [], lessonProgress } = catalog;
-	const { canPlay, openLesson } = useAccess();
+	const { openLesson } = useAccess();
 	const dueCount = useDueCardCount();
-	const isOnline = useAppStore("connection", selectIsOnline);
-	const lessonIndex = useAppStore("lessons", (state) => state.index);
-	const canLoad = ({ id }) => isOnline || id in lessonIndex;
-	const next = findNextLesson({ courses, user, lessonProgress, canPlay, canLoad });
+	const next = useNextLesson();
 	const openNextLesson = () => openLesson(next.lesson, next.course);
 
 	const handleReminderTap = useEffectEvent(() => {
 		navigation.setParams({ isReminderTap: false });
 		if (dueCount > 0) navigation.navigate("Review");
-		else if (next && canPlay(next.lesson, next.course)) openNextLesson();
+		else if (next && !next.isLocked) openNextLesson();
 	});
 	useEffect(() => {
 		if (isReminderTap) handleReminderTap();
@@ -41,8 +36,7 @@ export function useHome() {
 		dueCount,
 		next: next && {
 			...next,
-			doneCount: countDoneLessons(next.course, lessonProgress),
-			isLocked: !canPlay(next.lesson, next.course),
+			doneCount: countDoneLessons(next.course, catalog.lessonProgress),
 		},
 		openNextLesson,
 	};

@@ -1,51 +1,76 @@
 import { useState } from "react";
+import { listExercises } from "../../src/domain/lessonItems";
 import {
-	advanceRun,
-	describeRun,
-	getCurrentItem,
-	isRetrying,
+	applyAnswer,
+	buildRunEvent,
+	countOpenExercises,
+	findNextExercise,
+	isRunComplete,
+	NEW_RUN,
 	resumeRun,
 } from "../../src/domain/lessonRun";
-import { useAction } from "../ui/useAction";
+import { findStudyStepIndex, listStudySteps } from "../../src/domain/lessonSteps";
 import { useAppContext } from "../app/useAppContext";
 import { useSyncOnLeave } from "../app/useSyncOnLeave";
+import { useAction } from "../ui/useAction";
 
 /**
- * Steps through `lesson` from where it was left. An answer is recorded before its feedback shows,
- * so closing the app never repeats it.
+ * Steps through the study steps and exercises of `lesson`, from where it was left. Stepping back
+ * saves nothing and undoes no answer. The last answer finishes the lesson.
+ *
+ * @param {import("../../services/api/schema").Lesson} lesson
  */
 export function useLessonPlayer(lesson) {
-	const { stores } = useAppContext();
-	const { recordEvent, progress } = stores.progress.getState();
-	const [step, setStep] = useState(() => ({
-		run: resumeRun(lesson, progress.lessons.get(lesson.id)),
+	const { recordEvent, progress } = useAppContext().stores.progress.getState();
+	const [studySteps] = useState(() => listStudySteps(lesson));
+	const [run, setRun] = useState(() => resumeRun(lesson, progress.lessons.get(lesson.id)));
+	// `exercise` stays on the screen with its feedback after `run` has moved on.
+	const [{ studyIndex, exercise, key }, setView] = useState(() => ({
+		studyIndex: findStudyStepIndex(lesson, studySteps, run.stepIndex),
+		exercise: findNextExercise(lesson, run),
 		key: 0,
 	}));
-	const { run, key, nextRun } = step;
-	const item = getCurrentItem(lesson, run);
+	const studyStep = studySteps[studyIndex];
 	useSyncOnLeave();
 
-	async function saveAdvance(isCorrect) {
-		const advancedRun = advanceRun(lesson, run, isCorrect);
-		const { type, ...fields } = describeRun(lesson, advancedRun);
+	async function saveRun(nextRun) {
+		const { type, ...fields } = buildRunEvent(lesson, nextRun);
 		await recordEvent(type, fields);
-		return advancedRun;
+		setRun(nextRun);
 	}
 
-	const saveAnswer = async ({ isCorrect }) =>
-		setStep({ ...step, nextRun: await saveAdvance(isCorrect) });
-	const [showNextStep] = useAction(async () => {
-		setStep({ run: nextRun ?? (await saveAdvance()), key: key + 1 });
+	function showView(nextStudyIndex, shownRun) {
+		const nextExercise = findNextExercise(lesson, shownRun);
+		setView({ studyIndex: nextStudyIndex, exercise: nextExercise, key: key + 1 });
+	}
+
+	const [showStep] = useAction(async (nextStudyIndex) => {
+		const stepIndex =
+			studySteps[nextStudyIndex]?.itemIndex ??
+			lesson.items.indexOf(studySteps.at(-1).items.at(-1)) + 1;
+		if (stepIndex > run.stepIndex) await saveRun({ ...run, stepIndex });
+		showView(nextStudyIndex, run);
 	});
 
+	const [restartLesson] = useAction(async () => {
+		await saveRun(NEW_RUN);
+		showView(0, NEW_RUN);
+	});
+
+	const stepCount = studySteps.length + listExercises(lesson).length;
 	return {
-		item,
+		run,
+		isFinished: isRunComplete(lesson, run),
+		/** Undefined after the feedback on the last answer. */
+		step: studyStep ?? (exercise && { kind: "exercise", ...exercise }),
 		stepKey: key,
-		stepNumber: Math.min(run.stepIndex + 1, lesson.items.length),
-		isRetry: isRetrying(lesson, run),
-		retryCount: run.retryItemIds.length,
-		correctCount: run.correctItemIds.length,
-		saveAnswer,
-		showNextStep,
+		isFirstStep: studyIndex === 0,
+		stepCount,
+		doneCount: studyStep ? studyIndex : stepCount - countOpenExercises(lesson, run),
+		saveAnswer: ({ isCorrect }) => saveRun(applyAnswer(lesson, run, isCorrect)),
+		showNextStep: () => showStep(Math.min(studyIndex + 1, studySteps.length)),
+		showPreviousStep: () => showStep(studyIndex - 1),
+		showExercises: () => showStep(studySteps.length),
+		restartLesson,
 	};
 }

@@ -1,13 +1,12 @@
-import { createAudioPlayer, setAudioModeAsync } from "expo-audio";
+import { createAudioPlayer } from "expo-audio";
 import { AppError } from "../../src/domain/appError";
-
-export const PLAYBACK_AUDIO_MODE = { playsInSilentMode: true, allowsRecording: false };
+import { setAudioMode } from "./audioMode";
 
 /** Creates the clip player. It reuses one native player, since Android allows only a few. */
 export function createAudio() {
 	// Otherwise iOS ends the audio session after a pause, also under a recording or an utterance.
 	const player = createAudioPlayer(null, { keepAudioSessionActive: true });
-	const audioModeReady = setAudioModeAsync(PLAYBACK_AUDIO_MODE);
+	const audioModeReady = setAudioMode({ allowsRecording: false });
 	let playback = null;
 
 	player.addListener("playbackStatusUpdate", ({ didJustFinish, error }) => {

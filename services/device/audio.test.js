@@ -1,35 +1,31 @@
-import { createAudioPlayer } from "expo-audio";
-import { createAudio } from "./audio";
+import { Platform } from "react-native";
+import { installFakeAudioModule } from "../../tests/support/fakeAudioModule";
 
-jest.mock("expo-audio", () => ({ createAudioPlayer: jest.fn(), setAudioModeAsync: jest.fn() }));
+const nativeModule = installFakeAudioModule();
+const { createAudio } = jest.requireActual("./audio");
 
-/** Installs a native player that reports `status` after each `play`. */
-function installFakePlayer(status) {
-	let emitStatus;
-	const player = {
-		addListener: (_, listener) => (emitStatus = listener),
-		replace: jest.fn(),
-		pause: jest.fn(),
-		setPlaybackRate: jest.fn(),
-		play: () => emitStatus(status),
-	};
-	createAudioPlayer.mockReset().mockReturnValue(player);
-	return player;
-}
+beforeEach(() => {
+	Object.assign(nativeModule, { players: [], playbackStatus: { didJustFinish: true } });
+	nativeModule.setAudioModeAsync.mockClear();
+});
 
 it("plays 100 clips and the last one twice on one native player", async () => {
-	const player = installFakePlayer({ didJustFinish: true });
 	const audio = createAudio();
 	const uris = [...Array.from({ length: 100 }, (_, index) => `${index}.mp3`), "99.mp3", "99.mp3"];
 	for (const uri of uris) await audio.play(uri, { rate: 1 });
-
-	expect(player.replace.mock.calls.map(([{ uri }]) => uri)).toEqual(uris);
-	expect(createAudioPlayer).toHaveBeenCalledTimes(1);
+	expect(nativeModule.players.map(({ playedUris }) => playedUris)).toEqual([uris]);
 });
 
 it("rejects when the native player reports an error", async () => {
-	installFakePlayer({ error: "decoder failed" });
+	nativeModule.playbackStatus = { error: "decoder failed" };
 	await expect(createAudio().play("0.mp3", { rate: 1 })).rejects.toMatchObject({
 		code: "playback_failed",
 	});
+});
+
+it("plays in iOS's silent mode, and sets no mode that turns Android's speakerphone on", async () => {
+	await createAudio().play("0.mp3", { rate: 1 });
+	expect(nativeModule.setAudioModeAsync.mock.calls.flat()).toMatchObject(
+		Platform.select({ ios: [{ playsInSilentMode: true }], android: [] }),
+	);
 });

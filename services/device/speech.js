@@ -1,30 +1,73 @@
-import { getAvailableVoicesAsync, speak, stop } from "expo-speech";
+import { getAvailableVoicesAsync, speak, stop, VoiceQuality } from "expo-speech";
 import { AppError } from "../../src/domain/appError";
 
-const VOICE_LOCALES = { en: "en-US", de: "de-DE" };
+/** @import { PhoneVoice, Utterance } from "../../src/domain/voices" */
 
-export const speech = {
-	stop,
+// Android's voices that need a connection, and iOS's novelty and screen-reader voices.
+const UNSUITABLE_VOICE_ID = /-network$|\.speech\.synthesis\.voice\.|\.eloquence\./;
+// expo-speech reports iOS's best voices as of default quality.
+const PREMIUM_VOICE_ID = /[.-]premium\b/;
 
-	/** Resolves to the study languages for which the phone has a voice. */
-	async listLanguages() {
-		const voices = await getAvailableVoicesAsync();
-		return Object.keys(VOICE_LOCALES).filter((studyLang) =>
-			voices.some(({ language }) => language.startsWith(studyLang)),
-		);
-	},
+/** Creates the service that speaks text in the phone's own voices. */
+export function createSpeech() {
+	let endUtterance = null;
 
-	/** Resolves when the utterance ends or is stopped. */
-	speak(text, { studyLang, rate }) {
-		return new Promise((resolve, reject) => {
-			speak(text, {
-				language: VOICE_LOCALES[studyLang],
-				rate,
-				onDone: resolve,
-				onStopped: resolve,
-				onError: (cause) =>
-					reject(new AppError("playback_failed", `speech in ${studyLang} failed`, { cause })),
+	return {
+		/** @returns {Promise<PhoneVoice[]>} The voices that work offline. */
+		async listVoices() {
+			// Android rejects once its speech engine has shut down.
+			const voices = await getAvailableVoicesAsync().catch(() => []);
+			return voices
+				.filter(({ identifier }) => !UNSUITABLE_VOICE_ID.test(identifier))
+				.map(({ identifier, language, quality }) => ({
+					id: identifier,
+					locale: language,
+					isEnhanced: quality === VoiceQuality.Enhanced || PREMIUM_VOICE_ID.test(identifier),
+				}));
+		},
+
+		/**
+		 * Resolves when the utterance ends or is stopped. Rejects when the engine reports an error or
+		 * stays silent for `startTimeoutMs`, as one that has shut down or lost the voice does.
+		 *
+		 * @param {Utterance} utterance
+		 * @param {{rate: number, startTimeoutMs: number}} options
+		 */
+		speak({ text, voice, pitch }, { rate, startTimeoutMs }) {
+			return new Promise((resolve, reject) => {
+				const timer = setTimeout(() => {
+					stop();
+					failUtterance(`did not start within ${startTimeoutMs} ms`);
+				}, startTimeoutMs);
+				function failUtterance(reason) {
+					clearTimeout(timer);
+					reject(new AppError("playback_failed", `voice ${voice.id} ${reason}`));
+				}
+				endUtterance = () => {
+					clearTimeout(timer);
+					resolve();
+				};
+
+				speak(text, {
+					voice: voice.id,
+					// Android reads "de-DE" as an unknown language, and falls back to the phone's own.
+					language: voice.locale.split("-")[0],
+					pitch,
+					rate,
+					onStart: () => clearTimeout(timer),
+					onDone: endUtterance,
+					onStopped: endUtterance,
+					onError: () => failUtterance("reported an error"),
+				});
 			});
-		});
-	},
-};
+		},
+
+		stop() {
+			// Any call starts Android's speech engine, which a learner who hears only clips never needs.
+			if (!endUtterance) return;
+			endUtterance();
+			endUtterance = null;
+			stop();
+		},
+	};
+}

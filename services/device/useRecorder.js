@@ -1,26 +1,22 @@
-import {
-	RecordingPresets,
-	requestRecordingPermissionsAsync,
-	setAudioModeAsync,
-	useAudioRecorder,
-} from "expo-audio";
-import { File } from "expo-file-system";
+import { RecordingPresets, requestRecordingPermissionsAsync, useAudioRecorder } from "expo-audio";
 import { useEffect, useRef } from "react";
-import { PLAYBACK_AUDIO_MODE } from "./audio";
+import { setAudioMode } from "./audioMode";
+import { deleteRecording } from "./recordingFiles";
 
 /**
  * The microphone service. It is a hook because expo-audio offers its recorder only as one. Each
- * recording is a cache file that the next recording, or unmounting, deletes.
+ * recording is a cache file of its own, which unmounting deletes.
  */
 export function useRecorder() {
 	const recorder = useAudioRecorder(RecordingPresets.HIGH_QUALITY);
-	const recordingUri = useRef(null);
+	const recordingUris = useRef([]);
 
 	useEffect(() => {
+		const uris = recordingUris.current;
 		return () => {
-			if (!recordingUri.current) return;
-			deleteRecording(recordingUri.current);
-			setAudioModeAsync(PLAYBACK_AUDIO_MODE);
+			if (uris.length === 0) return;
+			uris.forEach(deleteRecording);
+			setAudioMode({ allowsRecording: false });
 		};
 	}, []);
 
@@ -28,23 +24,18 @@ export function useRecorder() {
 		requestPermission: async () => (await requestRecordingPermissionsAsync()).granted,
 
 		async start() {
-			if (recordingUri.current) deleteRecording(recordingUri.current);
-			await setAudioModeAsync({ ...PLAYBACK_AUDIO_MODE, allowsRecording: true });
+			await setAudioMode({ allowsRecording: true });
+			// Without options, iOS would record over the previous file.
 			await recorder.prepareToRecordAsync(RecordingPresets.HIGH_QUALITY);
-			recordingUri.current = recorder.uri;
+			recordingUris.current.push(recorder.uri);
 			recorder.record();
 		},
 
 		/** @returns {Promise<string>} The URI of the recording. */
 		async stop() {
 			await recorder.stop();
-			await setAudioModeAsync(PLAYBACK_AUDIO_MODE);
-			return recordingUri.current;
+			await setAudioMode({ allowsRecording: false });
+			return recordingUris.current.at(-1);
 		},
 	};
-}
-
-function deleteRecording(uri) {
-	const file = new File(uri);
-	if (file.exists) file.delete();
 }

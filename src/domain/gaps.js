@@ -28,11 +28,21 @@ export function parseGapChoices({ textTarget, exercise }) {
 }
 
 /**
- * Returns the prompt with the answer in its gap and without its cue, or null unless it has one gap.
+ * Returns the prompt before and after its gap, without its cue, or null unless it has one gap.
+ *
+ * @param {Item} item
+ * @returns {[string, string] | null}
+ */
+export function splitAtGap({ textTarget }) {
+	const parts = textTarget.replace(CUE, "").trim().split(GAP);
+	return parts.length === 2 ? parts : null;
+}
+
+/**
+ * Returns the prompt with the answer in its gap, or null unless it has one gap.
  *
  * @param {Item} item
  */
-export function fillGap({ textTarget, exercise }) {
-	const parts = textTarget.replace(CUE, "").split(GAP);
-	return parts.length === 2 ? parts.join(exercise.answer).trim() : null;
+export function fillGap(item) {
+	return splitAtGap(item)?.join(item.exercise.answer) ?? null;
 }

@@ -10,7 +10,8 @@ const GERMAN_ARTICLE = "(?:der|die|das)";
 const COMMA_RULES = {
 	en: [
 		// A leading clause, before the subject of the main clause.
-		`^(?:if|unless|although|however|come) \\S+ .+?(?= (?:${ENGLISH_SUBJECT}\\b\\S* \\S|so be ))`,
+		`^(?:if|unless|although|however) \\S+ .+?(?= (?:${ENGLISH_SUBJECT}\\b\\S* \\S|so be ))`,
+		"^(?:come what may|come to think of it|when in doubt|should you .+(?= (?:just|please) ))",
 		// A question tag.
 		`\\S+ \\S+(?= \\w+n't ${ENGLISH_SUBJECT}$)`,
 		`\\S+ \\S+(?= (?:so|but) ${ENGLISH_SUBJECT}\\b| (?:neither|none|both|all) of which )`,
@@ -25,6 +26,9 @@ const COMMA_RULES = {
 		" zwar .+(?= aber )| insofern .+(?= als )|^sollte .+(?= so \\S+ )",
 		// A leading clause, before the verb and subject of the main clause.
 		`^(?:(?:selbst )?wenn|als(?! was)|bevor|nachdem|weil|obwohl|kaum dass) \\S+ .+?(?= \\S+ ${GERMAN_SUBJECT}(?: |$))`,
+		`^wer .+t(?= de[mr] (?:wird|ist|hat) )|^so \\S+ \\S+ auch \\S+|^egal w\\S+ ${GERMAN_SUBJECT} \\S+`,
+		// Reported speech without "dass".
+		"^es heißt(?= d)|\\S+t(?= (?:er|sie) (?:habe|sei) )",
 		// A relative clause: no noun follows what would otherwise be an article.
 		` (?:[A-ZÄÖÜ]\\S{3,}|diejenigen|allen)(?= (?:deren |denen |(?:der|die|das|den|dem) (?:${GERMAN_SUBJECT} |ein |ins |[a-zäöüß ]+t$)))`,
 		// An infinitive clause.

@@ -1,42 +1,103 @@
 import { createStore } from "zustand/vanilla";
 
-/** Creates the store that lets one sound play at a time, from a file or the phone's voice. */
+/**
+ * @typedef {object} Sound
+ * @property {string} id
+ * @property {number} [rate]
+ * @property {import("../domain/voices").Utterance} [utterance] Spoken in place of the file.
+ * @property {() => string | Promise<string>} [getUri] The file, which also plays when `utterance` fails.
+ */
+
+const VOICE_LIST_TIMEOUT_MS = 2_000;
+const VOICE_START_TIMEOUT_MS = 2_000;
+const VOICE_START_TIMEOUT_WITHOUT_CLIP_MS = 6_000;
+const MAX_CONSECUTIVE_VOICE_FAILURES = 2;
+
+/** Creates the store that lets one sound play at a time, and none into an open microphone. */
 export function createPlaybackStore({ audio, speech }) {
-	return createStore((set, get) => ({
-		/** @type {{id: string, rate: number} | null} */
-		playing: null,
-		/** The study languages for which the phone has a voice. */
-		voiceLanguages: [],
+	const failureCountsByVoiceId = new Map();
+	let voiceListRequest = null;
 
-		async loadVoices() {
-			set({ voiceLanguages: await speech.listLanguages() });
-		},
+	return createStore((set, get) => {
+		async function listVoices() {
+			// Sounds wait for the first list, so a slow engine counts as having no voice until it answers.
+			const timer = setTimeout(() => set({ voices: get().voices ?? [] }), VOICE_LIST_TIMEOUT_MS);
+			set({ voices: await speech.listVoices() });
+			clearTimeout(timer);
+			failureCountsByVoiceId.clear();
+		}
 
-		/**
-		 * Plays the file at `uri`, or speaks `text` when there is none.
-		 *
-		 * @param {{id: string, uri?: string, text?: string, studyLang?: string, rate?: number}} sound
-		 * @returns {Promise<boolean>} Whether it played to its end.
-		 */
-		async play({ id, uri, text, studyLang, rate = 1 }) {
-			get().stop();
-			const playing = { id, rate };
-			set({ playing });
+		/** Drops a voice that keeps failing until the next list, so that no sound waits for it. */
+		function recordVoiceFailure(voiceId) {
+			const failureCount = (failureCountsByVoiceId.get(voiceId) ?? 0) + 1;
+			failureCountsByVoiceId.set(voiceId, failureCount);
+			if (failureCount >= MAX_CONSECUTIVE_VOICE_FAILURES)
+				set({ voices: get().voices.filter(({ id }) => id !== voiceId) });
+		}
+
+		/** Resolves to whether the voice spoke. Without a clip to fall back to, a failure rejects. */
+		async function speakUtterance(utterance, { rate, hasClip }) {
+			const startTimeoutMs = hasClip ? VOICE_START_TIMEOUT_MS : VOICE_START_TIMEOUT_WITHOUT_CLIP_MS;
 			try {
-				await (uri ? audio.play(uri, { rate }) : speech.speak(text, { studyLang, rate }));
-				return get().playing === playing;
-			} finally {
-				if (get().playing === playing) set({ playing: null });
+				await speech.speak(utterance, { rate, startTimeoutMs });
+				failureCountsByVoiceId.delete(utterance.voice.id);
+				return true;
+			} catch (error) {
+				recordVoiceFailure(utterance.voice.id);
+				if (!hasClip) throw error;
+				return false;
 			}
-		},
+		}
 
-		/** Stops the current sound; with `id`, only if it is that sound. */
-		stop(id) {
-			const { playing } = get();
-			if (!playing || (id && playing.id !== id)) return;
-			set({ playing: null });
-			audio.stop();
-			speech.stop();
-		},
-	}));
+		return {
+			/** @type {{id: string, rate: number} | null} */
+			playing: null,
+			isMicrophoneOpen: false,
+			/** @type {import("../domain/voices").PhoneVoice[] | null} Null until they are listed. */
+			voices: null,
+
+			/** Lists the phone's voices, which starts its speech engine. Concurrent calls share a request. */
+			loadVoices() {
+				voiceListRequest ??= listVoices().finally(() => (voiceListRequest = null));
+				return voiceListRequest;
+			},
+
+			/**
+			 * @param {Sound} sound
+			 * @returns {Promise<boolean>} Whether it played to its end.
+			 */
+			async play({ id, utterance, getUri, rate = 1 }) {
+				if (get().isMicrophoneOpen) return false;
+				get().stop();
+				const playing = { id, rate };
+				const isCurrent = () => get().playing === playing;
+				set({ playing });
+				try {
+					const hasClip = Boolean(getUri);
+					const isSpoken = utterance && (await speakUtterance(utterance, { rate, hasClip }));
+					if (!isSpoken) {
+						const uri = await getUri();
+						if (isCurrent()) await audio.play(uri, { rate });
+					}
+					return isCurrent();
+				} finally {
+					if (isCurrent()) set({ playing: null });
+				}
+			},
+
+			/** Stops the current sound; with `id`, only if it is that sound. */
+			stop(id) {
+				const { playing } = get();
+				if (!playing || (id && playing.id !== id)) return;
+				set({ playing: null });
+				audio.stop();
+				speech.stop();
+			},
+
+			setMicrophoneOpen(isMicrophoneOpen) {
+				if (isMicrophoneOpen) get().stop();
+				set({ isMicrophoneOpen });
+			},
+		};
+	});
 }

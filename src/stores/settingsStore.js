@@ -1,4 +1,5 @@
 import { createStore } from "zustand/vanilla";
+import { BEST_VOICE_ID } from "../domain/voices";
 
 const SETTINGS_KEY = "v1:settings";
 
@@ -8,14 +9,16 @@ export function createSettingsStore({ keyValue, deviceLanguage }) {
 		values: {
 			themeMode: "dark",
 			textScale: 1,
-			voice: "clips",
+			// The chosen voice of each study language. A language without one has not been asked for.
+			voiceIds: {},
+			speakingPausedAtMs: null,
 			// The interface language until onboarding sets the account's `explainLang`.
 			language: deviceLanguage === "tr" ? "tr" : "en",
 		},
 
 		async load() {
 			const stored = JSON.parse(await keyValue.getItem(SETTINGS_KEY));
-			set({ values: { ...get().values, ...stored } });
+			set({ values: { ...get().values, ...upgradeSettings(stored ?? {}) } });
 		},
 
 		async update(changes) {
@@ -23,4 +26,9 @@ export function createSettingsStore({ keyValue, deviceLanguage }) {
 			await keyValue.setItem(SETTINGS_KEY, JSON.stringify(get().values));
 		},
 	}));
+}
+
+/** Version 1.0 stored one `voice` for both languages. Its default, the clips, was no choice. */
+function upgradeSettings({ voice, ...values }) {
+	return voice === BEST_VOICE_ID ? { ...values, voiceIds: { en: voice, de: voice } } : values;
 }

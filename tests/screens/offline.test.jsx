@@ -7,13 +7,13 @@ import {
 	openCourse,
 	openProfileLink,
 	openTab,
-	playItems,
 	pressButton,
 	restartApp,
 	runInBackground,
 	switchStudyLanguage,
 } from "../support/appDriver";
 import { createLearner } from "../support/fakeDevice";
+import { playLesson } from "../support/lessonDriver";
 import { openStores, recordFinishedLesson } from "../support/storeDriver";
 import { setUpServer } from "../support/testServer";
 import { neverReply, refuseConnection, routeRequests } from "../support/transports";
@@ -41,7 +41,7 @@ it("syncs a downloaded lesson that was finished offline once the connection retu
 	device.setConnected(false);
 	restartApp(device);
 	await pressButton("Continue");
-	await playItems(lesson.items);
+	await playLesson(lesson);
 	await pressButton("Done");
 	await expectText("Offline · Progress waiting to sync");
 

@@ -66,15 +66,6 @@ export async function answerExercise({ format, answer }, response = answer) {
 	await pressButton("Check");
 }
 
-/** Plays `items` of the open lesson, with every answer right. */
-export async function playItems(items) {
-	await screen.findByRole("button", { name: "Close" });
-	for (const { exercise } of items) {
-		if (exercise) await answerExercise(exercise);
-		await pressButton("Continue");
-	}
-}
-
 /** Answers a test's questions in order, the first `correctCount` of them correctly. */
 export async function answerQuestions({ questionCount, correctCount }) {
 	for (let index = 0; index < questionCount; index += 1) {

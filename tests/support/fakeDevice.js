@@ -100,8 +100,9 @@ export function createFakeDevice(server, session = null) {
 		links,
 		network,
 		pdf: { getFontUrl: async () => "font.ttf", share: createMock() },
+		recognizer: { start: async () => null },
 		reminders: createFakeReminders(),
-		speech: { listLanguages: async () => [], speak: createMock(), stop: createMock() },
+		speech: { listVoices: async () => [], speak: createMock(), stop: createMock() },
 		useRecorder: () => device.recorder,
 		webSheet: createWebSheet(links),
 	};
