@@ -15,6 +15,7 @@ questions:
   - id: q2
     skill: listening
     audioText: I've found the safe, and my passport is inside. But how do I close it?
+    spokenText: I've found the safe, and my passport is inside. But how do I cloze it?
     voice: female
     prompt: What do you say to the guest?
     instruction:
@@ -124,6 +125,7 @@ questions:
   - id: q10
     skill: listening
     audioText: I can't read in bed. The lamp is plugged in, but it went pop last night, and now it's dark.
+    spokenText: I can't reed in bed. The lamp is plugged in, but it went pop last night, and now it's dark.
     voice: female
     prompt: What do you say to the guest?
     instruction:
@@ -540,7 +542,7 @@ questions:
     en: There are still papers in the safe.
   - id: q41
     skill: reading
-    passage: "Laundry: in by 9 a.m., back the next evening. Bags collected after 9 a.m. come back one night later, before breakfast. Cabin 420: three shirts, collected on Monday at 11 a.m."
+    passage: "Laundry: in by 9 a.m., back the next evening. Bags collected after 9 a.m. come back two days later, before breakfast. Cabin 420: three shirts, collected on Monday at 11 a.m."
     prompt: When will the guest get the shirts back?
     instruction:
       tr: Misafir gömleklerini ne zaman geri alacak?
@@ -550,7 +552,7 @@ questions:
       - on Tuesday morning
       - on Tuesday evening
     tr: Normalde salı akşamı gelirdi; dokuzdan sonra alındığı için çarşamba sabahı gelir.
-    en: The bag was late, so it comes the morning after Tuesday evening.
+    en: The bag was collected after 9 a.m., so it comes two days after Monday.
   - id: q42
     skill: reading
     passage: "New cloth colors from Monday: orange replaces red for toilets, and white replaces yellow for sinks. Gray is only for glass. For desks, chairs and nightstands, use green instead of blue."

@@ -41,7 +41,7 @@ questions:
     en: Pretzels are a salty snack.
   - id: q4
     skill: listening
-    audioText: I know this Cuban rum, and the price is fine. How long was this one kept in the barrel?
+    audioText: I like Cuban rum, and the price is fine. How long was this one kept in the barrel?
     voice: female
     prompt: What do you say to the guest?
     instruction:
@@ -379,7 +379,7 @@ questions:
     en: A chipped glass is dangerous and must go.
   - id: q29
     skill: listening
-    audioText: I have the reason and the number of drinks for the logbook. When did you refuse him?
+    audioText: I have the reason and the number of drinks for the logbook. When did you stop serving him?
     prompt: What do you say to your coworker?
     instruction:
       tr: İş arkadaşınıza ne dersiniz?
@@ -461,6 +461,7 @@ questions:
   - id: q35
     skill: listening
     audioText: My husband and I will have mojitos, and my sister wants a beer. My mother is driving, so make hers without the rum.
+    spokenText: My husband and I will have moe hee toes, and my sister wants a beer. My mother is driving, so make hers without the rum.
     voice: female
     prompt: Who is the mocktail for?
     instruction:

@@ -217,7 +217,7 @@ questions:
     en: They want a full bottle that isn't dry or red.
   - id: q17
     skill: listening
-    audioText: The wine is lovely, and it's cold enough. But look, there's somebody's lipstick here, where I drink from.
+    audioText: The wine is lovely, and it's cold enough. But look, there's somebody's lipstick here, on the edge.
     prompt: What do you say to the guest?
     instruction:
       tr: Misafire ne dersiniz?
@@ -528,7 +528,7 @@ questions:
     passage: "Comment card: \"We waited ten minutes, which was fine, and my steak was just as I like it. It's a pity that the kitchen door kept hitting my chair all evening. Fair prices.\""
     prompt: What was the guest unhappy about?
     instruction:
-      tr: Misafir neyden memnun kalmamış?
+      tr: Misafir neyi beğenmemiş?
     answer: the table
     distractors:
       - the wait

@@ -198,7 +198,7 @@ questions:
     distractors:
       - I rejected it because of the mold, Chef.
       - It arrived at six thirty, Chef.
-      - It's all in the walk-in, Chef.
+      - I washed the apples first, Chef.
     tr: Siparişin tam gelip gelmediği soruluyor.
     en: The chef asks if the delivery was complete.
   - id: q16
