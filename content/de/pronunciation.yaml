@@ -46,6 +46,7 @@ Attest: /?a."tEst/
 attestieren: /?a.tEs."ti:.R@n/
 Aubergine: /?o.bE6."Zi:.n@/
 Auberginen: /?o.bE6."Zi:.n@n/
+ausgecheckt: /"?aUs.g@.tSEkt/
 ausgestorben: /"?aUs.g@.StO6.b@n/
 Außendeck: /"?aU.s@n.dEk/
 Außendecks: /"?aU.s@n.dEks/
@@ -60,6 +61,7 @@ Azubis: /a."tsu:.bis/
 Baby: /"be:.bi/
 Babybett: /"be:.bi.bEt/
 Babybetten: /"be:.bi.bE.t@n/
+Babynahrung: /"be:.bi.na:.RUN/
 Babys: /"be:.bis/
 Bäckerei: /bE.k@."RaI/
 Badematte: /"ba:.d@.ma.t@/
@@ -154,6 +156,7 @@ Concierge: /ko~."sjE6S/
 Container: /kOn."te:.n6/
 Cousine: /ku."zi:.n@/
 Creme: /"kRe:m/
+Cremiges: /"kRe:.mI.g@s/
 Crew: /"kRu:/
 Crewbar: /"kRu:.ba:6/
 Crewbüro: /"kRu:.by.Ro:/
@@ -348,6 +351,8 @@ Housekeeping: /"haUs.ki:.pIN/
 hundertvierzehn: /hUn.d6t."fI6.tse:n/
 hundertvierzig: /hUn.d6t."fI6.tsIC/
 Hyazinthe: /hy.a."tsIn.t@/
+Hygienekontrolle: /hy."gje:.n@.kOn.tRO.l@/
+Ida: /"?i:.da/
 ideell: /i.de."El/
 ideellen: /i.de."E.l@n/
 Ideen: /?i."de:.@n/
@@ -493,6 +498,7 @@ Massage: /ma."sa:.Z@/
 Massagen: /ma."sa:.Z@n/
 Massentourismus: /"ma.s@n.tu.RIs.mUs/
 Matratze: /ma."tRa.ts@/
+Matratzen: /ma."tRa.ts@n/
 mausern: /"maU.z6n/
 Max: /"maks/
 Mayer: /"maI.6/
@@ -504,6 +510,7 @@ medium: /"me:.djUm/
 Megafon: /me.ga."fo:n/
 Megafone: /me.ga."fo:.n@/
 Melek: /mE."lEk/
+Melone: /me."lo:.n@/
 Menemen: /mE.nE."mEn/
 Mensa: /"mEn.za/
 Menü: /me."ny:/
@@ -613,6 +620,7 @@ Personalessen: /pE6.zo."na:l.?E.s@n/
 Petra: /"pe:.tRa/
 Petrischale: /"pe:.tRi.Sa:.l@/
 Pfau: /"pfaU/
+Pfeffersoße: /"pfE.f6.zo:.s@/
 Phönix: /"f2:.nIks/
 Pier: /"pi:6/
 Piers: /"pi:6s/
@@ -639,6 +647,7 @@ Proviant: /pRo."vjant/
 pseudoklösterlichen: /"psOY.do.kl2:s.t6.lI.C@n/
 Pudel: /"pu:.d@l/
 Pullover: /pU."lo:.v6/
+pürieren: /py."Ri:.R@n/
 Putztuch: /"pUts.tu:x/
 Puzzleteil: /"pU.z@l.taIl/
 Pyrrhussieg: /"pY.RUs.zi:k/

@@ -1059,7 +1059,7 @@ questions:
     en: Quiet hours at night are "die Nachtruhe".
   - id: q87
     skill: vocabulary
-    prompt: Gäste aus der Schweiz grüßen oft mit „___“.
+    prompt: Gäste aus der Schweiz sagen zur Begrüßung oft „___“.
     answer: Grüezi
     distractors:
       - Moin

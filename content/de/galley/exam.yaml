@@ -7,7 +7,7 @@ questions:
     instruction:
       tr: Dinleyin ve uygun cevabı seçin.
       en: Listen and choose the reply that fits.
-    answer: Ja, Chef, in feine Würfel.
+    answer: Ja, Chef, dann in feine Würfel.
     distractors:
       - Ja, Chef, in dünne Scheiben.
       - Ja, Chef, in lange Streifen.
@@ -268,7 +268,7 @@ questions:
     instruction:
       tr: Dinleyin ve uygun cevabı seçin.
       en: Listen and choose the reply that fits.
-    answer: Gut, ich rufe den Techniker.
+    answer: Gut, ich rufe gleich den Techniker an.
     distractors:
       - Gut, ich rufe den Lieferanten an.
       - Gut, ich sage dem Service Bescheid.
@@ -451,7 +451,7 @@ questions:
     en: Vierundsechzig is 64, and three more make 67.
   - id: q32
     skill: listening
-    audioText: Das grüne Brett ist noch in der Maschine, und das gelbe brauche ich selbst. Bring mir bitte auch das rote.
+    audioText: Das grüne Brett ist noch in der Maschine, und das gelbe brauche ich selbst. Hol dir bitte das rote.
     prompt: Welches Brett holen Sie?
     instruction:
       tr: Hangi tahtayı getirirsiniz?
@@ -461,8 +461,8 @@ questions:
       - das gelbe
       - das grüne
       - das weiße
-    tr: Sizden istenen kırmızı tahtadır (das rote).
-    en: You are asked to bring the red one (das rote).
+    tr: Almanız istenen kırmızı tahtadır (das rote).
+    en: You are told to get the red one (das rote).
   - id: q33
     skill: listening
     audioText: Mehl und Eier habe ich schon hier, und die Sahne bringt Lena mit. Hol du bitte die Butter.

@@ -859,7 +859,7 @@ questions:
     en: '"Legen" shows a direction and takes the accusative.'
   - id: q67
     skill: vocabulary
-    prompt: Der Tisch hat einen Rotweinfleck. Wir brauchen eine frische ___.
+    prompt: Der Gast hat Rotwein auf den weißen Stoff verschüttet. Wir brauchen eine frische ___.
     answer: Tischdecke
     distractors:
       - Speisekarte

@@ -335,7 +335,7 @@ questions:
     en: Your job is the espresso machine.
   - id: q24
     skill: listening
-    audioText: Ich kenne diesen Wein nicht. Darf ich erst wissen, wie er schmeckt?
+    audioText: Ich kenne diesen Wein nicht. Ich wüsste gern erst, wie er schmeckt.
     voice: male
     prompt: Was antworten Sie?
     instruction:

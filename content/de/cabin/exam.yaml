@@ -37,11 +37,11 @@ questions:
       en: Listen and choose the reply that fits.
     answer: Im Schrank, ganz oben.
     distractors:
-      - In der Schublade im Bad.
+      - Am Pool, bei meinem Kollegen.
       - Auf Deck vier, neben der Rezeption.
       - Im Tagesprogramm, auf Seite zwei.
-    tr: Kabindeki yedek battaniye dolapta durur; banyoda ya da başka güvertede değil.
-    en: The cabin's spare blanket is kept in the closet, not in the bathroom or on another deck.
+    tr: Kabindeki yedek battaniye dolapta durur; misafir kabindeki yerini soruyor.
+    en: The cabin's spare blanket is kept in the closet. The guest asks for a place in the cabin.
   - id: q4
     skill: listening
     audioText: Beim Duschen stehe ich bis zu den Knöcheln im Wasser. Es läuft einfach nicht weg.
