@@ -1,11 +1,14 @@
+import { mergeDuplicates } from "./phraseEntries";
+import { createRanking } from "./search/ranking";
+import { createSearchIndex } from "./search/searchIndex";
 import { foldTypedText } from "./text";
 
-/**
- * What a flashcard or a phrasebook row shows. An Item has this shape.
- *
- * @typedef {{id: string, textTarget: string, explanationTr: string, explanationEn: string,
- *   imageUrl?: string, audioUrl?: string, isRecording?: boolean, isOwn?: boolean}} PhraseEntry
- */
+/** @import { PhraseEntry } from "./phraseEntries" */
+/** @typedef {ReturnType<typeof indexEntry>} IndexedEntry */
+
+export const MAX_QUERY_LENGTH = 100;
+
+const searchIndexCache = new WeakMap();
 
 /**
  * @param {import("../../services/api/schema").Phrase} phrase One of the learner's own phrases.
@@ -15,40 +18,89 @@ export function toPhraseEntry({ id, textTarget, explanation }) {
 	return { id, textTarget, explanationTr: explanation, explanationEn: explanation, isOwn: true };
 }
 
+/** Removes case, diacritics and punctuation, except the hyphens and apostrophes. "ue" equals "ü". */
+function foldSearchText(text) {
+	return foldTypedText(text)
+		.normalize("NFD")
+		.replace(/[\u0300-\u036f]/g, "")
+		.replace(/([aou])e+/g, "$1")
+		.replace(/[^\w\u00c0-\u1fff'-]+/g, " ")
+		.trim();
+}
+
+const removeJoiners = (text) => text.replace(/['-]/g, "");
+
+/** Returns the words of `text`. "Wi-Fi" gives "wifi", "wi" and "fi". */
+function foldField(text = "") {
+	return foldSearchText(text).replace(
+		/\b\w+['-]\S+/g,
+		(word) => `${removeJoiners(word)} ${word.replace(/'.*/, "").replace(/-/g, " ")}`,
+	);
+}
+
+function foldFields({ textTarget, explanationTr, explanationEn }) {
+	return {
+		target: foldField(textTarget),
+		tr: foldField(explanationTr),
+		en: foldField(explanationEn),
+	};
+}
+
 /**
- * Adds the search key to `entry`, so that a keystroke costs one substring test an entry.
+ * Adds the folded text to `entry`, so that it is computed once however often the list changes.
  *
  * @param {PhraseEntry} entry
  */
 export function indexEntry(entry) {
-	const fields = [entry.textTarget, entry.explanationTr, entry.explanationEn];
-	return { ...entry, searchKey: `\n${fields.map(foldSearchText).join("\n")}\n` };
+	const { situation } = entry;
+	return {
+		...entry,
+		searchFields: foldFields(entry),
+		topicFields: situation && foldFields(situation),
+	};
+}
+
+function buildSearchIndex(entries, explainLang) {
+	const documents = entries.map(({ searchFields, topicFields }) => ({
+		words: `${searchFields.target} ${searchFields[explainLang]}`,
+		topicWords: topicFields?.[explainLang] ?? "",
+		unspacedText: `${searchFields.target}|${searchFields[explainLang]}`.replace(
+			/([aou]) e| /g,
+			"$1",
+		),
+	}));
+	return { ...createSearchIndex(documents), rankMatches: createRanking(entries), explainLang };
 }
 
 /**
- * Returns the entries that contain every word of `query`, ignoring case and diacritics. Entries
- * with a field that equals the query come first, then those with a field that starts with it.
+ * Builds the index of `entries` unless it is cached. A call ahead of the first `searchEntries`
+ * keeps that work out of the first keystroke.
  *
- * @param {ReturnType<typeof indexEntry>[]} entries
- * @param {string} query
+ * @param {IndexedEntry[]} entries It must not change afterwards.
+ * @param {"tr" | "en"} [explainLang]
  */
-export function searchEntries(entries, query) {
-	const foldedQuery = foldSearchText(query);
-	if (foldedQuery === "") return entries;
-
-	const terms = foldedQuery.split(" ");
-	const [exactMatches, prefixMatches, otherMatches] = [[], [], []];
-	for (const entry of entries) {
-		if (!terms.every((term) => entry.searchKey.includes(term))) continue;
-		if (entry.searchKey.includes(`\n${foldedQuery}\n`)) exactMatches.push(entry);
-		else if (entry.searchKey.includes(`\n${foldedQuery}`)) prefixMatches.push(entry);
-		else otherMatches.push(entry);
+export function prepareSearch(entries, explainLang = "tr") {
+	if (searchIndexCache.get(entries)?.explainLang !== explainLang) {
+		searchIndexCache.set(entries, buildSearchIndex(entries, explainLang));
 	}
-	return [...exactMatches, ...prefixMatches, ...otherMatches];
+	return searchIndexCache.get(entries);
 }
 
-function foldSearchText(text) {
-	return foldTypedText(text)
-		.normalize("NFD")
-		.replace(/[\u0300-\u036f]/g, "");
+/**
+ * Returns the entries that match `query` best, in the study language or in `explainLang`. It
+ * tolerates Turkish suffixes, a typing mistake, and missing diacritics, spaces, hyphens and
+ * apostrophes. An entry need not have every word. Shift phrases rank first, and a partner's lines last.
+ *
+ * @param {IndexedEntry[]} entries
+ * @param {string} query
+ * @param {"tr" | "en"} [explainLang]
+ * @returns {IndexedEntry[]} All of `entries` for a blank `query`.
+ */
+export function searchEntries(entries, query, explainLang) {
+	if (query.trim() === "") return entries;
+
+	const { findTerms, rankMatches } = prepareSearch(entries, explainLang);
+	const words = removeJoiners(foldSearchText(query.slice(0, MAX_QUERY_LENGTH))).split(" ");
+	const terms = findTerms(words.filter(Boolean), { isIncomplete: true });
+	return mergeDuplicates(rankMatches(terms));
 }
