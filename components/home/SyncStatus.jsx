@@ -6,11 +6,19 @@ import Notice from "../ui/Notice";
 import Pill from "../ui/Pill";
 import Row from "../ui/Row";
 
+const EXPLAINED_CODES = ["plan_required", "phrase_limit_reached"];
+
 /** A quiet indicator of the offline state and of unsynced work. It shows nothing when all is well. */
 export default function SyncStatus() {
 	const { t } = useLocale();
 	const isOnline = useAppStore("connection", selectIsOnline);
-	const { pendingCount, rejectedCount, clearRejections } = useAppStore("progress");
+	const { pendingCount, rejectionCodes, clearRejections } = useAppStore("progress");
+	const rejectionSentences = [
+		t("sync.rejected", { count: rejectionCodes.length }),
+		...EXPLAINED_CODES.filter((code) => rejectionCodes.includes(code)).map((code) =>
+			t(`errors.${code}`),
+		),
+	];
 	const parts = [!isOnline && t("sync.offline"), pendingCount > 0 && t("sync.pending")].filter(
 		Boolean,
 	);
@@ -26,8 +34,8 @@ export default function SyncStatus() {
 					/>
 				</Row>
 			)}
-			{rejectedCount > 0 && (
-				<Notice tone="wrong" message={t("sync.rejected", { count: rejectedCount })}>
+			{rejectionCodes.length > 0 && (
+				<Notice tone="wrong" message={rejectionSentences.join(" ")}>
 					<Button variant="link" label={t("common.dismiss")} onPress={clearRejections} />
 				</Notice>
 			)}

@@ -13,9 +13,11 @@ export function usePhraseEditor(phraseId) {
 	const { crypto } = useAppContext().services;
 	const { t } = useLocale();
 	const { showToast } = useToast();
-	const { studyLang } = useUser();
+	const user = useUser();
 	const phrase = useAppStore("progress", (state) => state.progress.phrases.get(phraseId));
 	const recordEvent = useAppStore("progress", (state) => state.recordEvent);
+	// Fixed on opening, since another phone can switch the language or delete the phrase meanwhile.
+	const [studyLang] = useState(phrase?.studyLang ?? user.studyLang);
 	const [isFinished, setIsFinished] = useState(false);
 
 	// Leaves in an effect, after the render that lifts the guard against unsaved changes.

@@ -16,3 +16,14 @@ it.each([
 
 	expect(clock.getLocalDate(new Date(timestamp))).toBe(expected);
 });
+
+it.each([
+	["Pacific/Pago_Pago", "2027-01-08T10:05:59.999-11:00"],
+	["Europe/Istanbul", "2027-01-09T00:05:59.999+03:00"],
+	["Asia/Kolkata", "2027-01-09T02:35:59.999+05:30"],
+	["UTC", "2027-01-08T21:05:59.999+00:00"],
+])("writes a timestamp with the offset of %s", (timeZone, expected) => {
+	ExpoLocalization.getCalendars.mockReturnValue([{ timeZone }]);
+
+	expect(clock.getLocalTimestamp(new Date("2027-01-08T21:05:59.999Z"))).toBe(expected);
+});

@@ -4,6 +4,7 @@ import { createProgress, mergeChanges, serializeProgress } from "../../src/domai
  * The server's state as of `cursor`.
  *
  * @typedef {object} Snapshot
+ * @property {number} [version] The SNAPSHOT_VERSION at which everything was last fetched.
  * @property {number} [cursor] Absent before the first sync.
  * @property {import("../../src/domain/progressState").Progress} progress
  * @property {string[]} acknowledgedEventIds The last batch. After a crash between writing the
@@ -11,6 +12,12 @@ import { createProgress, mergeChanges, serializeProgress } from "../../src/domai
  */
 
 const SNAPSHOT_PATH = "snapshot.json";
+
+/**
+ * Increment this when the app starts to keep more of the server's data. A snapshot of another
+ * version still opens, and the next sync replaces it with a full copy.
+ */
+export const SNAPSHOT_VERSION = 2;
 
 /**
  * @param {import("../api/schema").User} signedInUser Used until the first sync.

@@ -45,6 +45,13 @@ export function createUserStorage({ keyValue, files }, userId) {
 				keyValue.setItem(toKey(name), JSON.stringify(value)),
 			),
 
+		/** @param {[string, unknown][]} entries They are written in one transaction. */
+		writeEntries: (entries) =>
+			runOperation(`writing ${entries.length} keys`, async () => {
+				const pairs = entries.map(([name, value]) => [toKey(name), JSON.stringify(value)]);
+				if (pairs.length > 0) await keyValue.multiSet(pairs);
+			}),
+
 		removeValues: (names) =>
 			runOperation(`removing ${names.length} keys`, async () => {
 				// AsyncStorage rejects an empty list.

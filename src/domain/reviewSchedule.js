@@ -33,14 +33,14 @@ export function isDue(card, localDate) {
 }
 
 /**
- * Applies an answer (simplified SM-2). A card that is not due on `localDate` stays unchanged.
+ * Applies an answer (simplified SM-2).
  *
  * @param {ReviewCard} card
- * @param {{rating: "knew" | "forgot", localDate: string}} answer
+ * @param {{rating: "knew" | "forgot", localDate: string, isPractice?: boolean}} answer
  * @returns {ReviewCard}
  */
-export function scheduleCard(card, { rating, localDate }) {
-	if (!isDue(card, localDate)) return card;
+export function scheduleCard(card, { rating, localDate, isPractice }) {
+	if (!acceptsAnswer(card, rating, localDate)) return card;
 
 	const easeTenths = Math.round(card.ease * 10);
 	const schedule =
@@ -59,6 +59,16 @@ export function scheduleCard(card, { rating, localDate }) {
 		...schedule,
 		dueDate: addDays(localDate, schedule.intervalDays),
 		reviewCount: card.reviewCount + 1,
-		lastReviewDate: localDate,
+		[isPractice ? "lastPracticeDate" : "lastReviewDate"]: localDate,
 	};
+}
+
+/**
+ * Holds for a due card. It also holds for a "forgot" dated after the last answer, which comes from
+ * a device that had not received that answer.
+ */
+function acceptsAnswer(card, rating, localDate) {
+	if (isDue(card, localDate)) return true;
+	const lastAnswerDate = addDays(card.dueDate, -card.intervalDays);
+	return rating === "forgot" && card.reviewCount > 0 && localDate > lastAnswerDate;
 }

@@ -28,7 +28,7 @@ export async function openLearnerStores({ services, api, user, saveToken }) {
 
 	const [progress, catalog, entitlement, certificates, examAnswers, runningTest] =
 		await Promise.all([
-			openProgressStore({ storage, api, clock, crypto, user, saveToken, requestSync }),
+			openProgressStore({ storage, lessonFiles, api, clock, crypto, user, saveToken, requestSync }),
 			openCatalogStore({ storage, api }),
 			openEntitlementStore({ storage, billing, clock }),
 			openCertificateStore({ storage, api }),

@@ -7,6 +7,7 @@ import { createFakeReminders } from "../../dev/fakeReminders";
 import { createApi } from "../../services/api/createApi";
 import { createWebSheet } from "../../services/webSheet";
 import { toLocalDate } from "../../src/domain/dates";
+import { formatTimestamp } from "../../src/domain/timestamps";
 import { createFakeKeyValue } from "./fakeKeyValue";
 import { refuseConnection } from "./transports";
 
@@ -79,6 +80,7 @@ export function createFakeDevice(server, session = null) {
 		clock: {
 			now: () => new Date(getWallMs()),
 			getLocalDate: toLocalDate,
+			getLocalTimestamp: (instant) => formatTimestamp(instant, -instant.getTimezoneOffset()),
 			takeReading: () => ({ wallMs: getWallMs(), monotonicMs: server.getNow().getTime() }),
 		},
 		credentials: {

@@ -19,6 +19,9 @@ export function createFakeKeyValue() {
 			values.set(key, value);
 			totalBytes = nextTotalBytes;
 		},
+		async multiSet(entries) {
+			for (const [key, value] of entries) await this.setItem(key, value);
+		},
 		async multiRemove(keys) {
 			for (const key of keys) {
 				totalBytes -= getEntryBytes(key);

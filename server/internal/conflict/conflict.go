@@ -23,8 +23,12 @@ type Write struct {
 // Supersedes reports whether w wins over stored. A write wins over every write that its device had
 // seen, whatever the clocks say. Time decides only between writes that did not see each other.
 func (w Write) Supersedes(stored Stamp) bool {
-	if w.QueueID == stored.QueueID {
-		return w.Sequence > stored.Sequence
+	switch {
+	case stored.Revision <= w.Cursor:
+		return true
+	case stored.QueueID == w.QueueID:
+		return stored.Sequence < w.Sequence
+	default:
+		return !stored.OccurredAt.After(w.OccurredAt)
 	}
-	return stored.Revision <= w.Cursor || !w.OccurredAt.Before(stored.OccurredAt)
 }

@@ -1,0 +1,26 @@
+/** @import { EventReducer } from "../progressReducer" */
+
+/** @type {EventReducer} */
+export function applySettingsChanged({ user }, { settings }) {
+	return { user: updateUser(user, settings) };
+}
+
+/** Returns `user` with `fields`, and with the current level that follows from them. */
+export function updateUser(user, fields) {
+	const changedUser = { ...user, ...fields };
+	return { ...changedUser, currentLevel: changedUser.levels[changedUser.studyLang] };
+}
+
+/** Returns `user` with `points` more. */
+export function addPoints(user, points) {
+	return { ...user, points: user.points + points };
+}
+
+/** @type {EventReducer} */
+export function addStudyDate({ studyDates, studyTimes }, { localDate, occurredAt }) {
+	if (studyDates.has(localDate)) return {};
+	return {
+		studyDates: studyDates.add(localDate),
+		studyTimes: studyTimes.set(localDate, occurredAt),
+	};
+}
