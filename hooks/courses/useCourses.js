@@ -1,5 +1,4 @@
-import { ignoreAppError } from "../../src/domain/appError";
-import { useAppStore } from "../app/useAppContext";
+import { useAppContext, useAppStore } from "../app/useAppContext";
 import { useUser } from "../app/useUser";
 
 const OFFLINE_ERROR = { code: "offline" };
@@ -7,7 +6,8 @@ const OFFLINE_ERROR = { code: "offline" };
 /** Returns the device's course list for the study language. `courses` is undefined until it has one. */
 export function useCourses() {
 	const { studyLang } = useUser();
-	const { catalogs, error, refresh } = useAppStore("catalog");
+	const { backgroundSync } = useAppContext().learner;
+	const { catalogs, error } = useAppStore("catalog");
 	const isConnected = useAppStore("connection", (state) => state.isConnected);
 	const lessonProgress = useAppStore("progress", (state) => state.progress.lessons);
 
@@ -15,6 +15,6 @@ export function useCourses() {
 		courses: catalogs[studyLang]?.courses,
 		lessonProgress,
 		error: isConnected ? error : OFFLINE_ERROR,
-		reload: () => refresh().catch(ignoreAppError),
+		reload: () => backgroundSync.requestRun("catalog"),
 	};
 }

@@ -122,6 +122,10 @@ paths:
       tags: [catalog]
       parameters:
         - $ref: "#/components/parameters/StudyLangQuery"
+        - name: isOutline
+          in: query
+          description: Halves the size by leaving the objectives and the picture of each lesson without `freeTier` empty.
+          schema: { type: boolean }
         - { name: If-None-Match, in: header, schema: { type: string } }
       responses:
         "200":

@@ -17,14 +17,14 @@ export function createCatalogService(sendRequest) {
 	}
 
 	return {
-		/** @returns {Promise<{courses: Course[], etag: string} | null>} Null while `etag` is current. */
-		async getCatalog(studyLang, etag) {
+		/** @returns {Promise<{courses: Course[], etag: string, isOutline: boolean} | null>} Null while `etag` is current. */
+		async getCatalog({ studyLang, isOutline, etag }) {
 			const { data, response } = await sendRequest("GET", "/courses", {
-				params: { query: { studyLang }, header: { "If-None-Match": etag } },
+				params: { query: { studyLang, isOutline }, header: { "If-None-Match": etag } },
 				timeoutMs: DOWNLOAD_TIMEOUT_MS,
 				isExpected: (reply) => reply.response.status === 304 || hasField("courses")(reply),
 			});
-			return data ? { courses: data.courses, etag: response.headers.get("ETag") } : null;
+			return data ? { courses: data.courses, etag: response.headers.get("ETag"), isOutline } : null;
 		},
 
 		/** @returns {Promise<Lesson>} */

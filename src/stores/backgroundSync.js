@@ -1,12 +1,13 @@
 import { TEST_RETRY_OPTIONS } from "../domain/assessments";
 import { enqueueAutomaticDownloads } from "./automaticDownloads";
+import { getCatalogScope, refreshCatalogs } from "./catalogRefresh";
 import { createRetryingTask } from "./retryingTask";
 
 // A request that always fails while the probe succeeds would otherwise retry without backoff.
 const MIN_RECOVERY_INTERVAL_MS = 30_000;
 
 function createTasks(stores, clock) {
-	const { progress, examAnswers, entitlement, certificates, catalog, downloads } = stores;
+	const { progress, examAnswers, entitlement, certificates, downloads } = stores;
 
 	// The automatic downloads depend on the learner's settings, the entitlement and the catalog.
 	function createRefreshTask(refresh) {
@@ -24,7 +25,7 @@ function createTasks(stores, clock) {
 		downloads: createRetryingTask((resetBackoff) =>
 			downloads.getState().processQueue(resetBackoff),
 		),
-		catalog: createRefreshTask(catalog.getState().refresh),
+		catalog: createRefreshTask(() => refreshCatalogs(stores)),
 	};
 }
 
@@ -56,10 +57,15 @@ export function createBackgroundSync({ api, clock }) {
 			Object.values(tasks).forEach((task) => task.skipRetryDelay());
 		}
 
+		function handleProgress({ progress }, previous) {
+			if (getCatalogScope(progress) !== getCatalogScope(previous.progress)) requestRun("catalog");
+		}
+
 		tasks = createTasks(stores, clock);
 		const subscriptions = [
 			api.liveUpdates.subscribe(requestRun),
 			connection.subscribe(handleReachability),
+			stores.progress.subscribe(handleProgress),
 		];
 		Object.keys(tasks).forEach(requestRun);
 

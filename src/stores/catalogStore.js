@@ -23,26 +23,35 @@ export async function openCatalogStore({ storage, api }) {
 	}
 
 	return createStore((set, get) => {
-		async function refreshLanguage(studyLang) {
-			const catalog = await api.catalog.getCatalog(studyLang, get().catalogs[studyLang]?.etag);
+		async function refreshLanguage(studyLang, isOutline) {
+			const etag = get().catalogs[studyLang]?.etag;
+			const catalog = await api.catalog.getCatalog({ studyLang, isOutline, etag });
 			if (!catalog) return;
 			await storage.writeFile(getPath(studyLang), JSON.stringify(catalog));
 			set({ catalogs: { ...get().catalogs, [studyLang]: catalog } });
 		}
 
+		async function refreshLanguages(studyLangs, isOutline) {
+			set({ error: null });
+			try {
+				await Promise.all(studyLangs.map((studyLang) => refreshLanguage(studyLang, isOutline)));
+			} catch (error) {
+				set({ error });
+				throw error;
+			}
+		}
+
 		return {
-			/** `{courses, etag}` by study language; null before the first download. */
+			/** `{courses, etag, isOutline}` by study language; null before the first download. */
 			catalogs: storedCatalogs,
 			error: null,
 
-			async refresh() {
-				set({ error: null });
-				try {
-					await Promise.all(STUDY_LANGS.map(refreshLanguage));
-				} catch (error) {
-					set({ error });
-					throw error;
-				}
+			refresh: () => refreshLanguages(STUDY_LANGS, false),
+
+			/** Refreshes one language, as an outline unless the device has its full catalog. */
+			refreshOutline(studyLang) {
+				const catalog = get().catalogs[studyLang];
+				return refreshLanguages([studyLang], !catalog || Boolean(catalog.isOutline));
 			},
 		};
 	});

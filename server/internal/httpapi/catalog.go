@@ -21,7 +21,8 @@ var packReaders = sync.Pool{New: func() any { return bufio.NewReaderSize(nil, pa
 
 // ListCourses handles GET /courses.
 func (s *Server) ListCourses(c *gin.Context, params api.ListCoursesParams) {
-	list, err := s.Catalog.GetCourseList(c.Request.Context(), getSession(c).ContentRevision, params.StudyLang)
+	isOutline := params.IsOutline != nil && *params.IsOutline
+	list, err := s.Catalog.GetCourseList(c.Request.Context(), getSession(c).ContentRevision, params.StudyLang, isOutline)
 	if err != nil {
 		abortRequest(c, err)
 		return
