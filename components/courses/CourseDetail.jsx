@@ -51,10 +51,11 @@ export default function CourseDetail({ course, lessonProgress }) {
 			{course.level && !course.hasExam && <Notice message={t("course.inPreparation")} />}
 		</Stack>
 	);
+	const isNextLocked = nextLesson && !canPlay(nextLesson, course);
 	const footer = nextLesson && (
 		<Button
-			icon="play"
-			label={t("course.openNext", nextLesson)}
+			icon={isNextLocked ? "lock-closed" : "play"}
+			label={t(isNextLocked ? "course.unlockNext" : "course.openNext", nextLesson)}
 			onPress={() => openLesson(nextLesson, course)}
 		/>
 	);

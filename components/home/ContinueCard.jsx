@@ -11,7 +11,7 @@ import Label from "../ui/Label";
 import MediaTile from "../ui/MediaTile";
 import Row from "../ui/Row";
 import Stack from "../ui/Stack";
-import StudyText from "../ui/StudyText";
+import WordFitText from "../ui/WordFitText";
 
 export default function ContinueCard({ next: { course, lesson, doneCount, isLocked }, onPress }) {
 	const { t, translateField } = useLocale();
@@ -28,9 +28,12 @@ export default function ContinueCard({ next: { course, lesson, doneCount, isLock
 							order: lesson.order,
 						})}
 					</Label>
-					<StudyText variant="cardTitle" color="onPrimary">
-						{lesson.title}
-					</StudyText>
+					<WordFitText
+						variant="cardTitle"
+						color="onPrimary"
+						language={course.studyLang}
+						text={lesson.title}
+					/>
 				</Stack>
 				{!isCompact && <MediaTile url={lesson.imageUrl} fallback={PICTURES.logo} size={64} />}
 			</Row>

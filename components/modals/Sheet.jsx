@@ -3,11 +3,11 @@ import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } 
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useLocale } from "../../hooks/app/useLocale";
 import { useStyles } from "../../hooks/ui/useTheme";
-import AppText from "../ui/AppText";
 import IconButton from "../ui/IconButton";
 import Row from "../ui/Row";
 import Stack from "../ui/Stack";
 import Toast from "../ui/Toast";
+import WordFitText from "../ui/WordFitText";
 
 /**
  * A bottom sheet, open while it is mounted. `isPersistent` ignores taps on the backdrop, which
@@ -31,9 +31,7 @@ export default function Sheet({ title, footer, isPersistent, onClose, children }
 				<Pressable aria-hidden disabled={isPersistent} onPress={onClose} style={styles.backdrop} />
 				<View style={[styles.sheet, { paddingBottom: bottom }]}>
 					<Row justify="space-between" style={styles.header}>
-						<AppText role="heading" variant="smallTitle">
-							{title}
-						</AppText>
+						<WordFitText role="heading" variant="smallTitle" text={title} />
 						<IconButton
 							icon="close"
 							color="secondaryText"

@@ -20,6 +20,14 @@ it("opens the Paywall for lesson 4 of A1 without a plan", async () => {
 	await expectText("Continue A1");
 });
 
+it("offers to unlock the next lesson when it is locked", async () => {
+	const { account, device } = await createLearner(server);
+	await account.finishLessons(listLessonIds("en-a1", 3));
+	launchApp(device);
+	await openCourse("A1, current level");
+	await expectText("Unlock lesson 4");
+});
+
 it.each([1, 2, 3])("opens lesson %i of A1 without a plan", async (order) => {
 	launchApp((await createLearner(server)).device);
 	await openCourse("A1, current level");
