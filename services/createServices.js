@@ -4,6 +4,7 @@ import { createApi } from "./api/createApi";
 import { createBilling } from "./billing";
 import { appearance } from "./device/appearance";
 import { createAudio } from "./device/audio";
+import { bundledAssets } from "./device/bundledAssets";
 import { clock } from "./device/clock";
 import { credentials } from "./device/credentials";
 import { crypto } from "./device/crypto";
@@ -37,6 +38,7 @@ export function createServices({ apiUrl, appVersion, google }) {
 		createBilling: (api) => createBilling({ api, webSheet }),
 		appearance,
 		audio: createAudio(),
+		bundledAssets,
 		clock,
 		credentials,
 		crypto,

@@ -2,6 +2,7 @@ import { Asset } from "expo-asset";
 import { Image } from "expo-image";
 import { PICTURES } from "../../constants/pictures";
 import { createFakeReminders } from "../fakeReminders";
+import { createBrowserAssets } from "./browserAssets";
 import { createBrowserFiles } from "./browserFiles";
 import { useBrowserRecorder } from "./useBrowserRecorder";
 
@@ -23,6 +24,7 @@ export function createBrowserServices({ links }) {
 					themeMode === "system" ? "light dark" : themeMode,
 				),
 		},
+		bundledAssets: createBrowserAssets(),
 		files: createBrowserFiles(),
 		reminders: createFakeReminders(),
 		useRecorder: useBrowserRecorder,
