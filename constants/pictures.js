@@ -8,8 +8,11 @@ export const PICTURES = {
 	error: require("../assets/pictures/error.webp"),
 	exam: require("../assets/pictures/exam.webp"),
 	galley: require("../assets/pictures/galley.webp"),
+	grammar: require("../assets/pictures/grammar.webp"),
 	hotel: require("../assets/pictures/hotel.webp"),
+	listening: require("../assets/pictures/listening.webp"),
 	logo: require("../assets/pictures/logo.webp"),
+	mistakes: require("../assets/pictures/mistakes.webp"),
 	ocean: require("../assets/pictures/ocean.webp"),
 	offline: require("../assets/pictures/offline.webp"),
 	placement: require("../assets/pictures/placement.webp"),
@@ -19,5 +22,6 @@ export const PICTURES = {
 	review: require("../assets/pictures/review.webp"),
 	river: require("../assets/pictures/river.webp"),
 	search: require("../assets/pictures/search.webp"),
+	strengthen: require("../assets/pictures/strengthen.webp"),
 	success: require("../assets/pictures/success.webp"),
 };

@@ -26,6 +26,10 @@ const EMOJI_BY_PICTURE_NAME = {
 	search: "magnifying-glass-tilted-left",
 	offline: "satellite-antenna",
 	error: "ring-buoy",
+	strengthen: "flexed-biceps",
+	mistakes: "bullseye",
+	listening: "headphone",
+	grammar: "bookmark-tabs",
 };
 
 const icons = createRequire(import.meta.url)("@iconify-json/fluent-emoji-flat/icons.json");

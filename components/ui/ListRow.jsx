@@ -1,14 +1,20 @@
 import { StyleSheet, View } from "react-native";
+import { PICTURES } from "../../constants/pictures";
 import { SPACING } from "../../constants/theme";
 import { useIsCompact } from "../../hooks/ui/useIsCompact";
 import Icon from "./Icon";
+import PictureTile from "./PictureTile";
 import TitledText from "./TitledText";
 import Touchable from "./Touchable";
 
-/** A row of a ListGroup. `onPress` makes it a control; otherwise `children` may hold one. */
+/**
+ * A row of a ListGroup, led by an `icon` or the name of a bundled `picture`. `onPress` makes it a
+ * control; otherwise `children` may hold one.
+ */
 export default function ListRow({
 	icon,
 	iconColor = "accent",
+	picture,
 	title,
 	subtitle,
 	onPress,
@@ -19,6 +25,7 @@ export default function ListRow({
 	return (
 		<Container onPress={onPress} style={styles.row}>
 			{icon && !isCompact && <Icon name={icon} color={iconColor} />}
+			{picture && !isCompact && <PictureTile source={PICTURES[picture]} size={44} />}
 			<TitledText title={title} subtitle={subtitle} />
 			{onPress ? <Icon name="chevron-forward" size={20} color="secondaryText" /> : children}
 		</Container>

@@ -1,6 +1,7 @@
 import { CARD_GROUPS } from "./cardGroups";
+import { isForgotten, orderByPriority } from "./cardPriority";
 import { countDaysBetween } from "./dates";
-import { isForgotten, partitionCards } from "./reviewQueue";
+import { partitionCards } from "./reviewQueue";
 import { sampleValues, takeMatches } from "./sample";
 
 /** @import { ReviewCard } from "../../services/api/schema" */
@@ -15,7 +16,7 @@ export const ROUND_SIZE = 10;
  * @param {CardFilter} filter
  */
 export function selectPracticeCards(cards, filter) {
-	return takeRound(partitionCards(cards, filter).overflow);
+	return takeRound(orderByPriority(partitionCards(cards, filter).overflow));
 }
 
 /**
@@ -29,7 +30,7 @@ export function selectPracticeCards(cards, filter) {
 export function selectRoundCards(cards, filter, { random, canAsk = () => true }) {
 	const { overflow, notDue } = partitionCards(cards, filter);
 	const takeAskable = (grouped, count) => takeMatches(grouped, count, ({ card }) => canAsk(card));
-	const due = takeAskable(overflow, ROUND_SIZE);
+	const due = takeAskable(orderByPriority(overflow), ROUND_SIZE);
 	const fading = notDue.filter((entry) => isFadingJobCard(entry, filter.today));
 
 	return takeRound([
@@ -64,5 +65,6 @@ function isFadingJobCard({ card, group }, today) {
 }
 
 function takeRound(grouped) {
-	return [...new Set(grouped.map(({ card }) => card))].slice(0, ROUND_SIZE);
+	const isUnused = (entry, taken) => !taken.includes(entry);
+	return takeMatches(grouped, ROUND_SIZE, isUnused).map(({ card }) => card);
 }

@@ -1,7 +1,9 @@
 import { CARD_GROUPS, groupCards, isChosenCard } from "./cardGroups";
+import { isForgotten, isNew, orderByPriority } from "./cardPriority";
 import { getLessonId } from "./contentIds";
 import { addDays } from "./dates";
 import { isDue } from "./reviewSchedule";
+import { takeMatches } from "./sample";
 
 /** @import { ReviewCard, User } from "../../services/api/schema" */
 /** @import { GroupedCard } from "./cardGroups" */
@@ -24,31 +26,28 @@ export function selectDueCards(cards, filter) {
 }
 
 /**
- * Splits the cards of `studyLang` into what is left of today's `review`, the due cards that it
- * cannot hold (`overflow`, in the same order), and the cards that are `notDue`.
+ * Splits the cards of `studyLang` into what is left of today's `review`, in its order, the due
+ * cards that it cannot hold (`overflow`), and the cards that are `notDue`.
  *
  * @param {ReviewCard[]} cards
  * @param {CardFilter} filter
  * @returns {{review: GroupedCard[], overflow: GroupedCard[], notDue: GroupedCard[]}}
  */
 export function partitionCards(cards, filter) {
-	const { today } = filter;
 	const grouped = groupCards(cards, filter);
-	const due = sortByPriority(grouped.filter(({ card }) => isDue(card, today)));
-	const remainingCount = countRemainingReviews(cards, filter);
+	const [due, notDue] = [[], []];
+	for (const entry of grouped) (isDue(entry.card, filter.today) ? due : notDue).push(entry);
 
-	const reserved = selectLatestLessonCards(grouped, due, today);
-	const forgottenLimit = remainingCount - Math.min(reserved.length, MIN_LESSON_QUOTA);
-	const forgotten = due.filter(({ card }, index) => index < forgottenLimit && isForgotten(card));
-	const review = [...new Set([...forgotten, ...reserved, ...due.slice(0, remainingCount)])].slice(
-		0,
-		remainingCount,
-	);
-	return {
-		review,
-		overflow: due.filter((entry) => !review.includes(entry)),
-		notDue: grouped.filter(({ card }) => !isDue(card, today)),
-	};
+	const remainingCount = countRemainingReviews(cards, filter);
+	if (remainingCount === 0) return { review: [], overflow: due, notDue };
+
+	const urgent = takeMatches(orderByPriority(due), remainingCount);
+	const reserved = selectLatestLessonCards(grouped, filter.today);
+	const forgotten = urgent
+		.slice(0, Math.max(remainingCount - Math.min(reserved.length, MIN_LESSON_QUOTA), 0))
+		.filter(({ card }) => isForgotten(card));
+	const review = [...new Set([...forgotten, ...reserved, ...urgent])].slice(0, remainingCount);
+	return { review, overflow: due.filter((entry) => !review.includes(entry)), notDue };
 }
 
 /**
@@ -64,19 +63,6 @@ export function findNextReviewDate(cards, filter) {
 	return earliestDate > filter.today ? earliestDate : addDays(filter.today, 1);
 }
 
-/**
- * Reports whether `card` is back at the shortest interval after a "forgot".
- *
- * @param {ReviewCard} card
- */
-export function isForgotten(card) {
-	return card.lapses > 0 && card.intervalDays === 1;
-}
-
-function isNew(card) {
-	return card.reviewCount === 0;
-}
-
 /** `user.dailyReview` also counts the answers that another phone had already given. */
 function countRemainingReviews(cards, { today, user }) {
 	const answeredCount = Math.max(
@@ -87,12 +73,14 @@ function countRemainingReviews(cards, { today, user }) {
 }
 
 /** Returns the most valuable new cards of the latest lesson, up to what is left of today's quota. */
-function selectLatestLessonCards(grouped, due, today) {
+function selectLatestLessonCards(grouped, today) {
 	const prefix = `${findLatestLessonId(grouped, today)}.`;
-	const candidates = due.filter(({ card }) => isNew(card) && card.itemId.startsWith(prefix));
-	const startedTodayCount = grouped.filter(
-		({ card }) =>
-			card.lastReviewDate === today && card.reviewCount === 1 && card.itemId.startsWith(prefix),
+	const lessonCards = grouped.filter(({ card }) => card.itemId.startsWith(prefix));
+	const candidates = [
+		...orderByPriority(lessonCards.filter(({ card }) => isNew(card) && isDue(card, today))),
+	];
+	const startedTodayCount = lessonCards.filter(
+		({ card }) => card.lastReviewDate === today && card.reviewCount === 1,
 	).length;
 
 	const bestGroup = candidates[0]?.group;
@@ -111,34 +99,4 @@ function findLatestLessonId(grouped, today) {
 		if (addedAtMs > latest.addedAtMs) latest = { itemId: card.itemId, addedAtMs };
 	}
 	return getLessonId(latest.itemId);
-}
-
-function sortByPriority(grouped) {
-	return grouped
-		.map(({ card, group }) => ({ card, group, rank: getRank(card, group) }))
-		.sort(comparePriorities);
-}
-
-/** Within a rank, started cards go longest overdue first, and the others newest first. */
-function comparePriorities(first, second) {
-	const direction = isNew(first.card) || isForgotten(first.card) ? -1 : 1;
-	return (
-		first.rank - second.rank ||
-		direction * compareText(first.card.dueDate, second.card.dueDate) ||
-		// A lesson's words, which have no speaker, go before its lines.
-		compareText(first.card.speaker ?? "", second.card.speaker ?? "") ||
-		compareText(first.card.itemId, second.card.itemId)
-	);
-}
-
-/** Forgotten cards rank first. Each group then has three ranks: started, chosen and other new cards. */
-function getRank(card, group) {
-	if (isForgotten(card)) return -1;
-	if (!isNew(card)) return group * 3;
-	return group * 3 + (isChosenCard(card) ? 1 : 2);
-}
-
-function compareText(first, second) {
-	if (first === second) return 0;
-	return first < second ? -1 : 1;
 }

@@ -10,6 +10,7 @@ import lesson from "./lesson.json";
 import onboarding from "./onboarding.json";
 import paywall from "./paywall.json";
 import phrases from "./phrases.json";
+import practice from "./practice.json";
 import review from "./review.json";
 import settings from "./settings.json";
 import studyPlan from "./studyPlan.json";
@@ -28,6 +29,7 @@ export default {
 	...onboarding,
 	...paywall,
 	...phrases,
+	...practice,
 	...review,
 	...settings,
 	...studyPlan,
