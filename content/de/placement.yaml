@@ -139,8 +139,8 @@ questions:
     answer: am Samstagabend
     distractors:
       - am Freitagabend
-      - am Samstagmorgen
-      - am Sonntagabend
+      - am Freitagmorgen
+      - am Sonntagmorgen
     tr: Lena cuma çalışıyor; cumartesi saat 19.00'da, yani akşam geliyor.
     en: Lena works on Friday. She is coming on Saturday at 7 p.m.
     instruction:
@@ -153,9 +153,9 @@ questions:
     prompt: Was soll Jonas kaufen?
     answer: Brot und Eier
     distractors:
+      - Milch und Eier
       - Milch und Käse
-      - Brot und Milch
-      - Eier und Käse
+      - Milch und Brot
     tr: Süt ve peynir var; ekmek kalmamış, yumurta da gerekiyor.
     en: They still have milk and cheese. They need bread and eggs.
     instruction:
@@ -166,11 +166,11 @@ questions:
     skill: reading
     passage: "Café Sonne: Wir sind von Dienstag bis Sonntag von 8 bis 18 Uhr für Sie da. Frühstück gibt es nur bis 11 Uhr."
     prompt: Wann kann man im Café frühstücken?
-    answer: am Donnerstag um 10 Uhr
+    answer: am Donnerstag um 8 Uhr
     distractors:
-      - am Montag um 9 Uhr
+      - am Montag um 10 Uhr
       - am Sonntag um 12 Uhr
-      - am Dienstag um 7 Uhr
+      - am Samstag um 7 Uhr
     tr: Kafe pazartesi kapalı; diğer günler kahvaltı 8 ile 11 arasında.
     en: The café is closed on Monday. On other days, breakfast is from 8 to 11.
     instruction:
@@ -280,10 +280,10 @@ questions:
     skill: reading
     passage: Liebe Mieter, am Donnerstag zwischen 8 und 12 Uhr repariert eine Firma die Heizungen. Die Handwerker müssen in alle Wohnungen. Wenn Sie nicht zu Hause sind, rufen Sie bitte die Handwerker an und wählen Sie einen anderen Tag. Frau Roth kann diesmal leider keine Schlüssel annehmen.
     prompt: Was sollen die Mieter tun, wenn sie am Donnerstagvormittag nicht da sind?
-    answer: mit der Firma einen Termin machen
+    answer: mit der Firma einen neuen Termin machen
     distractors:
       - Frau Roth um einen Termin bitten
-      - den Schlüssel zur Firma bringen
+      - den Schlüssel einem Nachbarn geben
       - den Schlüssel bei Frau Roth lassen
     tr: Evde olmayanlar ustaları arayıp başka bir gün seçmeli; Bayan Roth bu kez anahtar alamıyor.
     en: Anyone who is out should call the workers and choose another day. Frau Roth cannot take keys this time.
@@ -291,14 +291,14 @@ questions:
     level: A2
     skill: reading
     passage: "Sibel schreibt: Geregnet hat es zum Glück nie, und so gut habe ich schon lange nicht mehr gegessen. Leider konnte ich kaum schlafen, weil ich direkt über der Disco gewohnt habe. Die Mitarbeiter waren aber alle sehr nett."
-    prompt: Womit war Sibel im Urlaub nicht zufrieden?
-    answer: mit dem Zimmer
+    prompt: Was schreibt Sibel über ihren Urlaub?
+    answer: Das Essen hat ihr sehr gut geschmeckt.
     distractors:
-      - mit dem Essen
-      - mit dem Wetter
-      - mit dem Personal
-    tr: Oda gürültülü olduğu için uyuyamamış; diğer her şeyden memnun.
-    en: She could hardly sleep because the room was noisy. Everything else was fine.
+      - Das Zimmer war schön ruhig.
+      - Es hat fast jeden Tag geregnet.
+      - Sie hat jeden Abend getanzt.
+    tr: Uzun zamandır bu kadar iyi yemek yememiş. Hiç yağmur yağmamış, ama odası gürültülüymüş.
+    en: She has not eaten so well in a long time. It never rained, but her room was noisy.
   - id: q27
     level: A2
     skill: reading
@@ -404,12 +404,12 @@ questions:
     level: B1
     skill: reading
     passage: Nachdem Katrin aufs Land gezogen war, fehlten ihr anfangs die Freunde, und sie dachte oft an eine Rückkehr. Inzwischen kommt das für sie nicht mehr in Frage, obwohl sie nun doppelt so lange zur Arbeit braucht.
-    prompt: Wie denkt Katrin heute über ihren Umzug?
-    answer: Sie will bleiben, obwohl der Arbeitsweg länger ist.
+    prompt: Was erfährt man über Katrins Leben auf dem Land?
+    answer: Ihr Weg zur Arbeit dauert jetzt viel länger.
     distractors:
-      - Sie will bleiben, obwohl sie sich noch einsam fühlt.
-      - Sie will zurück, weil der Arbeitsweg länger ist.
-      - Sie will zurück, weil sie sich noch einsam fühlt.
+      - Sie hat sofort neue Freunde gefunden.
+      - Sie denkt noch oft an eine Rückkehr.
+      - Sie arbeitet jetzt meistens zu Hause.
     tr: İşe gitmesi daha uzun sürse de artık geri dönmeyi düşünmüyor. Arkadaşlarını yalnızca başlarda (anfangs) özlemiş.
     en: Her commute is longer, but she can no longer imagine going back. She missed her friends only at first (anfangs).
   - id: q37
@@ -493,26 +493,26 @@ questions:
     level: B2
     skill: reading
     passage: Zwar lassen sich mit der Viertagewoche leichter Fachkräfte gewinnen. Sofern jedoch dasselbe Pensum lediglich auf weniger Tage verteilt wird, schlägt die erhoffte Entlastung ins Gegenteil um, und am Ende ist niemandem gedient.
-    prompt: Welche Haltung vertritt der Text zur Viertagewoche?
-    answer: Sie hilft bei der Personalsuche, kann aber den Stress erhöhen.
+    prompt: Was räumt der Text zugunsten der Viertagewoche ein?
+    answer: Sie erleichtert die Personalsuche.
     distractors:
-      - Sie hilft bei der Personalsuche, kann aber die Kosten erhöhen.
-      - Sie senkt den Stress, hilft aber kaum bei der Personalsuche.
-      - Sie senkt den Stress, kann aber die Kosten erhöhen.
+      - Sie senkt die Zahl der Krankheitstage.
+      - Sie steigert die Leistung pro Stunde.
+      - Sie entlastet auch bei gleichem Pensum.
     tr: Eleman bulmak kolaylaşıyor; ama aynı iş daha az güne sıkıştırılırsa beklenen rahatlama tersine dönüyor.
     en: Hiring gets easier, but if the same work is squeezed into fewer days, the hoped-for relief turns into its opposite.
   - id: q45
     level: B2
     skill: reading
     passage: Bei einem Rücktritt innerhalb von 14 Tagen vor Reisebeginn werden ungeachtet der Gründe 80 Prozent des Preises fällig, es sei denn, der Gast stellt einen Ersatzteilnehmer. Dies gilt auch im Krankheitsfall. Der Rücktritt hat stets schriftlich zu erfolgen.
-    prompt: In welchem Fall muss ein Gast bei einer kurzfristigen Absage keine Stornogebühr zahlen?
-    answer: wenn eine andere Person die Reise übernimmt
+    prompt: Ein Gast sagt zehn Tage vor der Reise mit Attest ab, und niemand übernimmt seinen Platz. Was zahlt er?
+    answer: vier Fünftel des Preises
     distractors:
-      - wenn er ein ärztliches Attest vorlegt
-      - wenn er einen wichtigen Grund schriftlich nachweist
-      - wenn er zugleich eine Ersatzreise bucht
-    tr: '"Es sei denn" tek istisnayı bildirir: yerine başka bir yolcu bulmak.'
-    en: '"Es sei denn" introduces the only exception: providing a replacement traveler.'
+      - die Hälfte des Preises
+      - nur eine Bearbeitungsgebühr
+      - den vollen Preis
+    tr: Yerine başkasını bulmayan misafir, hasta olsa bile yüzde 80 öder.
+    en: Without a replacement traveler, 80 percent is due, even in case of illness.
   - id: q46
     level: C1
     skill: grammar
@@ -594,12 +594,12 @@ questions:
     level: C1
     skill: reading
     passage: "Dass Umweltsiegel Orientierung stiften sollen, sei unbestritten. Ihre inflationäre Verbreitung leistet indes ausgerechnet jenen Anbietern Vorschub, die es bei Lippenbekenntnissen belassen: Wo sich jeder mit einer Plakette schmückt, geht unter, wer tatsächlich investiert."
-    prompt: Was kritisiert der Text an den Umweltsiegeln?
-    answer: Ihre Vielzahl erschwert es, echtes Engagement zu erkennen.
+    prompt: Wem nützt dem Text zufolge die heutige Lage bei den Umweltsiegeln?
+    answer: Anbietern, die wenig tun
     distractors:
-      - Ihre hohen Gebühren schließen gerade engagierte Kleinbetriebe aus.
-      - Ihre Vergabe liegt ausgerechnet in den Händen der Anbieter.
-      - Ihre Kriterien begünstigen Anbieter, die viel investieren können.
+      - Anbietern, die viel Geld haben
+      - den Stellen, die sie vergeben
+      - den großen Handelsketten
     tr: Çevre etiketleri çoğaldıkça gerçekten çaba gösterenleri göz boyayanlardan ayırmak zorlaşıyor.
     en: The flood of labels blurs the difference between serious effort and window dressing.
   - id: q54
@@ -609,9 +609,9 @@ questions:
     prompt: Worauf führt der Verfasser die Erholung des Hauses zurück?
     answer: auf frühere Entscheidungen und die Wirtschaftslage
     distractors:
-      - auf frühere Entscheidungen und den attraktiven Standort
-      - auf den Führungswechsel und die Wirtschaftslage
-      - auf den Führungswechsel und den attraktiven Standort
+      - auf frühere Entscheidungen und die treue Belegschaft
+      - auf den harten Sparkurs und die treue Belegschaft
+      - auf den harten Sparkurs und die Wirtschaftslage
     tr: Yazara göre temeller, genel müdür göreve gelmeden önce atılmış; gerisini canlanan ekonomi (anziehende Konjunktur) sağlamış.
     en: The course was set before the manager arrived, and the improving economy (anziehende Konjunktur) did the rest.
   - id: q55
@@ -663,22 +663,22 @@ questions:
     skill: reading
     passage: An Belesenheit gebricht es dem Autor wahrlich nicht, und er trägt Sorge, dass dies auf keiner Seite verborgen bleibe. Wer sich indes durch das Zitatengestrüpp geschlagen hat, wird der Mühe, einen Gedanken nach Hause tragen zu müssen, aufs Zuvorkommendste enthoben.
     prompt: Was hält die Rezensentin von dem Autor?
-    answer: Seine Bildung ist echt, sein Buch ohne jede Einsicht.
+    answer: Er ist gebildet, hat aber nichts zu sagen.
     distractors:
-      - Seine Bildung ist echt, sein Buch mit Ideen überladen.
-      - Seine Bildung ist vorgetäuscht, sein Buch ohne jede Einsicht.
-      - Seine Bildung ist vorgetäuscht, sein Buch mit Ideen überladen.
+      - Er ist gebildet, häuft aber zu viele Ideen an.
+      - Er denkt klug, versteckt es aber hinter Zitaten.
+      - Er zitiert viel, hat aber wenig davon gelesen.
     tr: 'Yazar gerçekten çok okumuş ("gebricht es nicht": eksiği yok). Ama övgü ironiktir: alıntı yığınının ardında tek bir düşünce yoktur.'
     en: 'He really is well read ("gebricht es nicht": there is no lack). But the praise is ironic: behind the quotations there is not a single idea.'
   - id: q60
     level: C2
     skill: reading
     passage: Nun, da die Sache verjährt und das Bauernopfer längst gebracht ist, geht der Minister in Sack und Asche. So wohlfeil die Zerknirschung, so trefflich kleidet sie ihn; ein Schelm, wer dabei an den nahenden Parteitag denkt.
-    prompt: Was geht aus dem Text über die Affäre des Ministers hervor?
-    answer: Ein anderer musste büßen; der Minister gibt sich reuig.
+    prompt: Was ist in der Affäre des Ministers bereits geschehen?
+    answer: Ein anderer hat dafür büßen müssen.
     distractors:
-      - Ein anderer musste büßen; der Minister gibt sich gekränkt.
-      - Niemand musste büßen; der Minister gibt sich reuig.
-      - Niemand musste büßen; der Minister gibt sich gekränkt.
+      - Der Minister hat sein Amt ruhen lassen.
+      - Die Partei hat ihm öffentlich verziehen.
+      - Ein Zeuge hat seine Aussage widerrufen.
     tr: '"Bauernopfer" başkasının yerine feda edilen kişidir; "in Sack und Asche gehen" ise pişmanlık sergilemek demektir.'
     en: A "Bauernopfer" is someone sacrificed in another's place, and "in Sack und Asche gehen" is to make a show of remorse.

@@ -6,8 +6,8 @@ questions:
     answer: Lachs mit Reis
     distractors:
       - Lachs mit Kartoffeln
-      - Ente mit Reis
       - Ente mit Kartoffeln
+      - Lachs mit Gemüse
     tr: Ördekten vazgeçip somon istiyor; "statt der Kartoffeln" patates yerine demektir.
     en: She changes from duck to salmon. "Statt der Kartoffeln" means instead of the potatoes.
   - id: q2
@@ -24,23 +24,23 @@ questions:
   - id: q3
     skill: listening
     audioText: Die Aussicht ist ja herrlich, aber hier an der Tür zieht es furchtbar. Wir frieren schon. Könnten wir uns woanders hinsetzen?
-    prompt: Warum möchten die Gäste den Tisch wechseln?
-    answer: Es ist ihnen dort zu kalt.
+    prompt: Wo sitzen die Gäste im Moment?
+    answer: direkt neben der Tür
     distractors:
-      - Die Musik ist zu laut.
-      - Der Tisch ist zu klein.
-      - Sie sehen dort zu wenig.
-    tr: '"Es zieht" cereyan var, frieren üşümek demektir.'
-    en: '"Es zieht" means that there is a draft, and frieren means to feel cold.'
+      - unter der Lüftung
+      - neben der Küche
+      - auf der Terrasse
+    tr: '"Hier an der Tür zieht es": kapının yanında cereyan var.'
+    en: '"Hier an der Tür zieht es" means that there is a draft where they sit, by the door.'
   - id: q4
     skill: listening
     audioText: Milch vertrage ich gut, aber auf Senf reagiere ich allergisch. Die Suppe lasse ich heute weg. Wie ist es denn mit dem Salatdressing?
     prompt: Was müssen Sie für diesen Gast mit der Küche klären?
     answer: ob im Dressing Senf ist
     distractors:
+      - ob im Dressing Nüsse sind
+      - ob in der Suppe Nüsse sind
       - ob im Dressing Milch ist
-      - ob in der Suppe Senf ist
-      - ob in der Suppe Milch ist
     tr: Misafirin hardala alerjisi var ve salata sosunu soruyor; süt ona dokunmuyor.
     en: The guest is allergic to mustard and asks about the dressing. Milk is not a problem.
   - id: q5
@@ -49,9 +49,9 @@ questions:
     prompt: Wie möchte der Gast das Abendessen abrechnen?
     answer: Essen aufs Zimmer, Wein bar
     distractors:
-      - Essen bar, Wein aufs Zimmer
-      - Essen und Wein aufs Zimmer
-      - Essen und Wein bar
+      - Essen aufs Zimmer, Wein mit Karte
+      - Essen bar, Wein mit Karte
+      - Essen mit Karte, Wein aufs Zimmer
     tr: Yemek oda hesabına yazılacak, şarabı ise nakit ödeyecek.
     en: The food goes on the room account, and the guest pays cash for the wine.
   - id: q6
@@ -69,11 +69,11 @@ questions:
     skill: listening
     audioText: Dass es bei vollem Haus länger dauert, sehe ich ja ein. Aber man hätte uns wenigstens Bescheid sagen können, statt uns eine Stunde einfach sitzen zu lassen.
     prompt: Worüber ärgert sich dieser Gast vor allem?
-    answer: Niemand hat ihn informiert.
+    answer: Niemand hat ihm Bescheid gesagt.
     distractors:
+      - Andere wurden vor ihm bedient.
       - Niemand hat sich entschuldigt.
-      - Niemand hat ihn begrüßt.
-      - Niemand hat ihm einen Platz angeboten.
+      - Das Essen kam am Ende kalt.
     tr: Beklemeyi anlayışla karşılıyor; onu asıl kızdıran kimsenin haber vermemesi (Bescheid sagen).
     en: He accepts the delay. What annoys him is that nobody told him (Bescheid sagen).
     voice: male
@@ -83,20 +83,20 @@ questions:
     prompt: Welche Biere bestellt der Gast an der Bar?
     answer: 2 große, 1 kleines
     distractors:
+      - 3 große, 1 kleines
+      - 3 große, 2 kleine
       - 1 großes, 2 kleine
-      - 2 große, 2 kleine
-      - 1 großes, 1 kleines
     tr: İki büyük bira, babası için de bir küçük bira istiyor.
     en: The order is two large beers and a small one for the speaker's father.
   - id: q9
     skill: listening
     audioText: Ich muss heute noch Auto fahren, also bitte nichts mit Alkohol. Und bloß nichts Süßes, lieber etwas mit viel Limette.
     prompt: Welchen Cocktail empfehlen Sie diesem Gast?
-    answer: sauer und alkoholfrei
+    answer: mit Limette, ohne Alkohol
     distractors:
-      - süß und alkoholfrei
-      - sauer und mit Alkohol
-      - süß und mit Alkohol
+      - mit Ingwer, ohne Alkohol
+      - mit Ananas, ohne Alkohol
+      - mit Ingwer und wenig Alkohol
     tr: Araba kullanacağı için alkolsüz istiyor; tatlı değil, ekşi seviyor.
     en: The guest has to drive, so no alcohol, and prefers sour to sweet.
   - id: q10
@@ -113,56 +113,56 @@ questions:
   - id: q11
     skill: listening
     audioText: "Der Wein ist genau richtig, schön kühl. Aber schauen Sie mal hier am Rand: Das ist Lippenstift, und der ist nicht von mir."
-    prompt: Was ist mit dem Getränk nicht in Ordnung?
-    answer: Das Glas ist schmutzig.
+    prompt: Was sagt der Gast über den Wein?
+    answer: Er hat die richtige Temperatur.
     distractors:
-      - Der Wein ist zu warm.
-      - Der Wein ist zu kalt.
-      - Das Glas ist kaputt.
-    tr: Kadehin kenarında ruj izi (Lippenstift) var; yani kadeh kirli.
-    en: There is lipstick (Lippenstift) on the rim, so the glass is dirty.
+      - Er ist nicht kühl genug.
+      - Er schmeckt nach Korken.
+      - Er ist nicht der bestellte.
+    tr: Şarap "schön kühl", yani tam kıvamında soğuk. Sorun kadehteki ruj izi.
+    en: The wine is "schön kühl". The problem is the lipstick on the glass.
   - id: q12
     skill: listening
     audioText: Der Herr am Klavier hat genug getrunken. Er kann gern bleiben, aber wenn er noch einen Whisky will, bietest du ihm Wasser oder Kaffee an.
-    prompt: Was soll der Herr am Klavier ab jetzt bekommen?
-    answer: Wasser oder Kaffee
+    prompt: Welcher Gast soll keinen Alkohol mehr bekommen?
+    answer: der Herr am Klavier
     distractors:
-      - Wasser oder Tee
-      - Limonade oder Kaffee
-      - Limonade oder Tee
-    tr: Beyefendiye artık içki verilmeyecek; su ya da kahve önerilecek.
-    en: He gets no more alcohol. He may stay and is offered water or coffee.
+      - der Herr an der Theke
+      - der Herr am Fenster
+      - die Dame an der Theke
+    tr: Piyanonun (Klavier) yanındaki beyefendi yeterince içmiş.
+    en: The man at the piano (Klavier) has had enough.
   - id: q13
     skill: listening
     audioText: Unsere Bar schließt heute um ein Uhr. Die letzten Bestellungen nehmen wir eine halbe Stunde vorher an.
     prompt: Bis wann kann man heute an der Bar bestellen?
     answer: bis 0:30 Uhr
     distractors:
+      - bis 0:45 Uhr
       - bis 1:00 Uhr
       - bis 1:30 Uhr
-      - bis 0:00 Uhr
     tr: Bar birde kapanıyor; son sipariş bundan yarım saat önce alınıyor.
     en: The bar closes at one, and last orders are half an hour earlier.
   - id: q14
     skill: listening
     audioText: Erst dachte ich, ich hätte mich beim Gin verzählt. Dann hat sich herausgestellt, dass gestern eine Flasche zerbrochen ist, ohne dass es jemand eingetragen hat.
-    prompt: Warum stimmt der Bestand an der Bar nicht?
-    answer: Ein Bruch wurde nicht notiert.
+    prompt: Was hatte die Person beim Bestand zuerst vermutet?
+    answer: einen Fehler beim Zählen
     distractors:
-      - Ein Verkauf wurde nicht gebucht.
-      - Eine Lieferung wurde nicht eingetragen.
-      - Eine Flasche wurde nicht mitgezählt.
-    tr: '"Erst dachte ich" yanlış çıkan tahmini, "hat sich herausgestellt" gerçek nedeni verir: bir şişe kırılmış, kimse kaydetmemiş.'
-    en: '"Erst dachte ich" gives a wrong guess, and "hat sich herausgestellt" the real cause: a bottle broke, and nobody recorded it.'
+      - einen Diebstahl
+      - eine falsche Lieferung
+      - einen vergessenen Bon
+    tr: '"Erst dachte ich" ilk tahmini verir: yanlış saydığını (verzählt) sanmış. Asıl neden kırılan şişe.'
+    en: '"Erst dachte ich" gives the first guess, a miscount (verzählt). The real cause was a broken bottle.'
   - id: q15
     skill: listening
     audioText: Die Zwiebeln bitte fein würfeln, Ringe brauchen wir heute nicht. Die Karotten schneidest du in dünne Streifen.
     prompt: Wie soll das Gemüse geschnitten werden?
     answer: Zwiebeln in Würfel, Karotten in Streifen
     distractors:
-      - Zwiebeln in Ringe, Karotten in Streifen
       - Zwiebeln in Würfel, Karotten in Scheiben
       - Zwiebeln in Ringe, Karotten in Scheiben
+      - Zwiebeln in Streifen, Karotten in Würfel
     tr: Würfeln küp doğramak, Streifen şerit demektir.
     en: Würfeln means to dice, and Streifen are strips.
   - id: q16
@@ -171,9 +171,9 @@ questions:
     prompt: Wie sollen Sie den Ofen einstellen?
     answer: 160 Grad, 45 Minuten
     distractors:
-      - 160 Grad, 54 Minuten
-      - 170 Grad, 45 Minuten
-      - 170 Grad, 54 Minuten
+      - 180 Grad, 45 Minuten
+      - 180 Grad, 25 Minuten
+      - 160 Grad, 25 Minuten
     tr: Hundertsechzig 160, fünfundvierzig 45 demektir.
     en: Hundertsechzig is 160, and fünfundvierzig is 45.
   - id: q17
@@ -191,11 +191,11 @@ questions:
     skill: listening
     audioText: Achtung, fünfmal Zander war schon bestellt. Jetzt kommen noch drei dazu, und einer wird storniert.
     prompt: Wie viele Portionen Zander braucht der Service jetzt insgesamt?
-    answer: "7"
+    answer: '7'
     distractors:
-      - "5"
-      - "8"
-      - "9"
+      - '8'
+      - '9'
+      - '10'
     tr: "Beş porsiyona üç ekleniyor, biri iptal ediliyor: 5 + 3 − 1 = 7."
     en: "Three are added to five, and one is canceled: 5 + 3 − 1 = 7."
   - id: q19
@@ -223,12 +223,12 @@ questions:
   - id: q21
     skill: listening
     audioText: An Sauberkeit und Kühlung hatte die Prüferin nichts auszusetzen. Punkte haben wir lediglich verloren, weil die Temperaturlisten nicht durchgehend geführt worden sind.
-    prompt: Was wurde bei der Hygienekontrolle beanstandet?
-    answer: lückenhafte Temperaturlisten
+    prompt: Womit war die Prüferin ausdrücklich zufrieden?
+    answer: mit Sauberkeit und Kühlung
     distractors:
-      - unleserliche Temperaturlisten
-      - lückenhafte Reinigungspläne
-      - unleserliche Reinigungspläne
+      - mit Sauberkeit und Etiketten
+      - mit Etiketten und Temperaturlisten
+      - mit Kühlung und Temperaturlisten
     tr: Temizlik ve soğutma sorunsuzdu; yalnızca sıcaklık listeleri eksik tutulmuştu.
     en: Cleanliness and cooling were fine. Only the temperature logs were incomplete.
   - id: q22
@@ -238,7 +238,7 @@ questions:
     answer: 1 Doppelzimmer für 3 Nächte
     distractors:
       - 1 Doppelzimmer für 2 Nächte
-      - 1 Einzelzimmer für 3 Nächte
+      - 1 Doppelzimmer für 4 Nächte
       - 1 Einzelzimmer für 2 Nächte
     tr: Cumadan pazartesiye üç gece eder; çift kişilik oda istiyor.
     en: Friday to Monday is three nights, and she wants a double room.
@@ -271,8 +271,8 @@ questions:
     answer: im 2. Stock links
     distractors:
       - im 2. Stock rechts
-      - im 3. Stock links
-      - im 3. Stock rechts
+      - im 1. Stock rechts
+      - im 1. Stock links
     tr: İkinci kata çıkılıyor; sağda spor salonu, solda toplantı odası var.
     en: It is on the second floor. The gym is on the right and the meeting room on the left.
   - id: q26
@@ -290,11 +290,11 @@ questions:
     skill: listening
     audioText: Im Museum hatte ich meine Brille noch, und auf der Rückfahrt im Bus habe ich damit gelesen. Schon an der Gangway war sie dann weg.
     prompt: Wo hat der Gast seine Brille wahrscheinlich vergessen?
-    answer: im Ausflugsbus
+    answer: im Bus
     distractors:
       - im Museum
-      - im Restaurant
-      - in der Kabine
+      - im Café am Hafen
+      - an der Gangway
     tr: Gözlüğü en son dönüş yolunda otobüste kullanmış.
     en: The guest last used the glasses on the bus on the way back.
   - id: q28
@@ -315,8 +315,8 @@ questions:
     answer: eine Decke in Kabine 236
     distractors:
       - eine Decke in Kabine 263
-      - ein Kissen in Kabine 236
       - ein Kissen in Kabine 263
+      - eine Decke in Kabine 326
     tr: Zweihundertsechsunddreißig 236'dır; yastık yeterli, battaniye isteniyor.
     en: '"Zweihundertsechsunddreißig" is 236. The guests have enough pillows and ask for a blanket.'
   - id: q30
@@ -325,9 +325,9 @@ questions:
     prompt: Wann können Sie diese Kabine reinigen?
     answer: um 10:30 Uhr
     distractors:
-      - um 9:00 Uhr
       - um 9:30 Uhr
-      - um 13:00 Uhr
+      - um 12:30 Uhr
+      - um 14:00 Uhr
     tr: Misafirler onda çıkıp on ikide dönecek; aradaki tek saat 10.30'dur.
     en: The guests are out from ten to twelve. Only 10:30 lies in that period.
   - id: q31
@@ -347,20 +347,20 @@ questions:
     prompt: Was soll die Wäscherei mit der Kleidung machen?
     answer: Hemden waschen, Hose nur bügeln
     distractors:
-      - Hose waschen, Hemden nur bügeln
-      - Hemden und Hose waschen
-      - Hemden und Hose nur bügeln
+      - Hemden waschen, Hose chemisch reinigen
+      - Hemden nur bügeln, Hose chemisch reinigen
+      - Hemden nur bügeln, Hose waschen
     tr: Gömlekler yıkanacak; pantolon temiz, yalnızca ütülenecek.
     en: The shirts need washing. The pants are clean and only need ironing.
   - id: q33
     skill: listening
     audioText: Das Bett sieht prima aus. Auf dem Spiegel sehe ich noch Streifen. Der Teppich ist in Ordnung, und der Mülleimer ist leer.
-    prompt: Was muss im Zimmer noch erledigt werden?
-    answer: den Spiegel putzen
+    prompt: Was erfahren Sie bei der Kontrolle des Zimmers?
+    answer: Der Mülleimer ist schon geleert.
     distractors:
-      - das Bett neu beziehen
-      - den Müll leeren
-      - den Teppich saugen
+      - Der Spiegel ist jetzt sauber.
+      - Das Bett hat noch Falten.
+      - Der Teppich hat Flecken.
     tr: Yatak, halı ve çöp kovası tamam; aynada hâlâ iz var.
     en: The bed, carpet and bin are fine. There are still streaks on the mirror.
   - id: q34
@@ -371,31 +371,31 @@ questions:
     distractors:
       - Zimmer 12
       - Zimmer 15
-      - Zimmer 90
+      - Zimmer 50
     tr: On dokuz numaranın misafirleri lobide bekliyor; öteki odalar bekleyebilir.
     en: The guests for room nineteen are already waiting. The other rooms can wait.
   - id: q35
     skill: listening
     audioText: Normalerweise gehen Fundsachen zur Rezeption. Bei Schmuck möchte ich aber, dass du nichts anrührst, bis ich da bin und wir den Fund gemeinsam aufnehmen.
-    prompt: Wie soll der Steward mit gefundenem Schmuck verfahren?
-    answer: ihn liegen lassen und warten
+    prompt: Wohin kommen hier gewöhnliche Fundsachen?
+    answer: zur Rezeption
     distractors:
-      - ihn zur Rezeption bringen
-      - ihn im Safe einschließen
-      - ihn zur Chefin bringen
+      - ins Büro der Hausdame
+      - zum Sicherheitsdienst
+      - in die Wäschekammer
     tr: '"Nichts anrühren" hiçbir şeye dokunmamak demektir. Takı, amir gelene kadar yerinde kalır; resepsiyon kuralı öteki eşyalar içindir.'
     en: '"Nichts anrühren" means to touch nothing. Jewelry stays in place until the supervisor comes; other finds go to reception.'
   - id: q36
     skill: listening
     audioText: Liebe Gäste, in wenigen Minuten hören Sie ein Alarmsignal. Es handelt sich um eine Übung nur für die Besatzung. Sie können Ihren Tag ganz normal fortsetzen.
-    prompt: Was sollen die Gäste laut Durchsage tun?
-    answer: ganz normal weitermachen
+    prompt: Wann hören die Gäste das Alarmsignal?
+    answer: in wenigen Minuten
     distractors:
-      - zur Sammelstation gehen
-      - die Rettungswesten anlegen
-      - in den Kabinen warten
-    tr: Tatbikat yalnızca mürettebat için; misafirlerin bir şey yapması gerekmiyor.
-    en: The drill is for the crew only, so guests need not do anything.
+      - in einer halben Stunde
+      - morgen Vormittag
+      - kurz vor dem Ablegen
+    tr: Sinyal birkaç dakika içinde ("in wenigen Minuten") çalacak; tatbikat yalnızca mürettebat için.
+    en: The signal comes in a few minutes ("in wenigen Minuten"), and the drill is for the crew only.
   - id: q37
     skill: listening
     audioText: Brücke, hier spricht Yilmaz aus der Küche. Auf Deck vier kommt Rauch aus der Wäscherei. Die Tür ist geschlossen.
@@ -424,31 +424,31 @@ questions:
     prompt: Was erfahren die Gäste über das Sonnendeck?
     answer: Es schließt um 14 Uhr.
     distractors:
-      - Es öffnet um 14 Uhr.
       - Es schließt um 16 Uhr.
       - Es öffnet um 16 Uhr.
+      - Es schließt um 10 Uhr.
     tr: "\"Sperren\" kapatmak demektir: alçak köprüler yüzünden güneş güvertesi saat 14.00'ten itibaren kapalı."
     en: '"Sperren" means to close off: because of low bridges, the sun deck is closed from 2 p.m.'
   - id: q40
     skill: listening
     audioText: Sonst stehst du ja an der Treppe. Weil Marek krank ist, übernimmst du heute seine Aufgabe und siehst nach, ob alle Kabinen leer sind.
-    prompt: Welche Aufgabe haben Sie heute bei der Übung?
-    answer: die Kabinen kontrollieren
+    prompt: Wo ist sonst Ihr Platz bei der Übung?
+    answer: an der Treppe
     distractors:
-      - an der Treppe stehen
-      - Rettungswesten verteilen
-      - nach Marek sehen
-    tr: "Bugün Marek'in görevini devralıyorsunuz: kabinlerin boş olup olmadığına bakacaksınız."
-    en: Today you take over Marek's duty and check that the cabins are empty.
+      - bei den Kabinen
+      - an der Sammelstation
+      - bei den Rettungsbooten
+    tr: '"Sonst" normalde demektir: yeriniz merdiven. Kabin kontrolü yalnızca bugün sizde.'
+    en: '"Sonst" means usually, and that is at the stairs. You check the cabins only today.'
   - id: q41
     skill: listening
     audioText: Hier Sammelstation zwei. Auf meiner Liste stehen fünfundachtzig Personen. Anwesend sind bisher zweiundachtzig.
     prompt: Wie viele Personen fehlen noch an der Sammelstation?
-    answer: "3"
+    answer: '3'
     distractors:
-      - "2"
-      - "5"
-      - "7"
+      - '4'
+      - '5'
+      - '7'
     tr: Listede 85 kişi var, 82'si gelmiş; üç kişi eksik.
     en: There are 85 people on the list and 82 are present, so three are missing.
   - id: q42

@@ -2,11 +2,11 @@ questions:
   - id: q1
     skill: listening
     audioText: Das ist Nilay. Sie kommt aus Bursa und arbeitet in Hamburg. Sie wohnt aber in Bremen.
-    prompt: Wo arbeitet Nilay?
-    answer: in Hamburg
+    prompt: Wo wohnt Nilay?
+    answer: in Bremen
     distractors:
+      - in Hamburg
       - in Bursa
-      - in Bremen
       - in Berlin
     tr: Nilay Bursalı; Hamburg'da çalışıyor ("arbeitet"), Bremen'de oturuyor ("wohnt").
     en: She is from Bursa, works ("arbeitet") in Hamburg and lives ("wohnt") in Bremen.
@@ -24,23 +24,23 @@ questions:
   - id: q3
     skill: listening
     audioText: Meine Oma ist vierundsiebzig Jahre alt, und mein Opa ist sechsundsiebzig.
-    prompt: Wie alt ist der Opa?
-    answer: "76"
+    prompt: Wie alt ist die Oma?
+    answer: '74'
     distractors:
-      - "67"
-      - "74"
-      - "47"
-    tr: "\"Sechsundsiebzig\" 76'dır: önce birler, sonra onlar basamağı söylenir."
-    en: "Sechsundsiebzig is 76: the units come before the tens."
+      - '76'
+      - '67'
+      - '86'
+    tr: Vierundsiebzig 74'tür; önce birler söylenir. 76 yaşında olan dededir.
+    en: Vierundsiebzig is 74, with the units first. The grandfather is 76.
   - id: q4
     skill: listening
     audioText: Mein Vater ist Lehrer. Mein Bruder und ich arbeiten im Hotel. Ich bin Kellnerin, und er ist Koch.
-    prompt: Was ist der Bruder von Beruf?
-    answer: Koch
+    prompt: Was ist der Vater von Beruf?
+    answer: Lehrer
     distractors:
-      - Lehrer
+      - Koch
       - Kellner
-      - Arzt
+      - Fahrer
     tr: Baba öğretmen, konuşan garson, erkek kardeş aşçı.
     en: The father is a teacher, the speaker is a waitress and the brother is a cook.
   - id: q5
@@ -49,31 +49,31 @@ questions:
     prompt: Was kostet ein Kilo Tomaten?
     answer: 3,20 €
     distractors:
-      - 1,18 €
+      - 2,30 €
       - 1,80 €
-      - 3,12 €
+      - 2,80 €
     tr: Domates 3,20 €; 1,80 € patatesin fiyatı.
     en: The tomatoes cost €3.20. The potatoes cost €1.80.
   - id: q6
     skill: listening
     audioText: Ich esse gern ein Ei, aber wir haben keine Eier und auch keine Butter. Heute nehme ich nur Brot mit Käse.
-    prompt: Was isst die Person heute?
-    answer: Brot mit Käse
+    prompt: Was hat die Person heute nicht zu Hause?
+    answer: Eier und Butter
     distractors:
-      - Brot mit Butter
-      - ein Ei mit Brot
-      - ein Ei mit Käse
+      - Eier und Käse
+      - Brot und Butter
+      - Brot und Käse
     tr: Tereyağı ve yumurta yok; peynirli ekmek yiyor.
     en: There is no butter and there are no eggs, so the speaker has bread with cheese.
   - id: q7
     skill: listening
     audioText: Meine Tochter möchte einen Saft und ein Eis. Und ich nehme einen Tee und einen Kuchen, bitte.
-    prompt: Was möchte die Tochter im Café?
-    answer: einen Saft und ein Eis
+    prompt: Was nimmt die Person für sich?
+    answer: einen Tee und einen Kuchen
     distractors:
-      - einen Saft und einen Kuchen
-      - eine Milch und ein Eis
-      - eine Milch und einen Kuchen
+      - einen Kaffee und einen Kuchen
+      - einen Saft und ein Eis
+      - einen Kaffee und ein Eis
     tr: Kızı meyve suyu ve dondurma istiyor; konuşan kişi ise çay ve kek alıyor.
     en: The daughter wants juice and ice cream. The tea and cake are for the speaker.
   - id: q8
@@ -83,7 +83,7 @@ questions:
     answer: um 19:30 Uhr
     distractors:
       - um 20:30 Uhr
-      - um 19:00 Uhr
+      - um 20:00 Uhr
       - um 20:15 Uhr
     tr: '"Halb acht" sekize yarım saat var, yani yedi buçuk demektir: 19.30.'
     en: '"Halb acht" is half an hour before eight: 7:30, or 19:30 in the evening.'
@@ -94,30 +94,30 @@ questions:
     answer: am Donnerstag
     distractors:
       - am Mittwoch
-      - am Freitag
-      - am Wochenende
+      - am Dienstag
+      - am Montag
     tr: Yalnızca perşembe günü çalışmıyor.
     en: Thursday ("Donnerstag") is the only day when the speaker does not work.
   - id: q10
     skill: listening
     audioText: Ich stehe um sieben Uhr auf und arbeite bis vier. Um fünf kaufe ich ein, um sechs koche ich, und dann sehe ich fern.
-    prompt: Was macht die Person um fünf Uhr?
-    answer: Sie kauft ein.
+    prompt: Was macht die Person um sechs Uhr?
+    answer: Sie kocht.
     distractors:
       - Sie steht auf.
+      - Sie kauft ein.
       - Sie sieht fern.
-      - Sie kocht.
     tr: Beşte alışveriş yapıyor, altıda yemek pişiriyor.
     en: The speaker shops at five and cooks at six.
   - id: q11
     skill: listening
     audioText: Das Zimmer ist groß und hell, und das Bad ist auch groß. Und die Küche? Sie ist leider sehr klein.
-    prompt: Was ist in der Wohnung klein?
-    answer: die Küche
+    prompt: Wie ist die Wohnung?
+    answer: Bad groß, Küche klein
     distractors:
-      - das Bad
-      - das Zimmer
-      - das Sofa
+      - Bad klein, Küche groß
+      - Bad klein, Zimmer groß
+      - Bad groß, Zimmer klein
     tr: Oda ve banyo büyük; mutfak küçük.
     en: The room and the bathroom are big. The kitchen is small.
   - id: q12
@@ -156,23 +156,23 @@ questions:
   - id: q15
     skill: listening
     audioText: Aylin, Teller und Messer sind schon da. Aber wir brauchen noch vier Gabeln für Tisch fünf. Hol sie bitte!
-    prompt: Was soll Aylin holen?
-    answer: vier Gabeln
+    prompt: Für welchen Tisch soll Aylin etwas holen?
+    answer: für Tisch 5
     distractors:
-      - vier Messer
-      - fünf Gabeln
-      - fünf Messer
-    tr: Tabak ve bıçak var; dört çatal gerekiyor.
-    en: They have plates and knives. They need four forks.
+      - für Tisch 4
+      - für Tisch 3
+      - für Tisch 12
+    tr: Beş (fünf) numaralı masaya dört çatal gerekiyor.
+    en: Table five (fünf) needs four forks.
   - id: q16
     skill: listening
     audioText: Hier darf man nicht parken und nicht rauchen. Fotografieren dürfen Sie gern, aber Fußball spielen dürfen Sie nicht.
     prompt: Was darf man hier nicht?
-    answer: parken und Fußball spielen
+    answer: rauchen und Fußball spielen
     distractors:
       - rauchen und fotografieren
       - parken und fotografieren
-      - Musik hören und Fußball spielen
+      - parken und Musik hören
     tr: Park etmek, sigara içmek ve futbol oynamak yasak. Fotoğraf çekmek serbest; müzikten söz edilmiyor.
     en: Parking, smoking and soccer are forbidden. Photos are allowed, and music is not mentioned.
   - id: q17
@@ -190,11 +190,11 @@ questions:
     skill: listening
     audioText: Zur Apotheke? Gehen Sie hier geradeaus bis zur Ampel. Gehen Sie dann links.
     prompt: Wie kommt man zur Apotheke?
-    answer: geradeaus, dann links
+    answer: an der Ampel links
     distractors:
-      - geradeaus, dann rechts
-      - links, dann geradeaus
-      - rechts, dann geradeaus
+      - an der Ampel rechts
+      - an der Kirche rechts
+      - an der Kirche links
     tr: Önce trafik ışığına kadar düz, sonra sola gidilir.
     en: Go straight to the traffic light, then left.
   - id: q19
@@ -215,8 +215,8 @@ questions:
     answer: der Bauch
     distractors:
       - der Kopf
+      - der Hals
       - der Fuß
-      - der Kopf und der Bauch
     tr: Başı ağrımıyor; bugün karnı ağrıyor.
     en: The speaker's head ("Kopf") does not hurt today, but her stomach ("Bauch") does.
   - id: q21
@@ -237,8 +237,8 @@ questions:
     answer: am 7. Mai
     distractors:
       - am 3. Mai
-      - am 3. März
-      - am 7. März
+      - am 13. Mai
+      - am 30. Mai
     tr: Doğum günü 3 Mayıs'ta ama kutlama 7 Mayıs'ta.
     en: The birthday is on May 3, but the party is on May 7.
   - id: q23
@@ -255,23 +255,23 @@ questions:
   - id: q24
     skill: listening
     audioText: Ich bin gestern nach Hamburg geflogen. Der Bus zum Hafen ist nicht gekommen. Ich bin dann mit dem Taxi gefahren.
-    prompt: Wie ist die Person zum Hafen gekommen?
-    answer: mit dem Taxi
+    prompt: Wie ist die Person nach Hamburg gekommen?
+    answer: mit dem Flugzeug
     distractors:
-      - mit dem Bus
-      - mit der U-Bahn
       - mit dem Zug
-    tr: Otobüs gelmemiş; limana taksiyle gitmiş.
-    en: The bus did not come, so the speaker took a taxi.
+      - mit dem Bus
+      - mit dem Taxi
+    tr: '"Geflogen" uçakla geldiğini gösterir. Taksiye yalnızca limana giderken binmiş.'
+    en: '"Geflogen" means by plane. The taxi was only to the port.'
   - id: q25
     skill: reading
     passage: Ich heiße Marta und komme aus Polen. Ich spreche schon sehr gut Deutsch und Englisch. Mein Mann kommt aus der Türkei. Jetzt lerne ich auch seine Sprache.
-    prompt: Welche Sprache lernt Marta jetzt?
-    answer: Türkisch
+    prompt: Welche Sprachen spricht Marta schon sehr gut?
+    answer: Deutsch und Englisch
     distractors:
-      - Deutsch
-      - Polnisch
-      - Englisch
+      - Türkisch und Englisch
+      - Spanisch und Englisch
+      - Deutsch und Türkisch
     tr: Almanca ve İngilizceyi zaten iyi konuşuyor; şimdi Türkçe öğreniyor.
     en: She already speaks German and English well. Now she is learning her husband's language, Turkish.
   - id: q26
@@ -288,56 +288,56 @@ questions:
   - id: q27
     skill: reading
     passage: Hallo Kerem, geh bitte zum Supermarkt! Wir haben keinen Reis. Salz und Zucker sind noch da, aber wir brauchen zwei Flaschen Wasser.
-    prompt: Was soll Kerem kaufen?
-    answer: Reis und Wasser
+    prompt: Was muss Kerem nicht kaufen?
+    answer: Salz und Zucker
     distractors:
-      - Salz und Zucker
-      - Reis und Zucker
-      - Wasser und Salz
+      - Reis und Salz
+      - Reis und Wasser
+      - Wasser und Zucker
     tr: Pirinç kalmamış, su da gerekiyor; tuz ve şeker var.
     en: There is no rice, and they need water. They have salt and sugar.
   - id: q28
     skill: reading
     passage: Frau Berger ist von Montag bis Donnerstag von 9 bis 12 Uhr im Büro, am Freitag von 14 bis 16 Uhr. Am Wochenende hat sie frei.
     prompt: Wann ist Frau Berger im Büro?
-    answer: am Mittwoch um 11 Uhr
+    answer: am Freitag um 15 Uhr
     distractors:
-      - am Montag um 14 Uhr
+      - am Mittwoch um 14 Uhr
       - am Freitag um 10 Uhr
-      - am Samstag um 15 Uhr
-    tr: Pazartesiden perşembeye 9.00–12.00 arasında ofiste; çarşamba saat 11.00 bu aralığa giriyor.
-    en: She is in from 9 to 12, Monday to Thursday, which includes Wednesday at 11.
+      - am Donnerstag um 15 Uhr
+    tr: Cuma günü 14 ile 16 arasında, diğer iş günlerinde yalnızca sabahları ofiste.
+    en: On Friday she is in from 2 to 4 p.m., and on other weekdays only in the morning.
   - id: q29
     skill: reading
     passage: Hallo Ben, heute kann ich leider nicht ins Theater gehen, ich muss arbeiten. Am Sonntag treffe ich meine Oma. Aber am Samstag habe ich Zeit. Wollen wir zusammen ins Kino gehen? Sara
     prompt: Was will Sara am Samstag machen?
-    answer: einen Film sehen
+    answer: ins Kino gehen
     distractors:
-      - im Hotel arbeiten
-      - die Oma treffen
       - ins Theater gehen
+      - ins Museum gehen
+      - zur Oma gehen
     tr: Cumartesi sinemaya gitmeyi, yani film izlemeyi öneriyor.
     en: She suggests going to the movies on Saturday.
   - id: q30
     skill: reading
     passage: "Heute im Restaurant: Die Suppe kostet vier Euro. Der Fisch kostet zwölf Euro, mit Salat fünfzehn Euro. Das Fleisch kostet vierzehn Euro."
-    prompt: Herr Wolf nimmt die Suppe und den Fisch ohne Salat. Was bezahlt er?
-    answer: 16 Euro
+    prompt: Herr Wolf nimmt die Suppe und den Fisch mit Salat. Was bezahlt er?
+    answer: 19 Euro
     distractors:
-      - 19 Euro
+      - 16 Euro
       - 18 Euro
-      - 12 Euro
-    tr: "Çorba 4, salatasız balık 12 avro: toplam 16 avro."
-    en: The soup is €4 and the fish without salad is €12, so he pays €16.
+      - 15 Euro
+    tr: Çorba 4, salatalı balık 15 avro; toplam 19 avro.
+    en: The soup is €4 and the fish with salad is €15, so he pays €19.
   - id: q31
     skill: reading
     passage: "Auf dem Schild im Park steht: Musik ist verboten. Man darf hier nur von 6 bis 11 Uhr Fahrrad fahren. Fußball spielen darf man nur von 14 bis 18 Uhr."
     prompt: Was darf man im Park machen?
-    answer: um 10 Uhr Fahrrad fahren
+    answer: um 7 Uhr Fahrrad fahren
     distractors:
       - um 15 Uhr Fahrrad fahren
       - um 10 Uhr Fußball spielen
-      - um 15 Uhr Musik hören
+      - um 16 Uhr Musik hören
     tr: Bisiklete 06.00–11.00 arasında binilebilir. Futbol yalnızca 14.00–18.00 arasında serbest; müzik ise yasak.
     en: Bikes are allowed from 6 to 11 a.m. Soccer is allowed only from 2 to 6 p.m., and music is forbidden.
   - id: q32
@@ -354,47 +354,47 @@ questions:
   - id: q33
     skill: reading
     passage: Guten Morgen, Frau Kurz, ich bin krank und kann nicht arbeiten. Ich war schon beim Arzt. Tabletten brauche ich nicht, aber ich soll drei Tage im Bett bleiben und viel Tee trinken. Deniz
-    prompt: Was soll Deniz machen?
-    answer: drei Tage zu Hause bleiben und Tee trinken
+    prompt: Was ist richtig?
+    answer: Deniz braucht keine Tabletten.
     distractors:
-      - drei Tage zu Hause bleiben und Tabletten nehmen
-      - zwei Tage zu Hause bleiben und Tee trinken
-      - zwei Tage zu Hause bleiben und Tabletten nehmen
-    tr: Doktor üç gün yatmasını ve çay içmesini söylemiş; hap gerekmiyor.
-    en: The doctor told Deniz to stay in bed and drink tea. No pills are needed.
+      - Deniz geht heute noch zum Arzt.
+      - Deniz bleibt zwei Tage im Bett.
+      - Deniz soll viel Wasser trinken.
+    tr: Deniz doktora gitmiş; ilaç gerekmiyor. Üç gün yatacak ve çay içecek.
+    en: Deniz has seen the doctor and needs no pills, only three days in bed and tea.
   - id: q34
     skill: reading
     passage: Hallo Olga, ich habe die Küche geputzt und die Blumen gekauft. Die Chefin habe ich auch schon gefragt. Für das Paket hatte ich leider keine Zeit. Kannst du das bitte machen?
-    prompt: Was muss Olga noch machen?
-    answer: das Paket schicken
+    prompt: Was ist schon fertig?
+    answer: Küche und Blumen
     distractors:
-      - die Küche putzen
-      - die Blumen kaufen
-      - die Chefin fragen
+      - Küche und Paket
+      - Bad und Paket
+      - Bad und Blumen
     tr: Mutfak temizlenmiş, çiçekler alınmış, müdüre de sorulmuş; geriye yalnızca paket kalmış.
     en: The writer cleaned the kitchen, bought the flowers and asked the boss, but had no time for the package.
   - id: q35
     skill: reading
     passage: Im Juni ist Cem nach Wien geflogen. Da ist er drei Tage geblieben. Dann ist er zwei Tage mit dem Schiff gefahren und war noch eine Woche in Passau.
-    prompt: Wie lange war Cem in Wien?
-    answer: drei Tage
+    prompt: Wie lange war Cem in Passau?
+    answer: eine Woche
     distractors:
+      - drei Tage
       - zwei Tage
-      - eine Woche
-      - einen Monat
+      - zwei Wochen
     tr: Viyana'da üç gün kalmış; sonra iki gün gemiyle yolculuk etmiş, bir hafta da Passau'da kalmış.
     en: He stayed in Vienna for three days, then spent two on the ship and a week in Passau.
   - id: q36
     skill: reading
     passage: Lea tanzt gern und spielt Gitarre. Tom mag keine Musik, er spielt gern Fußball. Aber Lea schwimmt gern und Tom auch. Das machen sie am Freitag zusammen.
-    prompt: Was machen Lea und Tom zusammen?
-    answer: Sie schwimmen.
+    prompt: Was mag Tom nicht?
+    answer: Musik
     distractors:
-      - Sie tanzen.
-      - Sie spielen Fußball.
-      - Sie spielen Gitarre.
-    tr: İkisinin de sevdiği tek şey yüzmek; onu cuma günü birlikte yapıyorlar.
-    en: Swimming is the one thing both like, and they do it together on Friday.
+      - Fußball
+      - Schwimmen
+      - Kochen
+    tr: '"Tom mag keine Musik" deniyor; futbolu ve yüzmeyi seviyor.'
+    en: The text says "Tom mag keine Musik". He likes soccer and swimming.
   - id: q37
     skill: grammar
     prompt: Hallo, Jonas! ___ du müde?

@@ -2,12 +2,12 @@ questions:
   - id: q1
     skill: listening
     audioText: Eigentlich wollten wir am Sonntag ein Boot mieten, aber es gab keins mehr. Zum Schwimmen war es zu kalt, deshalb sind wir drei Stunden durch den Wald gelaufen.
-    prompt: Was haben die Freunde am Sonntag wirklich gemacht?
-    answer: Sie sind gewandert.
+    prompt: Warum sind die Freunde nicht Boot gefahren?
+    answer: Es war kein Boot mehr frei.
     distractors:
-      - Sie sind Boot gefahren.
-      - Sie haben gegrillt.
-      - Sie sind geschwommen.
+      - Es war zu kalt auf dem Wasser.
+      - Die Boote waren ihnen zu teuer.
+      - Der Wind war am Sonntag zu stark.
     tr: Kiralık tekne kalmamış, hava da yüzmek için fazla soğukmuş; bu yüzden ormanda yürüyüş yapmışlar.
     en: No boat was left and it was too cold for swimming, so they walked through the forest.
   - id: q2
@@ -16,9 +16,9 @@ questions:
     prompt: Warum kommt die Person zu spät zur Arbeit?
     answer: Sie ist zu weit gefahren.
     distractors:
-      - Sie ist zu spät aufgestanden.
+      - Sie hat die falsche Bahn genommen.
+      - Sie hat ihren Schlüssel gesucht.
       - Sie hat die Bahn verpasst.
-      - Die Bahn war kaputt.
     tr: Tramvayda uyuyakalmış ve ancak son durakta inmiş.
     en: The speaker fell asleep on the tram and did not get off until the last stop.
   - id: q3
@@ -27,20 +27,20 @@ questions:
     prompt: Welchen Geldbeutel sucht die Person im Fundbüro?
     answer: braun, mit Ausweis
     distractors:
-      - braun, mit Kreditkarte
+      - blau, mit Ausweis
+      - blau, mit Kreditkarte
       - schwarz, mit Ausweis
-      - schwarz, mit Kreditkarte
     tr: Cüzdanı kahverengi; içinde kimliği var, kredi kartı ise evdeymiş.
     en: The wallet is brown and contains an ID card. The credit card was at home.
   - id: q4
     skill: listening
     audioText: Der Pullover passt mir gut, den nehme ich. Die Jacke gefällt mir auch, aber sie ist mir viel zu eng. Haben Sie noch eine andere Größe?
-    prompt: Was soll der Verkäufer im Kaufhaus bringen?
-    answer: eine größere Jacke
+    prompt: Was sagt die Person im Kaufhaus?
+    answer: Der Pullover passt gut.
     distractors:
-      - eine kleinere Jacke
-      - einen größeren Pullover
-      - einen kleineren Pullover
+      - Die Jacke ist zu weit.
+      - Der Pullover ist zu eng.
+      - Die Jacke ist zu dunkel.
     tr: Kazağın bedeni uygun, ama ceket dar (eng) geliyor; yani daha büyük bir ceket gerekiyor.
     en: The sweater fits, but the jacket is too tight (eng).
   - id: q5
@@ -51,7 +51,7 @@ questions:
     distractors:
       - 90 €
       - 70 €
-      - 120 €
+      - 100 €
     tr: "Trafiğin duyulmadığı bahçe tarafındaki oda yirmi avro daha pahalı: 90 + 20 = 110 avro."
     en: "The garden room, where you cannot hear the traffic, costs twenty euros more: 90 + 20 = 110."
   - id: q6
@@ -72,8 +72,8 @@ questions:
     answer: 9:20 Uhr, Gleis 7
     distractors:
       - 9:20 Uhr, Gleis 4
-      - 9:12 Uhr, Gleis 7
-      - 9:12 Uhr, Gleis 4
+      - 9:40 Uhr, Gleis 4
+      - 9:40 Uhr, Gleis 7
     tr: Dokuz treni yirmi dakika gecikmeli ve yedinci perondan kalkıyor.
     en: The nine o'clock train is twenty minutes late and leaves from track seven.
   - id: q8
@@ -90,34 +90,34 @@ questions:
   - id: q9
     skill: listening
     audioText: Könnten Sie mir gleich ein Bügeleisen bringen? Ich muss in zwanzig Minuten los. Ein Kissen und eine Decke hätte ich auch gern, aber erst heute Abend.
-    prompt: Was braucht der Hotelgast sofort?
-    answer: ein Bügeleisen
+    prompt: Wann muss der Hotelgast weggehen?
+    answer: in zwanzig Minuten
     distractors:
-      - ein Kissen
-      - einen Kleiderbügel
-      - eine Decke
-    tr: Ütü hemen (gleich) lazım; yastık ve battaniye akşama kadar bekleyebilir (erst heute Abend).
-    en: The iron is needed right away ("gleich"). The pillow and blanket can wait until the evening ("erst heute Abend").
+      - in einer halben Stunde
+      - in zwei Stunden
+      - erst heute Abend
+    tr: '"Ich muss in zwanzig Minuten los" yirmi dakika sonra çıkması gerektiğini söyler.'
+    en: '"Ich muss in zwanzig Minuten los" means that the guest must leave in twenty minutes.'
   - id: q10
     skill: listening
     audioText: Hier ist die Praxis Doktor Winter. Wir müssen Ihren Termin am Dienstagvormittag leider verschieben. Bitte kommen Sie zwei Tage später, um fünfzehn Uhr.
     prompt: Wann ist der neue Termin in der Praxis?
     answer: Donnerstagnachmittag
     distractors:
-      - Donnerstagvormittag
-      - Dienstagnachmittag
-      - Dienstagvormittag
+      - Mittwochnachmittag
+      - Mittwochvormittag
+      - Freitagnachmittag
     tr: Salı günkü randevu iki gün sonraya, yani perşembe saat 15.00'e alınıyor.
     en: The Tuesday appointment moves by two days, to Thursday at 3 p.m.
   - id: q11
     skill: listening
     audioText: Ich schlafe schlecht, weil ich die ganze Nacht husten muss. Das Fieber ist zum Glück seit gestern weg, und Hals und Kopf tun auch nicht mehr weh.
-    prompt: Welches Problem hat die Person in der Apotheke heute noch?
-    answer: Husten
+    prompt: Was sagt die Person in der Apotheke?
+    answer: Der Hals tut nicht mehr weh.
     distractors:
-      - Fieber
-      - Halsschmerzen
-      - Kopfschmerzen
+      - Der Husten ist seit gestern weg.
+      - Das Fieber kommt in der Nacht.
+      - Der Kopf tut immer noch weh.
     tr: Ateşi ve ağrıları geçmiş; yalnızca öksürüğü sürüyor.
     en: The fever and the pain are gone. Only the cough remains.
   - id: q12
@@ -138,7 +138,7 @@ questions:
     answer: 25 €
     distractors:
       - 15 €
-      - 35 €
+      - 20 €
       - 10 €
     tr: Vazo 15 avro; radyo on avro daha pahalı (zehn Euro mehr), yani 25 avro. 35 avro, ikisinin indirimli fiyatı.
     en: The vase is 15 euros, and the radio is "zehn Euro mehr", so 25. The reduced price for both is 35.
@@ -156,23 +156,23 @@ questions:
   - id: q15
     skill: listening
     audioText: Hier ist Zimmer dreißig. Die Heizung geht wieder, danke. Aber im Bad habe ich keinen Strom für den Föhn. Er ist nicht kaputt, denn neben dem Fernseher funktioniert er.
-    prompt: Was soll der Techniker in Zimmer 30 reparieren?
-    answer: die Steckdose
+    prompt: Wo funktioniert der Föhn?
+    answer: neben dem Fernseher
     distractors:
-      - den Föhn
-      - die Heizung
-      - den Fernseher
-    tr: Saç kurutma makinesi başka yerde çalışıyor; demek ki banyodaki priz bozuk.
-    en: The hair dryer works elsewhere, so the socket in the bathroom is broken.
+      - neben dem Bett
+      - neben dem Waschbecken
+      - neben der Heizung
+    tr: Banyoda elektrik yok, ama makine televizyonun yanında çalışıyor.
+    en: There is no power in the bathroom, but the dryer works next to the TV.
   - id: q16
     skill: listening
     audioText: Ihre Musik stört mich nicht, und der Kinderwagen darf gern im Keller stehen. Aber seit drei Tagen liegen Ihre Mülltüten auf der Treppe. Kümmern Sie sich bitte darum!
-    prompt: Worüber ärgert sich die Nachbarin?
-    answer: über den Müll auf der Treppe
+    prompt: Wo liegt der Müll seit drei Tagen?
+    answer: auf der Treppe
     distractors:
-      - über die laute Musik
-      - über den Kinderwagen
-      - über den Schmutz im Keller
+      - vor der Wohnungstür
+      - im Keller
+      - neben den Tonnen
     tr: Müzik ve bebek arabası onu rahatsız etmiyor; sorun merdivendeki çöp.
     en: The music and the stroller are no problem. The trash on the stairs is.
   - id: q17
@@ -181,33 +181,33 @@ questions:
     prompt: Wie sollen die Radfahrer nach der Kirche fahren?
     answer: über die Brücke, dann links
     distractors:
-      - über die Brücke, dann rechts
       - durch den Park, dann links
       - durch den Park, dann rechts
+      - am Ufer entlang, dann rechts
     tr: Parktan geçmek yasak; köprüden geçip karşı kıyıda sola dönülecek.
     en: Cycling through the park is not allowed. They cross the bridge and turn left on the other bank.
   - id: q18
     skill: listening
     audioText: Ich habe seit letzter Woche ein Konto bei Ihnen. Bargeld habe ich schon am Automaten geholt. Aber wie kommt meine Miete auf das Konto von meinem Vermieter?
-    prompt: Was möchte die Person heute in der Bank machen?
-    answer: Geld überweisen
+    prompt: Was hat die Person schon gemacht?
+    answer: Sie hat Geld abgehoben.
     distractors:
-      - Geld abheben
-      - ein Konto eröffnen
-      - Münzen wechseln
+      - Sie hat die Miete überwiesen.
+      - Sie hat eine Karte bestellt.
+      - Sie hat den Vermieter angerufen.
     tr: Nakit parası var; kirayı ev sahibinin hesabına göndermek istiyor.
     en: The speaker already has cash and wants to send the rent to the landlord's account.
   - id: q19
     skill: listening
     audioText: Onkel Rainer wollte Pilot werden, und für seine Eltern war Polizist der beste Beruf. Aber nach einem Praktikum hat er gelernt, wie man Autos repariert. Das macht er bis heute.
-    prompt: Was ist Onkel Rainer heute von Beruf?
-    answer: Mechaniker
+    prompt: Welchen Beruf haben Rainers Eltern am besten gefunden?
+    answer: Polizist
     distractors:
       - Pilot
-      - Polizist
-      - Taxifahrer
-    tr: Pilot olmak istemiş, ama stajdan sonra tamircilik eğitimi almış.
-    en: He wanted to be a pilot, but after an internship he trained as a mechanic.
+      - Mechaniker
+      - Lehrer
+    tr: Kendisi pilot olmak istemiş, ailesi polisliği beğenmiş; sonunda tamirci olmuş.
+    en: He wanted to be a pilot, his parents favored the police, and he became a mechanic.
   - id: q20
     skill: listening
     audioText: Guten Tag, Frau Kaya, hier ist die Firma Lenz. Heute Nachmittag erreichen Sie bei uns niemanden, wir haben eine Besprechung. Würden Sie morgen vor neun Uhr zurückrufen?
@@ -222,12 +222,12 @@ questions:
   - id: q21
     skill: listening
     audioText: Letzten Sommer haben wir in den Bergen im Zelt übernachtet. Nie wieder! Diesmal fahren wir mit der Fähre auf eine Insel, und das Doppelzimmer mit Frühstück ist schon gebucht.
-    prompt: Welchen Urlaub hat das Paar für dieses Jahr gebucht?
-    answer: Insel, im Hotel
+    prompt: Wo hat das Paar letzten Sommer übernachtet?
+    answer: in den Bergen, im Zelt
     distractors:
-      - Insel, im Zelt
-      - Berge, im Hotel
-      - Berge, im Zelt
+      - am Meer, im Zelt
+      - am Meer, im Hotel
+      - auf einer Insel, im Hotel
     tr: Dağda, çadırda geçen yaz kalmışlar; bu yıl feribotla adaya gidip otel odasında kalacaklar.
     en: The mountains and the tent were last summer. This year they are taking a ferry to an island and have booked a hotel room.
   - id: q22
@@ -237,52 +237,52 @@ questions:
     answer: nach zwei Stunden
     distractors:
       - nach drei Stunden
-      - nach einer Stunde
-      - nach zwanzig Minuten
+      - nach vier Stunden
+      - nach zwölf Stunden
     tr: Cihaz iki saat sonra kapanıyor ve şarj edilmesi gerekiyor; yani batarya zayıf.
     en: The device turns off after only two hours and needs charging, so the battery is weak.
   - id: q23
     skill: listening
     audioText: Der Nebel ist bis Mittag weg, danach gibt es ein kurzes Gewitter. Am Abend regnet es nicht mehr. Trotzdem bleibt das Deck geschlossen, denn der Wind wird sehr stark.
-    prompt: Wie wird das Wetter auf dem Schiff am Abend?
-    answer: stürmisch, aber trocken
+    prompt: Was kommt direkt nach dem Nebel?
+    answer: ein Gewitter
     distractors:
-      - stürmisch und nass
-      - ruhig, aber nass
-      - ruhig und trocken
-    tr: Akşam yağmur beklenmiyor, ama rüzgâr çok kuvvetli olacak.
-    en: No rain is expected in the evening, but the wind will be very strong.
+      - viel Sonne
+      - starker Wind
+      - langer Regen
+    tr: Sisten sonra kısa bir fırtına (Gewitter) var; şiddetli rüzgâr akşam çıkacak.
+    en: A short thunderstorm follows the fog. The strong wind comes in the evening.
   - id: q24
     skill: listening
     audioText: Hallo Deniz, könntest du vielleicht Saft und Bier holen? Du musst doch keine Torte kaufen, die macht der Koch. Um die Luftballons und das Geschenk kümmere ich mich.
-    prompt: Was soll Deniz zur Abschiedsparty mitbringen?
-    answer: die Getränke
+    prompt: Was besorgt die Person selbst für die Party?
+    answer: Luftballons und Geschenk
     distractors:
-      - die Torte
-      - die Luftballons
-      - das Geschenk
+      - Torte und Geschenk
+      - Torte und Getränke
+      - Luftballons und Getränke
     tr: Deniz'den meyve suyu ve bira isteniyor. Pastayı aşçı yapacak; balonlarla hediyeyi de konuşan kişi alacak.
     en: Deniz is asked to get juice and beer. The cook is making the cake, and the speaker is getting the balloons and the gift.
   - id: q25
     skill: reading
     passage: "Elif schreibt: Bis Februar war ich im Vormittagskurs, und er hat mir sehr gefallen. Seit März muss ich aber schon um sechs Uhr im Hotel anfangen, deshalb gehe ich jetzt abends in die Schule. Der Kurs ist leider teurer, und die Lehrerin ist strenger."
     prompt: Was schreibt Elif über ihren Abendkurs?
-    answer: Er kostet mehr als der alte Kurs.
+    answer: Die Lehrerin ist strenger.
     distractors:
-      - Er kostet weniger als der alte Kurs.
-      - Er fängt um sechs Uhr an.
-      - Er findet im Hotel statt.
-    tr: Akşam kursu daha pahalı ("teurer"). Saat altı, oteldeki işinin başlama saati.
-    en: The evening course is more expensive ("teurer"). Six o'clock is when she starts work at the hotel.
+      - Die Gruppe ist viel kleiner.
+      - Der Kurs ist billiger.
+      - Der Kurs beginnt um sechs.
+    tr: Akşam kursu daha pahalı, öğretmeni de daha sert. Saat altı, oteldeki işinin başlama saati.
+    en: The evening course costs more and its teacher is stricter. Six o'clock is when she starts work.
   - id: q26
     skill: reading
     passage: Jan hat für seine Mutter einen Schal ausgesucht. Dann hat er gehört, dass sie schon drei hat. Jetzt schenkt er ihn seiner Schwester, und der Mutter gibt er ein Parfüm. Dem Vater bringt er Schokolade mit, den Großeltern eine Kerze.
-    prompt: Was bekommt Jans Schwester von ihm?
-    answer: einen Schal
+    prompt: Wer bekommt von Jan den Schal?
+    answer: seine Schwester
     distractors:
-      - ein Parfüm
-      - Schokolade
-      - eine Kerze
+      - seine Mutter
+      - sein Vater
+      - seine Großmutter
     tr: Atkı aslında annesi içindi, ama Jan onu kız kardeşine veriyor.
     en: The scarf was meant for his mother, but Jan gives it to his sister.
   - id: q27
@@ -299,36 +299,36 @@ questions:
   - id: q28
     skill: reading
     passage: Am 14. Juni ist unser Sommerturnier! Alle Mannschaften aus dem Verein stehen schon auf der Liste und müssen nichts tun. Du hast noch kein Team, möchtest aber teilnehmen? Dann melde dich bis Freitag im Büro an. Kinder unter zwölf dürfen leider nur zuschauen.
-    prompt: Emre ist elf Jahre alt und hat keine Mannschaft. Was gilt für ihn beim Turnier?
-    answer: Er darf noch nicht mitspielen.
+    prompt: Was gilt beim Turnier für die Mannschaften aus dem Verein?
+    answer: Sie sind schon angemeldet.
     distractors:
-      - Er muss sich im Büro anmelden.
-      - Er steht schon auf der Liste.
-      - Er muss selbst ein Team suchen.
-    tr: On iki yaşından küçükler yalnızca izleyebilir ("nur zuschauen").
-    en: Children under twelve may only watch ("nur zuschauen").
+      - Sie melden sich bis Freitag an.
+      - Sie brauchen zwölf Spieler.
+      - Sie bringen eine Liste ins Büro.
+    tr: Kulüp takımları zaten listede; bir şey yapmaları gerekmiyor.
+    en: The club's teams are already on the list and need to do nothing.
   - id: q29
     skill: reading
     passage: "Information für Fluggäste: Wenn Sie noch keine Bordkarte haben, benutzen Sie bitte unsere Automaten. Mit Bordkarte können Sie direkt zur Kontrolle gehen, aber nur, wenn Ihr Gepäck nicht mehr als zwölf Kilo wiegt. Alles andere geben Sie bitte vorher am Schalter ab."
-    prompt: Frau Demir hat schon eine Bordkarte. Ihre Tasche wiegt zehn Kilo. Wohin muss sie zuerst?
+    prompt: Frau Demir hat schon eine Bordkarte. Ihr Koffer wiegt zwölf Kilo. Wohin muss sie zuerst?
     answer: zur Kontrolle
     distractors:
       - zum Automaten
       - zum Schalter
       - zur Information
-    tr: Biniş kartı var ve çantası on iki kiloyu geçmiyor; doğrudan kontrole gidebilir.
-    en: She has a boarding pass and her bag is under twelve kilos, so she can go straight to security.
+    tr: Biniş kartı var ve bavulu on iki kiloyu geçmiyor; doğrudan kontrole gidebilir.
+    en: She has a boarding pass and her case is not over twelve kilos, so she can go straight to security.
   - id: q30
     skill: reading
     passage: Ich habe mir im Salon Mia die Haare schneiden und färben lassen. Ich bin sofort an die Reihe gekommen und habe weniger bezahlt als bei meinem alten Friseur. Die Haare sind jetzt genau so kurz, wie ich wollte, aber leider viel dunkler als auf dem Foto.
-    prompt: Womit war die Kundin beim Friseur nicht zufrieden?
-    answer: mit der Farbe
+    prompt: Was schreibt die Kundin über den Friseur?
+    answer: Sie musste nicht warten.
     distractors:
-      - mit der Länge
-      - mit dem Preis
-      - mit der Wartezeit
-    tr: Saçı istediğinden çok daha koyu olmuş; öteki her şeyden memnun.
-    en: Her hair turned out much darker than she wanted. Everything else was fine.
+      - Die Haare sind zu kurz geworden.
+      - Die Farbe ist zu hell geworden.
+      - Es war teurer als früher.
+    tr: '"Sofort an die Reihe gekommen" hiç beklemediğini gösterir. Renk açık değil, fazla koyu olmuş.'
+    en: '"Sofort an die Reihe gekommen" means that she did not wait. The color was too dark, not too light.'
   - id: q31
     skill: reading
     passage: "So arbeiten wir: Wäsche mit Flecken wird in den roten Korb gelegt und zuerst mit der Hand gewaschen. Alles andere kommt sofort in die Maschine und danach in den Trockner. Gebügelt werden nur Tischdecken und Hemden."
@@ -343,23 +343,23 @@ questions:
   - id: q32
     skill: reading
     passage: "Herr Arslan erzählt: Mein Hähnchen war sehr gut und ist schnell gekommen. Dazu habe ich aber nicht meinen Wein bekommen, sondern das Bier vom Nachbartisch. Dem Kellner hat das sehr leidgetan, und ich musste den Nachtisch nicht bezahlen. Trinkgeld habe ich ihm trotzdem gegeben."
-    prompt: Was erzählt Herr Arslan von seinem Besuch im Restaurant?
-    answer: Er wollte Wein und hat Trinkgeld gegeben.
+    prompt: Was hat der Kellner Herrn Arslan zum Essen gebracht?
+    answer: ein Bier
     distractors:
-      - Er wollte Bier und hat Trinkgeld gegeben.
-      - Er wollte Wein und hat kein Trinkgeld gegeben.
-      - Er wollte Bier und hat kein Trinkgeld gegeben.
+      - einen Wein
+      - ein Wasser
+      - einen Tee
     tr: Bay Arslan şarap istemiş, garson bira getirmiş. Buna rağmen ("trotzdem") bahşiş vermiş.
     en: Mr. Arslan ordered wine, but the waiter brought beer. He left a tip anyway ("trotzdem").
   - id: q33
     skill: reading
     passage: Liebe Oma, sonst bin ich ja jedes Jahr an Weihnachten bei Mama und Papa. Diesmal habe ich an den Feiertagen leider nicht frei. Aber wir schmücken hier an Bord einen Tannenbaum, und für die Crew gibt es ein Fest. Nächsten Monat besuche ich zuerst Paul in Wien und dann dich. Deine Nina
     prompt: Was macht Nina nach den Feiertagen zuerst?
-    answer: Sie fährt nach Wien.
+    answer: Sie besucht Paul.
     distractors:
-      - Sie fährt zur Oma.
-      - Sie fährt zu den Eltern.
-      - Sie bekommt Besuch von Paul.
+      - Sie besucht die Oma.
+      - Sie besucht die Eltern.
+      - Sie bekommt Besuch von der Oma.
     tr: Gelecek ay önce Viyana'daki Paul'ü, sonra büyükannesini ziyaret edecek.
     en: Next month she will visit Paul in Vienna first, and then her grandma.
   - id: q34
@@ -368,9 +368,9 @@ questions:
     prompt: Was dürfen die Besucher in diesem Zoo tun?
     answer: den Elefanten Zoofutter geben
     distractors:
-      - den Elefanten eigenes Obst geben
+      - den Ziegen Zoofutter geben
       - den Affen Zoofutter geben
-      - den Affen eigenes Obst geben
+      - den Ziegen eigenes Brot geben
     tr: Ziyaretçiler yalnızca filleri, o da girişte satılan yemle besleyebilir.
     en: Only the elephants may be fed, and only with the food sold at the entrance.
   - id: q35

@@ -3,11 +3,11 @@ questions:
     skill: listening
     audioText: Immerhin verzichte ich seit Januar auf Schokolade. Dabei hatte ich mir viel mehr vorgenommen! Die Laufschuhe stehen noch im Karton, und ohne Zigaretten ging es nur drei Tage.
     prompt: Welchen Vorsatz hat die Person bisher eingehalten?
-    answer: weniger Süßes zu essen
+    answer: ganz ohne Schokolade auszukommen
     distractors:
       - mit dem Rauchen aufzuhören
-      - regelmäßig zu joggen
-      - früher schlafen zu gehen
+      - regelmäßig laufen zu gehen
+      - öfter die Treppe zu nehmen
     tr: '"Verzichten auf" vazgeçmek demektir: ocaktan beri çikolata yemiyor. Koşuya hiç başlamamış, sigarasız da yalnızca üç gün dayanmış.'
     en: '"Verzichten auf" means to do without: no chocolate since January. The speaker never started jogging and lasted only three days without cigarettes.'
   - id: q2
@@ -24,22 +24,22 @@ questions:
   - id: q3
     skill: listening
     audioText: Liebe Gäste, wir legen heute nicht erst um neunzehn Uhr ab, sondern schon um achtzehn Uhr. Bitte seien Sie spätestens eine halbe Stunde vorher wieder an Bord.
-    prompt: Bis wann müssen die Passagiere zurück an Bord sein?
-    answer: bis 17:30 Uhr
+    prompt: Wann sollte das Schiff ursprünglich ablegen?
+    answer: um 19:00 Uhr
     distractors:
-      - bis 18:00 Uhr
-      - bis 18:30 Uhr
-      - bis 19:00 Uhr
-    tr: Gemi 18.00'de kalkıyor; yolcular yarım saat önce dönmüş olmalı.
-    en: The ship leaves at 6 p.m., and passengers must be back half an hour earlier.
+      - um 18:00 Uhr
+      - um 17:30 Uhr
+      - um 17:00 Uhr
+    tr: '"Nicht erst um neunzehn Uhr" eski saati verir; gemi artık 18.00''de kalkıyor.'
+    en: '"Nicht erst um neunzehn Uhr" gives the original time. The ship now leaves at 6 p.m.'
   - id: q4
     skill: listening
     audioText: Die Miete beträgt siebenhundert Euro, dazu kommen hundertfünfzig Euro Nebenkosten. Bevor Sie einziehen, zahlen Sie außerdem einmal tausendvierhundert Euro Kaution.
     prompt: Wie viel kostet die Wohnung jeden Monat insgesamt?
     answer: 850 Euro
     distractors:
-      - 700 Euro
-      - 750 Euro
+      - 950 Euro
+      - 1.150 Euro
       - 1.400 Euro
     tr: 700 avro kiraya 150 avro yan gider eklenir; depozito bir kez ödenir.
     en: The rent is 700 plus 150 for utilities. The deposit is paid only once.
@@ -47,22 +47,22 @@ questions:
     skill: listening
     audioText: Mein Bruder träumt von einer Weltreise mit dem eigenen Segelboot. Wenn ich reich wäre, würde ich ganz normal weiterarbeiten und das meiste spenden.
     prompt: Was würde die Person mit viel Geld tun?
-    answer: im Beruf bleiben und anderen helfen
+    answer: einen großen Teil anderen geben
     distractors:
-      - im Beruf bleiben und ein Boot kaufen
-      - kündigen und anderen helfen
-      - kündigen und ein Boot kaufen
+      - nur noch halbtags arbeiten
+      - dem Bruder ein Boot kaufen
+      - ein Jahr lang Pause machen
     tr: Çalışmayı sürdüreceğini ve paranın büyük bölümünü bağışlayacağını (spenden) söylüyor. Tekne, erkek kardeşinin hayali.
     en: The speaker would keep working and donate (spenden) most of it. The boat is the brother's dream.
   - id: q6
     skill: listening
     audioText: Dein Kollege nimmt also keine Rücksicht. An deiner Stelle würde ich die Kabine wechseln, statt noch einmal mit ihm zu sprechen oder dich bei der Chefin über ihn zu beschweren.
     prompt: Welchen Ratschlag gibt die Person?
-    answer: an Bord umzuziehen
+    answer: eine andere Kabine zu nehmen
     distractors:
-      - mit dem Kollegen zu reden
-      - den Kollegen zu melden
-      - noch abzuwarten
+      - noch einmal offen zu reden
+      - die Chefin zu informieren
+      - die Schicht zu tauschen
     tr: Kamara değiştirmeyi öneriyor; "statt" sözcüğünden sonra gelenler önermediği şeyler.
     en: The advice is to change cabins. What follows "statt" is what the speaker would not do.
   - id: q7
@@ -90,12 +90,12 @@ questions:
   - id: q9
     skill: listening
     audioText: Mehr verdienen werde ich nach dem Kurs nicht, und ins Ausland will ich auch nicht. Ich mache ihn, damit ich endlich vom Restaurant an den Empfang wechseln kann.
-    prompt: Wozu macht die Person die Weiterbildung?
-    answer: um an der Rezeption arbeiten zu können
+    prompt: Wo arbeitet die Person zurzeit?
+    answer: im Restaurant
     distractors:
-      - um ein höheres Gehalt zu bekommen
-      - um später ins Ausland zu gehen
-      - um später ein Restaurant leiten zu können
+      - an der Rezeption
+      - im Housekeeping
+      - in der Küche
     tr: Amacı restorandan resepsiyona geçmek; maaşı artmayacak.
     en: The goal is to move from the restaurant to reception. The pay will not rise.
   - id: q10
@@ -112,100 +112,100 @@ questions:
   - id: q11
     skill: listening
     audioText: Die Bäder sind schon im Winter renoviert worden. Auf die neuen Vorhänge warten wir noch. Letzte Woche wurden die Wände gestrichen und die Teppiche gereinigt.
-    prompt: Welche Arbeit ist noch nicht erledigt?
-    answer: Die Vorhänge müssen ersetzt werden.
+    prompt: Woran wurde letzte Woche gearbeitet?
+    answer: an Wänden und Teppichen
     distractors:
-      - Die Wände müssen gestrichen werden.
-      - Die Bäder müssen renoviert werden.
-      - Die Teppiche müssen gereinigt werden.
-    tr: Yeni perdeler hâlâ bekleniyor; öteki işler bitmiş.
-    en: They are still waiting for the new curtains. The other jobs are done.
+      - an Wänden und Bädern
+      - an Bädern und Vorhängen
+      - an Teppichen und Bädern
+    tr: Geçen hafta duvarlar boyanmış, halılar temizlenmiş. Banyolar kışın yenilenmiş.
+    en: Last week the walls were painted and the carpets cleaned. The bathrooms were done in winter.
   - id: q12
     skill: listening
     audioText: Ich habe alles gesehen. Ein Motorrad musste wegen eines Fußgängers stark bremsen. Dem Fußgänger ist nichts passiert, aber der Fahrer ist gestürzt und kann den Arm nicht bewegen.
-    prompt: Warum ist der Motorradfahrer gestürzt?
-    answer: Er musste wegen einer Person bremsen.
+    prompt: Welche Folgen hatte der Unfall?
+    answer: Der Fahrer ist am Arm verletzt.
     distractors:
-      - Er musste wegen eines Autos bremsen.
-      - Er ist mit einer Person zusammengestoßen.
-      - Er ist mit einem Auto zusammengestoßen.
-    tr: Bir yaya yüzünden ("wegen eines Fußgängers") sert fren yapmış; yayaya bir şey olmamış.
-    en: He had to brake hard because of a pedestrian ("wegen eines Fußgängers"), who was unhurt.
+      - Der Fahrer ist am Bein verletzt.
+      - Der Fußgänger ist am Bein verletzt.
+      - Beide sind unverletzt geblieben.
+    tr: Yayaya bir şey olmamış; sürücü kolunu oynatamıyor.
+    en: The pedestrian is unhurt, and the rider cannot move his arm.
   - id: q13
     skill: listening
     audioText: Die Stadt kenne ich schon, und ich möchte weder tauchen noch auf den Vulkan steigen. Da fahre ich lieber zu den Delfinen hinaus, obwohl das Boot ziemlich teuer ist.
-    prompt: Welchen Ausflug wählt die Person?
-    answer: die Bootsfahrt
+    prompt: Was sagt die Person über den Ausflug, den sie wählt?
+    answer: Er kostet ziemlich viel Geld.
     distractors:
-      - den Tauchkurs
-      - die Tour zum Vulkan
-      - die Stadtführung
-    tr: Ne dalışı ne yanardağı istiyor; yunuslara giden tekneyi seçiyor.
-    en: The speaker wants neither diving nor the volcano, and picks the boat.
+      - Er dauert den ganzen Tag.
+      - Er ist nicht anstrengend.
+      - Er beginnt sehr früh.
+    tr: Tekne oldukça pahalı olduğu hâlde (obwohl) yunus turunu seçiyor.
+    en: The speaker picks the dolphin trip although (obwohl) the boat is quite expensive.
   - id: q14
     skill: listening
     audioText: Ich möchte, dass Sie mir den vollen Preis erstatten. Auch der zweite Lautsprecher ist so stark beschädigt, dass er nicht funktioniert. Schicken Sie mir bitte keinen dritten.
     prompt: Was erfährt man über die gelieferten Lautsprecher?
-    answer: Schon zwei Geräte waren kaputt.
+    answer: Beide Geräte waren beschädigt.
     distractors:
-      - Schon drei Geräte waren kaputt.
-      - Nur das erste Gerät war kaputt.
-      - Nur das zweite Gerät war kaputt.
+      - Das zweite Gerät war das falsche Modell.
+      - Das zweite Gerät ist nie angekommen.
+      - Erst das dritte Gerät funktioniert.
     tr: '"Auch der zweite" ilkinin de hasarlı olduğunu gösterir; üçüncüsünü ise istemiyor.'
     en: '"Auch der zweite" shows that the first was damaged too. The caller does not want a third.'
   - id: q15
     skill: listening
     audioText: Ihr Pass ist gültig, und den Mietvertrag haben wir auch schon. Ein neues Foto brauchen Sie nicht mitzubringen. Uns fehlt nur noch der Vertrag mit Ihrem Arbeitgeber.
-    prompt: Was muss man noch zur Behörde bringen?
-    answer: den Arbeitsvertrag
+    prompt: Welches Dokument liegt der Behörde schon vor?
+    answer: der Mietvertrag
     distractors:
-      - den Reisepass
-      - den Mietvertrag
-      - ein neues Foto
-    tr: Yalnızca iş sözleşmesi eksik; yeni fotoğraf gerekmiyor.
-    en: Only the employment contract is missing. No new photo is needed.
+      - der Arbeitsvertrag
+      - die Meldebescheinigung
+      - die Geburtsurkunde
+    tr: Kira sözleşmesi dairede var; eksik olan iş sözleşmesi.
+    en: The office already has the lease. The employment contract is missing.
   - id: q16
     skill: listening
     audioText: "Kurz zur Übergabe: Die Rechnungen sind gedruckt, und das Taxi für Zimmer neun muss noch bestätigt werden. Der Keller ist abgeschlossen, und die Sauna ist ausgeschaltet."
-    prompt: Was muss die Nachtschicht noch tun?
-    answer: ein Taxi bestätigen
+    prompt: Was erfährt die Nachtschicht bei der Übergabe?
+    answer: Die Sauna ist schon ausgeschaltet.
     distractors:
-      - den Keller abschließen
-      - die Sauna ausschalten
-      - die Rechnungen drucken
-    tr: Öteki işler yapılmış; taksi henüz teyit edilmemiş.
-    en: The other jobs are done. The taxi has not been confirmed.
+      - Das Taxi ist schon bestätigt.
+      - Der Keller ist noch offen.
+      - Die Rechnungen fehlen noch.
+    tr: Sauna kapatılmış, bodrum kilitlenmiş, faturalar basılmış. Yalnızca taksi onay bekliyor.
+    en: The sauna is off, the cellar locked and the bills printed. Only the taxi still needs confirming.
   - id: q17
     skill: listening
     audioText: Am Anfang habe ich jeden Tag meine Eltern angerufen, aber danach war das Heimweh noch schlimmer. Erst seitdem ich mit den Kollegen Volleyball spiele, fühle ich mich nicht mehr einsam.
     prompt: Was hat der Person gegen das Heimweh geholfen?
-    answer: der Sport mit Kollegen
+    answer: Volleyball mit den Kollegen
     distractors:
-      - das Kochen mit Kollegen
-      - die Anrufe bei den Eltern
-      - ein Besuch der Eltern
+      - Fußball mit den Kollegen
+      - Kochen mit den Kollegen
+      - Anrufe bei den Eltern
     tr: İş arkadaşlarıyla voleybol oynamaya başladığından beri kendini yalnız hissetmiyor.
     en: The speaker has not felt lonely since starting volleyball with coworkers.
   - id: q18
     skill: listening
     audioText: Wir standen direkt vor der Bühne, und das Publikum war begeistert. Aber die Sängerin verschwand schon nach vierzig Minuten, was mich wirklich enttäuscht hat.
     prompt: Was hat die Person am Konzert gestört?
-    answer: Es war zu kurz.
+    answer: Es war viel zu schnell vorbei.
     distractors:
-      - Die Stimmung war schlecht.
+      - Es hat zu spät angefangen.
       - Die Bühne war zu weit weg.
-      - Das Mikrofon war kaputt.
+      - Das Publikum war zu laut.
     tr: Şarkıcının kırk dakika sonra sahneden inmesi hayal kırıklığı yaratmış.
     en: The speaker was disappointed that the singer left after forty minutes.
   - id: q19
     skill: listening
     audioText: Die Aubergine ist mit Hackfleisch gefüllt. In der Nudelpfanne sind nur Pilze und Kräuter. Die Suppe wird mit Ente zubereitet, und der Salat enthält geräucherten Fisch.
-    prompt: Welches Gericht passt für einen Gast, der vegetarisch isst?
-    answer: die Nudelpfanne
+    prompt: Was enthält der Salat?
+    answer: geräucherten Fisch
     distractors:
-      - die Aubergine
-      - der Salat
-      - die Suppe
+      - gebratenen Speck
+      - gebratene Ente
+      - frische Pilze
     tr: Patlıcanda kıyma, çorbada ördek, salatada balık var; makarnada ise yalnızca mantar ve taze ot bulunuyor.
     en: The eggplant has ground meat, the soup duck and the salad fish. The pasta has only mushrooms and herbs.
   - id: q20
@@ -225,53 +225,53 @@ questions:
     prompt: Ab wann bekommt man hier Geld für Überstunden?
     answer: nach drei Monaten
     distractors:
-      - nach vier Wochen
+      - nach vier Monaten
       - nach sechs Monaten
-      - vom ersten Tag an
+      - nach einem Jahr
     tr: Ödeme dördüncü aydan itibaren, yani üç aylık deneme süresinden sonra başlıyor.
     en: Overtime is paid from the fourth month on, that is, after three months of probation.
   - id: q22
     skill: listening
     audioText: "Bemühen Sie sich bitte darum, rechtzeitig zur Schicht zu kommen. Sonst bin ich zufrieden: Die Gäste loben Sie dafür, dass Sie so höflich sind, und Ihre Rechnungen stimmen immer."
-    prompt: Worauf soll der Mitarbeiter in Zukunft achten?
-    answer: auf seine Pünktlichkeit
+    prompt: Was erfährt man über den Mitarbeiter?
+    answer: Er macht beim Abrechnen keine Fehler.
     distractors:
-      - auf seine Höflichkeit
-      - auf seine Rechnungen
-      - auf seine Kleidung
-    tr: Yalnızca vardiyaya zamanında gelmesi isteniyor; ötekiler övülüyor.
-    en: He is asked to arrive on time. Everything else is praised.
+      - Er ist immer pünktlich.
+      - Er spricht zu wenig mit den Gästen.
+      - Er hilft den Kollegen gern.
+    tr: '"Ihre Rechnungen stimmen immer" hesaplarının hep doğru olduğunu söyler. Sorun dakiklik.'
+    en: '"Ihre Rechnungen stimmen immer" says that his bills are always right. Punctuality is his problem.'
   - id: q23
     skill: listening
     audioText: Nach Angaben der Stadt fallen morgen wegen eines Streiks sowohl Busse als auch Straßenbahnen aus. Anders als zuerst berichtet, gilt das nicht für die Züge.
-    prompt: Welche Verkehrsmittel fahren morgen wie gewohnt?
-    answer: nur die Züge
+    prompt: Was wurde zuerst falsch berichtet?
+    answer: dass auch die Züge ausfallen
     distractors:
-      - nur die Busse
-      - Busse und Straßenbahnen
-      - Züge und Straßenbahnen
-    tr: Grev otobüs ve tramvayları etkiliyor; trenler etkilenmiyor.
-    en: The strike stops buses and trams, but does not affect trains.
+      - dass auch die Busse ausfallen
+      - dass der Streik zwei Tage dauert
+      - dass der Streik schon heute beginnt
+    tr: İlk haberin aksine ("anders als zuerst berichtet") grev trenleri etkilemiyor.
+    en: Contrary to the first report ("anders als zuerst berichtet"), the trains are not affected.
   - id: q24
     skill: listening
     audioText: Das Wetter war herrlich, und so steil war es gar nicht. Aber wir hatten uns im Tal verlaufen, sodass es für den Gipfel zu spät wurde.
     prompt: Warum waren die Wanderer nicht auf dem Gipfel?
     answer: Sie hatten den falschen Weg genommen.
     distractors:
-      - Jemand hatte sich verletzt.
-      - Der Weg war ihnen zu steil.
-      - Sie waren zu spät losgegangen.
+      - Sie hatten zu lange Pause gemacht.
+      - Das Wetter war plötzlich schlecht geworden.
+      - Sie hatten einem Verletzten geholfen.
     tr: Yollarını kaybettikleri (sich verlaufen) için vakit yetmemiş.
     en: They had lost their way (sich verlaufen) and ran out of time.
   - id: q25
     skill: reading
     passage: Nach ihrem Abschluss arbeitete Frau Tan sechs Jahre in einem kleinen Hotel in Graz. Obwohl sie das Team mochte und gut verdiente, kündigte sie schließlich. Sie wollte mehr Verantwortung übernehmen, doch alle leitenden Stellen waren mit Verwandten des Besitzers besetzt.
-    prompt: Womit war Frau Tan in Graz zufrieden?
-    answer: mit den Kollegen und dem Gehalt
+    prompt: Was erfährt man über Frau Tans Zeit in Graz?
+    answer: Sie hatte dort ein gutes Gehalt.
     distractors:
-      - mit den Kollegen und ihrer Position
-      - mit den Arbeitszeiten und dem Gehalt
-      - mit den Arbeitszeiten und ihrer Position
+      - Sie hat dort ein Team geleitet.
+      - Sie hat dort ihre Ausbildung gemacht.
+      - Sie hat dort bei Verwandten gewohnt.
     tr: Ekip ve maaş iyiydi ama daha fazla sorumluluk alma imkânı yoktu.
     en: The team and pay were fine, but there was no chance of more responsibility.
   - id: q26
@@ -280,44 +280,44 @@ questions:
     prompt: Warum kostet diese Wohnung so wenig?
     answer: Man hört dort tagsüber Lärm.
     distractors:
-      - Man hört dort nachts Lärm.
       - Man kann dort nur kurz bleiben.
-      - Man braucht lange ins Zentrum.
+      - Man muss sich um ein Haustier kümmern.
+      - Man muss sie selbst renovieren.
     tr: '"Deshalb" düşük kirayı, iş günlerinde 08.00–16.00 arasındaki inşaat gürültüsüne bağlıyor.'
     en: '"Deshalb" links the low rent to the construction noise from 8 a.m. to 4 p.m. on workdays.'
   - id: q27
     skill: reading
     passage: Wer die Probezeit beendet hat, kann sich bis Ende Mai für eine Weiterbildung anmelden. Die Kurse finden außerhalb der Arbeitszeit statt. Das Hotel übernimmt die Hälfte der Gebühr. Die andere Hälfte wird erstattet, falls Sie nach dem Kurs mindestens zwölf Monate bei uns weiterarbeiten.
-    prompt: Frau Berg macht eine Weiterbildung und verlässt das Hotel neun Monate nach dem Kurs. Wie viel von der Gebühr zahlt das Hotel?
-    answer: 50 Prozent
+    prompt: Frau Berg macht eine Weiterbildung und verlässt das Hotel vierzehn Monate nach dem Kurs. Wie viel von der Gebühr zahlt das Hotel?
+    answer: die ganze Gebühr
     distractors:
-      - 75 Prozent
-      - 100 Prozent
-      - gar nichts
-    tr: Otel ücretin yarısını öder; ikinci yarısı yalnızca kurstan sonra en az on iki ay çalışanlara iade edilir.
-    en: The hotel pays half. The second half is refunded only to those who stay at least twelve more months.
+      - die Hälfte
+      - drei Viertel
+      - ein Drittel
+    tr: Otel yarısını baştan öder; en az on iki ay kaldığı için diğer yarısı da iade edilir.
+    en: The hotel pays half, and refunds the other half because she stayed at least twelve months.
   - id: q28
     skill: reading
     passage: "Timo schreibt: Einen Monat lang habe ich abends gelesen oder Freunde getroffen, statt online zu sein. Die gelöschten Spiele habe ich inzwischen zwar wieder heruntergeladen, aber eine neue Gewohnheit ist geblieben: Sobald wir uns an den Tisch setzen, mache ich das Handy aus."
-    prompt: Was macht Timo seit seinem Versuch anders?
-    answer: Er lässt das Handy beim Essen ausgeschaltet.
+    prompt: Was ist bei Timo nach seinem Versuch wieder wie früher?
+    answer: Er hat Spiele auf dem Handy.
     distractors:
-      - Er lässt das Handy in der Nacht ausgeschaltet.
-      - Er liest jeden Abend vor dem Schlafen.
-      - Er hat keine Spiele mehr auf dem Handy.
+      - Er nimmt das Handy mit ins Bett.
+      - Er liest beim Essen Nachrichten.
+      - Er sieht morgens Videos an.
     tr: Oyunları yeniden indirmiş; kalıcı olan tek şey sofrada telefonu kapatması.
     en: He has downloaded the games again. The only lasting change is at meals.
   - id: q29
     skill: reading
     passage: Sehr geehrter Herr Acar, Ihre Unterlagen sind vollständig, sodass Sie nichts mehr zu schicken brauchen. Sie können Ihre Aufenthaltserlaubnis am 14. Juni abholen und die Gebühr dann bei uns bezahlen. Teilen Sie uns bitte innerhalb einer Woche mit, ob Sie kommen. Sonst wird der Termin neu vergeben.
-    prompt: Was muss Herr Acar jetzt tun?
-    answer: den Termin bestätigen
+    prompt: Was steht in dem Brief an Herrn Acar?
+    answer: Er muss keine weiteren Papiere schicken.
     distractors:
-      - die Gebühr überweisen
-      - einen neuen Antrag stellen
-      - seinen Pass schicken
-    tr: Randevuyu bir hafta içinde teyit etmeli; ücreti orada ödeyecek.
-    en: He must confirm the appointment within a week. He pays the fee there.
+      - Er muss die Gebühr vorher überweisen.
+      - Er muss seinen Pass mitbringen.
+      - Sein Termin wurde verschoben.
+    tr: Evrakı tam ("vollständig"). Ücreti orada ödeyecek; yalnızca randevuyu onaylaması gerekiyor.
+    en: His documents are complete ("vollständig"). He pays there, and only has to confirm the appointment.
   - id: q30
     skill: reading
     passage: "Elif erzählt: Bei uns ist es üblich, aus Höflichkeit zuerst Nein zu sagen, wenn man Essen angeboten bekommt. Deshalb füllte ich meiner deutschen Nachbarin dreimal den Teller, obwohl sie jedes Mal ablehnte. Erst später erfuhr ich, dass sie wirklich satt gewesen war. Das war mir sehr peinlich."
@@ -365,23 +365,23 @@ questions:
   - id: q34
     skill: reading
     passage: Jede Nacht schrie der Drache so laut, dass im Dorf niemand schlief. Der König hatte ihm schon seine Krone angeboten und Soldaten geschickt, aber nichts half. Da stieg ein mutiges Mädchen auf den Felsen, sah einen spitzen Stein im Fuß des Tieres und zog ihn heraus. Der Drache bedankte sich und verschwand.
-    prompt: Warum war der Drache nachts so laut?
-    answer: Ihm tat etwas weh.
+    prompt: Was hatte der König schon versucht?
+    answer: Er hatte seine Krone angeboten.
     distractors:
-      - Er hatte Hunger.
-      - Er fühlte sich einsam.
-      - Er hatte Angst vor den Soldaten.
-    tr: Ayağına sivri bir taş batmış; kız taşı çıkarınca teşekkür edip gitmiş.
-    en: It had a sharp stone in its foot. When the girl pulled it out, the dragon thanked her and left.
+      - Er hatte dem Drachen Gold geschickt.
+      - Er hatte eine Mauer bauen lassen.
+      - Er hatte einen Zauberer geholt.
+    tr: Kral tacını teklif etmiş ve asker göndermiş, ama işe yaramamış.
+    en: The king had offered his crown and sent soldiers, in vain.
   - id: q35
     skill: reading
     passage: Früher mussten bei uns an Bord immer die Neuen den Müll sortieren, was oft zu Streit führte. Eine Firma dafür zu bezahlen, war der Leitung zu teuer, und mehr Gehalt gab es auch nicht. Seitdem wir uns alle wöchentlich abwechseln, ist die Zusammenarbeit viel besser.
     prompt: Wie ist das Sortieren des Mülls an Bord heute geregelt?
-    answer: Jede Woche ist jemand anderes an der Reihe.
+    answer: Jede Woche ist jemand anderes dran.
     distractors:
-      - Jeden Tag ist jemand anderes an der Reihe.
-      - Einmal pro Woche machen es alle gemeinsam.
-      - Freiwillige machen es und bekommen mehr Geld.
+      - Jeden Tag ist jemand anderes dran.
+      - Jeden Tag machen es alle zusammen.
+      - Jede Abteilung sortiert ihren Müll selbst.
     tr: '"Sich wöchentlich abwechseln" işin her hafta sırayla başkasına geçtiğini anlatır.'
     en: '"Sich wöchentlich abwechseln" means that they take turns week by week.'
   - id: q36

@@ -2,25 +2,25 @@ questions:
   - id: q1
     skill: listening
     audioText: Hätte ich damals die Stelle in Zürich angenommen, wäre ich vermutlich längst befördert worden. Im Nachhinein bereue ich meine Entscheidung allerdings keineswegs.
-    prompt: Wie denkt die Sprecherin heute über das Angebot aus Zürich?
-    answer: Sie hat es abgelehnt und ist froh darüber.
+    prompt: Was wäre nach Ansicht der Sprecherin in Zürich wohl geschehen?
+    answer: Sie hätte inzwischen eine höhere Position.
     distractors:
-      - Sie hat es abgelehnt und ärgert sich darüber.
-      - Sie hat es angenommen und ist froh darüber.
-      - Sie hat es angenommen und ärgert sich darüber.
-    tr: '"Hätte ich … angenommen" işi kabul etmediğini, "bereue … keineswegs" ise hiç pişman olmadığını gösterir.'
-    en: '"Hätte ich … angenommen" shows that she did not take the job, and she does not regret it at all.'
+      - Sie hätte ihren Mann nie kennengelernt.
+      - Sie hätte bald Heimweh bekommen.
+      - Sie hätte längst wieder gekündigt.
+    tr: '"Wäre ich längst befördert worden" çoktan terfi etmiş olurdum demektir.'
+    en: '"Wäre ich längst befördert worden" means that she would have been promoted long ago.'
   - id: q2
     skill: listening
     audioText: Die Familie war im Nachbarhaus gut untergebracht, und die Entschädigung war angemessen. Nur hätten wir sie vor der Anreise benachrichtigen müssen, anstatt sie hier vor vollendete Tatsachen zu stellen.
-    prompt: Welchen Fehler gibt die Empfangschefin zu?
-    answer: Die Familie wurde nicht vorab informiert.
+    prompt: Was sagt die Empfangschefin über die Familie?
+    answer: Sie hat einen ausreichenden Ausgleich erhalten.
     distractors:
-      - Die Familie wurde nicht angemessen entschädigt.
-      - Die Familie wurde nicht gut untergebracht.
-      - Die Familie wurde nicht abgeholt.
-    tr: '"Hätten benachrichtigen müssen", haber verilmesi gerektiği hâlde verilmediğini anlatır.'
-    en: '"Hätten benachrichtigen müssen" means that they should have told the family but did not.'
+      - Sie wurde vor der Anreise angerufen.
+      - Sie war im Nachbarhaus unzufrieden.
+      - Sie hat lange auf ein Zimmer gewartet.
+    tr: Tazminat yeterliymiş ("angemessen"); hata, aileye önceden haber verilmemesi.
+    en: The compensation was adequate ("angemessen"). The mistake was not telling the family beforehand.
   - id: q3
     skill: listening
     audioText: Für die defekte Dichtung gebe ich Ihnen eine Frist von einer Woche. Die Temperaturlisten hingegen sind unverzüglich vorzulegen, und die Filter sind bis Monatsende zu reinigen.
@@ -35,23 +35,23 @@ questions:
   - id: q4
     skill: listening
     audioText: Das Gerät lässt sich durchaus auseinandernehmen, und das Ersatzteil wäre sogar lieferbar. Der Aufwand stünde allerdings in keinem Verhältnis zum Wert der Maschine.
-    prompt: Warum rät die Sprecherin von der Reparatur ab?
-    answer: Die Reparatur wäre zu mühsam.
+    prompt: Was sagt die Sprecherin über das defekte Gerät?
+    answer: Das nötige Ersatzteil könnte man bekommen.
     distractors:
-      - Das Ersatzteil gibt es nicht mehr.
-      - Das Gerät lässt sich nicht öffnen.
-      - Die Reparatur hielte nicht lange.
+      - Das Gehäuse lässt sich nicht öffnen.
+      - Das Ersatzteil ist teurer als ein neues Gerät.
+      - Die Reparatur wäre schnell erledigt.
     tr: Tamir mümkün, parça da var; ancak harcanacak emek (Aufwand) cihazın değeriyle orantısız.
     en: The repair is possible and the part is available, but the effort (Aufwand) is out of proportion.
   - id: q5
     skill: listening
     audioText: Der Mann erklärte, er sei in jener Nacht zwar an dem Geschäft vorbeigekommen, habe es aber nie betreten. Er bestreitet außerdem, etwas über die gestohlenen Uhren zu wissen.
     prompt: Was hat der Verdächtige dem Bericht nach ausgesagt?
-    answer: Er sei nachts nur vor dem Laden gewesen.
+    answer: Er sei in der Nacht an dem Laden vorbeigegangen.
     distractors:
-      - Er sei die ganze Nacht zu Hause gewesen.
+      - Er habe die Uhren von einem Bekannten gekauft.
       - Er sei nur tagsüber im Laden gewesen.
-      - Er habe die Uhren nur im Schaufenster gesehen.
+      - Er habe jemanden aus dem Laden laufen sehen.
     tr: Adam yalnızca o gece dükkânın önünden geçtiğini kabul ediyor; içeri girdiğini reddediyor.
     en: He admits only to walking past the store, and denies entering it.
   - id: q6
@@ -61,52 +61,52 @@ questions:
     answer: Er selbst behauptet, er habe eine Küche geleitet.
     distractors:
       - Andere behaupten, er habe eine Küche geleitet.
-      - Er selbst behauptet, er habe ein Luxushotel geleitet.
-      - Andere behaupten, er habe ein Luxushotel geleitet.
+      - Andere behaupten, er habe ein Lokal besessen.
+      - Er selbst behauptet, er habe ein Lokal besessen.
     tr: "\"Will … gewesen sein\" Marco'nun kendi iddiasını aktarır; konuşan buna kuşkuyla bakıyor."
     en: "\"Will … gewesen sein\" reports Marco's own claim, and the speaker doubts it."
   - id: q7
     skill: listening
     audioText: Infolge der anhaltenden Dürre mussten wir in diesem Jahr erstmals Futter zukaufen. Folglich ist auch unsere Milch teurer geworden, obwohl Löhne und Nachfrage gleich geblieben sind.
     prompt: Worauf führt die Landwirtin den höheren Milchpreis zurück?
-    answer: auf höhere Futterkosten
+    answer: auf den Zukauf von Futter
     distractors:
-      - auf höhere Wasserkosten
-      - auf höhere Lohnkosten
-      - auf höhere Energiekosten
+      - auf die gestiegenen Energiepreise
+      - auf die teure Bewässerung
+      - auf die kleinere Herde
     tr: Kuraklık (Dürre) yüzünden yem satın almak zorunda kalmışlar; süt de bu nedenle pahalanmış.
     en: Because of the drought (Dürre) they had to buy feed, which raised the price.
   - id: q8
     skill: listening
     audioText: Sofern Sie Ihren Vertrag verlängern, bekommen Sie ab April die Gehaltserhöhung, es sei denn, unsere Auslastung geht bis dahin erheblich zurück. Der Nachtzuschlag bleibt davon unberührt.
     prompt: In welchem Fall bekommt der Mitarbeiter im April keine Gehaltserhöhung?
-    answer: wenn deutlich weniger Zimmer belegt sind
+    answer: wenn er seinen Vertrag auslaufen lässt
     distractors:
-      - wenn die Personalkosten deutlich steigen
-      - wenn er in eine andere Abteilung wechselt
-      - wenn er weiterhin den Nachtzuschlag bezieht
-    tr: '"Es sei denn" istisnayı bildirir: doluluk oranı ciddi biçimde düşerse zam yapılmayacak.'
-    en: '"Es sei denn" gives the exception: there is no raise if occupancy falls sharply.'
+      - wenn die Kosten erheblich steigen
+      - wenn er die Fortbildung abbricht
+      - wenn er keine Nachtdienste macht
+    tr: '"Sofern" koşulu verir: zam yalnızca sözleşme uzatılırsa yapılır.'
+    en: '"Sofern" sets the condition: the raise comes only if he extends his contract.'
   - id: q9
     skill: listening
     audioText: Mein Mann pendelt vor allem wegen des Austauschs mit den Kollegen, wohingegen ich darauf gut verzichten könnte. Ich bevorzuge das Büro nur, weil mich zu Hause ständig etwas ablenkt.
     prompt: Warum fährt die Sprecherin lieber ins Büro?
-    answer: Sie kann sich dort besser konzentrieren.
+    answer: Sie wird dort weniger gestört.
     distractors:
-      - Sie sucht den Kontakt zu ihren Kolleginnen.
-      - Sie hat einen sehr kurzen Arbeitsweg.
-      - Sie ist dort besser erreichbar.
+      - Sie trennt so Beruf und Freizeit.
+      - Sie braucht den Austausch im Team.
+      - Sie wird dort eher wahrgenommen.
     tr: İş arkadaşlarıyla görüşmek için ofise giden kişi eşidir. Kendisi ise evde sürekli dikkati dağıldığı (ablenken) için ofisi tercih ediyor.
     en: It is her husband who wants contact with colleagues. She prefers the office because she is constantly distracted (ablenken) at home.
   - id: q10
     skill: listening
     audioText: Bei der Beschwerde heute blieb der Neue so gelassen, als hätte er nie etwas anderes gemacht. Dabei hat er bis vor Kurzem noch die Schulbank gedrückt.
     prompt: Was hat der neue Rezeptionist vor dieser Stelle gemacht?
-    answer: Er ist noch zur Schule gegangen.
+    answer: Er ist selbst noch zur Schule gegangen.
     distractors:
-      - Er hat an einer Schule unterrichtet.
-      - Er hat in einer Bank gearbeitet.
-      - Er hat Beschwerden bearbeitet.
+      - Er hat am Telefon Kunden betreut.
+      - Er ist als Flugbegleiter gereist.
+      - Er hat in einer Klinik gearbeitet.
     tr: '"Die Schulbank drücken" öğrenci olmak demektir. "Als hätte er nie etwas anderes gemacht" ise gerçek olmayan bir benzetmedir.'
     en: '"Die Schulbank drücken" means to be at school. "Als hätte er nie etwas anderes gemacht" is only an unreal comparison.'
   - id: q11
@@ -115,9 +115,9 @@ questions:
     prompt: Was findet die Kundin für ihre Tagung bereits passend?
     answer: den Raum und das Programm
     distractors:
-      - den Raum und den Preis
-      - das Menü und das Programm
-      - das Menü und den Preis
+      - den Raum und das Menü
+      - den Termin und das Menü
+      - den Termin und das Programm
     tr: Salonu uygun buluyor ("kommt in Frage"), akışı da onaylıyor. Fiyat teklifini (Kostenvoranschlag) ise henüz görmedi.
     en: The hall is an option ("kommt in Frage") and she agrees to the schedule. She has not yet seen the cost estimate.
   - id: q12
@@ -137,66 +137,66 @@ questions:
     prompt: Warum hat die Sprecherin die zusätzlichen Schichten übernommen?
     answer: Sie wollte beruflich weiterkommen.
     distractors:
-      - Sie hatte Mitleid mit ihren Kollegen.
+      - Sie konnte schlecht Nein sagen.
       - Sie fürchtete um ihre Stelle.
-      - Sie brauchte dringend mehr Geld.
+      - Sie wollte sich ablenken.
     tr: '"Aus reinem Ehrgeiz" nedenin yükselme hırsı olduğunu gösterir.'
     en: '"Aus reinem Ehrgeiz" shows that her motive was ambition.'
   - id: q14
     skill: listening
     audioText: Über eine Mietminderung reden wir später, und beauftragen Sie bloß nicht selbst eine Firma. Zeigen Sie den Mangel zunächst per Brief an und setzen Sie eine angemessene Frist.
-    prompt: Was empfiehlt die Beraterin dem Mieter als ersten Schritt?
-    answer: dem Vermieter schriftlich einen Termin für die Reparatur zu setzen
+    prompt: Wovon rät die Beraterin dem Mieter ausdrücklich ab?
+    answer: auf eigene Faust Handwerker zu bestellen
     distractors:
-      - bei einer Firma schriftlich ein Angebot für die Reparatur einzuholen
-      - dem Vermieter schriftlich eine Mietminderung anzukündigen
-      - den Mangel mit Fotos und Zeugen genau zu dokumentieren
-    tr: Önce kusuru yazılı bildirip süre (Frist) vermesini öneriyor; kira indirimi sonraki konu.
-    en: She advises reporting the defect in writing and setting a deadline (Frist) first.
+      - die Wohnung fristlos zu kündigen
+      - den Vermieter nur anzurufen
+      - gleich mit einem Anwalt zu drohen
+    tr: '"Beauftragen Sie bloß nicht selbst eine Firma" sakın kendiniz usta çağırmayın demektir.'
+    en: '"Beauftragen Sie bloß nicht selbst eine Firma" warns him not to hire a firm himself.'
   - id: q15
     skill: listening
     audioText: Den Ärger über die laute Baustelle kann ich durchaus nachvollziehen. Unfreundlich war unser Team jedoch keineswegs, und der Vorwurf, die Zimmer seien schmutzig und überteuert, ist maßlos übertrieben.
-    prompt: Welchen Teil der Online-Kritik hält die Direktorin für berechtigt?
-    answer: die Klage über den Lärm
+    prompt: Welchen Vorwurf nennt die Direktorin übertrieben?
+    answer: dass die Zimmer zu viel kosten
     distractors:
-      - die Klage über die Sauberkeit
-      - die Klage über das Personal
-      - die Klage über den Preis
-    tr: İnşaat gürültüsüne duyulan öfkeyi anlayabiliyor (nachvollziehen); öteki suçlamaları reddediyor.
-    en: She can understand the annoyance about the construction site, but rejects the rest.
+      - dass die Baustelle zu laut ist
+      - dass das Frühstück zu knapp ist
+      - dass man zu lange warten muss
+    tr: Odaların kirli ve aşırı pahalı (überteuert) olduğu eleştirisini abartılı buluyor; gürültü şikâyetine hak veriyor.
+    en: She calls the claim of dirty, overpriced (überteuert) rooms exaggerated, and accepts the complaint about noise.
   - id: q16
     skill: listening
     audioText: Sie dürften Ihre Daten auf einer gefälschten Seite eingegeben haben. Am Automaten kann es nicht passiert sein, und Ihre Karte hatten Sie ja immer bei sich.
     prompt: Welche Erklärungen für den Datendiebstahl schließt die Bankangestellte aus?
     answer: einen manipulierten Automaten und eine gestohlene Karte
     distractors:
-      - eine falsche Internetseite und eine gestohlene Karte
-      - einen manipulierten Automaten und einen Betrug am Telefon
-      - eine falsche Internetseite und einen Betrug am Telefon
+      - eine falsche Internetseite und einen Fehler der Bank
+      - einen Fehler der Bank und einen manipulierten Automaten
+      - einen Fehler der Bank und eine gestohlene Karte
     tr: '"Kann nicht passiert sein" ATM olasılığını dışlar; kart da hep müşterinin yanındaymış. Sahte siteyi ise olası görüyor ("dürften").'
     en: '"Kann nicht passiert sein" rules out the ATM, and the customer always had the card. She thinks a fake website likely ("dürften").'
   - id: q17
     skill: listening
     audioText: Niemand will die Kreuzfahrtschiffe ganz aus dem Hafen verbannen. Doch selbst wenn uns dadurch Einnahmen entgehen, kommen wir nicht darum herum, ihre Zahl zu begrenzen.
-    prompt: Welche Position vertritt die Rednerin zu den Kreuzfahrtschiffen?
-    answer: Sie will weniger Schiffe, auch wenn das Geld kostet.
+    prompt: Welche mögliche Folge ihres Vorschlags nimmt die Rednerin in Kauf?
+    answer: weniger Einnahmen
     distractors:
-      - Sie will weniger Schiffe, sofern das kein Geld kostet.
-      - Sie will kleinere Schiffe, auch wenn das Geld kostet.
-      - Sie will kleinere Schiffe, sofern das kein Geld kostet.
+      - Klagen der Reedereien
+      - Streit mit Nachbarhäfen
+      - mehr Busverkehr
     tr: Yasak istemiyor; ama gelir azalsa bile (selbst wenn) sayının sınırlanmasını savunuyor.
     en: She wants no ban, but a limit even if (selbst wenn) income falls.
   - id: q18
     skill: listening
     audioText: Die Teilnehmer durften mittags kurz schlafen, wodurch ihre Fehlerquote sank. Ein Einfluss auf das Arbeitstempo ließ sich nicht nachweisen, und die Daten zu den Krankheitstagen sind noch auszuwerten.
-    prompt: Welche Daten der Schlafstudie müssen noch analysiert werden?
-    answer: die zu den Fehlzeiten
+    prompt: Wo ließ sich laut der Studie keine Wirkung des Mittagsschlafs nachweisen?
+    answer: bei der Geschwindigkeit der Arbeit
     distractors:
-      - die zu den Fehlern
-      - die zur Arbeitsgeschwindigkeit
-      - die zur Schlafdauer
-    tr: '"Sind noch auszuwerten", hastalık nedeniyle işe gelinmeyen günlerin (Fehlzeiten) henüz değerlendirilmediğini anlatır.'
-    en: '"Sind noch auszuwerten" means that the data on sick days (Fehlzeiten) have yet to be analyzed.'
+      - bei der Zahl der Krankheitstage
+      - bei der Zahl der Fehler
+      - beim Schlaf in der Nacht
+    tr: Çalışma hızına etkisi kanıtlanamamış. Hatalar azalmış; hastalık günleri henüz incelenmemiş.
+    en: No effect on working speed was found. Errors fell, and the data on sick days await analysis.
   - id: q19
     skill: listening
     audioText: Obwohl die Nachfrage stark geschwankt hat, konnten wir die durchschnittliche Auslastung gegenüber dem Vorjahr um sechs Prozentpunkte auf achtundsiebzig Prozent steigern.
@@ -205,51 +205,51 @@ questions:
     distractors:
       - 78 Prozent
       - 84 Prozent
-      - 66 Prozent
+      - 76 Prozent
     tr: Doluluk altı puan (um) artarak yüzde 78'e (auf) çıkmış; önceki yıl yüzde 72 idi.
     en: It rose by (um) six points to (auf) 78 percent, so it was 72 before.
   - id: q20
     skill: listening
     audioText: An der Glaubwürdigkeit der Figuren habe ich nichts auszusetzen. Die Handlung war allerdings zu vorhersehbar, als dass sie mich hätte fesseln können.
-    prompt: Wie beurteilt die Leserin den Krimi?
-    answer: Figuren überzeugend, Geschichte langweilig
+    prompt: Was sagt die Leserin über den Krimi?
+    answer: Die Figuren wirken echt.
     distractors:
-      - Figuren überzeugend, Geschichte spannend
-      - Figuren unrealistisch, Geschichte spannend
-      - Figuren unrealistisch, Geschichte langweilig
+      - Das Ende kommt zu plötzlich.
+      - Die Handlung ist zu verwickelt.
+      - Der Anfang ist sehr spannend.
     tr: Karakterleri inandırıcı buluyor; ama olay örgüsü onu sürükleyemeyecek kadar tahmin edilebilirmiş.
     en: The characters are believable, but the plot was too predictable to grip her.
   - id: q21
     skill: listening
     audioText: Gegen drei habe ich eine Scheibe zerbrechen hören und gleich darauf einen jungen Mann zur Tür laufen sehen. Vorher sollen sich zwei Gäste gestritten haben, sagt jedenfalls der Wachmann.
-    prompt: Was weiß die Nachtportierin nur aus dem Bericht eines anderen?
-    answer: dass es einen Streit gab
+    prompt: Von wem weiß die Nachtportierin von dem Streit?
+    answer: von einem Mann vom Sicherheitsdienst
     distractors:
-      - dass Glas zu Bruch ging
-      - dass ein Mann zum Ausgang rannte
-      - dass eine Tür offen stand
+      - von einem Gast aus dem Nebenzimmer
+      - von einem Kollegen an der Bar
+      - von einem der beiden Beteiligten
     tr: '"Sollen sich gestritten haben" kavgayı güvenlik görevlisinden öğrendiğini gösterir. Camın kırıldığını kendisi duymuş, adamı kendisi görmüş.'
     en: "\"Sollen sich gestritten haben\" marks the argument as the guard's account. She heard the glass and saw the man herself."
   - id: q22
     skill: listening
     audioText: Der Fisch war verdorben und ist bereits entsorgt. Anstatt dass Sie uns Ersatz schicken, erwarte ich bis Freitag eine Gutschrift. Andernfalls suchen wir uns einen anderen Lieferanten.
     prompt: Was verlangt die Einkäuferin von dem Händler?
-    answer: dass er den Betrag erstattet
+    answer: dass er ihr den Betrag bis Freitag gutschreibt
     distractors:
+      - dass er bis Freitag frische Ware liefert
       - dass er noch heute frische Ware liefert
-      - dass er den Fisch wieder abholt
-      - dass er seine Preise senkt
+      - dass er die Ware noch heute abholt
     tr: Yeni mal istemiyor; cumaya kadar tutarın hesabına alacak yazılmasını (Gutschrift) bekliyor.
     en: She wants no replacement, but a credit note (Gutschrift) by Friday.
   - id: q23
     skill: listening
     audioText: Grundsätzlich befürworte ich ja eine autofreie Innenstadt. Nur hätte erst das Busnetz ausgebaut werden müssen, bevor man sämtliche Parkplätze abschafft.
-    prompt: Wie steht die Geschäftsfrau zur autofreien Innenstadt, und was vermisst sie?
-    answer: im Prinzip dafür; einen besseren Nahverkehr
+    prompt: Was hätte nach Ansicht der Geschäftsfrau zuerst geschehen müssen?
+    answer: Man hätte mehr Buslinien einrichten müssen.
     distractors:
-      - im Prinzip dafür; Parkhäuser am Stadtrand
-      - im Prinzip dagegen; einen besseren Nahverkehr
-      - im Prinzip dagegen; Parkhäuser am Stadtrand
+      - Man hätte Parkhäuser bauen müssen.
+      - Man hätte die Händler fragen müssen.
+      - Man hätte Lieferzonen schaffen müssen.
     tr: Hedefi destekliyor; ama otoparklar kaldırılmadan önce otobüs ağının genişletilmesi gerektiğini söylüyor.
     en: She supports the goal, but the buses should have been expanded before parking was removed.
   - id: q24
@@ -266,56 +266,56 @@ questions:
   - id: q25
     skill: reading
     passage: Stornierungen haben schriftlich zu erfolgen. Geht die Absage später als sieben Tage vor der Anreise ein, so sind 80 Prozent des vereinbarten Preises zu entrichten, es sei denn, das Zimmer lässt sich anderweitig vergeben. Persönliche Gründe, einschließlich Krankheit, können nicht berücksichtigt werden; Umbuchungen gelten als Stornierung.
-    prompt: Ein Gast bucht fünf Tage vor der Anreise um; sein Zimmer bleibt leer. Was muss er dafür zahlen?
-    answer: vier Fünftel des Preises
+    prompt: Ein Gast bucht zehn Tage vor der Anreise schriftlich um; sein Zimmer bleibt leer. Was muss er nach dieser Regel zahlen?
+    answer: überhaupt nichts
     distractors:
+      - vier Fünftel des Preises
       - ein Fünftel des Preises
-      - den vollen vereinbarten Preis
-      - überhaupt nichts
-    tr: Tarih değişikliği iptal sayılıyor. Girişe yedi günden az kaldığı ve oda başkasına verilemediği için yüzde 80 ödenir.
-    en: Rebooking counts as canceling. With under seven days' notice and no other guest for the room, 80 percent is due.
+      - den vollen Preis
+    tr: Tarih değişikliği iptal sayılır, ama ücret yalnızca gelişe yedi günden az kala doğar.
+    en: Rebooking counts as canceling, but the fee applies only with under seven days' notice.
   - id: q26
     skill: reading
     passage: Für unser Bordrestaurant suchen wir eine belastbare Persönlichkeit, die bereits Personalverantwortung getragen hat. Erfahrung auf Schiffen wäre wünschenswert, ist jedoch keineswegs Bedingung. Auch wer mit unserem Kassensystem nicht vertraut ist, wird gründlich eingearbeitet. Die Stelle ist ausnahmslos auf acht Monate befristet.
-    prompt: Was muss man laut dieser Stellenanzeige unbedingt mitbringen?
-    answer: Erfahrung als Führungskraft
+    prompt: Was sagt die Anzeige über die Stelle?
+    answer: Sie endet in jedem Fall nach acht Monaten.
     distractors:
-      - Erfahrung auf Schiffen
-      - Erfahrung mit dem Kassensystem
-      - Zeit für mindestens ein Jahr
-    tr: '"Personalverantwortung" yöneticilik deneyimi demektir ve şarttır. Gemi ve kasa deneyimi şart değil; sözleşme sekiz aylık.'
-    en: '"Personalverantwortung" (leading staff) is essential. Ship and register experience are not, and the contract is for eight months.'
+      - Sie kann nach einer Saison verlängert werden.
+      - Sie setzt Erfahrung an Bord voraus.
+      - Sie eignet sich als erste Führungsaufgabe.
+    tr: '"Ausnahmslos befristet" istisnasız süreli demektir. Yöneticilik deneyimi şart, gemi deneyimi değil.'
+    en: '"Ausnahmslos befristet" means fixed-term without exception. Leadership experience is required, ship experience is not.'
   - id: q27
     skill: reading
     passage: Die Reederei soll den Verkauf zweier Schiffe planen. Ein ehemaliger Kapitän will sogar an Gesprächen mit Investoren teilgenommen haben. Eine Sprecherin bestätigte lediglich den Rückgang des Umsatzes gegenüber dem Vorjahr; von einem Stellenabbau könne keine Rede sein, und zu Gerüchten äußere man sich grundsätzlich nicht.
-    prompt: Was hat die Reederei dem Artikel zufolge ausdrücklich bestritten?
-    answer: dass Arbeitsplätze wegfallen
+    prompt: Wer behauptet, bei Gesprächen mit Investoren dabei gewesen zu sein?
+    answer: ein früherer Kapitän
     distractors:
-      - dass Schiffe verkauft werden
-      - dass die Einnahmen gesunken sind
-      - dass mit Investoren verhandelt wurde
-    tr: '"Von einem Stellenabbau könne keine Rede sein" açık bir yalanlamadır. Ciro düşüşü doğrulanıyor; söylentiler hakkında ise yorum yapılmıyor.'
-    en: '"Von einem Stellenabbau könne keine Rede sein" is a clear denial. The fall in revenue is confirmed, and the rumors get no comment.'
+      - ein Mitglied des Betriebsrats
+      - ein früherer Manager
+      - eine Sprecherin der Reederei
+    tr: '"Will teilgenommen haben" eski kaptanın kendi iddiasını aktarır.'
+    en: '"Will teilgenommen haben" reports the former captain''s own claim.'
   - id: q28
     skill: reading
     passage: "Dass sich immer weniger Menschen ehrenamtlich engagierten, ist ein verbreiteter Irrtum. Gewandelt hat sich vielmehr die Form: Wer heute hilft, tut dies bevorzugt in zeitlich begrenzten Projekten. Für eine Aufräumaktion am Fluss finden Vereine folglich mühelos hundert Freiwillige, wohingegen das Amt des Kassenwarts oft jahrelang unbesetzt bleibt."
-    prompt: Wofür finden Vereine laut dem Text nur schwer Freiwillige?
-    answer: für die Verwaltung der Finanzen
+    prompt: Welche Aufgabe nennt der Text als Beispiel dafür, dass Freiwillige fehlen?
+    answer: die Verwaltung der Finanzen
     distractors:
-      - für die Betreuung der Jugendlichen
-      - für die Leitung von Projekten
-      - für Einsätze in der Natur
+      - den Vorsitz des Vereins
+      - das wöchentliche Training
+      - die Pflege der Anlagen
     tr: Kısa projelere gönüllü kolay bulunuyor; saymanlık (Kassenwart) görevi ise çoğu zaman yıllarca boş kalıyor.
     en: Short projects attract volunteers easily, whereas the post of treasurer (Kassenwart) often stays vacant for years.
   - id: q29
     skill: reading
     passage: An Appellen, defekte Geräte reparieren zu lassen, mangelt es nicht, und auch Zuschüsse für Reparaturcafés sind gut gemeint. Doch was nützt der beste Wille, wenn sich ein verklebtes Gehäuse nicht öffnen lässt, ohne dass es zerbricht? Solange die Hersteller nicht verpflichtet werden, ihre Produkte zerlegbar zu konstruieren, bleibt all das wirkungslos.
     prompt: Was fordert die Verfasserin des Kommentars zum Thema Reparieren?
-    answer: Vorschriften für die Bauweise von Geräten
+    answer: Geräte sollen sich öffnen lassen.
     distractors:
-      - mehr Aufklärung für die Verbraucher
-      - höhere Zuschüsse für Reparaturcafés
-      - eine Pflicht, Ersatzteile zu liefern
+      - Ersatzteile sollen lange lieferbar sein.
+      - Anleitungen sollen frei zugänglich sein.
+      - Reparaturen sollen bezuschusst werden.
     tr: Yazara göre üreticiler cihazları açılabilir yapmaya zorlanmadıkça hiçbir şey değişmez.
     en: She says that nothing will change until makers are obliged to build devices that can be opened.
   - id: q30
@@ -324,42 +324,42 @@ questions:
     prompt: Wie reagiert das Hotel auf die Bewertung von Herrn Seidel?
     answer: Es bedauert die Wartezeit und bietet ein Essen an.
     distractors:
-      - Es bedauert die Wartezeit und bietet einen Rabatt an.
-      - Es bedauert die Wartung und bietet ein Essen an.
-      - Es bedauert die Wartung und bietet einen Rabatt an.
+      - Es bedauert den Lärm und bietet ein Essen an.
+      - Es bedauert den Lärm und bietet einen Rabatt an.
+      - Es bedauert die Wartung und erstattet einen Teil.
     tr: Otel yalnızca odanın geç hazırlandığını kabul ediyor; para iadesi yerine bir akşam yemeği sunuyor.
     en: The hotel admits only that the room was late, and offers a dinner instead of a refund.
   - id: q31
     skill: reading
     passage: "Beschäftigte in begrünten Büros sind einer Befragung zufolge zufriedener als andere. Die Forschenden warnen dennoch vor voreiligen Schlüssen: Dadurch, dass dieselben Firmen meist auch flexiblere Arbeitszeiten böten, lasse sich der Einfluss der Zimmerpflanzen nicht getrennt nachweisen. Dazu seien weitere Untersuchungen nötig."
     prompt: Was könnte die höhere Zufriedenheit laut den Forschenden ebenfalls erklären?
-    answer: eine freiere Zeiteinteilung
+    answer: eine freiere Einteilung der Arbeitszeit
     distractors:
+      - mehr Tageslicht in den Räumen
       - eine bessere Bezahlung
-      - eine kürzere Arbeitswoche
-      - ein größerer Einfluss auf Entscheidungen
+      - ein freundlicherer Führungsstil
     tr: Aynı şirketler çoğunlukla daha esnek çalışma saatleri de sunduğu için bitkilerin etkisi tek başına kanıtlanamıyor.
     en: The same firms mostly offer more flexible hours too, so the effect of the plants cannot be shown separately.
   - id: q32
     skill: reading
     passage: Vor ihrer Abreise hatte Frau Aydemir vor allem die Behörden gefürchtet. Doch die Anerkennung ihres Diploms verlief ebenso reibungslos wie später die Einbürgerung, und selbst der Dialekt war eine Hürde, die sich rasch überwinden ließ. Völlig unterschätzt hatte sie dagegen, wie viele Jahre vergehen würden, bis aus netten Kollegen Menschen wurden, die sie auch einmal zu sich einluden.
-    prompt: Was hatte Frau Aydemir sich schwieriger vorgestellt, als es dann war?
-    answer: die Formalitäten zu erledigen
+    prompt: Was erfährt man über Frau Aydemir?
+    answer: Sie hat inzwischen die Staatsbürgerschaft.
     distractors:
-      - private Kontakte zu knüpfen
-      - eine passende Wohnung zu finden
-      - im Beruf ernst genommen zu werden
-    tr: En çok resmî dairelerden korkmuş ama işlemler sorunsuz ("reibungslos") ilerlemiş. Arkadaş edinmeyi ise hafife almış.
-    en: She had feared the authorities most, but the paperwork went smoothly ("reibungslos"). Making friends was what she underestimated.
+      - Sie wartete lange auf die Anerkennung.
+      - Sie hat bis heute Mühe mit dem Dialekt.
+      - Sie fand bei der Arbeit schnell Freunde.
+    tr: Denklik de vatandaşlığa geçiş (Einbürgerung) de sorunsuz olmuş; arkadaş edinmek ise yıllar almış.
+    en: Recognition and naturalization (Einbürgerung) both went smoothly. Making friends took years.
   - id: q33
     skill: reading
     passage: Endlich widmet das Stadtmuseum einer Bildhauerin eine Ausstellung, deren beeindruckendes Werk viel zu lange übersehen wurde. Leider stehen die über achtzig aus ganz Europa zusammengetragenen Figuren zu dicht beieinander, als dass man auch nur eine in Ruhe betrachten könnte. Mit der Hälfte wäre der Künstlerin besser gedient gewesen.
     prompt: Was bemängelt der Kritiker an der Ausstellung der Bildhauerin?
-    answer: Es werden zu viele Werke gezeigt.
+    answer: Die Werke haben zu wenig Platz.
     distractors:
-      - Die wichtigsten Werke fehlen.
-      - In den Sälen sind zu viele Besucher.
-      - Die Hälfte der Werke ist schwach.
+      - Die Werke sind schlecht beleuchtet.
+      - Die Texte handeln nur von ihrem Leben.
+      - Das Spätwerk fehlt fast völlig.
     tr: Eserleri etkileyici buluyor; ama tek tek incelenemeyecek kadar sık yerleştirilmişler.
     en: He finds the works impressive, but they stand too close together to be viewed.
   - id: q34
@@ -368,16 +368,16 @@ questions:
     prompt: Was gilt auf diesem Flussschiff für Gäste im Rollstuhl?
     answer: Sie zahlen für ihre Kabine keinen Aufpreis.
     distractors:
-      - Sie erreichen alle Decks ohne Stufen.
-      - Sie können eine Begleitperson kostenlos mitnehmen.
-      - Sie kommen überall über eine Rampe an Land.
+      - Sie müssen den Rollstuhl vorher anmelden.
+      - Sie erreichen das Sonnendeck per Lift.
+      - Sie brauchen an Land eine Begleitperson.
     tr: '"Ohne Zuschlag" ek ücret alınmadığını anlatır. Güneş güvertesi basamaksız değil; her iskelede engelsiz çıkış da garanti edilmiyor.'
     en: '"Ohne Zuschlag" means at no extra charge. The sun deck is not step-free, and step-free access ashore is not guaranteed.'
   - id: q35
     skill: reading
     passage: Nach eingehender Prüfung Ihres Konzepts halten wir die Zielgruppe für klar bestimmt und die erwarteten Umsätze trotz der starken Konkurrenz für realistisch. Der Gewährung des Darlehens in voller Höhe steht demnach nichts im Wege, vorausgesetzt, Sie legen uns bis Ende März den unterschriebenen Mietvertrag für das Ladenlokal vor.
     prompt: Was muss die Gründerin noch tun, um den Kredit zu bekommen?
-    answer: nachweisen, dass sie Geschäftsräume hat
+    answer: nachweisen, dass sie Geschäftsräume gemietet hat
     distractors:
       - nachweisen, dass sie genug Eigenkapital hat
       - ihre Zielgruppe genauer bestimmen
@@ -387,14 +387,14 @@ questions:
   - id: q36
     skill: reading
     passage: In einem Versuch durfte die Hälfte der Teilnehmenden ihren Glücksbringer behalten. Dass diese Gruppe mehr Rätsel löste, lag entgegen den Erwartungen weder an größerer Gelassenheit noch an einem höheren Tempo. Auch gewagte Lösungswege wählte sie nicht häufiger. Sie blieb vielmehr selbst dann noch bei der Sache, als die anderen den Stift längst weggelegt hatten.
-    prompt: Warum schnitt die Gruppe mit Glücksbringer in diesem Versuch besser ab?
-    answer: Sie war ausdauernder.
+    prompt: Welche Erklärung für den Erfolg der Gruppe mit Glücksbringer hatte man erwartet?
+    answer: mehr Ruhe oder mehr Tempo
     distractors:
-      - Sie war entspannter.
-      - Sie war risikofreudiger.
-      - Sie war schneller.
-    tr: '"Vielmehr" asıl nedeni bildirir: ötekiler çoktan bırakmışken bu grup uğraşmayı sürdürmüş.'
-    en: '"Vielmehr" introduces the real reason: this group kept going long after the others had given up.'
+      - mehr Ausdauer oder mehr Ehrgeiz
+      - mehr Ehrgeiz oder mehr Ruhe
+      - mehr Ausdauer oder mehr Tempo
+    tr: '"Entgegen den Erwartungen" beklenenin sakinlik ya da hız olduğunu gösterir; asıl neden sebat çıkmış.'
+    en: '"Entgegen den Erwartungen" shows that calm or speed was expected. The real reason was persistence.'
   - id: q37
     skill: grammar
     prompt: Ohne deinen Anruf ___ ich gestern bestimmt nicht rechtzeitig aufgewacht.

@@ -2,34 +2,34 @@ questions:
   - id: q1
     skill: listening
     audioText: Einräumen müssen wir, dass die Passagiere zu lange im Unklaren gelassen wurden. Berichte über ausgetretenes Öl dementieren wir dagegen entschieden. Ob menschliches oder technisches Versagen vorlag, wird noch untersucht.
-    prompt: Was gibt die Reederei nach der Havarie zu?
-    answer: eine verspätete Information der Gäste
+    prompt: Wie äußert sich die Reederei nach der Havarie?
+    answer: Sie bestreitet eine Verschmutzung durch Öl.
     distractors:
-      - den Austritt von Öl in den Fluss
-      - einen Fehler des Schiffsführers
-      - einen technischen Defekt an Bord
-    tr: '"Einräumen" kabul etmek, "dementieren" yalanlamak demektir; şirket yalnızca yolcuları geç bilgilendirdiğini kabul ediyor.'
-    en: '"Einräumen" means to admit and "dementieren" to deny. The company admits only that it informed the passengers late.'
+      - Sie schließt menschliches Versagen aus.
+      - Sie räumt einen technischen Defekt ein.
+      - Sie verteidigt ihre Informationspolitik.
+    tr: '"Dementieren" yalanlamaktır: şirket yağ sızıntısını reddediyor. Kazanın nedeni hâlâ araştırılıyor.'
+    en: '"Dementieren" is to deny, and the company denies an oil leak. The cause is still being investigated.'
   - id: q2
     skill: listening
     audioText: Beim Jahresurlaub hat die Geschäftsführung das Zugeständnis gemacht, auf das wir gedrängt hatten. Die Frage der Vergütung musste hingegen nach sechs Stunden ergebnislos vertagt werden.
     prompt: Wie endete die Sitzung mit der Geschäftsführung?
     answer: Einigung beim Urlaub, Löhne noch offen
     distractors:
-      - Einigung bei den Löhnen, Urlaub noch offen
-      - Einigung bei Löhnen und Urlaub
-      - Löhne und Urlaub noch offen
+      - Einigung bei der Arbeitszeit, Löhne noch offen
+      - Einigung bei der Arbeitszeit, Urlaub noch offen
+      - Einigung bei den Löhnen, Arbeitszeit noch offen
     tr: İzin konusunda taviz (Zugeständnis) alınmış; ücret konusu ertelenmiş (vertagt).
     en: A concession was won on leave, and the pay question was adjourned (vertagt).
   - id: q3
     skill: listening
     audioText: Ihr Antrag ist fristgerecht eingegangen, konnte aber mangels Einkommensbeleg bislang nicht bewilligt werden. Ein Widerspruch erübrigt sich, da noch kein Bescheid ergangen ist. Es genügt, das Dokument nachzureichen.
-    prompt: Was muss der Antragsteller laut Sachbearbeiterin jetzt tun?
-    answer: einen Verdienstnachweis schicken
+    prompt: Wie steht es laut Sachbearbeiterin um den Antrag?
+    answer: Es ist noch nicht darüber entschieden worden.
     distractors:
-      - eine Meldebescheinigung schicken
-      - eine Kopie des Bescheids schicken
-      - eine Fristverlängerung beantragen
+      - Er wurde unter Vorbehalt bewilligt.
+      - Er wurde aus formalen Gründen abgelehnt.
+      - Er wurde an ein anderes Amt abgegeben.
     tr: Başvuru reddedilmemiş; yalnızca gelir belgesi eksik ve sonradan verilebilir (nachreichen).
     en: The application has not been refused. Only proof of income has to be handed in.
   - id: q4
@@ -49,9 +49,9 @@ questions:
     prompt: Was wird die Sanierung nach jetzigem Stand kosten?
     answer: 2,5 Millionen Euro
     distractors:
-      - 2 Millionen Euro
       - 3 Millionen Euro
-      - 2,25 Millionen Euro
+      - 3,25 Millionen Euro
+      - 3,75 Millionen Euro
     tr: Öngörülen (veranschlagt) iki milyona dörtte bir oranında ek maliyet geliyor; yüzde elli yalnızca bir ara korkulan artıştı.
     en: A quarter is added to the estimated (veranschlagt) two million. Fifty percent was only an earlier fear.
   - id: q6
@@ -79,36 +79,36 @@ questions:
   - id: q8
     skill: listening
     audioText: Dass Sie die Auszubildenden nie vor Gästen bloßstellen, schätze ich sehr. Ich frage mich nur, ob den jungen Leuten damit gedient ist, dass Sie auch hinterher jedes Mal ein Auge zudrücken.
-    prompt: Was kritisiert die Direktorin an ihrem Oberkellner?
-    answer: Er lässt den Auszubildenden zu viel durchgehen.
+    prompt: Was schätzt die Direktorin an ihrem Oberkellner?
+    answer: Er tadelt die Auszubildenden nicht öffentlich.
     distractors:
-      - Er tadelt die Auszubildenden vor den Gästen.
-      - Er weist die Auszubildenden ohne Grund zurecht.
-      - Er lässt die Auszubildenden nie aus den Augen.
-    tr: '"Ich frage mich nur, ob …" kibar bir eleştiridir: hatalara her seferinde göz yumuyor (ein Auge zudrücken).'
-    en: '"Ich frage mich nur, ob …" is polite criticism: he turns a blind eye (ein Auge zudrücken) every time.'
+      - Er verlangt viel von den Auszubildenden.
+      - Er bespricht jeden Fehler hinterher.
+      - Er kennt die Wünsche der Stammgäste.
+    tr: '"Bloßstellen" herkesin önünde küçük düşürmektir; şef garson bunu hiç yapmıyor. Ama hataları sonradan da konuşmuyor.'
+    en: '"Bloßstellen" is to show someone up, which he never does. But he lets mistakes pass afterward too.'
   - id: q9
     skill: listening
     audioText: Die Anwohner nehmen die Windräder in Kauf. Auf Widerstand stößt das Vorhaben einzig beim Beherbergungsgewerbe, während die Landwirte sogar profitieren und die Bedenken der Naturschützer vom Tisch sind.
-    prompt: Woher kommt der Widerstand gegen den Windpark?
-    answer: von den Hoteliers
+    prompt: Was erfährt man über den geplanten Windpark?
+    answer: Die Anwohner finden sich mit ihm ab.
     distractors:
-      - von den Landwirten
-      - von den Anwohnern
-      - von den Naturschützern
-    tr: Plan yalnızca konaklama sektöründe dirençle karşılaşıyor (auf Widerstand stoßen).
-    en: The plan meets resistance only in the hotel trade (Beherbergungsgewerbe). The conservationists' concerns are settled (vom Tisch).
+      - Die Naturschützer sind gespalten.
+      - Die Landwirte fordern mehr Pacht.
+      - Die Hoteliers hoffen auf neue Gäste.
+    tr: '"In Kauf nehmen" katlanmak demektir. Karşı çıkan yalnızca konaklama sektörü.'
+    en: '"In Kauf nehmen" is to put up with something. Only the hotel trade objects.'
   - id: q10
     skill: listening
     audioText: Ein anderes Zimmer bekam ich nicht einmal angeboten, von einer Entschuldigung ganz zu schweigen. Die geschenkte Massage beschwichtigt mich keineswegs, und mit der Erstattung vertröstet man mich seit Tagen.
-    prompt: Was hat die verärgerte Urlauberin bisher tatsächlich erhalten?
-    answer: eine kostenlose Behandlung im Spa
+    prompt: Wobei wird die verärgerte Urlauberin immer wieder hingehalten?
+    answer: bei der Rückzahlung
     distractors:
-      - den Preis für eine Nacht zurück
-      - ein gleichwertiges anderes Zimmer
-      - eine schriftliche Entschuldigung
-    tr: Yalnızca masaj hediye edilmiş; iade konusunda oyalanıyor (vertrösten).
-    en: Only the massage was given. On the refund, the guest is being put off.
+      - beim Zimmerwechsel
+      - beim Gespräch mit der Direktion
+      - beim Termin für die Massage
+    tr: '"Vertrösten" oyalamaktır ve para iadesi için söyleniyor. Başka oda hiç teklif edilmemiş.'
+    en: '"Vertrösten" is to put someone off, and she says it of the refund. Another room was never offered.'
   - id: q11
     skill: listening
     audioText: Dass Sie am Steuer saßen, ist unstrittig, von Vorsatz kann aber keine Rede sein. Das Gutachten ist insofern bedeutsam, als es nun auch den Vorwurf der Fahrlässigkeit ausräumt.
@@ -123,23 +123,23 @@ questions:
   - id: q12
     skill: listening
     audioText: Eine Rücklage haben Sie ja bereits. Ehe wir über Altersvorsorge und breit gestreute Fonds sprechen, sollten Sie den Kredit tilgen, umso mehr, als dessen Zinsen jede Rendite übersteigen.
-    prompt: Was soll der Kunde laut Beraterin als Erstes mit seinem Geld tun?
-    answer: seine Schulden abbezahlen
+    prompt: Was erfährt man über die Finanzen des Kunden?
+    answer: Er hat bereits Geld für Notfälle zurückgelegt.
     distractors:
-      - eine Reserve für Notfälle bilden
-      - verschiedene Fonds kaufen
-      - für das Alter vorsorgen
-    tr: '"Tilgen" borç ödemek demektir; yedek para zaten var, yatırım ise sonra gelecek.'
-    en: '"Tilgen" means to pay off. The reserve already exists, and investing comes later.'
+      - Er hat einen zinsgünstigen Kredit.
+      - Er hat sein Geld zu einseitig angelegt.
+      - Er zahlt schon in eine private Rente ein.
+    tr: '"Rücklage" kenara ayrılmış paradır. Kredinin faizi ise her getiriden yüksek.'
+    en: A "Rücklage" is a reserve. The interest on his loan exceeds any return.
   - id: q13
     skill: listening
     audioText: Der Spruch ist derart abgedroschen, dass er ebenso gut für jedes andere Haus im Tal werben könnte. Da hilft es wenig, dass er kurz, einprägsam und keineswegs irreführend ist.
-    prompt: Was stört die Hotelbesitzerin an dem Werbespruch?
-    answer: Er ist nicht originell.
+    prompt: Was gesteht die Hotelbesitzerin dem Werbespruch zu?
+    answer: Er weckt keine falschen Erwartungen.
     distractors:
-      - Er verspricht zu viel.
-      - Er ist schwer zu merken.
-      - Er ist zu lang.
+      - Er spricht jüngere Gäste an.
+      - Er passt gerade zu ihrem Haus.
+      - Er klingt angenehm modern.
     tr: '"Abgedroschen" basmakalıp demektir; slogan yanıltıcı değil, akılda da kalıyor.'
     en: '"Abgedroschen" means overused. The slogan is neither misleading nor hard to remember.'
   - id: q14
@@ -156,14 +156,14 @@ questions:
   - id: q15
     skill: listening
     audioText: Der Eisbär von gestern hat sich längst entfernt, und die Robben ließen sich umgehen. Doch über Nacht ist die Eisdecke zerborsten, und ihre Trümmer machen die Einfahrt in die Bucht unpassierbar.
-    prompt: Warum fällt die geplante Anlandung in der Bucht aus?
-    answer: Treibende Eisstücke versperren den Weg.
+    prompt: Was erfährt man über die Lage in der Bucht?
+    answer: Der Eisbär ist nicht mehr dort.
     distractors:
-      - Ein Eisbär hält sich am Strand auf.
-      - Die Robben dürfen nicht gestört werden.
-      - Die Bucht ist fest zugefroren.
-    tr: Buz örtüsü parçalanmış (zerborsten) ve parçalar girişi kapatmış.
-    en: The ice sheet has burst apart, and the pieces block the entrance.
+      - Die Robben versperren den Strand.
+      - Das Wasser ist über Nacht zugefroren.
+      - Der Wind treibt das Eis aufs Meer.
+    tr: Kutup ayısı çoktan uzaklaşmış ("hat sich entfernt"). Girişi, kırılan buzun parçaları kapatıyor.
+    en: The polar bear has long since left ("hat sich entfernt"). Broken ice blocks the entrance.
   - id: q16
     skill: listening
     audioText: Nachgesagt wird mir gern ein Zwiespalt zwischen meinen beiden Sprachen. Empfunden habe ich ihn nicht einmal als Kind. Schon damals war mir jede eine Bereicherung, und missen möchte ich nach wie vor keine.
@@ -200,12 +200,12 @@ questions:
   - id: q19
     skill: listening
     audioText: Hast du etwa schon wieder Rückenschmerzen? Komisch, die melden sich wohl immer genau dann, wenn die Koffer kommen. Beim Tanzen gestern ging es ja noch ganz gut.
-    prompt: Was will die Sprecherin ihrem Kollegen zu verstehen geben?
-    answer: dass er sich vor dem Gepäckdienst drückt
+    prompt: Vor welcher Arbeit drückt sich der Kollege nach Ansicht der Sprecherin?
+    answer: vor dem Gepäckdienst
     distractors:
-      - dass er sich vor dem Abenddienst drückt
-      - dass er sich beim Gepäckdienst übernimmt
-      - dass er sich beim Abenddienst übernimmt
+      - vor dem Laden des Proviants
+      - vor dem Frühdienst
+      - vor dem Aufräumen nach Feiern
     tr: '"Etwa" ve "wohl" kuşku bildirir; sırt ağrısını bavul taşımaktan kaçma bahanesi sayıyor.'
     en: 'The particles "etwa" and "wohl" signal suspicion: she sees the backache as an excuse not to carry suitcases.'
   - id: q20
@@ -266,25 +266,25 @@ questions:
   - id: q25
     skill: reading
     passage: Ihrem Antrag wird hinsichtlich der Lehrgangsgebühren in voller Höhe stattgegeben. Eine Übernahme der Fahrtkosten kann mangels Vorlage entsprechender Belege derzeit nicht erfolgen. Bei Nachreichung binnen vier Wochen nach Zugang dieses Bescheids wird hierüber von Amts wegen erneut entschieden; der Einlegung eines Widerspruchs bedarf es insoweit nicht.
-    prompt: Was bedeutet dieser Bescheid für die Antragstellerin?
-    answer: Der Kurs wird bezahlt; für das Fahrgeld muss sie Nachweise schicken.
+    prompt: Was geht aus dem Bescheid hervor?
+    answer: Die Kursgebühren werden vollständig übernommen.
     distractors:
-      - Der Kurs wird bezahlt; für das Fahrgeld muss sie einen neuen Antrag stellen.
-      - Die Fahrt wird bezahlt; für das Kursgeld muss sie Nachweise schicken.
-      - Die Fahrt wird bezahlt; für das Kursgeld muss sie einen neuen Antrag stellen.
+      - Die Fahrtkosten werden pauschal erstattet.
+      - Ein Widerspruch ist binnen vier Wochen nötig.
+      - Die Zahlung erfolgt erst nach dem Lehrgang.
     tr: Kurs ücreti onaylanmış; yol parası için belgeleri sonradan vermek yeterli, kurum kendiliğinden (von Amts wegen) yeniden karar verir.
     en: "The course fee is granted. For the fares, sending receipts is enough: the office then decides again on its own (von Amts wegen)."
   - id: q26
     skill: reading
-    passage: "Ein Veranstalter hat 50 Kabinen gebucht und gibt 70 Tage vor der Abfahrt 15 davon zurück; keine wird weiterverkauft. Im Vertrag steht: „Bis 90 Tage vor Abfahrt kann der Veranstalter sein Kontingent ganz oder teilweise kostenfrei zurückgeben. Danach gilt dies bis zum 60. Tag vor Abfahrt lediglich für ein Fünftel der gebuchten Kabinen. Für alle darüber hinaus zurückgegebenen Kabinen haftet er vorbehaltlich eines anderweitigen Verkaufs durch die Reederei in voller Höhe.“"
+    passage: 'Ein Veranstalter hat 50 Kabinen gebucht und gibt 70 Tage vor der Abfahrt 10 davon zurück; keine wird weiterverkauft. Im Vertrag steht: „Bis 90 Tage vor Abfahrt kann der Veranstalter sein Kontingent ganz oder teilweise kostenfrei zurückgeben. Danach gilt dies bis zum 60. Tag vor Abfahrt lediglich für ein Fünftel der gebuchten Kabinen. Für alle darüber hinaus zurückgegebenen Kabinen haftet er vorbehaltlich eines anderweitigen Verkaufs durch die Reederei in voller Höhe.“'
     prompt: Wie viele der zurückgegebenen Kabinen muss der Veranstalter bezahlen?
-    answer: fünf
+    answer: keine
     distractors:
-      - keine
+      - zwei
+      - fünf
       - zehn
-      - fünfzehn
-    tr: 90 ile 60 gün arasında kontenjanın beşte biri, yani 10 kabin ücretsiz iade edilir; kalan 5 kabin ödenir.
-    en: Between 90 and 60 days, a fifth of the allotment (ten cabins) is free to return. The other five must be paid for.
+    tr: 90. ve 60. günler arasında kontenjanın beşte biri, yani on kabin ücretsiz iade edilebilir.
+    en: Between 90 and 60 days, a fifth of the allotment, here ten cabins, is free to return.
   - id: q27
     skill: reading
     passage: "Die viel beschworene Massenarbeitslosigkeit dürfte ausbleiben, und auch der Nachwuchs arbeitet sich allem Anschein nach rascher ein denn je. Unterschätzt wird hingegen die Tragweite einer unscheinbaren Verschiebung: Gerade jene Routinearbeiten, die sich mühelos automatisieren lassen, waren bislang die Atempausen des Arbeitstags. Wie lange durchhält, wer von früh bis spät ausschließlich knifflige Fälle auf den Tisch bekommt, vermag bisher keiner zu sagen."
@@ -299,45 +299,45 @@ questions:
   - id: q28
     skill: reading
     passage: Dass Ida Brenner die alternde Königin geradezu ergreifend verkörpert, sei unbestritten. Nur steht sie damit auf verlorenem Posten. Die Inszenierung ist weniger eine Deutung des Stoffes als vielmehr dessen vierstündige Bebilderung, und das kostspielige Bühnenbild dient vor allem dazu, diese Leere zu möblieren. Wer in der Pause ging, hat außer einem großen Schlussmonolog nichts versäumt.
-    prompt: Wie urteilt der Kritiker insgesamt über den Theaterabend?
-    answer: Eine starke Darstellerin kann die zähe Aufführung nicht retten.
+    prompt: Was wirft der Kritiker der Inszenierung vor?
+    answer: Sie illustriert den Stoff nur.
     distractors:
-      - Eine kluge Deutung kann die blasse Hauptfigur nicht retten.
-      - Eine starke Darstellerin macht die Längen der Aufführung wett.
-      - Eine eigenwillige Deutung geht im aufwendigen Bühnenbild unter.
-    tr: Başrol oyuncusunu övüyor, ama bunun ağır ilerleyen sahnelemeyi kurtarmadığını söylüyor.
-    en: He praises the lead but says that she cannot save the long-winded production.
+      - Sie aktualisiert den Stoff gewaltsam.
+      - Sie ist ganz auf den Star zugeschnitten.
+      - Sie erstickt den Stoff in Deutungen.
+    tr: Reji bir yorum (Deutung) değil, yalnızca dört saatlik bir resimleme (Bebilderung).
+    en: The production is less an interpretation (Deutung) than four hours of illustration (Bebilderung).
   - id: q29
     skill: reading
     passage: Tausendfach geteilt wurde am Wochenende ein vermeintlicher Beleg dafür, dass die neue Schutzmauer dem Hochwasser nicht standgehalten habe. Der zunächst geäußerte Verdacht einer Bildmanipulation hat sich zwar nicht erhärtet. Entstanden ist die Aufnahme allerdings vor elf Jahren, und zwar dreihundert Kilometer flussabwärts. Der mutmaßliche Urheber des Beitrags hat sein Konto inzwischen gelöscht.
-    prompt: Was hat die Überprüfung des Fotos ergeben?
-    answer: Es ist alt und stammt von einem anderen Ort.
+    prompt: Was hat die Überprüfung des Beitrags ergeben?
+    answer: Das Konto, von dem er wohl stammt, besteht nicht mehr.
     distractors:
-      - Es ist alt und stammt vom angegebenen Ort.
-      - Es ist aktuell und stammt von einem anderen Ort.
-      - Es ist aktuell und wurde nachträglich bearbeitet.
-    tr: Fotoğrafla oynanmamış, ancak fotoğraf yıllar önce başka bir yerde çekilmiş. "Sich nicht erhärten" şüphenin doğrulanmadığını anlatır.
-    en: The suspicion of editing was not confirmed (hat sich nicht erhärtet), but the photo was taken elsewhere years ago.
+      - Das Foto zeigt denselben Ort vor elf Jahren.
+      - Das Foto wurde nachträglich bearbeitet.
+      - Sein Urheber hat das Foto selbst aufgenommen.
+    tr: Paylaşımı yaptığı sanılan kişi hesabını silmiş. Fotoğraf montaj değil, ama başka bir yerde çekilmiş.
+    en: The presumed author has deleted the account. The photo was not edited, but was taken elsewhere.
   - id: q30
     skill: reading
     passage: Zwar herrschte stärkerer Seegang als angekündigt, doch hätten die einwandfreien Gurte dem ohne Weiteres standgehalten, wären sie nur nachgespannt worden. Dem Lageristen ist dies nicht anzulasten. Als ausschlaggebend erwies sich vielmehr, dass Deck und Proviantabteilung jeweils davon ausgingen, der abschließende Rundgang obliege der anderen Seite. Eine entsprechende Regelung hätte längst getroffen werden müssen.
-    prompt: Worin sieht der Untersuchungsbericht die entscheidende Ursache des Vorfalls?
-    answer: Niemand war eindeutig für die Kontrolle zuständig.
+    prompt: Was stellt der Untersuchungsbericht fest?
+    answer: Die See war rauer, als man vorhergesagt hatte.
     distractors:
-      - Die Zuständigkeit war geregelt, wurde aber missachtet.
-      - Die Wetterwarnung erreichte die Proviantabteilung nicht.
-      - Für den letzten Kontrollgang fehlte das Personal.
-    tr: Rapor, belirleyici nedeni iki bölümün kontrolü birbirinden beklemesinde görüyor.
-    en: The report finds it decisive that each department assumed the other would check.
+      - Die Gurte waren bereits abgenutzt.
+      - Der Lagerist war nicht eingewiesen.
+      - Der Rundgang fiel aus Zeitmangel aus.
+    tr: Deniz bildirilenden daha dalgalıymış. Kayışlar sağlammış; kontrol turu, sorumlusu belli olmadığı için yapılmamış.
+    en: The sea was rougher than forecast. The straps were sound, and the round was missed because nobody was responsible.
   - id: q31
     skill: reading
     passage: Von einer Massenflucht der Alteingesessenen kann keine Rede sein, wobei das weniger beruhigend ist, als es klingt. Die Kluft zwischen Bestands- und Neuvertragsmieten ist derart gewachsen, dass kaum jemand seinen alten Vertrag aufs Spiel zu setzen wagt. So harrt die Witwe lieber neben der defekten Heizung aus, als den Eigentümer zu behelligen, der ja Eigenbedarf anmelden könnte. Verdrängt wird hier niemand; man hält still.
     prompt: Was stellt der Text über die Lage der Mieter fest?
-    answer: Viele nehmen Mängel hin, weil sie die Kündigung ihres Vertrags fürchten.
+    answer: Viele nehmen Mängel stillschweigend hin.
     distractors:
-      - Viele Alteingesessene ziehen weg, weil ihre Mieten stark gestiegen sind.
-      - Viele bleiben in großen Wohnungen, weil kaum kleine gebaut werden.
-      - Viele sparen beim Heizen, weil die Miete fast ihr ganzes Einkommen aufzehrt.
+      - Viele bleiben in viel zu großen Wohnungen.
+      - Viele vermieten heimlich Zimmer weiter.
+      - Viele lassen sich den Auszug bezahlen.
     tr: Eski kiracılar ucuz sözleşmelerini riske atmamak (aufs Spiel setzen) için arızaları ev sahibine bildirmiyor.
     en: Long-term tenants keep quiet about defects so as not to risk (aufs Spiel setzen) their cheap leases.
   - id: q32
@@ -354,36 +354,36 @@ questions:
   - id: q33
     skill: reading
     passage: An der Aufbereitung des Abwassers gibt es nichts auszusetzen, und tatsächlich verfügt die gesamte Flotte über den in jedem Prospekt angepriesenen Landstromanschluss. Nur dass die Schiffe selbst dort, wo der Hafen die nötige Anlage bereithält, aus Kostengründen meist die Motoren laufen lassen. Von einer Wende kann somit kaum gesprochen werden, geschweige denn von „sauberem Reisen“.
-    prompt: Was wirft der Artikel der Reederei vor?
-    answer: Sie wirbt mit einer Technik, die sie selten nutzt.
+    prompt: Was bestätigt der Artikel über die Flotte?
+    answer: Alle Schiffe können Strom von Land beziehen.
     distractors:
-      - Sie wirbt mit einer Technik, die vielen ihrer Schiffe fehlt.
-      - Sie wirbt mit einer Abwasserreinigung, die kaum wirkt.
-      - Sie meidet aus Kostengründen Häfen mit Landstrom.
+      - Nur die neuen Schiffe klären ihr Abwasser.
+      - Der Verbrauch pro Gast ist gesunken.
+      - Die Motoren laufen nur in Häfen ohne Anlage.
     tr: Gemilerde karadan elektrik bağlantısı var, ama mümkün olan yerlerde bile çoğunlukla kullanılmıyor.
     en: The ships can take shore power but mostly do not, even where it is available.
   - id: q34
     skill: reading
     passage: "Dass die Dämme der wieder angesiedelten Biber die Frühjahrshochwasser eindämmen würden, hatte man erhofft; dass manche Pappel gefällt würde, in Kauf genommen. Nicht gerechnet hatte man indes damit, wie viel des gestauten Wassers im Boden versickert: Im Dürresommer gedieh das Getreide auf den angrenzenden Äckern, während es wenige Kilometer weiter verdorrte."
-    prompt: Welche Wirkung der Biber hat die Fachleute überrascht?
-    answer: Die Felder in der Nähe litten weniger unter Trockenheit.
+    prompt: Welchen Nachteil der Biber hatte man von vornherein hingenommen?
+    answer: den Verlust einiger Bäume
     distractors:
-      - Das Hochwasser im Frühjahr fiel deutlich schwächer aus.
-      - Die Pappeln am Ufer überstanden den Dürresommer besser.
-      - Die Brunnen in der Nähe lieferten deutlich reineres Wasser.
-    tr: Taşkınların azalması ve ağaç kaybı bekleniyordu; beklenmeyen, kurak yazda ekinlerin iyi gelişmesiydi.
-    en: Lower floods and felled trees were expected. The thriving crops in a dry summer were not.
+      - überschwemmte Äcker
+      - untergrabene Uferwege
+      - Hindernisse für Fische
+    tr: Bazı kavakların devrilmesi baştan göze alınmış ("in Kauf genommen").
+    en: The felling of some poplars had been accepted ("in Kauf genommen").
   - id: q35
     skill: reading
     passage: "Ein Erdbeben legt die Stadt in Trümmer, wenig später fallen Plünderer ein, dann wütet eine Seuche. Jedes Mal erholt sie sich. Zum Verhängnis werden sollte ihr etwas weitaus Unscheinbareres: der Schlamm, den der Fluss Jahr für Jahr in das Hafenbecken trug. Als kein Handelsschiff mehr anlegen konnte, zogen die Kaufleute fort, und mit ihnen ging der Wohlstand."
-    prompt: Was führte dem Text zufolge letztlich zum Niedergang der Stadt?
-    answer: die Verlandung ihres Hafens
+    prompt: Was widerfuhr der Stadt als Nächstes nach dem Erdbeben?
+    answer: Sie wurde ausgeraubt.
     distractors:
-      - das Austrocknen ihres Flusses
-      - der Aufstieg eines Nachbarhafens
-      - das jährliche Hochwasser
-    tr: Kent depremi, yağmayı ve salgını atlatmış; sonunu limanın çamurla dolması getirmiş.
-    en: The city survived the quake, the raid and the plague. The silting of its harbor ended it.
+      - Eine Krankheit brach aus.
+      - Die Kaufleute zogen fort.
+      - Der Hafen verlandete.
+    tr: Depremden az sonra yağmacılar (Plünderer) gelmiş; salgın ve limanın dolması daha sonra.
+    en: Looters (Plünderer) came soon after the quake. The plague and the silting came later.
   - id: q36
     skill: reading
     passage: "Man werde unser Angebot in Ruhe prüfen, hieß es zum Abschied, und da ein unverblümtes Nein den dortigen Gepflogenheiten widerspricht, schrieb ich den Auftrag ab. Mein Chef witterte hinter dem wochenlangen Schweigen Taktik und drängte auf einen Nachlass. Beide lagen wir daneben: Die Partner hatten schlicht gemeint, was sie sagten, und unterschrieben, kaum dass die letzte Abteilung gehört worden war."

@@ -3,88 +3,88 @@ questions:
     skill: listening
     audioText: An übertriebenen Selbstzweifeln leidet unser neuer Direktor nicht gerade. Und dass er sich im Dienst verausgabte, wird ihm selbst sein ärgster Feind nicht nachsagen können.
     prompt: Was hält die Sprecherin von dem neuen Direktor?
-    answer: Er ist eitel und leistet wenig.
+    answer: Er ist selbstgewiss und schont sich.
     distractors:
-      - Er ist bescheiden und leistet viel.
-      - Er ist eitel, leistet aber viel.
-      - Er ist bescheiden, leistet aber wenig.
+      - Er ist selbstgewiss und duldet keine Kritik.
+      - Er ist fleißig und duldet keine Kritik.
+      - Er ist fleißig und macht sich Feinde.
     tr: "İki ifade de ironiktir: Müdür kendinden hiç kuşku duymuyor ve işte kendini pek yormuyor."
     en: "Both remarks are ironic understatement: he has no self-doubt and hardly exerts himself."
   - id: q2
     skill: listening
     audioText: Der bislang unbescholtene Prokurist ist der Untreue nicht bloß bezichtigt, sondern lückenlos überführt worden. Zu ahnden vermag das Gericht sie gleichwohl nicht, denn inzwischen ist Verjährung eingetreten.
-    prompt: Warum bleibt der Mann straffrei?
-    answer: Die Tat liegt zu lange zurück.
+    prompt: Was erfährt man über den Prokuristen?
+    answer: Er hatte sich zuvor nie etwas zuschulden kommen lassen.
     distractors:
-      - Die Beweise reichen nicht aus.
-      - Er wurde zu Unrecht beschuldigt.
-      - Er ist nicht vorbestraft.
-    tr: Suçu kanıtlanmış (überführt), ama zamanaşımı (Verjährung) dolmuş.
-    en: His guilt was proved, but the limitation period has expired.
+      - Er hat die Tat erst vor Gericht gestanden.
+      - Er wurde mangels Beweisen freigesprochen.
+      - Er hat den Schaden inzwischen ersetzt.
+    tr: '"Unbescholten" sicili temiz demektir. Suçu kanıtlanmış, ama zaman aşımına uğramış.'
+    en: '"Unbescholten" means of blameless record. His guilt was proved, but the limitation period has expired.'
   - id: q3
     skill: listening
     audioText: Zum Eklat ist es gottlob nicht gekommen, von einem Einlenken kann indes ebenso wenig die Rede sein. Es steht zu befürchten, dass man drüben bis zur Wahl weiter laviert.
     prompt: Wie verhält sich die Gegenseite nach Darstellung der Diplomatin?
-    answer: Sie vermeidet es, sich festzulegen.
+    answer: Sie legt sich nicht fest.
     distractors:
-      - Sie gibt nur zum Schein nach.
-      - Sie stellt ständig neue Forderungen.
-      - Sie drängt auf einen raschen Abschluss.
+      - Sie gibt sich nur nach außen hart.
+      - Sie rückt von früheren Zusagen ab.
+      - Sie spielt die Partner gegeneinander aus.
     tr: '"Lavieren", kesin bir tavır almadan durumu idare etmek demektir.'
     en: Lavieren means to maneuver without committing yourself.
   - id: q4
     skill: listening
     audioText: Als die Firma ins Schlingern geriet, dachte Petersen nicht daran, die Segel zu streichen. Ausgebootet haben ihn dann ausgerechnet jene, die er in der Flaute selbst angeheuert hatte.
-    prompt: Was ist dem Geschäftsführer widerfahren?
-    answer: Er wurde von anderen verdrängt.
+    prompt: Wer hat Petersen um seinen Posten gebracht?
+    answer: Leute, die er in schlechten Zeiten eingestellt hatte
     distractors:
-      - Er gab aus freien Stücken auf.
-      - Er wechselte zu einer Reederei.
-      - Er rettete die Firma.
-    tr: Ausbooten birini saf dışı bırakmaktır; kendi isteğiyle pes etmemiş.
-    en: Ausbooten means to oust. He did not give up voluntarily.
+      - Leute, die er in guten Zeiten eingestellt hatte
+      - Leute, die er in guten Zeiten übergangen hatte
+      - Leute, die er in der Krise entlassen wollte
+    tr: Onu saf dışı bırakanlar (ausbooten), durgun dönemde (Flaute) kendi işe aldığı (anheuern) kişiler.
+    en: He was ousted (ausbooten) by people he had hired (anheuern) during a slump (Flaute).
   - id: q5
     skill: listening
     audioText: Was sich zunächst wie Trödel ausnahm, hat sich als echtes, tadellos erhaltenes Kleinod entpuppt. Veräußern können wir die Uhr dennoch nicht, solange ihre Provenienz derart dubios anmutet.
-    prompt: Was hat die Prüfung der Uhr ergeben?
-    answer: kostbar, aber von unklarer Herkunft
+    prompt: Wie wirkte die Uhr auf den ersten Blick?
+    answer: wie wertloser alter Kram
     distractors:
-      - kostbar, aber unsachgemäß restauriert
-      - echt, aber von geringem Wert
-      - gut erhalten, aber von fraglicher Echtheit
-    tr: Saat gerçek ve değerli; şüpheli olan, kimlerin elinden geçtiği (Provenienz).
-    en: The watch is genuine and valuable. Its provenance is what is dubious.
+      - wie eine geschickte Fälschung
+      - wie ein Stück aus Adelsbesitz
+      - wie ein unberührtes Original
+    tr: '"Sich wie Trödel ausnehmen" eski püskü bir eşya gibi görünmektir.'
+    en: '"Sich wie Trödel ausnehmen" is to look like junk.'
   - id: q6
     skill: listening
     audioText: Der Vorstand spricht von einem Jahr der Konsolidierung. Damit lässt sich freilich kaum kaschieren, wie schwer die Verbindlichkeiten zu Buche schlagen, und die Talsohle liegt erst noch vor uns.
-    prompt: Wie steht es tatsächlich um das Unternehmen?
-    answer: Es ist verschuldet, und es geht weiter bergab.
+    prompt: Was lässt sich bei dem Unternehmen kaum verbergen?
+    answer: die hohe Verschuldung
     distractors:
-      - Es ist verschuldet, hat aber das Schlimmste hinter sich.
-      - Es ist schuldenfrei, doch es geht weiter bergab.
-      - Es ist schuldenfrei und erholt sich.
+      - der Verlust an Aufträgen
+      - der geplante Stellenabbau
+      - der Streit im Vorstand
     tr: Borçlar (Verbindlichkeiten) gizleniyor ve dip noktasına (Talsohle) henüz gelinmedi.
     en: The liabilities are being disguised, and the bottom has not been reached.
   - id: q7
     skill: listening
     audioText: Diesen Ton verbitte ich mir, und ich kann nicht umhin, Ihr Ansinnen zurückzuweisen. Ob Sie unter diesen Umständen weiterhin bei uns logieren möchten, stelle ich Ihnen anheim.
     prompt: Was teilt die Direktorin dem Gast mit?
-    answer: Sie lehnt ab und überlässt ihm, ob er bleibt.
+    answer: Sie stellt ihm frei, zu bleiben oder zu gehen.
     distractors:
-      - Sie lehnt ab und erteilt ihm Hausverbot.
-      - Sie gibt nach, verlangt aber seine Abreise.
-      - Sie gibt nach und bittet ihn zu bleiben.
+      - Sie verlangt eine Entschuldigung beim Personal.
+      - Sie droht ihm für das nächste Mal Hausverbot an.
+      - Sie erfüllt seinen Wunsch ein letztes Mal.
     tr: Talebi reddediyor; anheimstellen, kararı ona bırakmak demektir.
     en: She rejects the request, and anheimstellen leaves the choice to him.
   - id: q8
     skill: listening
     audioText: Hanebüchen nannten die Koryphäen ihre These seinerzeit. Inzwischen ist sie derart untermauert, dass vielmehr die Lehrbücher jener Herren obsolet geworden sind.
-    prompt: Wie wird die These der Forscherin heute beurteilt?
-    answer: Sie gilt als gut belegt.
+    prompt: Was erfährt man über die damaligen Kritiker der Forscherin?
+    answer: Ihre Werke sind heute überholt.
     distractors:
-      - Sie gilt als überholt.
-      - Sie gilt als grober Unsinn.
-      - Sie gilt als abgeschrieben.
+      - Sie geben die These heute als ihre aus.
+      - Sie haben ihren Irrtum nie eingestanden.
+      - Sie hatten die Arbeit gar nicht gelesen.
     tr: Eskiden saçma (hanebüchen) bulunan tez sağlam kanıtlarla desteklenmiş (untermauert); geçerliliğini yitiren, karşıtlarının ders kitapları.
     en: Her thesis has been substantiated ("untermauert"). It is her critics' textbooks that are obsolete.
   - id: q9
@@ -93,53 +93,53 @@ questions:
     prompt: Wie und vor wem hat der Kollege die Sprecherin gelobt?
     answer: überschwänglich, vor dem tonangebenden Mann
     distractors:
-      - überschwänglich, vor dem ärgsten Schwätzer
-      - eher gönnerhaft, vor dem tonangebenden Mann
-      - eher gönnerhaft, vor dem ärgsten Schwätzer
+      - überschwänglich, vor dem größten Neider
+      - gönnerhaft, vor dem größten Neider
+      - scheinheilig, vor dem ärgsten Schwätzer
     tr: '"Über den grünen Klee loben" göklere çıkarmaktır; Platzhirsch ise bir yerde sözü geçen kişidir.'
     en: '"Über den grünen Klee loben" is to praise to the skies, and a Platzhirsch is the dominant figure in a place.'
   - id: q10
     skill: listening
     audioText: Ausweislich des Gutachtens haben Sie Ihren Obliegenheiten zuwidergehandelt und den Anspruch mithin verwirkt. Unbeschadet dessen erstatten wir der langen Geschäftsbeziehung halber nach eigenem Ermessen ein Drittel.
-    prompt: Warum müsste die Versicherung eigentlich nichts zahlen?
-    answer: Der Kunde hat Pflichten verletzt.
+    prompt: Was teilt die Versicherung dem Kunden mit?
+    answer: Sie zahlt freiwillig ein Drittel.
     distractors:
-      - Der Anspruch ist verjährt.
-      - Der Schaden ist nicht mitversichert.
-      - Der Vertrag war von Anfang an nichtig.
-    tr: Müşteri yükümlülüklerine (Obliegenheiten) aykırı davranmış ve böylece hakkını yitirmiş (verwirkt).
-    en: The customer breached his obligations (Obliegenheiten) and so forfeited (verwirkt) the claim.
+      - Sie kürzt die Leistung um ein Drittel.
+      - Sie zahlt ein Drittel als Vorschuss.
+      - Sie fordert ein Drittel zurück.
+    tr: Müşteri hakkını yitirmiş (verwirkt); sigorta yine de kendi takdiriyle (nach eigenem Ermessen) üçte birini ödüyor.
+    en: The claim is forfeited (verwirkt), yet the insurer pays a third at its own discretion (nach eigenem Ermessen).
   - id: q11
     skill: listening
     audioText: Zu gefallen suchte er nie, und Ämter wusste er sich vom Leibe zu halten. Ihn zu beugen aber vermochten weder Drohungen noch Schmeicheleien.
-    prompt: Welche Eigenschaft des Verstorbenen hebt die Rednerin hervor?
-    answer: seine Standhaftigkeit
+    prompt: Was erfährt man über den Verstorbenen?
+    answer: Er ging offiziellen Posten aus dem Weg.
     distractors:
-      - seine Anpassungsfähigkeit
-      - seine Geselligkeit
-      - seinen Ehrgeiz
-    tr: Hiçbir şey onu eğememiş; beğenilmeye de çalışmamış.
-    en: Nothing could bend him, and he never sought to please.
+      - Er verlor wegen seiner Haltung ein Amt.
+      - Er war für Lob nicht unempfänglich.
+      - Er litt unter seiner Unbeliebtheit.
+    tr: '"Sich etwas vom Leibe halten" bir şeyi kendinden uzak tutmaktır; burada makamlar için söyleniyor.'
+    en: '"Sich etwas vom Leibe halten" is to keep something at bay, here public offices.'
   - id: q12
     skill: listening
     audioText: "Über die Löhne wären wir uns, wiewohl zermürbt, längst einig. Zum Zankapfel wurde erst das Junktim, auf das die Gegenseite pocht: kein Abschluss ohne neue Pausenregelung."
     prompt: Woran hängen die Verhandlungen fest?
-    answer: Zwei Fragen sollen nur gemeinsam gelöst werden.
+    answer: Die Gegenseite knüpft den Abschluss an die Pausen.
     distractors:
-      - Eine Frage soll vorerst ausgeklammert werden.
-      - Die neuen Löhne sollen nur befristet gelten.
-      - Zwei Regelungen sollen rückwirkend in Kraft treten.
+      - Die Gegenseite knüpft den Abschluss an die Laufzeit.
+      - Die Gegenseite will die Laufzeit ausklammern.
+      - Die Gegenseite stellt die Löhne wieder infrage.
     tr: Junktim, iki konunun birbirine şart koşulmasıdır.
     en: A Junktim makes one issue conditional on another.
   - id: q13
     skill: listening
     audioText: Betörend soll er sein? Zunächst verströmt er eine geradezu penetrante Süße, und hat die sich endlich verflüchtigt, bleibt nichts als ein Hauch von modrigem Keller.
     prompt: Wie verändert sich der Duft mit der Zeit?
-    answer: von aufdringlich zu leicht muffig
+    answer: von aufdringlich süß zu leicht muffig
     distractors:
-      - von muffig zu verführerisch
-      - von zart zu aufdringlich
-      - von verführerisch zu völlig geruchlos
+      - von aufdringlich süß zu fein herb
+      - von stechend scharf zu fein herb
+      - von betörend frisch zu seifig
     tr: Baştaki keskin (penetrant) tatlılık uçuyor, geriye küfümsü (modrig) bir koku kalıyor.
     en: The overpowering sweetness evaporates and leaves something musty.
   - id: q14
@@ -149,52 +149,52 @@ questions:
     answer: ihre Ersparnisse und ihr Ansehen
     distractors:
       - ihre Ersparnisse und ihre Gesundheit
-      - ihren Grundbesitz und ihr Ansehen
-      - ihren Grundbesitz und ihre Gesundheit
+      - ihre Freunde und ihre Gesundheit
+      - ihre Wohnung und ihre Freunde
     tr: Tahliye tehdidi kalkmış; ama birikimleri ve itibarı eridiği için bu bir Pirus zaferi (Pyrrhussieg).
     en: The threat of eviction is gone, but the loss of savings and reputation makes it a Pyrrhic victory.
   - id: q15
     skill: listening
     audioText: Integer ist er, umtriebig obendrein, und von Dünkel keine Spur. Wäre er nur nicht so wankelmütig, ich gäbe ihm leichten Herzens meine Stimme.
-    prompt: Was spricht aus Sicht der Sprecherin gegen den Kandidaten?
-    answer: Er ändert ständig seine Meinung.
+    prompt: Was hält die Sprecherin dem Kandidaten zugute?
+    answer: Er ist redlich und rührig.
     distractors:
-      - Er hält sich für etwas Besseres.
-      - Er ist bestechlich.
-      - Er ist träge.
-    tr: Wankelmütig, sık sık fikir değiştiren demektir; aday dürüst ve kibirsiz.
-    en: Wankelmütig means fickle. He is neither conceited nor dishonest.
+      - Er ist redlich und besonnen.
+      - Er ist beredt und besonnen.
+      - Er ist beredt und standhaft.
+    tr: '"Integer" dürüst, "umtriebig" girişken demektir. Kusuru kararsızlığı (wankelmütig).'
+    en: '"Integer" is upright and "umtriebig" is energetic. His flaw is that he is fickle (wankelmütig).'
   - id: q16
     skill: listening
     audioText: Was die Drohnen kosten, ist mir einerlei. Aber ich hebe nicht eher die Hand dafür, als bis jeder einzelne Flug unter Richtervorbehalt steht. Alles andere leistete der Willkür Vorschub.
-    prompt: Unter welcher Voraussetzung will die Abgeordnete zustimmen?
-    answer: wenn ein Gericht jeden Einsatz genehmigen muss
+    prompt: Was ist der Abgeordneten gleichgültig?
+    answer: der Preis der Geräte
     distractors:
-      - wenn ein Gericht jeden Einsatz nachträglich prüft
-      - wenn das Parlament jeden Einsatz genehmigen muss
-      - wenn das Parlament jeden Einsatz nachträglich prüft
-    tr: '"Nicht eher …, als bis" tek koşulu bildirir. "Richtervorbehalt", önceden hâkim onayı alınması demektir.'
-    en: '"Nicht eher …, als bis" names her one condition. "Richtervorbehalt" means that a judge must approve in advance.'
+      - die Haltung ihrer Fraktion
+      - der Vorwurf der Blockade
+      - die Dauer der Verfahren
+    tr: '"Einerlei" fark etmez demektir ve maliyet için söyleniyor. Tek koşulu hâkim onayı.'
+    en: '"Einerlei" means all the same, and she says it of the cost. Her one condition is a judge''s approval.'
   - id: q17
     skill: listening
     audioText: Bin ich seit sechs am Malochen, kommt der Neue und verhunzt mir die ganze Soße. Und ich? Darf nicht mal aufmucken, weil, der ist ja der Neffe vom Chef.
-    prompt: Worüber ärgert sich die Köchin?
-    answer: Ihre Arbeit wurde verdorben, und sie soll schweigen.
+    prompt: Was erfährt man von der Köchin?
+    answer: Sie schuftet schon seit dem frühen Morgen.
     distractors:
-      - Ihre Arbeit wurde verdorben, und sie soll länger bleiben.
-      - Ihre Arbeit wurde verspottet, und sie soll schweigen.
-      - Ihre Arbeit wurde verspottet, und sie soll länger bleiben.
-    tr: Verhunzen berbat etmek, aufmucken karşı çıkmak demektir.
-    en: Verhunzen is to botch, and aufmucken is to protest.
+      - Sie muss für den Neuen geradestehen.
+      - Sie hat sich beim Chef beschwert.
+      - Sie soll den Neffen des Chefs anlernen.
+    tr: '"Malochen" ağır çalışmaktır; saat altıdan beri çalışıyor. İtiraz etmesine (aufmucken) ise izin yok.'
+    en: '"Malochen" is to slave away, which she has done since six. She may not even protest (aufmucken).'
   - id: q18
     skill: listening
     audioText: Dass mir hier keiner eilt! Schön getragen, die Streicher, mit Inbrunst meinetwegen, aber werdet mir um Himmels willen nicht schwülstig.
     prompt: Welches Tempo verlangt die Dirigentin, und wovor warnt sie?
     answer: ein gemessenes; vor zu viel Pathos
     distractors:
-      - ein gemessenes; vor zu viel Schärfe
-      - ein bewegtes; vor zu viel Pathos
-      - ein bewegtes; vor zu viel Schärfe
+      - ein zügiges; vor zu viel Pathos
+      - ein zügiges; vor dem Schleppen
+      - ein freies; vor zu viel Schärfe
     tr: '"Getragen" ağır tempolu, "Inbrunst" coşku ve tutku demektir; ama icra ağdalı (schwülstig) olmamalı.'
     en: '"Getragen" means slow, and "Inbrunst" is fervor, but the playing must not be bombastic ("schwülstig").'
   - id: q19
@@ -203,55 +203,55 @@ questions:
     prompt: Was nimmt laut der Historikerin in der Ausstellung breiten Raum ein?
     answer: der Zusammenhalt der Bergleute
     distractors:
-      - die Not der Bergleute
-      - der Zusammenhalt der Tagelöhner
-      - die Not der Tagelöhner
+      - der Stolz auf die Technik
+      - die Arbeitskämpfe der Bergleute
+      - das Leben in den Siedlungen
     tr: '"Unter Tage" maden ocağında demektir. Dayanışma uzun uzun anlatılıyor, yoksunluklar ise görmezden geliniyor.'
     en: '"Unter Tage" means down the mine. The comradeship is recalled at length, while the hardships are left out.'
   - id: q20
     skill: listening
     audioText: "Formal ist das Zeugnis tadellos, und das „stets bemüht“ ließe sich verschmerzen. Der eigentliche Makel ist eine Auslassung: Einem Kassierer attestiert man gemeinhin Ehrlichkeit."
-    prompt: Woran weckt dieses Arbeitszeugnis die schwersten Zweifel?
-    answer: an der Redlichkeit
+    prompt: Wie wird die Wendung „stets bemüht“ in diesem Zeugnis bewertet?
+    answer: als gerade noch hinnehmbar
     distractors:
-      - an der Belastbarkeit
-      - an der Leistung
-      - an der Verträglichkeit
-    tr: Kasiyer için dürüstlüğün hiç anılmaması (Auslassung) asıl kusurdur.
-    en: For a cashier, the omission of honesty is the real blemish.
+      - als der eigentliche Makel
+      - als rechtlich unzulässig
+      - als bloßes Versehen
+    tr: '"Ließe sich verschmerzen" katlanılabilir demektir. Asıl kusur, dürüstlükten hiç söz edilmemesi.'
+    en: '"Ließe sich verschmerzen" means that one could live with it. The real blemish is the omission of honesty.'
   - id: q21
     skill: listening
     audioText: Anderswo frönt man der Effekthascherei und protzt mit Blattgold. Hier ist derlei verpönt; alles ist gediegen, und das lässt man sich freilich auch bezahlen.
     prompt: Wie beschreibt die Sprecherin dieses Hotel?
     answer: unaufdringlich und teuer
     distractors:
-      - unaufdringlich und preiswert
-      - prachtvoll und teuer
-      - prachtvoll und preiswert
+      - altmodisch und teuer
+      - altmodisch und herzlich
+      - unaufdringlich und herzlich
     tr: Gediegen, gösterişsiz ama kaliteli demektir; "sich etwas bezahlen lassen" fiyatın yüksek olduğunu anlatır.
     en: Gediegen means of solid, understated quality, and "sich etwas bezahlen lassen" means charging well for it.
   - id: q22
     skill: listening
     audioText: Dass der Landrat Gelder veruntreut habe, wird bislang bloß kolportiert; er selbst spricht von Verleumdung. Die Vetternwirtschaft hingegen, die im Frühjahr ruchbar wurde, ist aktenkundig.
-    prompt: Was betrachtet die Journalistin als erwiesen?
-    answer: die Begünstigung von Verwandten
+    prompt: Was wurde im Frühjahr über den Landrat bekannt?
+    answer: dass er Nahestehende begünstigt hat
     distractors:
-      - die Unterschlagung von Geldern
-      - die Bestechung eines Richters
-      - eine gezielte Verleumdung
+      - dass er Spenden verschwiegen hat
+      - dass er Akten verschwinden ließ
+      - dass er Gelder abgezweigt hat
     tr: Akraba kayırma belgelenmiş; zimmet yalnızca söylenti (kolportiert).
     en: The nepotism is documented. The embezzlement is only rumored.
   - id: q23
     skill: listening
     audioText: Ich sah uns schon mit Sack und Pack ausziehen und das Lokal sang- und klanglos verschwinden. Gestern haben wir den Pachtvertrag dann mit Ach und Krach unter Dach und Fach gebracht.
-    prompt: Wie kam der Pachtvertrag zustande?
-    answer: nur knapp und mit großer Mühe
+    prompt: Womit hatte die Person zwischenzeitlich gerechnet?
+    answer: mit einem stillen Ende des Lokals
     distractors:
-      - rasch und völlig unbemerkt
-      - nach einem lautstarken öffentlichen Streit
-      - überhaupt nicht
-    tr: '"Mit Ach und Krach" güç bela, "unter Dach und Fach" sonuçlanmış demektir.'
-    en: '"Mit Ach und Krach" means barely, and "unter Dach und Fach" means concluded.'
+      - mit einer weit höheren Pacht
+      - mit einem lauten Streit
+      - mit dem Verkauf des Hauses
+    tr: '"Sang- und klanglos verschwinden" sessiz sedasız ortadan kalkmaktır.'
+    en: '"Sang- und klanglos verschwinden" is to vanish without anyone noticing.'
   - id: q24
     skill: listening
     audioText: Natürlich liebäugle ich damit, das Zepter abzugeben, und meine Tochter sträubt sich ja auch gar nicht. Aber so ein Schritt ist nun einmal unwiderruflich, da wird man ja wohl zaudern dürfen.
@@ -267,57 +267,57 @@ questions:
     skill: reading
     passage: "Man wird diesem Debüt, einem Familienroman von achthundert Seiten, nicht eine schiefe Wendung nachweisen können. Der Duktus sitzt wie ein geerbter Frack: tadellos, nur eben auf einen anderen zugeschnitten. Wo der Verfasser feinsinnig ist, war es vor ihm schon ein Größerer, und so legt man das Buch mit dem dringenden Wunsch beiseite, wieder einmal die Vorbilder zu lesen."
     prompt: Wie lautet das Gesamturteil über den Roman?
-    answer: Er ist stilsicher, aber unselbstständig.
+    answer: Er ist makellos, aber nachgeahmt.
     distractors:
-      - Er ist stilsicher, aber weitschweifig.
-      - Er ist feinsinnig, aber arm an Handlung.
-      - Er ist eigenwillig, aber schwer zugänglich.
+      - Er ist makellos, aber ohne Wärme.
+      - Er ist feinsinnig, aber zu lang.
+      - Er ist feinsinnig, aber ohne Handlung.
     tr: Üslup, miras kalmış bir frak gibi kusursuz ama başkasına ait; yazarın kendi sesi yok.
     en: "The prose is assured but derivative: the author has no voice of his own."
   - id: q26
     skill: reading
-    passage: Wer aus der Bedingtheit unseres Wollens auf dessen Unfreiheit schließt, postuliert stillschweigend, frei sei allein das durch nichts Bestimmte. Ein solches Wollen aber wäre von Willkür nicht zu unterscheiden und niemandem zuzurechnen. Nicht die Befunde der Hirnforschung sind mithin zu beanstanden, sondern die Prämisse, unter der man sie liest.
+    passage: Wer aus dem Umstand, dass sich eine Entscheidung anbahnt, ohne dass wir ihrer gewahr würden, auf deren Unfreiheit schließt, postuliert stillschweigend, unser sei allein, was im Lichte der Aufmerksamkeit geschieht. Dann aber wäre dem Virtuosen sein Spiel so wenig zuzurechnen wie dem Schlagfertigen sein Witz. Nicht die Befunde sind mithin zu beanstanden, die auch außerhalb des Labors gelten mögen, sondern die Prämisse, unter der man sie liest.
     prompt: Welchen Denkfehler rügt der Text?
-    answer: Freiheit mit Grundlosigkeit gleichzusetzen
+    answer: Freiheit mit Bewusstheit gleichzusetzen
     distractors:
-      - Freiheit mit Bewusstheit gleichzusetzen
+      - Freiheit mit Grundlosigkeit gleichzusetzen
       - von Laborbefunden auf den Alltag zu schließen
       - zeitliche Abfolge für Verursachung zu halten
-    tr: Yanlış öncül, özgür iradenin nedensiz olması gerektiğidir; böylesi yalnızca keyfîlik olurdu.
-    en: The false premise is that a free will must be uncaused, which would be mere arbitrariness.
+    tr: Yanlış öncül, yalnızca farkında olarak (gewahr werden) yaptığımız şeyin bize ait sayılmasıdır.
+    en: The false premise is that only what we are aware of (gewahr werden) counts as ours.
   - id: q27
     skill: reading
-    passage: Anzuprangern versteht sie wie keine Zweite, und den Untergang beschwört sie so markig, dass man ihn beinahe herbeisehnt, nur um ihr recht zu geben. Fragt man indes, was an die Stelle des Geschmähten treten solle, so versiegt der Strom zu einem Rinnsal von Floskeln. Sie schürt ein Feuer, auf dem sie nichts zu kochen gedenkt.
+    passage: 'Anzuprangern versteht sie wie keine Zweite, und an Vorschlägen, bis auf den Heller durchgerechnet, lässt sie es nicht fehlen. Auch wird sie nie persönlich, was sich freilich empfiehlt: Forschte man nach, wessen Unterschrift die so markig gegeißelten Beschlüsse tragen, man brauchte den Blick vom Rednerpult nicht zu wenden.'
     prompt: Was wird der Rednerin vorgehalten?
-    answer: Sie erzeugt Ängste, ohne Lösungen zu bieten.
+    answer: Sie prangert an, was sie selbst verschuldet hat.
     distractors:
+      - Sie erzeugt Ängste, ohne Lösungen zu bieten.
       - Sie verspricht Abhilfe, ohne die Kosten zu nennen.
-      - Sie prangert an, was sie selbst verschuldet hat.
       - Sie schmäht Personen, statt Zustände zu rügen.
-    tr: Korkuyu körüklüyor, ama çare sorulunca yalnızca kalıp sözler söylüyor.
-    en: She stirs up fear but offers only platitudes when asked for remedies.
+    tr: 'Yerdiği kararların altındaki imzayı bulmak için kürsüden başka yere bakmak gerekmez: imza kendisinindir.'
+    en: 'To find who signed the decisions she denounces, one need not look away from the lectern: she did.'
   - id: q28
     skill: reading
-    passage: Des Hauses Glanz überdauerte zwei Kriege, und selbst nach dem Brande ward es prächtiger aufgebaut denn zuvor. Als aber die mondäne Welt der Sommerfrische überdrüssig wurde und südlicheren Gestaden huldigte, hielt der Zug zwar noch, doch entstieg ihm niemand mehr. So fiel, was den Flammen getrotzt hatte, dem Vergessen anheim.
+    passage: 'Des Hauses Glanz überdauerte zwei Kriege, und mochte die mondäne Welt auch südlicheren Gestaden huldigen, dem Zuge entstiegen der zahlenden Gäste noch immer genug. Nach dem Brande aber ward es prächtiger aufgeführt denn zuvor, und an ebendieser Pracht verblutete es: Was den Flammen entgangen war, fiel den Gläubigern anheim.'
     prompt: Was führte dem Text zufolge zum Ende des Kurhotels?
-    answer: Die Kundschaft zog es an wärmere Küsten.
+    answer: Der Wiederaufbau verschlang das Vermögen.
     distractors:
+      - Die Kundschaft zog es an wärmere Küsten.
       - Die Kundschaft war durch die Kriege verarmt.
-      - Der Wiederaufbau verschlang das Vermögen.
       - Die Züge hielten nicht mehr am Ort.
-    tr: Savaşı ve yangını atlatmış; seçkin müşteriler güneye yönelince unutulmuş.
-    en: It survived war and fire, but fashionable society moved south.
+    tr: Müşterisi yeterliymiş; oteli, yangından sonraki gösterişli inşaat alacaklıların eline düşürmüş.
+    en: It still had enough guests. The lavish rebuilding after the fire handed it to its creditors.
   - id: q29
     skill: reading
     passage: Handelt der Versicherte seiner Anzeigeobliegenheit vorsätzlich zuwider, so verwirkt er den Anspruch; bei grober Fahrlässigkeit ist der Versicherer, unbeschadet etwaiger Regressrechte, zur Kürzung befugt. Beides gilt, den Fall der Arglist ausgenommen, nicht, soweit die Verletzung weder für die Feststellung noch für den Umfang des Schadens ursächlich war.
-    prompt: Was gilt, wenn der Versicherte einen Schaden absichtlich, aber ohne Täuschungswillen zu spät meldet?
-    answer: Er verliert den Anspruch, soweit die Verspätung Folgen hatte.
+    prompt: Was bleibt nach dieser Klausel von einer Kürzung ausdrücklich unberührt?
+    answer: mögliche Rückgriffsansprüche des Versicherers
     distractors:
-      - Er verliert den Anspruch, auch wenn die Verspätung folgenlos blieb.
-      - Er behält den Anspruch, sofern er die Verspätung begründet.
-      - Er behält den Anspruch, auch wenn die Verspätung Folgen hatte.
-    tr: Kasıtlı (vorsätzlich) ihlalde hak yitirilir (verwirken); ancak hile (Arglist) yoksa bu, yalnızca ihlal sonucu etkilediği ölçüde geçerlidir.
-    en: A deliberate (vorsätzlich) breach forfeits the claim. Without deceit (Arglist), that applies only insofar as the breach had an effect.
+      - das Kündigungsrecht des Versicherers
+      - die Ansprüche geschädigter Dritter
+      - die Pflicht zur Zahlung der Prämie
+    tr: '"Unbeschadet etwaiger Regressrechte", olası rücu hakları saklı kalmak üzere demektir.'
+    en: '"Unbeschadet etwaiger Regressrechte" means without prejudice to any rights of recourse.'
   - id: q30
     skill: reading
     passage: Der Maulkorb hat der Satire selten geschadet; er nötigte sie zur Doppelbödigkeit. Auch den Beifall der Obrigkeit, die sich in der ersten Reihe auf die Schenkel schlägt, hat sie noch stets verwunden. Zum Verhängnis wird ihr erst der Saal, der schon nickt, ehe der Vorhang sich hebt. Wo niemand mehr sitzt, den sie zu bekehren hätte, ist auch die schärfste Pointe nur mehr ein Kalauer.
@@ -331,15 +331,15 @@ questions:
     en: Satire has gotten over (verwinden) both censorship and applause from the powerful. It fails when nobody is left to convert (bekehren).
   - id: q31
     skill: reading
-    passage: Man hatte sie also nicht eingeladen. Zur Hochzeit der eigenen Nichte! Sie wartete auf den Stich, der sich nun doch wohl einzustellen hatte; allein er blieb aus. Kein Kleid, keine Tischreden, und morgen würde sie ausschlafen können. Was war sie nur für ein Mensch? Sie ertappte sich beim Summen und mied im Flur den Spiegel.
+    passage: Man hatte sie also nicht eingeladen. Zur Hochzeit der eigenen Nichte! Sie wartete auf die Empörung, die sich nun doch wohl einzustellen hatte; allein sie blieb aus. Wer hatte denn damals, am offenen Grab, vom Silber angefangen? Wer drei Briefe ungeöffnet zurückgehen lassen? Nein, den anderen war nichts vorzuwerfen. Im Flur mied sie den Spiegel.
     prompt: Was geht in der Figur vor?
-    answer: Sie schämt sich ihrer Erleichterung.
+    answer: Sie gibt sich die Schuld an einem Zerwürfnis.
     distractors:
+      - Sie schämt sich ihrer Erleichterung.
       - Sie schämt sich ihrer Eifersucht.
-      - Sie gibt sich die Schuld an einem Zerwürfnis.
-      - Sie sucht einen Vorwand, um absagen zu können.
-    tr: Beklediği sızı (Stich) gelmiyor; şarkı mırıldanması rahatladığını, aynadan kaçınması ise bundan utandığını ele veriyor.
-    en: The expected pang (Stich) never comes. Her humming betrays relief, and avoiding the mirror shows that she is ashamed of it.
+      - Sie redet sich eine tiefe Kränkung mühsam klein.
+    tr: '"Kim?" sorularının cevabı kendisidir; küslüğün suçunu başkalarında değil, kendinde buluyor.'
+    en: She herself is the answer to her "who" questions, and she blames the rift on nobody else.
   - id: q32
     skill: reading
     passage: "Gegen den Verfall des Deutschen wird gewettert, seit es geschrieben wird; träfe auch nur die Hälfte zu, wir verständigten uns längst durch Grunzen. Man blättere in den Sündenregistern der Beckmesser von vorgestern: Kaum eine der dort gegeißelten Marotten hat ihre Kritiker überlebt, und zwar nicht, weil das Zetern gefruchtet hätte, sondern weil sich der Reiz des Neuen abnutzte."
@@ -366,35 +366,35 @@ questions:
     skill: reading
     passage: Um ihretwillen, damit ihr nichts aufgebürdet werde, hatte der Vater einst verfügt, man möge ihn nicht behandeln, wenn er die Seinen nicht mehr erkenne. Nun erkennt er niemanden, sitzt aber summend in der Sonne und verlangt nach Kuchen. Seither hadert sie mit dem Papier, das ihr die Entscheidung hatte abnehmen sollen.
     prompt: Was bezweckte der Vater einst mit seiner Verfügung?
-    answer: Er wollte die Tochter entlasten.
+    answer: Er wollte eine Angehörige entlasten.
     distractors:
-      - Er wollte sich Schmerzen ersparen.
+      - Er wollte selbstbestimmt bleiben.
       - Er wollte seine Würde wahren.
-      - Er wollte der Tochter die Wahl lassen.
+      - Er wollte sich Schmerzen ersparen.
     tr: '"Um ihretwillen" onun hatırı için demektir: baba, kızına hiçbir yük binmesin (aufbürden) istemiş.'
     en: '"Um ihretwillen" means for her sake: he wanted no burden to be placed on her (aufbürden).'
   - id: q35
     skill: reading
-    passage: Frisch gewagt ist halb gewonnen, gewiss; doch erst wägen, dann wagen. Dass sich der Volksmund so zuverlässig bewahrheitet, verdankt er dem Umstand, dass er für jeden Ausgang vorgesorgt hat. Welche Binsenweisheit man hätte beherzigen sollen, erfährt man denn auch stets erst, wenn es zu spät ist.
+    passage: Frisch gewagt ist halb gewonnen, gewiss; doch auf diesen einen Fanfarenstoß kommt ein Dutzend erhobener Zeigefinger, vom Spatzen in der Hand bis zum Schuster und seinem Leisten. Dass der Volksmund für jeden Ausgang gleichermaßen vorgesorgt habe, ist mithin eine Mär. Geprägt haben ihn Leute, die sich einen zweiten Versuch nicht leisten konnten.
     prompt: Was besagt der Text über Sprichwörter?
-    answer: Sie rechtfertigen eher im Nachhinein, als dass sie anleiten.
+    answer: Sie mahnen eher zur Vorsicht, als dass sie ermutigen.
     distractors:
+      - Sie rechtfertigen eher im Nachhinein, als dass sie anleiten.
       - Sie bewahrheiten sich, weil man sein Handeln nach ihnen richtet.
-      - Sie verraten mehr über den Sprecher als über die Sache.
-      - Sie mahnen eher zur Vorsicht, als dass sie ermutigen.
-    tr: Her sonuca uyan bir atasözü bulunduğundan önceden yol göstermezler.
-    en: There is a proverb for every outcome, so they offer no guidance in advance.
+      - Sie widersprechen einander so oft, dass sie sich aufheben.
+    tr: Cesaret veren tek söze karşılık bir düzine uyarı ("erhobener Zeigefinger") vardır.
+    en: For one call to boldness there are a dozen warnings ("erhobene Zeigefinger").
   - id: q36
     skill: reading
-    passage: "Wenn ich, die ich aus freien Stücken gehe und der man heute mehr Tribut gezollt hat, als ihr gebührt, vierzig Jahre Revue passieren lasse, Jahre, deren Unwägbarkeiten die Meinen klaglos und, wie sie versichern, gern mitgetragen haben, so bleibt ein einziger Wermutstropfen: dass den Neubau, um den ich so lange gerungen habe, ein anderer auf Jungfernfahrt führen wird."
+    passage: 'Wenn ich, die ich aus freien Stücken gehe und den Neubau neidlos anderen Händen überlasse, vierzig Jahre Revue passieren lasse, Jahre, deren Unwägbarkeiten die Meinen klaglos und, wie sie versichern, gern mitgetragen haben, so bleibt ein einziger Wermutstropfen: dass darüber, wessen Hände dies sein werden, entgegen altem Brauch über meinen Kopf hinweg befunden wurde.'
     prompt: Was trübt den Abschied der Kapitänin?
-    answer: dass sie das neue Schiff nicht selbst führen wird
+    answer: dass sie bei ihrer Nachfolge nicht mitreden durfte
     distractors:
+      - dass sie das neue Schiff nicht selbst führen wird
       - dass das neue Schiff nun doch nicht gebaut wird
       - dass ihre Familie ihr die Jahre auf See nachträgt
-      - dass sie ihren Nachfolger nicht selbst wählen durfte
-    tr: Tek burukluk (Wermutstropfen), uğruna yıllarca mücadele ettiği yeni gemiyi ilk seferine başkasının çıkaracak olması.
-    en: Her one regret is that someone else will take the new ship she fought for on its maiden voyage.
+    tr: '"Über meinen Kopf hinweg" ona sorulmadan demektir; halefi o katılmadan belirlenmiş.'
+    en: '"Über meinen Kopf hinweg" means that her successor was chosen without consulting her.'
   - id: q37
     skill: grammar
     prompt: Wir laufen morgen aus, ___, was wolle.
