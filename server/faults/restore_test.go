@@ -6,6 +6,7 @@ import (
 	"net/http"
 	"syscall"
 	"testing"
+	"time"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
@@ -15,7 +16,7 @@ import (
 	"gangway/internal/processtest"
 )
 
-// createBackup and restoreBackup run the commands of docs/deployment.md.
+// createBackup and restoreBackup follow docs/deployment.md.
 func (d *deployment) createBackup() {
 	d.t.Helper()
 	d.postgres.runProgram("pg_dump", "--format=custom", "--file=gangway.dump", d.postgres.url)
@@ -25,7 +26,7 @@ func (d *deployment) restoreBackup(server *processtest.Server) {
 	d.t.Helper()
 	require.NoError(d.t, server.Stop(syscall.SIGTERM))
 	maintenanceURL := d.postgres.url + "?dbname=template1"
-	d.postgres.runProgram("psql", "--command=ALTER DATABASE postgres RENAME TO damaged", "--command=CREATE DATABASE postgres", maintenanceURL)
+	d.postgres.runProgram("psql", "--command=DROP DATABASE postgres WITH (FORCE)", "--command=CREATE DATABASE postgres", maintenanceURL)
 	d.postgres.runProgram("pg_restore", "--no-owner", "--single-transaction", "--dbname="+d.postgres.url, "gangway.dump")
 	require.NoError(d.t, server.Start())
 }
@@ -58,4 +59,24 @@ func TestRestore_KeepsSignedOutTokenRevoked(t *testing.T) {
 	d.restoreBackup(server)
 
 	client.Get("/me").RequireError(http.StatusUnauthorized, "unauthorized")
+}
+
+func TestSync_ResetsDeviceAfterBackupIsRestored(t *testing.T) {
+	t.Parallel()
+	d := newDeployment(t)
+	server := d.startServer()
+	client := d.signIn(server, learnerEmail)
+	syncLesson := func(cursor int64, lessonID string) api.SyncResponse {
+		event := apptest.NewEvent("lesson_finished", time.Now(), apptest.JSON{"lessonId": lessonID})
+		return apptest.Decode[api.SyncResponse](client.Post("/sync", apptest.NewSyncRequest(time.Now(), cursor, event)))
+	}
+	cursor := syncLesson(0, "en-a1-lesson-1").Cursor
+	d.createBackup()
+	cursor = syncLesson(cursor, "en-a1-lesson-2").Cursor
+
+	d.restoreBackup(server)
+
+	actual := syncLesson(cursor, "en-a1-lesson-3")
+	assert.Equal(t, new(true), actual.IsReset)
+	assert.Len(t, actual.LessonProgress, 2)
 }

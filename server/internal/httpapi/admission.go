@@ -5,6 +5,7 @@ import (
 	"context"
 	"io"
 	"net/http"
+	"sync"
 
 	"github.com/gin-gonic/gin"
 	"golang.org/x/sync/semaphore"
@@ -30,7 +31,7 @@ type admission struct {
 	operations    map[string]operation
 	accountQueues *ratelimit.Queues
 	// A body takes a slot of largeUploads if it is large as sent, and one of largeRequests if it
-	// is large when decompressed.
+	// is large when decoded.
 	largeUploads  *semaphore.Weighted
 	largeRequests *semaphore.Weighted
 }
@@ -114,13 +115,12 @@ func (a *admission) validateRequest(c *gin.Context, operation operation, receive
 	if err != nil {
 		return err
 	}
-	body, err := readBody(http.MaxBytesReader(c.Writer, decompressor, operation.maxBodyBytes), func() error {
-		return slots.acquire(c.Request.Context(), a.largeRequests)
-	})
+	acquireSlot := sync.OnceValue(func() error { return slots.acquire(c.Request.Context(), a.largeRequests) })
+	body, err := readBody(http.MaxBytesReader(c.Writer, decompressor, operation.maxBodyBytes), acquireSlot)
 	if err != nil {
 		return err
 	}
-	if err := checkJSONSize(body); err != nil {
+	if err := checkJSONSize(body, acquireSlot); err != nil {
 		return err
 	}
 	c.Request.Body = io.NopCloser(bytes.NewReader(body))

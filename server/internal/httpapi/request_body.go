@@ -17,6 +17,8 @@ import (
 const (
 	// The app's largest sync is smaller than this when compressed.
 	largeBodyBytes = 64 << 10
+	// The sync of one day's study has about 500 tokens.
+	largeJSONTokens = 2000
 	// A sync of 500 finished lessons has about 25,000 tokens and a depth of 4.
 	maxJSONTokens = 50_000
 	maxJSONDepth  = 32
@@ -49,13 +51,18 @@ func newDecompressor(contentEncoding string, body []byte) (io.ReadCloser, error)
 }
 
 // checkJSONSize bounds the memory of schema validation, which allocates for each token and recurses
-// for each level: 1 MB of dense JSON would take 64 MB. It leaves syntax errors to that validation.
-func checkJSONSize(body []byte) error {
+// for each level: 1 MB of dense JSON would take 64 MB. It calls acquireSlot if body has more than
+// largeJSONTokens, and leaves syntax errors to the validation.
+func checkJSONSize(body []byte, acquireSlot func() error) error {
 	decoder := jsontext.NewDecoder(bytes.NewBuffer(body), jsontext.AllowDuplicateNames(true), jsontext.AllowInvalidUTF8(true))
-	for tokenCount := 0; tokenCount <= maxJSONTokens && decoder.StackDepth() <= maxJSONDepth; tokenCount++ {
-		if _, err := decoder.ReadToken(); err != nil {
-			return nil
+	tokenCount := 0
+	for _, err := decoder.ReadToken(); err == nil; _, err = decoder.ReadToken() {
+		if tokenCount++; tokenCount > maxJSONTokens || decoder.StackDepth() > maxJSONDepth {
+			return apperror.ErrTooLarge.WithMessage(fmt.Sprintf("the JSON body exceeds %d tokens or a depth of %d", maxJSONTokens, maxJSONDepth))
 		}
 	}
-	return apperror.ErrTooLarge.WithMessage(fmt.Sprintf("the JSON body exceeds %d tokens or a depth of %d", maxJSONTokens, maxJSONDepth))
+	if tokenCount > largeJSONTokens {
+		return acquireSlot()
+	}
+	return nil
 }
