@@ -3,7 +3,7 @@ import { useNow } from "../../hooks/app/useNow";
 import Notice from "../ui/Notice";
 
 /**
- * Says what to do if no code arrives.
+ * Says why the last request may have sent no code, and what to do.
  *
  * @param {{codeRequest: import("../../src/stores/signInStore").CodeRequest}} props
  */
@@ -14,7 +14,7 @@ export default function CodeRequestNotice({ codeRequest }) {
 	if (outcome === "unconfirmed") {
 		return <Notice tone="accent" icon="cloud-offline" message={t("welcome.unconfirmedHint")} />;
 	}
-	return <Notice icon="mail" message={t("welcome.spamHint")} />;
+	return null;
 }
 
 function WaitNotice({ retryAtMs }) {

@@ -3,6 +3,7 @@ import { useValidatedForm } from "../../hooks/ui/useValidatedForm";
 import { signInCodeSchema } from "../../src/domain/formSchemas";
 import Button from "../ui/Button";
 import FormField from "../ui/FormField";
+import Notice from "../ui/Notice";
 import PageTitle from "../ui/PageTitle";
 import Row from "../ui/Row";
 import Screen from "../ui/Screen";
@@ -42,6 +43,7 @@ export default function CodeStep({ signIn }) {
 				returnKeyType="done"
 				onSubmitEditing={submitForm}
 			/>
+			<CodeRequestNotice codeRequest={signIn.codeRequest} />
 			<Row wrap gap="xs" justify="center">
 				<Button
 					variant="link"
@@ -51,7 +53,7 @@ export default function CodeStep({ signIn }) {
 				/>
 				<Button variant="link" label={t("welcome.changeEmail")} onPress={signIn.editEmail} />
 			</Row>
-			<CodeRequestNotice codeRequest={signIn.codeRequest} />
+			{outcome === "sent" && <Notice icon="mail" message={t("welcome.spamHint")} />}
 		</Screen>
 	);
 }
