@@ -49,9 +49,9 @@ questions:
     prompt: Where are the keys?
     answer: under the chair
     distractors:
-      - on the table
       - on the chair
-      - under the table
+      - on the table
+      - under the bed
     tr: Masanın üstünde telefon var; anahtarlar sandalyenin altında.
     en: The phone is on the table. The keys are under the chair.
   - id: q6
@@ -126,9 +126,9 @@ questions:
     prompt: What is the weather like now?
     answer: cloudy and cold
     distractors:
-      - sunny and hot
       - rainy and cold
-      - windy and rainy
+      - rainy and warm
+      - cloudy and warm
     tr: Dün hava güneşli ve sıcaktı; şimdi bulutlu ve soğuk.
     en: Yesterday was sunny and hot. Now it is cloudy and cold.
   - id: q13
@@ -159,9 +159,9 @@ questions:
     prompt: In which two ways does the speaker go to work?
     answer: by bike and by bus
     distractors:
-      - by bus and on foot
+      - by bike and by train
       - by train and on foot
-      - by car and by train
+      - by bus and on foot
     tr: Yazın bisikletle, kışın otobüsle gidiyor.
     en: The speaker goes by bike in summer and by bus in winter.
   - id: q16
@@ -236,9 +236,9 @@ questions:
     prompt: What did the speaker buy on the island?
     answer: a cap
     distractors:
+      - a bag
       - a T-shirt
-      - a book
-      - some flowers
+      - a postcard
     tr: Tişörtler çok pahalı olduğu için şapka almış.
     en: The T-shirts were too expensive, so the speaker bought a cap.
   - id: q23

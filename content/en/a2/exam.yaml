@@ -327,7 +327,7 @@ questions:
       - the waiter
       - the steak
       - the long wait
-    tr: Yemek ve servis iyiymiş ama hesap beklediklerinin iki katı gelmiş.
+    tr: Yemek ve servis iyiymiş ama hesap çok yüksek gelmiş.
     en: The food and the service were good, but the bill was too high.
   - id: q31
     skill: reading

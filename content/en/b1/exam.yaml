@@ -72,9 +72,9 @@ questions:
     prompt: When is there a fee for an online transfer?
     answer: when it is less than $500
     distractors:
-      - when it is over $500
-      - when it is sent abroad
+      - when it is over $1,000
       - when it is urgent
+      - when it is sent abroad
     tr: "\"Unless it's less than five hundred dollars\": 500 doların altındaki havale ücretlidir."
     en: It is free online "unless it's less than five hundred dollars".
   - id: q8
@@ -94,9 +94,9 @@ questions:
     prompt: For how long should the patient avoid walking on the ankle?
     answer: ten days
     distractors:
-      - ten weeks
+      - two weeks
       - six weeks
-      - six days
+      - three days
     tr: Röntgende kırık yok; hastanın on gün ayağının üstüne basmaması gerekiyor.
     en: The X-ray shows no break, and the patient should not walk on the ankle for ten days.
   - id: q10
@@ -116,8 +116,8 @@ questions:
     prompt: For which change does the speaker give no date, although it is still needed?
     answer: wasting less food
     distractors:
+      - using less water
       - recycling the glass
-      - using solar power
       - replacing plastic straws
     tr: '"Food waste must still be reduced": bunun için tarih verilmiyor. Pipetler zaten değişmiş.'
     en: Food waste "must still be reduced", with no date. The straws have already been replaced.
@@ -160,9 +160,9 @@ questions:
     prompt: What does the customer decide about the tires?
     answer: to have them changed in a month
     distractors:
+      - to have them changed in a week
       - to buy cheaper ones elsewhere
-      - to change only the front ones
-      - to have them changed today
+      - to have only two of them changed
     tr: Frenler şimdi yapılacak, lastikler gelecek ay değişecek.
     en: The brakes will be fixed now, and the tires changed next month.
   - id: q16
@@ -171,9 +171,9 @@ questions:
     prompt: What did the diver succeed in doing?
     answer: photographing a turtle
     distractors:
-      - swimming with dolphins
+      - photographing a dolphin
       - getting into the cave
-      - staying down for an hour
+      - getting close to a shark
     tr: '"Managed to" başarılan işi gösterir: kaplumbağanın fotoğrafını çekmiş.'
     en: '"Managed to" shows success: the diver photographed a turtle.'
   - id: q17
@@ -307,8 +307,8 @@ questions:
       - It is good, apart from the ending.
       - It is slow, but the ending is good.
       - It is the author's best book so far.
-    tr: Olay örgüsü sürükleyici, sonu da iyi; ancak kitap üç yüz sayfa daha kısa olabilirdi.
-    en: The plot and the ending are praised, but the book could lose three hundred pages.
+    tr: Olay örgüsü sürükleyici, sonu da iyi; ancak aynı hikâye yarısı kadar sayfada anlatılabilirdi.
+    en: The plot and the ending are praised, but the story needs only half as many pages.
   - id: q29
     skill: reading
     passage: The airport bus was already waiting outside when the receptionist handed Leyla her bill and she looked for her credit card. She was starting to panic when the phone rang. She had left her purse in a café, and a waiter had found the hotel's key card in it.

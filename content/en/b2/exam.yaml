@@ -305,8 +305,8 @@ questions:
       - Its figures are out of date.
       - Its figures cannot be confirmed.
       - Its figures are too small to matter.
-    tr: Sayılar gerçek ve güncel ama ülkenin öbür kıyısına ait.
-    en: The numbers are genuine and recent, but they were collected on the other side of the country.
+    tr: Sayılar gerçek ve güncel ama başka bir okyanusun kıyısına ait.
+    en: The numbers are genuine and recent, but they were recorded beside a different ocean.
   - id: q29
     skill: reading
     passage: The breakthrough is often described as pure coincidence, since it began when an assistant left some test tubes out overnight and Dr. Okafor saw at once that the germs had died. Yet however often the mistake was deliberately copied, in her laboratory or in others, they survived. It took her six years to achieve the same result by an entirely different method.

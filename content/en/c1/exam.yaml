@@ -71,9 +71,9 @@ questions:
     prompt: What is the auditor willing to leave until later?
     answer: dealing with the extinguishers
     distractors:
-      - establishing who was negligent
-      - clearing the third floor
-      - retraining the night staff
+      - dealing with the exit signs
+      - dealing with the detectors
+      - dealing with the fire doors
     tr: Söndürücüler hazirana kadar bekleyebilir; üçüncü kat ise dedektörler çalışana dek boş kalmalı.
     en: The extinguishers "can wait until June". The third floor must be empty now.
   - id: q8
@@ -181,9 +181,9 @@ questions:
     prompt: What does the father say about his daughter's Turkish?
     answer: It is good enough for her to manage.
     distractors:
+      - It is better spoken than written.
+      - It improves with each summer visit.
       - It has no trace of a foreign accent.
-      - It is reserved for her grandparents.
-      - It is getting weaker year by year.
     tr: '"She gets by": aksanına rağmen idare ediyor. Babayı üzen, konuşurken çekinmesi.'
     en: '"She gets by, accent and all." What troubles him is that she is self-conscious.'
   - id: q18
@@ -225,9 +225,9 @@ questions:
     prompt: According to the ecologist, what directly caused the increase in fish?
     answer: the growth of plants
     distractors:
-      - the beavers' dams
-      - the cleaner water
+      - the spread of insects
       - the otters' absence
+      - the cooler water
     tr: '"That, in turn, is down to the vegetation": balık bolluğunun doğrudan nedeni bitki örtüsü.'
     en: The abundance of fish "is down to the vegetation", which the ponds produced.
   - id: q22
@@ -247,9 +247,9 @@ questions:
     prompt: What could still change the specialist's mind?
     answer: a return of the old trouble
     distractors:
+      - a reaction to the medication
       - the result of the next scan
       - a failure to keep exercising
-      - the opinion of the surgeon
     tr: '"Barring a relapse": hastalık nüksetmedikçe ameliyat gerekmeyecek.'
     en: '"Barring a relapse" means unless the problem comes back.'
   - id: q24
@@ -258,7 +258,7 @@ questions:
     prompt: What is the officer doing when he mentions the strap?
     answer: criticizing someone for not telling him
     distractors:
-      - criticizing someone for not replacing it
+      - reproaching himself for not checking it
       - conceding that he may have been told
       - explaining why he kept the men back
     tr: Buradaki "you might have mentioned it" tahmin değil, sitemdir.
@@ -316,7 +316,7 @@ questions:
       - as her most sincere work
       - as her most daring work
       - as her most immature work
-    tr: İlk albümünde her parça başka bir türdeymiş; sonraki albümleri ise birbirine benziyor.
+    tr: İlk albümünde tangodan ilahiye pek çok tür varmış; sonraki albümleri ise birbirine benziyor.
     en: She has never since ranged so widely as on that album.
   - id: q30
     skill: reading
@@ -382,8 +382,8 @@ questions:
       - The visitor handled a tool like an amateur.
       - The visitor's documents were too perfect.
       - The visitor was too eager to take the gems.
-    tr: Adam, yıllar önce ölen müdüre selam götüreceğini söyleyince kendini ele vermiş.
-    en: He claimed to have just lunched with a manager who had died years before.
+    tr: Adam, yıllar önce ölmüş biriyle cuma günü yemek yediğini söyleyince kendini ele vermiş.
+    en: He claimed to have just lunched with a man who had died years before.
   - id: q36
     skill: reading
     passage: Junior pursers are commonly told to decline in the first line, or else to prepare the ground with reasons. Yet the former merely bruises the recipient, whereas the latter invites a rebuttal of each reason in turn. Lead instead with whatever you are able to do. By the time the guest reaches what you are not, it will often have ceased to matter.

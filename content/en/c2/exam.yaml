@@ -5,8 +5,8 @@ questions:
     prompt: Which of these does the referee actually assert about Mr. Dale?
     answer: What he wrote could always be read.
     distractors:
-      - He was not absent once in eleven years.
-      - He never gave cause for complaint.
+      - He was always decently dressed.
+      - He kept his desk in perfect order.
       - He had no hand in the firm's strategy.
     tr: "\"I can't say ... ever less than legible\" yazısının hep okunaklı olduğunu söyler. Strateji hakkında ise bilerek hiçbir şey söylenmez."
     en: '"Never less than legible" means always readable. About strategy the referee pointedly asserts nothing.'
@@ -16,44 +16,44 @@ questions:
     prompt: What does the debater say about his opponent's figures?
     answer: They may be quite accurate.
     distractors:
-      - They have been cherry-picked.
+      - They may be the latest available.
+      - They come from a reputable source.
       - They undermine her own case.
-      - They confuse cause and effect.
     tr: Rakamların kusursuz olabileceğini kabul ediyor; itirazı konuyla ilgisiz olmaları ("red herring").
     en: He grants that they "may be impeccable". His objection is that they are irrelevant.
   - id: q3
     skill: listening
     audioText: The charterer shall make good all damage within thirty days, save insofar as it results from weather, failing which the owner may terminate this agreement without further notice.
-    prompt: What follows under this clause if the charterer leaves storm damage unrepaired for two months?
-    answer: The owner acquires no right to terminate.
+    prompt: What follows under this clause if the charterer leaves damage from a loading accident unrepaired for six weeks?
+    answer: The owner may terminate without warning.
     distractors:
-      - The owner may terminate without warning.
       - The owner may terminate after giving notice.
       - The owner may repair it at the charterer's cost.
-    tr: '"Save insofar as it results from weather": hava kaynaklı hasar yükümlülüğün dışındadır; fesih hakkı doğmaz.'
-    en: '"Save insofar as it results from weather" exempts storm damage, so nothing has been breached.'
+      - The owner acquires no right to terminate.
+    tr: Tek istisna hava koşullarından doğan hasardır. Otuz gün geçince gemi sahibi ayrıca bildirimde bulunmadan sözleşmeyi feshedebilir.
+    en: Only weather damage is excepted. After thirty days the owner may terminate "without further notice".
   - id: q4
     skill: listening
     audioText: To have cleared that shoal, the pilot would have had to have known what no chart then showed. Only with hindsight does the minute he spent confirming his position look culpable.
     prompt: What do we learn about the pilot's conduct before the accident?
     answer: He took some time to verify where he was.
     distractors:
+      - He slowed down to wait for assistance.
+      - He briefly handed over to a colleague.
       - He relied on a chart that he knew to be old.
-      - He altered course a minute too early.
-      - He overruled a warning about the shoal.
     tr: Kılavuz kaptan konumunu doğrulamak için bir dakika harcamış; bu ancak sonradan bakınca kusur gibi görünüyor.
     en: He spent a minute confirming his position, which looks culpable "only with hindsight".
   - id: q5
     skill: listening
     audioText: Oh, nobody's being dismissed. They're being released into the wider talent ecosystem, so to speak. All forty of them, by Friday, with a security guard on hand to assist the attrition.
     prompt: What does the speaker imply about the forty employees?
-    answer: They will be escorted off the premises.
+    answer: They will be gone within days.
     distractors:
-      - They will have to reapply for their own jobs.
-      - They will be pressed into resigning.
+      - They will be let go in stages.
       - They will be rehired as contractors.
-    tr: 'Güvenlik görevlisinin "yardımı" alaycı bir ifadedir: çalışanlar kovulup binadan çıkarılacak.'
-    en: A guard "on hand to assist the attrition" is an ironic way to say that they will be marched out.
+      - They will be pressed into resigning.
+    tr: 'Süslü sözlerin ardındaki gerçek: kırk kişinin hepsi cumaya kadar işten çıkarılacak.'
+    en: Behind the euphemisms, all forty are being dismissed by Friday.
   - id: q6
     skill: listening
     audioText: I grant that she didn't put a finger wrong, and at fifteen, too. But I was none the more moved for that, and all the swaying struck me as more histrionic than heartfelt.
@@ -115,9 +115,9 @@ questions:
     prompt: What does the expert say about the manuscript?
     answer: Its ownership history is beyond reproach.
     distractors:
+      - Its handwriting is wholly convincing.
+      - Its paper is of the right period.
       - Its ink postdates the author's death.
-      - Its handwriting is suspiciously perfect.
-      - Its sale should go ahead with a caveat.
     tr: '"The provenance is faultless": geçmişi kusursuz. Sahte olduğunu gösteren, sonradan türetilmiş bir sözcük.'
     en: '"The provenance is faultless." It is a word coined later that shows it to be a forgery.'
   - id: q12
@@ -137,9 +137,9 @@ questions:
     prompt: What threw the speaker to the deck?
     answer: a sudden movement of the vessel
     distractors:
+      - a sudden gust of wind
       - a blow from the loose hatch
-      - a wave coming through the hatch
-      - a jolt from the jammed hoist
+      - a wave breaking over the side
     tr: '"The next lurch knocked me flat": onu geminin ani yalpası devirmiş.'
     en: A "lurch" is a sudden roll of the ship, and it knocked him flat.
   - id: q14
@@ -159,9 +159,9 @@ questions:
     prompt: What does the chef say about his own feelings toward his former teacher?
     answer: He has made a vain effort to feel thankful.
     distractors:
-      - He is grateful in spite of everything.
-      - He is ashamed of having stayed silent.
+      - He has made a vain effort to despise him.
       - He fears that he has come to resemble him.
+      - He is grateful in spite of everything.
     tr: '"Try as I might to be grateful": minnet duymaya çalışsa da ustasının zalimliğini affedemiyor.'
     en: "\"Try as I might to be grateful\" means that the effort fails in the face of the man's cruelty."
   - id: q16
@@ -372,7 +372,7 @@ questions:
       - No terms have been suggested, but its origin would bring disgrace.
       - Terms have been implied, and its renewal would breed deference.
     tr: Voss yeğeninin başvurusunu anarak koşulunu sezdirmiş; servetinin kaynağı da kurumu lekeleyecek. Bağış tek seferlik.
-    en: He keeps mentioning his nephew's application, and the source of the money would taint the college. The gift is a single payment.
+    en: He keeps mentioning his nephew's application, and the source of the money would taint the institution. The gift is a single payment.
   - id: q35
     skill: reading
     passage: Ms. Aydin, who turns the nightingale into a thrush and mislays an entire couplet, has written a ravishing poem; would that it were the one on the facing page. Professor Lane has omitted nothing and added nothing, least of all music, and no reader will catch his breath at a line of it. Yet it is his plodding company, and his alone, that I would wish on anyone who had come to meet the poet rather than her interpreter.
