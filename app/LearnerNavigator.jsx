@@ -7,11 +7,14 @@ import DownloadsScreen from "../components/screens/DownloadsScreen";
 import ExamIntroScreen from "../components/screens/ExamIntroScreen";
 import ExamResultScreen from "../components/screens/ExamResultScreen";
 import ExamScreen from "../components/screens/ExamScreen";
+import GrammarCardScreen from "../components/screens/GrammarCardScreen";
+import GrammarScreen from "../components/screens/GrammarScreen";
 import LessonScreen from "../components/screens/LessonScreen";
 import OnboardingScreen from "../components/screens/OnboardingScreen";
 import PaywallScreen from "../components/screens/PaywallScreen";
 import PhraseEditorScreen from "../components/screens/PhraseEditorScreen";
 import PlacementScreen from "../components/screens/PlacementScreen";
+import PracticeRoundScreen from "../components/screens/PracticeRoundScreen";
 import ReviewScreen from "../components/screens/ReviewScreen";
 import RolePlayScreen from "../components/screens/RolePlayScreen";
 import SettingsScreen from "../components/screens/SettingsScreen";
@@ -48,6 +51,8 @@ export default function LearnerNavigator() {
 			/>
 			<Stack.Screen name="Tabs" component={TabNavigator} />
 			<Stack.Screen name="Course" component={CourseScreen} />
+			<Stack.Screen name="Grammar" component={GrammarScreen} />
+			<Stack.Screen name="GrammarCard" component={GrammarCardScreen} />
 			<Stack.Screen name="ExamIntro" component={ExamIntroScreen} />
 			<Stack.Screen name="ExamResult" component={ExamResultScreen} />
 			<Stack.Screen name="Certificates" component={CertificatesScreen} />
@@ -62,6 +67,7 @@ export default function LearnerNavigator() {
 				<Stack.Screen name="Lesson" component={LessonScreen} />
 				<Stack.Screen name="RolePlay" component={RolePlayScreen} />
 				<Stack.Screen name="Review" component={ReviewScreen} />
+				<Stack.Screen name="PracticeRound" component={PracticeRoundScreen} />
 				<Stack.Screen name="Placement" component={PlacementScreen} />
 				<Stack.Screen name="Exam" component={ExamScreen} />
 				<Stack.Screen name="Paywall" component={PaywallScreen} />

@@ -1,5 +1,6 @@
 import { useLocale } from "../../hooks/app/useLocale";
 import { useSheet } from "../../hooks/ui/useSheet";
+import { findGrammarItem } from "../../src/domain/lessonItems";
 import Sheet from "../modals/Sheet";
 import Button from "../ui/Button";
 import GrammarCard from "./GrammarCard";
@@ -8,7 +9,7 @@ import GrammarCard from "./GrammarCard";
 export default function GrammarButton({ lesson }) {
 	const { t } = useLocale();
 	const sheet = useSheet();
-	const card = lesson.items.find(({ type }) => type === "grammar");
+	const card = findGrammarItem(lesson);
 	if (!card) return null;
 
 	return (

@@ -8,21 +8,16 @@ import Animated, {
 } from "react-native-reanimated";
 import { RADIUS, SPACING } from "../../constants/theme";
 import { useIsCompact } from "../../hooks/ui/useIsCompact";
-import { useLocale } from "../../hooks/app/useLocale";
-import { useSound } from "../../hooks/audio/useSound";
-import { useUser } from "../../hooks/app/useUser";
-import SoundControls from "../audio/SoundControls";
-import FittedText from "../lesson/FittedText";
-import AppText from "../ui/AppText";
 import Card from "../ui/Card";
 import MediaTile from "../ui/MediaTile";
+import FlashcardAnswer from "./FlashcardAnswer";
+import ListeningQuestion from "./ListeningQuestion";
+import PartnerLine from "./PartnerLine";
+import RecallQuestion from "./RecallQuestion";
 
-/** Shows the meaning first. Flipped, it shows and speaks the phrase. */
-export default function Flashcard({ entry, isFlipped, onFlip }) {
-	const { t, translateField } = useLocale();
-	const { studyLang } = useUser();
+/** Asks the learner to say `card`, or to understand it if it is a partner's line. */
+export default function Flashcard({ card, isFlipped, onFlip }) {
 	const isCompact = useIsCompact();
-	const sound = useSound(entry, { autoPlay: isFlipped });
 	const rotation = useSharedValue(0);
 	const flipStyle = useAnimatedStyle(() => ({
 		transform: [{ perspective: 1000 }, { rotateY: `${rotation.get()}deg` }],
@@ -32,35 +27,23 @@ export default function Flashcard({ entry, isFlipped, onFlip }) {
 		if (isFlipped) rotation.set(withSequence(withTiming(-90, { duration: 0 }), withTiming(0)));
 	}, [isFlipped, rotation]);
 
-	const meaning = translateField(entry, "explanation");
+	const isHeard = card.speaker === "partner";
+	const Question = isHeard ? ListeningQuestion : RecallQuestion;
 	return (
-		<Animated.View style={[styles.container, flipStyle]}>
-			<Card
-				tone={isFlipped ? "accent" : undefined}
-				onPress={isFlipped ? undefined : onFlip}
-				style={styles.card}
-			>
-				<MediaTile url={entry.imageUrl} size={isCompact ? 88 : 168} style={styles.picture} />
-				{isFlipped ? (
-					<>
-						<FittedText text={entry.textTarget} align="center" />
-						<AppText color="secondaryText" align="center">
-							{meaning}
-						</AppText>
-						{(sound.isReady || !entry.isOwn) && <SoundControls sound={sound} />}
-					</>
-				) : (
-					<>
-						<AppText variant="heading" align="center">
-							{meaning}
-						</AppText>
-						<AppText variant="small" color="secondaryText" align="center">
-							{t(`review.question.${studyLang}`)}
-						</AppText>
-					</>
-				)}
-			</Card>
-		</Animated.View>
+		<>
+			{card.partnerLine && !(isFlipped && isCompact) && <PartnerLine line={card.partnerLine} />}
+			<Animated.View style={[styles.container, flipStyle]}>
+				<Card
+					tone={isFlipped ? "accent" : undefined}
+					// A card that is itself a control would hide its play buttons from screen readers.
+					onPress={isFlipped || isHeard ? undefined : onFlip}
+					style={styles.card}
+				>
+					<MediaTile url={card.imageUrl} size={isCompact ? 88 : 168} style={styles.picture} />
+					{isFlipped ? <FlashcardAnswer card={card} /> : <Question card={card} />}
+				</Card>
+			</Animated.View>
+		</>
 	);
 }
 

@@ -1,56 +1,70 @@
+import { StyleSheet } from "react-native";
+import { SPACING } from "../../constants/theme";
 import { useLocale } from "../../hooks/app/useLocale";
 import { useReviewSession } from "../../hooks/review/useReviewSession";
 import { REVIEW_POINTS } from "../../src/domain/points";
 import SessionStats from "../lesson/SessionStats";
 import Button from "../ui/Button";
+import IconButton from "../ui/IconButton";
 import Label from "../ui/Label";
+import Pill from "../ui/Pill";
 import Row from "../ui/Row";
 import Screen from "../ui/Screen";
 import StepHeader from "../ui/StepHeader";
 import Flashcard from "./Flashcard";
+import RatingButtons from "./RatingButtons";
 import ReviewEnd from "./ReviewEnd";
 
-export default function ReviewSession({ entries }) {
+export default function ReviewSession({ cards }) {
 	const { t } = useLocale();
-	const { entry, answeredCount, knewCount, isFlipped, flipCard, rateCard } =
-		useReviewSession(entries);
+	const session = useReviewSession(cards);
+	const { step: card, stepCount, isRetry, isFlipped, flipCard, undoRating } = session;
 
-	if (!entry) {
+	if (!card) {
+		const undoButton = undoRating && (
+			<Button variant="link" icon="arrow-undo" label={t("review.undo")} onPress={undoRating} />
+		);
 		return (
-			<ReviewEnd picture="success" title={t("review.complete")}>
-				<SessionStats points={REVIEW_POINTS} correctCount={knewCount} totalCount={entries.length} />
+			<ReviewEnd picture="success" title={t("review.complete")} secondaryAction={undoButton}>
+				<SessionStats
+					points={REVIEW_POINTS}
+					correctCount={session.correctCount}
+					totalCount={stepCount}
+				/>
 			</ReviewEnd>
 		);
 	}
 
+	const header = (
+		<StepHeader stepNumber={session.stepNumber} stepCount={stepCount}>
+			<IconButton
+				icon="arrow-undo"
+				label={t("review.undo")}
+				disabled={!undoRating}
+				onPress={undoRating}
+				style={styles.undoButton}
+			/>
+		</StepHeader>
+	);
 	const footer = isFlipped ? (
-		<Row wrap gap="sm">
-			<Button
-				fill
-				variant="wrong"
-				icon="close"
-				label={t("review.forgot")}
-				onPress={() => rateCard("forgot")}
-			/>
-			<Button
-				fill
-				variant="correct"
-				icon="checkmark"
-				label={t("review.knew")}
-				onPress={() => rateCard("knew")}
-			/>
-		</Row>
+		<RatingButtons isRetry={isRetry} onRate={session.rateCard} />
 	) : (
 		<Button label={t("review.showAnswer")} onPress={flipCard} />
 	);
 	return (
 		<Screen
-			header={<StepHeader stepNumber={answeredCount + 1} stepCount={entries.length} />}
+			showsOverflow
+			header={header}
 			footer={footer}
-			scrollKey={entry.id}
+			scrollKey={`${session.turnIndex} ${isFlipped}`}
 		>
-			<Label>{t("review.title")}</Label>
-			<Flashcard entry={entry} isFlipped={isFlipped} onFlip={flipCard} />
+			<Row wrap gap="sm" justify="space-between">
+				<Label>{t("review.title")}</Label>
+				{isRetry && <Pill icon="refresh" label={t("review.repeat")} />}
+			</Row>
+			<Flashcard card={card} isFlipped={isFlipped} onFlip={flipCard} />
 		</Screen>
 	);
 }
+
+const styles = StyleSheet.create({ undoButton: { marginRight: -SPACING.md } });

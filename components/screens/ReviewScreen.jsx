@@ -1,12 +1,12 @@
-import { useReviewEntries } from "../../hooks/review/useReviewEntries";
+import { useReviewCards } from "../../hooks/review/useDueCards";
 import EmptyReview from "../review/EmptyReview";
 import ReviewSession from "../review/ReviewSession";
 import LoadingScreen from "../ui/LoadingScreen";
 
 export default function ReviewScreen() {
-	const entries = useReviewEntries();
+	const cards = useReviewCards();
 
-	if (!entries.data) return <LoadingScreen resource={entries} />;
-	if (entries.data.length === 0) return <EmptyReview onCardsArrive={entries.reload} />;
-	return <ReviewSession entries={entries.data} />;
+	if (!cards.data) return <LoadingScreen resource={cards} />;
+	if (cards.data.length === 0) return <EmptyReview onCardsArrive={cards.reload} />;
+	return <ReviewSession cards={cards.data} />;
 }

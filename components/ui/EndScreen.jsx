@@ -15,7 +15,7 @@ export default function EndScreen({ secondaryAction, ...statusProps }) {
 		</>
 	);
 	return (
-		<Screen footer={footer}>
+		<Screen showsOverflow footer={footer}>
 			<StatusView {...statusProps} />
 		</Screen>
 	);

@@ -7,7 +7,13 @@ import AppText from "./AppText";
 import Icon from "./Icon";
 import Touchable from "./Touchable";
 
-const TAB_ICONS = { Home: "home", Courses: "book", Phrases: "chatbubbles", Profile: "person" };
+const TAB_ICONS = {
+	Home: "home",
+	Courses: "book",
+	Practice: "barbell",
+	Phrases: "chatbubbles",
+	Profile: "person",
+};
 
 export default function TabBar({ state, navigation, insets }) {
 	const styles = useStyles(createStyles);

@@ -1,10 +1,13 @@
-import { useMemo } from "react";
+import { useIsFocused } from "@react-navigation/native";
+import { useCallback, useMemo, useState } from "react";
+import { listCardEntries } from "../../src/domain/cardEntries";
 import { addDays } from "../../src/domain/dates";
+import { findPartnerLine } from "../../src/domain/flashcards";
 import { findNextReviewDate, selectDueCards } from "../../src/domain/reviewQueue";
-import { useAppStore } from "../app/useAppContext";
+import { useAppContext, useAppStore } from "../app/useAppContext";
 import { useLocale } from "../app/useLocale";
 import { useToday } from "../app/useNow";
-import { useUser } from "../app/useUser";
+import { useResource } from "../app/useResource";
 
 /** Returns the number of review cards left today. */
 export function useDueCardCount() {
@@ -22,12 +25,50 @@ export function useNextReviewText() {
 		: t("review.nextOn", { date: formatDate(nextDate) });
 }
 
-function useCardQuery(runQuery) {
-	const user = useUser();
-	const today = useToday();
-	const cards = useAppStore("progress", (state) => state.progress.cards);
-	return useMemo(
-		() => runQuery([...cards.values()], { studyLang: user.studyLang, today, user }),
-		[runQuery, cards, user, today],
+/** Selects the cards that are due when the review opens. Later ratings do not change them. */
+export function useReviewCards() {
+	const { progress } = useAppContext().stores;
+	const queryCards = useCardQueryRunner();
+	return useResource(
+		useCallback(async () => {
+			const { cards } = progress.getState().progress;
+			return queryCards(selectDueCards).map((card) => ({
+				...card,
+				partnerLine: findPartnerLine(card, cards),
+			}));
+		}, [progress, queryCards]),
 	);
+}
+
+/**
+ * Returns `query(cards, filter)` for the learner's cards. It follows their changes only while the
+ * screen is focused, so an answer in a session does not rerun it for the screen below.
+ */
+export function useCardQuery(query) {
+	const today = useToday();
+	const latestProgress = useAppStore("progress", (state) => state.progress);
+	const [progress, setProgress] = useState(latestProgress);
+	if (useIsFocused() && progress !== latestProgress) setProgress(latestProgress);
+
+	const { user, cards, phrases } = progress;
+	return useMemo(
+		() => runQuery(query, { user, cards, phrases }, today),
+		[query, user, cards, phrases, today],
+	);
+}
+
+/** Returns a stable function that runs a query once, on the cards of that moment. */
+export function useCardQueryRunner() {
+	const { services, stores } = useAppContext();
+	const { clock } = services;
+	const { progress } = stores;
+	return useCallback(
+		(query) => runQuery(query, progress.getState().progress, clock.getLocalDate(clock.now())),
+		[clock, progress],
+	);
+}
+
+function runQuery(query, progress, today) {
+	const { user } = progress;
+	return query(listCardEntries(progress), { studyLang: user.studyLang, today, user });
 }

@@ -1,35 +1,55 @@
-import { useState } from "react";
+import { useRef, useState } from "react";
+import { advanceRound, describeRound, startRound } from "../../src/domain/roundRun";
+import { useAppContext } from "../app/useAppContext";
 import { useAction } from "../ui/useAction";
-import { useAppContext, useAppStore } from "../app/useAppContext";
-import { useSyncOnLeave } from "../app/useSyncOnLeave";
-import { useUser } from "../app/useUser";
+import { useAnswerRecorder } from "./useAnswerRecorder";
 
-/** Steps through `entries`, and records each rating before the next card appears. */
-export function useReviewSession(entries) {
-	const { haptics } = useAppContext().services;
-	const { studyLang } = useUser();
-	const recordEvent = useAppStore("progress", (state) => state.recordEvent);
-	const [ratings, setRatings] = useState([]);
-	const [isFlipped, setIsFlipped] = useState(false);
-	const entry = entries[ratings.length];
-	useSyncOnLeave();
+/**
+ * Steps through `cards`, and records each rating before the next card appears. Forgotten cards
+ * repeat at the end without a rating.
+ */
+export function useReviewSession(cards) {
+	const { services, stores } = useAppContext();
+	const recordAnswer = useAnswerRecorder();
+	const [state, setState] = useState(() => ({ run: startRound(cards) }));
+	const { run, isFlipped = false, lastRating } = state;
+	const round = describeRound(run);
+	// The last card can be undone and rated again, but a review finishes once.
+	const isFinishRecorded = useRef(false);
+
+	async function recordFinish() {
+		if (isFinishRecorded.current) return;
+		await stores.progress.getState().recordEvent("review_finished", {
+			studyLang: round.step.studyLang,
+			answeredCount: cards.length,
+		});
+		isFinishRecorded.current = true;
+	}
+
+	async function recordRating(rating) {
+		const undoAnswer = await recordAnswer("card_reviewed", { itemId: round.step.itemId, rating });
+		if (round.stepNumber === round.stepCount) await recordFinish();
+		return { previousRun: run, undoAnswer };
+	}
 
 	const [rateCard] = useAction(async (rating) => {
-		await recordEvent("card_reviewed", { itemId: entry.id, rating });
-		if (entry === entries.at(-1)) {
-			await recordEvent("review_finished", { studyLang, answeredCount: entries.length });
-		}
-		haptics.signalAnswer(rating === "knew");
-		setRatings([...ratings, rating]);
-		setIsFlipped(false);
+		setState({
+			lastRating: round.isRetry ? undefined : await recordRating(rating),
+			run: advanceRound(run, rating === "knew"),
+		});
+		services.haptics.signalAnswer(rating === "knew");
+	});
+
+	const [undoRating] = useAction(async () => {
+		await lastRating.undoAnswer();
+		setState({ run: lastRating.previousRun, isFlipped: true });
 	});
 
 	return {
-		entry,
-		answeredCount: ratings.length,
-		knewCount: ratings.filter((rating) => rating === "knew").length,
+		...round,
 		isFlipped,
-		flipCard: () => setIsFlipped(true),
+		flipCard: () => setState({ ...state, isFlipped: true }),
 		rateCard,
+		undoRating: lastRating && undoRating,
 	};
 }

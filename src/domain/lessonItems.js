@@ -17,6 +17,11 @@ export function listDialogueLines(lesson) {
 	return lesson.items.filter(({ type }) => type === "sentence");
 }
 
+/** @param {Lesson} lesson */
+export function findGrammarItem(lesson) {
+	return lesson.items.find(({ type }) => type === "grammar");
+}
+
 /**
  * Returns the lesson's media URLs in the order of first use.
  *

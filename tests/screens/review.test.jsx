@@ -17,11 +17,22 @@ async function openReviewAfterLesson({ daysAgo }) {
 	return account;
 }
 
-async function rateAllCards(buttonName) {
-	for (let index = 0; index < CARDS_PER_LESSON; index += 1) {
+async function rateCards(buttonNames) {
+	for (const buttonName of buttonNames) {
 		await pressButton("Show answer");
 		await pressButton(buttonName);
 	}
+}
+
+function rateAllCards(buttonName) {
+	return rateCards(Array(CARDS_PER_LESSON).fill(buttonName));
+}
+
+function expectFirstCard(account, expectedFields) {
+	return waitFor(async () => {
+		const { reviewCards } = await account.getState();
+		expect(reviewCards.find(({ itemId }) => itemId.endsWith(".w1"))).toMatchObject(expectedFields);
+	});
 }
 
 it("schedules a card of yesterday's lesson 3 days ahead when it was known", async () => {
@@ -37,12 +48,44 @@ it("schedules a card of yesterday's lesson 3 days ahead when it was known", asyn
 
 it("restarts the streak at 1 when a review follows a missed day", async () => {
 	const account = await openReviewAfterLesson({ daysAgo: 2 });
-	await rateAllCards("I forgot");
+	await rateAllCards("I knew it");
 
 	await expectLabel("1 day streak");
 	await waitFor(async () =>
 		expect((await account.getState()).user).toMatchObject({ points: 70, streakDays: 1 }),
 	);
+});
+
+it("repeats a forgotten card at the end without rating it again", async () => {
+	const account = await openReviewAfterLesson({ daysAgo: 1 });
+	await rateCards(["I forgot", "I knew it", "I knew it", "I knew it", "Not yet", "Got it"]);
+
+	await expectLabel("3/4 correct");
+	await expectFirstCard(account, { lapses: 1, reviewCount: 1, intervalDays: 1 });
+});
+
+it("keeps only the corrected answer after an undo", async () => {
+	const account = await openReviewAfterLesson({ daysAgo: 1 });
+	await rateCards(["I knew it"]);
+	await pressButton("Undo the last answer");
+	await pressButton("I forgot");
+	await pressButton("Close");
+
+	await expectFirstCard(account, { lapses: 1, reviewCount: 1, intervalDays: 1, ease: 2.3 });
+});
+
+it("awards the review's points once when its last answer is undone", async () => {
+	const account = await openReviewAfterLesson({ daysAgo: 1 });
+	await rateAllCards("I knew it");
+	await pressButton("Undo the last answer");
+	await pressButton("I forgot");
+	await pressButton("Close");
+
+	await waitFor(async () => {
+		const { user, reviewCards } = await account.getState();
+		expect(reviewCards.filter(({ lapses }) => lapses === 1)).toHaveLength(1);
+		expect(user.points).toBe(70);
+	});
 });
 
 it("says when the next cards come while nothing is due", async () => {

@@ -77,6 +77,7 @@ export function createFakeDevice(server, session = null) {
 			createFakeBilling({ api, apiUrl: server.url, outcome: device.checkoutOutcome }),
 		appearance: { setThemeMode: createMock() },
 		audio: { play: createMock(), stop: createMock() },
+		bundledAssets: { getUri: async () => "file:///bundled.mp3" },
 		clock: {
 			now: () => new Date(getWallMs()),
 			getLocalDate: toLocalDate,

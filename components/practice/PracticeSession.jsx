@@ -1,0 +1,40 @@
+import { useState } from "react";
+import { StyleSheet } from "react-native";
+import { SPACING } from "../../constants/theme";
+import { useLocale } from "../../hooks/app/useLocale";
+import { usePracticeSession } from "../../hooks/practice/usePracticeSession";
+import IconButton from "../ui/IconButton";
+import ScreenFrame from "../ui/ScreenFrame";
+import StepHeader from "../ui/StepHeader";
+import PracticeStep from "./PracticeStep";
+import PracticeSummary from "./PracticeSummary";
+
+export default function PracticeSession({ questions }) {
+	const { t } = useLocale();
+	const session = usePracticeSession(questions);
+	const [isSilent, setIsSilent] = useState(false);
+	if (!session.step) return <PracticeSummary session={session} />;
+
+	const header = (
+		<StepHeader stepNumber={session.stepNumber} stepCount={session.stepCount}>
+			{session.step.card && (
+				<IconButton
+					role="switch"
+					aria-checked={isSilent}
+					icon={isSilent ? "volume-mute" : "volume-mute-outline"}
+					color={isSilent ? "accent" : "secondaryText"}
+					label={t("practice.cannotListen")}
+					onPress={() => setIsSilent(!isSilent)}
+					style={styles.silenceButton}
+				/>
+			)}
+		</StepHeader>
+	);
+	return (
+		<ScreenFrame header={header}>
+			<PracticeStep key={session.turnIndex} session={session} isSilent={isSilent} />
+		</ScreenFrame>
+	);
+}
+
+const styles = StyleSheet.create({ silenceButton: { marginRight: -SPACING.md } });

@@ -1,0 +1,23 @@
+import { useLesson } from "../../hooks/lesson/useLesson";
+import { findGrammarItem } from "../../src/domain/lessonItems";
+import GrammarCard from "../lesson/GrammarCard";
+import GrammarRoundButton from "../practice/GrammarRoundButton";
+import LoadingScreen from "../ui/LoadingScreen";
+import Screen from "../ui/Screen";
+import ScreenHeader from "../ui/ScreenHeader";
+
+export default function GrammarCardScreen({ route }) {
+	const { lessonId } = route.params;
+	const lesson = useLesson(lessonId);
+	if (!lesson.data) return <LoadingScreen resource={lesson} />;
+
+	return (
+		<Screen
+			showsOverflow
+			header={<ScreenHeader />}
+			footer={<GrammarRoundButton lessonId={lessonId} />}
+		>
+			<GrammarCard item={findGrammarItem(lesson.data)} />
+		</Screen>
+	);
+}
