@@ -164,15 +164,15 @@ questions:
   - id: q15
     level: A1
     skill: reading
-    passage: "Café Sonne: Wir sind von Dienstag bis Sonntag von 8 bis 18 Uhr für Sie da. Frühstück gibt es nur bis 11 Uhr."
+    passage: "Café Sonne: Wir sind von Dienstag bis Sonntag von 9 bis 18 Uhr für Sie da. Frühstück gibt es bis 13 Uhr."
     prompt: Wann kann man im Café frühstücken?
-    answer: am Donnerstag um 8 Uhr
+    answer: am Sonntag um 12 Uhr
     distractors:
-      - am Montag um 10 Uhr
-      - am Sonntag um 12 Uhr
       - am Samstag um 7 Uhr
-    tr: Kafe pazartesi kapalı; diğer günler kahvaltı 8 ile 11 arasında.
-    en: The café is closed on Monday. On other days, breakfast is from 8 to 11.
+      - am Freitag um 8 Uhr
+      - am Montag um 10 Uhr
+    tr: Kafe pazartesi kapalı ve dokuzda açılıyor; kahvaltı 13.00'e kadar var.
+    en: The café is closed on Monday and opens at nine. Breakfast is served until 1 p.m.
     instruction:
       tr: Kafede ne zaman kahvaltı edilebilir?
       en: When can you have breakfast at the café?
@@ -290,15 +290,15 @@ questions:
   - id: q26
     level: A2
     skill: reading
-    passage: "Sibel schreibt: Geregnet hat es zum Glück nie, und so gut habe ich schon lange nicht mehr gegessen. Leider konnte ich kaum schlafen, weil ich direkt über der Disco gewohnt habe. Die Mitarbeiter waren aber alle sehr nett."
+    passage: "Sibel schreibt: In zwei Wochen habe ich nur an einem Tag keinen Regenschirm gebraucht. Auch das Essen war langweilig, und ich konnte kaum schlafen, weil ich direkt über der Disco gewohnt habe. Die Mitarbeiter waren aber alle sehr nett."
     prompt: Was schreibt Sibel über ihren Urlaub?
-    answer: Das Essen hat ihr sehr gut geschmeckt.
+    answer: Es hat fast jeden Tag geregnet.
     distractors:
+      - Das Essen hat ihr sehr gut geschmeckt.
       - Das Zimmer war schön ruhig.
-      - Es hat fast jeden Tag geregnet.
       - Sie hat jeden Abend getanzt.
-    tr: Uzun zamandır bu kadar iyi yemek yememiş. Hiç yağmur yağmamış, ama odası gürültülüymüş.
-    en: She has not eaten so well in a long time. It never rained, but her room was noisy.
+    tr: İki haftada yalnızca bir gün yağmur yağmamış.
+    en: Only one day in two weeks was dry.
   - id: q27
     level: A2
     skill: reading
@@ -403,15 +403,15 @@ questions:
   - id: q36
     level: B1
     skill: reading
-    passage: Nachdem Katrin aufs Land gezogen war, fehlten ihr anfangs die Freunde, und sie dachte oft an eine Rückkehr. Inzwischen kommt das für sie nicht mehr in Frage, obwohl sie nun doppelt so lange zur Arbeit braucht.
+    passage: Nachdem Katrin aufs Land gezogen war, fand sie schnell Freunde, und ins Büro braucht sie jeden Morgen auch nicht länger als früher. Trotzdem vergeht nach wie vor kaum eine Woche, ohne dass sie überlegt, wieder in die Stadt zu ziehen.
     prompt: Was erfährt man über Katrins Leben auf dem Land?
-    answer: Ihr Weg zur Arbeit dauert jetzt viel länger.
+    answer: Sie denkt immer noch oft an eine Rückkehr.
     distractors:
-      - Sie hat sofort neue Freunde gefunden.
-      - Sie denkt noch oft an eine Rückkehr.
+      - Sie hat dort keine Freunde gefunden.
       - Sie arbeitet jetzt meistens zu Hause.
-    tr: İşe gitmesi daha uzun sürse de artık geri dönmeyi düşünmüyor. Arkadaşlarını yalnızca başlarda (anfangs) özlemiş.
-    en: Her commute is longer, but she can no longer imagine going back. She missed her friends only at first (anfangs).
+      - Ihr Weg zur Arbeit dauert viel länger.
+    tr: '"Nach wie vor" hâlâ demektir: Katrin neredeyse her hafta şehre dönmeyi düşünüyor.'
+    en: '"Nach wie vor" means still: almost every week she thinks of moving back.'
   - id: q37
     level: B2
     skill: grammar
@@ -492,27 +492,27 @@ questions:
   - id: q44
     level: B2
     skill: reading
-    passage: Zwar lassen sich mit der Viertagewoche leichter Fachkräfte gewinnen. Sofern jedoch dasselbe Pensum lediglich auf weniger Tage verteilt wird, schlägt die erhoffte Entlastung ins Gegenteil um, und am Ende ist niemandem gedient.
+    passage: Zwar melden sich Beschäftigte mit Viertagewoche seltener arbeitsunfähig. Sofern jedoch dasselbe Pensum lediglich auf weniger Tage verteilt wird, bleibt die erhoffte Entlastung aus, und weder die Produktivität noch die Zahl der Bewerbungen nimmt zu.
     prompt: Was räumt der Text zugunsten der Viertagewoche ein?
-    answer: Sie erleichtert die Personalsuche.
+    answer: Sie senkt die Zahl der Krankheitstage.
     distractors:
-      - Sie senkt die Zahl der Krankheitstage.
       - Sie steigert die Leistung pro Stunde.
       - Sie entlastet auch bei gleichem Pensum.
-    tr: Eleman bulmak kolaylaşıyor; ama aynı iş daha az güne sıkıştırılırsa beklenen rahatlama tersine dönüyor.
-    en: Hiring gets easier, but if the same work is squeezed into fewer days, the hoped-for relief turns into its opposite.
+      - Sie erleichtert die Personalsuche.
+    tr: '"Zwar" ile kabul edilen tek nokta, çalışanların daha seyrek rapor almasıdır.'
+    en: The one point conceded with "zwar" is that staff call in sick less often.
   - id: q45
     level: B2
     skill: reading
-    passage: Bei einem Rücktritt innerhalb von 14 Tagen vor Reisebeginn werden ungeachtet der Gründe 80 Prozent des Preises fällig, es sei denn, der Gast stellt einen Ersatzteilnehmer. Dies gilt auch im Krankheitsfall. Der Rücktritt hat stets schriftlich zu erfolgen.
+    passage: Bei einem Rücktritt innerhalb von 14 Tagen vor Reisebeginn werden 80 Prozent des Preises fällig, es sei denn, der Gast stellt einen Ersatzteilnehmer. Im ärztlich nachgewiesenen Krankheitsfall ermäßigt sich dieser Satz auf 50 Prozent. Bearbeitungsgebühren fallen nicht an.
     prompt: Ein Gast sagt zehn Tage vor der Reise mit Attest ab, und niemand übernimmt seinen Platz. Was zahlt er?
-    answer: vier Fünftel des Preises
+    answer: die Hälfte des Preises
     distractors:
-      - die Hälfte des Preises
       - nur eine Bearbeitungsgebühr
       - den vollen Preis
-    tr: Yerine başkasını bulmayan misafir, hasta olsa bile yüzde 80 öder.
-    en: Without a replacement traveler, 80 percent is due, even in case of illness.
+      - vier Fünftel des Preises
+    tr: Hastalık raporla kanıtlanırsa yüzde 80'lik oran yüzde 50'ye iner.
+    en: With proof of illness, the 80 percent is reduced to 50.
   - id: q46
     level: C1
     skill: grammar
@@ -593,27 +593,27 @@ questions:
   - id: q53
     level: C1
     skill: reading
-    passage: "Dass Umweltsiegel Orientierung stiften sollen, sei unbestritten. Ihre inflationäre Verbreitung leistet indes ausgerechnet jenen Anbietern Vorschub, die es bei Lippenbekenntnissen belassen: Wo sich jeder mit einer Plakette schmückt, geht unter, wer tatsächlich investiert."
+    passage: Dass Umweltsiegel Orientierung stiften sollen, sei unbestritten. Seit sich indes jeder mit einer Plakette schmückt, sieht die Kundschaft darüber hinweg, sodass weder Handel noch Hersteller etwas davon haben. Auf ihre Kosten kommen einzig jene, die sich das Prüfen und Verleihen teuer bezahlen lassen.
     prompt: Wem nützt dem Text zufolge die heutige Lage bei den Umweltsiegeln?
-    answer: Anbietern, die wenig tun
+    answer: den Stellen, die sie vergeben
     distractors:
-      - Anbietern, die viel Geld haben
-      - den Stellen, die sie vergeben
+      - Anbietern, die wenig tun
       - den großen Handelsketten
-    tr: Çevre etiketleri çoğaldıkça gerçekten çaba gösterenleri göz boyayanlardan ayırmak zorlaşıyor.
-    en: The flood of labels blurs the difference between serious effort and window dressing.
+      - Anbietern, die viel investieren
+    tr: Çevre etiketlerinin çoğalmasından yalnızca onları ücret karşılığı verenler kazanıyor.
+    en: Only those who charge for awarding the labels gain from their spread.
   - id: q54
     level: C1
     skill: reading
-    passage: Die Geschäftsführerin lässt sich gern als Retterin des Hauses feiern. Bei Lichte besehen waren die Weichen freilich längst gestellt, als sie ihr Amt antrat, und die anziehende Konjunktur tat ein Übriges. Zugutehalten mag man ihr allenfalls, dem nicht im Wege gestanden zu haben.
+    passage: Neider schreiben die Rettung des Hauses gern der Konjunktur oder dem Vorgänger der Geschäftsführerin zu. Bei Lichte besehen lahmte jene noch, und dieser hinterließ nichts als Schulden. Hätte sie nicht rigoros den Rotstift angesetzt und das Personal ihr nicht dennoch die Stange gehalten, die Türen wären längst zu.
     prompt: Worauf führt der Verfasser die Erholung des Hauses zurück?
-    answer: auf frühere Entscheidungen und die Wirtschaftslage
+    answer: auf den harten Sparkurs und die treue Belegschaft
     distractors:
+      - auf frühere Entscheidungen und die Wirtschaftslage
       - auf frühere Entscheidungen und die treue Belegschaft
-      - auf den harten Sparkurs und die treue Belegschaft
       - auf den harten Sparkurs und die Wirtschaftslage
-    tr: Yazara göre temeller, genel müdür göreve gelmeden önce atılmış; gerisini canlanan ekonomi (anziehende Konjunktur) sağlamış.
-    en: The course was set before the manager arrived, and the improving economy (anziehende Konjunktur) did the rest.
+    tr: '"Den Rotstift ansetzen" kısıntıya gitmek, "die Stange halten" sadık kalmaktır.'
+    en: '"Den Rotstift ansetzen" is to make cuts, and "die Stange halten" is to stay loyal.'
   - id: q55
     level: C2
     skill: grammar
@@ -661,15 +661,15 @@ questions:
   - id: q59
     level: C2
     skill: reading
-    passage: An Belesenheit gebricht es dem Autor wahrlich nicht, und er trägt Sorge, dass dies auf keiner Seite verborgen bleibe. Wer sich indes durch das Zitatengestrüpp geschlagen hat, wird der Mühe, einen Gedanken nach Hause tragen zu müssen, aufs Zuvorkommendste enthoben.
+    passage: An Gewährsleuten gebricht es dem Autor wahrlich nicht. Wer sich indes durch das Zitatengestrüpp geschlagen hat, stößt in Nebensätzen auf Einsichten, denen keiner der Herbeigerufenen das Wasser reichen könnte. Selten ward ein Licht mit solchem Fleiß unter den Scheffel gestellt.
     prompt: Was hält die Rezensentin von dem Autor?
-    answer: Er ist gebildet, hat aber nichts zu sagen.
+    answer: Er denkt klug, versteckt es aber hinter Zitaten.
     distractors:
+      - Er ist gebildet, hat aber nichts zu sagen.
       - Er ist gebildet, häuft aber zu viele Ideen an.
-      - Er denkt klug, versteckt es aber hinter Zitaten.
       - Er zitiert viel, hat aber wenig davon gelesen.
-    tr: 'Yazar gerçekten çok okumuş ("gebricht es nicht": eksiği yok). Ama övgü ironiktir: alıntı yığınının ardında tek bir düşünce yoktur.'
-    en: 'He really is well read ("gebricht es nicht": there is no lack). But the praise is ironic: behind the quotations there is not a single idea.'
+    tr: Yazarın kendi düşünceleri alıntıladıklarından iyi; ama onları alıntıların altına saklıyor.
+    en: His own ideas outshine those that he quotes, but he hides his light under a bushel.
   - id: q60
     level: C2
     skill: reading

@@ -13,14 +13,14 @@ questions:
   - id: q2
     skill: listening
     audioText: Entschuldigung, mir ist die Gabel runtergefallen. Messer und Serviette habe ich noch, danke.
-    prompt: Was sollen Sie an den Tisch bringen?
-    answer: eine Gabel
+    prompt: Was hat der Gast noch?
+    answer: Messer und Serviette
     distractors:
-      - ein Messer
-      - eine Serviette
-      - ein Glas
-    tr: Çatalı yere düşmüş; bıçak ve peçete hâlâ duruyor.
-    en: The guest has dropped the fork (runtergefallen) and still has the knife and the napkin.
+      - Messer und Löffel
+      - Gabel und Löffel
+      - Gabel und Messer
+    tr: Çatalı yere düşmüş; bıçağı ve peçetesi duruyor.
+    en: The fork has fallen. The guest still has the knife and the napkin.
   - id: q3
     skill: listening
     audioText: Die Aussicht ist ja herrlich, aber hier an der Tür zieht es furchtbar. Wir frieren schon. Könnten wir uns woanders hinsetzen?
@@ -57,25 +57,25 @@ questions:
   - id: q6
     skill: listening
     audioText: Bevor du an Tisch acht abräumst, schenkst du bitte überall Wasser nach. Die Dessertkarte und der Kaffee haben noch Zeit.
-    prompt: Was soll der Kellner als Erstes tun?
-    answer: Wasser nachschenken
+    prompt: Was soll der Kellner als Zweites tun?
+    answer: die Teller abräumen
     distractors:
-      - die Teller abräumen
-      - die Dessertkarte bringen
       - den Kaffee servieren
-    tr: 'Bevor "-meden önce" demektir: boşları toplamadan önce su tazelenecek.'
-    en: "Bevor means before: the water is topped up before the plates are cleared."
+      - die Dessertkarte bringen
+      - Wasser nachschenken
+    tr: Önce su doldurulacak, ardından sekizinci masa toplanacak.
+    en: The water comes first, and then table eight is cleared.
   - id: q7
     skill: listening
     audioText: Dass es bei vollem Haus länger dauert, sehe ich ja ein. Aber man hätte uns wenigstens Bescheid sagen können, statt uns eine Stunde einfach sitzen zu lassen.
-    prompt: Worüber ärgert sich dieser Gast vor allem?
-    answer: Niemand hat ihm Bescheid gesagt.
+    prompt: Wie lange haben die Gäste ohne Nachricht gewartet?
+    answer: 60 Minuten
     distractors:
-      - Andere wurden vor ihm bedient.
-      - Niemand hat sich entschuldigt.
-      - Das Essen kam am Ende kalt.
-    tr: Beklemeyi anlayışla karşılıyor; onu asıl kızdıran kimsenin haber vermemesi (Bescheid sagen).
-    en: He accepts the delay. What annoys him is that nobody told him (Bescheid sagen).
+      - 45 Minuten
+      - 40 Minuten
+      - 30 Minuten
+    tr: '"Eine Stunde einfach sitzen lassen": bir saat boyunca kimse haber vermemiş.'
+    en: They were left sitting for "eine Stunde" without being told anything.
     voice: male
   - id: q8
     skill: listening
@@ -113,14 +113,14 @@ questions:
   - id: q11
     skill: listening
     audioText: "Der Wein ist genau richtig, schön kühl. Aber schauen Sie mal hier am Rand: Das ist Lippenstift, und der ist nicht von mir."
-    prompt: Was sagt der Gast über den Wein?
-    answer: Er hat die richtige Temperatur.
+    prompt: Was hat der Gast entdeckt?
+    answer: Spuren von Lippenstift
     distractors:
-      - Er ist nicht kühl genug.
-      - Er schmeckt nach Korken.
-      - Er ist nicht der bestellte.
-    tr: Şarap "schön kühl", yani tam kıvamında soğuk. Sorun kadehteki ruj izi.
-    en: The wine is "schön kühl". The problem is the lipstick on the glass.
+      - einen Sprung im Glas
+      - ein Stück Korken
+      - einen Fingerabdruck
+    tr: Şarap iyi; kadehin kenarında başkasının ruj izi var.
+    en: The wine is fine, but there is someone else's lipstick on the rim.
   - id: q12
     skill: listening
     audioText: Der Herr am Klavier hat genug getrunken. Er kann gern bleiben, aber wenn er noch einen Whisky will, bietest du ihm Wasser oder Kaffee an.
@@ -146,14 +146,14 @@ questions:
   - id: q14
     skill: listening
     audioText: Erst dachte ich, ich hätte mich beim Gin verzählt. Dann hat sich herausgestellt, dass gestern eine Flasche zerbrochen ist, ohne dass es jemand eingetragen hat.
-    prompt: Was hatte die Person beim Bestand zuerst vermutet?
-    answer: einen Fehler beim Zählen
+    prompt: Was wurde gestern nicht eingetragen?
+    answer: eine kaputte Flasche
     distractors:
-      - einen Diebstahl
-      - eine falsche Lieferung
-      - einen vergessenen Bon
-    tr: '"Erst dachte ich" ilk tahmini verir: yanlış saydığını (verzählt) sanmış. Asıl neden kırılan şişe.'
-    en: '"Erst dachte ich" gives the first guess, a miscount (verzählt). The real cause was a broken bottle.'
+      - eine verliehene Flasche
+      - eine Runde aufs Haus
+      - eine Lieferung Gin
+    tr: Dün bir şişe kırılmış ve kimse bunu kaydetmemiş.
+    en: A bottle broke yesterday, and nobody recorded it.
   - id: q15
     skill: listening
     audioText: Die Zwiebeln bitte fein würfeln, Ringe brauchen wir heute nicht. Die Karotten schneidest du in dünne Streifen.
@@ -201,14 +201,14 @@ questions:
   - id: q19
     skill: listening
     audioText: Das Geflügel hat zwölf Grad, das nehmen wir nicht an. Fisch und Milchprodukte sind in Ordnung, und die Tomaten können wir noch für Suppe verwenden.
-    prompt: Welche Ware geht an den Lieferanten zurück?
-    answer: das Geflügel
+    prompt: Was sagt die Person über die Lieferung?
+    answer: Der Fisch ist einwandfrei.
     distractors:
-      - die Tomaten
-      - der Fisch
-      - die Milchprodukte
-    tr: '"Das nehmen wir nicht an" (bunu kabul etmiyoruz) yeterince soğuk gelmeyen kanatlı eti için söyleniyor. Domatesler çorbada kullanılacak.'
-    en: '"Das nehmen wir nicht an" refuses the poultry, which arrived too warm. The tomatoes can still be used for soup.'
+      - Die Milchprodukte sind zu warm.
+      - Die Tomaten gehen zurück.
+      - Das Geflügel kommt in die Suppe.
+    tr: Balık ve süt ürünleri uygun; on iki derecedeki kanatlı et geri gidiyor, domatesler çorbaya konacak.
+    en: The fish and dairy are fine. The poultry is refused, and the tomatoes will go into soup.
   - id: q20
     skill: listening
     audioText: Du hast Durchfall? Dann kommst du auf keinen Fall in die Küche. Bleib in deiner Kabine und melde dich sofort telefonisch im Bordhospital.
@@ -216,21 +216,21 @@ questions:
     answer: das Bordhospital anrufen
     distractors:
       - ins Bordhospital gehen
-      - auf den Anruf des Arztes warten
       - den Küchenchef anrufen
+      - ins Personalbüro gehen
     tr: '"Telefonisch" telefonla demektir: aşçı kamarasında kalıp gemi revirini arayacak, kendisi gitmeyecek.'
     en: '"Telefonisch" means by phone: the cook stays in his cabin and calls the medical center instead of going there.'
   - id: q21
     skill: listening
     audioText: An Sauberkeit und Kühlung hatte die Prüferin nichts auszusetzen. Punkte haben wir lediglich verloren, weil die Temperaturlisten nicht durchgehend geführt worden sind.
-    prompt: Womit war die Prüferin ausdrücklich zufrieden?
-    answer: mit Sauberkeit und Kühlung
+    prompt: Was erfährt man über die Temperaturlisten?
+    answer: Sie hatten Lücken.
     distractors:
-      - mit Sauberkeit und Etiketten
-      - mit Etiketten und Temperaturlisten
-      - mit Kühlung und Temperaturlisten
-    tr: Temizlik ve soğutma sorunsuzdu; yalnızca sıcaklık listeleri eksik tutulmuştu.
-    en: Cleanliness and cooling were fine. Only the temperature logs were incomplete.
+      - Sie waren nicht unterschrieben.
+      - Sie enthielten zu hohe Werte.
+      - Sie waren nicht zu finden.
+    tr: '"Nicht durchgehend geführt" çizelgelerin aralıksız tutulmadığını söyler.'
+    en: '"Nicht durchgehend geführt" means that the logs had gaps.'
   - id: q22
     skill: listening
     audioText: Guten Tag, ich brauche ein Doppelzimmer. Wir kommen am Freitag an und reisen am Montag wieder ab.
@@ -278,25 +278,25 @@ questions:
   - id: q26
     skill: listening
     audioText: Frühstück und Massage stimmen, und aus der Minibar hatte ich ein Wasser. Aber wieso soll ich fürs Parken zahlen? Ich bin mit dem Zug gekommen!
-    prompt: Welchen Posten auf der Rechnung reklamiert der Gast?
-    answer: die Garage
+    prompt: Welche Leistung hat der Gast nicht genutzt?
+    answer: den Parkplatz
     distractors:
-      - die Minibar
-      - das Frühstück
       - die Massage
-    tr: Trenle geldiği için otopark ücretine itiraz ediyor.
-    en: The guest came by train, so the parking charge is wrong.
+      - das Frühstücksbuffet
+      - die Minibar
+    tr: Misafir trenle gelmiş; otoparkı kullanmamış.
+    en: The guest came by train and did not park.
   - id: q27
     skill: listening
     audioText: Im Museum hatte ich meine Brille noch, und auf der Rückfahrt im Bus habe ich damit gelesen. Schon an der Gangway war sie dann weg.
-    prompt: Wo hat der Gast seine Brille wahrscheinlich vergessen?
-    answer: im Bus
+    prompt: Was hat der Gast auf der Rückfahrt gemacht?
+    answer: gelesen
     distractors:
-      - im Museum
-      - im Café am Hafen
-      - an der Gangway
-    tr: Gözlüğü en son dönüş yolunda otobüste kullanmış.
-    en: The guest last used the glasses on the bus on the way back.
+      - geschlafen
+      - fotografiert
+      - telefoniert
+    tr: Dönüşte otobüste gözlüğüyle okumuş; gözlük büyük olasılıkla orada kaldı.
+    en: The guest read with the glasses on the bus back, so they are probably there.
   - id: q28
     skill: listening
     audioText: Für die letzte Nacht lohnt sich ein Umzug nicht mehr, und mit einem Gutschein kann ich nichts anfangen. Mir wäre es lieber, Sie kämen mir beim Preis entgegen.
@@ -383,19 +383,19 @@ questions:
       - ins Büro der Hausdame
       - zum Sicherheitsdienst
       - in die Wäschekammer
-    tr: '"Nichts anrühren" hiçbir şeye dokunmamak demektir. Takı, amir gelene kadar yerinde kalır; resepsiyon kuralı öteki eşyalar içindir.'
-    en: '"Nichts anrühren" means to touch nothing. Jewelry stays in place until the supervisor comes; other finds go to reception.'
+    tr: '"Normalerweise" bulunan eşyalar resepsiyona gider; yalnızca takıya amir gelene kadar dokunulmaz.'
+    en: Finds normally go to reception. Only jewelry stays in place until the supervisor comes.
   - id: q36
     skill: listening
     audioText: Liebe Gäste, in wenigen Minuten hören Sie ein Alarmsignal. Es handelt sich um eine Übung nur für die Besatzung. Sie können Ihren Tag ganz normal fortsetzen.
-    prompt: Wann hören die Gäste das Alarmsignal?
-    answer: in wenigen Minuten
+    prompt: Was erfahren die Gäste über das Alarmsignal?
+    answer: Es kommt gleich.
     distractors:
-      - in einer halben Stunde
-      - morgen Vormittag
-      - kurz vor dem Ablegen
-    tr: Sinyal birkaç dakika içinde ("in wenigen Minuten") çalacak; tatbikat yalnızca mürettebat için.
-    en: The signal comes in a few minutes ("in wenigen Minuten"), and the drill is for the crew only.
+      - Es kommt am Nachmittag.
+      - Es dauert einige Minuten.
+      - Es wird zweimal wiederholt.
+    tr: '"In wenigen Minuten" birkaç dakika sonra demektir; sürenin ne kadar olacağı söylenmiyor.'
+    en: '"In wenigen Minuten" means in a few minutes, not for a few minutes.'
   - id: q37
     skill: listening
     audioText: Brücke, hier spricht Yilmaz aus der Küche. Auf Deck vier kommt Rauch aus der Wäscherei. Die Tür ist geschlossen.
@@ -415,31 +415,31 @@ questions:
     distractors:
       - die vordere Treppe
       - die mittlere Treppe
-      - den Personalaufzug
+      - die vordere Außentreppe
     tr: Ön ve orta merdivenler kapalı; misafirler kıç taraftaki (Heck) merdivenden gidecek.
     en: The forward and middle stairs are closed, so guests use the stairs at the stern (Heck).
   - id: q39
     skill: listening
     audioText: Trotz des schönen Wetters müssen wir das Sonnendeck ab vierzehn Uhr sperren, da wir mehrere Brücken mit sehr geringer Höhe passieren.
-    prompt: Was erfahren die Gäste über das Sonnendeck?
-    answer: Es schließt um 14 Uhr.
+    prompt: Was erfahren die Gäste?
+    answer: Das Sonnendeck schließt um zwei.
     distractors:
-      - Es schließt um 16 Uhr.
-      - Es öffnet um 16 Uhr.
-      - Es schließt um 10 Uhr.
-    tr: "\"Sperren\" kapatmak demektir: alçak köprüler yüzünden güneş güvertesi saat 14.00'ten itibaren kapalı."
-    en: '"Sperren" means to close off: because of low bridges, the sun deck is closed from 2 p.m.'
+      - Das Sonnendeck schließt um vier.
+      - Das Sonnendeck öffnet erst um vier.
+      - Das Wetter wird ab vier Uhr schlecht.
+    tr: '"Ab vierzehn Uhr sperren": güverte alçak köprüler nedeniyle saat ikide kapanıyor.'
+    en: The deck closes at 14:00, which is two o'clock, because of low bridges.
   - id: q40
     skill: listening
     audioText: Sonst stehst du ja an der Treppe. Weil Marek krank ist, übernimmst du heute seine Aufgabe und siehst nach, ob alle Kabinen leer sind.
-    prompt: Wo ist sonst Ihr Platz bei der Übung?
-    answer: an der Treppe
+    prompt: Was macht Marek sonst bei der Übung?
+    answer: Er kontrolliert die Kabinen.
     distractors:
-      - bei den Kabinen
-      - an der Sammelstation
-      - bei den Rettungsbooten
-    tr: '"Sonst" normalde demektir: yeriniz merdiven. Kabin kontrolü yalnızca bugün sizde.'
-    en: '"Sonst" means usually, and that is at the stairs. You check the cabins only today.'
+      - Er steht an der Treppe.
+      - Er zählt die Gäste.
+      - Er verteilt die Rettungswesten.
+    tr: Bugün Marek'in görevini üstlenip kabinlerin boş olup olmadığına bakacaksınız.
+    en: Today you take over Marek's duty, which is to check that the cabins are empty.
   - id: q41
     skill: listening
     audioText: Hier Sammelstation zwei. Auf meiner Liste stehen fünfundachtzig Personen. Anwesend sind bisher zweiundachtzig.
@@ -454,14 +454,14 @@ questions:
   - id: q42
     skill: listening
     audioText: Feuerlöscher, Rauchmelder und Notbeleuchtung waren einwandfrei. Umso ärgerlicher ist es, dass schon wieder jemand einen Keil unter die Brandschutztür geschoben hat.
-    prompt: Was war laut der Sicherheitsoffizierin in Ordnung?
-    answer: die Notbeleuchtung
+    prompt: Was erfährt man über den Mangel an der Brandschutztür?
+    answer: Er ist nicht zum ersten Mal aufgetreten.
     distractors:
-      - die Brandschutztür
-      - die Rettungswesten
-      - die Löschdecken
-    tr: '"Einwandfrei" kusursuz demektir; acil durum aydınlatması için de söyleniyor. Yangın kapısı ise takozla (Keil) açık tutulmuş; bu yasaktır.'
-    en: '"Einwandfrei" means faultless, and it covers the emergency lighting. The fire door had been wedged open (Keil), which is never allowed.'
+      - Er wurde inzwischen behoben.
+      - Er lag an einem abgestellten Wagen.
+      - Er wurde von einem Gast gemeldet.
+    tr: '"Schon wieder": kapının altına daha önce de takoz konmuş.'
+    en: '"Schon wieder" shows that the door has been wedged open before.'
   - id: q43
     skill: grammar
     prompt: Darf ich Ihnen zum Dessert noch ___ Espresso bringen?
@@ -1514,34 +1514,34 @@ questions:
     en: Two thirds of ninety is 60, which leaves 30 cabins.
   - id: q148
     skill: reading
-    passage: "Aushang für die Crew: Die Lieferung kommt am Samstag schon um 7 Uhr. Beim Laden helfen alle aus Bar und Restaurant, sofern sie nicht für das Frühstück eingeteilt sind; das betrifft vier Kollegen aus dem Restaurant. Das Housekeeping ist wegen des Gästewechsels diesmal befreit. Die Küche kontrolliert die Ware im Lager."
+    passage: "Aushang für die Crew: Die Lieferung kommt am Samstag schon um 5 Uhr. Da Bar und Frühstücksbuffet dann noch geschlossen sind und der Gästewechsel erst um 9 Uhr beginnt, helfen alle beim Laden. Ausgenommen sind nur die vier Kollegen, die im Lager Mengen und Temperaturen prüfen."
     prompt: Warum helfen vier Kollegen am Samstag nicht beim Laden?
-    answer: Sie arbeiten beim Frühstück.
+    answer: Sie kontrollieren die Ware.
     distractors:
       - Sie bereiten den Gästewechsel vor.
-      - Sie kontrollieren die Ware.
       - Sie haben Dienst an der Bar.
-    tr: '"Sofern sie nicht …" istisnayı belirtir: kahvaltıda görevli dört restoran çalışanı yüklemeye katılmaz.'
-    en: '"Sofern sie nicht …" gives the exception: the four restaurant staff on breakfast duty do not help with loading.'
+      - Sie arbeiten beim Frühstück.
+    tr: Dört kişi taşımak yerine depoda miktarı ve sıcaklığı kontrol edecek.
+    en: Four colleagues check quantities and temperatures in the storeroom instead of carrying.
   - id: q149
     skill: reading
-    passage: "Übergabe der Nachtschicht: Frau Sander aus 214 hat sich um 2 Uhr über die kalte Heizung beschwert. Die Technik ist bereits informiert. Nachts wollte sie nicht mehr umziehen, daher habe ich ab 11 Uhr die 305 für sie geblockt. Bitte lasst ihre Koffer hinüberbringen, während sie beim Ausflug ist. Über einen Nachlass entscheidet allein die Direktorin."
+    passage: "Übergabe der Nachtschicht: Frau Sander aus 214 hat sich um 2 Uhr über die kalte Heizung beschwert. Ich habe ihr die 305 und Hilfe mit den Koffern angeboten, aber sie möchte wegen der Aussicht auf keinen Fall umziehen. Beim Kundendienst lief nachts nur der Anrufbeantworter, bitte holt das gleich um 7 Uhr nach. Über einen Nachlass entscheidet allein die Direktorin."
     prompt: Was soll die Frühschicht für Frau Sander tun?
-    answer: den Transport ihres Gepäcks organisieren
+    answer: einen Heizungstechniker bestellen
     distractors:
-      - einen Heizungstechniker bestellen
       - ihr ein anderes Zimmer suchen
+      - den Transport ihres Gepäcks organisieren
       - ihr eine Nacht gutschreiben
-    tr: Teknik servise haber verilmiş, oda ayrılmış; indirime müdür karar verecek. Geriye yalnızca bagajın taşınması kalıyor.
-    en: Maintenance knows, a room is blocked and the manager decides on a discount. Only the luggage is left to arrange.
+    tr: Gece teknik servise ulaşılamamış; bunu sabah vardiyası yapacak.
+    en: Maintenance could not be reached at night, so the early shift must do it.
   - id: q150
     skill: reading
-    passage: "An alle im Service: Wie bisher wird bei jeder Mahlzeit nach Allergien gefragt und jede Allergie auf dem Bon vermerkt. Da ein solcher Vermerk letzte Woche beinahe übersehen worden wäre, genügt das ab sofort nicht mehr: Sagt außerdem dem Souschef am Pass persönlich Bescheid. Welche Gerichte infrage kommen, beurteilt weiterhin ausschließlich die Küche."
+    passage: "An alle im Service: Wie bisher wird bei jeder Mahlzeit nach Allergien gefragt, jede Allergie rot auf dem Bon vermerkt und am Pass angesagt. Da ein solcher Hinweis letzte Woche beinahe untergegangen wäre, genügt das ab sofort nicht mehr: Kein Teller geht raus, bevor der Souschef den Bon abgezeichnet hat. Welche Gerichte infrage kommen, beurteilt weiterhin ausschließlich die Küche."
     prompt: Was ändert sich für die Kellner durch die neue Regel?
-    answer: Sie informieren den Souschef mündlich.
+    answer: Sie lassen den Souschef unterschreiben.
     distractors:
-      - Sie lassen den Souschef unterschreiben.
-      - Sie fragen bei jeder Mahlzeit nach.
       - Sie markieren den Vermerk farbig.
-    tr: Alerji eskisi gibi fişe yazılacak; yeni olan, ayrıca sözlü olarak da bildirilmesi.
-    en: Allergies still go on the ticket. What is new is that they must also be reported in person.
+      - Sie informieren den Souschef mündlich.
+      - Sie fragen bei jeder Mahlzeit nach.
+    tr: '"Abzeichnen" paraf atmak demektir; yeni olan tek şey budur.'
+    en: '"Abzeichnen" is to sign off, and that is the only new step.'

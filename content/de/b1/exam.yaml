@@ -96,8 +96,8 @@ questions:
       - an der Rezeption
       - im Housekeeping
       - in der Küche
-    tr: Amacı restorandan resepsiyona geçmek; maaşı artmayacak.
-    en: The goal is to move from the restaurant to reception. The pay will not rise.
+    tr: '"Vom Restaurant an den Empfang": şu anda restoranda çalışıyor, resepsiyona geçmek istiyor.'
+    en: '"Vom Restaurant an den Empfang" shows that the speaker works in the restaurant now.'
   - id: q10
     skill: listening
     audioText: Batterien dürfen nicht weggeworfen werden. Bringt sie bitte ins Büro. Verpackungen kommen in die gelbe Tonne, und Pfandflaschen werden an der Bar gesammelt.

@@ -36,13 +36,13 @@ questions:
     skill: listening
     audioText: Das Gerät lässt sich durchaus auseinandernehmen, und das Ersatzteil wäre sogar lieferbar. Der Aufwand stünde allerdings in keinem Verhältnis zum Wert der Maschine.
     prompt: Was sagt die Sprecherin über das defekte Gerät?
-    answer: Das nötige Ersatzteil könnte man bekommen.
+    answer: Es ließe sich ohne Weiteres zerlegen.
     distractors:
-      - Das Gehäuse lässt sich nicht öffnen.
+      - Das Ersatzteil hat eine lange Lieferzeit.
       - Das Ersatzteil ist teurer als ein neues Gerät.
-      - Die Reparatur wäre schnell erledigt.
-    tr: Tamir mümkün, parça da var; ancak harcanacak emek (Aufwand) cihazın değeriyle orantısız.
-    en: The repair is possible and the part is available, but the effort (Aufwand) is out of proportion.
+      - Die Reparatur würde sich gerade noch lohnen.
+    tr: '"Lässt sich durchaus auseinandernehmen": cihaz sökülebiliyor. Orantısız olan parçanın fiyatı değil, harcanacak emek.'
+    en: It can certainly be taken apart. What is out of proportion is the effort, not the price of the part.
   - id: q5
     skill: listening
     audioText: Der Mann erklärte, er sei in jener Nacht zwar an dem Geschäft vorbeigekommen, habe es aber nie betreten. Er bestreitet außerdem, etwas über die gestohlenen Uhren zu wissen.
@@ -61,32 +61,32 @@ questions:
     answer: Er selbst behauptet, er habe eine Küche geleitet.
     distractors:
       - Andere behaupten, er habe eine Küche geleitet.
-      - Andere behaupten, er habe ein Lokal besessen.
-      - Er selbst behauptet, er habe ein Lokal besessen.
+      - Er hatte früher den Wunsch, eine Küche zu leiten.
+      - Er hat sich beworben, um eine Küche zu leiten.
     tr: "\"Will … gewesen sein\" Marco'nun kendi iddiasını aktarır; konuşan buna kuşkuyla bakıyor."
     en: "\"Will … gewesen sein\" reports Marco's own claim, and the speaker doubts it."
   - id: q7
     skill: listening
     audioText: Infolge der anhaltenden Dürre mussten wir in diesem Jahr erstmals Futter zukaufen. Folglich ist auch unsere Milch teurer geworden, obwohl Löhne und Nachfrage gleich geblieben sind.
-    prompt: Worauf führt die Landwirtin den höheren Milchpreis zurück?
-    answer: auf den Zukauf von Futter
+    prompt: Was ist laut der Landwirtin unverändert geblieben?
+    answer: die Personalkosten und die Nachfrage
     distractors:
-      - auf die gestiegenen Energiepreise
-      - auf die teure Bewässerung
-      - auf die kleinere Herde
-    tr: Kuraklık (Dürre) yüzünden yem satın almak zorunda kalmışlar; süt de bu nedenle pahalanmış.
-    en: Because of the drought (Dürre) they had to buy feed, which raised the price.
+      - die Milchmenge und die Nachfrage
+      - die Milchmenge und die Energiekosten
+      - die Futterkosten und der Milchpreis
+    tr: Ücretler ve talep aynı kalmış; süt, dışarıdan yem alındığı için pahalanmış.
+    en: Wages and demand have stayed the same. The milk costs more because feed had to be bought.
   - id: q8
     skill: listening
     audioText: Sofern Sie Ihren Vertrag verlängern, bekommen Sie ab April die Gehaltserhöhung, es sei denn, unsere Auslastung geht bis dahin erheblich zurück. Der Nachtzuschlag bleibt davon unberührt.
-    prompt: In welchem Fall bekommt der Mitarbeiter im April keine Gehaltserhöhung?
-    answer: wenn er seinen Vertrag auslaufen lässt
+    prompt: Was erfährt der Mitarbeiter über den Nachtzuschlag?
+    answer: Er ändert sich in keinem Fall.
     distractors:
-      - wenn die Kosten erheblich steigen
-      - wenn er die Fortbildung abbricht
-      - wenn er keine Nachtdienste macht
-    tr: '"Sofern" koşulu verir: zam yalnızca sözleşme uzatılırsa yapılır.'
-    en: '"Sofern" sets the condition: the raise comes only if he extends his contract.'
+      - Er geht in der Gehaltserhöhung auf.
+      - Er hängt künftig von der Auslastung ab.
+      - Er steigt mit dem neuen Vertrag.
+    tr: '"Bleibt davon unberührt": gece zammı bu koşulların hiçbirinden etkilenmiyor.'
+    en: '"Bleibt davon unberührt" means that none of this affects the night supplement.'
   - id: q9
     skill: listening
     audioText: Mein Mann pendelt vor allem wegen des Austauschs mit den Kollegen, wohingegen ich darauf gut verzichten könnte. Ich bevorzuge das Büro nur, weil mich zu Hause ständig etwas ablenkt.
@@ -145,25 +145,25 @@ questions:
   - id: q14
     skill: listening
     audioText: Über eine Mietminderung reden wir später, und beauftragen Sie bloß nicht selbst eine Firma. Zeigen Sie den Mangel zunächst per Brief an und setzen Sie eine angemessene Frist.
-    prompt: Wovon rät die Beraterin dem Mieter ausdrücklich ab?
-    answer: auf eigene Faust Handwerker zu bestellen
+    prompt: Was soll der Mieter als Erstes tun?
+    answer: den Schaden schriftlich melden
     distractors:
-      - die Wohnung fristlos zu kündigen
-      - den Vermieter nur anzurufen
-      - gleich mit einem Anwalt zu drohen
-    tr: '"Beauftragen Sie bloß nicht selbst eine Firma" sakın kendiniz usta çağırmayın demektir.'
-    en: '"Beauftragen Sie bloß nicht selbst eine Firma" warns him not to hire a firm himself.'
+      - den Schaden mit Fotos festhalten
+      - ein Angebot einer Firma einholen
+      - die Mietminderung ankündigen
+    tr: '"Zunächst per Brief anzeigen": önce kusur yazılı olarak bildirilecek.'
+    en: '"Zunächst" marks the first step, which is to report the defect by letter.'
   - id: q15
     skill: listening
     audioText: Den Ärger über die laute Baustelle kann ich durchaus nachvollziehen. Unfreundlich war unser Team jedoch keineswegs, und der Vorwurf, die Zimmer seien schmutzig und überteuert, ist maßlos übertrieben.
-    prompt: Welchen Vorwurf nennt die Direktorin übertrieben?
-    answer: dass die Zimmer zu viel kosten
+    prompt: Wie reagiert die Direktorin auf die Kritik an ihrem Team?
+    answer: Sie weist sie vollständig zurück.
     distractors:
-      - dass die Baustelle zu laut ist
-      - dass das Frühstück zu knapp ist
-      - dass man zu lange warten muss
-    tr: Odaların kirli ve aşırı pahalı (überteuert) olduğu eleştirisini abartılı buluyor; gürültü şikâyetine hak veriyor.
-    en: She calls the claim of dirty, overpriced (überteuert) rooms exaggerated, and accepts the complaint about noise.
+      - Sie hält sie für teilweise berechtigt.
+      - Sie erklärt sie mit der Baustelle.
+      - Sie kann sie gut nachvollziehen.
+    tr: '"Keineswegs" kesin bir rettir. Anlayışla karşıladığı, inşaat gürültüsü şikâyetidir.'
+    en: '"Keineswegs" is a flat denial. What she understands is the anger about the noise.'
   - id: q16
     skill: listening
     audioText: Sie dürften Ihre Daten auf einer gefälschten Seite eingegeben haben. Am Automaten kann es nicht passiert sein, und Ihre Karte hatten Sie ja immer bei sich.
@@ -189,14 +189,14 @@ questions:
   - id: q18
     skill: listening
     audioText: Die Teilnehmer durften mittags kurz schlafen, wodurch ihre Fehlerquote sank. Ein Einfluss auf das Arbeitstempo ließ sich nicht nachweisen, und die Daten zu den Krankheitstagen sind noch auszuwerten.
-    prompt: Wo ließ sich laut der Studie keine Wirkung des Mittagsschlafs nachweisen?
-    answer: bei der Geschwindigkeit der Arbeit
+    prompt: Was ist bei der Studie noch offen?
+    answer: ob sich die Fehlzeiten verändert haben
     distractors:
-      - bei der Zahl der Krankheitstage
-      - bei der Zahl der Fehler
-      - beim Schlaf in der Nacht
-    tr: Çalışma hızına etkisi kanıtlanamamış. Hatalar azalmış; hastalık günleri henüz incelenmemiş.
-    en: No effect on working speed was found. Errors fell, and the data on sick days await analysis.
+      - ob die Wirkung auf Dauer anhält
+      - ob die Zahl der Fehler gesunken ist
+      - ob der Nachtschlaf darunter leidet
+    tr: Hastalık günlerine ilişkin veriler henüz değerlendirilmemiş ("noch auszuwerten").
+    en: The data on sick days are "noch auszuwerten", still to be analyzed.
   - id: q19
     skill: listening
     audioText: Obwohl die Nachfrage stark geschwankt hat, konnten wir die durchschnittliche Auslastung gegenüber dem Vorjahr um sechs Prozentpunkte auf achtundsiebzig Prozent steigern.
@@ -212,13 +212,13 @@ questions:
     skill: listening
     audioText: An der Glaubwürdigkeit der Figuren habe ich nichts auszusetzen. Die Handlung war allerdings zu vorhersehbar, als dass sie mich hätte fesseln können.
     prompt: Was sagt die Leserin über den Krimi?
-    answer: Die Figuren wirken echt.
+    answer: Er war ihr nicht spannend genug.
     distractors:
-      - Das Ende kommt zu plötzlich.
-      - Die Handlung ist zu verwickelt.
-      - Der Anfang ist sehr spannend.
-    tr: Karakterleri inandırıcı buluyor; ama olay örgüsü onu sürükleyemeyecek kadar tahmin edilebilirmiş.
-    en: The characters are believable, but the plot was too predictable to grip her.
+      - Die Figuren waren ihr zu unglaubwürdig.
+      - Er hat sie trotz seiner Schwächen gefesselt.
+      - Die Auflösung war ihr zu weit hergeholt.
+    tr: '"Zu vorhersehbar, als dass ...": olay örgüsü onu sürükleyemeyecek kadar tahmin edilebilirmiş.'
+    en: '"Zu vorhersehbar, als dass ..." means that the plot was too predictable to grip her.'
   - id: q21
     skill: listening
     audioText: Gegen drei habe ich eine Scheibe zerbrechen hören und gleich darauf einen jungen Mann zur Tür laufen sehen. Vorher sollen sich zwei Gäste gestritten haben, sagt jedenfalls der Wachmann.
@@ -298,15 +298,15 @@ questions:
     en: '"Will teilgenommen haben" reports the former captain''s own claim.'
   - id: q28
     skill: reading
-    passage: "Dass sich immer weniger Menschen ehrenamtlich engagierten, ist ein verbreiteter Irrtum. Gewandelt hat sich vielmehr die Form: Wer heute hilft, tut dies bevorzugt in zeitlich begrenzten Projekten. Für eine Aufräumaktion am Fluss finden Vereine folglich mühelos hundert Freiwillige, wohingegen das Amt des Kassenwarts oft jahrelang unbesetzt bleibt."
+    passage: "Dass sich immer weniger Menschen ehrenamtlich engagierten, ist ein verbreiteter Irrtum. Gewandelt haben sich vielmehr die Motive: Wer heute hilft, möchte dabei etwas für den Lebenslauf lernen. Für Vorstand, Kasse oder Jugendtraining finden Vereine folglich mühelos Bewerber, wohingegen sich oft jahrelang niemand meldet, der den Rasen mäht und die Hecken schneidet."
     prompt: Welche Aufgabe nennt der Text als Beispiel dafür, dass Freiwillige fehlen?
-    answer: die Verwaltung der Finanzen
+    answer: die Pflege der Anlagen
     distractors:
+      - die Verwaltung der Finanzen
       - den Vorsitz des Vereins
       - das wöchentliche Training
-      - die Pflege der Anlagen
-    tr: Kısa projelere gönüllü kolay bulunuyor; saymanlık (Kassenwart) görevi ise çoğu zaman yıllarca boş kalıyor.
-    en: Short projects attract volunteers easily, whereas the post of treasurer (Kassenwart) often stays vacant for years.
+    tr: Çimleri her hafta biçecek ve çitleri budayacak kimse bulunamıyor.
+    en: Nobody can be found to mow the lawn and cut the hedges week after week.
   - id: q29
     skill: reading
     passage: An Appellen, defekte Geräte reparieren zu lassen, mangelt es nicht, und auch Zuschüsse für Reparaturcafés sind gut gemeint. Doch was nützt der beste Wille, wenn sich ein verklebtes Gehäuse nicht öffnen lässt, ohne dass es zerbricht? Solange die Hersteller nicht verpflichtet werden, ihre Produkte zerlegbar zu konstruieren, bleibt all das wirkungslos.
@@ -331,15 +331,15 @@ questions:
     en: The hotel admits only that the room was late, and offers a dinner instead of a refund.
   - id: q31
     skill: reading
-    passage: "Beschäftigte in begrünten Büros sind einer Befragung zufolge zufriedener als andere. Die Forschenden warnen dennoch vor voreiligen Schlüssen: Dadurch, dass dieselben Firmen meist auch flexiblere Arbeitszeiten böten, lasse sich der Einfluss der Zimmerpflanzen nicht getrennt nachweisen. Dazu seien weitere Untersuchungen nötig."
+    passage: "Beschäftigte in begrünten Büros sind einer Befragung zufolge zufriedener als andere. Die Forschenden warnen dennoch vor voreiligen Schlüssen: Dadurch, dass dieselben Firmen meist auch überdurchschnittliche Gehälter böten, lasse sich der Einfluss der Zimmerpflanzen nicht getrennt nachweisen. Dazu seien weitere Untersuchungen nötig."
     prompt: Was könnte die höhere Zufriedenheit laut den Forschenden ebenfalls erklären?
-    answer: eine freiere Einteilung der Arbeitszeit
+    answer: eine bessere Bezahlung
     distractors:
-      - mehr Tageslicht in den Räumen
-      - eine bessere Bezahlung
       - ein freundlicherer Führungsstil
-    tr: Aynı şirketler çoğunlukla daha esnek çalışma saatleri de sunduğu için bitkilerin etkisi tek başına kanıtlanamıyor.
-    en: The same firms mostly offer more flexible hours too, so the effect of the plants cannot be shown separately.
+      - mehr Tageslicht in den Räumen
+      - eine freiere Einteilung der Arbeitszeit
+    tr: Aynı şirketler çoğunlukla daha yüksek maaş da verdiği için bitkilerin etkisi ayrı ölçülemiyor.
+    en: The same firms mostly pay above-average salaries, so the effect of the plants cannot be isolated.
   - id: q32
     skill: reading
     passage: Vor ihrer Abreise hatte Frau Aydemir vor allem die Behörden gefürchtet. Doch die Anerkennung ihres Diploms verlief ebenso reibungslos wie später die Einbürgerung, und selbst der Dialekt war eine Hürde, die sich rasch überwinden ließ. Völlig unterschätzt hatte sie dagegen, wie viele Jahre vergehen würden, bis aus netten Kollegen Menschen wurden, die sie auch einmal zu sich einluden.
@@ -364,15 +364,15 @@ questions:
     en: He finds the works impressive, but they stand too close together to be viewed.
   - id: q34
     skill: reading
-    passage: Mit Ausnahme des Sonnendecks sind sämtliche Bereiche stufenlos zugänglich. Zwei rollstuhlgerechte Kabinen stellen wir ohne Zuschlag zur Verfügung. Eine Begleitperson ist nicht erforderlich, sofern Sie im Alltag ohne Hilfe zurechtkommen. Aufgrund schwankender Wasserstände lässt sich ein barrierefreier Ausstieg allerdings nicht an jeder Anlegestelle gewährleisten.
+    passage: Einschließlich des Sonnendecks sind sämtliche Bereiche stufenlos zugänglich. Zwei rollstuhlgerechte Kabinen stellen wir gegen einen geringen Zuschlag zur Verfügung. Weder eine gesonderte Anmeldung noch eine Begleitperson ist erforderlich. Aufgrund schwankender Wasserstände kann sich der Ausstieg an manchen Anlegestellen allerdings verzögern.
     prompt: Was gilt auf diesem Flussschiff für Gäste im Rollstuhl?
-    answer: Sie zahlen für ihre Kabine keinen Aufpreis.
+    answer: Sie erreichen auch das Sonnendeck ohne Treppe.
     distractors:
-      - Sie müssen den Rollstuhl vorher anmelden.
-      - Sie erreichen das Sonnendeck per Lift.
       - Sie brauchen an Land eine Begleitperson.
-    tr: '"Ohne Zuschlag" ek ücret alınmadığını anlatır. Güneş güvertesi basamaksız değil; her iskelede engelsiz çıkış da garanti edilmiyor.'
-    en: '"Ohne Zuschlag" means at no extra charge. The sun deck is not step-free, and step-free access ashore is not guaranteed.'
+      - Sie zahlen für ihre Kabine keinen Aufpreis.
+      - Sie müssen den Rollstuhl vorher anmelden.
+    tr: '"Einschließlich des Sonnendecks": güneş güvertesi dâhil her yere basamaksız ulaşılıyor.'
+    en: All areas, "einschließlich des Sonnendecks", can be reached without steps.
   - id: q35
     skill: reading
     passage: Nach eingehender Prüfung Ihres Konzepts halten wir die Zielgruppe für klar bestimmt und die erwarteten Umsätze trotz der starken Konkurrenz für realistisch. Der Gewährung des Darlehens in voller Höhe steht demnach nichts im Wege, vorausgesetzt, Sie legen uns bis Ende März den unterschriebenen Mietvertrag für das Ladenlokal vor.

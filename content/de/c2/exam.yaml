@@ -14,24 +14,24 @@ questions:
     skill: listening
     audioText: Der bislang unbescholtene Prokurist ist der Untreue nicht bloß bezichtigt, sondern lückenlos überführt worden. Zu ahnden vermag das Gericht sie gleichwohl nicht, denn inzwischen ist Verjährung eingetreten.
     prompt: Was erfährt man über den Prokuristen?
-    answer: Er hatte sich zuvor nie etwas zuschulden kommen lassen.
+    answer: Seine Schuld ist zweifelsfrei erwiesen.
     distractors:
-      - Er hat die Tat erst vor Gericht gestanden.
       - Er wurde mangels Beweisen freigesprochen.
-      - Er hat den Schaden inzwischen ersetzt.
-    tr: '"Unbescholten" sicili temiz demektir. Suçu kanıtlanmış, ama zaman aşımına uğramış.'
-    en: '"Unbescholten" means of blameless record. His guilt was proved, but the limitation period has expired.'
+      - Er war schon früher in Verdacht geraten.
+      - Er kam mit einer milden Strafe davon.
+    tr: '"Lückenlos überführt": suçu eksiksiz kanıtlanmış; ancak zaman aşımı nedeniyle ceza verilemiyor.'
+    en: '"Lückenlos überführt" means proven guilty beyond doubt, though the offense is time-barred.'
   - id: q3
     skill: listening
     audioText: Zum Eklat ist es gottlob nicht gekommen, von einem Einlenken kann indes ebenso wenig die Rede sein. Es steht zu befürchten, dass man drüben bis zur Wahl weiter laviert.
-    prompt: Wie verhält sich die Gegenseite nach Darstellung der Diplomatin?
-    answer: Sie legt sich nicht fest.
+    prompt: Was erfährt man über die Gespräche?
+    answer: Ein offener Bruch ist ausgeblieben.
     distractors:
-      - Sie gibt sich nur nach außen hart.
-      - Sie rückt von früheren Zusagen ab.
-      - Sie spielt die Partner gegeneinander aus.
-    tr: '"Lavieren", kesin bir tavır almadan durumu idare etmek demektir.'
-    en: Lavieren means to maneuver without committing yourself.
+      - Sie sind bis nach der Wahl ausgesetzt.
+      - Die Gegenseite hat erstmals nachgegeben.
+      - Frühere Zusagen wurden zurückgenommen.
+    tr: '"Zum Eklat ist es nicht gekommen": açık bir kopuş yaşanmamış; karşı taraf oyalamayı sürdürüyor.'
+    en: There has been no "Eklat", or open rupture. The other side just keeps maneuvering.
   - id: q4
     skill: listening
     audioText: Als die Firma ins Schlingern geriet, dachte Petersen nicht daran, die Segel zu streichen. Ausgebootet haben ihn dann ausgerechnet jene, die er in der Flaute selbst angeheuert hatte.
@@ -46,14 +46,14 @@ questions:
   - id: q5
     skill: listening
     audioText: Was sich zunächst wie Trödel ausnahm, hat sich als echtes, tadellos erhaltenes Kleinod entpuppt. Veräußern können wir die Uhr dennoch nicht, solange ihre Provenienz derart dubios anmutet.
-    prompt: Wie wirkte die Uhr auf den ersten Blick?
-    answer: wie wertloser alter Kram
+    prompt: Was hat die Prüfung der Uhr ergeben?
+    answer: Sie ist in einwandfreiem Zustand.
     distractors:
-      - wie eine geschickte Fälschung
-      - wie ein Stück aus Adelsbesitz
-      - wie ein unberührtes Original
-    tr: '"Sich wie Trödel ausnehmen" eski püskü bir eşya gibi görünmektir.'
-    en: '"Sich wie Trödel ausnehmen" is to look like junk.'
+      - Sie ist eine meisterhafte Fälschung.
+      - Sie stammt nachweislich aus einem Raub.
+      - Sie ist echt, aber ohne großen Wert.
+    tr: Saat "tadellos erhalten", yani kusursuz durumda; kökeni ise yalnızca şüpheli.
+    en: It is "tadellos erhalten", perfectly preserved. Its provenance is only dubious.
   - id: q6
     skill: listening
     audioText: Der Vorstand spricht von einem Jahr der Konsolidierung. Damit lässt sich freilich kaum kaschieren, wie schwer die Verbindlichkeiten zu Buche schlagen, und die Talsohle liegt erst noch vor uns.
@@ -68,25 +68,25 @@ questions:
   - id: q7
     skill: listening
     audioText: Diesen Ton verbitte ich mir, und ich kann nicht umhin, Ihr Ansinnen zurückzuweisen. Ob Sie unter diesen Umständen weiterhin bei uns logieren möchten, stelle ich Ihnen anheim.
-    prompt: Was teilt die Direktorin dem Gast mit?
-    answer: Sie stellt ihm frei, zu bleiben oder zu gehen.
+    prompt: Was hat der Gast offenbar zuvor getan?
+    answer: Er hat in ungehöriger Weise etwas verlangt.
     distractors:
-      - Sie verlangt eine Entschuldigung beim Personal.
-      - Sie droht ihm für das nächste Mal Hausverbot an.
-      - Sie erfüllt seinen Wunsch ein letztes Mal.
-    tr: Talebi reddediyor; anheimstellen, kararı ona bırakmak demektir.
-    en: She rejects the request, and anheimstellen leaves the choice to him.
+      - Er hat mit seiner sofortigen Abreise gedroht.
+      - Er hat eine Angestellte zu Unrecht beschuldigt.
+      - Er hat sich über ein Verbot hinweggesetzt.
+    tr: '"Ansinnen" yersiz bir istektir; "diesen Ton verbitte ich mir" üslubun da uygunsuz olduğunu gösterir.'
+    en: An "Ansinnen" is an unreasonable demand, and she also objects to his tone.
   - id: q8
     skill: listening
     audioText: Hanebüchen nannten die Koryphäen ihre These seinerzeit. Inzwischen ist sie derart untermauert, dass vielmehr die Lehrbücher jener Herren obsolet geworden sind.
-    prompt: Was erfährt man über die damaligen Kritiker der Forscherin?
-    answer: Ihre Werke sind heute überholt.
+    prompt: Wie wurde die These der Forscherin anfangs aufgenommen?
+    answer: Führende Fachleute hielten sie für blanken Unsinn.
     distractors:
-      - Sie geben die These heute als ihre aus.
-      - Sie haben ihren Irrtum nie eingestanden.
-      - Sie hatten die Arbeit gar nicht gelesen.
-    tr: Eskiden saçma (hanebüchen) bulunan tez sağlam kanıtlarla desteklenmiş (untermauert); geçerliliğini yitiren, karşıtlarının ders kitapları.
-    en: Her thesis has been substantiated ("untermauert"). It is her critics' textbooks that are obsolete.
+      - Führende Fachleute schwiegen sie einfach tot.
+      - Führende Fachleute hielten sie für längst überholt.
+      - Führende Fachleute fanden sie kühn, aber unbelegt.
+    tr: '"Hanebüchen" saçma sapan, "Koryphäen" ise alanın önde gelenleri demektir.'
+    en: The "Koryphäen", the leading experts, called it "hanebüchen", outrageous nonsense.
   - id: q9
     skill: listening
     audioText: Dass er mich beim Platzhirsch der Abteilung über den grünen Klee lobte, geschah in bester Absicht. Erwiesen hat er mir damit allerdings einen Bärendienst.
@@ -101,23 +101,23 @@ questions:
   - id: q10
     skill: listening
     audioText: Ausweislich des Gutachtens haben Sie Ihren Obliegenheiten zuwidergehandelt und den Anspruch mithin verwirkt. Unbeschadet dessen erstatten wir der langen Geschäftsbeziehung halber nach eigenem Ermessen ein Drittel.
-    prompt: Was teilt die Versicherung dem Kunden mit?
-    answer: Sie zahlt freiwillig ein Drittel.
+    prompt: Was geht laut der Versicherung aus dem Gutachten hervor?
+    answer: Der Kunde hat gegen seine Pflichten verstoßen.
     distractors:
-      - Sie kürzt die Leistung um ein Drittel.
-      - Sie zahlt ein Drittel als Vorschuss.
-      - Sie fordert ein Drittel zurück.
-    tr: Müşteri hakkını yitirmiş (verwirkt); sigorta yine de kendi takdiriyle (nach eigenem Ermessen) üçte birini ödüyor.
-    en: The claim is forfeited (verwirkt), yet the insurer pays a third at its own discretion (nach eigenem Ermessen).
+      - Der Kunde hat den Schaden zu hoch beziffert.
+      - Der Kunde trägt ein Drittel der Schuld.
+      - Der Kunde war seit Langem unterversichert.
+    tr: '"Obliegenheiten zuwiderhandeln" yükümlülüklere aykırı davranmaktır. Üçte bir, iyi niyetle ödeniyor.'
+    en: "\"Obliegenheiten zuwiderhandeln\" is to breach one's duties. The third is paid as a gesture."
   - id: q11
     skill: listening
     audioText: Zu gefallen suchte er nie, und Ämter wusste er sich vom Leibe zu halten. Ihn zu beugen aber vermochten weder Drohungen noch Schmeicheleien.
     prompt: Was erfährt man über den Verstorbenen?
     answer: Er ging offiziellen Posten aus dem Weg.
     distractors:
+      - Er hielt sich trotz Drohungen im Amt.
       - Er verlor wegen seiner Haltung ein Amt.
-      - Er war für Lob nicht unempfänglich.
-      - Er litt unter seiner Unbeliebtheit.
+      - Er legte aus Protest alle Ämter nieder.
     tr: '"Sich etwas vom Leibe halten" bir şeyi kendinden uzak tutmaktır; burada makamlar için söyleniyor.'
     en: '"Sich etwas vom Leibe halten" is to keep something at bay, here public offices.'
   - id: q12
@@ -167,25 +167,25 @@ questions:
   - id: q16
     skill: listening
     audioText: Was die Drohnen kosten, ist mir einerlei. Aber ich hebe nicht eher die Hand dafür, als bis jeder einzelne Flug unter Richtervorbehalt steht. Alles andere leistete der Willkür Vorschub.
-    prompt: Was ist der Abgeordneten gleichgültig?
-    answer: der Preis der Geräte
+    prompt: Wovon macht die Abgeordnete ihre Zustimmung abhängig?
+    answer: von einer gerichtlichen Erlaubnis für jeden Einsatz
     distractors:
-      - die Haltung ihrer Fraktion
-      - der Vorwurf der Blockade
-      - die Dauer der Verfahren
-    tr: '"Einerlei" fark etmez demektir ve maliyet için söyleniyor. Tek koşulu hâkim onayı.'
-    en: '"Einerlei" means all the same, and she says it of the cost. Her one condition is a judge''s approval.'
+      - von einer gerichtlichen Prüfung des gesamten Gesetzes
+      - von einer nachträglichen Kontrolle aller Einsätze
+      - von einer festen Obergrenze für die Kosten
+    tr: '"Richtervorbehalt" her uçuş için önceden hâkim izni gerekmesi demektir; maliyet umurunda değil.'
+    en: '"Richtervorbehalt" means that a judge must approve each flight in advance. The cost is all the same to her.'
   - id: q17
     skill: listening
     audioText: Bin ich seit sechs am Malochen, kommt der Neue und verhunzt mir die ganze Soße. Und ich? Darf nicht mal aufmucken, weil, der ist ja der Neffe vom Chef.
-    prompt: Was erfährt man von der Köchin?
-    answer: Sie schuftet schon seit dem frühen Morgen.
+    prompt: Was sagt die Köchin über den Vorfall?
+    answer: Sie muss ihn widerspruchslos hinnehmen.
     distractors:
-      - Sie muss für den Neuen geradestehen.
-      - Sie hat sich beim Chef beschwert.
-      - Sie soll den Neffen des Chefs anlernen.
-    tr: '"Malochen" ağır çalışmaktır; saat altıdan beri çalışıyor. İtiraz etmesine (aufmucken) ise izin yok.'
-    en: '"Malochen" is to slave away, which she has done since six. She may not even protest (aufmucken).'
+      - Sie muss die Soße nun selbst neu ansetzen.
+      - Sie wurde dafür vom Chef zurechtgewiesen.
+      - Sie hat den Neuen dafür angeschnauzt.
+    tr: '"Darf nicht mal aufmucken": yeni gelen şefin yeğeni olduğu için sesini bile çıkaramıyor.'
+    en: "\"Darf nicht mal aufmucken\" means that she may not even protest, since he is the boss's nephew."
   - id: q18
     skill: listening
     audioText: Dass mir hier keiner eilt! Schön getragen, die Streicher, mit Inbrunst meinetwegen, aber werdet mir um Himmels willen nicht schwülstig.
@@ -233,25 +233,25 @@ questions:
   - id: q22
     skill: listening
     audioText: Dass der Landrat Gelder veruntreut habe, wird bislang bloß kolportiert; er selbst spricht von Verleumdung. Die Vetternwirtschaft hingegen, die im Frühjahr ruchbar wurde, ist aktenkundig.
-    prompt: Was wurde im Frühjahr über den Landrat bekannt?
-    answer: dass er Nahestehende begünstigt hat
+    prompt: Wie steht es um den Vorwurf der Veruntreuung?
+    answer: Er ist bisher nichts als ein Gerücht.
     distractors:
-      - dass er Spenden verschwiegen hat
-      - dass er Akten verschwinden ließ
-      - dass er Gelder abgezweigt hat
-    tr: Akraba kayırma belgelenmiş; zimmet yalnızca söylenti (kolportiert).
-    en: The nepotism is documented. The embezzlement is only rumored.
+      - Er hat sich als Verleumdung erwiesen.
+      - Er ist seit dem Frühjahr aktenkundig.
+      - Er wird vom Landrat nur halb bestritten.
+    tr: '"Wird bloß kolportiert" yalnızca söylenti olduğunu anlatır. Belgeli olan, kayırmacılıktır.'
+    en: It is "bloß kolportiert", merely rumored. It is the nepotism that is on record.
   - id: q23
     skill: listening
     audioText: Ich sah uns schon mit Sack und Pack ausziehen und das Lokal sang- und klanglos verschwinden. Gestern haben wir den Pachtvertrag dann mit Ach und Krach unter Dach und Fach gebracht.
-    prompt: Womit hatte die Person zwischenzeitlich gerechnet?
-    answer: mit einem stillen Ende des Lokals
+    prompt: Wie ist der Pachtvertrag zustande gekommen?
+    answer: nur mit knapper Not
     distractors:
-      - mit einer weit höheren Pacht
-      - mit einem lauten Streit
-      - mit dem Verkauf des Hauses
-    tr: '"Sang- und klanglos verschwinden" sessiz sedasız ortadan kalkmaktır.'
-    en: '"Sang- und klanglos verschwinden" is to vanish without anyone noticing.'
+      - nach lautem Streit
+      - in aller Stille
+      - in größter Eile
+    tr: '"Mit Ach und Krach" güçbela demektir; kavga anlamı taşımaz.'
+    en: '"Mit Ach und Krach" means only just, and implies no quarrel.'
   - id: q24
     skill: listening
     audioText: Natürlich liebäugle ich damit, das Zepter abzugeben, und meine Tochter sträubt sich ja auch gar nicht. Aber so ein Schritt ist nun einmal unwiderruflich, da wird man ja wohl zaudern dürfen.
@@ -287,15 +287,15 @@ questions:
     en: The false premise is that only what we are aware of (gewahr werden) counts as ours.
   - id: q27
     skill: reading
-    passage: 'Anzuprangern versteht sie wie keine Zweite, und an Vorschlägen, bis auf den Heller durchgerechnet, lässt sie es nicht fehlen. Auch wird sie nie persönlich, was sich freilich empfiehlt: Forschte man nach, wessen Unterschrift die so markig gegeißelten Beschlüsse tragen, man brauchte den Blick vom Rednerpult nicht zu wenden.'
+    passage: Anzuprangern versteht sie wie keine Zweite, und da sie nie ein Amt bekleidete, darf sie es reinen Gewissens tun. Auch wird sie nie persönlich, und für jedes der so markig gegeißelten Übel hat sie ein Labsal zur Hand. Nur wenn die Rede auf die Zeche zu kommen droht, befällt die Wortgewaltige eine geradezu klösterliche Schweigsamkeit.
     prompt: Was wird der Rednerin vorgehalten?
-    answer: Sie prangert an, was sie selbst verschuldet hat.
+    answer: Sie verspricht Abhilfe, ohne die Kosten zu nennen.
     distractors:
-      - Sie erzeugt Ängste, ohne Lösungen zu bieten.
-      - Sie verspricht Abhilfe, ohne die Kosten zu nennen.
       - Sie schmäht Personen, statt Zustände zu rügen.
-    tr: 'Yerdiği kararların altındaki imzayı bulmak için kürsüden başka yere bakmak gerekmez: imza kendisinindir.'
-    en: 'To find who signed the decisions she denounces, one need not look away from the lectern: she did.'
+      - Sie prangert an, was sie selbst verschuldet hat.
+      - Sie erzeugt Ängste, ohne Lösungen zu bieten.
+    tr: Konuşmacı her derde çare vadediyor ama hesabı ("Zeche") kimin ödeyeceğini söylemiyor.
+    en: She has a remedy for every ill but stays silent about the "Zeche", the bill.
   - id: q28
     skill: reading
     passage: 'Des Hauses Glanz überdauerte zwei Kriege, und mochte die mondäne Welt auch südlicheren Gestaden huldigen, dem Zuge entstiegen der zahlenden Gäste noch immer genug. Nach dem Brande aber ward es prächtiger aufgeführt denn zuvor, und an ebendieser Pracht verblutete es: Was den Flammen entgangen war, fiel den Gläubigern anheim.'
@@ -309,15 +309,15 @@ questions:
     en: It still had enough guests. The lavish rebuilding after the fire handed it to its creditors.
   - id: q29
     skill: reading
-    passage: Handelt der Versicherte seiner Anzeigeobliegenheit vorsätzlich zuwider, so verwirkt er den Anspruch; bei grober Fahrlässigkeit ist der Versicherer, unbeschadet etwaiger Regressrechte, zur Kürzung befugt. Beides gilt, den Fall der Arglist ausgenommen, nicht, soweit die Verletzung weder für die Feststellung noch für den Umfang des Schadens ursächlich war.
+    passage: Handelt der Versicherte seiner Anzeigeobliegenheit vorsätzlich zuwider, so verwirkt er den Anspruch; bei grober Fahrlässigkeit ist der Versicherer, unbeschadet der Rechte am Vertrag nicht beteiligter Geschädigter, zur Kürzung befugt. Beides gilt, den Fall der Arglist ausgenommen, nicht, soweit die Verletzung weder für die Feststellung noch für den Umfang des Schadens ursächlich war.
     prompt: Was bleibt nach dieser Klausel von einer Kürzung ausdrücklich unberührt?
-    answer: mögliche Rückgriffsansprüche des Versicherers
+    answer: die Ansprüche geschädigter Dritter
     distractors:
-      - das Kündigungsrecht des Versicherers
-      - die Ansprüche geschädigter Dritter
       - die Pflicht zur Zahlung der Prämie
-    tr: '"Unbeschadet etwaiger Regressrechte", olası rücu hakları saklı kalmak üzere demektir.'
-    en: '"Unbeschadet etwaiger Regressrechte" means without prejudice to any rights of recourse.'
+      - mögliche Rückgriffsansprüche des Versicherers
+      - das Kündigungsrecht des Versicherers
+    tr: '"Unbeschadet" saklı kalmak kaydıyla demektir; saklı tutulan, sözleşmeye taraf olmayan mağdurların haklarıdır.'
+    en: '"Unbeschadet" means without prejudice to, here the rights of injured parties outside the contract.'
   - id: q30
     skill: reading
     passage: Der Maulkorb hat der Satire selten geschadet; er nötigte sie zur Doppelbödigkeit. Auch den Beifall der Obrigkeit, die sich in der ersten Reihe auf die Schenkel schlägt, hat sie noch stets verwunden. Zum Verhängnis wird ihr erst der Saal, der schon nickt, ehe der Vorhang sich hebt. Wo niemand mehr sitzt, den sie zu bekehren hätte, ist auch die schärfste Pointe nur mehr ein Kalauer.
