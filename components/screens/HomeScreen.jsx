@@ -3,6 +3,7 @@ import { useHome } from "../../hooks/home/useHome";
 import { useIsCompact } from "../../hooks/ui/useIsCompact";
 import { useLocale } from "../../hooks/app/useLocale";
 import { useStreakStat } from "../../hooks/home/useStreakStat";
+import OfflineReadinessCard from "../downloads/OfflineReadinessCard";
 import ContinueCard from "../home/ContinueCard";
 import ReviewShortcut from "../home/ReviewShortcut";
 import RunningTestCard from "../home/RunningTestCard";
@@ -63,6 +64,7 @@ export default function HomeScreen({ navigation }) {
 					onPress={() => navigation.navigate("Courses")}
 				/>
 			)}
+			<OfflineReadinessCard />
 			<ReviewShortcut dueCount={dueCount} />
 			{isCompact && <StatTiles stats={stats} />}
 			<WeekCard />
