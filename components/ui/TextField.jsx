@@ -12,7 +12,7 @@ export const VERBATIM_INPUT_PROPS = {
 };
 
 /** A text box. `tone` names the colour of its border; `children` follows the text. */
-export default function TextField({ label, icon, tone, children, ...inputProps }) {
+export default function TextField({ label, icon, tone, height, children, ...inputProps }) {
 	const styles = useStyles(createStyles);
 	const { colors, scheme } = useTheme();
 	const [isFocused, setIsFocused] = useState(false);
@@ -28,7 +28,7 @@ export default function TextField({ label, icon, tone, children, ...inputProps }
 				cursorColor={colors.accent}
 				onFocus={() => setIsFocused(true)}
 				onBlur={() => setIsFocused(false)}
-				style={styles.input}
+				style={[styles.input, { height }]}
 				{...inputProps}
 			/>
 			{children}
