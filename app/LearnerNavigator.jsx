@@ -12,14 +12,17 @@ import GrammarScreen from "../components/screens/GrammarScreen";
 import LessonScreen from "../components/screens/LessonScreen";
 import OnboardingScreen from "../components/screens/OnboardingScreen";
 import PaywallScreen from "../components/screens/PaywallScreen";
+import PhraseDisplayScreen from "../components/screens/PhraseDisplayScreen";
 import PhraseEditorScreen from "../components/screens/PhraseEditorScreen";
 import PlacementScreen from "../components/screens/PlacementScreen";
 import PracticeRoundScreen from "../components/screens/PracticeRoundScreen";
 import ReviewScreen from "../components/screens/ReviewScreen";
 import RolePlayScreen from "../components/screens/RolePlayScreen";
 import SettingsScreen from "../components/screens/SettingsScreen";
+import SituationScreen from "../components/screens/SituationScreen";
 import StudyPlanScreen from "../components/screens/StudyPlanScreen";
 import SubscriptionScreen from "../components/screens/SubscriptionScreen";
+import WordListScreen from "../components/screens/WordListScreen";
 import { useAccountLanguage } from "../hooks/app/useAccountLanguage";
 import { useBackgroundSync } from "../hooks/app/useBackgroundSync";
 import { usePhoneVoiceRefresh } from "../hooks/audio/usePhoneVoices";
@@ -57,7 +60,10 @@ export default function LearnerNavigator() {
 			<Stack.Screen name="ExamResult" component={ExamResultScreen} />
 			<Stack.Screen name="Certificates" component={CertificatesScreen} />
 			<Stack.Screen name="Certificate" component={CertificateScreen} />
+			<Stack.Screen name="Situation" component={SituationScreen} />
+			<Stack.Screen name="PhraseDisplay" component={PhraseDisplayScreen} />
 			<Stack.Screen name="PhraseEditor" component={PhraseEditorScreen} />
+			<Stack.Screen name="WordList" component={WordListScreen} />
 			<Stack.Screen name="StudyPlan" component={StudyPlanScreen} />
 			<Stack.Screen name="Downloads" component={DownloadsScreen} />
 			<Stack.Screen name="Subscription" component={SubscriptionScreen} />

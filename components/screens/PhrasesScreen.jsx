@@ -1,51 +1,47 @@
 import { useState } from "react";
-import { useLocale } from "../../hooks/app/useLocale";
+import { usePhrasebooks } from "../../hooks/phrases/usePhrasebooks";
+import { usePhraseLists } from "../../hooks/phrases/usePhraseLists";
 import { usePhrases } from "../../hooks/phrases/usePhrases";
-import SpeakSheet from "../audio/SpeakSheet";
+import EmptyPhrases from "../phrases/EmptyPhrases";
 import PhraseRow from "../phrases/PhraseRow";
 import PhraseSearchHeader from "../phrases/PhraseSearchHeader";
+import PhraseSheet from "../phrases/PhraseSheet";
+import ShiftOverview from "../phrases/ShiftOverview";
 import CardList from "../ui/CardList";
+import ErrorView from "../ui/ErrorView";
 import Screen from "../ui/Screen";
 import Skeleton from "../ui/Skeleton";
-import StatusView from "../ui/StatusView";
 
 export default function PhrasesScreen() {
-	const { t } = useLocale();
-	const phrases = usePhrases();
-	const { query, filter, results, isLoading, favoriteIds, toggleFavorite } = phrases;
+	const phrasebookState = usePhrasebooks();
+	const { situations, entries, error, reload } = usePhraseLists(phrasebookState.phrasebookIds);
+	const phrases = usePhrases(entries);
 	const [selectedEntry, setSelectedEntry] = useState(null);
-	const emptyKey = `phrases.empty.${query.trim() === "" ? filter : "search"}`;
 
-	function renderEntry({ item: entry }) {
-		return (
-			<PhraseRow
-				entry={entry}
-				isFavorite={favoriteIds.has(entry.id)}
-				onToggleFavorite={() => toggleFavorite(entry.id)}
-				onPress={() => setSelectedEntry(entry)}
-			/>
-		);
+	function renderContentWithoutRows() {
+		if (error) return <ErrorView error={error} onRetry={reload} />;
+		if (phrases.view === "shift" && situations)
+			return (
+				<ShiftOverview
+					situations={situations}
+					phrasebookState={phrasebookState}
+					onSelect={setSelectedEntry}
+				/>
+			);
+		return entries ? <EmptyPhrases view={phrases.view} /> : <Skeleton heights={[72, 72, 72]} />;
 	}
 
 	return (
 		<Screen hasOwnScroll>
 			<CardList
-				data={results}
-				renderItem={renderEntry}
+				data={phrases.results}
+				renderItem={({ item }) => <PhraseRow entry={item} onSelect={setSelectedEntry} />}
 				ListHeaderComponent={<PhraseSearchHeader phrases={phrases} />}
-				ListEmptyComponent={
-					isLoading ? (
-						<Skeleton heights={[72, 72, 72]} />
-					) : (
-						<StatusView
-							picture="search"
-							title={t(`${emptyKey}.title`)}
-							message={t(`${emptyKey}.message`)}
-						/>
-					)
-				}
+				ListEmptyComponent={renderContentWithoutRows()}
 			/>
-			{selectedEntry && <SpeakSheet item={selectedEntry} onClose={() => setSelectedEntry(null)} />}
+			{selectedEntry && (
+				<PhraseSheet entry={selectedEntry} onClose={() => setSelectedEntry(null)} />
+			)}
 		</Screen>
 	);
 }

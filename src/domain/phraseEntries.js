@@ -1,3 +1,4 @@
+import { compareTimestamps } from "./dates";
 import { shareSense } from "./meanings";
 
 /**
@@ -28,6 +29,22 @@ export function isShiftPhrase({ id }) {
  */
 export function listEntryIds({ id, duplicateIds = [] }) {
 	return [id, ...duplicateIds];
+}
+
+/**
+ * Returns the learner's own phrases in `studyLang`, newest first, and those of one list by alphabet.
+ *
+ * @param {import("./progressState").Progress["phrases"]} phrases
+ * @param {string} studyLang
+ */
+export function listOwnPhrases(phrases, studyLang) {
+	return [...phrases.values()]
+		.filter((phrase) => !phrase.isDeleted && phrase.studyLang === studyLang)
+		.sort(
+			(first, second) =>
+				compareTimestamps(second.updatedAt, first.updatedAt) ||
+				(first.textTarget.toLowerCase() < second.textTarget.toLowerCase() ? -1 : 1),
+		);
 }
 
 function isDuplicate(first, second) {
