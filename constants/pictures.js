@@ -1,5 +1,6 @@
 /** The pictures that ship with the app. scripts/renderAppAssets.mjs renders them. */
 export const PICTURES = {
+	applause: require("../assets/pictures/applause.webp"),
 	bar: require("../assets/pictures/bar.webp"),
 	cabin: require("../assets/pictures/cabin.webp"),
 	certificate: require("../assets/pictures/certificate.webp"),

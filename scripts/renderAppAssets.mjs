@@ -16,6 +16,7 @@ const EMOJI_BY_PICTURE_NAME = {
 	reception: "bellhop-bell",
 	cabin: "bed",
 	review: "card-index-dividers",
+	applause: "clapping-hands",
 	success: "party-popper",
 	certificate: "graduation-cap",
 	placement: "compass",

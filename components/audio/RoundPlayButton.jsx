@@ -1,5 +1,6 @@
 import { StyleSheet } from "react-native";
 import { RADIUS } from "../../constants/theme";
+import { useAppStore } from "../../hooks/app/useAppContext";
 import { useLocale } from "../../hooks/app/useLocale";
 import Gradient from "../ui/Gradient";
 import Icon from "../ui/Icon";
@@ -8,12 +9,13 @@ import Touchable from "../ui/Touchable";
 /** The large play button for a `sound` from `useSound`. */
 export default function RoundPlayButton({ sound: { isReady, playingRate, play }, size = 64 }) {
 	const { t } = useLocale();
+	const isDisabled = useAppStore("playback", (state) => state.isMicrophoneOpen) || !isReady;
 	return (
 		<Touchable
 			aria-label={t("audio.play")}
-			disabled={!isReady}
+			disabled={isDisabled}
 			onPress={() => play()}
-			style={[styles.button, { width: size, height: size }, !isReady && styles.disabled]}
+			style={[styles.button, { width: size, height: size }, isDisabled && styles.disabled]}
 		>
 			<Gradient name="primary" />
 			<Icon

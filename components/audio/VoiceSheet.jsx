@@ -3,6 +3,7 @@ import { Platform } from "react-native";
 import { useLocale } from "../../hooks/app/useLocale";
 import { useStudyLang } from "../../hooks/app/useStudyLang";
 import { useVoiceOptions } from "../../hooks/audio/useVoiceOptions";
+import { useIsCompact } from "../../hooks/ui/useIsCompact";
 import Sheet from "../modals/Sheet";
 import AppText from "../ui/AppText";
 import Button from "../ui/Button";
@@ -18,6 +19,7 @@ import VoiceChoice from "./VoiceChoice";
 export default function VoiceSheet({ sample, onChoose, onClose }) {
 	const { t } = useLocale();
 	const language = t(`languages.${useStudyLang()}`);
+	const isCompact = useIsCompact();
 	const { options, suggestedOption, hasPhoneVoice } = useVoiceOptions();
 	const [selectedId, setSelectedId] = useState();
 	const selectedOption = options.find(({ id }) => id === selectedId) ?? suggestedOption;
@@ -42,12 +44,9 @@ export default function VoiceSheet({ sample, onChoose, onClose }) {
 			footer={<Button label={t("voice.confirm")} onPress={() => onChoose(selectedOption.id)} />}
 			onClose={onClose}
 		>
-			<Stack gap="xs">
-				{sample.textTarget && <StudyText variant="strong">“{sample.textTarget}”</StudyText>}
-				<AppText variant="small" color="secondaryText">
-					{t("voice.hint")}
-				</AppText>
-			</Stack>
+			{sample.textTarget && !isCompact && (
+				<StudyText variant="strong">“{sample.textTarget}”</StudyText>
+			)}
 			<Stack gap="sm" role="radiogroup">
 				{options.map((option) => (
 					<VoiceChoice
@@ -59,6 +58,9 @@ export default function VoiceSheet({ sample, onChoose, onClose }) {
 					/>
 				))}
 			</Stack>
+			<AppText variant="caption" color="secondaryText" align="center">
+				{t("voice.hint")}
+			</AppText>
 		</Sheet>
 	);
 }

@@ -64,7 +64,12 @@ export default function ExerciseStep({
 		<Button label={t("lesson.check")} disabled={!canCheck} onPress={checkResponse} />
 	);
 	return (
-		<ScreenBody showsOverflow footer={footer} footerTone={grade && getGradeTone(grade)}>
+		<ScreenBody
+			showsOverflow
+			followsEnd={format === "word_order" && Boolean(grade)}
+			footer={footer}
+			footerTone={grade && getGradeTone(grade)}
+		>
 			<Row wrap gap="sm" justify="space-between">
 				<Label>{label ?? t(`lesson.formats.${format}`)}</Label>
 				{badge}

@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { StyleSheet } from "react-native";
 import { SPACING } from "../../constants/theme";
-import { parseGapChoices } from "../../src/domain/gaps";
+import { GAP, parseGapChoices } from "../../src/domain/gaps";
 import { shuffleValues } from "../../src/domain/shuffle";
 import Chip from "../ui/Chip";
 import Icon from "../ui/Icon";
@@ -18,7 +18,10 @@ export default function GapChoiceExercise({ item, response, grade, onChange }) {
 
 	return (
 		<>
-			<Prompt text={prompt} instruction={item.exercise.instruction} />
+			<Prompt
+				text={response ? prompt.replace(GAP, () => response) : prompt}
+				instruction={item.exercise.instruction}
+			/>
 			<Row wrap gap="sm" role="radiogroup">
 				{shuffledChoices.map((choice) => (
 					<Chip

@@ -1,11 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
 import { useLocale } from "../../hooks/app/useLocale";
 import { useNextLesson } from "../../hooks/courses/useNextLesson";
+import { useIsCompact } from "../../hooks/ui/useIsCompact";
 import { findVoiceSample } from "../../src/domain/lessonItems";
 import { listMissedExercises, rateRun } from "../../src/domain/lessonRun";
 import { computeLessonPoints } from "../../src/domain/points";
 import VoiceInstallLink from "../audio/VoiceInstallLink";
 import Button from "../ui/Button";
+import IconButton from "../ui/IconButton";
 import Notice from "../ui/Notice";
 import Row from "../ui/Row";
 import Screen from "../ui/Screen";
@@ -13,12 +15,18 @@ import StatusView from "../ui/StatusView";
 import MistakeList from "./MistakeList";
 import SessionStats from "./SessionStats";
 
-const PICTURES_BY_RATING = { perfect: "success", good: "logo", fair: "review", weak: "placement" };
+const PICTURES_BY_RATING = {
+	perfect: "success",
+	good: "applause",
+	fair: "mistakes",
+	weak: "strengthen",
+};
 
 /** The result of a complete `run`. It leads to the mistakes first, and else to the next lesson. */
 export default function LessonSummary({ lesson, run }) {
 	const navigation = useNavigation();
 	const { t } = useLocale();
+	const isCompact = useIsCompact();
 	const next = useNextLesson();
 	const mistakes = listMissedExercises(lesson, run);
 	const hasMistakes = mistakes.length > 0;
@@ -42,12 +50,16 @@ export default function LessonSummary({ lesson, run }) {
 				/>
 			)}
 			<Row gap="sm" align="stretch">
-				<Button
-					fill
-					variant={hasMistakes || next ? "secondary" : "primary"}
-					label={t("common.done")}
-					onPress={navigation.goBack}
-				/>
+				{isCompact && next ? (
+					<IconButton isFilled icon="close" label={t("common.done")} onPress={navigation.goBack} />
+				) : (
+					<Button
+						fill
+						variant={hasMistakes || next ? "secondary" : "primary"}
+						label={t("common.done")}
+						onPress={navigation.goBack}
+					/>
+				)}
 				{next && (
 					<Button
 						fill

@@ -5,7 +5,7 @@ import IconButton from "../ui/IconButton";
 import Row from "../ui/Row";
 
 /** The actions of an `attempt` from `useSpeakingTurn`. */
-export default function SpeakingFooter({ attempt, onFinish, onPause }) {
+export default function SpeakingFooter({ attempt, isRetry, onFinish, onPause }) {
 	const { t } = useLocale();
 	const { recording, match, showsLine, revealLine } = attempt;
 	if (recording.status === "recording") return <StopControls recording={recording} />;
@@ -15,7 +15,7 @@ export default function SpeakingFooter({ attempt, onFinish, onPause }) {
 			<>
 				{onPause && <Button variant="link" label={t("yourTurn.pause")} onPress={onPause} />}
 				<Row gap="sm">
-					<Button variant="secondary" label={t("yourTurn.reveal")} onPress={revealLine} />
+					<Button fill variant="secondary" label={t("yourTurn.reveal")} onPress={revealLine} />
 					<Button
 						fill
 						icon="mic"
@@ -30,11 +30,12 @@ export default function SpeakingFooter({ attempt, onFinish, onPause }) {
 
 	// The link overrules `isPassed`, since a recogniser can be wrong either way.
 	const isPassed = match?.isPassed ?? true;
+	const missedLabelKey = isRetry ? "yourTurn.notYet" : "yourTurn.askAgain";
 	return (
 		<>
 			<Button
 				variant="link"
-				label={t(isPassed ? "yourTurn.notYet" : "yourTurn.saidRight")}
+				label={t(isPassed ? missedLabelKey : "yourTurn.saidRight")}
 				onPress={() => onFinish(!isPassed)}
 			/>
 			<Row gap="sm">

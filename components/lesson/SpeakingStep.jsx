@@ -1,8 +1,9 @@
-import { useRef } from "react";
+import { useEffect, useRef } from "react";
 import { useLocale } from "../../hooks/app/useLocale";
 import { useSpeakingTurn } from "../../hooks/lesson/useSpeakingTurn";
 import { useIsCompact } from "../../hooks/ui/useIsCompact";
 import { getStudyLang } from "../../src/domain/contentIds";
+import AppText from "../ui/AppText";
 import Card from "../ui/Card";
 import Label from "../ui/Label";
 import PermissionNotice from "../ui/PermissionNotice";
@@ -30,12 +31,20 @@ export default function SpeakingStep({ label, turn, roles, onFinish, onPause }) 
 	const attempt = useSpeakingTurn(line);
 	const scrollArea = useRef(null);
 	const studyLang = getStudyLang(line.id);
+	const cueLayout = useRef(null);
+	const isRecording = attempt.recording.status === "recording";
+
+	useEffect(() => {
+		if (isRecording && cueLayout.current) scrollArea.current.scrollIntoView(cueLayout.current);
+	}, [isRecording]);
 
 	return (
 		<ScreenBody
 			showsOverflow
 			scrollRef={scrollArea}
-			footer={<SpeakingFooter attempt={attempt} onFinish={onFinish} onPause={onPause} />}
+			footer={
+				<SpeakingFooter attempt={attempt} isRetry={isRetry} onFinish={onFinish} onPause={onPause} />
+			}
 		>
 			<Row wrap gap="sm" justify="space-between">
 				<Label>{label}</Label>
@@ -44,7 +53,12 @@ export default function SpeakingStep({ label, turn, roles, onFinish, onPause }) 
 			</Row>
 			{attempt.recording.status === "denied" && <PermissionNotice message={t("speak.denied")} />}
 			{previousLine && <PreviousLineCard line={previousLine} roles={roles} />}
-			<Card tone="information">
+			<Card
+				tone="information"
+				onLayout={({ nativeEvent }) => {
+					cueLayout.current = nativeEvent.layout;
+				}}
+			>
 				<Label color="information">
 					{t(studyLang === language ? "yourTurn.paraphraseCue" : `yourTurn.cues.${studyLang}`)}
 				</Label>
@@ -53,12 +67,16 @@ export default function SpeakingStep({ label, turn, roles, onFinish, onPause }) 
 					text={translateField(line, "explanation")}
 				/>
 			</Card>
-			{attempt.showsLine && (
+			{attempt.showsLine ? (
 				<SpeakingResult
 					line={line}
 					attempt={attempt}
 					onLayout={({ nativeEvent }) => scrollArea.current?.scrollIntoView(nativeEvent.layout)}
 				/>
+			) : (
+				<AppText variant="caption" color="secondaryText" align="center">
+					{t("yourTurn.hint")}
+				</AppText>
 			)}
 		</ScreenBody>
 	);

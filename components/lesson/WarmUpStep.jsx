@@ -1,4 +1,5 @@
 import { StyleSheet } from "react-native";
+import { SPACING } from "../../constants/theme";
 import { useLocale } from "../../hooks/app/useLocale";
 import { useWarmUp } from "../../hooks/lesson/useWarmUp";
 import { useAnnouncement } from "../../hooks/ui/useAnnouncement";
@@ -8,6 +9,7 @@ import Label from "../ui/Label";
 import Row from "../ui/Row";
 import ScreenBody from "../ui/ScreenBody";
 import Stack from "../ui/Stack";
+import WordFitText from "../ui/WordFitText";
 import WarmUpCue from "./WarmUpCue";
 import WarmUpWord from "./WarmUpWord";
 
@@ -16,7 +18,7 @@ const LONG_WORD = /[^\s-]{20}/;
 
 /** Pairs `words` with their meanings: in two columns or, where those are too narrow, one by one. */
 export default function WarmUpStep({ words, onContinue, onShowExercises }) {
-	const { t } = useLocale();
+	const { t, translateField } = useLocale();
 	const isCompact = useIsCompact();
 	const isSingleColumn = isCompact || words.some(({ textTarget }) => LONG_WORD.test(textTarget));
 	const { tiles, nextCue, isWrong, isComplete, selectTiles, getTone } = useWarmUp(words);
@@ -41,9 +43,13 @@ export default function WarmUpStep({ words, onContinue, onShowExercises }) {
 			<Label>{t(isSingleColumn ? "warmUp.findWord" : "warmUp.matchPairs")}</Label>
 			{isSingleColumn ? (
 				<Stack gap="sm">
-					<WarmUpCue
-						word={nextCue ?? tiles.cue.at(-1)}
-						tone={nextCue ? "information" : "correct"}
+					<WordFitText
+						role="heading"
+						variant="strong"
+						color={nextCue ? "information" : "correct"}
+						align="center"
+						text={nextCue ? translateField(nextCue, "explanation") : t("lesson.verdicts.correct")}
+						style={styles.singleCue}
 					/>
 					{tiles.word.map((word) => (
 						<WarmUpWord
@@ -80,6 +86,7 @@ export default function WarmUpStep({ words, onContinue, onShowExercises }) {
 }
 
 const styles = StyleSheet.create({
+	singleCue: { marginBottom: SPACING.xs },
 	grid: { flexGrow: 1 },
 	row: { flexGrow: 1 },
 	tile: { flex: 1, minHeight: 108 },

@@ -1,41 +1,27 @@
-import { StyleSheet } from "react-native";
 import { SPACING } from "../../constants/theme";
 import { useLocale } from "../../hooks/app/useLocale";
 import { useSound } from "../../hooks/audio/useSound";
-import AppText from "../ui/AppText";
 import Icon from "../ui/Icon";
 import Touchable from "../ui/Touchable";
+import WordFitText from "../ui/WordFitText";
 
 /** A word's plural or verb forms. They have no clip, so they play only on a phone with a voice. */
 export default function WordForms({ text, label = text }) {
 	const { t } = useLocale();
 	const { isReady, playingRate, play } = useSound({ textTarget: text });
-	const caption = (
-		<AppText variant="small" color="accent" align="center">
-			{label}
-		</AppText>
-	);
+	const textProps = { text: label, variant: "small", color: "accent", align: "center" };
 
-	if (!isReady) return caption;
+	if (!isReady) return <WordFitText {...textProps} />;
 	return (
 		<Touchable
 			aria-label={t("audio.playText", { text: label })}
+			hitSlop={SPACING.lg}
 			onPress={() => play()}
-			style={styles.button}
 		>
-			{caption}
-			<Icon name={playingRate ? "volume-high" : "volume-medium"} size={18} color="accent" />
+			<WordFitText {...textProps}>
+				{label}{" "}
+				<Icon name={playingRate ? "volume-high" : "volume-medium"} size={15} color="accent" />
+			</WordFitText>
 		</Touchable>
 	);
 }
-
-const styles = StyleSheet.create({
-	button: {
-		minHeight: 48,
-		marginVertical: -SPACING.sm,
-		flexDirection: "row",
-		alignItems: "center",
-		justifyContent: "center",
-		gap: SPACING.sm,
-	},
-});

@@ -1,10 +1,11 @@
 import { BlurView } from "expo-blur";
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from "react-native";
+import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useLocale } from "../../hooks/app/useLocale";
 import { useStyles } from "../../hooks/ui/useTheme";
 import IconButton from "../ui/IconButton";
 import Row from "../ui/Row";
+import ScrollArea from "../ui/ScrollArea";
 import Stack from "../ui/Stack";
 import Toast from "../ui/Toast";
 import WordFitText from "../ui/WordFitText";
@@ -39,9 +40,9 @@ export default function Sheet({ title, footer, isPersistent, onClose, children }
 							onPress={onClose}
 						/>
 					</Row>
-					<ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+					<ScrollArea showsOverflow contentStyle={styles.content}>
 						{children}
-					</ScrollView>
+					</ScrollArea>
 					<Stack gap="sm" style={styles.footer}>
 						{footer}
 					</Stack>

@@ -3,9 +3,11 @@ import { ScrollView, StyleSheet, View } from "react-native";
 import { SPACING } from "../../constants/theme";
 import { useStyles } from "../../hooks/ui/useTheme";
 import Icon from "./Icon";
+import Touchable from "./Touchable";
 
 // An overflow of up to this height hides only the content's padding.
 const MAX_IGNORED_OVERFLOW = SPACING.xxl;
+const SCROLL_STEP_SHARE = 0.7;
 
 /**
  * A vertical ScrollView that takes the free height.
@@ -47,6 +49,11 @@ export default function ScrollArea({
 		if (followsEnd) scrollView.current?.scrollToEnd();
 	}
 
+	function scrollDown() {
+		const { offset, viewportHeight } = metrics.current;
+		scrollView.current.scrollTo({ y: offset + viewportHeight * SCROLL_STEP_SHARE });
+	}
+
 	return (
 		<View style={styles.area}>
 			<ScrollView
@@ -61,9 +68,9 @@ export default function ScrollArea({
 				{children}
 			</ScrollView>
 			{hasOverflow && (
-				<View style={styles.arrow}>
-					<Icon name="chevron-down" size={18} color="onPrimary" />
-				</View>
+				<Touchable aria-hidden hitSlop={SPACING.md} onPress={scrollDown} style={styles.arrow}>
+					<Icon name="chevron-down" size={18} color="accent" />
+				</Touchable>
 			)}
 		</View>
 	);
@@ -74,13 +81,14 @@ function createStyles({ colors, radius, spacing }) {
 		area: { flexGrow: 1, flexShrink: 1 },
 		arrow: {
 			position: "absolute",
-			bottom: -spacing.xs,
+			bottom: 0,
 			alignSelf: "center",
 			paddingHorizontal: spacing.md,
-			paddingVertical: 2,
+			paddingVertical: 1,
 			borderRadius: radius.round,
-			backgroundColor: colors.primary,
-			pointerEvents: "none",
+			borderWidth: 1,
+			borderColor: colors.accent,
+			backgroundColor: colors.elevated,
 		},
 	});
 }

@@ -2,7 +2,7 @@ import { foldTypedText } from "./text";
 
 /** @import { Item } from "../../services/api/schema" */
 
-const GAP = "___";
+export const GAP = "___";
 const CUE = /\s*\(([^()]*)\)/g;
 
 /**

@@ -57,7 +57,7 @@ describe("your turn", () => {
 	it("plays nothing into the recording, and then the model and the recording", async () => {
 		const { device, lesson } = await startYourTurn();
 		await pressButton("Speak");
-		await pressButton("Play");
+		expect(screen.getByRole("button", { name: "Play" })).toBeDisabled();
 		await pressButton("Stop recording");
 		const modelUri = expect.stringContaining(listDialogueLines(lesson)[1].audioUrl);
 		await waitFor(() => expect(listPlayedUris(device)).toEqual([modelUri, RECORDING_URI]));
