@@ -109,7 +109,7 @@ func TestMemory_IsBoundedForDenseSyncsOfManyAccounts(t *testing.T) {
 func TestMemory_IsBoundedForLargestAcceptedSyncsOfManyAccounts(t *testing.T) {
 	t.Parallel()
 	getNextClient := newMemoryFixture(t).signInAccounts(parallelRequests)
-	// One body is just under the token and size limits, and one just under the size that takes a slot.
+	// One body is just under the token and size limits, and one just under 64 kB.
 	for objectCount, paddingBytes := range map[int]int{12_000: 900_000, 9_000: 0} {
 		event := fmt.Sprintf(`{"id": "1", "padding": [%s"%s"]}`, strings.Repeat(`{"":0},`, objectCount), strings.Repeat("a", paddingBytes))
 		body := apptest.Compress(t, []byte(`{"sentAt": "2027-01-08T12:00:00Z", "localDate": "2027-01-08", "events": [`+event+"]}"))

@@ -75,8 +75,8 @@ func TestServer_Returns503WhilePostgresIsDown(t *testing.T) {
 func TestWebSocket_ResumesAfterPostgresRestarts(t *testing.T) {
 	t.Parallel()
 	d := newDeployment(t)
-	client := d.signIn(d.startServer(), learnerEmail)
-	socket := client.Subscribe()
+	server := d.startServer()
+	client, socket := d.signIn(server, learnerEmail), d.signIn(server, learnerEmail).Subscribe()
 
 	d.postgres.stop("immediate")
 	d.postgres.start()

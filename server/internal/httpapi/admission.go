@@ -18,7 +18,7 @@ const (
 	// The app sends up to 50 queued exam answers in parallel.
 	maxRequestsPerAccount = 100
 	maxLargeUploads       = 16
-	maxLargeRequests      = 4
+	maxLargeRequests      = 2
 )
 
 // admission bounds the memory and the database connections that API requests use.

@@ -2,7 +2,6 @@ package httpapi_test
 
 import (
 	"bytes"
-	"compress/gzip"
 	"io"
 	"net/http"
 	"testing"
@@ -47,21 +46,11 @@ func TestGetLesson_SkipsACodingWithQualityZero(t *testing.T) {
 	assert.Equal(t, "gzip", response.Header.Get("Content-Encoding"))
 }
 
-func compressBody(t *testing.T, body []byte) []byte {
-	t.Helper()
-	var buffer bytes.Buffer
-	writer := gzip.NewWriter(&buffer)
-	_, err := writer.Write(body)
-	require.NoError(t, err)
-	require.NoError(t, writer.Close())
-	return buffer.Bytes()
-}
-
 func TestGzip_DecompressesRequest(t *testing.T) {
 	t.Parallel()
 	client := apptest.New(t).SignIn(signInEmail).WithHeader("Content-Encoding", "gzip")
 
-	actual := apptest.Decode[api.User](client.Patch("/me", compressBody(t, []byte(`{"displayName": "Deniz"}`))))
+	actual := apptest.Decode[api.User](client.Patch("/me", apptest.Compress(t, []byte(`{"displayName": "Deniz"}`))))
 
 	assert.Equal(t, "Deniz", actual.DisplayName)
 }
@@ -70,14 +59,14 @@ func TestGzip_LimitsDecompressedSize(t *testing.T) {
 	t.Parallel()
 	client := apptest.New(t).SignIn(signInEmail).WithHeader("Content-Encoding", "gzip")
 
-	client.Patch("/me", compressBody(t, oversizedSettings)).RequireError(http.StatusRequestEntityTooLarge, "payload_too_large")
+	client.Patch("/me", apptest.Compress(t, oversizedSettings)).RequireError(http.StatusRequestEntityTooLarge, "payload_too_large")
 }
 
 func TestGzip_RejectsCorruptRequest(t *testing.T) {
 	t.Parallel()
 	client := apptest.New(t).SignIn(signInEmail).WithHeader("Content-Encoding", "gzip")
 
-	client.Patch("/me", compressBody(t, []byte(`{"displayName": "Deniz"}`))[:20]).RequireInvalidField("body")
+	client.Patch("/me", apptest.Compress(t, []byte(`{"displayName": "Deniz"}`))[:20]).RequireInvalidField("body")
 }
 
 func TestGzip_CompressesResponse(t *testing.T) {
