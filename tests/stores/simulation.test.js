@@ -1,10 +1,12 @@
+import { randomUUID } from "node:crypto";
 import * as fc from "fast-check";
 import { ignoreAppError } from "../../src/domain/appError";
-import { DAY_MS, toLocalDate } from "../../src/domain/dates";
+import { addDays, DAY_MS, HOUR_MS, toLocalDate } from "../../src/domain/dates";
 import { NEW_RUN } from "../../src/domain/lessonRun";
 import { STUDY_LANGS } from "../../src/domain/options";
 import { selectDueCards } from "../../src/domain/reviewQueue";
 import { createFakeDevice } from "../support/fakeDevice";
+import { buildPhraseEvent } from "../support/progressDriver";
 import { listLessonIds } from "../support/serverClient";
 import { openStores, recordFinishedLesson, recordReview } from "../support/storeDriver";
 import { setUpServer } from "../support/testServer";
@@ -24,7 +26,9 @@ const REVOCATION_DAY_INDEX = 100;
 const OUTAGE_DAY_RANGE = [40, 130];
 
 const LESSON_IDS = [...listLessonIds("en-a1", 40), ...listLessonIds("de-a1", 40)];
-const PHRASE_IDS = [1, 2, 3, 4, 5].map((digit) => `phrase-${String(digit).repeat(36)}`);
+const SHARED_PHRASE_IDS = [1, 2, 3, 4, 5].map((digit) => `phrase-${String(digit).repeat(36)}`);
+const LAST_PHRASE_TEXT = "After setting the clock";
+const SHIP_TIME_ERRORS_MS = [-5, -1, 0, 1, 5].map((hours) => hours * HOUR_MS);
 const FAULTS = [
 	"none",
 	"offline",
@@ -40,48 +44,77 @@ const phoneDayArbitrary = fc.record({
 	correctCount: fc.nat(4),
 	startedLessonId: fc.option(fc.constantFrom(...LESSON_IDS), { freq: 2 }),
 	rating: fc.constantFrom("knew", "forgot", null),
-	phraseId: fc.constantFrom(...PHRASE_IDS),
+	shouldUndo: fc.boolean(),
+	practiceGrades: fc.array(fc.boolean(), { maxLength: 3 }),
+	phraseId: fc.constantFrom(...SHARED_PHRASE_IDS),
 	otherEventIndex: fc.nat(19),
-	studyLang: fc.constantFrom(...STUDY_LANGS),
+	// The clock shows a ship's time, or a wrong date. The learner sets it again before the sync.
+	studyClockErrorMs: fc.constantFrom(...SHIP_TIME_ERRORS_MS, 30 * DAY_MS),
+	syncClockErrorMs: fc.constantFrom(...SHIP_TIME_ERRORS_MS),
 	shouldRestart: fc.boolean(),
 	fault: fc.constantFrom(...FAULTS),
 });
 
-/** Records a phone's work for one day, and returns the points that it must earn. */
-async function recordDay(stores, day) {
-	const { recordEvent, progress } = stores.progress.getState();
-	const { studyLang, phraseId } = day;
-	let expectedPoints = 0;
+// Both phones study the same language on a day, so they are asked the same cards.
+const dayArbitrary = fc.record({
+	studyLang: fc.constantFrom(...STUDY_LANGS),
+	phoneDays: fc.tuple(phoneDayArbitrary, phoneDayArbitrary),
+});
 
-	const dueCards = selectDueCards([...progress.cards.values()], {
-		studyLang,
-		today: toLocalDate(server.getNow()),
-		user: progress.user,
-	});
-	if (day.rating && dueCards.length > 0) {
-		await recordReview(
-			stores,
-			dueCards.map(({ itemId }) => itemId),
-			day.rating,
-		);
-		expectedPoints += 20;
+/** Records a review and some practice of the due cards. Adds their results to `expected`. */
+async function answerCards(stores, day, expected) {
+	const { recordEvent, progress } = stores.progress.getState();
+	const today = toLocalDate(server.getNow());
+	const filter = { studyLang: day.studyLang, today, user: progress.user };
+	const dueCards = selectDueCards([...progress.cards.values()], filter);
+
+	for (const isCorrect of day.practiceGrades) {
+		await recordEvent("practice_answered", { itemId: dueCards.pop()?.itemId, isCorrect });
+		expected.points += isCorrect ? 10 : 0;
 	}
+	if (!day.rating || dueCards.length === 0) return;
+
+	const itemIds = dueCards.map(({ itemId }) => itemId);
+	if (day.shouldUndo) {
+		const { id, itemId } = await recordEvent("card_reviewed", {
+			itemId: itemIds[0],
+			rating: "knew",
+		});
+		await recordEvent("card_review_undone", {
+			itemId,
+			reviewEventId: id,
+			previousCard: dueCards[0],
+		});
+	}
+	await recordReview(stores, itemIds, day.rating);
+	expected.points += 20;
+	expected.answers.push(...itemIds.map((itemId) => ({ itemId, date: today, rating: day.rating })));
+}
+
+/** Records a phone's work for one day. Adds its results to `expected`. */
+async function recordDay({ device, stores, ownPhraseId }, day, expected) {
+	const { recordEvent, recordEvents } = stores.progress.getState();
+	device.clockErrorMs = day.studyClockErrorMs;
+	await answerCards(stores, day, expected);
 	if (day.finishedLessonId) {
 		await recordFinishedLesson(stores, day.finishedLessonId, day.correctCount);
-		expectedPoints += 50 + 10 * day.correctCount;
+		expected.points += 50 + 10 * day.correctCount;
+		expected.doneLessonIds.add(day.finishedLessonId);
 	}
 	if (day.startedLessonId) {
 		await recordEvent("lesson_step", { ...NEW_RUN, lessonId: day.startedLessonId, stepIndex: 2 });
 	}
-
 	const otherEvent = [
-		["settings_changed", { settings: { studyLang } }],
-		["phrase_saved", { phraseId, studyLang: "en", textTarget: day.fault, explanation: "not" }],
-		["favorite_changed", { itemId: "en-a1-lesson-1.w1", isFavorite: day.shouldRestart }],
-		["phrase_deleted", { phraseId: PHRASE_IDS[0] }],
+		{ type: "settings_changed", settings: { studyLang: day.studyLang } },
+		buildPhraseEvent(day.fault, day.phraseId),
+		{ type: "favorite_changed", itemId: "en-a1-lesson-1.w1", isFavorite: day.shouldRestart },
+		{ type: "phrase_deleted", phraseId: day.phraseId },
 	][day.otherEventIndex];
-	if (otherEvent) await recordEvent(...otherEvent);
-	return expectedPoints;
+	if (otherEvent) await recordEvents([otherEvent]);
+
+	await recordEvents([buildPhraseEvent("Before setting the clock", ownPhraseId)]);
+	device.clockErrorMs = day.syncClockErrorMs;
+	await recordEvents([buildPhraseEvent(LAST_PHRASE_TEXT, ownPhraseId)]);
 }
 
 /** Tries one sync under `fault`. Delayed requests reach the server after a later sync, newest first. */
@@ -117,7 +150,8 @@ async function openSignedIn(device, email) {
 
 async function createPhone(email) {
 	const device = createFakeDevice(server);
-	return { device, stores: await openSignedIn(device, email), delayedRequests: [] };
+	const stores = await openSignedIn(device, email);
+	return { device, stores, delayedRequests: [], ownPhraseId: `phrase-${randomUUID()}` };
 }
 
 async function syncAndGetProgress({ stores }) {
@@ -130,30 +164,37 @@ async function syncAndGetProgress({ stores }) {
 	return { user, ...Object.fromEntries(entries) };
 }
 
+/** Returns the answers "forgot" that are newer than the last answer which their card shows. */
+function listDroppedLapses(answers, cards) {
+	const getLastAnswerDate = ({ dueDate, intervalDays }) => addDays(dueDate, -intervalDays);
+	return answers
+		.filter(({ itemId, rating }) => rating === "forgot" && !SHARED_PHRASE_IDS.includes(itemId))
+		.filter(({ itemId, date }) => getLastAnswerDate(cards[itemId]) < date);
+}
+
 it.each(Array.from({ length: SEED_COUNT }, (_, index) => index + 1))(
-	"converges after 210 days of faults on two phones (seed %i)",
+	"converges after 210 days of faults and clock changes on two phones (seed %i)",
 	async (seed) => {
 		const account = await server.createAccount();
 		await account.grantPlan("premium");
 		const phones = [await createPhone(account.email), await createPhone(account.email)];
-		const days = fc.sample(fc.tuple(phoneDayArbitrary, phoneDayArbitrary), {
-			seed,
-			numRuns: DAY_COUNT,
-			unbiased: true,
-		});
-		let expectedPoints = 0;
+		const days = fc.sample(dayArbitrary, { seed, numRuns: DAY_COUNT, unbiased: true });
+		const expected = { points: 0, doneLessonIds: new Set(), answers: [] };
 
-		for (const [dayIndex, phoneDays] of days.entries()) {
+		for (const [dayIndex, { studyLang, phoneDays }] of days.entries()) {
 			await server.advanceClock(DAY_MS);
 			if (dayIndex === REVOCATION_DAY_INDEX) await server.revokeSession(phones[0].device.session);
 			for (const [phoneIndex, day] of phoneDays.entries()) {
 				const phone = phones[phoneIndex];
 				const isInOutage =
 					phoneIndex === 0 && dayIndex >= OUTAGE_DAY_RANGE[0] && dayIndex <= OUTAGE_DAY_RANGE[1];
-				expectedPoints += await recordDay(phone.stores, day);
+				await recordDay(phone, { ...day, studyLang }, expected);
 				await syncWithFault(phone, isInOutage ? "offline" : day.fault);
 				if (day.shouldRestart || !phone.device.session)
 					phone.stores = await openSignedIn(phone.device, account.email);
+
+				const { phrases } = phone.stores.progress.getState().progress;
+				expect(phrases.get(phone.ownPhraseId).textTarget).toBe(LAST_PHRASE_TEXT);
 			}
 		}
 
@@ -161,11 +202,15 @@ it.each(Array.from({ length: SEED_COUNT }, (_, index) => index + 1))(
 		const serverProgress = await syncAndGetProgress(await createPhone(account.email));
 		for (const phone of phones) expect(await syncAndGetProgress(phone)).toEqual(serverProgress);
 
-		const expectedDoneIds = days.flat().flatMap(({ finishedLessonId }) => finishedLessonId ?? []);
-		const doneRows = Object.values(serverProgress.lessons).filter(
-			({ status }) => status === "done",
-		);
-		expect(new Set(doneRows.map(({ lessonId }) => lessonId))).toEqual(new Set(expectedDoneIds));
-		expect(serverProgress.user.points).toBe(expectedPoints);
+		const { user, lessons, cards } = serverProgress;
+		const doneLessonIds = Object.keys(lessons).filter((id) => lessons[id].status === "done");
+		expect(new Set(doneLessonIds)).toEqual(expected.doneLessonIds);
+		expect(user.points).toBe(expected.points);
+		expect(Date.parse(user.lastStudyDate)).toBeLessThan(server.getNow().getTime());
+		expect(listDroppedLapses(expected.answers, cards)).toEqual([]);
+
+		const distinctAnswers = new Set(expected.answers.map(({ itemId, date }) => itemId + date));
+		const repeatedAnswerCount = expected.answers.length - distinctAnswers.size;
+		expect(repeatedAnswerCount).toBeGreaterThan(100);
 	},
 );

@@ -6,21 +6,17 @@ import (
 	"testing"
 
 	"cloud.google.com/go/civil"
-	"github.com/pressly/goose/v3"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
 	"gangway/api"
 	"gangway/internal/app/apptest"
-	"gangway/internal/database/databasetest"
-	"gangway/migrations"
 )
 
 const (
-	lastMigrationOfVersion1 = 5
-	passedAttemptID         = "00000000-0000-0000-0000-000000000001"
-	screeningAttemptID      = "00000000-0000-0000-0000-000000000003"
-	openAttemptID           = "00000000-0000-0000-0000-000000000004"
+	passedAttemptID    = "00000000-0000-0000-0000-000000000001"
+	screeningAttemptID = "00000000-0000-0000-0000-000000000003"
+	openAttemptID      = "00000000-0000-0000-0000-000000000004"
 )
 
 //go:embed testdata/version_1_rows.sql
@@ -28,17 +24,7 @@ var version1Rows string
 
 // upgradeDatabase starts a server on a database that version 1.0.0 wrote.
 func upgradeDatabase(t *testing.T) apptest.ExamCandidate {
-	databaseURL := databasetest.CreateEmpty(t)
-	pool, err := databasetest.Open(t, databaseURL).DB()
-	require.NoError(t, err)
-	provider, err := goose.NewProvider(goose.DialectPostgres, pool, migrations.Files)
-	require.NoError(t, err)
-	_, err = provider.UpTo(t.Context(), lastMigrationOfVersion1)
-	require.NoError(t, err)
-	_, err = pool.ExecContext(t.Context(), version1Rows)
-	require.NoError(t, err)
-
-	server := apptest.New(t, "DATABASE_URL="+databaseURL)
+	server := apptest.NewUpgraded(t, version1Rows)
 	return apptest.ExamCandidate{Client: server.SignIn(apptest.CandidateEmail), Server: server}
 }
 
