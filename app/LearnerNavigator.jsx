@@ -1,4 +1,5 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { useState } from "react";
 import AboutScreen from "../components/screens/AboutScreen";
 import CertificateScreen from "../components/screens/CertificateScreen";
 import CertificatesScreen from "../components/screens/CertificatesScreen";
@@ -16,6 +17,7 @@ import PhraseDisplayScreen from "../components/screens/PhraseDisplayScreen";
 import PhraseEditorScreen from "../components/screens/PhraseEditorScreen";
 import PlacementScreen from "../components/screens/PlacementScreen";
 import PracticeRoundScreen from "../components/screens/PracticeRoundScreen";
+import ProgressLoadingScreen from "../components/screens/ProgressLoadingScreen";
 import ReviewScreen from "../components/screens/ReviewScreen";
 import RolePlayScreen from "../components/screens/RolePlayScreen";
 import SettingsScreen from "../components/screens/SettingsScreen";
@@ -24,6 +26,7 @@ import StudyPlanScreen from "../components/screens/StudyPlanScreen";
 import SubscriptionScreen from "../components/screens/SubscriptionScreen";
 import WordListScreen from "../components/screens/WordListScreen";
 import { useAccountLanguage } from "../hooks/app/useAccountLanguage";
+import { useAppStore } from "../hooks/app/useAppContext";
 import { useBackgroundSync } from "../hooks/app/useBackgroundSync";
 import { usePhoneVoiceRefresh } from "../hooks/audio/usePhoneVoices";
 import { useReminderSchedule } from "../hooks/settings/useReminderSchedule";
@@ -37,11 +40,16 @@ const SESSION_OPTIONS = { animation: "fade_from_bottom", gestureEnabled: false }
 
 export default function LearnerNavigator() {
 	const isOnboarded = useIsOnboarded();
+	const isProgressLoaded = useAppStore("progress", (state) => state.isLoaded);
+	const [isLoadingSkipped, setIsLoadingSkipped] = useState(false);
 	useAccountLanguage();
 	useBackgroundSync();
 	useReminderSchedule();
 	usePhoneVoiceRefresh();
 
+	if (!isProgressLoaded && !isLoadingSkipped) {
+		return <ProgressLoadingScreen onSkip={() => setIsLoadingSkipped(true)} />;
+	}
 	return (
 		<Stack.Navigator
 			initialRouteName={isOnboarded ? "Tabs" : "Onboarding"}

@@ -12,7 +12,7 @@ const EXPLAINED_CODES = ["plan_required", "phrase_limit_reached"];
 export default function SyncStatus() {
 	const { t } = useLocale();
 	const isOnline = useAppStore("connection", selectIsOnline);
-	const { pendingCount, rejectionCodes, clearRejections } = useAppStore("progress");
+	const { isLoaded, pendingCount, rejectionCodes, clearRejections } = useAppStore("progress");
 	const rejectionSentences = [
 		t("sync.rejected", { count: rejectionCodes.length }),
 		...EXPLAINED_CODES.filter((code) => rejectionCodes.includes(code)).map((code) =>
@@ -34,6 +34,7 @@ export default function SyncStatus() {
 					/>
 				</Row>
 			)}
+			{!isLoaded && <Notice icon="cloud-download-outline" message={t("sync.notLoaded")} />}
 			{rejectionCodes.length > 0 && (
 				<Notice tone="wrong" message={rejectionSentences.join(" ")}>
 					<Button variant="link" label={t("common.dismiss")} onPress={clearRejections} />
