@@ -1,15 +1,13 @@
 import { useLocale } from "../../hooks/app/useLocale";
-import Button from "../ui/Button";
 import Card from "../ui/Card";
 import IconButton from "../ui/IconButton";
-import Notice from "../ui/Notice";
 import ProgressBar from "../ui/ProgressBar";
 import Row from "../ui/Row";
 import TitledText from "../ui/TitledText";
 
 /** The running download, if any, for a `queueStatus` from `useQueueStatus`. */
 export default function DownloadProgress({ queueStatus }) {
-	const { t, formatBytes, translateError } = useLocale();
+	const { t, formatBytes } = useLocale();
 	const { pendingBytes, completedBytes, isWaiting, storageError } = queueStatus;
 	if (pendingBytes === 0) return null;
 
@@ -31,11 +29,6 @@ export default function DownloadProgress({ queueStatus }) {
 			<Row>
 				<ProgressBar value={completedBytes} max={completedBytes + pendingBytes} />
 			</Row>
-			{storageError && (
-				<Notice tone="wrong" message={translateError(storageError)}>
-					<Button variant="link" label={t("common.retry")} onPress={queueStatus.retryDownloads} />
-				</Notice>
-			)}
 		</Card>
 	);
 }

@@ -32,19 +32,21 @@ export default function OfflineReadiness({ readiness }) {
 
 	const isReady = status === "ready";
 	return (
-		<Card tone={isReady ? "correct" : undefined}>
-			<Row>
-				{!isCompact && <PictureTile source={PICTURES[track]} size={56} />}
-				<Stack fill gap="xs">
-					<AppText role="heading" variant="smallTitle">
-						{t(`readiness.titles.${status}`, { context: track })}
-					</AppText>
-					<AppText variant="small" color="secondaryText">
-						{t(`readiness.messages.${status}`, { context: lockedCount > 0 ? "free" : undefined })}
-					</AppText>
-				</Stack>
-			</Row>
-			{!isReady && parts.map((part) => <PartRow key={part.course?.id ?? "cards"} {...part} />)}
+		<>
+			<Card tone={isReady ? "correct" : undefined}>
+				<Row>
+					{!isCompact && <PictureTile source={PICTURES[track]} size={56} />}
+					<Stack fill gap="xs">
+						<AppText role="heading" variant="smallTitle">
+							{t(`readiness.titles.${status}`, { context: track })}
+						</AppText>
+						<AppText variant="small" color="secondaryText">
+							{t(`readiness.messages.${status}`, { context: lockedCount > 0 ? "free" : undefined })}
+						</AppText>
+					</Stack>
+				</Row>
+				{!isReady && parts.map((part) => <PartRow key={part.course?.id ?? "cards"} {...part} />)}
+			</Card>
 			{lockedCount > 0 && (
 				<Notice icon="lock-closed" message={t("readiness.locked")}>
 					<Button
@@ -54,7 +56,7 @@ export default function OfflineReadiness({ readiness }) {
 					/>
 				</Notice>
 			)}
-		</Card>
+		</>
 	);
 }
 

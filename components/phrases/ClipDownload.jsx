@@ -4,19 +4,23 @@ import DownloadProgress from "../downloads/DownloadProgress";
 import Button from "../ui/Button";
 
 /** Offers the clips of the shift phrases, for a `download` from `usePhrasebookDownload`. */
-export default function ClipDownload({
-	download: { queueStatus, missingClipBytes, downloadClips },
-}) {
+export default function ClipDownload({ download }) {
 	const { t, formatBytes } = useLocale();
-	if (queueStatus.pendingIds.length > 0) return <DownloadProgress queueStatus={queueStatus} />;
-	if (queueStatus.failedIds.length > 0) return <DownloadFailure queueStatus={queueStatus} />;
-	if (missingClipBytes === 0) return null;
+	const { queueStatus, missingClipBytes, downloadClips } = download;
+	const isRequested = queueStatus.pendingIds.length + queueStatus.failedIds.length > 0;
+
 	return (
-		<Button
-			variant="link"
-			icon="cloud-download-outline"
-			label={t("phrases.downloadClips", { size: formatBytes(missingClipBytes) })}
-			onPress={downloadClips}
-		/>
+		<>
+			<DownloadProgress queueStatus={queueStatus} />
+			<DownloadFailure queueStatus={queueStatus} />
+			{missingClipBytes > 0 && !isRequested && (
+				<Button
+					variant="link"
+					icon="cloud-download-outline"
+					label={t("phrases.downloadClips", { size: formatBytes(missingClipBytes) })}
+					onPress={downloadClips}
+				/>
+			)}
+		</>
 	);
 }

@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { StyleSheet } from "react-native";
 import { SPACING } from "../../constants/theme";
 import { useLocale } from "../../hooks/app/useLocale";
+import { useIsCompact } from "../../hooks/ui/useIsCompact";
 import Button from "../ui/Button";
 import Label from "../ui/Label";
 import Row from "../ui/Row";
@@ -14,20 +15,25 @@ const PREVIEW_PHRASE_COUNT = 2;
 export default function SituationPreview({ situation, onSelect, children }) {
 	const navigation = useNavigation();
 	const { t, translateField } = useLocale();
+	const isCompact = useIsCompact();
+	const showAllButton = (
+		<Button
+			variant={isCompact ? "secondary" : "link"}
+			label={t("phrases.showAll", { count: situation.phrases.length })}
+			onPress={() => navigation.navigate("Situation", { situation })}
+		/>
+	);
 
 	return (
 		<Stack gap="sm">
-			<Row justify="space-between" gap="xs" style={styles.heading}>
+			<Row justify="space-between" gap="xs" style={!isCompact && styles.heading}>
 				<Label role="heading">{translateField(situation, "explanation")}</Label>
-				<Button
-					variant="link"
-					label={t("phrases.showAll", { count: situation.phrases.length })}
-					onPress={() => navigation.navigate("Situation", { situation })}
-				/>
+				{!isCompact && showAllButton}
 			</Row>
 			{situation.phrases.slice(0, PREVIEW_PHRASE_COUNT).map((entry) => (
 				<PhraseRow key={entry.id} entry={entry} onSelect={onSelect} />
 			))}
+			{isCompact && showAllButton}
 			{children}
 		</Stack>
 	);

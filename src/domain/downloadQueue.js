@@ -21,6 +21,8 @@ export const EMPTY_QUEUE = { jobs: [], completedJobs: [], removedIds: [] };
 
 const getJobKey = ({ kind, lessonId }) => `${kind}:${lessonId}`;
 const isVisible = ({ kind }) => VISIBLE_KINDS.includes(kind);
+// Phrases needs this text, so the learner can neither cancel nor dismiss its job.
+const isRequired = ({ kind }) => kind === "text";
 const isPending = ({ errorCode }) => !errorCode;
 
 /**
@@ -118,7 +120,7 @@ export function updateJob(queue, job, fields) {
  */
 export function removeJobs(queue, lessonIds) {
 	const removedIds = new Set(lessonIds);
-	const isKept = ({ lessonId }) => !removedIds.has(lessonId);
+	const isKept = (job) => isRequired(job) || !removedIds.has(job.lessonId);
 	const completedJobs = queue.completedJobs.filter(isKept);
 	return replaceJobs({ ...queue, completedJobs }, queue.jobs.filter(isKept));
 }
@@ -129,6 +131,17 @@ export function removeJobs(queue, lessonIds) {
  */
 export function resetFailedJobs(queue) {
 	return { ...queue, jobs: queue.jobs.map(resetJob) };
+}
+
+/**
+ * Returns a stored queue as a new start of the app continues it. The text jobs are left out, since
+ * background sync queues those that are still needed.
+ *
+ * @param {DownloadQueue} queue
+ * @returns {DownloadQueue}
+ */
+export function restoreQueue(queue) {
+	return resetFailedJobs({ ...queue, jobs: queue.jobs.filter((job) => !isRequired(job)) });
 }
 
 function resetJob({ errorCode, ...job }) {
@@ -154,7 +167,7 @@ export function summarizeQueue({ jobs, completedJobs }, lessonIds) {
 		pendingBytes: sumBytes(pendingJobs),
 		completedIds: listIds(finishedJobs),
 		completedBytes: sumBytes(finishedJobs),
-		failedIds: listIds(failedJobs),
+		failedIds: listIds(failedJobs.filter((job) => !isRequired(job))),
 		errorCode: failedJobs[0]?.errorCode,
 	};
 }

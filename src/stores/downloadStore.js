@@ -8,6 +8,7 @@ import {
 	findNextJob,
 	removeJobs,
 	resetFailedJobs,
+	restoreQueue,
 	updateJob,
 } from "../domain/downloadQueue";
 import { findLessonSummary } from "./catalogStore";
@@ -45,7 +46,7 @@ export async function openDownloadStore({ storage, lessons, catalog, requestDown
 		if (!hasMedia || isUpdate) await installers[kind](lessonId, signal);
 	}
 
-	const initialQueue = resetFailedJobs(await readQueue());
+	const initialQueue = restoreQueue(await readQueue());
 	// A job and a removal never overlap, so a removal cannot delete files that a job relies on.
 	const runExclusively = createMutex();
 	const automaticJobKeys = new Set();

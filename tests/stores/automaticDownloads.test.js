@@ -62,6 +62,14 @@ describe("shift phrases", () => {
 		]);
 	});
 
+	it("arrive although the download of their clips is canceled", async () => {
+		const learner = await openLearnerWithCatalog(server);
+		await enqueueAutomaticDownloads(learner.stores, learner.device.services.clock);
+		await learner.stores.downloads.getState().cancel(["en-phrasebook-common"]);
+		await runAutomaticDownloads(learner);
+		expect(listTextIds(learner)).toContain("en-phrasebook-common");
+	});
+
 	it("are fetched again when they change", async () => {
 		const learner = await openLearnerWithDownload();
 		announceUpdate(learner, "en-phrasebook-common");
