@@ -19,8 +19,12 @@ module.exports = defineConfig({
 		baseURL: previewUrl,
 		viewport: { width: 390, height: 844 },
 		actionTimeout: 20_000,
+		permissions: ["microphone"],
 		screenshot: "only-on-failure",
-		launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? which.sync("chromium") },
+		launchOptions: {
+			executablePath: process.env.CHROMIUM_PATH ?? which.sync("chromium"),
+			args: ["--use-fake-device-for-media-stream"],
+		},
 	},
 	webServer: [
 		{

@@ -28,7 +28,7 @@ import WordListScreen from "../components/screens/WordListScreen";
 import { useAccountLanguage } from "../hooks/app/useAccountLanguage";
 import { useAppStore } from "../hooks/app/useAppContext";
 import { useBackgroundSync } from "../hooks/app/useBackgroundSync";
-import { usePhoneVoiceRefresh } from "../hooks/audio/usePhoneVoices";
+import { usePlaybackLifecycle } from "../hooks/audio/usePlaybackLifecycle";
 import { useReminderSchedule } from "../hooks/settings/useReminderSchedule";
 import { useIsOnboarded } from "../hooks/app/useUser";
 import TabNavigator from "./TabNavigator";
@@ -45,7 +45,7 @@ export default function LearnerNavigator() {
 	useAccountLanguage();
 	useBackgroundSync();
 	useReminderSchedule();
-	usePhoneVoiceRefresh();
+	usePlaybackLifecycle();
 
 	if (!isProgressLoaded && !isLoadingSkipped) {
 		return <ProgressLoadingScreen onSkip={() => setIsLoadingSkipped(true)} />;

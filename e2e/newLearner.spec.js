@@ -7,7 +7,7 @@ test.use({ locale: "tr-TR" });
 
 async function finishNextLesson(page, app) {
 	const lessonResponse = page.waitForResponse(
-		(response) => response.url().includes("/lessons/") && response.status() === 200,
+		(response) => /\/lessons\/.*-lesson-1$/.test(response.url()) && response.status() === 200,
 	);
 	await app.pressButton("home.continue");
 	await expect(app.getControl("button", "Dinle")).toBeEnabled();

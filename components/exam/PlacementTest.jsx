@@ -13,7 +13,7 @@ import QuestionView from "./QuestionView";
 
 export default function PlacementTest({ placement }) {
 	const { t } = useLocale();
-	const { questionIndex, selectedIndex, setSelectedIndex, giveAnswer, isSaving, result } =
+	const { questionIndex, selectedIndex, setSelectedIndex, saveAnswer, isSaving, result } =
 		usePlacementAnswers(placement);
 	const questionCount = placement.questions.length;
 
@@ -47,14 +47,14 @@ export default function PlacementTest({ placement }) {
 				fill
 				variant="secondary"
 				label={t("placement.dontKnow")}
-				onPress={() => giveAnswer(NO_ANSWER)}
+				onPress={() => saveAnswer(NO_ANSWER)}
 			/>
 			<Button
 				fill
 				label={t(isLast ? "exam.finish" : "exam.next")}
 				disabled={selectedIndex === NO_ANSWER}
 				isPending={isLast && isSaving}
-				onPress={() => giveAnswer(selectedIndex)}
+				onPress={() => saveAnswer(selectedIndex)}
 			/>
 		</Row>
 	);

@@ -1,10 +1,12 @@
 import { useLocale } from "../../hooks/app/useLocale";
 import { useSpeakingRound } from "../../hooks/lesson/useSpeakingRound";
+import { listDialogueLines } from "../../src/domain/lessonItems";
 import Button from "../ui/Button";
 import EndScreen from "../ui/EndScreen";
 import Notice from "../ui/Notice";
 import ScreenFrame from "../ui/ScreenFrame";
 import StepHeader from "../ui/StepHeader";
+import ClosingLine from "./ClosingLine";
 import SpeakingStep from "./SpeakingStep";
 
 export default function RolePlay({ lesson }) {
@@ -13,6 +15,7 @@ export default function RolePlay({ lesson }) {
 		useSpeakingRound(lesson);
 
 	if (!turn) {
+		const lastLine = listDialogueLines(lesson).at(-1);
 		const restartButton = (
 			<Button
 				variant="secondary"
@@ -28,6 +31,7 @@ export default function RolePlay({ lesson }) {
 				message={t("rolePlay.result", { passedCount, count: turnCount })}
 				secondaryAction={restartButton}
 			>
+				{lastLine.speaker === "partner" && <ClosingLine line={lastLine} roles={lesson.roles} />}
 				<Notice tone="accent" message={t("rolePlay.completeHint")} />
 			</EndScreen>
 		);

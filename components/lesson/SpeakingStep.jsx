@@ -1,17 +1,14 @@
 import { useEffect, useRef } from "react";
 import { useLocale } from "../../hooks/app/useLocale";
 import { useSpeakingTurn } from "../../hooks/lesson/useSpeakingTurn";
-import { useIsCompact } from "../../hooks/ui/useIsCompact";
-import { getStudyLang } from "../../src/domain/contentIds";
 import AppText from "../ui/AppText";
-import Card from "../ui/Card";
 import Label from "../ui/Label";
 import PermissionNotice from "../ui/PermissionNotice";
 import Pill from "../ui/Pill";
 import Row from "../ui/Row";
 import ScreenBody from "../ui/ScreenBody";
-import WordFitText from "../ui/WordFitText";
 import PreviousLineCard from "./PreviousLineCard";
+import SpeakingCue from "./SpeakingCue";
 import SpeakingFooter from "./SpeakingFooter";
 import SpeakingResult from "./SpeakingResult";
 
@@ -25,12 +22,10 @@ import SpeakingResult from "./SpeakingResult";
  * @param {() => void} [props.onPause] Offers "I can't speak now".
  */
 export default function SpeakingStep({ label, turn, roles, onFinish, onPause }) {
-	const { t, language, translateField } = useLocale();
-	const isCompact = useIsCompact();
+	const { t } = useLocale();
 	const { line, previousLine, isRetry } = turn;
 	const attempt = useSpeakingTurn(line);
 	const scrollArea = useRef(null);
-	const studyLang = getStudyLang(line.id);
 	const cueLayout = useRef(null);
 	const isRecording = attempt.recording.status === "recording";
 
@@ -53,20 +48,13 @@ export default function SpeakingStep({ label, turn, roles, onFinish, onPause }) 
 			</Row>
 			{attempt.recording.status === "denied" && <PermissionNotice message={t("speak.denied")} />}
 			{previousLine && <PreviousLineCard line={previousLine} roles={roles} />}
-			<Card
-				tone="information"
+			<SpeakingCue
+				line={line}
+				isRetry={isRetry}
 				onLayout={({ nativeEvent }) => {
 					cueLayout.current = nativeEvent.layout;
 				}}
-			>
-				<Label color="information">
-					{t(studyLang === language ? "yourTurn.paraphraseCue" : `yourTurn.cues.${studyLang}`)}
-				</Label>
-				<WordFitText
-					variant={isCompact ? "smallStrong" : "heading"}
-					text={translateField(line, "explanation")}
-				/>
-			</Card>
+			/>
 			{attempt.showsLine ? (
 				<SpeakingResult
 					line={line}

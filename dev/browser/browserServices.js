@@ -1,5 +1,4 @@
 import { Asset } from "expo-asset";
-import { Image } from "expo-image";
 import { PICTURES } from "../../constants/pictures";
 import { createFakeReminders } from "../fakeReminders";
 import { createBrowserAssets } from "./browserAssets";
@@ -14,7 +13,13 @@ export function createBrowserServices({ links }) {
 	// The app draws its own focus border around a text box.
 	document.head.insertAdjacentHTML("beforeend", "<style>input, textarea { outline: none }</style>");
 	// A phone build contains the pictures. A browser must load them before it goes offline.
-	Image.prefetch(Object.values(PICTURES).map((picture) => Asset.fromModule(picture).uri));
+	for (const picture of Object.values(PICTURES))
+		document.body.append(
+			Object.assign(document.createElement("img"), {
+				src: Asset.fromModule(picture).uri,
+				hidden: true,
+			}),
+		);
 
 	return {
 		appearance: {

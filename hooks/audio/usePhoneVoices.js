@@ -1,6 +1,6 @@
 import { useEffect, useMemo } from "react";
 import { rankVoices } from "../../src/domain/voices";
-import { useAppContext, useAppStore } from "../app/useAppContext";
+import { useAppStore } from "../app/useAppContext";
 import { useStudyLang } from "../app/useStudyLang";
 
 /**
@@ -21,20 +21,5 @@ export function usePhoneVoices(isNeeded = true) {
 	return useMemo(
 		() => (isNeeded ? voices && rankVoices(voices, studyLang) : []),
 		[isNeeded, voices, studyLang],
-	);
-}
-
-/** Lists the voices again on return to the app, since the learner may have installed or removed one. */
-export function usePhoneVoiceRefresh() {
-	const { services, stores } = useAppContext();
-	const { foreground } = services;
-	const { playback } = stores;
-	useEffect(
-		() =>
-			foreground.subscribe((isForeground) => {
-				const { voices, loadVoices } = playback.getState();
-				if (isForeground && voices) loadVoices();
-			}),
-		[foreground, playback],
 	);
 }

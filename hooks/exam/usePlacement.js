@@ -33,7 +33,7 @@ export function usePlacementAnswers(placement) {
 		setResult(placementResult);
 	}
 
-	const [giveAnswer, isSaving] = useAction(async (optionIndex) => {
+	const [saveAnswer, isSaving] = useAction(async (optionIndex) => {
 		const nextAnswers = [...answers, optionIndex];
 		if (nextAnswers.length === placement.questions.length) return submitAnswers(nextAnswers);
 		await placementDrafts.write(placement.id, nextAnswers);
@@ -45,7 +45,7 @@ export function usePlacementAnswers(placement) {
 		questionIndex: answers.length,
 		selectedIndex,
 		setSelectedIndex,
-		giveAnswer,
+		saveAnswer,
 		isSaving,
 		result,
 	};
