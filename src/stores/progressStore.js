@@ -45,9 +45,13 @@ export async function openProgressStore(dependencies) {
 		return events.map(addContents).reduce(applyEvent, progress);
 	}
 
-	function deriveState() {
+	function listPendingEvents() {
 		const acknowledgedIds = new Set(snapshot.acknowledgedEventIds);
-		const events = queue.listEvents().filter(({ id }) => !acknowledgedIds.has(id));
+		return queue.listEvents().filter(({ id }) => !acknowledgedIds.has(id));
+	}
+
+	function deriveState() {
+		const events = listPendingEvents();
 		return {
 			progress: applyEvents(snapshot.progress, events),
 			pendingCount: events.length,
@@ -111,7 +115,6 @@ export async function openProgressStore(dependencies) {
 
 		if (isReset) await queueLostEvents(progress);
 		await saveSnapshot({ version, cursor, progress, acknowledgedEventIds });
-		await queue.removeEvents(acknowledgedEventIds);
 	}
 
 	/** Sends each queued event once. Resolves to whether the server was restored from a backup. */
@@ -128,8 +131,11 @@ export async function openProgressStore(dependencies) {
 			for (const { id, field } of rejectedEvents) if (field === "type" || wasReset) keptIds.add(id);
 
 			const settledIds = batch.filter(isSettled).map(({ id }) => id);
-			await runWrite(() => commitChanges(changes, settledIds));
-			rejectedEvents.filter(isSettled).forEach(addRejection);
+			await runWrite(async () => {
+				await commitChanges(changes, settledIds);
+				rejectedEvents.filter(isSettled).forEach(addRejection);
+				await queue.removeEvents(settledIds);
+			});
 			hasMore = batch.length === SYNC_BATCH_SIZE || changes.isReset;
 		}
 		return wasReset;

@@ -1,5 +1,11 @@
 import { DAY_MS } from "../../src/domain/dates";
-import { addPhone, LESSON_ID, PHRASE_ID, WORD_ID } from "../support/progressDriver";
+import {
+	addPhone,
+	buildPhraseEvent,
+	LESSON_ID,
+	PHRASE_ID,
+	WORD_ID,
+} from "../support/progressDriver";
 import { setUpServer } from "../support/testServer";
 import { loseResponse } from "../support/transports";
 
@@ -103,4 +109,29 @@ it("keeps an unsynced rating of a lost card", async () => {
 	await phone.syncProgress();
 	expect(phone.getProgress().cards.get(WORD_ID).reviewCount).toBe(1);
 	expect(phone.getState()).toMatchObject({ pendingCount: 0, rejectionCodes: [] });
+});
+
+it("sends a lost lesson's mistakes again", async () => {
+	const missedItemIds = [`${LESSON_ID}.e2`];
+	await phone.recordEvent("lesson_finished", {
+		lessonId: LESSON_ID,
+		missedItemIds,
+		cardItemIds: [],
+	});
+	await phone.syncProgress();
+	await restoreBackup(phone);
+	await phone.syncProgress();
+	expect(phone.getProgress().lessons.get(LESSON_ID).mistakeItemIds).toEqual(missedItemIds);
+});
+
+it("deletes a phrase again that the backup brought back", async () => {
+	await phone.savePhrase("Mind the step");
+	await phone.recordEvent("phrase_deleted", { phraseId: PHRASE_ID });
+	await phone.syncProgress();
+	const restoredAccount = await restoreBackup(phone);
+	await restoredAccount.sendEvents([
+		{ ...buildPhraseEvent("Mind the step", PHRASE_ID), daysAgo: 1 },
+	]);
+	await phone.syncProgress();
+	expect(phone.getProgress().phrases.get(PHRASE_ID).isDeleted).toBe(true);
 });
