@@ -9,7 +9,7 @@ questions:
       en: "The interviewer wants a one-minute summary, not your life story: who you are, what you have done and why you are here. It also tests your English, so speak slowly and smile."
     modelAnswer:
       text: My name is Emre, and I'm from Izmir, on the west coast of Türkiye. I studied tourism in high school, and I have worked in hotels for four years. At the moment, I work at a five-star resort with about six hundred guests. Most of them come from other countries, so I use English every day. My colleagues say that I am reliable and calm, even when we are very busy. In my free time, I play soccer and study English. Now I'm ready for the next step, and I would like to work in an international team.
-      tr: Adım Emre, Türkiye'nin batı kıyısındaki İzmir'denim. Lisede turizm okudum ve dört yıldır otellerde çalışıyorum. Şu anda yaklaşık altı yüz misafiri olan beş yıldızlı bir tatil köyündeyim. Misafirlerin çoğu başka ülkelerden geldiği için her gün İngilizce kullanıyorum. İş arkadaşlarım, çok yoğun olduğumuzda bile güvenilir ve sakin olduğumu söyler. Boş zamanlarımda futbol oynar, İngilizce çalışırım. Artık bir sonraki adıma hazırım ve uluslararası bir ekipte çalışmak istiyorum.
+      tr: Adım Emre, memleketim Türkiye'nin batı kıyısındaki İzmir. Lisede turizm okudum ve dört yıldır otellerde çalışıyorum. Şu anda yaklaşık altı yüz misafiri olan beş yıldızlı bir tatil köyündeyim. Misafirlerin çoğu başka ülkelerden geldiği için her gün İngilizce kullanıyorum. İş arkadaşlarım, çok yoğun olduğumuzda bile güvenilir ve sakin olduğumu söyler. Boş zamanlarımda futbol oynar, İngilizce çalışırım. Artık bir sonraki adıma hazırım ve uluslararası bir ekipte çalışmak istiyorum.
     followUp:
       text: Why did you choose to work in hospitality?
       tr: Neden turizm ve otelcilik sektörünü seçtiniz?
@@ -618,7 +618,7 @@ questions:
             tr: ekmek ya da salata getiririm
           - text: tell him how long it will take
             tr: ne kadar süreceğini söylerim
-          - text: follow the order in the kitchen
+          - text: check on the order in the kitchen
             tr: siparişi mutfakta takip ederim
   - id: restaurant-full-section
     position: restaurant
@@ -1282,7 +1282,7 @@ questions:
       en: The interviewer wants to see that you take no shortcuts, even in a rush. Say that you check labels, use clean equipment and start again if there is any doubt.
     modelAnswer:
       text: First, I repeat the allergy to the chef, so that we both know I have understood. I check the recipe and the labels, because allergens can hide in sauces and stocks. Then I wash my hands, change my gloves and take a clean board, knife and pan. I prepare the dish away from the other food, and I don't use the shared fryer. When it is ready, I mark the plate and give it to the chef myself. If I think that it has touched the allergen, I throw it away and start again. It's better to be late than unsafe.
-      tr: Önce alerjiyi şefe tekrar ederim; böylece anladığımdan ikimiz de emin oluruz. Reçeteye ve etiketlere bakarım, çünkü alerjenler soslarda ve et sularında gizlenebilir. Sonra ellerimi yıkar, eldivenimi değiştirir, temiz tahta, bıçak ve tava alırım. Yemeği diğer yiyeceklerden uzakta hazırlar, ortak fritözü kullanmam. Hazır olunca tabağı işaretler, şefe kendim veririm. Alerjene değdiğini düşünürsem atar, baştan yaparım. Geç kalmak, tehlikeye atmaktan iyidir.
+      tr: Önce alerjiyi şefe tekrar ederim; böylece anladığımdan ikimiz de emin oluruz. Reçeteye ve etiketlere bakarım, çünkü alerjenler soslarda ve et sularında gizlenebilir. Sonra ellerimi yıkar, eldivenimi değiştirir, temiz tahta, bıçak ve tava alırım. Yemeği diğer yiyeceklerden uzakta hazırlar, ortak fritözü kullanmam. Hazır olunca tabağı işaretler, şefe kendim veririm. Alerjene değdiğini düşünürsem atar, baştan yaparım. Geç kalmak, misafiri tehlikeye atmaktan iyidir.
     followUp:
       text: Which common allergens can you name?
       tr: Yaygın alerjenlerden hangilerini sayabilirsiniz?
@@ -1949,8 +1949,8 @@ questions:
       tr: "Dürüstlüğünüzü ve kuralı bilip bilmediğinizi ölçer. İki durumu ayırın: misafir hâlâ kalıyorsa dokunulmaz; çıkış yaptıysa hemen bildirilir."
       en: "This tests your honesty and your knowledge of the rule. Separate two cases: if the guest is still staying, you don't touch it, and if the guest has left, you report it at once."
     modelAnswer:
-      text: It depends on the room. If the guest is still staying there, I don't touch it. I clean around it and leave everything in its place. If the guest has checked out, I call my supervisor immediately, from the room, because the guest may still be nearby. I never put it in my pocket or on my cart, not even for a minute. We write down what it is, where I found it and the time. I only take money as a tip when that is completely clear. Guests trust us with their things, and that trust is my job. It makes no difference if it's one euro or a gold watch.
-      tr: Odaya göre değişir. Misafir hâlâ kalıyorsa dokunmam. Çevresini temizler, her şeyi yerinde bırakırım. Misafir çıkış yaptıysa hemen odadan kat şefimi ararım, çünkü misafir hâlâ yakınlarda olabilir. Bir dakikalığına bile cebime ya da arabama koymam. Ne olduğunu, nerede bulduğumu ve saati yazarız. Parayı ancak bahşiş olduğu kesinse alırım. Misafirler eşyalarını bize emanet eder; bu güveni korumak benim işimdir. Bulduğum bir avro da olsa altın saat de olsa fark etmez.
+      text: It depends on the room. If the guest is still staying there, I don't touch it. I clean around it and leave everything in its place. If the guest has checked out, I call my supervisor immediately, from the room, because the guest may still be nearby. I never put it in my pocket or on my cart, not even for a minute. We write down what it is, where I found it and the time. I only take money as a tip when that is completely clear. Guests trust us with their things, and I must never lose that trust. It makes no difference if it's one euro or a gold watch.
+      tr: Odaya göre değişir. Misafir hâlâ kalıyorsa dokunmam. Çevresini temizler, her şeyi yerinde bırakırım. Misafir çıkış yaptıysa hemen odadan kat şefimi ararım, çünkü misafir hâlâ yakınlarda olabilir. Bir dakikalığına bile cebime ya da arabama koymam. Ne olduğunu, nerede bulduğumu ve saati yazarız. Parayı ancak bahşiş olduğu kesinse alırım. Misafirler eşyalarını bize emanet eder; bu güveni asla kaybetmemeliyim. Bulduğum bir avro da olsa altın saat de olsa fark etmez.
     followUp:
       text: What would you do if a guest said that you had taken something?
       tr: Bir misafir bir eşyasını aldığınızı söyleseydi ne yapardınız?
@@ -1989,7 +1989,7 @@ questions:
             tr: oda numarasını ve saati
           - text: what I found and where
             tr: neyi nerede bulduğumu
-          - text: who took it from me
+          - text: who I gave it to
             tr: eşyayı kime teslim ettiğimi
       - id: value
         label:
@@ -2001,7 +2001,7 @@ questions:
           - text: the guest's trust comes first
             tr: misafirin güveni her şeyden önce gelir
           - text: a good name is worth more than money
-            tr: iyi bir isim paradan değerlidir
+            tr: itibar paradan değerlidir
   - id: cabin-do-not-disturb
     position: cabin
     text: A "Do not disturb" sign has been on a door all day. What do you do?
@@ -2065,6 +2065,7 @@ questions:
       en: "The interviewer listens for the basic rules: read the label, wear gloves, never mix chemicals and keep cloths separate. Add that you report things such as vomit."
     modelAnswer:
       text: I read the label before I use a product, and I wear gloves. I never mix chemicals, because that can make a dangerous gas, and I never use a bottle without a label. When I disinfect something, I leave it wet for the full contact time. To stop germs, I follow the color system, so the toilet cloth never touches anything else. I take fresh cloths for every room, and I wash my hands often. If a guest has been sick in the room, I don't clean it the normal way. I call my supervisor first.
+      spokenText: I reed the label before I use a product, and I wear gloves. I never mix chemicals, because that can make a dangerous gas, and I never use a bottle without a label. When I disinfect something, I leave it wet for the full contact time. To stop germs, I follow the color system, so the toilet cloth never touches anything else. I take fresh cloths for every room, and I wash my hands often. If a guest has been sick in the room, I don't clean it the normal way. I call my supervisor first.
       tr: Bir ürünü kullanmadan önce etiketini okur, eldiven takarım. Tehlikeli gaz çıkabileceği için kimyasalları asla karıştırmam; etiketsiz şişeyi de asla kullanmam. Bir yeri dezenfekte ederken temas süresi boyunca ıslak bırakırım. Mikropları önlemek için renk düzenine uyarım; böylece klozet bezi başka hiçbir yere değmez. Her oda için temiz bez alır, ellerimi sık sık yıkarım. Bir misafir odada kusmuşsa orayı her zamanki gibi temizlemem. Önce kat şefimi ararım.
     followUp:
       text: What would you do if a chemical got in your eye?
@@ -2582,7 +2583,7 @@ questions:
           en: a practical question
         choices:
           - text: And what is the next step?
-            tr: Bir de sonraki adım nedir?
+            tr: Peki, bir sonraki adım nedir?
           - text: And when can I expect to hear from you?
             tr: Bir de sizden ne zaman haber alabilirim?
           - text: And which documents should I prepare?
