@@ -23,11 +23,15 @@ export default function CardRecap({ card, autoPlay }) {
 			)
 		);
 	}
+	const details = [
+		translateField(card, "explanation"),
+		card.plural && t("lesson.plural", { plural: card.plural }),
+	];
 	return (
 		<Row gap="xs">
 			<TitledText
-				title={[card.textTarget, card.plural].filter(Boolean).join(", ")}
-				subtitle={translateField(card, "explanation")}
+				title={card.textTarget}
+				subtitle={details.filter(Boolean).join(" · ")}
 				language={card.studyLang}
 			/>
 			{sound.isReady && <PlayButton sound={sound} />}

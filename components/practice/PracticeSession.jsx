@@ -21,7 +21,7 @@ export default function PracticeSession({ questions }) {
 				<IconButton
 					role="switch"
 					aria-checked={isSilent}
-					icon={isSilent ? "volume-mute" : "volume-mute-outline"}
+					icon={isSilent ? "volume-mute" : "volume-high-outline"}
 					color={isSilent ? "accent" : "secondaryText"}
 					label={t("practice.cannotListen")}
 					onPress={() => setIsSilent(!isSilent)}

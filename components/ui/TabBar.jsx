@@ -57,7 +57,7 @@ function createStyles({ colors, radius, spacing, touchTarget }) {
 	return StyleSheet.create({
 		bar: {
 			flexDirection: "row",
-			marginHorizontal: spacing.lg,
+			marginHorizontal: spacing.md,
 			marginTop: spacing.xs,
 			padding: spacing.xs,
 			borderRadius: radius.lg,
@@ -66,7 +66,10 @@ function createStyles({ colors, radius, spacing, touchTarget }) {
 			backgroundColor: colors.elevated,
 		},
 		tab: {
-			flex: 1,
+			// Each tab starts from the width of its label, so that five fit a narrow phone in Turkish.
+			flexGrow: 1,
+			flexShrink: 1,
+			minWidth: touchTarget,
 			minHeight: touchTarget,
 			alignItems: "center",
 			justifyContent: "center",

@@ -36,7 +36,7 @@ export function groupCards(cards, { studyLang, user }) {
 }
 
 /**
- * Reports whether the learner chose `card`: an own phrase, whose id is a UUID, or a shift phrase.
+ * Reports whether the learner chose `card`: an own phrase, which has no lesson, or a shift phrase.
  *
  * @param {ReviewCard} card
  */

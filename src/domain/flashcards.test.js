@@ -20,11 +20,11 @@ it.each([
 });
 
 it("has an English line that is explained in English completed from a hint", () => {
-	expect(describeFlashcard(line, "en").hint).toBe("I'·· b···· a t····, sir.");
+	expect(describeFlashcard(line, "en").hint).toBe("I'•• b•••• a t••••, sir.");
 });
 
 it("hides something of a line that has only short words", () => {
-	expect(describeFlashcard({ ...line, textTarget: "Yes, I do." }, "en").hint).toBe("Y··, I d·.");
+	expect(describeFlashcard({ ...line, textTarget: "Yes, I do." }, "en").hint).toBe("Y••, I d•.");
 });
 
 it.each([

@@ -5,10 +5,10 @@ const MIN_KEY_WORD_LENGTH = 4;
  * Keeps the first letter of each word and replaces the others with dots.
  *
  * @param {string} text
- * @example maskWords("I'll ask, sir.") // "I'·· a··, s··."
+ * @example maskWords("I'll ask, sir.") // "I'•• a••, s••."
  */
 export function maskWords(text) {
-	return text.replace(WORD, (word) => word[0] + word.slice(1).replace(/\p{L}/gu, "·"));
+	return text.replace(WORD, (word) => word[0] + word.slice(1).replace(/\p{L}/gu, "•"));
 }
 
 /**

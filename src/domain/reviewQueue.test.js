@@ -2,7 +2,7 @@ import { CARD_FILTER, CARD_STATES, createCards, TODAY } from "../../tests/suppor
 import { findNextReviewDate, selectDueCards } from "./reviewQueue";
 import { scheduleCard } from "./reviewSchedule";
 
-const OWN_PHRASE_ID = "0b9e6f0e-3f55-4a57-9d0c-6d1c1f6f2a11";
+const OWN_PHRASE_ID = "phrase-0b9e6f0e-3f55-4a57-9d0c-6d1c1f6f2a11";
 const backlog = createCards(100, { dueDate: "2026-12-15" });
 
 const selectCards = (cards) => selectDueCards(cards, CARD_FILTER);

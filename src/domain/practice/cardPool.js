@@ -63,7 +63,7 @@ export function isVerb({ explanationTr }) {
 export function selectDistractors(card, pool, random) {
 	const peers = isLine(card) ? pool.lines : pool.words;
 	const candidates = [
-		...sortByDistance(card, listDialogueLines(card, pool)),
+		...sortByDistance(card, listOtherTurns(card, pool)),
 		...sortByDistance(card, takeMatches(sampleValues(peers, random), CANDIDATE_COUNT)),
 	];
 	return takeMatches(candidates, DISTRACTOR_COUNT, (candidate, chosen) =>
@@ -100,9 +100,10 @@ export function filterByLesson(cards, card) {
 	return cards.filter(({ itemId }) => itemId.startsWith(prefix));
 }
 
-/** The lines of one dialogue share their topic, so no key word gives the answer away. */
-function listDialogueLines(card, pool) {
-	return card.speaker && !isChosenCard(card) ? filterByLesson(pool.lines, card) : [];
+/** One speaker's turns in a dialogue share their topic, so no key word gives the answer away. */
+function listOtherTurns(card, pool) {
+	if (!card.speaker || isChosenCard(card)) return [];
+	return filterByLesson(pool.lines, card).filter(({ speaker }) => speaker === card.speaker);
 }
 
 function sortByDistance(card, others) {
@@ -112,11 +113,12 @@ function sortByDistance(card, others) {
 		.map(({ other }) => other);
 }
 
-/** A difference in word class or sentence type outweighs any difference in length. */
+/** Another speaker outweighs another word class or sentence type, which outweighs any length. */
 function measureDistance(card, other) {
-	const lengths = [card.textTarget.length, other.textTarget.length];
+	const speakerDistance = card.speaker === other.speaker ? 0 : 2;
 	const classDistance = getTextClass(card) === getTextClass(other) ? 0 : 1;
-	return classDistance + 1 - Math.min(...lengths) / Math.max(...lengths);
+	const lengths = [card.textTarget.length, other.textTarget.length];
+	return speakerDistance + classDistance + 1 - Math.min(...lengths) / Math.max(...lengths);
 }
 
 function getTextClass(card) {
@@ -135,7 +137,8 @@ function mayShareMeaning(firstCard, secondCard) {
 		// An English word is explained by a sentence, which may name the other word.
 		measureOverlap(first.text, second.english) > maxOverlap ||
 		measureOverlap(first.english, second.text) > maxOverlap ||
-		measureOverlap(first.english, second.english) > MAX_SENTENCE_OVERLAP
+		measureOverlap(first.english, second.english) > MAX_SENTENCE_OVERLAP ||
+		shareSense(firstCard, secondCard)
 	);
 }
 

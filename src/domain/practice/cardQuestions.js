@@ -1,5 +1,5 @@
 import { selectRoundCards } from "../practiceQueue";
-import { sampleValues } from "../sample";
+import { shuffleValues } from "../shuffle";
 import { createCardPool, isLine } from "./cardPool";
 import { TASK_BUILDERS } from "./tasks";
 
@@ -50,7 +50,12 @@ const ROUND_KINDS = {
 export function buildCardRound(cards, filter, { kind, explainLang, hasSound, random }) {
 	const { canAsk, tasks } = ROUND_KINDS[kind];
 	const context = { pool: createCardPool(cards, filter.studyLang), explainLang, hasSound, random };
-	return selectRoundCards(cards, filter, { random, canAsk: (card) => canAsk(card, hasSound) })
+	const roundCards = selectRoundCards(cards, filter, {
+		random,
+		canAsk: (card) => canAsk(card, hasSound),
+	});
+	// In the queue's order, the cards of one lesson and one stage would follow each other.
+	return shuffleValues(roundCards, random)
 		.map((card) => buildCardQuestion(card, context, tasks))
 		.filter(Boolean);
 }
@@ -77,6 +82,6 @@ function listStageTasks(card, random) {
 	const stageIndex = STAGES.findIndex((stage) => card.intervalDays <= stage.maxIntervalDays);
 	const stageTasks = STAGES.slice(0, stageIndex + 1)
 		.reverse()
-		.flatMap((stage) => [...sampleValues(isLine(card) ? stage.line : stage.word, random)]);
+		.flatMap((stage) => shuffleValues(isLine(card) ? stage.line : stage.word, random));
 	return [...stageTasks, ...LAST_RESORT_TASKS];
 }

@@ -96,7 +96,7 @@ it.each(
 );
 
 it("leaves out of a line the word that its lesson teaches", () => {
-	expect(askCard(learnerLine, { task: "gap" }).textTarget).toBe("Ich bringe sofort eine G····.");
+	expect(askCard(learnerLine, { task: "gap" }).textTarget).toBe("Ich bringe sofort eine G••••.");
 });
 
 it.each(["order", "gap", "type"])("lets the learner overrule the task %s", (task) => {

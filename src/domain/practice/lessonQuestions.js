@@ -3,7 +3,7 @@ import { compareTimestamps } from "../dates";
 import { listExercises } from "../lessonItems";
 import { ROUND_SIZE } from "../practiceQueue";
 import { listMistakeItemIds } from "../progressState";
-import { sampleValues } from "../sample";
+import { shuffleValues } from "../shuffle";
 
 /** @import { Item, Lesson } from "../../../services/api/schema" */
 /** @import { Progress } from "../progressState" */
@@ -61,7 +61,7 @@ export function loadGrammarRound({ lessons, user }, options) {
 async function loadExercises(lessonIds, isMatch, { lessonSource, lessonId, random }) {
 	const exercises = [];
 	let missingLessonId;
-	for (const id of lessonId ? [lessonId] : sampleValues(lessonIds, random)) {
+	for (const id of lessonId ? [lessonId] : shuffleValues(lessonIds, random)) {
 		const lesson = await lessonSource.readLesson(id);
 		if (lesson) exercises.push(...listExercises(lesson).filter(isMatch));
 		else missingLessonId = id;
@@ -72,5 +72,5 @@ async function loadExercises(lessonIds, isMatch, { lessonSource, lessonId, rando
 			...listExercises(await lessonSource.openLesson(missingLessonId)).filter(isMatch),
 		);
 	}
-	return [...sampleValues(exercises, random)].slice(0, ROUND_SIZE);
+	return shuffleValues(exercises, random).slice(0, ROUND_SIZE);
 }

@@ -17,7 +17,7 @@ import { ARTICLES, hasSingleArticle, parseNoun } from "./germanNouns";
 const MIN_DISTRACTOR_COUNT = 2;
 const MIN_TILE_COUNT = 4;
 const MAX_TILE_COUNT = 12;
-const MIN_GAP_LENGTH = 3;
+const MIN_GAP_LENGTH = 4;
 const WORD = /[\p{L}\d'’-]+/gu;
 
 /**
