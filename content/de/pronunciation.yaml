@@ -183,6 +183,7 @@ desinfizierst: /dEs.?In.fi."tsi:6st/
 desinfiziert: /dEs.?In.fi."tsi:6t/
 Dessert: /dE."se:6/
 Dessertkarte: /dE."se:6.ka6.t@/
+Desserts: /dE."se:6s/
 Destillierkolben: /dEs.tI."li:6.kOl.b@n/
 Detektiv: /de.tEk."ti:f/
 Detektive: /de.tEk."ti:.v@/
@@ -252,6 +253,7 @@ Fassade: /fa."sa:.d@/
 Favoriten: /fa.vo."Ri:.t@n/
 Feierabend: /"faI.6.?a:.b@nt/
 Felix: /"fe:.lIks/
+Ferienhotel: /"fe:.Rj@n.ho.tEl/
 Feueralarm: /"fOY.6.?a.la6m/
 Finale: /fi."na:.l@/
 Finger weg: Finger weck
@@ -303,6 +305,7 @@ geöffnet: /g@."?9f.n@t/
 geräucherten: /g@."ROY.C6.t@n/
 geschält: /g@."SE:lt/
 geschmort: /g@."Smo:6t/
+geschmortes: /g@."Smo:6.t@s/
 gestelzt: /g@."StEltst/
 Gin: /"dZIn/
 Gitarre: /gi."ta.R@/
@@ -351,6 +354,7 @@ Housekeeping: /"haUs.ki:.pIN/
 hundertvierzehn: /hUn.d6t."fI6.tse:n/
 hundertvierzig: /hUn.d6t."fI6.tsIC/
 Hyazinthe: /hy.a."tsIn.t@/
+Hygiene: /hy."gje:.n@/
 Hygienekontrolle: /hy."gje:.n@.kOn.tRO.l@/
 Ida: /"?i:.da/
 ideell: /i.de."El/
@@ -410,6 +414,7 @@ Kerem: /kE."REm/
 Kleeblatt: /"kle:.blat/
 Kleinod: /"klaIn.?o:t/
 Knie: /"kni:/
+Knien: /"kni:.@n/
 Knieoperation: /"kni:.?o.p@.Ra.tsjo:n/
 Knödel: /"kn2:.d@l/
 Knödeln: /"kn2:.d@ln/
@@ -455,6 +460,7 @@ Legende: /le."gEn.d@/
 leitest: /"laI.t@st/
 Lena: /"le:.na/
 liebäugeln: /"li:p.?OY.g@ln/
+Lieblingscocktail: /"li:p.lINs.kOk.te:l/
 Lieferant: /li.f@."Rant/
 Lieferanten: /li.f@."Ran.t@n/
 Lieferschein: /"li:.f6.SaIn/
@@ -536,6 +542,7 @@ Monokel: /mo."nO.k@l/
 Moped: /"mo:.pEt/
 Moschee: /mO."Se:/
 Moscheen: /mO."Se:.@n/
+Mosel: /"mo:.z@l/
 Mozartstraße: /"mo:.tsa6t.StRa:.s@/
 mucksmäuschenstill: /"mUks.mOYs.C@n.StIl/
 Mülleimer: /"mYl.?aI.m6/
@@ -615,6 +622,7 @@ Pavel: /"pa:.v@l/
 penetrant: /pe.ne."tRant/
 penibel: /pe."ni:.b@l/
 Penibelsein: /pe."ni:.b@l.zaIn/
+Pension: /paN."zjo:n/
 persiflieren: /pE6.zi."fli:.R@n/
 Personalessen: /pE6.zo."na:l.?E.s@n/
 Petra: /"pe:.tRa/
@@ -679,6 +687,7 @@ Restaurants: /REs.to."Ra~:s/
 Revier: /Re."vi:6/
 Revue: /R@."vy:/
 Rezeption: /Re.tsEp."tsjo:n/
+Rezeptionistin: /Re.tsEp.tsjo."nIs.tIn/
 Richard: /"RI.Ca6t/
 Robbe: /"RO.b@/
 Röntgenbild: /"R9nt.g@n.bIlt/
@@ -712,6 +721,7 @@ schien: /"Si:n/
 Schiffsärztin: /"SIfs.?E:6ts.tIn/
 schläft: /"SlE:ft/
 Schlamassel: /Sla."ma.s@l/
+schmort: /"Smo:6t/
 Schmutzwäsche: /"SmUts.vE.S@/
 Schnapsglas: /"Snaps.gla:s/
 Schornstein: /"SO6n.StaIn/
@@ -918,6 +928,7 @@ Zitronen: /tsi."tRo:.n@n/
 Zitronensaft: /tsi."tRo:.n@n.zaft/
 Zivilcourage: /tsi."vi:l.ku.Ra:.Z@/
 Zuckerfest: /"tsU.k6.fEst/
+Zuckersirup: /"tsU.k6.zi:.RUp/
 zuverlässig: /"tsu:.fE6.lE.sIC/
 zweihundertvierzehn: /tsvaI.hUn.d6t."fI6.tse:n/
 zweiundachtzig: /tsvaI.?Unt."?ax.tsIC/

@@ -300,8 +300,8 @@ questions:
       tr: 'Otelciler otellerine "Haus" der. Her yere aynı başvuruyu göndermediğinizi görmek ister: otelin sitesinden ya da yorumlardan bir ayrıntı söyleyin ve onu kendi hedefinize bağlayın.'
       en: 'Hoteliers call their hotel a "Haus". The interviewer wants to see that this is not just any application: name one detail from the website or the reviews, and link it to your own goal.'
     modelAnswer:
-      text: Ich habe mir Ihre Seite im Internet genau angesehen und viele Bewertungen gelesen. Dabei ist mir aufgefallen, dass Sie sehr viele Stammgäste haben. Manche kommen seit zwanzig Jahren. Das schafft ein Haus nur, wenn das Team gut zusammenarbeitet. In so einem Team möchte ich lernen. Bisher war ich in einem sehr großen Ferienhotel, wo für den einzelnen Gast wenig Zeit bleibt. Von dort bringe ich Tempo und Ausdauer mit. Bei Ihnen möchte ich zeigen, dass ich auch persönlichen Service kann, und ich würde gern länger als eine Saison bleiben.
-      tr: İnternet sitenizi dikkatle inceledim ve birçok yorum okudum. Çok sayıda müdaviminiz olduğu dikkatimi çekti. Bazıları yirmi yıldır geliyor. Bir otel bunu ancak ekibi uyum içinde çalışıyorsa başarır. Ben de böyle bir ekipte öğrenmek istiyorum. Şimdiye kadar, tek tek misafirlere az zaman kalan çok büyük bir tatil otelindeydim. Oradan hız ve dayanıklılık getiriyorum. Sizde kişiye özel hizmet de verebildiğimi göstermek ve bir sezondan uzun kalmak isterim.
+      text: Ich habe mir Ihre Seite im Internet genau angesehen und viele Bewertungen gelesen. Dabei ist mir aufgefallen, dass Sie sehr viele Stammgäste haben. Manche kommen seit zwanzig Jahren. Das schafft ein Haus nur, wenn das Team gut zusammenarbeitet. In so einem Team möchte ich lernen. Bisher war ich in einem sehr großen Ferienhotel, wo für den einzelnen Gast wenig Zeit bleibt. Von dort bringe ich Tempo und Ausdauer mit. Bei Ihnen möchte ich zeigen, dass mir auch persönlicher Service liegt, und ich würde gern länger als eine Saison bleiben.
+      tr: İnternet sitenizi dikkatle inceledim ve birçok yorum okudum. Çok sayıda müdaviminiz olduğu dikkatimi çekti. Bazıları yirmi yıldır geliyor. Bir otel bunu ancak ekibi uyum içinde çalışıyorsa başarır. Ben de böyle bir ekipte öğrenmek istiyorum. Şimdiye kadar, tek tek misafirlere az zaman kalan çok büyük bir tatil otelindeydim. Orada hız ve dayanıklılık kazandım. Sizde kişiye özel hizmet de verebildiğimi göstermek ve bir sezondan uzun kalmak isterim.
       en: I looked closely at your website and read many reviews. I noticed that you have a great many regular guests. Some have been coming for twenty years. A hotel only achieves that when its team works well together. I would like to learn in a team like that. So far I have been in a very large resort, where there is little time for each guest. From there I bring speed and stamina. With you I want to show that I can give personal service too, and I would like to stay longer than one season.
     followUp:
       text: Was wissen Sie über unsere Region?
@@ -665,7 +665,7 @@ questions:
             tr: Salatayla hafif bir roze iyi gider.
             en: A light rosé goes well with salad.
           - text: Zum Dessert passt ein süßer Weißwein.
-            tr: Tatlıyla tatlı bir beyaz şarap iyi gider.
+            tr: Tatlının yanına tatlı bir beyaz şarap iyi gider.
             en: A sweet white wine goes well with dessert.
       - id: offer
         label:
@@ -778,7 +778,7 @@ questions:
       en: What do you do when you have time and a colleague does not?
     frame:
       text: Ich bereite meine Station gut vor. Damit ich nichts vergesse, {memory}. Vorrang haben bei mir {priority}. Zeit spare ich, indem ich {time}. Wenn es zu viel wird, bitte ich früh um Hilfe.
-      tr: Postamı iyi hazırlarım. Hiçbir şeyi unutmamak için {memory}. Benim için {priority} önce gelir. Zamandan {time} kazanırım. İş fazla gelirse erkenden yardım isterim.
+      tr: Postamı iyi hazırlarım. Hiçbir şeyi unutmamak için {memory}. Benim için {priority} önce gelir. Zamandan, {time} tasarruf ederim. İş fazla gelirse erkenden yardım isterim.
       en: I prepare my station well. So that I forget nothing, {memory}. My priority is {priority}. I save time by {time}. If it gets too much, I ask for help early.
     blanks:
       - id: memory
@@ -833,16 +833,16 @@ questions:
       tr: Barın türünü ve neleri kendiniz hazırladığınızı öğrenmek ister. Almanca konuşan misafirler çok fıçı birası, şarap ve kahve ister; yalnızca kokteylleri değil bunları da sayın.
       en: The interviewer wants the kind of bar and what you made yourself. German-speaking guests order a lot of draft beer, wine and coffee, so mention those as well as cocktails.
     modelAnswer:
-      text: Meine erste Stelle war in einem Café in Istanbul. Dort habe ich gelernt, guten Kaffee zu machen und dabei mit den Gästen zu reden. Danach war ich zwei Sommer an der Poolbar eines großen Hotels in Side. An heißen Tagen haben wir zu dritt über tausend Getränke ausgegeben. Seit letztem Jahr arbeite ich abends in der Bar in der Lobby. Ich kenne ungefähr dreißig Cocktails auswendig, zapfe Bier und wechsle die Fässer selbst. Nach Feierabend rechne ich die Kasse ab und schreibe die Bestellung für den nächsten Tag.
-      tr: İlk işim İstanbul'da bir kafedeydi. Orada iyi kahve yapmayı ve bir yandan misafirlerle konuşmayı öğrendim. Sonra iki yaz Side'de büyük bir otelin havuz barındaydım. Sıcak günlerde üç kişi binden fazla içecek veriyorduk. Geçen yıldan beri akşamları lobi barda çalışıyorum. Otuz kadar kokteyli ezbere biliyor, fıçıdan bira dolduruyor ve fıçıları kendim değiştiriyorum. Kapanıştan sonra kasayı kapatıyor, ertesi günün siparişini yazıyorum.
-      en: My first job was in a café in Istanbul. There I learned to make good coffee while talking to guests. Then I spent two summers at the pool bar of a large hotel in Side. On hot days three of us served over a thousand drinks. Since last year I have worked evenings in the lobby bar. I know about thirty cocktails by heart, pour draft beer and change the kegs myself. After closing I cash up and write the order for the next day.
+      text: Meine erste Stelle war in einem Café in Istanbul. Dort habe ich gelernt, guten Kaffee zu machen und dabei mit den Gästen zu reden. Danach war ich zwei Sommer an der Poolbar eines großen Hotels in Side. An heißen Tagen haben wir zu dritt über tausend Getränke ausgegeben. Seit letztem Jahr arbeite ich abends an der Bar in der Lobby. Ich kenne ungefähr dreißig Cocktails auswendig, zapfe Bier und wechsle die Fässer selbst. Am Ende der Schicht rechne ich die Kasse ab und schreibe die Bestellung für den nächsten Tag.
+      tr: İlk işim İstanbul'da bir kafedeydi. Orada iyi kahve yapmayı ve bir yandan misafirlerle konuşmayı öğrendim. Sonra iki yaz Side'de büyük bir otelin havuz barındaydım. Sıcak günlerde üç kişi binden fazla içecek veriyorduk. Geçen yıldan beri akşamları lobi barda çalışıyorum. Otuz kadar kokteyli ezbere biliyor, fıçıdan bira dolduruyor ve fıçıları kendim değiştiriyorum. Vardiya sonunda kasayı kapatıyor, ertesi günün siparişini yazıyorum.
+      en: My first job was in a café in Istanbul. There I learned to make good coffee while talking to guests. Then I spent two summers at the pool bar of a large hotel in Side. On hot days three of us served over a thousand drinks. Since last year I have worked evenings in the lobby bar. I know about thirty cocktails by heart, pour draft beer and change the kegs myself. At the end of the shift I cash up and write the order for the next day.
     followUp:
       text: Wie schenken Sie ein Weizenbier richtig ein?
       tr: Buğday birası bardağa nasıl doğru doldurulur?
       en: How do you pour a wheat beer correctly?
     frame:
       text: '{experience} Ich kann {skill}. {cocktails} Außerdem {task}. An der Bar gefällt mir {like}.'
-      tr: '{experience} Şimdiden {skill}. {cocktails} Ayrıca {task}. Barda {like} hoşuma gidiyor.'
+      tr: '{experience} Hâlihazırda {skill}. {cocktails} Ayrıca {task}. Barda {like} hoşuma gidiyor.'
       en: '{experience} I can {skill}. {cocktails} In addition, {task}. What I like about the bar is {like}.'
     blanks:
       - id: experience
@@ -1073,7 +1073,7 @@ questions:
     en: How do you observe the age limits at the bar?
     voice: female
     note:
-      tr: '"Jugendschutz" gençleri koruma kurallarıdır. Şüphede her zaman kimlik sorduğunuzu duymak ister. Sınırlar ülkeye, içkiye ve şirkete göre değişir; işe başlarken öğreneceğinizi söyleyin.'
+      tr: '"Jugendschutz" gençleri koruma kurallarıdır. Şüphe duyduğunuzda her zaman kimlik sorduğunuzu duymak ister. Sınırlar ülkeye, içkiye ve şirkete göre değişir; işe başlarken öğreneceğinizi söyleyin.'
       en: '"Jugendschutz" means the rules that protect minors. The interviewer wants to hear that you always ask for ID when in doubt. Limits differ by country, drink and company, so say that you learn them when you start.'
     modelAnswer:
       text: Die Altersgrenzen sind nicht überall gleich. Deshalb frage ich am ersten Tag, welche Regeln bei Ihnen für Bier, Wein und Spirituosen gelten. Wenn ein Gast jung aussieht, bitte ich immer um den Ausweis, auch wenn viel los ist. Ich prüfe das Foto und rechne das Alter genau aus. Ohne Ausweis gibt es keinen Alkohol. Das sage ich freundlich und biete sofort etwas anderes an, zum Beispiel einen Cocktail mit Früchten. Ich passe auch auf, wenn ein Erwachsener für eine junge Gruppe bestellt. Im Zweifel hole ich den Barchef.
@@ -1309,7 +1309,7 @@ questions:
             tr: Soğuk mutfakta çalıştım.
             en: I have worked in the cold kitchen.
           - text: Ich habe in der Patisserie gearbeitet.
-            tr: Pastanede çalıştım.
+            tr: Pastane bölümünde çalıştım.
             en: I have worked in pastry.
           - text: Ich arbeite als Koch in der warmen Küche.
             tr: Sıcak mutfakta aşçı olarak çalışıyorum. (erkek)
@@ -1328,15 +1328,15 @@ questions:
           - text: Bisher habe ich vor allem für meine Familie gekocht.
             tr: Şimdiye kadar daha çok ailem için yemek yaptım.
             en: So far I have mostly cooked for my family.
-          - text: Ich kenne die Arbeit für etwa hundert Gäste.
+          - text: Ich bin es gewohnt, für etwa hundert Gäste zu kochen.
             tr: Yaklaşık yüz kişilik servise alışkınım.
-            en: I am used to working for about a hundred guests.
-          - text: Ich kenne die Arbeit für mehrere hundert Gäste.
+            en: I am used to cooking for about a hundred guests.
+          - text: Ich bin es gewohnt, für mehrere hundert Gäste zu kochen.
             tr: Birkaç yüz kişilik servise alışkınım.
-            en: I am used to working for several hundred guests.
-          - text: Ich kenne die Arbeit für über tausend Gäste.
+            en: I am used to cooking for several hundred guests.
+          - text: Ich bin es gewohnt, für über tausend Gäste zu kochen.
             tr: Bin kişiyi aşan servise alışkınım.
-            en: I am used to working for over a thousand guests.
+            en: I am used to cooking for over a thousand guests.
       - id: skill
         label:
           tr: en iyi yaptığınız iş
@@ -1456,7 +1456,7 @@ questions:
       tr: 'Birkaç sayı ve ölçüp kaydettiğinizi duymak ister. Sınırlar ülkeye ve şirkete göre değişir: sıcak tutma Almanya''da en az 60 °C, ABD limanlarına uğrayan gemilerde 57 °C''dir. Kendi öğrendiğiniz değerleri söyleyin.'
       en: 'The interviewer wants a few numbers, and to hear that you measure and record. Limits differ by country and company: hot holding is at least 60 °C in Germany and 57 °C on ships that call at US ports. Give the values that you learned.'
     modelAnswer:
-      text: Ich verlasse mich nie auf mein Gefühl, sondern messe mit einem sauberen Thermometer. In meinem Betrieb darf der Kühlschrank höchstens fünf Grad haben. Warme Speisen halten wir bei mindestens sechzig Grad. Bei Geflügel messe ich an der dicksten Stelle, und dort müssen es vierundsiebzig Grad sein. Jeden Wert trage ich sofort mit der Uhrzeit in die Liste ein. Wenn etwas nicht stimmt, nehme ich die Ware aus dem Verkauf und sage dem Küchenchef Bescheid. Die Grenzen sind nicht überall gleich. Deshalb lese ich zuerst, was bei Ihnen gilt.
+      text: Ich verlasse mich nie auf mein Gefühl, sondern messe mit einem sauberen Thermometer. In meinem Betrieb darf der Kühlschrank höchstens fünf Grad haben. Warme Speisen halten wir bei mindestens sechzig Grad. Bei Geflügel messe ich an der dicksten Stelle, und dort müssen es vierundsiebzig Grad sein. Jeden Wert trage ich sofort mit der Uhrzeit in die Liste ein. Wenn etwas nicht stimmt, sperre ich die Ware und sage dem Küchenchef Bescheid. Die Grenzwerte sind nicht überall gleich. Deshalb lese ich zuerst, was bei Ihnen gilt.
       tr: Asla hissime güvenmem, temiz bir termometreyle ölçerim. Çalıştığım işletmede buzdolabı en fazla beş derece olabilir. Sıcak yemekleri en az altmış derecede tutarız. Kanatlı etini en kalın yerinden ölçerim; orası yetmiş dört derece olmalıdır. Her değeri saatiyle birlikte hemen çizelgeye yazarım. Bir şey uygun değilse ürünü servisten çeker, aşçıbaşına haber veririm. Sınırlar her yerde aynı değil. Bu yüzden önce sizde neyin geçerli olduğunu okurum.
       en: I never rely on my feeling, but measure with a clean thermometer. Where I work, the fridge may be five degrees at most. We hold hot food at sixty degrees or more. With poultry I measure at the thickest point, where it must be seventy-four degrees. I enter each value in the log at once, with the time. If something is wrong, I take the food out of service and tell the head chef. Limits are not the same everywhere, so I first read what applies with you.
     followUp:
@@ -1755,7 +1755,7 @@ questions:
       en: How do you answer the phone in German?
     frame:
       text: '{experience} Ich kann {skill}. {software} Außer Türkisch und Deutsch {languages}. Auf Deutsch kann ich schon {german}.'
-      tr: '{experience} Şimdiden {skill}. {software} Türkçe ve Almanca dışında {languages}. Almanca olarak {german}.'
+      tr: '{experience} Hâlihazırda {skill}. {software} Türkçe ve Almanca dışında {languages}. Almanca olarak {german}.'
       en: '{experience} I can {skill}. {software} Besides Turkish and German, {languages}. In German I can already {german}.'
     blanks:
       - id: experience
@@ -2235,7 +2235,7 @@ questions:
       en: The work is physically hard. How do you protect your back?
     frame:
       text: '{experience} {rooms} Zeit spare ich, indem ich {time}. Sauberkeit ist mir aber wichtiger als Tempo. Wenn die Zeit nicht reicht, sage ich früh Bescheid.'
-      tr: '{experience} {rooms} Zamandan {time} kazanırım. Ama benim için temizlik hızdan önemlidir. Zaman yetmezse erkenden haber veririm.'
+      tr: '{experience} {rooms} Zamandan, {time} tasarruf ederim. Ama benim için temizlik hızdan önemlidir. Zaman yetmezse erkenden haber veririm.'
       en: '{experience} {rooms} I save time by {time}. But cleanliness matters more to me than speed. If time is short, I say so early.'
     blanks:
       - id: experience
@@ -2452,9 +2452,9 @@ questions:
       tr: Bir kapıda dünden beri "Rahatsız etmeyin" kartı asılı. Ne yaparsınız?
       en: A "Do not disturb" sign has been on a door since yesterday. What do you do?
     frame:
-      text: 'Ich schließe nicht auf, weil {why}. Ich sage höflich: „{line}“ Dann biete ich an, {offer}. Wenn er nicht aufhört, rufe ich {who}.'
+      text: 'Ich schließe nicht auf, weil {why}. Ich sage höflich: „{line}“ Dann biete ich an, {offer}. Wenn er darauf besteht, rufe ich {who}.'
       tr: 'Kapıyı açmam, çünkü {why}. Kibarca şöyle derim: "{line}" Sonra {offer} teklif ederim. Israr ederse {who} çağırırım.'
-      en: I don't unlock it, because {why}. I say politely, "{line}" Then I offer to {offer}. If he doesn't stop, I call {who}.
+      en: I don't unlock it, because {why}. I say politely, "{line}" Then I offer to {offer}. If he insists, I call {who}.
     blanks:
       - id: why
         label:
@@ -2855,7 +2855,7 @@ questions:
       en: The interviewer is judging whether investing in you will pay off. Describe a realistic plan that starts with this job. Do not make the job sound like just a way to get abroad.
     modelAnswer:
       text: Im ersten Jahr möchte ich vor allem meine Arbeit richtig gut machen und Ihre Standards kennenlernen. Gleichzeitig will ich weiter Deutsch lernen und die nächste Prüfung bestehen. Danach würde ich gern eine Weiterbildung machen und neue Kollegen einarbeiten. Das habe ich in der Türkei schon manchmal getan, und es hat mir viel Freude gemacht. In drei Jahren kann ich mir vorstellen, ein kleines Team zu leiten. Ich weiß aber, dass man sich das erst verdienen muss. Am liebsten würde ich diesen Weg in einem Unternehmen gehen und nicht jedes Jahr wechseln.
-      tr: İlk yıl her şeyden önce işimi gerçekten iyi yapmak ve standartlarınızı tanımak istiyorum. Bir yandan da Almanca öğrenmeyi sürdürüp bir sonraki sınavı geçmek niyetindeyim. Ardından mesleki bir eğitim almak ve yeni arkadaşları yetiştirmek isterim. Bunu Türkiye'de zaman zaman yaptım ve çok keyif aldım. Üç yıl sonra küçük bir ekibi yönettiğimi düşünebiliyorum. Ama bunun önce hak edilmesi gerektiğini biliyorum. Bu yolu her yıl iş değiştirerek değil, tek bir şirkette yürümeyi tercih ederim.
+      tr: İlk yıl her şeyden önce işimi gerçekten iyi yapmak ve standartlarınızı tanımak istiyorum. Bir yandan da Almanca öğrenmeyi sürdürüp bir sonraki sınavı geçmek niyetindeyim. Ardından mesleki bir eğitim almak ve yeni arkadaşları yetiştirmek isterim. Bunu Türkiye'de zaman zaman yaptım ve çok keyif aldım. Üç yıl sonra kendimi küçük bir ekibi yönetirken görebiliyorum. Ama bunun önce hak edilmesi gerektiğini biliyorum. Bu yolu her yıl iş değiştirerek değil, tek bir şirkette yürümeyi tercih ederim.
       en: In the first year I mainly want to do my job really well and get to know your standards. At the same time I want to keep learning German and pass the next exam. After that I would like to do further training and show new colleagues the job. I have sometimes done that in Turkey, and I enjoyed it a lot. In three years I can imagine leading a small team. But I know that this has to be earned first. Ideally I would follow this path in one company and not change every year.
     followUp:
       text: Und warum sollen wir uns gerade für Sie entscheiden?
@@ -2978,9 +2978,9 @@ questions:
           - text: Im Wehrdienst war ich lange von zu Hause weg.
             tr: Askerlikte uzun süre evden uzak kaldım.
             en: I was away from home for a long time in military service.
-          - text: Es ist mein erstes Mal, aber ich gewöhne mich schnell an Neues.
-            tr: Bu benim için ilk olacak ama yeniliklere çabuk alışırım.
-            en: It is my first time, but I get used to new things quickly.
+          - text: Ich war noch nie lange von zu Hause weg, aber ich gewöhne mich schnell an Neues.
+            tr: Evden hiç uzun süre ayrı kalmadım ama yeniliklere çabuk alışırım.
+            en: I have never been away from home for long, but I get used to new things quickly.
       - id: cabin
         label:
           tr: kabinde önem verdiğiniz
@@ -3019,7 +3019,7 @@ questions:
       tr: '"Mit anpacken" işin ucundan tutmak demektir. Küçük ekipte kendi görevinin dışına çıkmayan biri istenmez. Bir örnek verin; kaldıramayacağınız yük varsa şimdi söyleyin.'
       en: '"Mit anpacken" means lending a hand. A small crew has no use for someone who sticks to their own duties. Give an example, and say now if there are loads that you cannot lift.'
     modelAnswer:
-      text: Ja, das ist für mich selbstverständlich. Bei vierzig Leuten an Bord geht es gar nicht anders. Meine Eltern haben eine kleine Pension, und dort habe ich schon als Schülerin überall geholfen, beim Frühstück, bei den Zimmern und beim Einkauf. Ich finde sogar, dass solche Aufgaben gut für das Team sind. Wenn alle zusammen Kisten tragen, lernt man auch die Kollegen aus den anderen Abteilungen kennen. Ich bin gesund und hebe aus den Knien. Sehr schwere Koffer trage ich zu zweit, denn mit einem kaputten Rücken helfe ich niemandem.
+      text: Ja, das ist für mich selbstverständlich. Bei vierzig Leuten an Bord geht es gar nicht anders. Meine Eltern haben eine kleine Pension, und dort habe ich schon als Schülerin überall geholfen, beim Frühstück, bei den Zimmern und beim Einkauf. Ich finde sogar, dass solche Aufgaben gut für das Team sind. Wenn alle zusammen Kisten tragen, lernt man auch die Kollegen aus den anderen Abteilungen kennen. Ich bin gesund und hebe aus den Knien. Sehr schwere Koffer trage ich zusammen mit einem Kollegen, denn mit einem kaputten Rücken helfe ich niemandem.
       tr: Evet, bu benim için çok doğal. Gemide kırk kişi varken başka türlüsü olmaz. Ailemin küçük bir pansiyonu var; daha öğrenciyken kahvaltıda, odalarda, alışverişte, her yerde yardım ettim. Hatta böyle işlerin ekibe iyi geldiğini düşünüyorum. Herkes birlikte kasa taşıyınca diğer departmanlardaki arkadaşları da tanıyorsunuz. Sağlıklıyım ve yükü dizlerimden güç alarak kaldırırım. Çok ağır bavulları biriyle birlikte taşırım, çünkü belim sakatlanırsa kimseye faydam olmaz.
       en: Yes, that goes without saying for me. With forty people on board there is no other way. My parents have a small guesthouse, and as a schoolgirl I already helped everywhere, with breakfast, the rooms and the shopping. I even think that such jobs are good for the team. When everyone carries crates together, you get to know colleagues from other departments too. I am healthy and lift from the knees. I carry very heavy suitcases with someone else, because with a bad back I am no help to anyone.
     followUp:
@@ -3064,13 +3064,13 @@ questions:
           tr: yük taşıma durumunuz
           en: lifting
         choices:
-          - text: Ich bin fit und kann gut tragen.
-            tr: Formdayım, yük taşıyabilirim.
-            en: I am fit and can carry well.
+          - text: Ich bin fit und kann auch schwere Sachen tragen.
+            tr: Formdayım, ağır yük de taşıyabilirim.
+            en: I am fit and can carry heavy things too.
           - text: Ich weiß, wie man richtig hebt.
             tr: Yükün nasıl doğru kaldırıldığını bilirim.
             en: I know how to lift correctly.
-          - text: Sehr schwere Sachen kann ich nur zu zweit tragen.
+          - text: Sehr schwere Sachen kann ich nur mit Hilfe tragen.
             tr: Çok ağır şeyleri ancak biriyle birlikte taşıyabilirim.
             en: I can carry very heavy things only with someone else.
   - id: schichten-und-beginn
@@ -3084,7 +3084,7 @@ questions:
       en: The interviewer wants a date to rely on. Be open about your notice period and your visa. "Teildienst" is a split shift with a long break in the middle.
     modelAnswer:
       text: Ja, das passt. Ich arbeite seit Jahren am Wochenende und an Feiertagen, und ich kenne den Frühdienst genauso wie den Spätdienst. Auch eine lange Pause am Nachmittag ist kein Problem. An Weihnachten übernehme ich gern Dienste für Kollegen, die dann bei ihrer Familie sein möchten. Mein jetziger Vertrag endet am einunddreißigsten Oktober. Danach brauche ich noch das Visum. Wie lange das dauert, kann ich leider nicht versprechen. Meine Unterlagen sind aber schon übersetzt. Sobald ich Ihren Vertrag habe, stelle ich den Antrag und halte Sie auf dem Laufenden.
-      tr: Evet, uyar. Yıllardır hafta sonları ve tatil günlerinde çalışıyorum; sabah vardiyasını da akşam vardiyasını da bilirim. Öğleden sonra uzun bir ara olması da sorun değil. Noel'de ailesinin yanında olmak isteyen arkadaşların vardiyalarını seve seve alırım. Şimdiki sözleşmem otuz bir ekimde bitiyor. Ondan sonra vizeye ihtiyacım var. Ne kadar süreceği konusunda maalesef söz veremem. Ama belgelerim çevrildi bile. Sözleşmeniz elime geçer geçmez başvurur, sizi gelişmelerden haberdar ederim.
+      tr: Evet, uyar. Yıllardır hafta sonları ve tatil günlerinde çalışıyorum; sabah vardiyasını da akşam vardiyasını da bilirim. Öğleden sonra uzun bir ara olması da sorun değil. Noel'de ailesinin yanında olmak isteyen arkadaşların vardiyalarını seve seve alırım. Şimdiki sözleşmem ekim ayının otuz birinde bitiyor. Ondan sonra vizeye ihtiyacım var. Ne kadar süreceği konusunda maalesef söz veremem. Ama belgelerim çevrildi bile. Sözleşmeniz elime geçer geçmez başvurur, sizi gelişmelerden haberdar ederim.
       en: Yes, that suits me. I have worked weekends and holidays for years, and I know the early shift as well as the late one. A long break in the afternoon is no problem either. At Christmas I am glad to take shifts for colleagues who want to be with their families. My current contract ends on October thirty-first. After that I still need the visa. I'm afraid I can't promise how long that will take. But my documents are already translated. As soon as I have your contract, I will apply and keep you informed.
     followUp:
       text: Welche Gehaltsvorstellung haben Sie?
@@ -3167,7 +3167,7 @@ questions:
       en: '"No" reads as lack of interest. Prepare two or three questions: first the work and the induction (Einarbeitung), then housing and the next step. End with thanks.'
     modelAnswer:
       text: Ja, ich habe mir drei Fragen notiert. Zuerst würde ich gern wissen, wie die Einarbeitung abläuft. Gibt es in den ersten Wochen eine feste Person, die ich fragen kann? Dann interessiert mich, ob Sie Ihre Mitarbeiter beim Deutschlernen unterstützen, zum Beispiel mit einem Kurs. Und meine letzte Frage ist, wie es jetzt weitergeht. Bis wann kann ich mit einer Antwort rechnen, und brauchen Sie noch Unterlagen von mir? Vielen Dank, dass Sie sich so viel Zeit genommen haben. Nach diesem Gespräch kann ich mir die Arbeit bei Ihnen sehr gut vorstellen.
-      tr: Evet, üç soru not ettim. Önce işe alıştırma döneminin nasıl geçtiğini öğrenmek isterim. İlk haftalarda soru sorabileceğim belirli bir kişi oluyor mu? Sonra, çalışanlarınızı Almanca öğrenirken örneğin bir kursla destekleyip desteklemediğinizi merak ediyorum. Son sorum da bundan sonra ne olacağı. Ne zamana kadar cevap bekleyebilirim, benden başka belge istiyor musunuz? Bu kadar zaman ayırdığınız için çok teşekkür ederim. Bu görüşmeden sonra sizde çalışmayı çok daha iyi gözümde canlandırabiliyorum.
+      tr: Evet, üç soru not ettim. Önce işe alıştırma döneminin nasıl geçtiğini öğrenmek isterim. İlk haftalarda soru sorabileceğim belirli bir kişi oluyor mu? Sonra, çalışanlarınızı Almanca öğrenirken örneğin bir kursla destekleyip desteklemediğinizi merak ediyorum. Son sorum da bundan sonra ne olacağı. Ne zamana kadar cevap bekleyebilirim, benden başka belge istiyor musunuz? Bu kadar zaman ayırdığınız için çok teşekkür ederim. Bu görüşmeden sonra kendimi sizde çalışırken rahatlıkla görebiliyorum.
       en: Yes, I have noted three questions. First I would like to know how the induction works. Is there one person I can ask in the first weeks? Then I am interested in whether you support your staff in learning German, for example with a course. And my last question is what happens next. By when can I expect an answer, and do you need any more documents from me? Thank you very much for taking so much time. After this conversation I can picture working for you very well.
     followUp:
       text: Wie können wir Sie in den nächsten Tagen am besten erreichen?
