@@ -614,6 +614,33 @@ paths:
             application/json:
               schema: { $ref: "#/components/schemas/Item" }
         default: { $ref: "#/components/responses/Error" }
+  /admin/reports:
+    get:
+      operationId: listReports
+      tags: [content]
+      security: [admin: []]
+      responses:
+        "200":
+          description: The items with open reports, those that most learners reported first.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/ReportedItemList" }
+        default: { $ref: "#/components/responses/Error" }
+  /admin/reports/{id}:
+    delete:
+      operationId: closeReports
+      tags: [content]
+      description: "Deletes the reports of the item `id`. Errors: 404 `not_found` if it has none."
+      security: [admin: []]
+      parameters:
+        - $ref: "#/components/parameters/IdPath"
+      responses:
+        "200":
+          description: The deleted reports.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/ContentReportList" }
+        default: { $ref: "#/components/responses/Error" }
   /admin/audio:
     get:
       operationId: listItemAudio
@@ -966,6 +993,34 @@ components:
         text: { type: string }
         audioUrl: { type: string }
         status: { $ref: "#/components/schemas/AudioStatus" }
+    ReportReason: { type: string, enum: [answer, translation, text, audio, picture, other] }
+    ContentReport:
+      type: object
+      required: [itemId, reason, note, explainLang, reportedAt]
+      properties:
+        itemId: { type: string }
+        reason: { $ref: "#/components/schemas/ReportReason" }
+        note: { type: string }
+        explainLang: { $ref: "#/components/schemas/ExplainLang" }
+        reportedAt: { type: string, format: date-time }
+    ContentReportList:
+      type: object
+      required: [reports]
+      properties:
+        reports: { type: array, items: { $ref: "#/components/schemas/ContentReport" } }
+    ReportedItem:
+      type: object
+      required: [itemId, text, learnerCount, reports]
+      properties:
+        itemId: { type: string }
+        text: { type: string, description: The item's text as it is published now. }
+        learnerCount: { type: integer }
+        reports: { type: array, items: { $ref: "#/components/schemas/ContentReport" } }
+    ReportedItemList:
+      type: object
+      required: [items]
+      properties:
+        items: { type: array, items: { $ref: "#/components/schemas/ReportedItem" } }
     ItemAudioList:
       type: object
       required: [items]
@@ -998,12 +1053,13 @@ components:
         - `phrase_saved`: `phraseId`, `studyLang`, `textTarget`, `explanation` (last write wins). The first save adds
           a review card whose `itemId` is `phraseId`, due the next day.
         - `phrase_deleted`: `phraseId` (last write wins; removes the card)
+        - `problem_reported`: `itemId`, `reason`, `note` (may be empty). A learner can have 200 open reports.
         - `favorite_changed`: `itemId` (of an item or a phrase), `isFavorite` (last write wins)
       type: object
       required: [id, type, occurredAt, localDate]
       properties:
         id: { type: string, minLength: 1, maxLength: 64 }
-        type: { type: string, enum: [lesson_step, lesson_finished, card_reviewed, review_finished, settings_changed, phrase_saved, phrase_deleted, favorite_changed, card_added, card_review_undone, practice_answered] }
+        type: { type: string, enum: [lesson_step, lesson_finished, card_reviewed, review_finished, settings_changed, phrase_saved, phrase_deleted, favorite_changed, card_added, card_review_undone, practice_answered, problem_reported] }
         occurredAt: { type: string, format: date-time, description: With the device's UTC offset. }
         localDate: { $ref: "#/components/schemas/LocalDate" }
         origin: { $ref: "#/components/schemas/EventOrigin" }
@@ -1016,6 +1072,8 @@ components:
         itemId: { type: string }
         rating: { type: string, enum: [knew, forgot] }
         reviewEventId: { type: string, description: The id of the event that rated the card. }
+        reason: { $ref: "#/components/schemas/ReportReason" }
+        note: { type: string, maxLength: 500 }
         isCorrect: { type: boolean }
         studyLang: { $ref: "#/components/schemas/StudyLang" }
         answeredCount: { type: integer, minimum: 0 }
@@ -1061,7 +1119,7 @@ components:
       required: [id, code]
       properties:
         id: { type: string }
-        code: { type: string, description: "`invalid_event`, `not_found` (lesson, card or item), `plan_required` or `phrase_limit_reached`." }
+        code: { type: string, description: "`invalid_event`, `not_found` (lesson, card or item), `plan_required`, `phrase_limit_reached` or `report_limit_reached`." }
         field: { type: string, description: "The invalid field of an `invalid_event`. If it is `type`, a newer server may accept the event, so the device keeps it." }
     LessonProgress:
       description: |

@@ -39,6 +39,8 @@ func newRootCommand() *cli.Command {
 			newUploadCommand(),
 			newResetMediaCommand(),
 			newListAudioCommand(),
+			newListReportsCommand(),
+			newCloseReportsCommand(),
 		},
 	}
 }

@@ -24,6 +24,7 @@ import (
 	"gangway/internal/progress"
 	"gangway/internal/ratelimit"
 	"gangway/internal/realtime"
+	"gangway/internal/report"
 )
 
 // Dependencies are the parts that an entry point chooses.
@@ -72,6 +73,7 @@ func New(config config.Config, deps Dependencies) (*App, error) {
 		BeforeDelete:       []func(*gorm.DB, string) error{certificate.RevokeAll},
 	}
 	server.Progress = progress.NewService(deps.DB, deps.Clock, hub)
+	server.Reports = &report.Service{DB: deps.DB}
 	server.Certificates = &certificate.Service{DB: deps.DB, Clock: deps.Clock, Hub: hub, PublicURL: config.PublicURL}
 	server.Assessments = &assessment.Service{DB: deps.DB, Clock: deps.Clock, Hub: hub, Certificates: server.Certificates}
 	server.Billing = &billing.Service{DB: deps.DB, Clock: deps.Clock, Hub: hub, Config: config.Billing}

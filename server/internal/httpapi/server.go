@@ -18,6 +18,7 @@ import (
 	"gangway/internal/progress"
 	"gangway/internal/ratelimit"
 	"gangway/internal/realtime"
+	"gangway/internal/report"
 )
 
 // Server implements api.ServerInterface.
@@ -34,6 +35,7 @@ type Server struct {
 	Assessments  *assessment.Service
 	Certificates *certificate.Service
 	Progress     *progress.Service
+	Reports      *report.Service
 	Billing      *billing.Service
 
 	proxyReport rate.Sometimes

@@ -9,6 +9,7 @@ import (
 	"gangway/api"
 	"gangway/internal/account"
 	"gangway/internal/conflict"
+	"gangway/internal/report"
 )
 
 // syncEvent records that an event has been applied.
@@ -33,6 +34,7 @@ type batch struct {
 	favorites      *table[*favorite]
 
 	lessons        *lessonIndex
+	reports        *report.Batch
 	hasSubscribed  bool
 	phraseCount    int64
 	isEventApplied map[string]bool
@@ -85,6 +87,9 @@ func (b *batch) loadRows(tx *gorm.DB, now time.Time) error {
 	if err := b.loadPhraseCount(tx); err != nil {
 		return err
 	}
+	if err := b.loadReports(tx); err != nil {
+		return err
+	}
 	return b.markRowsOfEditedItems(tx)
 }
 
@@ -131,6 +136,9 @@ func (b *batch) saveRows(tx *gorm.DB) error {
 		if err := table.saveRevisions(tx, b.baseRevision, b.user.Revision); err != nil {
 			return err
 		}
+	}
+	if err := b.reports.SaveReports(tx); err != nil {
+		return err
 	}
 	if err := b.updateStreak(tx); err != nil {
 		return err

@@ -70,6 +70,11 @@ var eventTypes = map[api.SyncEventType]eventType{
 		requestRows:    (*batch).requestPhraseRows,
 		apply:          (*batch).deletePhrase,
 	},
+	api.SyncEventTypeProblemReported: {
+		requiredFields: []string{"itemId", "reason", "note"},
+		normalize:      normalizeReport,
+		apply:          (*batch).addReport,
+	},
 	api.SyncEventTypeFavoriteChanged: {
 		requiredFields: []string{"itemId", "isFavorite"},
 		requestRows:    (*batch).requestFavoriteRows,
