@@ -15,6 +15,7 @@ import OnboardingScreen from "../components/screens/OnboardingScreen";
 import PaywallScreen from "../components/screens/PaywallScreen";
 import PhraseDisplayScreen from "../components/screens/PhraseDisplayScreen";
 import PhraseEditorScreen from "../components/screens/PhraseEditorScreen";
+import PlacementIntroScreen from "../components/screens/PlacementIntroScreen";
 import PlacementScreen from "../components/screens/PlacementScreen";
 import PracticeRoundScreen from "../components/screens/PracticeRoundScreen";
 import ProgressLoadingScreen from "../components/screens/ProgressLoadingScreen";
@@ -64,6 +65,7 @@ export default function LearnerNavigator() {
 			<Stack.Screen name="Course" component={CourseScreen} />
 			<Stack.Screen name="Grammar" component={GrammarScreen} />
 			<Stack.Screen name="GrammarCard" component={GrammarCardScreen} />
+			<Stack.Screen name="PlacementIntro" component={PlacementIntroScreen} />
 			<Stack.Screen name="ExamIntro" component={ExamIntroScreen} />
 			<Stack.Screen name="ExamResult" component={ExamResultScreen} />
 			<Stack.Screen name="Certificates" component={CertificatesScreen} />

@@ -1,21 +1,19 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { PICTURES } from "../../constants/pictures";
-import { useCertificateIssue } from "../../hooks/certificates/useCertificateIssue";
 import { useLocale } from "../../hooks/app/useLocale";
+import { getSubjectName } from "../../src/locales/examNames";
 import BrowseCoursesButton from "../courses/BrowseCoursesButton";
-import NameSheet from "../modals/NameSheet";
 import LinkCard from "../ui/LinkCard";
 import PictureTile from "../ui/PictureTile";
 import Stack from "../ui/Stack";
 import StatusView from "../ui/StatusView";
+import IssueSheet from "./IssueSheet";
 
 export default function CertificateList({ list: { certificates, unissued } }) {
 	const navigation = useNavigation();
 	const { t, formatDate } = useLocale();
-	const issueCertificate = useCertificateIssue();
 	const [selectedPass, setSelectedPass] = useState(null);
-	const getSubject = ({ studyLang, level }) => t(`certificate.subject.${studyLang}`, { level });
 	const picture = <PictureTile source={PICTURES.certificate} />;
 
 	if (certificates.length + unissued.length === 0) {
@@ -33,10 +31,10 @@ export default function CertificateList({ list: { certificates, unissued } }) {
 		<Stack gap="sm">
 			{unissued.map((pass) => (
 				<LinkCard
-					key={getSubject(pass)}
+					key={getSubjectName(t, pass)}
 					tone="accent"
 					leading={picture}
-					title={getSubject(pass)}
+					title={getSubjectName(t, pass)}
 					subtitle={t("certificate.needsName")}
 					onPress={() => setSelectedPass(pass)}
 				/>
@@ -45,18 +43,12 @@ export default function CertificateList({ list: { certificates, unissued } }) {
 				<LinkCard
 					key={certificate.id}
 					leading={picture}
-					title={getSubject(certificate)}
-					subtitle={formatDate(certificate.issuedAt)}
+					title={getSubjectName(t, certificate)}
+					subtitle={formatDate(certificate.issueDate)}
 					onPress={() => navigation.navigate("Certificate", { certificate })}
 				/>
 			))}
-			{selectedPass && (
-				<NameSheet
-					field="certificateName"
-					onSave={(name) => issueCertificate(selectedPass, name)}
-					onClose={() => setSelectedPass(null)}
-				/>
-			)}
+			{selectedPass && <IssueSheet subject={selectedPass} onClose={() => setSelectedPass(null)} />}
 		</Stack>
 	);
 }

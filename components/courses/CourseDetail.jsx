@@ -45,10 +45,10 @@ export default function CourseDetail({ course, lessonProgress }) {
 	const header = (
 		<Stack gap="sm">
 			<CourseHeader course={course} doneCount={doneCount} download={download} />
-			{course.hasExam && (
+			{course.examBankId && (
 				<ExamRow course={course} remainingCount={course.lessons.length - doneCount} />
 			)}
-			{course.level && !course.hasExam && <Notice message={t("course.inPreparation")} />}
+			{course.level && !course.examBankId && <Notice message={t("course.inPreparation")} />}
 		</Stack>
 	);
 	const isNextLocked = nextLesson && !canPlay(nextLesson, course);

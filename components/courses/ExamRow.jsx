@@ -1,22 +1,19 @@
 import { useNavigation } from "@react-navigation/native";
 import { PICTURES } from "../../constants/pictures";
-import {
-	useIsCertificateUnissued,
-	useLevelCertificate,
-} from "../../hooks/certificates/useLevelCertificate";
+import { useExamCertificate } from "../../hooks/certificates/useExamCertificate";
 import { useLocale } from "../../hooks/app/useLocale";
-import { TEST_FORMATS } from "../../src/domain/assessments";
+import { getBankKey, TEST_FORMATS } from "../../src/domain/assessments";
+import { getExamTitle } from "../../src/locales/examNames";
 import LinkCard from "../ui/LinkCard";
 import PictureTile from "../ui/PictureTile";
 
 export default function ExamRow({ course, remainingCount }) {
 	const navigation = useNavigation();
 	const { t } = useLocale();
-	const certificate = useLevelCertificate(course);
-	const isUnissued = useIsCertificateUnissued(course);
-	const { studyLang, level } = course;
+	const { certificate, isPassed } = useExamCertificate(course);
+	const bankKey = getBankKey(course);
 	const rowProps = {
-		title: t("exam.titles.level", { level }),
+		title: getExamTitle(t, course),
 		leading: <PictureTile source={PICTURES.certificate} />,
 	};
 
@@ -31,13 +28,13 @@ export default function ExamRow({ course, remainingCount }) {
 			/>
 		);
 	}
-	if (isUnissued) {
+	if (isPassed) {
 		return (
 			<LinkCard
 				{...rowProps}
 				tone="correct"
 				subtitle={t("certificate.needsName")}
-				onPress={() => navigation.navigate("Certificates")}
+				onPress={() => navigation.navigate("ExamIntro", bankKey)}
 			/>
 		);
 	}
@@ -49,11 +46,11 @@ export default function ExamRow({ course, remainingCount }) {
 			subtitle={
 				isLocked
 					? t("course.examLocked", { count: remainingCount })
-					: t("exam.format", TEST_FORMATS.level)
+					: t("exam.format", TEST_FORMATS[bankKey.kind])
 			}
 			isLocked={isLocked}
 			disabled={isLocked}
-			onPress={() => navigation.navigate("ExamIntro", { kind: "level", studyLang, level })}
+			onPress={() => navigation.navigate("ExamIntro", bankKey)}
 		/>
 	);
 }

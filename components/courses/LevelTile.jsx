@@ -1,7 +1,7 @@
 import { StyleSheet } from "react-native";
 import { SPACING } from "../../constants/theme";
 import { useIsCompact } from "../../hooks/ui/useIsCompact";
-import { useLevelCertificate } from "../../hooks/certificates/useLevelCertificate";
+import { useExamCertificate } from "../../hooks/certificates/useExamCertificate";
 import { useLocale } from "../../hooks/app/useLocale";
 import { useUser } from "../../hooks/app/useUser";
 import AppText from "../ui/AppText";
@@ -19,7 +19,7 @@ const STATUS_ICONS = {
 export default function LevelTile({ course, isLocked, onPress }) {
 	const { t } = useLocale();
 	const isCurrent = useUser().currentLevel === course.level;
-	const isCertified = useLevelCertificate(course) !== undefined;
+	const isCertified = useExamCertificate(course).certificate !== undefined;
 	const status = getStatus({ isCertified, isCurrent, isLocked });
 	const fitsOneRow = !useIsCompact(ONE_ROW_MIN_WIDTH);
 

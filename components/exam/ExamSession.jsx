@@ -11,31 +11,27 @@ import Notice from "../ui/Notice";
 import Pill from "../ui/Pill";
 import Row from "../ui/Row";
 import Screen from "../ui/Screen";
-import ScreenHeader from "../ui/ScreenHeader";
-import StatusView from "../ui/StatusView";
 import StepHeader from "../ui/StepHeader";
+import PendingResult from "./PendingResult";
 import QuestionOverview from "./QuestionOverview";
 import QuestionView from "./QuestionView";
 
 const WARNING_SECONDS = 5 * 60;
 
-export default function ExamSession({ store }) {
+export default function ExamSession({ attempt, questions }) {
 	const { t } = useLocale();
 	const isOnline = useAppStore("connection", selectIsOnline);
 	const overview = useSheet();
-	const exam = useExamSession(store);
-	const { questions, answers, questionIndex, setQuestionIndex, remainingSeconds } = exam;
+	const exam = useExamSession(attempt);
+	const { answers, questionIndex, setQuestionIndex, remainingSeconds } = exam;
 
-	if (exam.isClosed) return <Screen />;
-	if (exam.isTimeUp) {
+	if (remainingSeconds === 0 || attempt.isSubmitRequested) {
 		return (
-			<Screen header={<ScreenHeader isClosable />}>
-				<StatusView
-					picture="exam"
-					title={t("exam.timeUp")}
-					message={t(isOnline ? "exam.scoring" : "errors.offline")}
-				/>
-			</Screen>
+			<PendingResult
+				remainingSeconds={remainingSeconds}
+				unsentCount={exam.unsentCount}
+				isOnline={isOnline}
+			/>
 		);
 	}
 
@@ -79,7 +75,7 @@ export default function ExamSession({ store }) {
 				<QuestionOverview
 					answers={answers}
 					onSelect={setQuestionIndex}
-					onSubmit={exam.submitExam}
+					onSubmit={exam.submitAttempt}
 					onClose={overview.close}
 				/>
 			)}

@@ -1,19 +1,22 @@
 import { useNavigation } from "@react-navigation/native";
 import { useLocale } from "../../hooks/app/useLocale";
-import { isPassedLevelExam } from "../../src/domain/assessments";
+import { getShortName } from "../../src/locales/examNames";
 import LinkCard from "../ui/LinkCard";
 
 export default function LastResultCard({ attempt }) {
 	const navigation = useNavigation();
 	const { t, formatDateTime } = useLocale();
-	const { id, level, scorePct, submittedAt } = attempt;
-	const isPass = isPassedLevelExam(attempt);
+	const { id, passed, scorePct, submittedAt } = attempt;
 	return (
 		<LinkCard
-			tone={isPass ? "correct" : undefined}
-			title={isPass ? t("exam.outcomes.passed", { level }) : t("exam.lastResult", { scorePct })}
+			tone={passed ? "correct" : undefined}
+			title={
+				passed
+					? t("exam.outcomes.passed", { name: getShortName(t, attempt) })
+					: t("exam.lastResult", { scorePct })
+			}
 			subtitle={formatDateTime(submittedAt)}
-			onPress={() => navigation.replace("ExamResult", { attemptId: id })}
+			onPress={() => navigation.navigate("ExamResult", { attemptId: id })}
 		/>
 	);
 }

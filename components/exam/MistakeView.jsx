@@ -1,23 +1,32 @@
 import { StyleSheet } from "react-native";
 import { SPACING } from "../../constants/theme";
 import { useLocale } from "../../hooks/app/useLocale";
+import { NO_ANSWER } from "../../src/domain/assessments";
 import AppText from "../ui/AppText";
 import Notice from "../ui/Notice";
+import Pill from "../ui/Pill";
+import Row from "../ui/Row";
 import Stack from "../ui/Stack";
 import QuestionView from "./QuestionView";
 
 export default function MistakeView({ attempt, mistake }) {
 	const { t, translateField } = useLocale();
 	const { questionIndex, correctOptionIndex, audioText } = mistake;
+	const selectedIndex = attempt.answers[questionIndex];
 
 	return (
 		<Stack gap="sm" style={styles.mistake}>
-			<AppText role="heading" variant="smallTitle">
-				{t("exam.mistake", { number: questionIndex + 1 })}
-			</AppText>
+			<Row wrap gap="sm" justify="space-between">
+				<AppText role="heading" variant="smallTitle">
+					{t("exam.mistake", { number: questionIndex + 1 })}
+				</AppText>
+				{selectedIndex === NO_ANSWER && (
+					<Pill tone="wrong" icon="remove-circle" label={t("exam.notAnswered")} />
+				)}
+			</Row>
 			<QuestionView
 				question={attempt.questions[questionIndex]}
-				selectedIndex={attempt.answers[questionIndex]}
+				selectedIndex={selectedIndex}
 				correctIndex={correctOptionIndex}
 			/>
 			{audioText && <Notice icon="headset" message={audioText} />}

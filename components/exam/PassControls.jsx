@@ -1,18 +1,16 @@
 import { useNavigation } from "@react-navigation/native";
-import { useCertificateIssue } from "../../hooks/certificates/useCertificateIssue";
-import { useLevelCertificate } from "../../hooks/certificates/useLevelCertificate";
 import { useLocale } from "../../hooks/app/useLocale";
+import { useExamCertificate } from "../../hooks/certificates/useExamCertificate";
 import { useSheet } from "../../hooks/ui/useSheet";
-import NameSheet from "../modals/NameSheet";
+import IssueSheet from "../certificates/IssueSheet";
 import Button from "../ui/Button";
 
 /** Leads from a passed exam to its certificate, asking for the name first if there is none. */
-export default function PassControls({ attempt }) {
+export default function PassControls({ subject }) {
 	const navigation = useNavigation();
 	const { t } = useLocale();
-	const nameSheet = useSheet();
-	const issueCertificate = useCertificateIssue();
-	const certificate = useLevelCertificate(attempt) ?? attempt.certificate;
+	const issueSheet = useSheet();
+	const { certificate } = useExamCertificate(subject);
 
 	return (
 		<>
@@ -23,15 +21,9 @@ export default function PassControls({ attempt }) {
 					onPress={() => navigation.navigate("Certificate", { certificate })}
 				/>
 			) : (
-				<Button icon="ribbon" label={t("certificate.get")} onPress={nameSheet.open} />
+				<Button icon="ribbon" label={t("certificate.get")} onPress={issueSheet.open} />
 			)}
-			{nameSheet.isOpen && (
-				<NameSheet
-					field="certificateName"
-					onSave={(name) => issueCertificate(attempt, name)}
-					onClose={nameSheet.close}
-				/>
-			)}
+			{issueSheet.isOpen && <IssueSheet subject={subject} onClose={issueSheet.close} />}
 		</>
 	);
 }

@@ -6,6 +6,7 @@ import AppText from "../ui/AppText";
 import Button from "../ui/Button";
 import Card from "../ui/Card";
 import EndScreen from "../ui/EndScreen";
+import Notice from "../ui/Notice";
 import Row from "../ui/Row";
 import Screen from "../ui/Screen";
 import StepHeader from "../ui/StepHeader";
@@ -13,7 +14,7 @@ import QuestionView from "./QuestionView";
 
 export default function PlacementTest({ placement }) {
 	const { t } = useLocale();
-	const { questionIndex, selectedIndex, setSelectedIndex, saveAnswer, isSaving, result } =
+	const { questionIndex, selectedIndex, setSelectedIndex, recordAnswer, isSaving, result } =
 		usePlacementAnswers(placement);
 	const questionCount = placement.questions.length;
 
@@ -33,6 +34,9 @@ export default function PlacementTest({ placement }) {
 					</AppText>
 					<AppText align="center">{t(`levelDescriptions.${result.level}`)}</AppText>
 				</Card>
+				{result.level !== result.scoredLevel && (
+					<Notice icon="ribbon" message={t("placement.keptByExam", result)} />
+				)}
 				<AppText variant="small" color="secondaryText" align="center">
 					{t("placement.retakeHint")}
 				</AppText>
@@ -47,14 +51,14 @@ export default function PlacementTest({ placement }) {
 				fill
 				variant="secondary"
 				label={t("placement.dontKnow")}
-				onPress={() => saveAnswer(NO_ANSWER)}
+				onPress={() => recordAnswer(NO_ANSWER)}
 			/>
 			<Button
 				fill
 				label={t(isLast ? "exam.finish" : "exam.next")}
 				disabled={selectedIndex === NO_ANSWER}
 				isPending={isLast && isSaving}
-				onPress={() => saveAnswer(selectedIndex)}
+				onPress={() => recordAnswer(selectedIndex)}
 			/>
 		</Row>
 	);

@@ -1,5 +1,4 @@
 import { StyleSheet } from "react-native";
-import { useAction } from "../../hooks/ui/useAction";
 import { useLocale } from "../../hooks/app/useLocale";
 import { NO_ANSWER } from "../../src/domain/assessments";
 import Sheet from "../modals/Sheet";
@@ -13,7 +12,6 @@ import Row from "../ui/Row";
 /** A sheet that shows which questions are answered, jumps to any of them, and submits the attempt. */
 export default function QuestionOverview({ answers, onSelect, onSubmit, onClose }) {
 	const { t } = useLocale();
-	const [submitExam, isSubmitting] = useAction(onSubmit);
 	const unansweredCount = answers.filter((answer) => answer === NO_ANSWER).length;
 
 	function openQuestion(questionIndex) {
@@ -24,7 +22,7 @@ export default function QuestionOverview({ answers, onSelect, onSubmit, onClose 
 	return (
 		<Sheet
 			title={t("exam.overview")}
-			footer={<Button label={t("exam.submit")} isPending={isSubmitting} onPress={submitExam} />}
+			footer={<Button label={t("exam.submit")} onPress={onSubmit} />}
 			onClose={onClose}
 		>
 			{unansweredCount > 0 ? (

@@ -1,34 +1,38 @@
 import { useNavigation } from "@react-navigation/native";
-import { useAccess } from "../../hooks/courses/useAccess";
-import { useCountdown } from "../../hooks/ui/useCountdown";
+import { useState } from "react";
+import { useAppStore } from "../../hooks/app/useAppContext";
 import { useLocale } from "../../hooks/app/useLocale";
-import { formatCountdown } from "../../src/locales/formatters";
+import { useAction } from "../../hooks/ui/useAction";
+import { selectIsOnline } from "../../src/stores/connectionStore";
 import Button from "../ui/Button";
 import Notice from "../ui/Notice";
 
-/** The button that starts `test`, or the countdown until it may start. Gold never waits. */
-export default function StartControls({ test: { kind, studyLang, level }, label, retryAnchor }) {
+/** The button that starts the test of `bankKey`, below the reason why it cannot start, if any. */
+export default function StartControls({ bankKey }) {
 	const navigation = useNavigation();
-	const { t } = useLocale();
-	const { tier } = useAccess();
-	const retrySeconds = useCountdown(retryAnchor);
+	const { t, translateError } = useLocale();
+	const isOnline = useAppStore("connection", selectIsOnline);
+	const startAttempt = useAppStore("exams", (state) => state.startAttempt);
+	const [limitError, setLimitError] = useState(null);
 
-	if (retrySeconds === 0 || tier === "gold") {
-		return (
-			<Button
-				label={label}
-				onPress={() => navigation.replace("Exam", { kind, studyLang, level })}
-			/>
-		);
-	}
+	const [startTest, isStarting] = useAction(async () => {
+		try {
+			const attemptId = await startAttempt(bankKey);
+			// A learner who has left meanwhile finds the attempt on Home.
+			if (navigation.isFocused()) navigation.replace("Exam", { attemptId });
+		} catch (error) {
+			if (error.code !== "rate_limited") throw error;
+			setLimitError(error);
+		}
+	});
+
 	return (
 		<>
-			<Notice icon="time" message={t("exam.retryIn", { time: formatCountdown(retrySeconds) })} />
-			<Button
-				variant="secondary"
-				label={t("exam.retryWithGold")}
-				onPress={() => navigation.navigate("Paywall", { reason: "retry" })}
-			/>
+			{!isOnline && <Notice icon="cloud-offline" message={t("errors.offline")} />}
+			{limitError && (
+				<Notice icon="time" message={`${translateError(limitError)} ${t("exam.startLimit")}`} />
+			)}
+			<Button label={t("exam.start")} isPending={isStarting} onPress={startTest} />
 		</>
 	);
 }

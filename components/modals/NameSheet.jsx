@@ -2,12 +2,11 @@ import { useLocale } from "../../hooks/app/useLocale";
 import { useUser } from "../../hooks/app/useUser";
 import { useValidatedForm } from "../../hooks/ui/useValidatedForm";
 import { nameSchemas } from "../../src/domain/formSchemas";
-import AppText from "../ui/AppText";
+import NameField from "../settings/NameField";
 import Button from "../ui/Button";
-import FormField from "../ui/FormField";
 import Sheet from "./Sheet";
 
-/** Edits the User's `displayName` or `certificateName`, whichever `field` names. */
+/** Edits the name in the User's `field`. */
 export default function NameSheet({ field, onSave, onClose }) {
 	const { t } = useLocale();
 	const user = useUser();
@@ -27,20 +26,7 @@ export default function NameSheet({ field, onSave, onClose }) {
 			isPersistent={isDirty}
 			onClose={onClose}
 		>
-			<FormField
-				control={control}
-				name={field}
-				label={t(`names.${field}.label`)}
-				autoFocus
-				autoCapitalize="words"
-				autoComplete="name"
-				autoCorrect={false}
-				returnKeyType="done"
-				onSubmitEditing={submitForm}
-			/>
-			<AppText variant="small" color="secondaryText">
-				{t(`names.${field}.hint`)}
-			</AppText>
+			<NameField control={control} field={field} onSubmit={submitForm} />
 		</Sheet>
 	);
 }

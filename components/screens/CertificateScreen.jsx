@@ -9,12 +9,12 @@ import ScreenHeader from "../ui/ScreenHeader";
 export default function CertificateScreen({ route }) {
 	const { t } = useLocale();
 	const { certificate } = route.params;
-	const { wording, canExport, shareLink, exportPdf, isExporting, openVerification } =
+	const { wording, canExport, shareUrl, exportPdf, isExporting, openVerification } =
 		useCertificate(certificate);
 
 	const footer = (
 		<>
-			<Button icon="share-social" label={t("certificate.shareLink")} onPress={shareLink} />
+			<Button icon="share-social" label={t("certificate.shareLink")} onPress={shareUrl} />
 			<Button
 				variant="secondary"
 				icon={canExport ? "document-text-outline" : "lock-closed"}
@@ -26,7 +26,7 @@ export default function CertificateScreen({ route }) {
 	);
 	return (
 		<Screen header={<ScreenHeader title={t("certificate.title")} />} footer={footer}>
-			<CertificateCard certificate={certificate} wording={wording} onOpenLink={openVerification} />
+			<CertificateCard certificate={certificate} wording={wording} onOpenUrl={openVerification} />
 			<AppText variant="caption" color="secondaryText">
 				{wording.disclaimer}
 			</AppText>

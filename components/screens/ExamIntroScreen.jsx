@@ -1,49 +1,47 @@
-import { useLatestAttempt } from "../../hooks/exam/useAttempt";
 import { useLocale } from "../../hooks/app/useLocale";
-import { isPassedLevelExam, PASS_MARK_PCT, TEST_FORMATS } from "../../src/domain/assessments";
+import { useCurrentAttempt } from "../../hooks/exam/useAttempt";
+import { PASS_MARK_PCT, TEST_FORMATS } from "../../src/domain/assessments";
+import { getExamTitle } from "../../src/locales/examNames";
+import IntroControls from "../exam/IntroControls";
 import LastResultCard from "../exam/LastResultCard";
-import PassControls from "../exam/PassControls";
-import StartControls from "../exam/StartControls";
-import Card from "../ui/Card";
-import IconText from "../ui/IconText";
-import LoadingScreen from "../ui/LoadingScreen";
+import RuleList from "../exam/RuleList";
+import ScreeningResults from "../exam/ScreeningResults";
+import NameSetting from "../settings/NameSetting";
+import ListGroup from "../ui/ListGroup";
 import Screen from "../ui/Screen";
 import ScreenHeader from "../ui/ScreenHeader";
 import StatusView from "../ui/StatusView";
 
 const RULE_ICONS = { skills: "headset", result: "ribbon", timer: "time", connection: "wifi" };
 
-export default function ExamIntroScreen({ route: { params: test } }) {
+/** The route's parameters are the test's BankKey. */
+export default function ExamIntroScreen({ route: { params: bankKey } }) {
 	const { t } = useLocale();
-	const latest = useLatestAttempt(test);
-	if (!latest.data) return <LoadingScreen resource={latest} />;
+	const attempt = useCurrentAttempt(bankKey);
+	const { kind, studyLang } = bankKey;
+	const isExam = kind !== "screening";
 
-	const { attempt, retryAnchor } = latest.data;
-	const isOpen = attempt?.submittedAt === null;
-	const footer = isPassedLevelExam(attempt) ? (
-		<PassControls attempt={attempt} />
-	) : (
-		<StartControls
-			test={test}
-			label={t(isOpen ? "exam.resume" : "exam.start")}
-			retryAnchor={retryAnchor}
-		/>
-	);
 	return (
-		<Screen header={<ScreenHeader />} footer={footer}>
+		<Screen
+			header={<ScreenHeader />}
+			footer={<IntroControls bankKey={bankKey} attempt={attempt} />}
+		>
 			<StatusView
 				picture="exam"
-				title={t(`exam.titles.${test.kind}`, test)}
-				message={t("exam.format", TEST_FORMATS[test.kind])}
+				title={getExamTitle(t, bankKey)}
+				message={t("exam.format", TEST_FORMATS[kind])}
 			>
-				{attempt?.submittedAt && <LastResultCard attempt={attempt} />}
-				<Card>
-					{Object.entries(RULE_ICONS).map(([rule, icon]) => (
-						<IconText key={rule} icon={icon} color="accent">
-							{t(`exam.rules.${rule}`, { context: test.kind, passMark: PASS_MARK_PCT })}
-						</IconText>
-					))}
-				</Card>
+				{isExam && attempt?.submittedAt && !attempt.isVoid && <LastResultCard attempt={attempt} />}
+				<RuleList
+					icons={RULE_ICONS}
+					getText={(rule) => t(`exam.rules.${rule}`, { context: kind, passMark: PASS_MARK_PCT })}
+				/>
+				{isExam && !attempt?.passed && (
+					<ListGroup>
+						<NameSetting field="certificateName" icon="person" />
+					</ListGroup>
+				)}
+				{!isExam && <ScreeningResults studyLang={studyLang} />}
 			</StatusView>
 		</Screen>
 	);

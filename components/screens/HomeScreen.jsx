@@ -4,9 +4,9 @@ import { useIsCompact } from "../../hooks/ui/useIsCompact";
 import { useLocale } from "../../hooks/app/useLocale";
 import { useStreakStat } from "../../hooks/home/useStreakStat";
 import OfflineReadinessCard from "../downloads/OfflineReadinessCard";
+import UnfinishedTests from "../exam/UnfinishedTests";
 import ContinueCard from "../home/ContinueCard";
 import ReviewShortcut from "../home/ReviewShortcut";
-import RunningTestCard from "../home/RunningTestCard";
 import SyncStatus from "../home/SyncStatus";
 import WeekCard from "../home/WeekCard";
 import AppText from "../ui/AppText";
@@ -51,7 +51,7 @@ export default function HomeScreen({ navigation }) {
 				/>
 				<SyncStatus />
 			</Stack>
-			<RunningTestCard />
+			<UnfinishedTests />
 			{!isCompact && <StatTiles stats={stats} />}
 			{!catalog.courses && <LoadingView resource={catalog} heights={[240]} />}
 			{next && <ContinueCard next={next} onPress={openNextLesson} />}

@@ -20,7 +20,7 @@ export default function PlacementSetting() {
 					? t("placement.retakeOn", { level, date: formatDateTime(retryAt) })
 					: t("placement.currentLevel", { level })
 			}
-			onPress={isWaiting ? undefined : () => navigation.navigate("Placement")}
+			onPress={isWaiting ? undefined : () => navigation.navigate("PlacementIntro")}
 		/>
 	);
 }

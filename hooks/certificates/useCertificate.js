@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { FONTS } from "../../constants/fonts";
 import { renderCertificateHtml } from "../../src/documents/certificateHtml";
+import { getSubjectName } from "../../src/locales/examNames";
 import { createFormatters } from "../../src/locales/formatters";
 import { useAccess } from "../courses/useAccess";
 import { useAction } from "../ui/useAction";
@@ -16,20 +17,23 @@ export function useCertificate(certificate) {
 	const { links, pdf } = useAppContext().services;
 	const { t, i18n } = useTranslation();
 	const canExport = useAccess().tier === "gold";
-	const { studyLang, level, code, verificationUrl } = certificate;
+	const { studyLang, level, position, code, verificationUrl } = certificate;
 
 	function getWording(language) {
 		const translate = i18n.getFixedT(language);
 		return {
 			...translate("certificate.document", { returnObjects: true }),
-			subject: translate(`certificate.subject.${studyLang}`, { level }),
-			levelDescription: translate(`levelDescriptions.${level}`),
-			issueDate: createFormatters(language).formatDate(certificate.issuedAt),
+			subject: getSubjectName(translate, certificate),
+			description: translate(
+				position ? `certificate.positions.${position}.description` : `levelDescriptions.${level}`,
+			),
+			disclaimer: translate(`certificate.disclaimers.${position ? "position" : "level"}`),
+			issueDate: createFormatters(language).formatDate(certificate.issueDate),
 		};
 	}
 
 	const wording = getWording(i18n.language);
-	const [shareLink] = useAction(() =>
+	const [shareUrl] = useAction(() =>
 		links.shareText(
 			t("certificate.shareMessage", { subject: wording.subject, url: verificationUrl }),
 		),
@@ -42,14 +46,14 @@ export function useCertificate(certificate) {
 		};
 		await pdf.share({
 			html: renderCertificateHtml({ certificate, wording: getWording(PDF_LANGUAGE), fontUrls }),
-			fileName: `Gangway-${studyLang.toUpperCase()}-${level}-${code}.pdf`,
+			fileName: `Gangway-${studyLang.toUpperCase()}-${level ?? position}-${code}.pdf`,
 		});
 	});
 
 	return {
 		wording,
 		canExport,
-		shareLink,
+		shareUrl,
 		exportPdf,
 		isExporting,
 		openVerification: () => links.openUrl(verificationUrl),

@@ -1,40 +1,47 @@
 import { useCallback } from "react";
-import { useAppContext } from "../app/useAppContext";
+import { findCurrentAttempt, listResults } from "../../src/domain/attempts";
+import { useAppStore } from "../app/useAppContext";
 import { useResource } from "../app/useResource";
 
-/** Loads the newest attempt of a test. `data.attempt` is undefined when there is none. */
-export function useLatestAttempt({ kind, studyLang, level }) {
-	const { assessments } = useAppContext().learner.api;
-	return useAttemptResource(
-		useCallback(async () => {
-			const attempts = await assessments.listAttempts(studyLang);
-			return attempts.find((attempt) => attempt.kind === kind && attempt.level === level);
-		}, [assessments, kind, studyLang, level]),
-	);
+/** @import { BankSubject } from "../../src/domain/assessments" */
+/** @import { Attempt } from "../../src/domain/attempts" */
+
+/**
+ * @param {string} attemptId
+ * @returns {Attempt | undefined}
+ */
+export function useAttempt(attemptId) {
+	return useAppStore("exams", ({ attempts }) => attempts.find(({ id }) => id === attemptId));
 }
 
-/** Loads the attempt with `attemptId`, with its result, unless it is given as `receivedAttempt`. */
-export function useAttempt({ attemptId, receivedAttempt }) {
-	const { assessments } = useAppContext().learner.api;
-	return useAttemptResource(
-		useCallback(
-			async () => receivedAttempt ?? assessments.getAttempt(attemptId),
-			[assessments, attemptId, receivedAttempt],
-		),
-	);
+/**
+ * Loads an attempt with its questions and mistakes.
+ *
+ * @param {string} attemptId
+ */
+export function useAttemptDetails(attemptId) {
+	const loadDetails = useAppStore("exams", (state) => state.loadDetails);
+	return useResource(useCallback(() => loadDetails(attemptId), [loadDetails, attemptId]));
 }
 
-function useAttemptResource(fetchAttempt) {
-	const {
-		services: { clock },
-		stores: { runningTest },
-	} = useAppContext();
-	return useResource(
-		useCallback(async () => {
-			const attempt = await fetchAttempt();
-			if (attempt?.submittedAt) await runningTest.getState().untrackAttempt(attempt.id);
-			const retryAnchor = { remainingSeconds: attempt?.retrySeconds ?? 0, ...clock.takeReading() };
-			return { attempt, retryAnchor };
-		}, [fetchAttempt, clock, runningTest]),
-	);
+/**
+ * Returns the open attempt of a test, else its pass, else its newest.
+ *
+ * @param {BankSubject} subject
+ * @returns {Attempt | undefined}
+ */
+export function useCurrentAttempt(subject) {
+	return useAppStore("exams", ({ attempts }) => findCurrentAttempt(attempts, subject));
+}
+
+/**
+ * Returns up to 20 screening results, newest first. They are on the device, so it works offline.
+ * `skillScores` is empty where fewer than half of the questions were answered.
+ *
+ * @param {string} studyLang
+ * @returns {Attempt[]}
+ */
+export function useScreeningResults(studyLang) {
+	const attempts = useAppStore("exams", (state) => state.attempts);
+	return listResults(attempts, { studyLang });
 }

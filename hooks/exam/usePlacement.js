@@ -1,42 +1,45 @@
 import { useCallback, useState } from "react";
 import { NO_ANSWER } from "../../src/domain/assessments";
-import { useAction } from "../ui/useAction";
-import { useAppContext } from "../app/useAppContext";
+import { selectPlacementDraft } from "../../src/stores/placementStore";
+import { useAppStore } from "../app/useAppContext";
 import { useResource } from "../app/useResource";
 import { useUser } from "../app/useUser";
+import { useAction } from "../ui/useAction";
 
-/** Starts or resumes the placement test, with the answers that were given before a restart. */
+/** @import { PlacementDraft } from "../../src/stores/placementStore" */
+
+/** @returns {PlacementDraft | undefined} The unfinished placement test of the study language. */
+export function usePlacementDraft() {
+	const user = useUser();
+	return useAppStore("placement", (state) => selectPlacementDraft(state, user));
+}
+
+/** Starts or resumes the placement test. `data` is its draft, with its `studyLang`. */
 export function usePlacementTest() {
-	const { api, placementDrafts } = useAppContext().learner;
+	const openDraft = useAppStore("placement", (state) => state.openDraft);
 	const { studyLang } = useUser();
-
 	return useResource(
-		useCallback(async () => {
-			const placement = await api.assessments.startPlacement(studyLang);
-			return { ...placement, answers: (await placementDrafts.read(placement.id)) ?? [] };
-		}, [api, placementDrafts, studyLang]),
+		useCallback(async () => ({ ...(await openDraft()), studyLang }), [openDraft, studyLang]),
 	);
 }
 
-/** Collects the answers of `placement`, forwards only. The last answer submits them. */
-export function usePlacementAnswers(placement) {
-	const { api, placementDrafts, stores } = useAppContext().learner;
-	const [answers, setAnswers] = useState(placement.answers);
+/**
+ * Collects the answers of `placement`, forwards only. The last answer submits them.
+ *
+ * @param {PlacementDraft & {studyLang: string}} placement
+ */
+export function usePlacementAnswers({ studyLang, questions, answers: initialAnswers }) {
+	const { saveAnswers, submitAnswers } = useAppStore("placement");
+	const [answers, setAnswers] = useState(initialAnswers);
 	const [selectedIndex, setSelectedIndex] = useState(NO_ANSWER);
 	const [result, setResult] = useState(null);
 
-	async function submitAnswers(allAnswers) {
-		const placementResult = await api.assessments.submitPlacement(placement.id, allAnswers);
-		await placementDrafts.remove(placement.id);
-		// The new level arrives with the User.
-		stores.progress.getState().requestSync();
-		setResult(placementResult);
-	}
-
-	const [saveAnswer, isSaving] = useAction(async (optionIndex) => {
+	const [recordAnswer, isSaving] = useAction(async (optionIndex) => {
 		const nextAnswers = [...answers, optionIndex];
-		if (nextAnswers.length === placement.questions.length) return submitAnswers(nextAnswers);
-		await placementDrafts.write(placement.id, nextAnswers);
+		if (nextAnswers.length === questions.length) {
+			return setResult(await submitAnswers(studyLang, nextAnswers));
+		}
+		await saveAnswers(studyLang, nextAnswers);
 		setAnswers(nextAnswers);
 		setSelectedIndex(NO_ANSWER);
 	});
@@ -45,7 +48,7 @@ export function usePlacementAnswers(placement) {
 		questionIndex: answers.length,
 		selectedIndex,
 		setSelectedIndex,
-		saveAnswer,
+		recordAnswer,
 		isSaving,
 		result,
 	};

@@ -1,7 +1,11 @@
 import { computeRemainingSeconds } from "../../src/domain/assessments";
 import { useNow } from "../app/useNow";
 
-/** Returns the seconds left of `anchor.remainingSeconds`, renewed every second. */
-export function useCountdown(anchor) {
-	return computeRemainingSeconds(anchor, useNow(1000));
+/**
+ * Returns the seconds left, renewed every second.
+ *
+ * @param {import("../../src/domain/assessments").Countdown} countdown
+ */
+export function useCountdown(countdown) {
+	return computeRemainingSeconds(countdown, useNow(1000));
 }

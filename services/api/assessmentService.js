@@ -1,8 +1,8 @@
 import { hasField } from "./httpClient";
 
-/** @import { ExamAttempt, Placement, PlacementResult } from "./schema" */
+/** @import { ExamAttempt, ExamUpdate, Placement, PlacementResult } from "./schema" */
 
-/** Creates the calls for the placement test, level exams and the screening test. */
+/** Creates the calls for the placement test, exams and the screening test. */
 export function createAssessmentService(sendRequest) {
 	async function requestAttempt(method, path, options) {
 		const isExpected = hasField("remainingSeconds");
@@ -27,29 +27,30 @@ export function createAssessmentService(sendRequest) {
 		},
 
 		/** @returns {Promise<ExamAttempt[]>} */
-		async listAttempts(studyLang) {
-			const options = { params: { query: { studyLang } }, isExpected: hasField("attempts") };
-			return (await sendRequest("GET", "/exams", options)).data.attempts;
+		async listAttempts() {
+			return (await sendRequest("GET", "/exams", { isExpected: hasField("attempts") })).data
+				.attempts;
 		},
 
-		/** @returns {Promise<ExamAttempt>} */
-		startExam: (studyLang, level) =>
-			requestAttempt("POST", "/exams", { body: { studyLang, level } }),
-
-		/** @returns {Promise<ExamAttempt>} */
-		startScreening: (studyLang) => requestAttempt("POST", "/screenings", { body: { studyLang } }),
+		/**
+		 * @param {import("../../src/domain/assessments").BankKey} bankKey
+		 * @param {number} utcOffsetMinutes
+		 * @returns {Promise<ExamAttempt>}
+		 */
+		startAttempt: ({ kind, ...subject }, utcOffsetMinutes) =>
+			kind === "screening"
+				? requestAttempt("POST", "/screenings", { body: subject })
+				: requestAttempt("POST", "/exams", { body: { ...subject, utcOffsetMinutes } }),
 
 		/** @returns {Promise<ExamAttempt>} */
 		getAttempt: (id) => requestAttempt("GET", "/exams/{id}", { params: { path: { id } } }),
 
-		saveAnswer: (id, questionIndex, optionIndex) =>
-			sendRequest("PUT", "/exams/{id}/answers/{questionIndex}", {
-				params: { path: { id, questionIndex } },
-				body: { optionIndex },
-			}),
-
-		/** @returns {Promise<ExamAttempt>} */
-		submitAttempt: (id, answers) =>
-			requestAttempt("POST", "/exams/{id}/submit", { params: { path: { id } }, body: { answers } }),
+		/**
+		 * @param {string} id
+		 * @param {ExamUpdate} body
+		 * @returns {Promise<ExamAttempt>}
+		 */
+		updateAttempt: (id, body) =>
+			requestAttempt("PATCH", "/exams/{id}", { params: { path: { id } }, body }),
 	};
 }

@@ -5,13 +5,19 @@ export function createCertificateService(sendRequest) {
 	return {
 		/** @returns {Promise<import("./schema").CertificateList>} */
 		async listCertificates() {
-			const options = { isExpected: hasField("certificates") };
+			const options = {
+				params: { query: { includePositions: true } },
+				isExpected: hasField("certificates"),
+			};
 			return (await sendRequest("GET", "/certificates", options)).data;
 		},
 
-		/** @returns {Promise<import("./schema").Certificate>} */
-		async issueCertificate(studyLang, level) {
-			const options = { body: { studyLang, level }, isExpected: hasField("nameOnCertificate") };
+		/**
+		 * @param {import("./schema").CertificateRequest} body
+		 * @returns {Promise<import("./schema").Certificate>}
+		 */
+		async issueCertificate(body) {
+			const options = { body, isExpected: hasField("nameOnCertificate") };
 			return (await sendRequest("POST", "/certificates", options)).data;
 		},
 	};

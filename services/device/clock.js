@@ -21,6 +21,9 @@ export const clock = {
 
 	getLocalTimestamp,
 
+	/** Returns local time minus UTC where the phone is now. */
+	getUtcOffsetMinutes: () => getOffsetMinutes(new Date()),
+
 	/** Returns the "YYYY-MM-DD" date of `instant` where the phone is now. */
 	getLocalDate: (instant) => getLocalTimestamp(instant).slice(0, 10),
 };

@@ -38,8 +38,9 @@ const PAGE_STYLES = `
  * @param {{certificate: import("../../services/api/schema").Certificate, wording: Record<string, string>, fontUrls: {display: string, body: string}}} content
  */
 export function renderCertificateHtml({ certificate, wording, fontUrls }) {
-	const { nameOnCertificate: name, level, code, verificationUrl } = certificate;
-	const entries = Object.entries({ ...wording, name, level, code, verificationUrl });
+	const { nameOnCertificate: name, studyLang, level, code, verificationUrl } = certificate;
+	const seal = level ?? studyLang.toUpperCase();
+	const entries = Object.entries({ ...wording, name, seal, code, verificationUrl });
 	const text = Object.fromEntries(entries.map(([key, value]) => [key, escapeHtml(value)]));
 	const qr = createQrPath(verificationUrl);
 
@@ -64,9 +65,9 @@ export function renderCertificateHtml({ certificate, wording, fontUrls }) {
 			<p class="name ${name.length > LONG_NAME_LENGTH ? "long" : ""}">${text.name}</p>
 			<p class="secondary">${text.achievement}</p>
 			<h2>${text.subject}</h2>
-			<p>${text.levelDescription}</p>
+			<p>${text.description}</p>
 		</section>
-		<p class="seal">${text.level}</p>
+		<p class="seal">${text.seal}</p>
 		<section class="details">
 			<dl>
 				<dt>${text.issueDateLabel}</dt><dd>${text.issueDate}</dd>

@@ -4,6 +4,8 @@ import Joi from "joi";
 
 // Text pasted from contacts or a chat often has these invisible marks, which the server refuses.
 const DIRECTION_MARKS = /[\u061C\u200E\u200F\u202A-\u202E\u2066-\u2069]/g;
+const INVISIBLE_CHARACTERS = /[\p{Cf}\p{Default_Ignorable_Code_Point}]/gu;
+const UNDECODABLE_CHARACTERS = /[\uFFFD\p{Cs}]/u;
 
 /** Builds a rule for one line of text, counted in code points as the server counts it. */
 function createTextRule({ minLength, maxLength, messageKey }) {
@@ -58,7 +60,11 @@ export const nameSchemas = {
 			minLength: 2,
 			maxLength: 60,
 			messageKey: "validation.certificateName",
-		}),
+		})
+			.replace(INVISIBLE_CHARACTERS, "")
+			.custom((name) => name.normalize("NFC"))
+			.pattern(/\p{L}.*\p{L}/u)
+			.pattern(UNDECODABLE_CHARACTERS, { invert: true }),
 	}),
 };
 

@@ -7,7 +7,7 @@ import { createRetryingTask } from "./retryingTask";
 const MIN_RECOVERY_INTERVAL_MS = 30_000;
 
 function createTasks(stores, clock) {
-	const { progress, examAnswers, entitlement, certificates, downloads } = stores;
+	const { progress, exams, entitlement, certificates, downloads } = stores;
 
 	// The automatic downloads depend on the learner's settings, the entitlement and the catalog.
 	function createRefreshTask(refresh) {
@@ -19,7 +19,9 @@ function createTasks(stores, clock) {
 
 	return {
 		progress: createRefreshTask(progress.getState().sync),
-		examAnswers: createRetryingTask(examAnswers.getState().sendAnswers, TEST_RETRY_OPTIONS),
+		examAnswers: createRetryingTask(exams.getState().sendAnswers, TEST_RETRY_OPTIONS),
+		examClips: createRetryingTask(exams.getState().fetchClips, TEST_RETRY_OPTIONS),
+		exams: createRetryingTask(exams.getState().refresh),
 		entitlement: createRefreshTask(entitlement.getState().refresh),
 		certificates: createRetryingTask(certificates.getState().refresh),
 		downloads: createRetryingTask((resetBackoff) =>
@@ -65,6 +67,7 @@ export function createBackgroundSync({ api, clock }) {
 		const subscriptions = [
 			api.liveUpdates.subscribe(requestRun),
 			connection.subscribe(handleReachability),
+			stores.exams.getState().watchDeadlines(),
 			stores.progress.subscribe(handleProgress),
 		];
 		Object.keys(tasks).forEach(requestRun);

@@ -1,6 +1,5 @@
 import { createLessonFiles } from "../../services/storage/lessonFiles";
 import { createMediaCache } from "../../services/storage/mediaCache";
-import { createPlacementDrafts } from "../../services/storage/placementDrafts";
 import { createUserStorage } from "../../services/storage/userStorage";
 import { createBackgroundSync } from "./backgroundSync";
 import { openCatalogStore } from "./catalogStore";
@@ -8,11 +7,11 @@ import { openCertificateStore } from "./certificateStore";
 import { createContentRetention } from "./contentRetention";
 import { openDownloadStore } from "./downloadStore";
 import { openEntitlementStore } from "./entitlementStore";
-import { openExamAnswerStore } from "./examAnswerStore";
+import { openExamStore } from "./examStore";
 import { openLessonStore } from "./lessonStore";
 import { createPhraseStore } from "./phraseStore";
+import { openPlacementStore } from "./placementStore";
 import { openProgressStore } from "./progressStore";
-import { openRunningTestStore } from "./runningTestStore";
 
 /** Loads one learner's stores from the device. A session gets new ones, so none outlives its user. */
 export async function openLearnerStores({ services, api, user, saveToken }) {
@@ -23,25 +22,23 @@ export async function openLearnerStores({ services, api, user, saveToken }) {
 	const billing = services.createBilling(api);
 	const backgroundSync = createBackgroundSync({ api, clock });
 	const requestSync = () => backgroundSync.requestRun("progress");
-	const requestSend = () => backgroundSync.requestRun("examAnswers");
 	const requestDownload = () => backgroundSync.requestRun("downloads");
 
-	const [progress, catalog, entitlement, certificates, examAnswers, runningTest] =
-		await Promise.all([
-			openProgressStore({ storage, lessonFiles, api, clock, crypto, user, saveToken, requestSync }),
-			openCatalogStore({ storage, api }),
-			openEntitlementStore({ storage, billing, clock }),
-			openCertificateStore({ storage, api }),
-			openExamAnswerStore({ storage, api, requestSend }),
-			openRunningTestStore({ storage, clock }),
-		]);
-	const listReservedUrls = () => [];
+	const [progress, catalog, entitlement, certificates] = await Promise.all([
+		openProgressStore({ storage, lessonFiles, api, clock, crypto, user, saveToken, requestSync }),
+		openCatalogStore({ storage, api }),
+		openEntitlementStore({ storage, billing, clock }),
+		openCertificateStore({ storage, api, clock }),
+	]);
+	const { requestRun } = backgroundSync;
+	const exams = await openExamStore({ storage, api, media, clock, progress, requestRun });
+	const placement = await openPlacementStore({ storage, api, progress });
 	const retention = createContentRetention({
 		media,
 		lessonFiles,
 		catalog,
 		progress,
-		listReservedUrls,
+		listReservedUrls: exams.getState().listClipUrls,
 	});
 	const lessons = await openLessonStore({
 		storage,
@@ -61,14 +58,13 @@ export async function openLearnerStores({ services, api, user, saveToken }) {
 		billing,
 		storage,
 		media,
-		placementDrafts: createPlacementDrafts(storage),
 		stores: {
 			progress,
 			catalog,
 			entitlement,
 			certificates,
-			examAnswers,
-			runningTest,
+			exams,
+			placement,
 			lessons,
 			downloads,
 			phrases,

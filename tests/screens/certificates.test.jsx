@@ -19,33 +19,45 @@ async function launchWithPass(settings) {
 	return { account, device, certificate };
 }
 
-async function saveName(name) {
+async function previewName(name) {
 	await typeText("Full name", name);
-	await pressButton("Save");
+	await pressButton("Preview");
+}
+
+async function confirmName(name) {
+	await previewName(name);
+	await pressButton("Issue my certificate");
 }
 
 it("issues the certificate of an earlier pass once a name is given", async () => {
 	const { account } = await launchWithPass({ certificateName: undefined });
-	await saveName("  A & B <C> ");
+	await confirmName("  A & B <C> ");
+	await expectText("Share link");
 	await expectText("A & B <C>");
 	const { certificates } = await account.callApi("GET", "/certificates");
 	expect(certificates).toMatchObject([{ nameOnCertificate: "A & B <C>" }]);
 });
 
-it("refuses a name of one character", async () => {
+it("refuses a name without letters in the form", async () => {
 	await launchWithPass({ certificateName: undefined });
-	await saveName("A");
-	await expectText("Use 2 to 60 characters.");
+	await previewName("..");
+	await expectText("Use 2 to 60 characters, with at least two letters.");
 });
 
-it("asks for a connection to issue a certificate", async () => {
-	const { device } = await launchWithPass({ certificateName: undefined });
+it("issues the corrected name after a typo was refused offline", async () => {
+	const { account, device } = await launchWithPass({ certificateName: undefined });
 	device.setConnected(false);
-	await saveName("Deniz Kaya");
+	await confirmName("Ayse Ylmaz");
 	await expectText("Connect to continue.");
+
+	device.setConnected(true);
+	await confirmName("Ayşe Yılmaz");
+	await expectText("Share link");
+	const { certificates } = await account.callApi("GET", "/certificates");
+	expect(certificates).toMatchObject([{ nameOnCertificate: "Ayşe Yılmaz" }]);
 });
 
-it("shares the verification link", async () => {
+it("shares the verification URL", async () => {
 	const { device, certificate } = await launchWithPass();
 	await pressButton("Share link");
 	expect(device.services.links.shareText).toHaveBeenCalledWith(
@@ -65,4 +77,5 @@ it("exports a PDF for Gold, with the name as text", async () => {
 	expect(device.services.pdf.share.mock.calls).toMatchObject([
 		[{ html: expect.stringContaining(">A &amp; B &lt;C&gt;</p>") }],
 	]);
+	expect(device.services.pdf.share.mock.calls[0][0].html).toContain("neither speaking nor writing");
 });

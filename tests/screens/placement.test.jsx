@@ -20,6 +20,7 @@ const server = setUpServer();
 async function openPlacementFromSettings() {
 	await openProfileLink("Settings");
 	await pressButton(/^Placement test/);
+	await pressButton("Start");
 }
 
 it("marks B2 as current after 13 correct answers at the end of onboarding", async () => {
@@ -39,16 +40,27 @@ it("marks B2 as current after 13 correct answers at the end of onboarding", asyn
 	await expectLabel("B2, current level");
 });
 
-it("resumes at the next question after a restart", async () => {
+it("leads from Home back to the next question after an offline restart", async () => {
 	const { device } = await createLearner(server);
 	launchApp(device);
 	await openPlacementFromSettings();
 	await pressButton("I don't know");
 	await pressButton("I don't know");
 
+	device.setConnected(false);
 	restartApp(device);
-	await openPlacementFromSettings();
+	await pressButton(/^Finish your placement test/);
+	await pressButton("Resume");
 	await expectText("3/20");
+});
+
+it("starts no test from the Settings row before its introduction", async () => {
+	const { device } = await createLearner(server);
+	launchApp(device);
+	await openProfileLink("Settings");
+	await pressButton(/^Placement test/);
+	await expectText(/^The result replaces your current level, A1/);
+	expect(device.requestedPaths).not.toContain("/placements");
 });
 
 it("offers a retake only after 7 days", async () => {

@@ -22,3 +22,19 @@ export async function takeExam(server, account, correctCount) {
 	);
 	return account.callApi("POST", `/exams/${id}/submit`, { answers });
 }
+
+/** Takes the English screening test through the API and skips its last question. */
+export async function takeScreening(server, account) {
+	const { id } = await account.callApi("POST", "/screenings", { studyLang: "en" });
+	const answers = [...(await server.getAnswerKey(id)).slice(0, -1), NO_ANSWER];
+	return account.callApi("POST", `/exams/${id}/submit`, { answers });
+}
+
+/** Saves the first `count` answers of the open attempt correctly, as another phone would. */
+export async function saveCorrectAnswers(server, account, { count, isSubmitted }) {
+	const [{ id }] = (await account.callApi("GET", "/exams")).attempts;
+	const answers = (await server.getAnswerKey(id))
+		.slice(0, count)
+		.map((optionIndex, questionIndex) => ({ questionIndex, optionIndex }));
+	return account.callApi("PATCH", `/exams/${id}`, { answers, isSubmitted });
+}

@@ -82,6 +82,7 @@ export function createFakeDevice(server, session = null) {
 			now: () => new Date(getWallMs()),
 			getLocalDate: toLocalDate,
 			getLocalTimestamp: (instant) => formatTimestamp(instant, -instant.getTimezoneOffset()),
+			getUtcOffsetMinutes: () => -new Date(getWallMs()).getTimezoneOffset(),
 			takeReading: () => ({ wallMs: getWallMs(), monotonicMs: server.getNow().getTime() }),
 		},
 		credentials: {
