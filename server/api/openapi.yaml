@@ -116,6 +116,18 @@ paths:
       responses:
         "204": { description: "Deleted. Every token of the account now gets 401 `account_deleted`." }
         default: { $ref: "#/components/responses/Error" }
+  /me/export:
+    get:
+      operationId: exportMe
+      tags: [account]
+      description: "Errors: 429 `rate_limited` with `retryAt`."
+      responses:
+        "200":
+          description: The learner's data.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/DataExport" }
+        default: { $ref: "#/components/responses/Error" }
   /courses:
     get:
       operationId: listCourses
@@ -337,7 +349,7 @@ paths:
     post:
       operationId: issueCertificate
       tags: [certificate]
-      description: "Returns the existing certificate, if any. Errors: 403 `exam_not_passed`, 409 `certificate_name_required`."
+      description: "Returns the existing certificate, if any. Errors: 403 `exam_not_passed`, 409 `certificate_name_required` or `certificate_revoked`."
       requestBody:
         required: true
         content:
@@ -437,6 +449,78 @@ paths:
       parameters: [$ref: "#/components/parameters/IdPath"]
       responses:
         "204": { description: The grant's unused time is removed. }
+        default: { $ref: "#/components/responses/Error" }
+  /admin/grant-batches:
+    post:
+      operationId: grantBatch
+      tags: [billing]
+      description: |
+        Adds a free period to each address, once for each `batchId`. An address without an account gets it at its first
+        sign-in within a year. One invalid address fails the request before anything is granted.
+      security: [admin: []]
+      x-max-body-bytes: 262144
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: "#/components/schemas/GrantBatchRequest" }
+      responses:
+        "200":
+          description: One grant for each distinct address.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/GrantBatch" }
+        default: { $ref: "#/components/responses/Error" }
+  /admin/learners:
+    get:
+      operationId: findLearners
+      tags: [account]
+      security: [admin: []]
+      parameters:
+        - name: query
+          in: query
+          required: true
+          description: A whole e-mail address, name, user id, certificate code or payment id.
+          schema: { type: string, minLength: 1, maxLength: 320 }
+      responses:
+        "200":
+          description: At most 20 learners, newest first.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/LearnerList" }
+        default: { $ref: "#/components/responses/Error" }
+  /admin/email-changes:
+    post:
+      operationId: changeEmail
+      tags: [account]
+      description: "Moves an account to another address and ends its sessions. Errors: 404 `not_found`, 409 `email_taken`."
+      security: [admin: []]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: "#/components/schemas/EmailChange" }
+      responses:
+        "200": { $ref: "#/components/responses/User" }
+        default: { $ref: "#/components/responses/Error" }
+  /admin/certificates/{id}:
+    patch:
+      operationId: updateCertificate
+      tags: [certificate]
+      description: "`id` is the certificate's code. Errors: 404 `not_found`, also if its holder deleted the account."
+      security: [admin: []]
+      parameters: [$ref: "#/components/parameters/IdPath"]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: "#/components/schemas/CertificateUpdate" }
+      responses:
+        "200":
+          description: The certificate.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/Certificate" }
         default: { $ref: "#/components/responses/Error" }
   /admin/content:
     get:
@@ -1318,6 +1402,10 @@ components:
         issuedAt: { type: string, format: date-time }
         issueDate: { $ref: "#/components/schemas/LocalDate" }
         revoked: { type: boolean }
+        isWithdrawn:
+          description: The operator revoked it, and not the deletion of its holder's account.
+          type: boolean
+          x-go-type-skip-optional-pointer: true
         verificationUrl: { type: string, description: Absolute. }
     CertificateList:
       type: object
@@ -1341,6 +1429,7 @@ components:
       properties:
         purchasesAvailable: { type: boolean, description: "False without a provider; `plans` is then empty." }
         currency: { type: string, description: ISO 4217. }
+        supportEmail: { type: string, description: Whom to ask for a subscription. Present only without a provider. }
         plans: { type: array, items: { $ref: "#/components/schemas/Plan" } }
     Checkout:
       type: object
@@ -1398,3 +1487,95 @@ components:
         tier: { $ref: "#/components/schemas/PaidTier" }
         startsAt: { type: string, format: date-time }
         endsAt: { type: string, format: date-time }
+    GrantBatchRequest:
+      type: object
+      required: [batchId, emails, tier, planMonths]
+      properties:
+        batchId: { type: string, pattern: '^[\w-]{1,80}$' }
+        emails: { type: array, minItems: 1, maxItems: 500, items: { type: string, maxLength: 320 } }
+        tier: { $ref: "#/components/schemas/PaidTier" }
+        planMonths: { $ref: "#/components/schemas/PlanMonths" }
+    GrantBatch:
+      type: object
+      required: [grants]
+      properties:
+        grants: { type: array, items: { $ref: "#/components/schemas/BatchGrant" } }
+    BatchGrant:
+      type: object
+      required: [email, grantId, status]
+      properties:
+        email: { type: string }
+        grantId: { type: string }
+        status:
+          description: "`pending` waits for a sign-in. `repeated` added nothing, since the learner already had this batch's grant."
+          type: string
+          enum: [granted, pending, repeated]
+    EmailChange:
+      type: object
+      required: [email, newEmail]
+      properties:
+        email: { type: string, maxLength: 320 }
+        newEmail: { type: string, maxLength: 320 }
+    CertificateUpdate:
+      type: object
+      additionalProperties: false
+      properties:
+        certificateName: { type: string }
+        revoked: { type: boolean }
+    Payment:
+      description: A provider's payment, or a grant. The id of a grant is `grant:` and its `grantId`.
+      type: object
+      required: [id, tier, planMonths, status]
+      properties:
+        id: { type: string }
+        tier: { $ref: "#/components/schemas/PaidTier" }
+        planMonths: { $ref: "#/components/schemas/PlanMonths" }
+        status: { $ref: "#/components/schemas/PaymentStatus" }
+        paidAt: { type: string, format: date-time }
+        priceMinorUnits: { type: integer }
+        currency: { type: string }
+    CheckoutRecord:
+      type: object
+      required: [id, tier, planMonths, priceMinorUnits, currency, createdAt]
+      properties:
+        id: { type: string }
+        tier: { $ref: "#/components/schemas/PaidTier" }
+        planMonths: { $ref: "#/components/schemas/PlanMonths" }
+        priceMinorUnits: { type: integer }
+        currency: { type: string }
+        createdAt: { type: string, format: date-time }
+    PlacementRecord:
+      type: object
+      required: [studyLang, answers, correct, level, takenAt]
+      properties:
+        studyLang: { $ref: "#/components/schemas/StudyLang" }
+        answers: { type: array, items: { $ref: "#/components/schemas/OptionIndex" } }
+        correct: { type: integer }
+        level: { $ref: "#/components/schemas/Level" }
+        takenAt: { type: string, format: date-time }
+    Learner:
+      description: What support sees of an account. It holds none of the learner's own texts.
+      type: object
+      required: [user, sessionCount, entitlement, payments, examAttempts, certificates]
+      properties:
+        user: { $ref: "#/components/schemas/User" }
+        sessionCount: { type: integer, format: int64 }
+        entitlement: { $ref: "#/components/schemas/Entitlement" }
+        payments: { type: array, items: { $ref: "#/components/schemas/Payment" } }
+        examAttempts: { type: array, items: { $ref: "#/components/schemas/ExamAttempt" } }
+        certificates: { type: array, items: { $ref: "#/components/schemas/Certificate" } }
+    LearnerList:
+      type: object
+      required: [learners]
+      properties:
+        learners: { type: array, items: { $ref: "#/components/schemas/Learner" } }
+    DataExport:
+      type: object
+      required: [exportedAt, account, progress, placements, checkouts, reports]
+      properties:
+        exportedAt: { type: string, format: date-time }
+        account: { $ref: "#/components/schemas/Learner" }
+        progress: { $ref: "#/components/schemas/SyncResponse" }
+        placements: { type: array, items: { $ref: "#/components/schemas/PlacementRecord" } }
+        checkouts: { type: array, items: { $ref: "#/components/schemas/CheckoutRecord" } }
+        reports: { type: array, items: { $ref: "#/components/schemas/ContentReport" } }

@@ -62,7 +62,7 @@ func (l testLogin) create(ctx context.Context, instance *app.App) error {
 		return err
 	}
 	if l.tier != "" {
-		grant := api.GrantRequest{Tier: l.tier, PlanMonths: 6, GrantID: new("dev-" + string(l.tier))}
+		grant := api.GrantRequest{Tier: l.tier, PlanMonths: 6, GrantID: new("dev-" + signIn.User.ID)}
 		if _, err := instance.Billing.GrantSubscription(ctx, signIn.User.ID, grant); err != nil {
 			return err
 		}

@@ -75,16 +75,16 @@ func TestJobs_HintDeviceWhenPeriodEnds(t *testing.T) {
 	assert.Equal(t, "entitlement", socket.ReadHint().Type)
 }
 
-func TestJobs_PurgeExpiredCodeAgainAfterRedisRestarts(t *testing.T) {
+func TestJobs_RunAgainAfterRedisRestarts(t *testing.T) {
 	t.Parallel()
 	d, redis := newDeployment(t), startRedis(t)
-	server, db := d.startServer(redis.getEnvironment()...), databasetest.Open(t, d.postgres.url)
+	d.signIn(d.startServer(redis.getEnvironment()...), learnerEmail)
+	db := databasetest.Open(t, d.postgres.url)
 
 	for range 2 {
-		d.signIn(server, learnerEmail)
-		require.EqualValues(t, 1, db.Exec("UPDATE sign_in_codes SET created_at = now() - interval '2 hours'").RowsAffected)
+		require.EqualValues(t, 1, db.Exec("UPDATE users SET period_ends_at = now()").RowsAffected)
 
-		waitUntil(t, "the code is purged", func() bool { return !hasRow(t, db, "sign_in_codes", "true") })
+		waitUntil(t, "the period's end is processed", func() bool { return hasRow(t, db, "users", "period_ends_at IS NULL") })
 
 		redis.kill()
 		redis.start()

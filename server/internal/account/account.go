@@ -30,6 +30,8 @@ type Service struct {
 	Secret []byte
 	// TombstoneDirectory is shared by all instances.
 	TombstoneDirectory string
+	// AfterSignIn runs when the user and the session are committed.
+	AfterSignIn []func(ctx context.Context, user *User) error
 	// BeforeDelete runs in the deletion's transaction, for data that must outlive the user row.
 	BeforeDelete []func(tx *gorm.DB, userID string) error
 }
@@ -71,11 +73,12 @@ func (s *Service) DeleteUser(ctx context.Context, userID string) error {
 		if err := tx.Create(&deletedUser{ID: userID}).Error; err != nil {
 			return err
 		}
-		return tx.Delete(user).Error // Foreign keys delete the other rows.
+		return tx.Delete(user).Error // Foreign keys detach the payments and delete the other rows.
 	})
 	if err != nil {
 		return fmt.Errorf("delete user %s: %w", userID, err)
 	}
+	s.Logger.InfoContext(ctx, "account deleted", "userId", userID)
 	s.writeTombstone(userTombstones, userID)
 	s.Hub.Publish(userID, realtime.TopicSessions)
 	return nil

@@ -15,8 +15,17 @@ import (
 
 const codeLifetime = 10 * time.Minute
 
+// codePurpose is the one action that a code authorizes. Its value is part of the code's hash.
+type codePurpose string
+
+const (
+	purposeSignIn   codePurpose = "sign-in-code"
+	purposeDeletion codePurpose = "deletion-code"
+)
+
 type signInCode struct {
 	ID          int64
+	Purpose     codePurpose
 	Email       string
 	Mailbox     string
 	ClientHash  []byte
@@ -27,8 +36,8 @@ type signInCode struct {
 }
 
 // findValidCodes returns the unused and unexpired codes of email, newest first.
-func findValidCodes(tx *gorm.DB, email string, now time.Time) (codes []signInCode, err error) {
-	err = tx.Order("id DESC").Find(&codes, "email = ? AND NOT is_used AND created_at > ?", email, now.Add(-codeLifetime)).Error
+func findValidCodes(tx *gorm.DB, purpose codePurpose, email string, now time.Time) (codes []signInCode, err error) {
+	err = tx.Order("id DESC").Find(&codes, "email = ? AND purpose = ? AND NOT is_used AND created_at > ?", email, purpose, now.Add(-codeLifetime)).Error
 	return codes, err
 }
 
@@ -43,8 +52,8 @@ func (s *Service) runWithMailboxLock(ctx context.Context, email string, change f
 	})
 }
 
-func (s *Service) hashCode(email, code string) []byte {
-	return s.computeKeyedHash("sign-in-code", email, code)
+func (s *Service) hashCode(purpose codePurpose, email, code string) []byte {
+	return s.computeKeyedHash(string(purpose), email, code)
 }
 
 // hashClient identifies a client without storing its IP address.

@@ -30,6 +30,15 @@ var ErrMailUnavailable = apperror.New(apperror.KindUnavailable, "mail_unavailabl
 
 // StartEmailSignIn mails a new code. The address's earlier codes stay valid.
 func (s *Service) StartEmailSignIn(ctx context.Context, rawEmail, clientIP string, explainLang api.ExplainLang) error {
+	return s.requestCode(ctx, purposeSignIn, rawEmail, clientIP, explainLang)
+}
+
+// StartDeletion mails a code for ConfirmDeletion. It does not reveal whether the address has an account.
+func (s *Service) StartDeletion(ctx context.Context, rawEmail, clientIP string, explainLang api.ExplainLang) error {
+	return s.requestCode(ctx, purposeDeletion, rawEmail, clientIP, explainLang)
+}
+
+func (s *Service) requestCode(ctx context.Context, purpose codePurpose, rawEmail, clientIP string, explainLang api.ExplainLang) error {
 	email, err := NormalizeEmail(rawEmail)
 	if err != nil {
 		return err
@@ -39,10 +48,11 @@ func (s *Service) StartEmailSignIn(ctx context.Context, rawEmail, clientIP strin
 		return err
 	}
 	row := &signInCode{
+		Purpose:     purpose,
 		Email:       email,
 		Mailbox:     getMailbox(email),
 		ClientHash:  s.hashClient(clientIP),
-		CodeHash:    s.hashCode(email, code),
+		CodeHash:    s.hashCode(purpose, email, code),
 		ExplainLang: explainLang,
 		CreatedAt:   s.Clock.Now(),
 	}
@@ -62,7 +72,7 @@ func (s *Service) sendCode(ctx context.Context, row *signInCode, code string) er
 	// The learner expects the mail even if their connection drops.
 	ctx, cancel := context.WithTimeout(context.WithoutCancel(ctx), time.Minute)
 	defer cancel()
-	err := s.Mailer.Send(ctx, buildCodeMessage(row.Email, code, row.ExplainLang))
+	err := s.Mailer.Send(ctx, buildCodeMessage(row, code))
 	if errors.Is(err, mail.ErrUnconfirmed) {
 		s.Logger.WarnContext(ctx, "a sign-in code may not arrive", "error", err)
 	} else if err != nil {
@@ -94,18 +104,18 @@ func checkCodeLimits(tx *gorm.DB, code *signInCode) error {
 		return nil
 	}
 	// Other clients can exhaust the mailbox's limit, which must not leave an account without a code.
-	if isExempt, err := isAccountWithoutValidCode(tx, code.Email, code.CreatedAt); err != nil || isExempt {
+	if isExempt, err := isAccountWithoutValidCode(tx, code.Purpose, code.Email, code.CreatedAt); err != nil || isExempt {
 		return err
 	}
 	return limitErr
 }
 
-func isAccountWithoutValidCode(tx *gorm.DB, email string, now time.Time) (bool, error) {
+func isAccountWithoutValidCode(tx *gorm.DB, purpose codePurpose, email string, now time.Time) (bool, error) {
 	var accountCount int64
 	if err := tx.Model(&User{}).Where("email = ?", email).Count(&accountCount).Error; err != nil {
 		return false, err
 	}
-	codes, err := findValidCodes(tx, email, now)
+	codes, err := findValidCodes(tx, purpose, email, now)
 	return accountCount > 0 && len(codes) == 0, err
 }
 

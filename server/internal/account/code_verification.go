@@ -21,29 +21,51 @@ var nonDigitPattern = regexp.MustCompile(`\D`)
 
 // VerifyEmailSignIn exchanges any valid code of the address for a session.
 func (s *Service) VerifyEmailSignIn(ctx context.Context, rawEmail, rawCode, clientIP string) (api.Session, error) {
-	email, err := NormalizeEmail(rawEmail)
+	code, err := s.useCode(ctx, purposeSignIn, rawEmail, rawCode, clientIP)
 	if err != nil {
 		return api.Session{}, err
 	}
+	return s.signIn(ctx, Identity{AuthID: emailAuthIDPrefix + code.Email, Email: code.Email}, code.ExplainLang)
+}
+
+// ConfirmDeletion deletes the account of the address in exchange for a code from StartDeletion. It
+// returns apperror.ErrNotFound if the code is valid and the address has no account.
+func (s *Service) ConfirmDeletion(ctx context.Context, rawEmail, rawCode, clientIP string) error {
+	code, err := s.useCode(ctx, purposeDeletion, rawEmail, rawCode, clientIP)
+	if err != nil {
+		return err
+	}
+	user, err := s.FindUserByEmail(ctx, code.Email)
+	if err != nil {
+		return err
+	}
+	return s.DeleteUser(ctx, user.ID)
+}
+
+func (s *Service) useCode(ctx context.Context, purpose codePurpose, rawEmail, rawCode, clientIP string) (*signInCode, error) {
+	email, err := NormalizeEmail(rawEmail)
+	if err != nil {
+		return nil, err
+	}
 	var usedCode *signInCode
 	err = s.runWithMailboxLock(ctx, email, func(tx *gorm.DB) (err error) {
-		usedCode, err = s.attemptCode(tx, email, nonDigitPattern.ReplaceAllString(rawCode, ""), clientIP)
+		usedCode, err = s.attemptCode(tx, purpose, email, nonDigitPattern.ReplaceAllString(rawCode, ""), clientIP)
 		return err
 	})
 	if err != nil {
-		return api.Session{}, fmt.Errorf("check sign-in code: %w", err)
+		return nil, fmt.Errorf("check %s: %w", purpose, err)
 	}
 	if usedCode == nil {
-		return api.Session{}, ErrInvalidCode
+		return nil, ErrInvalidCode
 	}
-	return s.signIn(ctx, Identity{AuthID: "email:" + email, Email: email}, usedCode.ExplainLang)
+	return usedCode, nil
 }
 
 // attemptCode marks the matching code as used and returns it. If none matches, it records the
 // failure and returns nil without an error, so that the transaction commits.
-func (s *Service) attemptCode(tx *gorm.DB, email, code, clientIP string) (*signInCode, error) {
+func (s *Service) attemptCode(tx *gorm.DB, purpose codePurpose, email, code, clientIP string) (*signInCode, error) {
 	now := s.Clock.Now()
-	codes, err := findValidCodes(tx, email, now)
+	codes, err := findValidCodes(tx, purpose, email, now)
 	if err != nil || len(codes) == 0 {
 		return nil, err
 	}
@@ -56,7 +78,7 @@ func (s *Service) attemptCode(tx *gorm.DB, email, code, clientIP string) (*signI
 		return nil, err
 	}
 
-	codeHash := s.hashCode(email, code)
+	codeHash := s.hashCode(purpose, email, code)
 	index := slices.IndexFunc(codes, func(valid signInCode) bool { return hmac.Equal(valid.CodeHash, codeHash) })
 	if index < 0 {
 		return nil, tx.Create(&attempt).Error

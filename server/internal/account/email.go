@@ -8,7 +8,11 @@ import (
 	"gangway/internal/apperror"
 )
 
-const maxEmailLength = 254 // RFC 5321
+const (
+	maxEmailLength      = 254 // RFC 5321
+	emailAuthIDPrefix   = "email:"
+	invalidEmailMessage = "must be an address such as name@example.com"
+)
 
 // NormalizeEmail trims and lower-cases a bare ASCII address.
 func NormalizeEmail(rawEmail string) (string, error) {
@@ -17,7 +21,7 @@ func NormalizeEmail(rawEmail string) (string, error) {
 	isASCII := !strings.ContainsFunc(email, func(character rune) bool { return character > unicode.MaxASCII })
 	address, err := mail.ParseAddress(email)
 	if err != nil || address.Address != email || !isASCII || !strings.Contains(domain, ".") || len(email) > maxEmailLength {
-		return "", apperror.NewInvalidField("email", "must be an address such as name@example.com")
+		return "", apperror.NewInvalidField("email", invalidEmailMessage)
 	}
 	return email, nil
 }

@@ -77,6 +77,11 @@ func (s *Service) signIn(ctx context.Context, identity Identity, explainLang api
 	if err != nil {
 		return api.Session{}, fmt.Errorf("create session: %w", err)
 	}
+	for _, hook := range s.AfterSignIn {
+		if err := hook(ctx, &user); err != nil {
+			return api.Session{}, err
+		}
+	}
 	token, err := SignToken(s.Secret, sessionID, user.ID, now)
 	return api.Session{Token: token, User: user.ToAPI(civil.DateOf(now))}, err
 }
@@ -165,6 +170,12 @@ func (s *Service) RenewToken(ctx context.Context, session *Session) (*string, er
 	}
 	token, err := SignToken(s.Secret, session.ID, session.User.ID, now)
 	return &token, err
+}
+
+// CountSessions returns the number of devices on which the user is signed in.
+func (s *Service) CountSessions(ctx context.Context, userID string) (sessionCount int64, err error) {
+	err = s.DB.WithContext(ctx).Model(&sessionRow{}).Where("user_id = ? AND expires_at > ?", userID, s.Clock.Now()).Count(&sessionCount).Error
+	return sessionCount, err
 }
 
 // DeleteSession signs one device out.

@@ -25,6 +25,7 @@ import (
 	"gangway/internal/ratelimit"
 	"gangway/internal/realtime"
 	"gangway/internal/report"
+	"gangway/internal/support"
 )
 
 // Dependencies are the parts that an entry point chooses.
@@ -76,10 +77,23 @@ func New(config config.Config, deps Dependencies) (*App, error) {
 	server.Reports = &report.Service{DB: deps.DB}
 	server.Certificates = &certificate.Service{DB: deps.DB, Clock: deps.Clock, Hub: hub, PublicURL: config.PublicURL}
 	server.Assessments = &assessment.Service{DB: deps.DB, Clock: deps.Clock, Hub: hub, Certificates: server.Certificates}
-	server.Billing = &billing.Service{DB: deps.DB, Clock: deps.Clock, Hub: hub, Config: config.Billing}
+	server.Billing = &billing.Service{
+		DB: deps.DB, Clock: deps.Clock, Hub: hub, Config: config.Billing, Accounts: server.Accounts, SupportEmail: config.Operator.Email,
+	}
+	server.Accounts.AfterSignIn = append(server.Accounts.AfterSignIn, server.Billing.ClaimPendingGrants)
+	server.Support = &support.Service{
+		DB:            deps.DB,
+		Clock:         deps.Clock,
+		ExportLimiter: ratelimit.New(deps.Clock, support.ExportsPerHour, time.Hour),
+		Accounts:      server.Accounts,
+		Assessments:   server.Assessments,
+		Billing:       server.Billing,
+		Certificates:  server.Certificates,
+		Progress:      server.Progress,
+		Reports:       server.Reports,
+	}
 
 	jobRunner, err := jobs.NewRunner(config.RedisURL, config.JobInterval, deps.Logger, map[string]jobs.Job{
-		"accounts:purge_expired": server.Accounts.PurgeExpired,
 		"certificates:send_mail": func(ctx context.Context) error { return server.Certificates.SendPendingMail(ctx, deps.Mailer) },
 		"exams:close_expired":    server.Assessments.CloseExpiredAttempts,
 		"plans:expire":           server.Billing.ExpirePeriods,

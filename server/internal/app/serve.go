@@ -34,6 +34,7 @@ func (a *App) Serve(ctx context.Context, listener net.Listener) error {
 	defer workers.Wait()
 	defer stopWorkers()
 	workers.Go(func() { a.Hub.Run(workerCtx) })
+	workers.Go(func() { a.enforceRetention(workerCtx) })
 	workers.Go(func() {
 		if err := a.jobRunner.Run(workerCtx); err != nil {
 			a.Logger.Error("background jobs stopped", "error", err)

@@ -31,10 +31,12 @@ var checkoutLimit = ratelimit.Window{MaxCount: 30, Duration: 24 * time.Hour}
 
 // Service implements the billing operations.
 type Service struct {
-	DB     *gorm.DB
-	Clock  clock.Clock
-	Hub    *realtime.Hub
-	Config config.Billing
+	DB           *gorm.DB
+	Clock        clock.Clock
+	Hub          *realtime.Hub
+	Config       config.Billing
+	Accounts     *account.Service
+	SupportEmail string
 }
 
 // Checkout is a row of the checkouts table.
@@ -51,7 +53,7 @@ type Checkout struct {
 // ListPlans returns the price list, which is empty without a provider.
 func (s *Service) ListPlans() api.PlanList {
 	if s.Config.CheckoutURL == "" {
-		return api.PlanList{Plans: []api.Plan{}}
+		return api.PlanList{Plans: []api.Plan{}, SupportEmail: &s.SupportEmail}
 	}
 	list := api.PlanList{PurchasesAvailable: true, Currency: &s.Config.Currency}
 	for _, tier := range []api.PaidTier{api.PaidTierPremium, api.PaidTierGold} {

@@ -58,7 +58,7 @@ func TestBilling_IsUnavailableWithoutProvider(t *testing.T) {
 	t.Parallel()
 	client := apptest.New(t).SignIn(signInEmail)
 
-	assert.Equal(t, api.PlanList{Plans: []api.Plan{}}, apptest.Decode[api.PlanList](client.Get("/billing/plans")))
+	assert.Equal(t, api.PlanList{Plans: []api.Plan{}, SupportEmail: new("hello@example.com")}, apptest.Decode[api.PlanList](client.Get("/billing/plans")))
 	client.Post("/billing/checkouts", apptest.JSON{"tier": "gold", "planMonths": 1}).RequireError(http.StatusConflict, "purchases_unavailable")
 }
 

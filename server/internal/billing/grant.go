@@ -32,8 +32,11 @@ func (s *Service) GrantSubscription(ctx context.Context, userID string, request 
 	return api.Grant{GrantID: grantID, Entitlement: api.Entitlement(result)}, err
 }
 
-// RevokeGrant removes the unused time of a grant.
+// RevokeGrant deletes a pending grant, or removes the unused time of one that has started.
 func (s *Service) RevokeGrant(ctx context.Context, grantID string) error {
+	if result := s.DB.WithContext(ctx).Delete(&pendingGrant{}, "id = ?", grantID); result.Error != nil || result.RowsAffected > 0 {
+		return result.Error
+	}
 	var grant payment
 	err := s.DB.WithContext(ctx).Take(&grant, "id = ?", grantIDPrefix+grantID).Error
 	if errors.Is(err, gorm.ErrRecordNotFound) {

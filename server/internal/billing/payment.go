@@ -29,6 +29,7 @@ var entitlementStatuses = map[api.PaymentStatus]api.EntitlementStatus{
 	api.PaymentStatusCanceled: api.EntitlementStatusCanceled,
 }
 
+// payment outlives its account, whose deletion empties UserID.
 type payment struct {
 	ID              string
 	UserID          string
@@ -37,6 +38,8 @@ type payment struct {
 	Status          api.PaymentStatus
 	StatusChangedAt time.Time
 	PaidAt          *time.Time
+	PriceMinorUnits *int
+	Currency        *string
 }
 
 // recordPayment merges update into the stored payment and returns the user's subscription. It is the only

@@ -48,6 +48,8 @@ func (s *Service) ApplyEvent(ctx context.Context, event api.PaymentEvent) error 
 		UserID:          checkout.UserID,
 		Tier:            checkout.Tier,
 		PlanMonths:      checkout.PlanMonths,
+		PriceMinorUnits: &checkout.PriceMinorUnits,
+		Currency:        &checkout.Currency,
 		Status:          event.Status,
 		StatusChangedAt: event.OccurredAt,
 	})

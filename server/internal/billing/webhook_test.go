@@ -150,6 +150,18 @@ func TestWebhook_RejectsCheckoutOfConcurrentlyDeletedAccount(t *testing.T) {
 	actual.RequireError(http.StatusNotFound, "not_found")
 }
 
+func TestDeleteMe_KeepsPaymentWithoutItsLearner(t *testing.T) {
+	t.Parallel()
+	f := newWebhookFixture(t)
+	f.sendBody(f.buildBody("paid", 0))
+
+	f.client.Delete("/me").RequireStatus(http.StatusNoContent)
+
+	actual := map[string]any{}
+	require.NoError(t, f.server.DB.Table("payments").Take(&actual).Error)
+	assert.Subset(t, actual, map[string]any{"id": "payment-1", "user_id": nil, "price_minor_units": int32(2499), "currency": "EUR"})
+}
+
 func TestWebhook_GivesSameEntitlementInEitherDeliveryOrder(t *testing.T) {
 	t.Parallel()
 	cases := map[string]struct {

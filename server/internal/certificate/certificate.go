@@ -34,12 +34,13 @@ type certificateRow struct {
 	IssuedAt          time.Time
 	IssueDate         civil.Date `gorm:"type:date"`
 	Revoked           bool
+	IsWithdrawn       bool
 	MailDueAt         *time.Time
 }
 
 func (certificateRow) TableName() string { return "certificates" }
 
-// ListCertificates returns the user's certificates, newest first, and the passed exams that have none.
+// ListCertificates returns the user's valid certificates, newest first, and the passed exams that have none.
 // Those of positions are omitted unless includePositions is true.
 func (s *Service) ListCertificates(ctx context.Context, userID string, includePositions bool) (api.CertificateList, error) {
 	db := s.DB.WithContext(ctx)
@@ -55,7 +56,7 @@ func (s *Service) ListCertificates(ctx context.Context, userID string, includePo
 
 	list := api.CertificateList{Certificates: []api.Certificate{}, Unissued: []api.ExamSubject{}}
 	for _, row := range rows {
-		if isListed(row.BankID) {
+		if isListed(row.BankID) && !row.Revoked {
 			list.Certificates = append(list.Certificates, s.toAPI(row))
 		}
 	}
@@ -78,9 +79,9 @@ func ListPassedBanks(db *gorm.DB, userID string) ([]bank.ID, error) {
 	return bankIDs, nil
 }
 
-// IndexByBank returns the user's certificates.
+// IndexByBank returns the user's valid certificates.
 func (s *Service) IndexByBank(ctx context.Context, userID string) (map[bank.ID]*api.Certificate, error) {
-	rows, err := findRows(s.DB.WithContext(ctx).Where("user_id = ?", userID))
+	rows, err := findRows(s.DB.WithContext(ctx).Where("user_id = ? AND NOT revoked", userID))
 	certificates := map[bank.ID]*api.Certificate{}
 	for _, row := range rows {
 		certificates[row.BankID] = new(s.toAPI(row))
@@ -124,6 +125,7 @@ func (s *Service) toAPI(row certificateRow) api.Certificate {
 		IssuedAt:          row.IssuedAt,
 		IssueDate:         row.IssueDate,
 		Revoked:           row.Revoked,
+		IsWithdrawn:       row.IsWithdrawn,
 		VerificationURL:   s.PublicURL + "/verify/" + row.Code,
 	}
 }

@@ -19,6 +19,7 @@ import (
 
 var (
 	errExamNotPassed = apperror.New(apperror.KindForbidden, "exam_not_passed", "the learner has not passed this exam")
+	errRevoked       = apperror.New(apperror.KindConflict, "certificate_revoked", "the operator revoked this certificate")
 	errNameRequired  = apperror.New(apperror.KindConflict, "certificate_name_required", "certificateName must be set before a certificate is issued")
 )
 
@@ -44,6 +45,9 @@ func (s *Service) RequestCertificate(ctx context.Context, userID string, request
 			}
 		}
 		certificate, err = s.Issue(tx, userID, bankID, name, request.UtcOffsetMinutes)
+		if certificate.Revoked {
+			return errRevoked
+		}
 		return err
 	})
 	if err != nil {

@@ -33,7 +33,8 @@ type Config struct {
 	GoogleClientIDs        []string      `env:"GOOGLE_CLIENT_IDS"`
 	SignInsPerHour         int           `env:"SIGN_IN_REQUESTS_PER_HOUR" envDefault:"3000"`
 	SMTP                   SMTP          `envPrefix:"SMTP_"`
-	Billing                Billing       `envPrefix:"BILLING_"`
+	Operator               Operator
+	Billing                Billing `envPrefix:"BILLING_"`
 }
 
 // SMTP is the outgoing mail server.
@@ -56,6 +57,7 @@ func Load(environment []string) (Config, error) {
 		return Config{}, err
 	}
 	config.PublicURL = strings.TrimRight(config.PublicURL, "/")
+	config.Operator.applyDefaults(config.SMTP.From)
 	return config, config.validate()
 }
 
@@ -67,6 +69,7 @@ func (c Config) validate() error {
 		validateMinimum("DATABASE_MAX_CONNECTIONS", c.DatabaseMaxConnections, 2),
 		validateMinimum("SIGN_IN_REQUESTS_PER_HOUR", c.SignInsPerHour, 1),
 		validateMinimum("JOB_INTERVAL", c.JobInterval, time.Second),
+		c.Operator.validate(),
 		c.Billing.validate(),
 	}
 	if _, err := mail.ParseAddress(c.SMTP.From); err != nil {

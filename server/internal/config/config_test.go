@@ -29,6 +29,13 @@ func TestLoad_RemovesTrailingSlashOfPublicURL(t *testing.T) {
 	assert.Equal(t, "https://gangway.example.com", actual.PublicURL)
 }
 
+func TestLoad_DefaultsOperatorToSender(t *testing.T) {
+	actual, err := config.Load(requiredEnvironment)
+
+	require.NoError(t, err)
+	assert.Equal(t, config.Operator{Name: "Gangway", Email: "hello@example.com"}, actual.Operator)
+}
+
 func TestLoad_NamesEveryMissingVariableAtOnce(t *testing.T) {
 	_, err := config.Load([]string{"PORT=8080"})
 
@@ -41,7 +48,7 @@ func TestLoad_NamesEveryMissingVariableAtOnce(t *testing.T) {
 func TestLoad_NamesInvalidVariable(t *testing.T) {
 	entries := []string{
 		"JWT_SECRET=short", "ADMIN_TOKEN=short", "PUBLIC_URL=gangway.example.com", "SMTP_FROM=Gangway",
-		"TRUSTED_PROXIES=proxy", "DATABASE_MAX_CONNECTIONS=0", "SIGN_IN_REQUESTS_PER_HOUR=0",
+		"TRUSTED_PROXIES=proxy", "SUPPORT_EMAIL=help", "DATABASE_MAX_CONNECTIONS=0", "SIGN_IN_REQUESTS_PER_HOUR=0",
 		"BILLING_CHECKOUT_URL=", "BILLING_WEBHOOK_SECRET=", "BILLING_WEBHOOK_SECRET=" + strings.Repeat("!", 32),
 		"BILLING_CURRENCY=euro", "BILLING_GOLD_PRICES=1:100,3:200", "BILLING_PREMIUM_PRICES=1:0,3:200,6:300",
 	}

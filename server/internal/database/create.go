@@ -9,13 +9,11 @@ import (
 	"strings"
 
 	"github.com/jackc/pgx/v5"
-	"github.com/jackc/pgx/v5/pgconn"
 )
 
 const (
 	maintenanceDatabase = "postgres"
 	emptyTemplate       = "template0"
-	codeUnknownDatabase = "3D000"
 )
 
 // CreateIfMissing creates the database that databaseURL names, unless it exists.
@@ -28,7 +26,7 @@ func CreateIfMissing(ctx context.Context, databaseURL string) error {
 	if err == nil {
 		return conn.Close(ctx)
 	}
-	if pgErr, ok := errors.AsType[*pgconn.PgError](err); !ok || pgErr.Code != codeUnknownDatabase {
+	if !hasSQLState(err, codeUnknownDatabase) {
 		return describeConnectError(config, err)
 	}
 	return createFromTemplate(ctx, databaseURL, emptyTemplate)

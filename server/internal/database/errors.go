@@ -13,6 +13,12 @@ import (
 	"github.com/jackc/pgx/v5/pgconn"
 )
 
+const (
+	codeUniqueViolation = "23505"
+	codeUnknownDatabase = "3D000"
+	codeUndefinedTable  = "42P01"
+)
+
 // SQLSTATE classes: connection exception, insufficient resources, operator intervention.
 var unavailableClasses = []string{"08", "53", "57"}
 
@@ -34,4 +40,14 @@ func IsUnavailable(err error) bool {
 		return slices.ContainsFunc(unavailableClasses, func(class string) bool { return strings.HasPrefix(pgErr.Code, class) })
 	}
 	return slices.ContainsFunc(connectionErrors, func(target error) bool { return errors.Is(err, target) })
+}
+
+// IsUniqueViolation reports whether err means that a write would duplicate a unique key.
+func IsUniqueViolation(err error) bool {
+	return hasSQLState(err, codeUniqueViolation)
+}
+
+func hasSQLState(err error, code string) bool {
+	pgErr, ok := errors.AsType[*pgconn.PgError](err)
+	return ok && pgErr.Code == code
 }

@@ -2,15 +2,11 @@ package database
 
 import (
 	"context"
-	"errors"
 	"fmt"
 
-	"github.com/jackc/pgx/v5/pgconn"
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 )
-
-const codeUndefinedTable = "42P01"
 
 type productionMarker struct {
 	ID int
@@ -33,7 +29,7 @@ func IsMarkedAsProduction(ctx context.Context, db *gorm.DB) (bool, error) {
 func HasRows(query *gorm.DB) (bool, error) {
 	var rowCount int64
 	err := query.Count(&rowCount).Error
-	if pgErr, ok := errors.AsType[*pgconn.PgError](err); ok && pgErr.Code == codeUndefinedTable {
+	if hasSQLState(err, codeUndefinedTable) {
 		return false, nil
 	}
 	return rowCount > 0, err

@@ -19,6 +19,7 @@ import (
 	"gangway/internal/ratelimit"
 	"gangway/internal/realtime"
 	"gangway/internal/report"
+	"gangway/internal/support"
 )
 
 // Server implements api.ServerInterface.
@@ -37,6 +38,7 @@ type Server struct {
 	Progress     *progress.Service
 	Reports      *report.Service
 	Billing      *billing.Service
+	Support      *support.Service
 
 	proxyReport rate.Sometimes
 }
