@@ -7,4 +7,12 @@ description:
   en: Greetings, letters, numbers and sounds for complete beginners
 image: fluent-emoji-flat:hatching-chick
 order: 10
-lessons: []
+lessons:
+  - first-words
+  - slowly-please
+  - the-alphabet
+  - spelling-your-name
+  - numbers
+  - prices-and-times
+  - th-w-and-v
+  - long-and-short-sounds

@@ -160,6 +160,7 @@ exercises:
     answer: no coffee thank you
     acceptedAnswers:
       - thank you no coffee
+      - coffee no thank you
     tr: Kahve istemem, teşekkür ederim.
     en: Say "no" to coffee, and add your thanks.
   - id: e6

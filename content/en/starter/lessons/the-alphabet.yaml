@@ -96,7 +96,7 @@ grammar:
   title:
     text: Letters that are easy to mix up
     tr: En çok karıştırılan harfler
-  tr: 'İngiliz alfabesinde 26 harf vardır: Q, W ve X bulunur; Ç, Ğ, Ö, Ş, Ü ve küçük ı bulunmaz. En çok üç ünlü karıştırılır: A "ey", E "i", I ise "ay" diye okunur. Yani "i" duyduğunuzda E, "ay" duyduğunuzda I yazın. Türkçe harflerle verilen okunuşlar yaklaşıktır; asıl ölçünüz duyduğunuz ses olsun.'
+  tr: 'İngiliz alfabesinde 26 harf vardır: Q, W ve X bulunur; Ç, Ğ, Ö, Ş, Ü, büyük İ ve küçük ı bulunmaz. En çok üç ünlü karıştırılır: A "ey", E "i", I ise "ay" diye okunur. Yani "i" duyduğunuzda E, "ay" duyduğunuzda I yazın. Türkçe harflerle verilen okunuşlar yaklaşıktır; asıl ölçünüz duyduğunuz ses olsun.'
   en: "English has 26 letters. It has Q, W and X, which Turkish doesn't have. Take care with three names: A sounds like the end of \"day\", E like the end of \"see\", and I like \"eye\"."
   examples:
     - text: A, E, I
