@@ -6,7 +6,7 @@ import Notice from "../ui/Notice";
 import Pill from "../ui/Pill";
 import Row from "../ui/Row";
 
-const EXPLAINED_CODES = ["plan_required", "phrase_limit_reached"];
+const EXPLAINED_CODES = ["plan_required", "phrase_limit_reached", "report_limit_reached"];
 
 /** A quiet indicator of the offline state and of unsynced work. It shows nothing when all is well. */
 export default function SyncStatus() {

@@ -1,12 +1,9 @@
-import { StyleSheet } from "react-native";
-import { SPACING } from "../../constants/theme";
 import { useLocale } from "../../hooks/app/useLocale";
 import { useSheet } from "../../hooks/ui/useSheet";
 import Sheet from "../modals/Sheet";
 import IconButton from "../ui/IconButton";
 import ListGroup from "../ui/ListGroup";
 import ListRow from "../ui/ListRow";
-import Row from "../ui/Row";
 
 /** The header buttons of a running lesson: one step back, and a menu of longer jumps. */
 export default function LessonControls({ player }) {
@@ -17,7 +14,7 @@ export default function LessonControls({ player }) {
 
 	const closeMenuAfter = (action) => () => action().then(menu.close);
 	return (
-		<Row style={styles.controls}>
+		<>
 			<IconButton
 				icon="arrow-undo"
 				size={22}
@@ -52,8 +49,6 @@ export default function LessonControls({ player }) {
 					</ListGroup>
 				</Sheet>
 			)}
-		</Row>
+		</>
 	);
 }
-
-const styles = StyleSheet.create({ controls: { gap: 0, marginRight: -SPACING.md } });

@@ -10,7 +10,8 @@ const GRAMMAR_FORMATS = ["word_order", "fill_in"];
 export default function LessonExercise({ lesson, player }) {
 	const { t } = useLocale();
 	const { step, run, saveAnswer, showNextStep } = player;
-	const { item, isRetry } = step;
+	const { isRetry } = step;
+	const [item] = step.items;
 	// The count includes this exercise, also while its feedback shows.
 	const [retryCount] = useState(run.retryItemIds.length);
 	const testsGrammar = GRAMMAR_FORMATS.includes(item.exercise.format);

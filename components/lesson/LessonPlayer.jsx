@@ -4,7 +4,10 @@ import { useLocale } from "../../hooks/app/useLocale";
 import { useLessonPlayer } from "../../hooks/lesson/useLessonPlayer";
 import { useSpeakingPause } from "../../hooks/lesson/useSpeakingPause";
 import { useSpeakingRound } from "../../hooks/lesson/useSpeakingRound";
+import { listTurnLines } from "../../src/domain/lessonSteps";
 import LeaveGuard from "../modals/LeaveGuard";
+import ReportButton from "../report/ReportButton";
+import HeaderActions from "../ui/HeaderActions";
 import ProgressBar from "../ui/ProgressBar";
 import ScreenFrame from "../ui/ScreenFrame";
 import ScreenHeader from "../ui/ScreenHeader";
@@ -28,7 +31,10 @@ export default function LessonPlayer({ lesson }) {
 	const header = (
 		<ScreenHeader isClosable>
 			<ProgressBar value={player.doneCount + speaking.doneCount + 1} max={stepCount + 1} />
-			<LessonControls player={player} />
+			<HeaderActions>
+				<LessonControls player={player} />
+				<ReportButton items={player.step?.items ?? listTurnLines(speaking.turn)} />
+			</HeaderActions>
 		</ScreenHeader>
 	);
 	return (

@@ -1,8 +1,11 @@
 import { useLocale } from "../../hooks/app/useLocale";
 import { useSpeakingRound } from "../../hooks/lesson/useSpeakingRound";
 import { listDialogueLines } from "../../src/domain/lessonItems";
+import { listTurnLines } from "../../src/domain/lessonSteps";
+import ReportButton from "../report/ReportButton";
 import Button from "../ui/Button";
 import EndScreen from "../ui/EndScreen";
+import HeaderActions from "../ui/HeaderActions";
 import Notice from "../ui/Notice";
 import ScreenFrame from "../ui/ScreenFrame";
 import StepHeader from "../ui/StepHeader";
@@ -37,8 +40,15 @@ export default function RolePlay({ lesson }) {
 		);
 	}
 
+	const header = (
+		<StepHeader stepNumber={doneCount + 1} stepCount={turnCount}>
+			<HeaderActions>
+				<ReportButton items={listTurnLines(turn)} />
+			</HeaderActions>
+		</StepHeader>
+	);
 	return (
-		<ScreenFrame header={<StepHeader stepNumber={doneCount + 1} stepCount={turnCount} />}>
+		<ScreenFrame header={header}>
 			<SpeakingStep
 				key={turnKey}
 				label={t("rolePlay.title")}

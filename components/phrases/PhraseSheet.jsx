@@ -5,6 +5,7 @@ import { useStudyLang } from "../../hooks/app/useStudyLang";
 import { usePhraseActions } from "../../hooks/phrases/usePhraseActions";
 import SpeakSheet from "../audio/SpeakSheet";
 import Sheet from "../modals/Sheet";
+import ReportButton from "../report/ReportButton";
 import AppText from "../ui/AppText";
 import Card from "../ui/Card";
 import Notice from "../ui/Notice";
@@ -71,6 +72,7 @@ export default function PhraseSheet({ entry, onClose }) {
 					onPress={() => setIsSpeaking(true)}
 				/>
 			</Row>
+			{!entry.isOwn && <ReportButton isLink items={[entry]} />}
 			{isSpeaking && <SpeakSheet item={entry} onClose={() => setIsSpeaking(false)} />}
 		</Sheet>
 	);

@@ -1,8 +1,8 @@
 import { useState } from "react";
-import { StyleSheet } from "react-native";
-import { SPACING } from "../../constants/theme";
 import { useLocale } from "../../hooks/app/useLocale";
 import { usePracticeSession } from "../../hooks/practice/usePracticeSession";
+import ReportButton from "../report/ReportButton";
+import HeaderActions from "../ui/HeaderActions";
 import IconButton from "../ui/IconButton";
 import ScreenFrame from "../ui/ScreenFrame";
 import StepHeader from "../ui/StepHeader";
@@ -15,19 +15,22 @@ export default function PracticeSession({ questions }) {
 	const [isSilent, setIsSilent] = useState(false);
 	if (!session.step) return <PracticeSummary session={session} />;
 
+	const isCourseItem = session.step.id && !session.step.card?.isOwn;
 	const header = (
 		<StepHeader stepNumber={session.stepNumber} stepCount={session.stepCount}>
-			{session.step.card && (
-				<IconButton
-					role="switch"
-					aria-checked={isSilent}
-					icon={isSilent ? "volume-mute" : "volume-high-outline"}
-					color={isSilent ? "accent" : "secondaryText"}
-					label={t("practice.cannotListen")}
-					onPress={() => setIsSilent(!isSilent)}
-					style={styles.silenceButton}
-				/>
-			)}
+			<HeaderActions>
+				{session.step.card && (
+					<IconButton
+						role="switch"
+						aria-checked={isSilent}
+						icon={isSilent ? "volume-mute" : "volume-high-outline"}
+						color={isSilent ? "accent" : "secondaryText"}
+						label={t("practice.cannotListen")}
+						onPress={() => setIsSilent(!isSilent)}
+					/>
+				)}
+				<ReportButton items={isCourseItem ? [session.step] : []} />
+			</HeaderActions>
 		</StepHeader>
 	);
 	return (
@@ -36,5 +39,3 @@ export default function PracticeSession({ questions }) {
 		</ScreenFrame>
 	);
 }
-
-const styles = StyleSheet.create({ silenceButton: { marginRight: -SPACING.md } });

@@ -1,10 +1,10 @@
-import { StyleSheet } from "react-native";
-import { SPACING } from "../../constants/theme";
 import { useLocale } from "../../hooks/app/useLocale";
 import { useReviewSession } from "../../hooks/review/useReviewSession";
 import { REVIEW_POINTS } from "../../src/domain/points";
 import SessionStats from "../lesson/SessionStats";
+import ReportButton from "../report/ReportButton";
 import Button from "../ui/Button";
+import HeaderActions from "../ui/HeaderActions";
 import IconButton from "../ui/IconButton";
 import Label from "../ui/Label";
 import Pill from "../ui/Pill";
@@ -37,13 +37,15 @@ export default function ReviewSession({ cards }) {
 
 	const header = (
 		<StepHeader stepNumber={session.stepNumber} stepCount={stepCount}>
-			<IconButton
-				icon="arrow-undo"
-				label={t("review.undo")}
-				disabled={!undoRating}
-				onPress={undoRating}
-				style={styles.undoButton}
-			/>
+			<HeaderActions>
+				<IconButton
+					icon="arrow-undo"
+					label={t("review.undo")}
+					disabled={!undoRating}
+					onPress={undoRating}
+				/>
+				<ReportButton items={card.isOwn ? [] : [{ ...card, id: card.itemId }]} />
+			</HeaderActions>
 		</StepHeader>
 	);
 	const footer = isFlipped ? (
@@ -66,5 +68,3 @@ export default function ReviewSession({ cards }) {
 		</Screen>
 	);
 }
-
-const styles = StyleSheet.create({ undoButton: { marginRight: -SPACING.md } });

@@ -2,6 +2,8 @@ import { useLesson } from "../../hooks/lesson/useLesson";
 import { findGrammarItem } from "../../src/domain/lessonItems";
 import GrammarCard from "../lesson/GrammarCard";
 import GrammarRoundButton from "../practice/GrammarRoundButton";
+import ReportButton from "../report/ReportButton";
+import HeaderActions from "../ui/HeaderActions";
 import LoadingScreen from "../ui/LoadingScreen";
 import Screen from "../ui/Screen";
 import ScreenHeader from "../ui/ScreenHeader";
@@ -11,13 +13,20 @@ export default function GrammarCardScreen({ route }) {
 	const lesson = useLesson(lessonId);
 	if (!lesson.data) return <LoadingScreen resource={lesson} />;
 
+	const card = findGrammarItem(lesson.data);
 	return (
 		<Screen
 			showsOverflow
-			header={<ScreenHeader />}
+			header={
+				<ScreenHeader>
+					<HeaderActions>
+						<ReportButton items={[card]} />
+					</HeaderActions>
+				</ScreenHeader>
+			}
 			footer={<GrammarRoundButton lessonId={lessonId} />}
 		>
-			<GrammarCard item={findGrammarItem(lesson.data)} />
+			<GrammarCard item={card} lessonItems={lesson.data.items} />
 		</Screen>
 	);
 }

@@ -62,7 +62,9 @@ export function useLessonPlayer(lesson) {
 		run,
 		isFinished: isRunComplete(lesson, run),
 		/** Undefined after the feedback on the last answer. */
-		step: studyStep ?? (exercise && { kind: "exercise", ...exercise }),
+		step:
+			studyStep ??
+			(exercise && { kind: "exercise", items: [exercise.item], isRetry: exercise.isRetry }),
 		stepKey: key,
 		isFirstStep: studyIndex === 0,
 		stepCount,

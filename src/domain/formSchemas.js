@@ -69,3 +69,9 @@ export const nameSchemas = {
 };
 
 export const phraseSchema = Joi.object({ textTarget: phraseTextRule, explanation: phraseTextRule });
+
+export const reportSchema = Joi.object({
+	note: createTextRule({ minLength: 0, maxLength: 500, messageKey: "report.noteTooLong" }).allow(
+		"",
+	),
+});

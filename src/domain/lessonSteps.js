@@ -69,3 +69,8 @@ export function listSpeakingTurns(lesson) {
 		.map((line, index, lines) => ({ line, previousLine: lines[index - 1] }))
 		.filter(({ line }) => line.speaker === "learner");
 }
+
+/** @param {SpeakingTurn} turn */
+export function listTurnLines({ previousLine, line }) {
+	return previousLine ? [previousLine, line] : [line];
+}

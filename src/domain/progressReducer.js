@@ -42,6 +42,7 @@ const REDUCERS = {
 	phrase_saved: applyPhraseSaved,
 	phrase_deleted: applyPhraseDeleted,
 	favorite_changed: applyFavoriteChanged,
+	problem_reported: () => ({}),
 };
 
 /**

@@ -11,6 +11,7 @@ import onboarding from "./onboarding.json";
 import paywall from "./paywall.json";
 import phrases from "./phrases.json";
 import practice from "./practice.json";
+import report from "./report.json";
 import review from "./review.json";
 import settings from "./settings.json";
 import studyPlan from "./studyPlan.json";
@@ -30,6 +31,7 @@ export default {
 	...paywall,
 	...phrases,
 	...practice,
+	...report,
 	...review,
 	...settings,
 	...studyPlan,
