@@ -37,7 +37,8 @@ func (s *Server) NewHandler() (http.Handler, error) {
 
 	router.GET("/ws", s.serveWebSocket)
 	router.Match([]string{http.MethodGet, http.MethodHead}, "/media/:name", s.serveMedia)
-	web.RegisterRoutes(router, s.Certificates, s.Clock)
+	pages := &web.Pages{Operator: s.Config.Operator, Clock: s.Clock, Accounts: s.Accounts, Certificates: s.Certificates, SignInLimiter: s.SignInLimiter}
+	pages.RegisterRoutes(router)
 
 	api.RegisterHandlersWithOptions(router.Group("", newAdmission(s).admitRequest), s, api.GinServerOptions{
 		ErrorHandler: func(c *gin.Context, err error, _ int) {

@@ -8,7 +8,7 @@ import (
 )
 
 // renderCSV returns one row for each result, below a header row.
-func renderCSV(data *page) ([]byte, error) {
+func renderCSV(data *verifyPage) ([]byte, error) {
 	t := data.Texts
 	rows := [][]string{{t.Code, t.Status, t.Name, t.Language, t.Level, t.Position, t.IssueDate, t.CheckDate}}
 	for _, result := range data.Results {

@@ -12,10 +12,12 @@ import (
 	"gangway/internal/seed"
 )
 
-// texts holds everything that the page says in one language.
+// texts holds what the templates shared by both languages say in one language.
 type texts struct {
 	Lang, OtherLang   api.ExplainLang
 	OtherLanguageName string
+	FooterLinks       []footerLink
+	Deletion          deletionTexts
 
 	Title, Introduction                                   string
 	FieldLabel, FieldHint, SubmitLabel, AnotherHeading    string
@@ -35,6 +37,10 @@ type texts struct {
 	csvSeparator rune
 }
 
+type footerLink struct {
+	Path, Label string
+}
+
 type statusTexts struct {
 	Label, Heading, Explanation string
 }
@@ -47,6 +53,8 @@ var englishTexts = &texts{
 	Lang:               api.ExplainLangEn,
 	OtherLang:          api.ExplainLangTr,
 	OtherLanguageName:  "Türkçe",
+	FooterLinks:        []footerLink{{"support", "Support"}, {"privacy", "Privacy"}, {"terms", "Terms"}, {"delete-account", "Delete account"}},
+	Deletion:           englishDeletionTexts,
 	Title:              "Verify a certificate",
 	Introduction:       "Gangway teaches English and German to hotel and cruise staff. Enter the code from a candidate’s certificate to see who earned it, and for which level or position.",
 	FieldLabel:         "Certificate code",
@@ -73,9 +81,10 @@ var englishTexts = &texts{
 	RateLimited:        "Too many codes were checked from your network. Wait a few minutes and try again.",
 	Unavailable:        "Certificates cannot be checked right now. Try again in a few minutes.",
 	Statuses: map[string]statusTexts{
-		statusValid:    {"Valid", "Valid certificate", "Compare the name with the candidate’s ID."},
-		statusRevoked:  {"Revoked", "Certificate revoked", "The holder closed the account, so this certificate is no longer valid."},
-		statusNotFound: {"Not found", "Certificate not found", "No certificate has this code. Check it for typing mistakes, or ask the candidate for the link."},
+		statusValid:     {"Valid", "Valid certificate", "Compare the name with the candidate’s ID."},
+		statusRevoked:   {"Revoked", "Certificate revoked", "The holder closed the account, so this certificate is no longer valid."},
+		statusWithdrawn: {"Revoked", "Certificate revoked", "Gangway withdrew this certificate, so it is no longer valid."},
+		statusNotFound:  {"Not found", "Certificate not found", "No certificate has this code. Check it for typing mistakes, or ask the candidate for the link."},
 	},
 	LevelExam:    examTexts{"Level exam", "General language. The certificate follows CEFR levels; it is not an official CEFR certificate."},
 	PositionExam: examTexts{"Position exam", "The language of one job: understanding guests and colleagues, and choosing the right reply. It claims no CEFR level."},
@@ -95,6 +104,8 @@ var turkishTexts = &texts{
 	Lang:               api.ExplainLangTr,
 	OtherLang:          api.ExplainLangEn,
 	OtherLanguageName:  "English",
+	FooterLinks:        []footerLink{{"support", "Destek"}, {"privacy", "Gizlilik"}, {"terms", "Koşullar"}, {"delete-account", "Hesabı sil"}},
+	Deletion:           turkishDeletionTexts,
 	Title:              "Sertifika doğrulama",
 	Introduction:       "Gangway, otel ve kruvaziyer çalışanlarına İngilizce ve Almanca öğretir. Sertifikanın kime, hangi seviye ya da pozisyon için verildiğini görmek için üzerindeki kodu girin.",
 	FieldLabel:         "Sertifika kodu",
@@ -121,9 +132,10 @@ var turkishTexts = &texts{
 	RateLimited:        "Ağınızdan çok fazla kod sorgulandı. Birkaç dakika bekleyip yeniden deneyin.",
 	Unavailable:        "Sertifikalar şu anda sorgulanamıyor. Birkaç dakika sonra yeniden deneyin.",
 	Statuses: map[string]statusTexts{
-		statusValid:    {"Geçerli", "Sertifika geçerli", "Adı, adayın kimliğiyle karşılaştırın."},
-		statusRevoked:  {"İptal edildi", "Sertifika iptal edildi", "Sahibi hesabını kapattığı için bu sertifika artık geçerli değil."},
-		statusNotFound: {"Bulunamadı", "Sertifika bulunamadı", "Bu koda ait bir sertifika yok. Kodu doğru yazdığınızdan emin olun ya da adaydan bağlantıyı isteyin."},
+		statusValid:     {"Geçerli", "Sertifika geçerli", "Adı, adayın kimliğiyle karşılaştırın."},
+		statusRevoked:   {"İptal edildi", "Sertifika iptal edildi", "Sahibi hesabını kapattığı için bu sertifika artık geçerli değil."},
+		statusWithdrawn: {"İptal edildi", "Sertifika iptal edildi", "Gangway tarafından geri alındığı için bu sertifika artık geçerli değil."},
+		statusNotFound:  {"Bulunamadı", "Sertifika bulunamadı", "Bu koda ait bir sertifika yok. Kodu doğru yazdığınızdan emin olun ya da adaydan bağlantıyı isteyin."},
 	},
 	LevelExam:    examTexts{"Seviye sınavı", "Genel dil yeterliği. Sertifika CEFR seviyelerini izler; resmî bir CEFR sertifikası değildir."},
 	PositionExam: examTexts{"Pozisyon sınavı", "Bir işin dili: misafirleri ve iş arkadaşlarını anlayıp doğru yanıtı seçme. Bir CEFR seviyesi belirtmez."},

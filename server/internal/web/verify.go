@@ -1,4 +1,3 @@
-// Package web serves the public certificate verification page.
 package web
 
 import (
@@ -9,71 +8,46 @@ import (
 	"net/http"
 	"net/url"
 	"strings"
-	"time"
 
 	"cloud.google.com/go/civil"
 	"github.com/gin-gonic/gin"
 
 	"gangway/internal/apperror"
-	"gangway/internal/certificate"
-	"gangway/internal/clock"
-	"gangway/internal/ratelimit"
 )
 
 const (
-	maxCodeCount  = 50
-	lookupTimeout = 10 * time.Second
+	maxCodeCount = 50
 	// codesPerHour is per IP address: 40 full tables, far above what an office checks.
-	codesPerHour          = 2000
-	contentSecurityPolicy = "default-src 'none'; style-src 'unsafe-inline'; img-src data:; form-action 'self'; base-uri 'none'; frame-ancestors 'none'"
+	codesPerHour = 2000
 )
 
-type verifyHandler struct {
-	certificates *certificate.Service
-	clock        clock.Clock
-	limiter      *ratelimit.Limiter
-}
-
-// RegisterRoutes adds /verify, /verify?code= and /verify/{code} to router. With format=csv the
-// results are a download.
-func RegisterRoutes(router gin.IRoutes, certificates *certificate.Service, clock clock.Clock) {
-	handler := &verifyHandler{certificates: certificates, clock: clock, limiter: ratelimit.New(clock, codesPerHour, time.Hour)}
-	router.GET("/verify", handler.servePage)
-	router.GET("/verify/:code", handler.servePage)
-}
-
-func (h *verifyHandler) servePage(c *gin.Context) {
+// serveVerification handles /verify, /verify?code= and /verify/{code}. With format=csv the results
+// are a download.
+func (p *Pages) serveVerification(c *gin.Context) {
 	input := strings.ToValidUTF8(cmp.Or(c.Param("code"), c.Query("code")), "")
-	texts := selectTexts(c.Query("lang"), c.GetHeader("Accept-Language"))
-	data := &page{Texts: texts, Input: input, CheckDate: civil.DateOf(h.clock.Now()), FormURL: "verify"}
-	// URLs are relative, since a proxy may serve the server under a path prefix.
-	if c.Param("code") != "" {
-		data.FormURL = "../verify"
-	}
+	data := &verifyPage{layout: p.newLayout(c, "verify"), Input: input, CheckDate: civil.DateOf(p.Clock.Now())}
 	codes := parseCodes(input)
-	codeList := strings.Join(codes, "\n")
-	data.OtherLanguageURL = data.FormURL + "?" + url.Values{"lang": {string(texts.OtherLang)}, "code": {codeList}}.Encode()
-	data.DownloadURL = data.FormURL + "?" + url.Values{"lang": {string(texts.Lang)}, "code": {codeList}, "format": {"csv"}}.Encode()
-	status := h.lookUpCodes(c, codes, data)
+	codeQuery := "&code=" + url.QueryEscape(strings.Join(codes, "\n"))
+	data.OtherLanguageURL += codeQuery
+	data.DownloadURL = data.GetPageURL("verify") + codeQuery + "&format=csv"
+	status := p.lookUpCodes(c, codes, data)
 
-	render, contentType := renderHTML, "text/html; charset=utf-8"
-	if c.Query("format") == "csv" && len(data.Results) > 0 {
-		render, contentType = renderCSV, "text/csv; charset=utf-8"
-		c.Header("Content-Disposition", fmt.Sprintf(`attachment; filename="gangway-certificates-%s.csv"`, data.CheckDate))
+	c.Header("X-Robots-Tag", "noindex, nofollow")
+	if c.Query("format") != "csv" || len(data.Results) == 0 {
+		respondWithPage(c, status, verifyTemplate, data)
+		return
 	}
-	body, err := render(data)
+	body, err := renderCSV(data)
 	if err != nil {
 		_ = c.Error(err)
 		return
 	}
-	c.Header("Content-Security-Policy", contentSecurityPolicy)
-	c.Header("Referrer-Policy", "no-referrer")
-	c.Header("X-Robots-Tag", "noindex, nofollow")
-	c.Data(status, contentType, body)
+	c.Header("Content-Disposition", fmt.Sprintf(`attachment; filename="gangway-certificates-%s.csv"`, data.CheckDate))
+	c.Data(status, "text/csv; charset=utf-8", body)
 }
 
 // lookUpCodes sets either the Results or the ErrorMessage of data, and returns the HTTP status.
-func (h *verifyHandler) lookUpCodes(c *gin.Context, codes []string, data *page) int {
+func (p *Pages) lookUpCodes(c *gin.Context, codes []string, data *verifyPage) int {
 	if len(codes) == 0 {
 		return http.StatusOK
 	}
@@ -81,14 +55,14 @@ func (h *verifyHandler) lookUpCodes(c *gin.Context, codes []string, data *page) 
 		data.ErrorMessage = fmt.Sprintf(data.Texts.TooManyCodesFormat, maxCodeCount)
 		return http.StatusBadRequest
 	}
-	if limitErr, isLimited := errors.AsType[*apperror.Error](h.limiter.Take(c.ClientIP(), len(codes))); isLimited {
+	if limitErr, isLimited := errors.AsType[*apperror.Error](p.lookupLimiter.Take(c.ClientIP(), len(codes))); isLimited {
 		c.Header("Retry-After", limitErr.RetryAt.Format(http.TimeFormat))
 		data.ErrorMessage = data.Texts.RateLimited
 		return http.StatusTooManyRequests
 	}
-	ctx, cancel := context.WithTimeout(c.Request.Context(), lookupTimeout)
+	ctx, cancel := context.WithTimeout(c.Request.Context(), queryTimeout)
 	defer cancel()
-	certificates, err := h.certificates.IndexByCode(ctx, codes)
+	certificates, err := p.Certificates.IndexByCode(ctx, codes)
 	if err != nil {
 		_ = c.Error(err)
 		data.ErrorMessage = data.Texts.Unavailable

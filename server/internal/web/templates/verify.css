@@ -1,50 +1,3 @@
-:root {
-	--background: #f8fafc;
-	--card: #fff;
-	--text: #0f172a;
-	--secondary: #475569;
-	--border: #94a3b840;
-	--accent: #b45309;
-	--correct: #047857;
-	--wrong: #be123c;
-	--display: "Playfair Display", Georgia, "Noto Serif", serif;
-	--mono: ui-monospace, Menlo, Consolas, monospace;
-}
-@media screen and (prefers-color-scheme: dark) {
-	:root {
-		color-scheme: dark;
-		--background: #0c0f17;
-		--card: #151923;
-		--text: #f8fafc;
-		--secondary: #94a3b8;
-		--accent: #f59e0b;
-		--correct: #10b981;
-		--wrong: #fb7185;
-	}
-}
-* { box-sizing: border-box; margin: 0; }
-body {
-	max-width: 640px;
-	margin: auto;
-	padding: 12px 20px 32px;
-	background: var(--background);
-	color: var(--text);
-	font: 1rem/1.5 Inter, system-ui, sans-serif;
-	overflow-wrap: anywhere;
-}
-.wide { max-width: 960px; }
-header { display: flex; align-items: center; justify-content: space-between; margin-bottom: 20px; }
-a { padding: 12px 0; color: var(--accent); font-weight: 600; }
-:focus-visible { outline: 2px solid var(--accent); outline-offset: 2px; }
-.brand { color: inherit; font: 700 1.5rem var(--display); text-decoration: none; }
-main, form { display: grid; grid-template-columns: 100%; gap: 16px; }
-h1, h2 { font: 700 1.875rem/1.2 var(--display); }
-p, thead, [colspan] { color: var(--secondary); }
-code, textarea, tbody th { font: 600 1rem/1.5 var(--mono); letter-spacing: .06em; }
-.note { font-size: .875rem; }
-.error { color: var(--wrong); font-weight: 600; }
-.card { border: 1px solid var(--border); border-radius: 18px; background: var(--card); }
-
 .verdict, td b { color: var(--wrong); }
 main .valid { color: var(--correct); }
 main .not-found { color: var(--accent); }
@@ -90,22 +43,6 @@ td b { padding: 3px 10px; border: 1px solid; border-radius: 14px; font-size: .81
 .coverage .untested li { list-style: "✕"; }
 .coverage .untested li::marker { color: var(--wrong); }
 
-form { gap: 10px; margin-top: 8px; padding: 20px; }
-form h2 { margin-bottom: 6px; font-size: 1.25rem; }
-label { color: var(--secondary); }
-textarea { padding: 12px; border: 1px solid #64748b; border-radius: 14px; background: var(--background); color: inherit; resize: vertical; }
-button {
-	min-height: 52px;
-	border: 0;
-	border-radius: 14px;
-	background: linear-gradient(135deg, #f59e0b, #d97706);
-	color: #0f172a;
-	font: inherit;
-	font-weight: 700;
-	cursor: pointer;
-}
-button:active { opacity: .8; }
-
 @media screen and (max-width: 640px) {
 	thead, td:empty { display: none; }
 	tbody tr { display: flex; flex-wrap: wrap; gap: 4px 8px; margin-top: -1px; padding: 12px 16px; overflow-wrap: anywhere; }
@@ -120,5 +57,5 @@ button:active { opacity: .8; }
 	body { background: none; }
 	th, td { padding: 6px 8px; }
 	tr { break-inside: avoid; }
-	form, .language, .download { display: none; }
+	.download { display: none; }
 }

@@ -1,26 +1,13 @@
-{{- $texts := .Texts -}}
-<!doctype html>
-<html lang="{{$texts.Lang}}">
-<head>
-<meta charset="utf-8">
-<meta name="viewport" content="width=device-width, initial-scale=1">
-<meta name="robots" content="noindex, nofollow">
-<title>{{$texts.Title}} · Gangway</title>
-<link rel="icon" href="data:,">
-<style>{{template "verify.css"}}</style>
-</head>
-<body{{if gt (len .Results) 1}} class="wide"{{end}}>
-<header>
-	<a class="brand" href="{{.FormURL}}?lang={{$texts.Lang}}">Gangway</a>
-	<a class="language" href="{{.OtherLanguageURL}}" lang="{{$texts.OtherLang}}">{{$texts.OtherLanguageName}}</a>
-</header>
-<main>
+{{define "title"}}{{.Texts.Title}}{{end}}
+{{define "head"}}<meta name="robots" content="noindex, nofollow">
+<style>{{template "verify.css"}}{{if gt (len .Results) 1}}body { max-width: 960px; }{{end}}</style>{{end}}
+{{define "content"}}{{$texts := .Texts}}
 {{- if eq (len .Results) 1}}{{with index .Results 0}}{{$status := index $texts.Statuses .Status}}
 	<section class="verdict {{.Status}}">
 		<svg viewBox="0 0 24 24" aria-hidden="true">
 			<circle cx="12" cy="12" r="10"/>
 			{{- if .Certificate}}<path d="m7.5 12.5 3 3 6-7"/>
-			{{- else if eq .Status "revoked"}}<path d="m5 5 14 14"/>
+			{{- else if ne .Status "not-found"}}<path d="m5 5 14 14"/>
 			{{- else}}<path d="M12 7v6m0 4v.01"/>{{end}}
 		</svg>
 		<div><h1>{{$status.Heading}}</h1><p>{{$status.Explanation}}</p>{{if not .Certificate}}<code>{{.Code}}</code>{{end}}</div>
@@ -50,7 +37,7 @@
 		{{- with .Certificate -}}
 			<td>{{.NameOnCertificate}}<td>{{$texts.FormatSubject .}}<td>{{$texts.FormatDate .IssueDate}}
 		{{- else -}}
-			<td colspan="3">{{if eq .Status "revoked"}}{{(index $texts.Statuses .Status).Explanation}}{{end}}
+			<td colspan="3">{{if ne .Status "not-found"}}{{(index $texts.Statuses .Status).Explanation}}{{end}}
 		{{- end}}
 	{{- end -}}
 	</tbody></table></div>
@@ -75,15 +62,5 @@
 	{{- if .Results}}
 	<p class="note">{{$texts.CheckDate}}: {{$texts.FormatDate .CheckDate}} (UTC)</p>
 	{{- end}}
-	<form class="card" action="{{.FormURL}}">
-		{{- if .Results}}<h2>{{$texts.AnotherHeading}}</h2>{{end}}
-		<input type="hidden" name="lang" value="{{$texts.Lang}}">
-		<label for="code">{{$texts.FieldLabel}}</label>
-		<textarea id="code" name="code" rows="3" required autocapitalize="characters" autocomplete="off" spellcheck="false" aria-describedby="hint">{{.Input}}</textarea>
-		{{- with .ErrorMessage}}<p class="error" role="alert">{{.}}</p>{{end}}
-		<p class="note" id="hint">{{$texts.FieldHint}}</p>
-		<button>{{$texts.SubmitLabel}}</button>
-	</form>
-</main>
-</body>
-</html>
+	{{template "codeForm" .}}
+{{- end}}

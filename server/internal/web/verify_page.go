@@ -1,9 +1,6 @@
 package web
 
 import (
-	"bytes"
-	"embed"
-	"html/template"
 	"slices"
 
 	"cloud.google.com/go/civil"
@@ -12,19 +9,13 @@ import (
 	"gangway/internal/seed"
 )
 
-var (
-	//go:embed verify.html verify.css
-	templateFiles embed.FS
-	pageTemplate  = template.Must(template.ParseFS(templateFiles, "verify.html", "verify.css"))
-)
+var verifyTemplate = parsePage("verify.html")
 
-// page is the data of verify.html.
-type page struct {
-	Texts            *texts
-	FormURL          string
-	OtherLanguageURL string
-	DownloadURL      string
-	CheckDate        civil.Date
+// verifyPage is the data of the verification page and of the code form.
+type verifyPage struct {
+	layout
+	DownloadURL string
+	CheckDate   civil.Date
 	// Input is kept in the form when the visitor may want to correct it.
 	Input        string
 	ErrorMessage string
@@ -33,9 +24,10 @@ type page struct {
 
 // The statuses of a result, which are also CSS classes.
 const (
-	statusValid    = "valid"
-	statusRevoked  = "revoked"
-	statusNotFound = "not-found"
+	statusValid     = "valid"
+	statusRevoked   = "revoked"
+	statusWithdrawn = "withdrawn"
+	statusNotFound  = "not-found"
 )
 
 type result struct {
@@ -55,6 +47,8 @@ func newResult(code string, found *api.Certificate) result {
 	switch {
 	case found == nil:
 		return result{Code: code, Status: statusNotFound}
+	case found.IsWithdrawn:
+		return result{Code: code, Status: statusWithdrawn}
 	case found.Revoked:
 		return result{Code: code, Status: statusRevoked}
 	default:
@@ -63,7 +57,7 @@ func newResult(code string, found *api.Certificate) result {
 }
 
 // DescribeExams returns one description for each kind of exam among the valid certificates.
-func (p *page) DescribeExams() []examDescription {
+func (p *verifyPage) DescribeExams() []examDescription {
 	var descriptions []examDescription
 	for _, result := range p.Results {
 		if result.Certificate == nil {
@@ -78,10 +72,4 @@ func (p *page) DescribeExams() []examDescription {
 		}
 	}
 	return descriptions
-}
-
-func renderHTML(data *page) ([]byte, error) {
-	var body bytes.Buffer
-	err := pageTemplate.Execute(&body, data)
-	return body.Bytes(), err
 }
