@@ -15,7 +15,7 @@ export default function PendingResult({ remainingSeconds, unsentCount, isOnline 
 		<Screen header={<ScreenHeader isClosable />}>
 			<StatusView
 				picture={isOnline ? "exam" : "offline"}
-				title={t(isTimeUp ? "exam.timeUp" : "exam.submitting")}
+				title={t(isTimeUp ? "exam.timeUp" : "exam.finished")}
 				message={t(isOnline ? "exam.scoring" : "errors.offline")}
 			>
 				{!isOnline && !isTimeUp && unsentCount > 0 && (

@@ -8,8 +8,8 @@ import Label from "../ui/Label";
 import Notice from "../ui/Notice";
 import StudyText from "../ui/StudyText";
 
-/** A question of a test. The other props go to its OptionList. */
-export default function QuestionView({ question, ...optionProps }) {
+/** A question of a test. The other props go to its OptionList, unless `children` replaces that. */
+export default function QuestionView({ question, children, ...optionProps }) {
 	const { t } = useLocale();
 	const sound = useSound(question);
 
@@ -28,7 +28,7 @@ export default function QuestionView({ question, ...optionProps }) {
 				</Card>
 			)}
 			<Prompt text={question.prompt} instruction={question.instruction} />
-			<OptionList options={question.options} {...optionProps} />
+			{children || <OptionList options={question.options} {...optionProps} />}
 		</>
 	);
 }

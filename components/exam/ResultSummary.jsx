@@ -15,7 +15,7 @@ const OUTCOMES = {
 	void: { picture: "exam", messageKey: "exam.voidMessage" },
 };
 
-export default function ResultSummary({ attempt }) {
+export default function ResultSummary({ attempt, hasMistakes }) {
 	const { t } = useLocale();
 	const outcome = getOutcome(attempt);
 	const { picture, messageKey } = OUTCOMES[outcome];
@@ -33,7 +33,7 @@ export default function ResultSummary({ attempt }) {
 				/>
 			)}
 			{outcome !== "void" && <Scores attempt={attempt} />}
-			{outcome === "screening" && attempt.scorePct < 100 && <Label>{t("exam.mistakes")}</Label>}
+			{hasMistakes && <Label>{t("exam.mistakes")}</Label>}
 		</StatusView>
 	);
 }

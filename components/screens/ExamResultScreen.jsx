@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useEffect } from "react";
+import { StyleSheet } from "react-native";
 import { useAppStore } from "../../hooks/app/useAppContext";
 import { useLocale } from "../../hooks/app/useLocale";
 import { useAttempt, useAttemptDetails } from "../../hooks/exam/useAttempt";
@@ -41,17 +42,22 @@ export default function ExamResultScreen({ route }) {
 			/>
 		</RetryWait>
 	);
-	const lacksMistakes = attempt.kind === "screening" && !details.data;
+	const hasMistakes = attempt.kind === "screening" && !attempt.isVoid && attempt.scorePct < 100;
 	return (
 		<Screen hasOwnScroll header={<ScreenHeader isClosable />} footer={footer}>
 			<CardList
-				data={details.data?.mistakes}
+				data={hasMistakes ? details.data?.mistakes : []}
 				keyExtractor={(mistake) => String(mistake.questionIndex)}
 				renderItem={({ item }) => <MistakeView attempt={details.data} mistake={item} />}
 				initialNumToRender={3}
-				ListHeaderComponent={<ResultSummary attempt={attempt} />}
-				ListFooterComponent={lacksMistakes ? <LoadingView resource={details} /> : null}
+				ListHeaderComponent={<ResultSummary attempt={attempt} hasMistakes={hasMistakes} />}
+				ListHeaderComponentStyle={styles.summary}
+				ListFooterComponent={
+					hasMistakes && !details.data ? <LoadingView resource={details} /> : null
+				}
 			/>
 		</Screen>
 	);
 }
+
+const styles = StyleSheet.create({ summary: { flexGrow: 1 } });

@@ -1,3 +1,4 @@
+import { waitFor } from "@testing-library/react-native";
 import {
 	expectText,
 	launchApp,
@@ -6,6 +7,7 @@ import {
 	typeText,
 } from "../support/appDriver";
 import { createExamCandidate, takeExam } from "../support/examSetup";
+import { createLearner } from "../support/fakeDevice";
 import { setUpServer } from "../support/testServer";
 
 const server = setUpServer();
@@ -55,6 +57,19 @@ it("issues the corrected name after a typo was refused offline", async () => {
 	await expectText("Share link");
 	const { certificates } = await account.callApi("GET", "/certificates");
 	expect(certificates).toMatchObject([{ nameOnCertificate: "Ayşe Yılmaz" }]);
+});
+
+it("saves a name from Settings only after its preview", async () => {
+	const { account, device } = await createLearner(server);
+	launchApp(device);
+	await openProfileLink("Settings");
+	await pressButton(/^Name on certificates/);
+	await previewName("Deniz Kaya");
+	await expectText(/^Check every letter/);
+	await pressButton("Save");
+	await waitFor(async () =>
+		expect((await account.callApi("GET", "/me")).certificateName).toBe("Deniz Kaya"),
+	);
 });
 
 it("shares the verification URL", async () => {

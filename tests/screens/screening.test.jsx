@@ -30,6 +30,7 @@ it("shows the score by skill and explains a skipped question", async () => {
 
 	await expectText("14 of 14");
 	await expectText("Not answered");
+	expect(screen.queryByRole("radio")).toBeNull();
 	await expectText(mistakes[0].explanationEn);
 });
 

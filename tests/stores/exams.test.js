@@ -1,10 +1,13 @@
+import { setTimeout as delay } from "node:timers/promises";
 import { applyQueue, listResults } from "../../src/domain/attempts";
 import { HOUR_MS } from "../../src/domain/dates";
+import { openExamStore } from "../../src/stores/examStore";
 import { createExamCandidate, takeExam, takeScreening } from "../support/examSetup";
-import { createFakeDevice } from "../support/fakeDevice";
-import { openStores } from "../support/storeDriver";
+import { createFakeDevice, createLearner } from "../support/fakeDevice";
+import { listLessonIds } from "../support/serverClient";
+import { openStores, recordFinishedLesson } from "../support/storeDriver";
 import { setUpServer } from "../support/testServer";
-import { loseResponse, refuseConnection } from "../support/transports";
+import { loseResponse, refuseConnection, routeRequests } from "../support/transports";
 
 const server = setUpServer();
 const MINUTE_MS = 60_000;
@@ -45,6 +48,91 @@ async function submitAndSend(phone) {
 	await phone.sendAnswers();
 }
 
+describe("starting", () => {
+	it("first sends the lessons that were finished offline", async () => {
+		const { device } = await createLearner(server, { tier: "premium" });
+		const phone = await openPhone(device);
+		for (const id of listLessonIds("en-restaurant", 4))
+			await recordFinishedLesson(phone.stores, id);
+
+		await phone.startAttempt({ kind: "position", studyLang: "en", position: "restaurant" });
+		expect(phone.getAttempt()).toMatchObject({ position: "restaurant", submittedAt: null });
+	});
+
+	it("asks for a refresh when the response is lost", async () => {
+		const { device } = await createExamCandidate(server);
+		const { session, progress } = await openStores(device);
+		const { clock } = device.services;
+		const requestRun = jest.fn();
+		const exams = await openExamStore({
+			...session.getState().learner,
+			clock,
+			progress,
+			requestRun,
+		});
+		device.transport = routeRequests("/exams", loseResponse);
+
+		await expect(exams.getState().startAttempt(A1_EXAM)).rejects.toMatchObject({ code: "offline" });
+		expect(requestRun).toHaveBeenCalledWith("exams");
+	});
+});
+
+describe("a refresh", () => {
+	it("keeps a submission that is not sent yet", async () => {
+		const { phone, id } = await startExam();
+		await phone.submitAttempt(id);
+
+		await phone.refresh();
+		await phone.sendAnswers();
+		expect(phone.getAttempt().submittedAt).not.toBeNull();
+	});
+
+	it("does not undo an answer with a slow, older response", async () => {
+		const { phone, id } = await startExam();
+		await phone.chooseOption(id, 0, 2);
+		let sending;
+		phone.device.transport = async (request) => {
+			const olderResponse = await fetch(request);
+			phone.device.transport = fetch;
+			sending = phone.sendAnswers();
+			await Promise.race([sending, delay(300)]);
+			return olderResponse;
+		};
+
+		await phone.refresh();
+		await sending;
+		expect(phone.getAnswers()[0]).toBe(2);
+	});
+
+	it("removes the questions of an attempt that a newer one has replaced", async () => {
+		const { phone, id } = await startExam({ tier: "gold" });
+		await submitAndSend(phone);
+		await phone.startAttempt(A1_EXAM);
+
+		await phone.refresh();
+		expect([...phone.device.fileContents.keys()]).not.toContainEqual(expect.stringContaining(id));
+	});
+
+	it("gives a screening test that timed out its explanations", async () => {
+		const phone = await openPhone((await createExamCandidate(server)).device);
+		const id = await phone.startAttempt({ kind: "screening", studyLang: "en" });
+		await answerCorrectly(phone, { to: 1 });
+		await phone.sendAnswers();
+		await server.advanceClock(HOUR_MS);
+
+		await phone.refresh();
+		expect((await phone.loadDetails(id)).mistakes).toHaveLength(49);
+	});
+
+	it("lists no result for an attempt that timed out without an answer", async () => {
+		const { phone } = await startExam();
+		await server.advanceClock(HOUR_MS);
+
+		await phone.refresh();
+		expect(listResults(phone.getState().attempts, A1_EXAM)).toEqual([]);
+	});
+});
+
 describe("answers", () => {
 	it("sends the last choice for each question in one request", async () => {
 		const { phone, id, getSavedAnswers } = await startExam();
@@ -76,6 +164,15 @@ describe("answers", () => {
 
 		await phone.sendAnswers();
 		expect(phone.getAnswers()[0]).toBe(2);
+	});
+
+	it("drops the answers of an attempt that a restored server lacks", async () => {
+		const { phone, id } = await startExam();
+		await phone.chooseOption(id, 0, 2);
+		phone.device.transport = (request) => fetch(new Request(`${server.url}/exams/lost`, request));
+
+		await phone.sendAnswers();
+		expect(phone.getState()).toMatchObject({ attempts: [], queue: [] });
 	});
 
 	it("sends an answer that the device cannot store", async () => {
@@ -155,6 +252,24 @@ describe("after a restart", () => {
 });
 
 describe("with two phones", () => {
+	it("can continue the other phone's attempt offline after a refresh", async () => {
+		const { account, id } = await startExam();
+		const secondPhone = await openSecondPhone(account);
+
+		secondPhone.device.transport = refuseConnection;
+		expect((await secondPhone.loadDetails(id)).questions).toHaveLength(30);
+	});
+
+	it("shows the other phone's later answer in place of its own unsent one", async () => {
+		const { account, phone, id } = await startExam();
+		await phone.chooseOption(id, 0, 1);
+		await server.advanceClock(MINUTE_MS);
+		await account.callApi("PUT", `/exams/${id}/answers/0`, { optionIndex: 2 });
+
+		await phone.refresh();
+		expect(phone.getAnswers()[0]).toBe(2);
+	});
+
 	it("counts the latest answer, whichever phone submits", async () => {
 		const { account, phone, id } = await startExam();
 		const [correctIndex] = await server.getAnswerKey(id);
