@@ -4,7 +4,7 @@
  * @typedef {object} Billing
  * @property {() => Promise<PlanList>} getPlans
  * @property {(tier: string, months: number) => Promise<"completed" | "canceled" | "failed">} startCheckout
- *   The outcome is only a hint: the plan changes when the provider tells the server.
+ *   The outcome is only a hint: the entitlement changes when the provider tells the server.
  * @property {() => Promise<Entitlement>} restore
  * @property {() => Promise<Entitlement>} getEntitlement
  */

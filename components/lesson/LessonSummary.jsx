@@ -35,7 +35,7 @@ export default function LessonSummary({ lesson, run }) {
 	const voiceSample = findVoiceSample(lesson);
 
 	function openNextLesson() {
-		if (next.isLocked) navigation.navigate("Paywall");
+		if (next.isLocked) navigation.navigate("Paywall", { courseId: next.lesson.courseId });
 		else navigation.replace("Lesson", { lessonId: next.lesson.id });
 	}
 

@@ -54,7 +54,7 @@ export async function openEntitlementStore({ storage, billing, clock }) {
 				const previous = get().cached.entitlement;
 				const outcome = await billing.startCheckout(tier, months);
 				if (outcome !== "completed") {
-					// The learner may have paid, and closed a sheet that never reached the return link.
+					// The learner may have paid, and closed a sheet that never reached the return URL.
 					return (await checkForPayment(previous).catch(ignoreAppError)) ? "confirmed" : outcome;
 				}
 				const isConfirmed = await pollForPayment(previous).catch(ignoreAppError);
