@@ -7,6 +7,7 @@ import (
 
 	"github.com/urfave/cli/v3"
 
+	"gangway/internal/adminclient"
 	"gangway/internal/recording"
 	"gangway/internal/spreadsheet"
 )
@@ -22,7 +23,7 @@ func newExportScriptCommand() *cli.Command {
 			&cli.BoolFlag{Name: "include-recorded", Usage: "also the lines that have a recording"},
 			&cli.BoolFlag{Name: "semicolons", Usage: "separate cells as Excel expects with Turkish or German regional settings"},
 		},
-		Before: checkArgumentCount,
+		Before: adminclient.CheckArgumentCount,
 		Action: runExportScript,
 	}
 }

@@ -6,6 +6,7 @@ import (
 
 	"github.com/urfave/cli/v3"
 
+	"gangway/internal/adminclient"
 	"gangway/internal/recording"
 )
 
@@ -15,7 +16,7 @@ func newImportRecordingsCommand() *cli.Command {
 		Usage:     "add a voice actor's WAV, FLAC or MP3 files to the content directory",
 		ArgsUsage: "DIRECTORY",
 		Flags:     []cli.Flag{&cli.BoolFlag{Name: "dry-run", Usage: "check the files and write none"}},
-		Before:    checkArgumentCount,
+		Before:    adminclient.CheckArgumentCount,
 		Action:    runImportRecordings,
 	}
 }

@@ -2,25 +2,15 @@
 package main
 
 import (
-	"context"
-	"fmt"
-	"os"
-	"os/signal"
-	"strings"
-
 	"github.com/urfave/cli/v3"
+
+	"gangway/internal/adminclient"
 )
 
 const directoryFlag = "directory"
 
 func main() {
-	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt)
-	err := newRootCommand().Run(ctx, os.Args)
-	stop()
-	if err != nil {
-		fmt.Fprintln(os.Stderr, err)
-		os.Exit(1)
-	}
+	adminclient.RunTool(newRootCommand())
 }
 
 func newRootCommand() *cli.Command {
@@ -43,12 +33,4 @@ func newRootCommand() *cli.Command {
 			newCloseReportsCommand(),
 		},
 	}
-}
-
-// checkArgumentCount requires one argument for each word of the command's ArgsUsage.
-func checkArgumentCount(ctx context.Context, command *cli.Command) (context.Context, error) {
-	if expected := len(strings.Fields(command.ArgsUsage)); command.NArg() != expected {
-		return ctx, fmt.Errorf("%s takes %d arguments, got %d; see --help", command.Name, expected, command.NArg())
-	}
-	return ctx, nil
 }

@@ -11,6 +11,7 @@ import (
 	"github.com/urfave/cli/v3"
 	"golang.org/x/sync/errgroup"
 
+	"gangway/internal/adminclient"
 	"gangway/internal/media"
 	"gangway/internal/seed"
 	"gangway/internal/speech"
@@ -26,7 +27,7 @@ func newRenderAudioCommand() *cli.Command {
 	return &cli.Command{
 		Name:   "render-audio",
 		Usage:  "render the missing clips of the published content and remove the unused ones",
-		Before: checkArgumentCount,
+		Before: adminclient.CheckArgumentCount,
 		Action: func(ctx context.Context, command *cli.Command) error {
 			summary, err := renderAudio(ctx, command.String(directoryFlag), speech.RenderClip)
 			if err != nil {

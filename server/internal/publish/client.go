@@ -1,45 +1,18 @@
 package publish
 
 import (
-	"bytes"
 	"context"
-	"encoding/json"
-	"fmt"
 	"net/http"
 	"net/url"
-	"strings"
-	"time"
 
 	"gangway/api"
+	"gangway/internal/adminclient"
 	"gangway/internal/media"
 )
 
-// requestTimeout covers the server's own limits for reading and for processing an upload.
-const requestTimeout = 4 * time.Minute
-
-// Client calls a server's admin endpoints.
+// Client calls the admin endpoints for content.
 type Client struct {
-	serverURL  string
-	adminToken string
-	httpClient *http.Client
-}
-
-type requestBody struct {
-	contentType string
-	data        []byte
-}
-
-// NewClient does not connect.
-func NewClient(serverURL, adminToken string) *Client {
-	return &Client{
-		serverURL:  strings.TrimRight(serverURL, "/"),
-		adminToken: adminToken,
-		httpClient: &http.Client{
-			Timeout: requestTimeout,
-			// Following a redirect would turn a PUT into a GET.
-			CheckRedirect: func(*http.Request, []*http.Request) error { return http.ErrUseLastResponse },
-		},
-	}
+	*adminclient.Client
 }
 
 // SetItemMedia uploads an editor's recording or picture for an item.
@@ -51,7 +24,7 @@ func (client *Client) SetItemMedia(ctx context.Context, itemID string, file medi
 
 // ResetItemMedia returns an item to the seed's audio or picture.
 func (client *Client) ResetItemMedia(ctx context.Context, itemID string, kind api.MediaKind) (item api.Item, err error) {
-	err = client.send(ctx, http.MethodDelete, getItemMediaPath(itemID, kind), requestBody{}, &item)
+	err = client.SendJSON(ctx, http.MethodDelete, getItemMediaPath(itemID, kind), nil, &item)
 	return item, err
 }
 
@@ -65,7 +38,7 @@ func (client *Client) ListItemAudio(ctx context.Context, filter api.ListItemAudi
 		query.Set("status", string(*filter.Status))
 	}
 	var list api.ItemAudioList
-	err := client.send(ctx, http.MethodGet, "/admin/audio?"+query.Encode(), requestBody{}, &list)
+	err := client.SendJSON(ctx, http.MethodGet, "/admin/audio?"+query.Encode(), nil, &list)
 	return list.Items, err
 }
 
@@ -75,44 +48,5 @@ func getItemMediaPath(itemID string, kind api.MediaKind) string {
 
 func (client *Client) sendForm(ctx context.Context, method, path string, parts []FormPart, result any) error {
 	contentType, data := EncodeForm(parts)
-	return client.send(ctx, method, path, requestBody{contentType: contentType, data: data}, result)
-}
-
-// send decodes a 200 response into result. With a nil result it expects 204.
-func (client *Client) send(ctx context.Context, method, path string, body requestBody, result any) error {
-	request, err := http.NewRequestWithContext(ctx, method, client.serverURL+path, bytes.NewReader(body.data))
-	if err != nil {
-		return err
-	}
-	request.Header.Set("Authorization", "Bearer "+client.adminToken)
-	if body.contentType != "" {
-		request.Header.Set("Content-Type", body.contentType)
-	}
-	response, err := client.httpClient.Do(request)
-	if err != nil {
-		return err
-	}
-	defer response.Body.Close()
-	if err := decodeResponse(response, result); err != nil {
-		return fmt.Errorf("%s %s: %w", method, request.URL.Redacted(), err)
-	}
-	return nil
-}
-
-func decodeResponse(response *http.Response, result any) error {
-	decoder := json.NewDecoder(response.Body)
-	var apiError api.Error
-	switch {
-	case result == nil && response.StatusCode == http.StatusNoContent:
-		return nil
-	case result != nil && response.StatusCode == http.StatusOK:
-		if err := decoder.Decode(result); err != nil {
-			return fmt.Errorf("the response is not the JSON of a Gangway server: %w", err)
-		}
-		return nil
-	case decoder.Decode(&apiError) == nil && apiError.Code != "":
-		return fmt.Errorf("%d %s: %s", response.StatusCode, apiError.Code, apiError.Message)
-	default:
-		return fmt.Errorf("unexpected status %s", response.Status)
-	}
+	return client.Send(ctx, method, path, contentType, data, result)
 }

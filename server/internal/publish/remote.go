@@ -30,7 +30,7 @@ func NewRemoteTarget(client *Client, source *Source) Target {
 }
 
 func (target remoteTarget) GetManifest(ctx context.Context) (manifest api.ContentManifest, err error) {
-	err = target.client.send(ctx, http.MethodGet, "/admin/content", requestBody{}, &manifest)
+	err = target.client.SendJSON(ctx, http.MethodGet, "/admin/content", nil, &manifest)
 	return manifest, err
 }
 
@@ -41,13 +41,8 @@ func (target remoteTarget) ListItemAudio(ctx context.Context, filter api.ListIte
 func (target remoteTarget) ListMissingMedia(ctx context.Context, names []string) ([]string, error) {
 	var missingNames []string
 	for chunk := range slices.Chunk(names, maxNamesPerRequest) {
-		data, err := json.Marshal(api.MediaNameList{Names: chunk})
-		if err != nil {
-			return nil, err
-		}
 		var missing api.MediaNameList
-		body := requestBody{contentType: "application/json", data: data}
-		if err := target.client.send(ctx, http.MethodPost, "/admin/media/missing", body, &missing); err != nil {
+		if err := target.client.SendJSON(ctx, http.MethodPost, "/admin/media/missing", api.MediaNameList{Names: chunk}, &missing); err != nil {
 			return nil, err
 		}
 		missingNames = append(missingNames, missing.Names...)
@@ -77,11 +72,11 @@ func (target remoteTarget) ImportBank(ctx context.Context, bank *seed.Bank, name
 }
 
 func (target remoteTarget) RetireCourse(ctx context.Context, courseID string) error {
-	return target.client.send(ctx, http.MethodDelete, "/admin/courses/"+url.PathEscape(courseID), requestBody{}, nil)
+	return target.client.SendJSON(ctx, http.MethodDelete, "/admin/courses/"+url.PathEscape(courseID), nil, nil)
 }
 
 func (target remoteTarget) DeleteBank(ctx context.Context, bankID string) error {
-	return target.client.send(ctx, http.MethodDelete, "/admin/banks/"+url.PathEscape(bankID), requestBody{}, nil)
+	return target.client.SendJSON(ctx, http.MethodDelete, "/admin/banks/"+url.PathEscape(bankID), nil, nil)
 }
 
 func (target remoteTarget) sendSeedFiles(ctx context.Context, urlPath, language string, filesByField map[string][]string, names catalog.MediaNames) error {
