@@ -1,5 +1,5 @@
 import { compareTimestamps } from "./dates";
-import { shareSense } from "./meanings";
+import { listSenseKeys } from "./meanings";
 
 /** @import { ReviewCard, User } from "../../services/api/schema" */
 /** @typedef {{card: ReviewCard, group: number}} GroupedCard */
@@ -46,13 +46,16 @@ export function isChosenCard({ itemId }) {
 
 function mergeDuplicates(sameTextCards) {
 	if (sameTextCards.length === 1) return sameTextCards;
-	return sameTextCards.flatMap(({ card }) => {
-		const duplicates = sameTextCards.filter(
-			(other) => other.card.speaker === card.speaker && shareSense(other.card, card),
-		);
-		if (duplicates.some((other) => compareDuplicates(other.card, card) < 0)) return [];
-		return { card, group: Math.min(...duplicates.map(({ group }) => group)) };
-	});
+
+	const keptBySense = new Map();
+	sameTextCards.sort((first, second) => compareDuplicates(first.card, second.card));
+	for (const entry of sameTextCards) {
+		const keys = listSenseKeys(entry.card).map((key) => `${entry.card.speaker} ${key}`);
+		const kept = keys.map((key) => keptBySense.get(key)).find(Boolean);
+		if (kept) kept.group = Math.min(kept.group, entry.group);
+		else for (const key of keys) keptBySense.set(key, entry);
+	}
+	return [...new Set(keptBySense.values())];
 }
 
 /** The most answered duplicate comes first, so the card that is asked stays the one that is asked. */

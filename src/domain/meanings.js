@@ -21,8 +21,16 @@ export function listSenses(explanation) {
  * @param {ExplainedText} second
  */
 export function shareSense(first, second) {
-	if (first.explanationTr === second.explanationTr) return true;
-	if (first.explanationEn && first.explanationEn === second.explanationEn) return true;
-	const senses = listSenses(first.explanationTr);
-	return listSenses(second.explanationTr).some((sense) => senses.includes(sense));
+	const keys = listSenseKeys(first);
+	return listSenseKeys(second).some((key) => keys.includes(key));
+}
+
+/**
+ * Returns the keys that `shareSense` compares, for looking a sense up in a map.
+ *
+ * @param {ExplainedText} text
+ */
+export function listSenseKeys({ explanationTr = "", explanationEn }) {
+	const turkishKeys = [explanationTr, ...listSenses(explanationTr)];
+	return explanationEn ? [...turkishKeys, `en:${explanationEn}`] : turkishKeys;
 }

@@ -1,6 +1,5 @@
 import { CARD_GROUPS } from "./cardGroups";
-import { isForgotten, orderByPriority } from "./cardPriority";
-import { countDaysBetween } from "./dates";
+import { orderByPriority } from "./cardPriority";
 import { partitionCards } from "./reviewQueue";
 import { sampleValues, takeMatches } from "./sample";
 
@@ -16,29 +15,22 @@ export const ROUND_SIZE = 10;
  * @param {CardFilter} filter
  */
 export function selectPracticeCards(cards, filter) {
-	return takeRound(orderByPriority(partitionCards(cards, filter).overflow));
+	return takeCards(orderByPriority(partitionCards(cards, filter).overflow), ROUND_SIZE);
 }
 
 /**
- * Returns the cards of a round: those of `selectPracticeCards`, with two additions that are not due.
- * One fading job card goes ahead of general language, and random cards fill a short round.
+ * Returns the cards of a round: those of `selectPracticeCards` that `canAsk` accepts. When fewer
+ * than ten are due, random cards that are not due fill the round.
  *
  * @param {ReviewCard[]} cards
  * @param {CardFilter} filter
  * @param {{random: () => number, canAsk?: (card: ReviewCard) => boolean}} options
  */
-export function selectRoundCards(cards, filter, { random, canAsk = () => true }) {
+export function selectRoundCards(cards, filter, { random, canAsk }) {
 	const { overflow, notDue } = partitionCards(cards, filter);
-	const takeAskable = (grouped, count) => takeMatches(grouped, count, ({ card }) => canAsk(card));
-	const due = takeAskable(orderByPriority(overflow), ROUND_SIZE);
-	const fading = notDue.filter((entry) => isFadingJobCard(entry, filter.today));
-
-	return takeRound([
-		...due.filter(({ card, group }) => isForgotten(card) || group === CARD_GROUPS.job),
-		...takeAskable(sampleValues(fading, random), 1),
-		...due,
-		...takeAskable(sampleValues(notDue, random), ROUND_SIZE),
-	]);
+	const dueCards = takeCards(orderByPriority(overflow), ROUND_SIZE, canAsk);
+	const freeCount = ROUND_SIZE - dueCards.length;
+	return [...dueCards, ...takeCards(sampleValues(notDue, random), freeCount, canAsk)];
 }
 
 /**
@@ -58,13 +50,6 @@ export function countPracticeCards(cards, filter) {
 	};
 }
 
-/** The intervals of a card that was once forgotten grow faster than the memory of it. */
-function isFadingJobCard({ card, group }, today) {
-	if (group !== CARD_GROUPS.job || card.lapses === 0) return false;
-	return countDaysBetween(today, card.dueDate) < card.intervalDays / 2;
-}
-
-function takeRound(grouped) {
-	const isUnused = (entry, taken) => !taken.includes(entry);
-	return takeMatches(grouped, ROUND_SIZE, isUnused).map(({ card }) => card);
+function takeCards(grouped, count, canAsk = () => true) {
+	return takeMatches(grouped, count, ({ card }) => canAsk(card)).map(({ card }) => card);
 }

@@ -4,7 +4,7 @@ import { countPracticeCards, selectPracticeCards, selectRoundCards } from "./pra
 
 const reviewedCards = createCards(20, { ...CARD_STATES.reviewedToday, studyLang: "de" });
 const generalCards = createCards(15, { lessonId: "en-a1-hello" });
-const [fadingCard] = createCards(1, { lapses: 1, intervalDays: 13, dueDate: "2027-01-10" });
+const [notDueCard] = createCards(1, { lapses: 1, intervalDays: 13, dueDate: "2027-01-10" });
 
 function selectRound(cards, options) {
 	return selectRoundCards(cards, CARD_FILTER, { random: createSeededRandom("round"), ...options });
@@ -24,22 +24,15 @@ describe("selectPracticeCards", () => {
 	});
 
 	it("starts at the first due card once the review is done", () => {
-		const cards = [...reviewedCards, fadingCard, ...generalCards];
+		const cards = [...reviewedCards, notDueCard, ...generalCards];
 		expect(selectPracticeCards(cards, CARD_FILTER)).toEqual(generalCards.slice(0, 10));
 	});
 });
 
 describe("selectRoundCards", () => {
-	it("puts one fading job card ahead of general language", () => {
-		expect(selectRound([...reviewedCards, ...generalCards, fadingCard])).toEqual([
-			fadingCard,
-			...generalCards.slice(0, 9),
-		]);
-	});
-
-	it("lets no fading card displace a due job card", () => {
-		const jobCards = createCards(10);
-		expect(selectRound([...reviewedCards, ...jobCards, fadingCard])).toEqual(jobCards);
+	it("takes only due cards when there are ten", () => {
+		const cards = [...reviewedCards, notDueCard, ...generalCards];
+		expect(selectRound(cards)).toEqual(selectPracticeCards(cards, CARD_FILTER));
 	});
 
 	it("fills a short round with cards that are not due", () => {

@@ -9,6 +9,7 @@ import {
 	pressButton,
 	typeText,
 } from "../support/appDriver";
+import { takeScreening } from "../support/examSetup";
 import { createLearner } from "../support/fakeDevice";
 import { playExercises } from "../support/lessonDriver";
 import { openStores } from "../support/storeDriver";
@@ -43,7 +44,7 @@ it("scores an overruled answer as right, and leaves its card without a lapse", a
 	const { account } = await openPractice([{ type: "phrase_saved", ...phrase }]);
 	await pressButton("1 question · 1 min");
 	await submitText("hand towel");
-	await pressButton("My answer was right too");
+	await pressButton("Mine is right too");
 	await expectText("All correct!");
 	await pressButton("Done");
 
@@ -90,4 +91,14 @@ it("opens the grammar card of a lesson that was finished on another phone", asyn
 	await pressButton(/Opens with a connection/);
 
 	await expectText("I would like tea.");
+});
+
+it("shows the last result of the screening test", async () => {
+	const { account, device } = await createLearner(server);
+	await account.grantPlan("premium");
+	await takeScreening(server, account);
+	launchApp(device);
+	await openTab("Practice");
+
+	await expectText("Last results: 98%");
 });

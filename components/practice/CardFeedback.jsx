@@ -1,0 +1,27 @@
+import { useLocale } from "../../hooks/app/useLocale";
+import { useSound } from "../../hooks/audio/useSound";
+import SoundButton from "../audio/SoundButton";
+import AppText from "../ui/AppText";
+import Row from "../ui/Row";
+import StudyText from "../ui/StudyText";
+
+/** What follows the verdict on a question about `card`: its text, plural and sound, and `children`. */
+export default function CardFeedback({ card, showsText, isSpoken, children }) {
+	const { t } = useLocale();
+	const sound = useSound(card, { autoPlay: isSpoken });
+
+	return (
+		<>
+			{showsText && <StudyText variant="strong">{card.textTarget}</StudyText>}
+			{card.plural && (
+				<AppText variant="small">{t("lesson.plural", { plural: card.plural })}</AppText>
+			)}
+			<Row wrap gap="xs" justify="center">
+				{isSpoken && sound.isReady && (
+					<SoundButton variant="link" sound={sound} label={t("audio.play")} />
+				)}
+				{children}
+			</Row>
+		</>
+	);
+}
