@@ -8,6 +8,7 @@ import { highlightRanges, listTokens } from "./textSegments";
 // A quotation, or what follows a colon or an arrow up to the end of its clause.
 const EXAMPLE = /"[^"]+"|„[^“]+“|[:→] [^"„:;()→]+?(?=[.?!;]| ["„(→]|$)/g;
 const GLOSS_PREFIX = /\bmeans? $/;
+const FORM_SEPARATOR = /[+(".:;]| (ve|veya|ile|ama|ya|or|but|and) /;
 const TURKISH_LETTER = /[çğışâîÇĞİŞ]/;
 const GRAMMAR_TERM =
 	/^(artikel|form|modal|normal|umlaut|partizip|perfekt|präsens|präteritum|ii|(akkusa|da|geni|infini|konjunk|nomina)tiv)$/;
@@ -66,7 +67,7 @@ function createForeignFormFinder(card, lessonItems, explainLang) {
 			(isStudyWord(token) || exampleTokens.includes(token)) &&
 			isForm(tokens[index - 1]) &&
 			isForm(tokens[index + 1]) &&
-			!/[+(".:;]/.test(text.slice(tokens[index - 1].end, tokens[index + 1].start));
+			!FORM_SEPARATOR.test(text.slice(tokens[index - 1].end, tokens[index + 1].start));
 		return tokens.filter((token, index) => isForm(token) || isBetweenForms(token, index));
 	};
 }

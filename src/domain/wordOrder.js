@@ -12,12 +12,14 @@ const COMMA_RULES = {
 		// A leading clause, before the subject of the main clause.
 		`^(?:if|unless|although|however) \\S+ .+?(?= (?:${ENGLISH_SUBJECT}\\b\\S* \\S|so be ))`,
 		"^(?:come what may|come to think of it|when in doubt|should you .+(?= (?:just|please) ))",
+		" (?!to |and )\\S+(?= (?:please|thank you)$)",
 		// A question tag.
 		`\\S+ \\S+(?= \\w+n't ${ENGLISH_SUBJECT}$)`,
 		`\\S+ \\S+(?= (?:so|but) ${ENGLISH_SUBJECT}\\b| (?:neither|none|both|all) of which )`,
 	],
 	de: [
-		"^guten \\S+(?= (?:Frau|Herr) )",
+		"^(?:guten (?:Morgen|Tag|Abend)|Entschuldigung)(?= (?!für |und ))",
+		" [A-ZÄÖÜ]\\S{3,}(?= bitte$)",
 		// A conjunction or question word that begins a later clause.
 		"\\S+ (?!ohne |anstatt |als |und |oder )\\S+(?= (?:(?:ohne |anstatt )?dass|weil|wenn|ob|obwohl|falls|sobald|sofern|indem|bevor|nachdem|sondern|geschweige|desto|wer|was|wann|warum|wo|wodurch|woraufhin|wohingegen) )",
 		`\\S+ \\S+(?= (?:als|damit|aber) ${GERMAN_SUBJECT} \\S)`,
@@ -47,12 +49,19 @@ const COMMA_RULES = {
 export function formatSentence({ exercise, explanationTr }, studyLang) {
 	if (exercise.sentence) return exercise.sentence;
 
-	const text = COMMA_RULES[studyLang]
-		.reduce((sentence, rule) => sentence.replace(new RegExp(rule), "$&,"), exercise.answer)
-		.replace(/,+/g, ",");
 	// The Turkish cue is a translation, which a hint in brackets may follow.
-	const [finalMark] = explanationTr.replace(/\s*\(.*?\)/g, "").match(/[?!]$/) ?? ".";
+	const translation = explanationTr.replace(/\s*\(.*?\)/g, "");
+	const [finalMark] = translation.match(/[?!]$/) ?? ".";
+	const words = exercise.answer.split(" ");
+	const isList = translation.split(", ").length === words.length;
+	const text = isList ? words.join(", ") : insertCommas(exercise.answer, studyLang);
 	return text[0].toUpperCase() + text.slice(1) + finalMark;
+}
+
+function insertCommas(text, studyLang) {
+	return COMMA_RULES[studyLang]
+		.reduce((result, rule) => result.replace(new RegExp(rule), "$&,"), text)
+		.replace(/,+/g, ",");
 }
 
 /**

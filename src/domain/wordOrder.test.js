@@ -11,6 +11,7 @@ it.each([
 	["en", "If you arrive early, we'll keep your bags.", "Erken gelirseniz çantalarınızı saklarız."],
 	["en", "It was funny, wasn't it?", "Komikti, değil mi?"],
 	["de", "Ist der Schlüssel hier?", "Anahtar burada mı? (Fiille başlayın.)"],
+	["de", "Sieben, acht, neun, zehn.", "Sırayla sayın: 7, 8, 9, 10"],
 	["de", "Heiz den Ofen vor!", "Fırını önceden ısıt!"],
 	["de", "Glaubst du, dass er wütend ist?", "Sence öfkeli mi?"],
 	["de", "Er geht, ohne dass wir es merken.", "Biz fark etmeden gidiyor."],
