@@ -22,6 +22,7 @@ export default function Feedback({ item, grade, isScored, onContinue, children }
 	// The explanation of a word order is its cue, which is on the screen already.
 	const isWordOrder = item.exercise.format === "word_order";
 	const answer = isWordOrder ? formatSentence(item, studyLang) : item.exercise.answer;
+	const explanation = !isWordOrder && translateField(item, "explanation");
 	useAnnouncement(verdict);
 
 	return (
@@ -46,7 +47,7 @@ export default function Feedback({ item, grade, isScored, onContinue, children }
 				{grade.standardSpelling && (
 					<AppText variant="strong">{t("lesson.standardSpelling", grade)}</AppText>
 				)}
-				{!isWordOrder && <AppText variant="small">{translateField(item, "explanation")}</AppText>}
+				{Boolean(explanation) && <AppText variant="small">{explanation}</AppText>}
 				{children}
 			</ScrollArea>
 			<Button variant={tone} label={t("common.continue")} onPress={onContinue} />

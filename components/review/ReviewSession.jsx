@@ -7,8 +7,6 @@ import Button from "../ui/Button";
 import HeaderActions from "../ui/HeaderActions";
 import IconButton from "../ui/IconButton";
 import Label from "../ui/Label";
-import Pill from "../ui/Pill";
-import Row from "../ui/Row";
 import Screen from "../ui/Screen";
 import StepHeader from "../ui/StepHeader";
 import Flashcard from "./Flashcard";
@@ -60,10 +58,9 @@ export default function ReviewSession({ cards }) {
 			footer={footer}
 			scrollKey={`${session.turnIndex} ${isFlipped}`}
 		>
-			<Row wrap gap="sm" justify="space-between">
-				<Label>{t("review.title")}</Label>
-				{isRetry && <Pill icon="refresh" label={t("review.repeat")} />}
-			</Row>
+			<Label color={isRetry ? "accent" : undefined}>
+				{t(isRetry ? "review.repeat" : "review.title")}
+			</Label>
 			<Flashcard card={card} isFlipped={isFlipped} onFlip={flipCard} />
 		</Screen>
 	);
