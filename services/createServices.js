@@ -31,6 +31,7 @@ const DOUBLE_TAP_INTERVAL_MS = 300;
 export function createServices({ apiUrl, appVersion, google }) {
 	const webSheet = createWebSheet(links);
 	return {
+		apiUrl,
 		appVersion,
 		deviceLanguage: getLocales()[0].languageCode,
 		doubleTapIntervalMs: DOUBLE_TAP_INTERVAL_MS,

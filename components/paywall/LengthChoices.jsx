@@ -1,14 +1,11 @@
 import { useLocale } from "../../hooks/app/useLocale";
 import AppText from "../ui/AppText";
-import Notice from "../ui/Notice";
 import Stack from "../ui/Stack";
 import OfferChoices from "./OfferChoices";
 
 /** The lengths of the selected tier with their prices, and what the selected length covers. */
 export default function LengthChoices({ priceList, selection, target, onChange }) {
 	const { t, formatDate, formatPrice } = useLocale();
-	if (!priceList.purchasesAvailable) return <Notice message={t("errors.purchases_unavailable")} />;
-
 	const pricesByMonths = new Map(
 		priceList.plans
 			.filter(({ tier }) => tier === selection.tier)

@@ -4,20 +4,31 @@ import { useIsCompact } from "../../hooks/ui/useIsCompact";
 import Card from "../ui/Card";
 import Stack from "../ui/Stack";
 
-/** A single choice among `values`, as cards side by side. They stack under large text. */
+/**
+ * A single choice among `values`, as cards side by side. They stack under large text, and are not
+ * controls without `onChange`.
+ */
 export default function OfferChoices({ label, values, selectedValue, onChange, renderValue }) {
 	const isCompact = useIsCompact();
 	return (
-		<Stack gap="sm" role="radiogroup" aria-label={label} style={!isCompact && styles.row}>
+		<Stack
+			gap="sm"
+			role={onChange && "radiogroup"}
+			aria-label={label}
+			style={!isCompact && styles.row}
+		>
 			{values.map((value) => {
 				const isSelected = value === selectedValue;
+				const radioProps = onChange && {
+					role: "radio",
+					"aria-checked": isSelected,
+					onPress: () => onChange(value),
+				};
 				return (
 					<Card
 						key={value}
-						role="radio"
-						aria-checked={isSelected}
+						{...radioProps}
 						tone={isSelected ? "accent" : undefined}
-						onPress={() => onChange(value)}
 						style={[styles.card, !isCompact && styles.column]}
 					>
 						{renderValue(value, isSelected)}

@@ -12,7 +12,7 @@ const FEATURE_ICONS = {
 	gold: { premium: INCLUDED, pdf: ADDED, retries: ADDED },
 };
 
-/** The two tiers, each with what it gives. */
+/** The two tiers, each with what it gives. Without `onChange` they are only compared. */
 export default function TierChoices({ selectedTier, onChange }) {
 	const { t } = useLocale();
 
@@ -21,10 +21,12 @@ export default function TierChoices({ selectedTier, onChange }) {
 			<>
 				<Row gap="xs" justify="space-between">
 					<AppText variant="smallTitle">{t(`tiers.${tier}`)}</AppText>
-					<Icon
-						name={isSelected ? "checkmark-circle" : "ellipse-outline"}
-						color={isSelected ? "accent" : "secondaryText"}
-					/>
+					{onChange && (
+						<Icon
+							name={isSelected ? "checkmark-circle" : "ellipse-outline"}
+							color={isSelected ? "accent" : "secondaryText"}
+						/>
+					)}
 				</Row>
 				{Object.entries(FEATURE_ICONS[tier]).map(([feature, icon]) => (
 					<Row key={feature} gap="xs" align="flex-start">

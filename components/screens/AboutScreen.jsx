@@ -1,6 +1,7 @@
 import { CREDITS } from "../../constants/credits";
 import { useAppContext } from "../../hooks/app/useAppContext";
 import { useLocale } from "../../hooks/app/useLocale";
+import PageLinks from "../support/PageLinks";
 import Card from "../ui/Card";
 import IconText from "../ui/IconText";
 import ListGroup from "../ui/ListGroup";
@@ -28,6 +29,7 @@ export default function AboutScreen() {
 					{t("about.certificates")}
 				</IconText>
 			</Card>
+			<PageLinks />
 			{Object.entries(CREDITS).map(([section, credits]) => (
 				<Section key={section} title={t(`about.credits.${section}`)}>
 					<ListGroup>

@@ -6,6 +6,8 @@ import PaywallReason from "../paywall/PaywallReason";
 import RestoreButton from "../paywall/RestoreButton";
 import SubscriptionNotices from "../paywall/SubscriptionNotices";
 import TierChoices from "../paywall/TierChoices";
+import PageLinks from "../support/PageLinks";
+import PurchaseContact from "../support/PurchaseContact";
 import AppText from "../ui/AppText";
 import Button from "../ui/Button";
 import Notice from "../ui/Notice";
@@ -28,7 +30,8 @@ export default function PaywallScreen({ route }) {
 		tier: t(`tiers.${selection.tier}`),
 		duration: t("paywall.months", { count: selection.planMonths }),
 	});
-	const footer = priceList.data?.purchasesAvailable && (
+	const hasNoProvider = priceList.data?.purchasesAvailable === false;
+	const checkoutControls = priceList.data?.purchasesAvailable && (
 		<>
 			<Button label={checkoutLabel} isPending={isCheckingOut} onPress={startCheckout} />
 			<AppText variant="caption" color="secondaryText" align="center">
@@ -36,19 +39,31 @@ export default function PaywallScreen({ route }) {
 			</AppText>
 		</>
 	);
+	const footer = hasNoProvider ? (
+		<PurchaseContact supportEmail={priceList.data.supportEmail} />
+	) : (
+		checkoutControls
+	);
 	return (
 		<Screen header={<ScreenHeader isClosable />} footer={footer}>
 			<Stack>
 				<PaywallReason reason={reason} courseId={courseId} />
 				<SubscriptionNotices />
-				<TierChoices selectedTier={selection.tier} onChange={(tier) => changeSelection({ tier })} />
+				{hasNoProvider ? (
+					<TierChoices />
+				) : (
+					<TierChoices
+						selectedTier={selection.tier}
+						onChange={(tier) => changeSelection({ tier })}
+					/>
+				)}
 				{priceList.isLoading && <Skeleton heights={[92]} />}
 				{priceList.error && (
 					<Notice icon="cloud-offline" message={translateError(priceList.error)}>
 						<Button variant="link" label={t("common.retry")} onPress={priceList.reload} />
 					</Notice>
 				)}
-				{priceList.data && (
+				{priceList.data?.purchasesAvailable && (
 					<LengthChoices
 						priceList={priceList.data}
 						selection={selection}
@@ -59,7 +74,8 @@ export default function PaywallScreen({ route }) {
 				<AppText variant="caption" color="secondaryText">
 					{t("paywall.certificateCondition")}
 				</AppText>
-				<RestoreButton />
+				{!hasNoProvider && <RestoreButton />}
+				<PageLinks />
 			</Stack>
 			<WebSheet />
 		</Screen>

@@ -8,6 +8,7 @@ import PlacementSetting from "../settings/PlacementSetting";
 import ReminderSetting from "../settings/ReminderSetting";
 import SignOutRow from "../settings/SignOutRow";
 import VoiceSetting from "../settings/VoiceSetting";
+import ExportDataRow from "../support/ExportDataRow";
 import Button from "../ui/Button";
 import ListGroup from "../ui/ListGroup";
 import Screen from "../ui/Screen";
@@ -50,6 +51,7 @@ export default function SettingsScreen({ navigation }) {
 				<ListGroup>
 					<NameSetting field="displayName" icon="person" />
 					<NameSetting field="certificateName" icon="ribbon" />
+					<ExportDataRow />
 					<SignOutRow />
 					<DeleteAccountRow />
 				</ListGroup>

@@ -1,6 +1,8 @@
+import { View } from "react-native";
 import { useLocale } from "../../hooks/app/useLocale";
 import { useValidatedForm } from "../../hooks/ui/useValidatedForm";
 import { emailSchema } from "../../src/domain/formSchemas";
+import PageLinks from "../support/PageLinks";
 import AppText from "../ui/AppText";
 import Button from "../ui/Button";
 import FormField from "../ui/FormField";
@@ -33,13 +35,16 @@ export default function EmailStep({ signIn }) {
 			}
 		>
 			<BrandHeader caption={t("welcome.tagline")} />
-			{signIn.endReason ? (
-				<Notice message={t(`errors.${signIn.endReason}`)} />
-			) : (
-				<AppText variant="caption" color="secondaryText" align="center">
-					{t("welcome.accountHint")}
-				</AppText>
-			)}
+			<View>
+				{signIn.endReason ? (
+					<Notice message={t(`errors.${signIn.endReason}`)} />
+				) : (
+					<AppText variant="caption" color="secondaryText" align="center">
+						{t("welcome.accountHint")}
+					</AppText>
+				)}
+				<PageLinks />
+			</View>
 			{signIn.isGoogleAvailable && (
 				<Button
 					variant="secondary"

@@ -44,6 +44,8 @@ export function createBrowserServices({ links }) {
 		},
 		links: {
 			...links,
+			shareJsonFile: (uri) =>
+				Object.assign(document.createElement("a"), { href: uri, download: "gangway.json" }).click(),
 			shareText: (message) => navigator.clipboard.writeText(message),
 			openSystemSettings: () =>
 				window.alert("Change the permission in the browser's site settings."),

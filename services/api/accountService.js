@@ -1,8 +1,8 @@
-import { hasField } from "./httpClient";
+import { DOWNLOAD_TIMEOUT_MS, hasField } from "./httpClient";
 
-/** @import { Session } from "./schema" */
+/** @import { DataExport, Session } from "./schema" */
 
-/** Creates the calls that open and close sessions and accounts. */
+/** Creates the calls that open and close sessions, and export and delete accounts. */
 export function createAccountService(sendRequest) {
 	async function createSession(path, body) {
 		return (await sendRequest("POST", path, { body, isExpected: hasField("token") })).data;
@@ -19,6 +19,12 @@ export function createAccountService(sendRequest) {
 		verifyGoogleToken: (idToken) => createSession("/auth/social", { provider: "google", idToken }),
 
 		revokeSession: () => sendRequest("DELETE", "/auth/session"),
+
+		/** @returns {Promise<DataExport>} */
+		async exportData() {
+			const options = { isExpected: hasField("account"), timeoutMs: DOWNLOAD_TIMEOUT_MS };
+			return (await sendRequest("GET", "/me/export", options)).data;
+		},
 
 		deleteAccount: () => sendRequest("DELETE", "/me"),
 	};

@@ -1,4 +1,5 @@
 import { addEventListener, openSettings, openURL } from "expo-linking";
+import { shareAsync } from "expo-sharing";
 import { Share } from "react-native";
 
 export const links = {
@@ -7,6 +8,9 @@ export const links = {
 
 	// expo-sharing accepts only local files.
 	shareText: (message) => Share.share({ message }),
+
+	/** @param {string} uri */
+	shareJsonFile: (uri) => shareAsync(uri, { mimeType: "application/json", UTI: "public.json" }),
 
 	/** @param {(url: string) => void} listener Called for each link that opens the running app. */
 	subscribe(listener) {

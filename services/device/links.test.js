@@ -1,4 +1,5 @@
 import { Linking, NativeModules } from "react-native";
+import { installNativeModules } from "../../tests/support/nativeModules";
 
 const sharedMessages = [];
 NativeModules.ShareModule = {
@@ -13,12 +14,22 @@ NativeModules.ActionSheetManager = {
 		onSuccess(true);
 	},
 };
+const { ExpoSharing } = installNativeModules({ ExpoSharing: { shareAsync: jest.fn() } });
 const { links } = require("./links");
 
 it("hands a text to the system's share sheet", async () => {
 	await links.shareText("https://example.com/verify/ABC");
 
 	expect(sharedMessages).toEqual(["https://example.com/verify/ABC"]);
+});
+
+it("hands a JSON file to the system's share sheet", async () => {
+	await links.shareJsonFile("file:///documents/data.json");
+
+	expect(ExpoSharing.shareAsync).toHaveBeenCalledWith(
+		"file:///documents/data.json",
+		expect.objectContaining({ mimeType: "application/json" }),
+	);
 });
 
 it("reports a URL that opens the running app", () => {

@@ -37,6 +37,7 @@ export function createFakeDevice(server, session = null) {
 		...createEmitter(),
 		openUrl: createMock(),
 		openSystemSettings: createMock(),
+		shareJsonFile: createMock(),
 		shareText: createMock(),
 	};
 	const network = createEmitter(true);
@@ -68,6 +69,7 @@ export function createFakeDevice(server, session = null) {
 	};
 
 	device.services = {
+		apiUrl: server.url,
 		appVersion: "1.0.0",
 		deviceLanguage: "en",
 		doubleTapIntervalMs: 0,

@@ -15,6 +15,7 @@ import report from "./report.json";
 import review from "./review.json";
 import settings from "./settings.json";
 import studyPlan from "./studyPlan.json";
+import support from "./support.json";
 import welcome from "./welcome.json";
 
 export default {
@@ -35,5 +36,6 @@ export default {
 	...review,
 	...settings,
 	...studyPlan,
+	...support,
 	...welcome,
 };
