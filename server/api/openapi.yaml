@@ -883,6 +883,10 @@ components:
           x-omitempty: true
           x-go-type-skip-optional-pointer: true
         targetKind: { $ref: "#/components/schemas/TargetKind" }
+        goal: { $ref: "#/components/schemas/Goal" }
+        dailyMinutes: { type: integer, minimum: 5, maximum: 240 }
+        plannedLessonCount: { type: integer, minimum: 0, maximum: 10000, description: The lessons that the study plan held on `planStartDate`. }
+    Goal: { type: string, enum: [interview, joining, general], description: "What the learner studies for. With a `targetDate`, `targetKind` takes precedence." }
     TargetKind: { type: string, enum: [interview, joining], description: What happens on the study plan's `targetDate`. }
     DailyReview:
       description: The number of cards that the daily review asked on the newest date with an answer, on all devices.
@@ -927,6 +931,9 @@ components:
         targetDate: { type: string, format: date, nullable: true, x-go-type: civil.Date }
         planStartDate: { type: string, format: date, nullable: true, x-go-type: civil.Date }
         targetKind: { $ref: "#/components/schemas/TargetKind" }
+        goal: { $ref: "#/components/schemas/Goal" }
+        dailyMinutes: { type: integer }
+        plannedLessonCount: { type: integer }
         createdAt: { type: string, format: date-time }
     Course:
       type: object
@@ -954,7 +961,7 @@ components:
         examBankId: { type: string, description: "The published exam of a level or position course, such as `en-bar-exam`." }
         lessons: { type: array, items: { $ref: "#/components/schemas/LessonSummary" } }
     LessonSummary:
-      description: In a collection, `position` or `track` is present when the lesson is only for learners who have it.
+      description: "`position` or `track` is present when the lesson is only for learners who have it."
       type: object
       required: [id, courseId, order, title, titleTr, titleEn, objectiveTr, objectiveEn, freeTier, stepCount, exerciseCount, version]
       properties:
@@ -970,10 +977,12 @@ components:
         freeTier: { type: boolean }
         position: { $ref: "#/components/schemas/Position" }
         track: { $ref: "#/components/schemas/Track" }
+        topic: { $ref: "#/components/schemas/LessonTopic" }
         stepCount: { type: integer, description: The number of items. }
         exerciseCount: { type: integer }
         version: { type: string, description: A short hash that changes with the lesson or its media. }
         packBytes: { type: integer, description: The size of the pack. Only the catalog has it. }
+    LessonTopic: { type: string, enum: [first_days, safety], description: Marks a lesson that comes early before joining. }
     Lesson:
       allOf:
         - $ref: "#/components/schemas/LessonSummary"

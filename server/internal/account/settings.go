@@ -65,6 +65,15 @@ func (u *User) ApplySettings(settings api.UserSettings, write conflict.Write) {
 	if recordWrite("targetKind", settings.TargetKind != nil) {
 		u.TargetKind = *settings.TargetKind
 	}
+	if recordWrite("goal", settings.Goal != nil) {
+		u.Goal = settings.Goal
+	}
+	if recordWrite("dailyMinutes", settings.DailyMinutes != nil) {
+		u.DailyMinutes = settings.DailyMinutes
+	}
+	if recordWrite("plannedLessonCount", settings.PlannedLessonCount != nil) {
+		u.PlannedLessonCount = settings.PlannedLessonCount
+	}
 }
 
 func toPointer[T any](value nullable.Nullable[T]) *T {

@@ -18,6 +18,7 @@ func TestUpdateMe_StoresEveryEditableField(t *testing.T) {
 		"displayName": "Deniz", "certificateName": "Deniz Kaya", "studyLang": "de", "explainLang": "tr",
 		"track": "river", "position": "bar", "reminderTime": "21:00",
 		"targetDate": "2027-03-01", "planStartDate": "2027-01-08", "targetKind": "joining",
+		"goal": "joining", "dailyMinutes": 30.0, "plannedLessonCount": 42.0,
 	}
 
 	client.Patch("/me", expected).RequireStatus(http.StatusOK)

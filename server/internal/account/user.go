@@ -24,17 +24,20 @@ type User struct {
 	Email     string
 	CreatedAt time.Time
 
-	DisplayName     string
-	CertificateName string
-	StudyLang       api.StudyLang
-	ExplainLang     api.ExplainLang
-	Track           *api.Track
-	Position        *api.Position
-	ReminderTime    *string
-	TargetDate      *civil.Date `gorm:"type:date"`
-	PlanStartDate   *civil.Date `gorm:"type:date"`
-	TargetKind      api.TargetKind
-	SettingsWrites  map[string]conflict.Stamp `gorm:"serializer:json"`
+	DisplayName        string
+	CertificateName    string
+	StudyLang          api.StudyLang
+	ExplainLang        api.ExplainLang
+	Track              *api.Track
+	Position           *api.Position
+	ReminderTime       *string
+	TargetDate         *civil.Date `gorm:"type:date"`
+	PlanStartDate      *civil.Date `gorm:"type:date"`
+	TargetKind         api.TargetKind
+	Goal               *api.Goal
+	DailyMinutes       *int
+	PlannedLessonCount *int
+	SettingsWrites     map[string]conflict.Stamp `gorm:"serializer:json"`
 
 	Levels           map[api.StudyLang]api.Level  `gorm:"serializer:json"`
 	PlacementRetryAt map[api.StudyLang]*time.Time `gorm:"serializer:json"`
@@ -117,25 +120,28 @@ func (u *User) CanOpenLesson(lesson access.Lesson, now time.Time) bool {
 // ToAPI returns the API's User, with the streak as of today.
 func (u *User) ToAPI(today civil.Date) api.User {
 	result := api.User{
-		ID:              u.ID,
-		AuthID:          u.AuthID,
-		Email:           u.Email,
-		CreatedAt:       u.CreatedAt,
-		DisplayName:     u.DisplayName,
-		CertificateName: u.CertificateName,
-		StudyLang:       u.StudyLang,
-		ExplainLang:     u.ExplainLang,
-		Track:           u.Track,
-		Position:        u.Position,
-		ReminderTime:    u.ReminderTime,
-		TargetDate:      u.TargetDate,
-		PlanStartDate:   u.PlanStartDate,
-		TargetKind:      u.TargetKind,
-		CurrentLevel:    u.GetLevel(u.StudyLang),
-		Points:          u.Points,
-		StreakDays:      u.Streak.CountDays(streak.Day{Date: today}),
-		LastStudyDate:   u.Streak.LastDate,
-		DailyReview:     u.DailyReview,
+		ID:                 u.ID,
+		AuthID:             u.AuthID,
+		Email:              u.Email,
+		CreatedAt:          u.CreatedAt,
+		DisplayName:        u.DisplayName,
+		CertificateName:    u.CertificateName,
+		StudyLang:          u.StudyLang,
+		ExplainLang:        u.ExplainLang,
+		Track:              u.Track,
+		Position:           u.Position,
+		ReminderTime:       u.ReminderTime,
+		TargetDate:         u.TargetDate,
+		PlanStartDate:      u.PlanStartDate,
+		TargetKind:         u.TargetKind,
+		Goal:               u.Goal,
+		DailyMinutes:       u.DailyMinutes,
+		PlannedLessonCount: u.PlannedLessonCount,
+		CurrentLevel:       u.GetLevel(u.StudyLang),
+		Points:             u.Points,
+		StreakDays:         u.Streak.CountDays(streak.Day{Date: today}),
+		LastStudyDate:      u.Streak.LastDate,
+		DailyReview:        u.DailyReview,
 	}
 	result.Levels.En, result.Levels.De = u.GetLevel(api.StudyLangEn), u.GetLevel(api.StudyLangDe)
 	result.PlacementRetryAt.En, result.PlacementRetryAt.De = u.GetPlacementRetryAt(api.StudyLangEn), u.GetPlacementRetryAt(api.StudyLangDe)

@@ -18,7 +18,7 @@ import (
 const maxFileBytes = 1 << 20
 
 // structuralKeys have values that cannot contain "#", so a comment after one is unambiguous.
-var structuralKeys = []string{"id", "format", "image", "kind", "level", "position", "skill", "speaker", "track", "voice"}
+var structuralKeys = []string{"id", "format", "image", "kind", "level", "position", "skill", "speaker", "topic", "track", "voice"}
 
 // decoder fills seed structs from YAML nodes. The library's own struct decoding does not fit: it
 // reads the German word "null" as no value, and it keeps no line numbers for later rules.

@@ -20,6 +20,7 @@ const gapMarker = "___"
 var (
 	exerciseFormats = []string{FormatMultipleChoice, FormatFillIn, FormatWordOrder, FormatListenAndPick}
 	speakers        = []string{SpeakerLearner, SpeakerPartner}
+	lessonTopics    = []string{"first_days", "safety"}
 )
 
 // Lesson is one lesson file. In a collection it is one phrasebook file or one interview question.
@@ -33,14 +34,18 @@ type Lesson struct {
 	Grammar   Grammar        `yaml:"grammar"`
 	Exercises []Exercise     `yaml:"exercises"`
 
+	// A lesson with a Position or a Track is only for the learners who have it.
+	Position string `yaml:"position"`
+	Track    string `yaml:"track"`
+	// A lesson with a Topic comes early for a learner who is about to join.
+	Topic string `yaml:"topic"`
+
 	// ID is the course's ID and the file's name, such as "en-restaurant-allergies".
 	ID string
 	// IsDraft reports that course.yaml does not list the lesson, or that its file is a *.draft.yaml.
 	IsDraft bool
 
 	// Only the lessons of a collection have the fields below.
-	Position          string
-	Track             string
 	Situations        []Situation
 	InterviewQuestion *InterviewQuestion
 }

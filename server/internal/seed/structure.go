@@ -70,6 +70,9 @@ func checkLessonStructure(language string, lesson *Lesson) ErrorList {
 	c := newStructureChecker(language)
 	c.checkTranslatedText(lesson.Location, "title", lesson.Title)
 	c.checkExplanation(lesson.Location, "objective", &lesson.Objective)
+	c.checkOneOf(lesson.Location, "position", lesson.Position, Positions)
+	c.checkOneOf(lesson.Location, "track", lesson.Track, tracks)
+	c.checkOneOf(lesson.Location, "topic", lesson.Topic, lessonTopics)
 	if c.requireMapping(lesson.Location, "roles", lesson.Roles.Location) {
 		c.checkRole(lesson.Roles.Location, SpeakerLearner, lesson.Roles.Learner)
 		c.checkRole(lesson.Roles.Location, SpeakerPartner, lesson.Roles.Partner)

@@ -5,6 +5,7 @@ title:
 objective:
   tr: Hangi emniyet eğitimlerini aldığınızı, hangisinin eksik olduğunu ve belgelerinizin süresini söyleyin.
   en: Say which safety training you have, what is still missing and how long your papers are valid.
+track: ocean
 roles:
   learner:
     text: Bewerberin

@@ -5,6 +5,7 @@ title:
 objective:
   tr: Bir kokteylin yapılışını anlatın, satış ve sorumlu servis sorularını cevaplayın.
   en: Explain a cocktail and answer questions about selling and responsible service.
+position: bar
 roles:
   learner:
     text: Bewerber

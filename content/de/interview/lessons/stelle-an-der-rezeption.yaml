@@ -5,6 +5,7 @@ title:
 objective:
   tr: Resepsiyondaki görevlerinizi, bildiğiniz dilleri ve programları anlatın.
   en: Describe your front desk duties, your languages and your software skills.
+position: reception
 roles:
   learner:
     text: Bewerber

@@ -5,6 +5,7 @@ title:
 objective:
   tr: Çalışma temponuzu anlatın, "Ne yapardınız?" sorularını cevaplayın ve görüşmeyi bitirin.
   en: Describe your pace, answer "What would you do?" questions and close the interview.
+position: cabin
 roles:
   learner:
     text: Bewerberin

@@ -5,6 +5,7 @@ title:
 objective:
   tr: Servis deneyiminizi sayılarla belirtin ve servis akışını sırasıyla anlatın.
   en: Give numbers for your service experience and describe the order of service.
+position: restaurant
 roles:
   learner:
     text: Bewerberin

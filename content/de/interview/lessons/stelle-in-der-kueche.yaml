@@ -5,6 +5,7 @@ title:
 objective:
   tr: Çalıştığınız kısmı anlatın ve hijyen kurallarının amacını açıklayın.
   en: Describe your section and explain the purpose of hygiene rules.
+position: galley
 roles:
   learner:
     text: Bewerberin

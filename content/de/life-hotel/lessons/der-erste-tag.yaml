@@ -5,6 +5,7 @@ title:
 objective:
   tr: İlk iş gününüzde kendinizi tanıtın ve belgelerinizi gösterin.
   en: Introduce yourself and show your documents on your first day.
+topic: first_days
 roles:
   learner:
     text: Neue Kellnerin

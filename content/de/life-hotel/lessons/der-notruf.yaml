@@ -5,6 +5,7 @@ title:
 objective:
   tr: 112'yi arayıp kazanın yerini ve ne olduğunu anlatın.
   en: Call 112 to report an accident, and say what happened and where.
+topic: safety
 roles:
   learner:
     text: Hotelmitarbeiterin

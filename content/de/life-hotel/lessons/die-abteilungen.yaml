@@ -5,6 +5,7 @@ title:
 objective:
   tr: Departmanları tanıyın; kime "du", kime "Sie" diyeceğinizi öğrenin.
   en: Get to know the departments, and learn who to address as "du" and who as "Sie".
+topic: first_days
 roles:
   learner:
     text: Neue Mitarbeiterin

@@ -5,6 +5,7 @@ title:
 objective:
   tr: Alarm çaldığında misafirleri açık talimatlarla dışarı yönlendirin.
   en: Guide guests outside with clear instructions when the alarm sounds.
+topic: safety
 roles:
   learner:
     text: Etagenmitarbeiter

@@ -5,6 +5,7 @@ title:
 objective:
   tr: Bedeninizi söyleyin, eksik ya da uymayan kıyafeti bildirin.
   en: Give your size and say what is missing or does not fit.
+topic: first_days
 roles:
   learner:
     text: Kellner

@@ -5,6 +5,7 @@ title:
 objective:
   tr: Otelde neyin hangi katta olduğunu sorun ve anlayın.
   en: Ask and understand which floor things are on.
+topic: first_days
 roles:
   learner:
     text: Neuer Page

@@ -5,6 +5,7 @@ title:
 objective:
   tr: Tatbikatta misafirlere açık ve kibar talimatlar verin.
   en: Give guests clear, polite instructions during a drill.
+topic: safety
 roles:
   learner:
     text: Stewardess

@@ -5,6 +5,7 @@ title:
 objective:
   tr: Genel acil durum alarmını tanıyın ve ne yapmanız gerektiğini söyleyin.
   en: Recognize the general emergency alarm and say what you must do.
+topic: safety
 roles:
   learner:
     text: Neuer Barkeeper

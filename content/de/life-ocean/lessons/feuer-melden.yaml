@@ -5,6 +5,7 @@ title:
 objective:
   tr: Bir yangını, yerini tam söyleyerek köprüüstüne bildirin.
   en: Report a fire to the bridge and give its exact place.
+topic: safety
 roles:
   learner:
     text: Mitarbeiterin der Wäscherei

@@ -5,6 +5,7 @@ title:
 objective:
   tr: Biri denize düştüğünde hemen seslenin ve iş arkadaşınıza kısa komutlar verin.
   en: Raise the alarm when someone falls overboard, and give a colleague short commands.
+topic: safety
 roles:
   learner:
     text: Poolkellner

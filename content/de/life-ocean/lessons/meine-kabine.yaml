@@ -5,6 +5,7 @@ title:
 objective:
   tr: Kamaranızı tanıyın; kime "sen", kime "siz" diyeceğinizi öğrenin.
   en: Get to know your cabin, and learn whom to call "du" or "Sie".
+topic: first_days
 roles:
   learner:
     text: Neue Stewardess

@@ -5,6 +5,7 @@ title:
 objective:
   tr: Gemide yol sorun; baş, kıç, iskele ve sancağı ayırt edin.
   en: Ask the way on board, and tell bow, stern, port and starboard apart.
+topic: first_days
 roles:
   learner:
     text: Neuer Koch

@@ -5,6 +5,7 @@ title:
 objective:
   tr: Rütbeleri tanıyın ve bir sorunuz olduğunda kime gideceğinizi öğrenin.
   en: Recognize ranks and find out whom to go to with a question.
+topic: first_days
 roles:
   learner:
     text: Neue Kellnerin

@@ -5,6 +5,7 @@ title:
 objective:
   tr: İlk gün gemi girişinde kendinizi tanıtın ve belgelerinizi gösterin.
   en: Introduce yourself at the gangway on your first day and show your documents.
+topic: first_days
 roles:
   learner:
     text: Neuer Kellner

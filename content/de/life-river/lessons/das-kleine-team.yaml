@@ -5,6 +5,7 @@ title:
 objective:
   tr: Nehir gemisinde kimin hangi işi yaptığını sorun ve kendi görevinizi söyleyin.
   en: Ask who does which job on a river ship and name your own.
+topic: first_days
 roles:
   learner:
     text: Neue Kellnerin

@@ -5,6 +5,7 @@ title:
 objective:
   tr: İlk gün gemiyi arayın ve nerede bağlı olduğunu sorun.
   en: Phone the ship on your first day and ask where it is moored.
+topic: first_days
 roles:
   learner:
     text: Neuer Kellner

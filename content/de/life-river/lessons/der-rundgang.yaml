@@ -5,6 +5,7 @@ title:
 objective:
   tr: Gemide nelerin olduğunu ve nerede bulunduğunu sorun.
   en: Ask what the ship has and where things are.
+topic: first_days
 roles:
   learner:
     text: Neuer Kabinensteward

@@ -5,6 +5,7 @@ title:
 objective:
   tr: Tahliyede misafire kısa ve net talimatlar vererek onu kıyıya yönlendirin.
   en: Lead a guest to the bank with short, clear instructions in an evacuation.
+topic: safety
 roles:
   learner:
     text: Kabinenstewardess

@@ -5,6 +5,7 @@ title:
 objective:
   tr: Paylaştığınız kabini anlatın ve komşunuzla sessizlik konusunda anlaşın.
   en: Describe your shared cabin and agree on quiet with your neighbor.
+topic: first_days
 roles:
   learner:
     text: Köchin

@@ -5,6 +5,7 @@ title:
 objective:
   tr: Alarm çaldığında görevinizin ne olduğunu sorun ve tekrar edin.
   en: Ask what your duty is in an alarm and repeat it.
+topic: safety
 roles:
   learner:
     text: Kellner

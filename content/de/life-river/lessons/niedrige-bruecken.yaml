@@ -5,6 +5,7 @@ title:
 objective:
   tr: Güvertenin neden kapatıldığını açıklayın ve itiraz eden misafire kararlı davranın.
   en: Explain why the sun deck is closed and stay firm with a guest who objects.
+topic: safety
 roles:
   learner:
     text: Barkellner

@@ -5,6 +5,7 @@ title:
 objective:
   tr: Suya biri düştüğünde ne gördüğünüzü ve ne yaptığınızı kaptana anlatın.
   en: Tell the captain what you saw and did when someone fell into the water.
+topic: safety
 roles:
   learner:
     text: Kellner

@@ -4,6 +4,7 @@ title:
 objective:
   tr: Bir kokteyl tarifini anlatın ve "Ne yapardınız?" sorularını cevaplayın.
   en: Explain a cocktail recipe and answer "What would you do?" questions.
+position: bar
 roles:
   learner:
     text: Applicant

@@ -4,6 +4,7 @@ title:
 objective:
   tr: Kaç odayı ne kadar sürede temizlediğinizi anlatın ve görüşmeyi kibarca bitirin.
   en: Say how many rooms you clean and how fast, and close the interview politely.
+position: cabin
 roles:
   learner:
     text: Applicant

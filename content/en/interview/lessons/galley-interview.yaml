@@ -4,6 +4,7 @@ title:
 objective:
   tr: Çalıştığınız bölümü anlatın ve gıda güvenliği sorularını cevaplayın.
   en: Describe your kitchen station and answer food safety questions.
+position: galley
 roles:
   learner:
     text: Applicant

@@ -4,6 +4,7 @@ title:
 objective:
   tr: Bildiğiniz dilleri ve sistemleri, yoğunlukta işleri nasıl sıraladığınızı anlatın.
   en: Describe your languages, the systems you know and how you manage a busy desk.
+position: reception
 roles:
   learner:
     text: Applicant

@@ -4,6 +4,7 @@ title:
 objective:
   tr: Servis deneyiminizi sayılarla anlatın; satış ve alerji sorularını cevaplayın.
   en: Describe your service experience with numbers, and answer questions on selling and allergies.
+position: restaurant
 roles:
   learner:
     text: Applicant

@@ -4,6 +4,7 @@ title:
 objective:
   tr: Hangi emniyet eğitimlerini tamamladığınızı, hangilerinin eksik olduğunu ve belgelerinizin süresini anlatın.
   en: Say which safety courses you have done, which you still need and when your certificates expire.
+track: ocean
 roles:
   learner:
     text: Candidate

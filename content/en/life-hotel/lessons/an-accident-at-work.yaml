@@ -4,6 +4,7 @@ title:
 objective:
   tr: Bir kazanın nasıl olduğunu ve nerenizin ağrıdığını anlatın.
   en: Explain how an accident happened and where it hurts.
+topic: safety
 roles:
   learner:
     text: Injured employee

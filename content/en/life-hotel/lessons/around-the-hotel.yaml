@@ -4,6 +4,7 @@ title:
 objective:
   tr: Bir yerin hangi katta olduğunu sorun ve yanıtı anlayın.
   en: Ask which floor a place is on and understand the answer.
+topic: first_days
 roles:
   learner:
     text: New employee

@@ -4,6 +4,7 @@ title:
 objective:
   tr: Otelin bölümlerini tanıyın; kimin nerede çalıştığını söyleyin.
   en: Name the hotel's departments and say where people work.
+topic: first_days
 roles:
   learner:
     text: New waiter

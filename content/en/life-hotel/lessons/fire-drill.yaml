@@ -4,6 +4,7 @@ title:
 objective:
   tr: Alarm çaldığında ne yapılacağını söyleyin ve eksik kişiyi bildirin.
   en: Say what to do when the alarm rings, and report a missing person.
+topic: safety
 roles:
   learner:
     text: Employee

@@ -4,6 +4,7 @@ title:
 objective:
   tr: Personel girişinde kendinizi tanıtın ve belgelerinizi verin.
   en: Say who you are at the staff entrance and give your documents.
+topic: first_days
 roles:
   learner:
     text: New employee

@@ -4,6 +4,7 @@ title:
 objective:
   tr: Bedeninizi söyleyin ve uymayan giysiyi değiştirin.
   en: Give your size and change clothes that do not fit.
+topic: first_days
 roles:
   learner:
     text: New employee

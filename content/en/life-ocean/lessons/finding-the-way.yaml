@@ -4,6 +4,7 @@ title:
 objective:
   tr: Gemide yol sorun ve tarifi tekrar ederek teyit edin.
   en: Ask for directions on board and repeat them to check.
+topic: first_days
 roles:
   learner:
     text: New cook

@@ -4,6 +4,7 @@ title:
 objective:
   tr: Yangını ve yerini açıkça bildirin.
   en: Report a fire and say exactly where it is.
+topic: safety
 roles:
   learner:
     text: Night cleaner

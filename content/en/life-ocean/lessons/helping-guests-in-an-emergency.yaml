@@ -4,6 +4,7 @@ title:
 objective:
   tr: Misafirlere sakin ve açık talimat verin.
   en: Give guests calm, clear instructions.
+topic: safety
 roles:
   learner:
     text: Stairway guide

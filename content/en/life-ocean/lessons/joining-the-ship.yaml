@@ -4,6 +4,7 @@ title:
 objective:
   tr: İlk gün kendinizi tanıtın ve belgelerinizi gösterin.
   en: Say who you are and show your documents on your first day.
+topic: first_days
 roles:
   learner:
     text: New assistant waiter

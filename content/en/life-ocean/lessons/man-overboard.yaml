@@ -4,6 +4,7 @@ title:
 objective:
   tr: Denize düşen birini hemen bildirin ve ne gördüğünüzü anlatın.
   en: Report a person in the water and say what you saw.
+topic: safety
 roles:
   learner:
     text: Pool attendant

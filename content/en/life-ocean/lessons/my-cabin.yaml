@@ -4,6 +4,7 @@ title:
 objective:
   tr: Kamaranıza yerleşin ve neler olduğunu sorun.
   en: Move into your cabin and ask what there is.
+topic: first_days
 roles:
   learner:
     text: New crew member

@@ -4,6 +4,7 @@ title:
 objective:
   tr: Yoklamada durum bildirin ve telsizde tekrar isteyin.
   en: Report at a roll call and ask for a repeat on the radio.
+topic: safety
 roles:
   learner:
     text: Station leader

@@ -4,6 +4,7 @@ title:
 objective:
   tr: Genel alarmı tanıyın ve ne yapmanız gerektiğini söyleyin.
   en: Recognize the general alarm and say what you must do.
+topic: safety
 roles:
   learner:
     text: New crew member

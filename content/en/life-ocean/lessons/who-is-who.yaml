@@ -4,6 +4,7 @@ title:
 objective:
   tr: Rütbeleri tanıyın ve kime bağlı çalıştığınızı söyleyin.
   en: Name the ranks and say who you report to.
+topic: first_days
 roles:
   learner:
     text: New bar waitress

@@ -4,6 +4,7 @@ title:
 objective:
   tr: Gemide kimin kim olduğunu sorun; adları ve görevleri anlayın.
   en: Ask who is who on board, and understand names and jobs.
+topic: first_days
 roles:
   learner:
     text: New cabin stewardess

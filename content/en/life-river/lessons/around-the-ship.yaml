@@ -4,6 +4,7 @@ title:
 objective:
   tr: Gemide neyin nerede olduğunu sorun ve yanıtı anlayın.
   en: Ask what there is on board and where it is.
+topic: first_days
 roles:
   learner:
     text: New bartender

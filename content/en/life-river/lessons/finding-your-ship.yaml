@@ -4,6 +4,7 @@ title:
 objective:
   tr: Gemiyi arayın, kim olduğunuzu ve nerede olduğunuzu söyleyin, geminin yerini öğrenin.
   en: Call the ship, say who and where you are, and find out where it is.
+topic: first_days
 roles:
   learner:
     text: New waiter

@@ -4,6 +4,7 @@ title:
 objective:
   tr: Yangında telsizle ne gördüğünüzü ve o anda ne yaptığınızı bildirin.
   en: In a fire, report by radio what you see and what you are doing.
+topic: safety
 roles:
   learner:
     text: Cabin stewardess

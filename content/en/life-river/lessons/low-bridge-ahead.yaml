@@ -4,6 +4,7 @@ title:
 objective:
   tr: Güneşlenme güvertesini boşaltın; itiraz eden misafire nedenini kibar ama kararlı biçimde açıklayın.
   en: Clear the sun deck, and explain the reason politely but firmly to a guest who objects.
+topic: safety
 roles:
   learner:
     text: Bar waiter

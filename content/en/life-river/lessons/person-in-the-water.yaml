@@ -4,6 +4,7 @@ title:
 objective:
   tr: "Suya düşen birini bildirin: kim, hangi taraftan, ne zaman düştü ve siz ne yaptınız."
   en: "Report a person in the water: who fell, where and when, and what you did."
+topic: safety
 roles:
   learner:
     text: Bartender

@@ -4,6 +4,7 @@ title:
 objective:
   tr: Ortak kamarada yaşarken kibarca rica edin ve izin isteyin.
   en: Make polite requests and ask for permission when you share a cabin.
+topic: first_days
 roles:
   learner:
     text: Breakfast cook

@@ -4,6 +4,7 @@ title:
 objective:
   tr: Alarm çaldığında nereye gideceğinizi ve görevinizi söyleyin.
   en: Say where you go and what you do when the alarm sounds.
+topic: safety
 roles:
   learner:
     text: Cabin steward
