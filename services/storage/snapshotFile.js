@@ -17,7 +17,7 @@ const SNAPSHOT_PATH = "snapshot.json";
  * Increment this when the app starts to keep more of the server's data. A snapshot of another
  * version still opens, and the next sync replaces it with a full copy.
  */
-export const SNAPSHOT_VERSION = 2;
+export const SNAPSHOT_VERSION = 3;
 
 /**
  * @param {import("../api/schema").User} signedInUser Used until the first sync.

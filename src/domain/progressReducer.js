@@ -5,6 +5,11 @@ import {
 	applyPracticeAnswered,
 	applyReviewFinished,
 } from "./progress/cardEvents";
+import {
+	applyAnswerChecked,
+	applyAnswerRehearsed,
+	applyAnswerSaved,
+} from "./progress/interviewEvents";
 import { applyLessonFinished, applyLessonStep } from "./progress/lessonEvents";
 import {
 	applyFavoriteChanged,
@@ -42,6 +47,9 @@ const REDUCERS = {
 	phrase_saved: applyPhraseSaved,
 	phrase_deleted: applyPhraseDeleted,
 	favorite_changed: applyFavoriteChanged,
+	interview_answer_saved: applyAnswerSaved,
+	interview_answer_rehearsed: applyAnswerRehearsed,
+	interview_answer_checked: applyAnswerChecked,
 	problem_reported: () => ({}),
 };
 

@@ -2,7 +2,7 @@ import { Map as ImmutableMap, Set as ImmutableSet } from "immutable";
 import { getStudyLang } from "./contentIds";
 import { pickContent } from "./progress/cardContent";
 
-/** @import { ItemContent, LessonProgress, Phrase, ReviewCard, SyncResponse, User } from "../../services/api/schema" */
+/** @import { InterviewAnswer, ItemContent, LessonProgress, Phrase, ReviewCard, SyncResponse, User } from "../../services/api/schema" */
 
 /**
  * Persistent collections keep the cost of applying one event independent of the history's size.
@@ -16,6 +16,7 @@ import { pickContent } from "./progress/cardContent";
  * @property {ImmutableMap<string, string>} studyTimes A local timestamp for each study date that has one.
  * @property {ImmutableSet<string>} favoriteIds
  * @property {ImmutableMap<string, ItemContent>} favoriteItems The content of synced favourites, by item id.
+ * @property {ImmutableMap<string, InterviewAnswer>} interviewAnswers By the lesson id of the question.
  */
 
 /**
@@ -32,6 +33,7 @@ export function createProgress(user) {
 		studyTimes: ImmutableMap(),
 		favoriteIds: ImmutableSet(),
 		favoriteItems: ImmutableMap(),
+		interviewAnswers: ImmutableMap(),
 	};
 }
 
@@ -62,6 +64,10 @@ export function mergeChanges(progress, changes) {
 			(items, { itemId, item }) => (item ? items.set(itemId, item) : items.delete(itemId)),
 			progress.favoriteItems,
 		),
+		// A snapshot or a server of version 1.0 has no such list.
+		interviewAnswers: progress.interviewAnswers.merge(
+			changes.interviewAnswers?.map((answer) => [answer.lessonId, answer]),
+		),
 	};
 }
 
@@ -83,6 +89,7 @@ export function serializeProgress(progress) {
 			isFavorite: true,
 			item: progress.favoriteItems.get(itemId),
 		})),
+		interviewAnswers: [...progress.interviewAnswers.values()],
 	};
 }
 

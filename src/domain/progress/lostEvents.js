@@ -15,9 +15,12 @@ export function listLostEvents(held, restored, getLocalDate) {
 		...listLostLessons(held, restored),
 		...listLostPhrases(held, restored),
 		...listLostFavorites(held, restored),
+		...listLostInterviewAnswers(held, restored),
 	].map((event) => ({ ...event, localDate: getLocalDate(new Date(event.occurredAt)) }));
 
-	const lessonDates = events.filter(({ lessonId }) => lessonId).map(({ localDate }) => localDate);
+	const lessonDates = events
+		.filter(({ type }) => type === "lesson_finished")
+		.map(({ localDate }) => localDate);
 	const reviewDates = held.studyDates.subtract(restored.studyDates, lessonDates);
 	const reviewEvents = [...reviewDates].map((localDate) => ({
 		type: "review_finished",
@@ -64,4 +67,19 @@ function listLostFavorites(held, restored) {
 		isFavorite: true,
 		occurredAt: held.user.createdAt,
 	}));
+}
+
+function listLostInterviewAnswers(held, restored) {
+	return [...held.interviewAnswers.values()].flatMap((answer) => {
+		const { lessonId, text: answerText, blankValues, rehearsalLevel, passedChecks } = answer;
+		const restoredAnswer = restored.interviewAnswers.get(lessonId, {});
+		const eventsByTimeField = {
+			savedAt: { type: "interview_answer_saved", answerText, blankValues },
+			rehearsedAt: { type: "interview_answer_rehearsed", rehearsalLevel },
+			checkedAt: { type: "interview_answer_checked", passedChecks },
+		};
+		return Object.entries(eventsByTimeField)
+			.filter(([field]) => answer[field] && answer[field] !== restoredAnswer[field])
+			.map(([field, event]) => ({ ...event, lessonId, occurredAt: answer[field] }));
+	});
 }
