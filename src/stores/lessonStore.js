@@ -131,19 +131,23 @@ export async function openLessonStore({
 			 */
 			async evictLessons(lessonIds, { queuedIds }) {
 				const discardedIds = retention.listDiscardableTextIds(lessonIds);
-				await updateIndex((index) => {
+				function markEvicted(index) {
 					for (const id of lessonIds) if (index[id]) index[id] = { ...index[id], hasMedia: false };
 					for (const id of discardedIds) delete index[id];
-				});
-				await Promise.all(discardedIds.map(lessonFiles.removeLesson));
+					return index;
+				}
 
-				const { index } = get();
+				// On a full disk the index can be written only after the files are gone.
+				await updateIndex(markEvicted).catch(ignoreAppError);
+				await Promise.all(discardedIds.map(lessonFiles.removeLesson));
+				const index = markEvicted({ ...get().index });
 				const unusedUrls = await retention.listUnusedUrls({
 					index,
 					queuedIds,
 					removedIds: lessonIds,
 				});
 				for (const url of unusedUrls) await media.removeFile(url);
+				await updateIndex(markEvicted);
 			},
 		};
 	});

@@ -126,6 +126,16 @@ it("does not repeat a finished removal after a restart", async () => {
 	expect(listInstalledIds(restarted)).toEqual([LESSON_ID]);
 });
 
+it("frees a disk that is too full to record the removal", async () => {
+	const { device, stores } = await openLearnerWithDownload();
+	jest.spyOn(device.services.keyValue, "setItem").mockImplementation(async () => {
+		if (listClips(device).length > 0) throw new Error("ENOSPC");
+	});
+	await removeLessons(stores, [LESSON_ID]);
+	expect(listClips(device)).toEqual([]);
+	expect(listInstalledIds(stores)).toEqual([]);
+});
+
 it("keeps a finished lesson playable offline, but not marked as downloaded", async () => {
 	const { device, stores } = await openLearnerWithDownload();
 	await recordFinishedLesson(stores, LESSON_ID);
@@ -140,6 +150,13 @@ it("keeps the text of a lesson that has a favorite", async () => {
 	await stores.progress
 		.getState()
 		.recordEvent("favorite_changed", { itemId: `${LESSON_ID}.w1`, isFavorite: true });
+	await removeLessons(stores, [LESSON_ID]);
+	expect(await stores.lessons.getState().readLesson(LESSON_ID)).toMatchObject({ id: LESSON_ID });
+});
+
+it("keeps the text of a lesson from which a card was added", async () => {
+	const { stores } = await openLearnerWithDownload();
+	await stores.progress.getState().recordEvent("card_added", { itemId: `${LESSON_ID}.w1` });
 	await removeLessons(stores, [LESSON_ID]);
 	expect(await stores.lessons.getState().readLesson(LESSON_ID)).toMatchObject({ id: LESSON_ID });
 });

@@ -1,4 +1,5 @@
-import { ignoreAppError } from "../../src/domain/appError";
+import { waitFor } from "@testing-library/react-native";
+import { AppError, ignoreAppError } from "../../src/domain/appError";
 import { listMediaUrls } from "../../src/domain/lessonItems";
 import { selectIsOnline } from "../../src/stores/connectionStore";
 import {
@@ -53,6 +54,14 @@ describe("a pack", () => {
 		await restarted.lessons.getState().openLesson(LESSON_ID);
 		await processQueue(restarted);
 		expect(device.requestedPaths).toEqual([]);
+	});
+
+	it("is not read when the app starts", async () => {
+		const { device, stores } = await openLearner();
+		await downloadLessons(stores, [LESSON_ID]);
+		const readText = jest.spyOn(device.services.files, "readText");
+		await openStores(device);
+		expect(readText).not.toHaveBeenCalledWith(expect.stringContaining(LESSON_ID));
 	});
 
 	it("is listed again after a restore that brought the files but not the index", async () => {
@@ -291,6 +300,37 @@ describe("the queue", () => {
 		expect(signal.aborted).toBe(true);
 		await download;
 		expect(listInstalledIds(stores)).toEqual([SECOND_ID]);
+	});
+
+	it("requests no further media after a cancel", async () => {
+		const { device, stores } = await openLearner();
+		await stores.lessons.getState().openLesson(LESSON_ID);
+		stallNextRequest(device, "/media/");
+		const download = processQueue(stores);
+		await waitFor(async () => expect(await listMissingUrls(stores, LESSON_ID)).toHaveLength(3));
+
+		device.requestedPaths = [];
+		await Promise.all([stores.downloads.getState().cancel([LESSON_ID]), download]);
+		expect(device.requestedPaths).toEqual([]);
+	});
+
+	it("is retried every few seconds for as long as each attempt installs a pack", async () => {
+		const { device, stores } = await openLearner();
+		const { api, backgroundSync } = stores.session.getState().learner;
+		const processQueue = jest.fn(async (onJobCompleted) => {
+			onJobCompleted?.();
+			throw new AppError("offline", "the next pack was cut");
+		});
+		stores.downloads.setState({ processQueue });
+		device.transport = refuseConnection;
+		jest.spyOn(api.liveUpdates, "subscribe").mockReturnValue(() => {});
+
+		jest.useFakeTimers();
+		const stopBackgroundSync = backgroundSync.start({ stores, connection: stores.connection });
+		await jest.advanceTimersByTimeAsync(60_000);
+		stopBackgroundSync();
+		jest.useRealTimers();
+		expect(processQueue.mock.calls.length).toBeGreaterThanOrEqual(13);
 	});
 
 	it("leaves the app online after a cancel", async () => {
