@@ -101,6 +101,8 @@ export function searchEntries(entries, query, explainLang) {
 
 	const { findTerms, rankMatches } = prepareSearch(entries, explainLang);
 	const words = removeJoiners(foldSearchText(query.slice(0, MAX_QUERY_LENGTH))).split(" ");
-	const terms = findTerms(words.filter(Boolean), { isIncomplete: true });
+	// The first letter of a further word would only reorder the results at random.
+	const isIncomplete = words.length === 1 || words.at(-1).length > 1;
+	const terms = findTerms(words.filter(Boolean), { isIncomplete });
 	return mergeDuplicates(rankMatches(terms));
 }

@@ -26,6 +26,29 @@ function buildPostings(texts) {
 	return postings;
 }
 
+/** Creates the function that returns the indexes of the `texts` that contain a fragment. */
+function createFragmentFinder(texts) {
+	// One native search through all the texts is several times faster than one for each.
+	const lines = `${texts.join("\n")}\n`;
+	const indexesByLineEnd = new Map();
+	let lineEnd = -1;
+	texts.forEach((text, index) => {
+		lineEnd += text.length + 1;
+		indexesByLineEnd.set(lineEnd, index);
+	});
+
+	return function findFragment(fragment) {
+		const indexes = [];
+		let offset = lines.indexOf(fragment);
+		while (offset >= 0) {
+			const end = lines.indexOf("\n", offset);
+			indexes.push(indexesByLineEnd.get(end));
+			offset = lines.indexOf(fragment, end);
+		}
+		return indexes;
+	};
+}
+
 /**
  * Creates an inverted index.
  *
@@ -35,7 +58,7 @@ export function createSearchIndex(documents) {
 	const postings = buildPostings(documents.map(({ words }) => words));
 	const topicPostings = buildPostings(documents.map(({ topicWords }) => topicWords));
 	const vocabulary = createVocabulary([...new Set([...postings.keys(), ...topicPostings.keys()])]);
-	const unspacedTexts = documents.map(({ unspacedText }) => unspacedText);
+	const findFragment = createFragmentFinder(documents.map(({ unspacedText }) => unspacedText));
 	// A keystroke changes only the last word of a query.
 	const termsByWord = new Map();
 
@@ -57,10 +80,8 @@ export function createSearchIndex(documents) {
 	function addFragmentMatches(similarities, fragment) {
 		if (fragment.length < MIN_FRAGMENT_LENGTH || isFunctionWord(fragment)) return;
 		const similarity = Math.min(fragment.length / CERTAIN_FRAGMENT_LENGTH, 1);
-		for (let index = 0; index < unspacedTexts.length; index += 1) {
-			if (unspacedTexts[index].includes(fragment) && !similarities.has(index)) {
-				similarities.set(index, similarity);
-			}
+		for (const index of findFragment(fragment)) {
+			if (!similarities.has(index)) similarities.set(index, similarity);
 		}
 	}
 

@@ -5,7 +5,7 @@ import { isFunctionWord, listSynonyms } from "./turkishWords";
 const SIMILARITY_RANGES = { inflection: [0.65, 0.95], completion: [0.3, 0.85], typo: [0.6, 0.7] };
 const SYNONYM_SIMILARITY = 0.68;
 // Bounds the work for a first letter. The words of the highest-ranking entries come first.
-const MAX_COMPLETION_COUNT = 30;
+const COMPLETION_COUNT_PER_LETTER = 5;
 const MIN_TYPO_WORD_LENGTH = 5;
 
 function countCommonPrefix(first, second) {
@@ -26,11 +26,22 @@ function isOneEditApart(first, second) {
 	);
 }
 
+function findInsertionIndex(sortedWords, word) {
+	let [low, high] = [0, sortedWords.length];
+	while (low < high) {
+		const middle = Math.floor((low + high) / 2);
+		if (sortedWords[middle] < word) low = middle + 1;
+		else high = middle;
+	}
+	return low;
+}
+
 function rateWords(words, typedWord, [min, max]) {
-	return words.map((word) => {
+	const otherWords = [...new Set(words)].filter((word) => word !== typedWord);
+	return otherWords.map((word) => {
 		const commonShare =
 			countCommonPrefix(word, typedWord) / Math.max(word.length, typedWord.length);
-		return { word, similarity: word === typedWord ? 1 : min + (max - min) * commonShare };
+		return { word, similarity: min + (max - min) * commonShare };
 	});
 }
 
@@ -40,18 +51,19 @@ function rateWords(words, typedWord, [min, max]) {
  * @param {string[]} words Distinct, and folded by `foldSearchText`.
  */
 export function createVocabulary(words) {
-	const wordLines = `\n${words.join("\n")}\n`;
+	const indexesByWord = new Map(words.map((word, index) => [word, index]));
+	const sortedWords = [...words].sort();
 	const stemsByWord = new Map();
 
-	function listWordsStartingWith(prefix, maxCount = Infinity) {
-		const foundWords = [];
-		let start = wordLines.indexOf(`\n${prefix}`);
-		while (start >= 0 && foundWords.length < maxCount) {
-			const end = wordLines.indexOf("\n", start + 1);
-			foundWords.push(wordLines.slice(start + 1, end));
-			start = wordLines.indexOf(`\n${prefix}`, end);
-		}
-		return foundWords;
+	function listWordsStartingWith(prefix) {
+		const start = findInsertionIndex(sortedWords, prefix);
+		return sortedWords.slice(start, findInsertionIndex(sortedWords, `${prefix}\uffff`));
+	}
+
+	function listCompletions(prefix) {
+		const indexes = listWordsStartingWith(prefix).map((word) => indexesByWord.get(word));
+		const maxCount = prefix.length * COMPLETION_COUNT_PER_LETTER;
+		return Array.from(new Uint32Array(indexes).sort().slice(0, maxCount), (index) => words[index]);
 	}
 
 	function getStems(word) {
@@ -74,12 +86,10 @@ export function createVocabulary(words) {
 		 */
 		findMatches(typedWord, { isIncomplete }) {
 			const stems = isFunctionWord(typedWord) ? [] : getStems(typedWord);
-			const completions = isIncomplete
-				? listWordsStartingWith(typedWord, MAX_COMPLETION_COUNT)
-				: [];
+			const completions = isIncomplete ? listCompletions(typedWord) : [];
 			const synonyms = listSynonyms(stems).flatMap(listInflections);
 			return [
-				...listWordsStartingWith(`${typedWord}\n`).map((word) => ({ word, similarity: 1 })),
+				{ word: typedWord, similarity: 1 },
 				...rateWords(stems.flatMap(listInflections), typedWord, SIMILARITY_RANGES.inflection),
 				...rateWords(completions, typedWord, SIMILARITY_RANGES.completion),
 				...synonyms.map((word) => ({ word, similarity: SYNONYM_SIMILARITY })),
