@@ -32,5 +32,8 @@ module.exports = {
 		{ displayName: "content", roots: ["<rootDir>/tests/content"], transformIgnorePatterns },
 	],
 	maxWorkers: "100%",
+	// A worker's heap grows with each test file. Releasing a large one takes longer than the 500 ms
+	// after which Jest kills an exiting worker.
+	workerIdleMemoryLimit: "512MB",
 	testTimeout: 120_000,
 };
