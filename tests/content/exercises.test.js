@@ -21,8 +21,8 @@ describe.each(STUDY_LANGS)("%s exercises", (studyLang) => {
 		);
 	}
 
-	it("number 8 for each of the 410 lessons", () => {
-		expect(exercises).toHaveLength(410 * 8);
+	it("number 8 for each of the 430 lessons", () => {
+		expect(exercises).toHaveLength(430 * 8);
 	});
 
 	it("have answers that the app's grader accepts", () => {

@@ -2,7 +2,13 @@ import { POSITIONS, STUDY_LANGS, TRACKS } from "../../src/domain/options";
 import { readSeedFile } from "./seedFiles";
 
 const LEVELS = ["a1", "a2", "b1", "b2", "c1", "c2"];
-const JOB_COURSES = [...POSITIONS, ...TRACKS.map((track) => `life-${track}`)];
+const LESSON_COUNTS = [
+	["starter", 8],
+	["interview", 12],
+	...POSITIONS.map((position) => [position, 22]),
+	...TRACKS.map((track) => [`life-${track}`, 20]),
+	...LEVELS.map((level) => [level, 40]),
+];
 
 function countBy(questions, field) {
 	const counts = {};
@@ -11,16 +17,17 @@ function countBy(questions, field) {
 }
 
 describe.each(STUDY_LANGS)("%s", (studyLang) => {
-	it.each(JOB_COURSES)("publishes 20 lessons of %s", (course) => {
-		expect(readSeedFile(`${studyLang}/${course}/course.yaml`).lessons).toHaveLength(20);
+	it.each(LESSON_COUNTS)("publishes %s with %i lessons", (course, expected) => {
+		expect(readSeedFile(`${studyLang}/${course}/course.yaml`).lessons).toHaveLength(expected);
 	});
 
-	it("publishes 10 interview lessons", () => {
-		expect(readSeedFile(`${studyLang}/interview/course.yaml`).lessons).toHaveLength(10);
-	});
-
-	it.each(LEVELS)("publishes 40 lessons of %s", (level) => {
-		expect(readSeedFile(`${studyLang}/${level}/course.yaml`).lessons).toHaveLength(40);
+	it.each(POSITIONS)("publishes 90 exam questions for %s", (position) => {
+		expect(countBy(readSeedFile(`${studyLang}/${position}/exam.yaml`).questions, "skill")).toEqual({
+			listening: 36,
+			reading: 9,
+			grammar: 21,
+			vocabulary: 24,
+		});
 	});
 
 	it.each(LEVELS)("publishes 90 exam questions for %s", (level) => {
