@@ -11,9 +11,9 @@ export default function ExportDataRow() {
 
 	return (
 		<ListRow
-			icon="share-outline"
+			icon="share"
 			title={t("support.export")}
-			subtitle={t(isExporting ? "support.exporting" : "support.exportHint")}
+			subtitle={isExporting ? t("support.exporting") : undefined}
 			onPress={isExporting ? undefined : exportData}
 		>
 			<ActivityIndicator color={colors.accent} />

@@ -1,5 +1,6 @@
 import { View } from "react-native";
 import { useLocale } from "../../hooks/app/useLocale";
+import { useIsCompact } from "../../hooks/ui/useIsCompact";
 import { useValidatedForm } from "../../hooks/ui/useValidatedForm";
 import { emailSchema } from "../../src/domain/formSchemas";
 import PageLinks from "../support/PageLinks";
@@ -14,6 +15,7 @@ import LanguageSwitch from "./LanguageSwitch";
 
 export default function EmailStep({ signIn }) {
 	const { t } = useLocale();
+	const isCompact = useIsCompact();
 	const { control, submitForm, isSubmitting } = useValidatedForm({
 		schema: emailSchema,
 		defaultValues: { email: signIn.email },
@@ -34,7 +36,7 @@ export default function EmailStep({ signIn }) {
 				</>
 			}
 		>
-			<BrandHeader caption={t("welcome.tagline")} />
+			<BrandHeader caption={isCompact ? undefined : t("welcome.tagline")} />
 			<View>
 				{signIn.endReason ? (
 					<Notice message={t(`errors.${signIn.endReason}`)} />

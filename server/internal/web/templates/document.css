@@ -10,7 +10,7 @@ p a, li a { padding: 0; }
 input { font: inherit; }
 .button { display: grid; place-items: center; margin-top: 8px; padding: 8px 16px; text-decoration: none; }
 
-.hero { gap: 16px; padding: 32px 0; background: radial-gradient(closest-side, #f59e0b30, #0000); text-align: center; }
+.hero { gap: 16px; padding: 16px 0; background: radial-gradient(closest-side, #f59e0b30, #0000); text-align: center; }
 .hero h1 { font-size: clamp(1.75rem, 8vw, 2.5rem); }
 .features { display: grid; grid-template-columns: repeat(auto-fit, minmax(240px, 1fr)); gap: 12px; }
 .features svg, .done svg { width: 32px; fill: none; stroke: var(--accent); stroke-width: 1.75; stroke-linecap: round; stroke-linejoin: round; }

@@ -46,6 +46,7 @@ code, textarea, tbody th { font: 600 1rem/1.5 var(--mono); letter-spacing: .06em
 
 form { gap: 10px; margin-top: 8px; padding: 20px; }
 form h2 { margin-bottom: 6px; font-size: 1.25rem; }
+dt, label, thead { font-size: .8125rem; font-weight: 600; letter-spacing: .06em; text-transform: uppercase; }
 label { color: var(--secondary); }
 input, textarea { padding: 12px; border: 1px solid #64748b; border-radius: 14px; background: var(--background); color: inherit; resize: vertical; }
 button, .button {

@@ -20,7 +20,6 @@ main .not-found { color: var(--accent); }
 .level { margin: 8px 0 24px; color: #b45309; font-size: 1.25rem; font-weight: 600; }
 dl { display: flex; flex-wrap: wrap; justify-content: space-evenly; gap: 16px 24px; }
 dt { color: #475569; }
-dt, label, thead { font-size: .8125rem; font-weight: 600; letter-spacing: .06em; text-transform: uppercase; }
 dd { font-weight: 600; }
 
 .table { overflow-x: auto; }

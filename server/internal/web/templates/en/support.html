@@ -4,7 +4,8 @@
 	<section class="card">
 		<h2>Write to us</h2>
 		<p>If you can, write from your account’s e-mail address. We never ask for a sign-in code.</p>
-		<a class="button" href="mailto:{{.Operator.Email}}">{{.Operator.Email}}</a>
+		<p>{{template "contact" .}}</p>
+		<a class="button" href="mailto:{{.Operator.Email}}">Send an e-mail</a>
 	</section>
 
 	<h2>Common questions</h2>
@@ -34,5 +35,5 @@
 			<p>Write to us with the e-mail addresses, the plan and its length. A candidate without an account gets the plan at their first sign-in.</p>
 		</details>
 	</div>
-	<p class="note">Gangway is run by {{template "operator" .}}.</p>
+	<p class="note">{{template "operator" .}} runs Gangway.</p>
 {{end}}

@@ -1,7 +1,7 @@
 {{define "title"}}Gizlilik{{end}}
 {{define "content"}}
 	<h1>Gizlilik ve aydınlatma metni</h1>
-	<p>Gangway’i işleten ve verilerinizden sorumlu olan taraf (veri sorumlusu): {{template "operator" .}}. İletişim: {{template "contact" .}}.</p>
+	<p>Gangway, veri sorumlusu {{template "operator" .}} tarafından işletilir. İletişim: {{template "contact" .}}.</p>
 	<section class="card">
 		<h2>Kısaca</h2>
 		<ul>

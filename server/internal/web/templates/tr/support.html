@@ -4,7 +4,8 @@
 	<section class="card">
 		<h2>Bize yazın</h2>
 		<p>Mümkünse hesabınızın e-posta adresinden yazın. Giriş kodunuzu asla istemeyiz.</p>
-		<a class="button" href="mailto:{{.Operator.Email}}">{{.Operator.Email}}</a>
+		<p>{{template "contact" .}}</p>
+		<a class="button" href="mailto:{{.Operator.Email}}">E-posta gönder</a>
 	</section>
 
 	<h2>Sık sorulan sorular</h2>
