@@ -1,21 +1,9 @@
 import { useEffect } from "react";
-import { useAppContext } from "../app/useAppContext";
+import { useAppContext, useAppStore } from "../app/useAppContext";
 
-/**
- * Stops the sound when the app leaves the foreground, where the phone's voice would speak on. On
- * return it lists the voices again, since the learner may have installed or removed one.
- */
+/** Tells the playback store when the app leaves and enters the foreground. */
 export function usePlaybackLifecycle() {
-	const { services, stores } = useAppContext();
-	const { foreground } = services;
-	const { playback } = stores;
-	useEffect(
-		() =>
-			foreground.subscribe((isForeground) => {
-				const { voices, loadVoices, stop } = playback.getState();
-				if (!isForeground) stop();
-				else if (voices) loadVoices();
-			}),
-		[foreground, playback],
-	);
+	const { foreground } = useAppContext().services;
+	const setForeground = useAppStore("playback", (state) => state.setForeground);
+	useEffect(() => foreground.subscribe(setForeground), [foreground, setForeground]);
 }

@@ -13,7 +13,7 @@ const VOICE_START_TIMEOUT_MS = 2_000;
 const VOICE_START_TIMEOUT_WITHOUT_CLIP_MS = 6_000;
 const MAX_CONSECUTIVE_VOICE_FAILURES = 2;
 
-/** Creates the store that lets one sound play at a time, and none into an open microphone. */
+/** Creates the store that plays one sound at a time, and none in the background or into an open microphone. */
 export function createPlaybackStore({ audio, speech }) {
 	const failureCountsByVoiceId = new Map();
 	let voiceListRequest = null;
@@ -53,6 +53,7 @@ export function createPlaybackStore({ audio, speech }) {
 			/** @type {{id: string, rate: number} | null} */
 			playing: null,
 			isMicrophoneOpen: false,
+			isForeground: true,
 			/** @type {import("../domain/voices").PhoneVoice[] | null} Null until they are listed. */
 			voices: null,
 
@@ -67,7 +68,7 @@ export function createPlaybackStore({ audio, speech }) {
 			 * @returns {Promise<boolean>} Whether it played to its end.
 			 */
 			async play({ id, utterance, getUri, rate = 1 }) {
-				if (get().isMicrophoneOpen) return false;
+				if (get().isMicrophoneOpen || !get().isForeground) return false;
 				get().stop();
 				const playing = { id, rate };
 				const isCurrent = () => get().playing === playing;
@@ -92,6 +93,13 @@ export function createPlaybackStore({ audio, speech }) {
 				set({ playing: null });
 				audio.stop();
 				speech.stop();
+			},
+
+			/** A return lists the voices again, since the learner may have installed or removed one. */
+			setForeground(isForeground) {
+				set({ isForeground });
+				if (!isForeground) get().stop();
+				else if (get().voices) get().loadVoices();
 			},
 
 			setMicrophoneOpen(isMicrophoneOpen) {

@@ -76,3 +76,10 @@ it("plays nothing while the microphone is open", async () => {
 	expect(await getState().play(sound)).toBe(false);
 	expect(speech.speak).not.toHaveBeenCalled();
 });
+
+it("plays nothing in the background, where the phone's voice would still speak", async () => {
+	const { speech, getState } = await createPlayback();
+	getState().setForeground(false);
+	await getState().play(sound);
+	expect(speech.speak).not.toHaveBeenCalled();
+});
