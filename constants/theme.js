@@ -29,6 +29,7 @@ const GRADIENTS = {
 	life_hotel: ["#0369A1", "#4338CA"],
 	position: ["#B45309", "#9F1239"],
 	interview: ["#047857", "#155E75"],
+	starter: ["#6D28D9", "#9D174D"],
 };
 
 const COLORS = {

@@ -4,7 +4,11 @@ export function createFakeReminders({ grantsPermission = true } = {}) {
 	const reminders = {
 		permissionRequestCount: 0,
 		scheduledTime: null,
-		hasPermission: async () => grantsPermission && reminders.permissionRequestCount > 0,
+		getPermission: async () => ({
+			granted: grantsPermission && reminders.permissionRequestCount > 0,
+			// Android stops showing the request after two refusals.
+			canAskAgain: reminders.permissionRequestCount < 2,
+		}),
 		async requestPermission() {
 			reminders.permissionRequestCount += 1;
 			return grantsPermission;

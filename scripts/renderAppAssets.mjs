@@ -31,6 +31,9 @@ const EMOJI_BY_PICTURE_NAME = {
 	mistakes: "bullseye",
 	listening: "headphone",
 	grammar: "bookmark-tabs",
+	lesson: "open-book",
+	handshake: "handshake",
+	luggage: "luggage",
 };
 
 const icons = createRequire(import.meta.url)("@iconify-json/fluent-emoji-flat/icons.json");

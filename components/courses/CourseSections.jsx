@@ -16,10 +16,13 @@ export default function CourseSections({ courses, lessonProgress }) {
 	const { t, translateField } = useLocale();
 	const user = useUser();
 	const { tier, isCourseLocked, openCourse, openScreening } = useAccess();
-	const { jobCourses, levelCourses, interviewCourse, otherPositionCourses } = groupCourses(
-		courses,
-		user,
-	);
+	const { starterCourse, jobCourses, levelCourses, interviewCourse, otherPositionCourses } =
+		groupCourses(courses, user);
+	// The starter course leads the list until a beginner has finished it.
+	const isStarterFirst =
+		starterCourse &&
+		user.currentLevel === "A1" &&
+		countDoneLessons(starterCourse, lessonProgress) < starterCourse.lessons.length;
 	const getAccessProps = (course) => ({
 		isLocked: isCourseLocked(course),
 		onPress: () => openCourse(course),
@@ -38,6 +41,9 @@ export default function CourseSections({ courses, lessonProgress }) {
 
 	return (
 		<>
+			{isStarterFirst && (
+				<Section title={t("courses.startHere")}>{renderCourseCard(starterCourse)}</Section>
+			)}
 			<Section title={t("courses.forYourJob")}>{jobCourses.map(renderCourseCard)}</Section>
 			<Section title={t(`courses.general.${user.studyLang}`)}>
 				<Row wrap gap="xs">
@@ -45,6 +51,7 @@ export default function CourseSections({ courses, lessonProgress }) {
 						<LevelTile key={course.id} course={course} {...getAccessProps(course)} />
 					))}
 				</Row>
+				{starterCourse && !isStarterFirst && renderCourseCard(starterCourse)}
 			</Section>
 			<Section title={t("courses.getHired")}>
 				{interviewCourse && renderCourseCard(interviewCourse)}

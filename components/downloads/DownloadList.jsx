@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { useLocale } from "../../hooks/app/useLocale";
+import { useDistinctCourseTitle } from "../../hooks/courses/useDistinctCourseTitle";
 import { isCollection } from "../../src/domain/collections";
 import ConfirmSheet from "../modals/ConfirmSheet";
 import Button from "../ui/Button";
@@ -10,12 +11,13 @@ import Section from "../ui/Section";
 
 /** What the device holds, with the controls that remove it. The props come from `useDownloads`. */
 export default function DownloadList({ downloads, total, removeLessons }) {
-	const { t, formatBytes, translateField } = useLocale();
+	const { t, formatBytes } = useLocale();
+	const getCourseTitle = useDistinctCourseTitle();
 	const [removal, setRemoval] = useState(null);
 
 	function renderDownload(download) {
 		const { course, lessonCount, byteCount } = download;
-		const title = course ? translateField(course, "title") : t("downloads.cardMedia");
+		const title = course ? getCourseTitle(course) : t("downloads.cardMedia");
 		const details = [
 			course && t(`languages.${course.studyLang}`),
 			course && !isCollection(course) && t("common.lessonCount", { count: lessonCount }),

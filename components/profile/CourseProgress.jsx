@@ -1,4 +1,5 @@
 import { useCourses } from "../../hooks/courses/useCourses";
+import { useDistinctCourseTitle } from "../../hooks/courses/useDistinctCourseTitle";
 import { useLocale } from "../../hooks/app/useLocale";
 import { useUser } from "../../hooks/app/useUser";
 import { isOwnCourse } from "../../src/domain/access";
@@ -8,7 +9,8 @@ import Section from "../ui/Section";
 
 /** Progress in the learner's own courses and in every other course that they have begun. */
 export default function CourseProgress() {
-	const { t, translateField } = useLocale();
+	const { t } = useLocale();
+	const getCourseTitle = useDistinctCourseTitle();
 	const user = useUser();
 	const { courses, lessonProgress } = useCourses();
 	if (!courses) return null;
@@ -16,7 +18,7 @@ export default function CourseProgress() {
 	const rows = courses
 		.filter((course) => isOwnCourse(course, user) || countDoneLessons(course, lessonProgress) > 0)
 		.map((course) => ({
-			label: translateField(course, "title"),
+			label: getCourseTitle(course),
 			value: countDoneLessons(course, lessonProgress),
 			max: course.lessons.length,
 		}));

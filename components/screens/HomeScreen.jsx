@@ -9,6 +9,7 @@ import ContinueCard from "../home/ContinueCard";
 import ReviewShortcut from "../home/ReviewShortcut";
 import SyncStatus from "../home/SyncStatus";
 import WeekCard from "../home/WeekCard";
+import ReminderPermissionRequest from "../settings/ReminderPermissionRequest";
 import AppText from "../ui/AppText";
 import LinkCard from "../ui/LinkCard";
 import LoadingView from "../ui/LoadingView";
@@ -68,6 +69,7 @@ export default function HomeScreen({ navigation }) {
 			<ReviewShortcut dueCount={dueCount} />
 			{isCompact && <StatTiles stats={stats} />}
 			<WeekCard />
+			<ReminderPermissionRequest />
 		</Screen>
 	);
 }

@@ -8,13 +8,14 @@ import TimeSheet from "../modals/TimeSheet";
 import ListGroup from "../ui/ListGroup";
 import ListRow from "../ui/ListRow";
 import PermissionNotice from "../ui/PermissionNotice";
+import ReminderPermissionRequest from "./ReminderPermissionRequest";
 
 const DEFAULT_TIME = "20:00";
 
 export default function ReminderSetting() {
 	const { t } = useLocale();
 	const { colors } = useTheme();
-	const { reminderTime, isBlocked, setReminderTime } = useReminderSetting();
+	const { reminderTime, permission, setReminderTime } = useReminderSetting();
 	const sheet = useSheet();
 	const [disableReminder] = useAction(() => setReminderTime(null));
 
@@ -39,7 +40,10 @@ export default function ReminderSetting() {
 					/>
 				)}
 			</ListGroup>
-			{isBlocked && <PermissionNotice message={t("reminder.denied")} />}
+			<ReminderPermissionRequest />
+			{reminderTime && permission === "denied" && (
+				<PermissionNotice message={t("reminder.denied")} />
+			)}
 			{sheet.isOpen && (
 				<TimeSheet
 					title={t("reminder.time")}

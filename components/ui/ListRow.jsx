@@ -7,9 +7,12 @@ import PictureTile from "./PictureTile";
 import TitledText from "./TitledText";
 import Touchable from "./Touchable";
 
+const LINK_ICON = { name: "chevron-forward", size: 20, color: "secondaryText" };
+const DONE_ICON = { name: "checkmark-circle", color: "correct" };
+
 /**
  * A row of a ListGroup, led by an `icon` or the name of a bundled `picture`. `onPress` makes it a
- * control; otherwise `children` may hold one.
+ * control; otherwise `children` may hold one. `isDone` ticks a control off.
  */
 export default function ListRow({
 	icon,
@@ -17,6 +20,7 @@ export default function ListRow({
 	picture,
 	title,
 	subtitle,
+	isDone,
 	onPress,
 	children,
 }) {
@@ -27,7 +31,7 @@ export default function ListRow({
 			{icon && !isCompact && <Icon name={icon} color={iconColor} />}
 			{picture && !isCompact && <PictureTile source={PICTURES[picture]} size={44} />}
 			<TitledText title={title} subtitle={subtitle} />
-			{onPress ? <Icon name="chevron-forward" size={20} color="secondaryText" /> : children}
+			{onPress ? <Icon {...(isDone ? DONE_ICON : LINK_ICON)} /> : children}
 		</Container>
 	);
 }

@@ -1,4 +1,4 @@
-import { useIsFocused, useNavigation, useRoute } from "@react-navigation/native";
+import { CommonActions, useIsFocused, useNavigation, useRoute } from "@react-navigation/native";
 import { useEffect, useRef } from "react";
 import { useAction } from "../ui/useAction";
 import { useLocale } from "../app/useLocale";
@@ -26,10 +26,17 @@ export function useOnboarding() {
 		return updateUser({ studyLang, explainLang, track, position });
 	});
 
+	/** Stores `choice` in the route of every step, so that it outlives going back. */
+	function setChoice(choice) {
+		for (const { key } of navigation.getState().routes) {
+			navigation.dispatch({ ...CommonActions.setParams(choice), source: key });
+		}
+	}
+
 	return {
 		stepIndex,
 		choices: { studyLang, explainLang, track, position },
-		setChoice: navigation.setParams,
+		setChoice,
 		openNextStep: () => navigation.push("Onboarding", { ...params, stepIndex: stepIndex + 1 }),
 		finishOnboarding,
 	};

@@ -11,7 +11,8 @@ export function useReminderSchedule() {
 	const { t } = useLocale();
 	const time = useAppStore("progress", (state) => state.progress.user.reminderTime);
 	const isForeground = useAppStore("connection", (state) => state.isForeground);
-	const { hasPermission, checkPermission } = useAppStore("reminder");
+	const { permission, checkPermission } = useAppStore("reminder");
+	const hasPermission = permission === "granted";
 	const title = t("reminder.notificationTitle");
 	const body = t("reminder.notificationBody");
 	const channelName = t("reminder.title");

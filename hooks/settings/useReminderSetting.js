@@ -7,16 +7,13 @@ export function useReminderSetting() {
 	const { t } = useLocale();
 	const { reminderTime } = useUser();
 	const updateUser = useUpdateUser();
-	const { hasPermission, requestPermission } = useAppStore("reminder");
+	const reminder = useAppStore("reminder");
+	const requestPermission = () => reminder.requestPermission(t("reminder.title"));
 
 	async function setReminderTime(time) {
-		if (time) await requestPermission(t("reminder.title"));
+		if (time) await requestPermission();
 		await updateUser({ reminderTime: time });
 	}
 
-	return {
-		reminderTime,
-		isBlocked: reminderTime !== null && hasPermission === false,
-		setReminderTime,
-	};
+	return { reminderTime, permission: reminder.permission, requestPermission, setReminderTime };
 }

@@ -4,7 +4,8 @@ import * as Notifications from "expo-notifications";
 const REMINDER_ID = "daily-reminder";
 
 export const reminders = {
-	hasPermission: async () => (await Notifications.getPermissionsAsync()).granted,
+	/** @returns {Promise<{granted: boolean, canAskAgain: boolean}>} */
+	getPermission: () => Notifications.getPermissionsAsync(),
 
 	/** @param {string} channelName The name that Android's settings show for the reminder. */
 	async requestPermission(channelName) {

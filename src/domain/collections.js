@@ -1,3 +1,5 @@
+import { listOwnLessons } from "./courses";
+
 /** @import { Course, LessonSummary, User } from "../../services/api/schema" */
 
 /**
@@ -19,9 +21,8 @@ export function isCollection({ kind }) {
  * @returns {{course: Course, lesson: LessonSummary}[]}
  */
 export function listCollectionLessons(courses, kind, user) {
-	const fitsUser = ({ position = user.position, track = user.track }) =>
-		position === user.position && track === user.track;
-	return courses
-		.filter((course) => course.kind === kind)
-		.flatMap((course) => course.lessons.filter(fitsUser).map((lesson) => ({ course, lesson })));
+	return listOwnLessons(
+		courses.filter((course) => course.kind === kind),
+		user,
+	);
 }

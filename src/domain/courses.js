@@ -3,6 +3,7 @@ import { compareTimestamps } from "./dates";
 
 /** @import { Course, LessonSummary, User } from "../../services/api/schema" */
 /** @typedef {import("./progressState").Progress["lessons"]} LessonProgressById */
+/** @typedef {{course: Course, lesson: LessonSummary}} CourseLesson */
 
 const STUDY_ORDER = ["position", "interview", "life_board", "life_hotel", "level"];
 
@@ -20,6 +21,21 @@ export function countDoneLessons(course, lessonProgress) {
 }
 
 /**
+ * Returns the lessons of `courses`, without those that are only for another position or track.
+ *
+ * @param {Course[]} courses
+ * @param {User} user
+ * @returns {CourseLesson[]}
+ */
+export function listOwnLessons(courses, user) {
+	const fitsUser = ({ position = user.position, track = user.track }) =>
+		position === user.position && track === user.track;
+	return courses.flatMap((course) =>
+		course.lessons.filter(fitsUser).map((lesson) => ({ course, lesson })),
+	);
+}
+
+/**
  * Sorts the catalog into the sections of the Courses tab. Other tracks' courses are left out.
  *
  * @param {Course[]} courses
@@ -27,6 +43,7 @@ export function countDoneLessons(course, lessonProgress) {
  */
 export function groupCourses(courses, user) {
 	return {
+		starterCourse: courses.find(({ kind }) => kind === "starter"),
 		jobCourses: courses.filter((course) => course.kind !== "level" && isOwnCourse(course, user)),
 		levelCourses: courses.filter(({ kind }) => kind === "level"),
 		interviewCourse: courses.find(({ kind }) => kind === "interview"),

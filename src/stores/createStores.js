@@ -10,12 +10,17 @@ import { createToastStore } from "./toastStore";
 export function createStores(services) {
 	const connection = createConnectionStore(services);
 	const session = createSessionStore(services, connection);
+	const settings = createSettingsStore(services);
+	// The next learner on this phone must not inherit the language of the account that leaves.
+	session.subscribe(({ learner }, previousState) => {
+		if (previousState.learner && !learner) settings.getState().resetLanguage().catch(console.warn);
+	});
 	return {
 		connection,
 		playback: createPlaybackStore(services),
 		reminder: createReminderStore(services),
 		session,
-		settings: createSettingsStore(services),
+		settings,
 		signIn: createSignInStore(services, { connection, session }),
 		toast: createToastStore(),
 	};

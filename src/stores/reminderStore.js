@@ -2,16 +2,21 @@ import { createStore } from "zustand/vanilla";
 
 /** Creates the store of the permission to show the daily reminder. */
 export function createReminderStore({ reminders }) {
-	return createStore((set) => ({
-		/** Null until it has been checked. */
-		hasPermission: null,
+	return createStore((set, get) => ({
+		/** @type {"granted" | "requestable" | "denied" | null} Null until it has been checked. */
+		permission: null,
 
 		async checkPermission() {
-			set({ hasPermission: await reminders.hasPermission() });
+			const { granted, canAskAgain } = await reminders.getPermission();
+			// Android allows a second request after a refusal, which the app does not offer at once.
+			const isRequestable = canAskAgain && get().permission !== "denied";
+			if (granted) set({ permission: "granted" });
+			else set({ permission: isRequestable ? "requestable" : "denied" });
 		},
 
 		async requestPermission(channelName) {
-			set({ hasPermission: await reminders.requestPermission(channelName) });
+			const isGranted = await reminders.requestPermission(channelName);
+			set({ permission: isGranted ? "granted" : "denied" });
 		},
 	}));
 }

@@ -5,6 +5,7 @@ const SETTINGS_KEY = "v1:settings";
 
 /** Creates the store of the settings that belong to the phone. Account settings are in `progress`. */
 export function createSettingsStore({ keyValue, deviceLanguage }) {
+	const defaultLanguage = deviceLanguage === "tr" ? "tr" : "en";
 	return createStore((set, get) => ({
 		values: {
 			themeMode: "dark",
@@ -13,7 +14,7 @@ export function createSettingsStore({ keyValue, deviceLanguage }) {
 			voiceIds: {},
 			speakingPausedAtMs: null,
 			// The interface language until onboarding sets the account's `explainLang`.
-			language: deviceLanguage === "tr" ? "tr" : "en",
+			language: defaultLanguage,
 		},
 
 		async load() {
@@ -25,6 +26,8 @@ export function createSettingsStore({ keyValue, deviceLanguage }) {
 			set({ values: { ...get().values, ...changes } });
 			await keyValue.setItem(SETTINGS_KEY, JSON.stringify(get().values));
 		},
+
+		resetLanguage: () => get().update({ language: defaultLanguage }),
 	}));
 }
 

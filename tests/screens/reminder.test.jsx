@@ -52,7 +52,22 @@ it("shows the settings hint when permission is denied", async () => {
 	device.services.reminders = createFakeReminders({ grantsPermission: false });
 	launchApp(device);
 	await enableReminder("21:00");
+	await runInBackground(device, () => {});
 	await expectText(/Notifications are off for Gangway/);
+});
+
+it("asks with one tap on a phone that got the reminder from the account", async () => {
+	const { device } = await createLearner(server, { reminderTime: "21:00" });
+	launchApp(device);
+	await pressButton("Turn it on for this phone");
+	await waitFor(() => expect(device.services.reminders.scheduledTime).toBe("21:00"));
+});
+
+it("shows no settings hint on a phone that was never asked", async () => {
+	launchApp((await createLearner(server, { reminderTime: "21:00" })).device);
+	await openProfileLink("Settings");
+	await expectText("Turn it on for this phone");
+	expect(screen.queryByText(/Notifications are off/)).toBeNull();
 });
 
 it.each([

@@ -42,3 +42,13 @@ it("shows the progress of each course in Profile", async () => {
 	await openTab("Profile");
 	await expectText("3 of 40");
 });
+
+it("tells the two cruise tracks' courses apart in Profile", async () => {
+	const { account, device } = await createLearner(server);
+	await account.finishLessons(["en-life-ocean-lesson-1"]);
+	await account.callApi("PATCH", "/me", { track: "river" });
+	launchApp(device);
+	await openTab("Profile");
+	await expectText("Life on Board · Ocean cruise");
+	await expectText("Life on Board · River cruise");
+});

@@ -1,0 +1,46 @@
+import { screen } from "@testing-library/react-native";
+import {
+	chooseOption,
+	expectText,
+	launchApp,
+	openProfileLink,
+	pressButton,
+} from "../support/appDriver";
+import { createLearner } from "../support/fakeDevice";
+import { setUpServer } from "../support/testServer";
+
+const server = setUpServer();
+
+async function openJobStep() {
+	await pressButton("Continue");
+	await screen.findByText("Which language should we explain in?");
+	await pressButton("Continue");
+}
+
+async function chooseJob() {
+	const learner = await createLearner(server, { track: undefined, position: undefined });
+	launchApp(learner.device);
+	await openJobStep();
+	await chooseOption("Hotel");
+	await chooseOption("Bar");
+	return learner;
+}
+
+it("keeps the track and the position after going back to the first step", async () => {
+	await chooseJob();
+	await pressButton("Back");
+	await pressButton("Back");
+	await openJobStep();
+	expect(await screen.findByRole("radio", { name: "Hotel" })).toBeChecked();
+	expect(screen.getByRole("radio", { name: "Bar" })).toBeChecked();
+});
+
+it("returns to the phone's language when a learner signs out", async () => {
+	const { device } = await createLearner(server, { explainLang: "en" });
+	device.services.deviceLanguage = "tr";
+	launchApp(device);
+	await openProfileLink("Settings");
+	await pressButton("Sign out");
+	await pressButton("Yes, sign out");
+	await expectText("Kod gönder");
+});
