@@ -20,6 +20,7 @@ Allergene: /a.lE6."ge:.n@/
 Allergenliste: /a.lE6."ge:n.lIs.t@/
 Allergie: /?a.lE6."gi:/
 allergisch: /?a."lE6.gIS/
+Alphabet: /?al.fa."be:t/
 also weg: also weck
 altehrwürdig: /?alt."?e:6.vY6.dIC/
 alteingesessen: /"?alt.?aIn.g@.zE.s@n/
@@ -913,6 +914,7 @@ WLAN: /"ve:.la:n/
 Wodka: /"vOt.ka/
 Wunderkerze: /"vUn.d6.kE6.ts@/
 Wunderkerzen: /"vUn.d6.kE6.ts@n/
+Y: /"?Yp.si.lOn/
 Yilmaz: /"jIl.mas/
 Yoga: /"jo:.ga/
 Ypsilon: /"?Yp.si.lOn/

@@ -8,4 +8,12 @@ description:
   en: Greetings, letters, numbers and sounds for complete beginners
 image: fluent-emoji-flat:hatching-chick
 order: 10
-lessons: []
+lessons:
+  - hallo-und-danke
+  - langsam-bitte
+  - das-alphabet
+  - mein-name
+  - null-bis-zwanzig
+  - preise-und-uhrzeit
+  - ich-ach-und-z
+  - wein-und-bier

@@ -99,6 +99,7 @@ sentences:
     text: Q-R-S-T-U-V-W-X-Y-Z. Danke!
     tr: Ku, er, es, te, u, fau, ve, iks, üpsilon, tset. Teşekkürler!
     en: You repeat Q to Z. Thank you!
+    spokenText: Q-R-S-T-U-V-W-X-Y-Z! Danke!
 grammar:
   id: g1
   title:
@@ -208,5 +209,5 @@ exercises:
       tr: Eksik harfi yazın.
       en: Type the missing letter.
     answer: J
-    tr: I'dan sonra J (yot) gelir.
+    tr: I (i) harfinden sonra J (yot) gelir.
     en: J comes after I.

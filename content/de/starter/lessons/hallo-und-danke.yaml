@@ -183,6 +183,7 @@ exercises:
     answer: danke
     acceptedAnswers:
       - danke schön
+      - danke sehr
       - vielen Dank
     tr: Bir ikram "Nein, danke" ile geri çevrilir.
     en: Refuse an offer with "Nein, danke".

@@ -23,8 +23,8 @@ words:
     en: Excuse me! Sorry!
     image: fluent-emoji-flat:person-raising-hand
     note:
-      tr: Üç parçada söyleyin; vurgu ortadadır. Sch, Türkçedeki ş gibi okunur.
-      en: Say it in three parts, with the stress in the middle. Sch sounds like English sh.
+      tr: Dört hecedir; vurgu ikinci hecededir. Sch, Türkçedeki ş gibi okunur.
+      en: It has four syllables, with the stress on the second. Sch sounds like English sh.
   - id: w2
     text: Ich verstehe nicht.
     tr: Anlamıyorum.
@@ -49,9 +49,9 @@ words:
     en: once more
     image: fluent-emoji-flat:counterclockwise-arrows-button
   - id: w6
-    text: Zeigen Sie es mir.
-    tr: Bana gösterin.
-    en: Show it to me.
+    text: Bitte zeigen Sie es mir.
+    tr: Lütfen bana gösterin.
+    en: Please show it to me.
     image: fluent-emoji-flat:eyes
   - id: w7
     text: Einen Moment, bitte.

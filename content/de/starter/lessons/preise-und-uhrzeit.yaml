@@ -22,8 +22,8 @@ words:
     tr: otuz, kırk, elli
     en: thirty, forty, fifty
     note:
-      tr: 'Sonunu iyi dinleyin: vierzehn 14, vierzig 40''tır.'
-      en: 'Listen to the ending: vierzehn is 14, and vierzig is 40.'
+      tr: 'Sonunu iyi dinleyin: vierzehn 14, vierzig 40''tır. Sondaki -ig, "ich" sözcüğü gibi okunur.'
+      en: 'Listen to the ending: vierzehn is 14, and vierzig is 40. The final -ig sounds like the word "ich".'
   - id: w2
     text: sechzig, siebzig, achtzig, neunzig
     tr: altmış, yetmiş, seksen, doksan
@@ -152,6 +152,8 @@ exercises:
       tr: Fiyat sormak için eksik sözcüğü yazın.
       en: Type the missing word to ask the price.
     answer: kostet
+    acceptedAnswers:
+      - macht
     tr: Fiyat "Was kostet …?" diye sorulur.
     en: Ask a price with "Was kostet …?".
   - id: e4
