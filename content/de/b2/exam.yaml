@@ -80,7 +80,7 @@ questions:
     skill: listening
     audioText: Sofern Sie Ihren Vertrag verlängern, bekommen Sie ab April die Gehaltserhöhung, es sei denn, unsere Auslastung geht bis dahin erheblich zurück. Der Nachtzuschlag bleibt davon unberührt.
     prompt: Was erfährt der Mitarbeiter über den Nachtzuschlag?
-    answer: Er ändert sich in keinem Fall.
+    answer: Er bleibt so hoch wie bisher.
     distractors:
       - Er geht in der Gehaltserhöhung auf.
       - Er hängt künftig von der Auslastung ab.
@@ -156,7 +156,7 @@ questions:
   - id: q15
     skill: listening
     audioText: Den Ärger über die laute Baustelle kann ich durchaus nachvollziehen. Unfreundlich war unser Team jedoch keineswegs, und der Vorwurf, die Zimmer seien schmutzig und überteuert, ist maßlos übertrieben.
-    prompt: Wie reagiert die Direktorin auf die Kritik an ihrem Team?
+    prompt: Wie reagiert die Direktorin auf die Kritik am Umgangston ihres Teams?
     answer: Sie weist sie vollständig zurück.
     distractors:
       - Sie hält sie für teilweise berechtigt.
@@ -305,8 +305,8 @@ questions:
       - die Verwaltung der Finanzen
       - den Vorsitz des Vereins
       - das wöchentliche Training
-    tr: Çimleri her hafta biçecek ve çitleri budayacak kimse bulunamıyor.
-    en: Nobody can be found to mow the lawn and cut the hedges week after week.
+    tr: Çimleri biçecek ve çitleri budayacak biri çoğu zaman yıllarca bulunamıyor.
+    en: Often nobody volunteers for years to mow the lawn and cut the hedges.
   - id: q29
     skill: reading
     passage: An Appellen, defekte Geräte reparieren zu lassen, mangelt es nicht, und auch Zuschüsse für Reparaturcafés sind gut gemeint. Doch was nützt der beste Wille, wenn sich ein verklebtes Gehäuse nicht öffnen lässt, ohne dass es zerbricht? Solange die Hersteller nicht verpflichtet werden, ihre Produkte zerlegbar zu konstruieren, bleibt all das wirkungslos.

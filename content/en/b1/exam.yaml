@@ -158,9 +158,9 @@ questions:
     skill: listening
     audioText: I'm glad the engine is fine, but your estimate is more than I can afford. I'll have the brakes fixed now and get the tires changed next month.
     prompt: What does the customer decide about the tires?
-    answer: to have them changed in a month
+    answer: to have them changed next month
     distractors:
-      - to have them changed in a week
+      - to have them changed next week
       - to buy cheaper ones elsewhere
       - to have only two of them changed
     tr: Frenler şimdi yapılacak, lastikler gelecek ay değişecek.

@@ -244,7 +244,7 @@ questions:
   - id: q23
     skill: listening
     audioText: But for the exercises, you'd have had spinal surgery by now. Given your progress, and barring a relapse, I think we can put that idea to rest.
-    prompt: What could still change the specialist's mind?
+    prompt: What does the specialist name as the one thing that could still lead to surgery?
     answer: a return of the old trouble
     distractors:
       - a reaction to the medication
