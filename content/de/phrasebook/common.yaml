@@ -62,6 +62,89 @@ situations:
         tr: Almancası daha iyi olan bir arkadaşımı çağırayım.
         en: I'll get someone who speaks better German.
   - title:
+      text: Im Notfall
+      tr: Acil durumda
+      en: In an emergency
+    image: fluent-emoji-flat:police-car-light
+    phrases:
+      - id: p75
+        text: Hilfe! Das ist ein Notfall!
+        tr: İmdat, yardım edin! Acil durum!
+        en: Help! This is an emergency!
+      - id: p76
+        text: Rufen Sie sofort einen Arzt!
+        tr: Hemen doktor çağırın!
+        en: Call a doctor now!
+      - id: p77
+        text: Rufen Sie einen Krankenwagen!
+        tr: Ambulans çağırın!
+        en: Call an ambulance!
+        note:
+          tr: Karada ve nehirde 112, açık denizde geminin acil numarası aranır.
+          en: On land and on rivers, call 112. At sea, call the ship's emergency number.
+      - id: p78
+        text: Feuer! Es brennt!
+        tr: Yangın var!
+        en: Fire!
+      - id: p79
+        text: Hier riecht es nach Rauch.
+        tr: Burada duman kokusu var.
+        en: I can smell smoke here.
+      - id: p80
+        text: Mann über Bord!
+        tr: Denize adam düştü!
+        en: Man overboard!
+      - id: p81
+        text: Ein Gast ist bewusstlos.
+        tr: Bir misafir bayıldı, bilinci kapalı.
+        en: A guest is unconscious.
+      - id: p82
+        text: Die Person atmet nicht.
+        tr: Nefes almıyor.
+        en: The person is not breathing.
+      - id: p83
+        text: Ein Gast ist gestürzt.
+        tr: Bir misafir düştü.
+        en: A guest has fallen.
+      - id: p84
+        text: Geht es Ihnen gut? Sind Sie verletzt?
+        tr: İyi misiniz? Yaralandınız mı?
+        en: Are you all right? Are you hurt?
+      - id: p85
+        text: Bleiben Sie ruhig, Hilfe kommt gleich.
+        tr: Sakin olun, yardım geliyor.
+        en: Stay calm, help is on its way.
+      - id: p86
+        text: Gehen Sie bitte zu Ihrer Sammelstation.
+        tr: Lütfen toplanma istasyonunuza gidin.
+        en: Please go to your assembly station.
+        note:
+          tr: 'Otelde: zum Sammelplatz.'
+          en: 'In a hotel, say: zum Sammelplatz.'
+      - id: p87
+        text: Ziehen Sie Ihre Rettungsweste an.
+        tr: Can yeleğinizi giyin.
+        en: Put on your life jacket.
+      - id: p88
+        text: Benutzen Sie nicht den Aufzug. Der Notausgang ist dort.
+        tr: Asansörü kullanmayın. Acil çıkış orada.
+        en: Do not use the elevator. The emergency exit is there.
+      - id: p89
+        text: Keine Sorge, das ist nur eine Übung.
+        tr: Merak etmeyin, bu sadece bir tatbikat.
+        en: Don't worry, this is only a drill.
+        note:
+          tr: Yalnızca tatbikat olduğu anons edildiyse söyleyin.
+          en: Say this only when a drill has been announced.
+      - id: p90
+        text: Vorsicht, der Boden ist nass und rutschig!
+        tr: Dikkat edin, yer ıslak ve kaygan!
+        en: Careful, the floor is wet and slippery!
+      - id: p91
+        text: Vorsicht, Stufe! Halten Sie sich bitte fest.
+        tr: Basamağa dikkat! Lütfen tutunun.
+        en: Mind the step! Please hold on.
+  - title:
       text: Grüßen und danken
       tr: Selamlaşma ve teşekkür
       en: Greetings and thanks
@@ -343,89 +426,6 @@ situations:
         note:
           tr: '"Halb acht" sekiz buçuk değil, yedi buçuktur. Emin olmak için saati böyle tekrarlayın.'
           en: '"Halb acht" is 7:30, not 8:30. Repeat a time like this to be sure.'
-  - title:
-      text: Im Notfall
-      tr: Acil durumda
-      en: In an emergency
-    image: fluent-emoji-flat:police-car-light
-    phrases:
-      - id: p75
-        text: Hilfe! Das ist ein Notfall!
-        tr: İmdat, yardım edin! Acil durum!
-        en: Help! This is an emergency!
-      - id: p76
-        text: Rufen Sie sofort einen Arzt!
-        tr: Hemen doktor çağırın!
-        en: Call a doctor now!
-      - id: p77
-        text: Rufen Sie einen Krankenwagen!
-        tr: Ambulans çağırın!
-        en: Call an ambulance!
-        note:
-          tr: Karada ve nehirde 112, açık denizde geminin acil numarası aranır.
-          en: On land and on rivers, call 112. At sea, call the ship's emergency number.
-      - id: p78
-        text: Feuer! Es brennt!
-        tr: Yangın var!
-        en: Fire!
-      - id: p79
-        text: Hier riecht es nach Rauch.
-        tr: Burada duman kokusu var.
-        en: I can smell smoke here.
-      - id: p80
-        text: Mann über Bord!
-        tr: Denize adam düştü!
-        en: Man overboard!
-      - id: p81
-        text: Ein Gast ist bewusstlos.
-        tr: Bir misafir bayıldı, bilinci kapalı.
-        en: A guest is unconscious.
-      - id: p82
-        text: Die Person atmet nicht.
-        tr: Nefes almıyor.
-        en: The person is not breathing.
-      - id: p83
-        text: Ein Gast ist gestürzt.
-        tr: Bir misafir düştü.
-        en: A guest has fallen.
-      - id: p84
-        text: Geht es Ihnen gut? Sind Sie verletzt?
-        tr: İyi misiniz? Yaralandınız mı?
-        en: Are you all right? Are you hurt?
-      - id: p85
-        text: Bleiben Sie ruhig, Hilfe kommt gleich.
-        tr: Sakin olun, yardım geliyor.
-        en: Stay calm, help is on its way.
-      - id: p86
-        text: Gehen Sie bitte zu Ihrer Sammelstation.
-        tr: Lütfen toplanma istasyonunuza gidin.
-        en: Please go to your assembly station.
-        note:
-          tr: 'Otelde: zum Sammelplatz.'
-          en: 'In a hotel, say: zum Sammelplatz.'
-      - id: p87
-        text: Ziehen Sie Ihre Rettungsweste an.
-        tr: Can yeleğinizi giyin.
-        en: Put on your life jacket.
-      - id: p88
-        text: Benutzen Sie nicht den Aufzug. Der Notausgang ist dort.
-        tr: Asansörü kullanmayın. Acil çıkış orada.
-        en: Do not use the elevator. The emergency exit is there.
-      - id: p89
-        text: Keine Sorge, das ist nur eine Übung.
-        tr: Merak etmeyin, bu sadece bir tatbikat.
-        en: Don't worry, this is only a drill.
-        note:
-          tr: Yalnızca tatbikat olduğu anons edildiyse söyleyin.
-          en: Say this only when a drill has been announced.
-      - id: p90
-        text: Vorsicht, der Boden ist nass und rutschig!
-        tr: Dikkat edin, yer ıslak ve kaygan!
-        en: Careful, the floor is wet and slippery!
-      - id: p91
-        text: Vorsicht, Stufe! Halten Sie sich bitte fest.
-        tr: Basamağa dikkat! Lütfen tutunun.
-        en: Mind the step! Please hold on.
   - title:
       text: Krank oder verletzt
       tr: Hastalık ve yaralanma

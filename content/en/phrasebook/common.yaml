@@ -61,6 +61,77 @@ situations:
         tr: Emin değilim, kontrol edeyim.
         en: I will look before I answer.
   - title:
+      text: Emergencies and safety
+      tr: Acil durum ve emniyet
+    image: fluent-emoji-flat:police-car-light
+    phrases:
+      - id: p128
+        text: Help! This is an emergency!
+        tr: İmdat, yardım edin! Acil durum!
+        en: Come quickly, there is danger!
+      - id: p129
+        text: Call a doctor, quickly!
+        tr: Çabuk doktor çağırın!
+        en: Get medical help now!
+      - id: p130
+        text: Call security!
+        tr: Güvenliği çağırın!
+        en: Get the guards!
+      - id: p131
+        text: Fire! Sound the alarm!
+        tr: Yangın var! Alarma basın!
+        en: Something is burning! Warn everyone!
+      - id: p132
+        text: I can smell smoke.
+        tr: Duman (yanık) kokusu geliyor.
+        en: I think something is burning.
+      - id: p133
+        text: Man overboard!
+        tr: Denize adam düştü!
+        en: A person has fallen off the ship!
+        note:
+          tr: Bağırın, can simidi atın, köprüüstüne haber verin ve kişiyi gözden kaçırmayın.
+          en: Shout, throw a lifebuoy, tell the bridge and keep watching the person.
+      - id: p134
+        text: Someone has collapsed and isn't breathing.
+        tr: Biri bayıldı, nefes almıyor.
+        en: A person has fallen down, and their breath has stopped.
+      - id: p135
+        text: Please stay calm. Help is coming.
+        tr: Lütfen sakin olun, yardım geliyor.
+        en: Don't panic. People are on the way.
+      - id: p136
+        text: Please go to your muster station.
+        tr: Lütfen toplanma yerinize gidin.
+        en: Walk to your emergency meeting place.
+      - id: p137
+        text: Put on your life jacket.
+        tr: Can yeleğinizi giyin.
+        en: Wear the vest that keeps you up in water.
+      - id: p138
+        text: Don't use the elevators. Take the stairs.
+        tr: Asansörleri kullanmayın, merdivenden gidin.
+        en: Walk, because the lifts aren't safe.
+      - id: p139
+        text: The emergency exit is this way.
+        tr: Acil çıkış bu tarafta.
+        en: Come here to get out safely.
+      - id: p140
+        text: This is only a drill.
+        tr: Bu yalnızca bir tatbikat.
+        en: It is practice, not real danger.
+        note:
+          tr: Yalnızca tatbikat olduğu anons edildiyse söyleyin.
+          en: Say this only when a drill has been announced.
+      - id: p141
+        text: Be careful, the floor is wet.
+        tr: Dikkat edin, yer ıslak ve kaygan.
+        en: Walk slowly, or you may slip.
+      - id: p142
+        text: Watch your step, and hold the handrail.
+        tr: Basamağa dikkat edin, tırabzana tutunun.
+        en: Look where you walk, and keep a hand on the rail.
+  - title:
       text: Greetings and thanks
       tr: Selamlaşma ve teşekkür
     image: fluent-emoji-flat:waving-hand
@@ -561,74 +632,3 @@ situations:
         text: I hope you feel better soon.
         tr: Geçmiş olsun.
         en: Get well quickly.
-  - title:
-      text: Emergencies and safety
-      tr: Acil durum ve emniyet
-    image: fluent-emoji-flat:police-car-light
-    phrases:
-      - id: p128
-        text: Help! This is an emergency!
-        tr: İmdat, yardım edin! Acil durum!
-        en: Come quickly, there is danger!
-      - id: p129
-        text: Call a doctor, quickly!
-        tr: Çabuk doktor çağırın!
-        en: Get medical help now!
-      - id: p130
-        text: Call security!
-        tr: Güvenliği çağırın!
-        en: Get the guards!
-      - id: p131
-        text: Fire! Sound the alarm!
-        tr: Yangın var! Alarma basın!
-        en: Something is burning! Warn everyone!
-      - id: p132
-        text: I can smell smoke.
-        tr: Duman (yanık) kokusu geliyor.
-        en: I think something is burning.
-      - id: p133
-        text: Man overboard!
-        tr: Denize adam düştü!
-        en: A person has fallen off the ship!
-        note:
-          tr: Bağırın, can simidi atın, köprüüstüne haber verin ve kişiyi gözden kaçırmayın.
-          en: Shout, throw a lifebuoy, tell the bridge and keep watching the person.
-      - id: p134
-        text: Someone has collapsed and isn't breathing.
-        tr: Biri bayıldı, nefes almıyor.
-        en: A person has fallen down, and their breath has stopped.
-      - id: p135
-        text: Please stay calm. Help is coming.
-        tr: Lütfen sakin olun, yardım geliyor.
-        en: Don't panic. People are on the way.
-      - id: p136
-        text: Please go to your muster station.
-        tr: Lütfen toplanma yerinize gidin.
-        en: Walk to your emergency meeting place.
-      - id: p137
-        text: Put on your life jacket.
-        tr: Can yeleğinizi giyin.
-        en: Wear the vest that keeps you up in water.
-      - id: p138
-        text: Don't use the elevators. Take the stairs.
-        tr: Asansörleri kullanmayın, merdivenden gidin.
-        en: Walk, because the lifts aren't safe.
-      - id: p139
-        text: The emergency exit is this way.
-        tr: Acil çıkış bu tarafta.
-        en: Come here to get out safely.
-      - id: p140
-        text: This is only a drill.
-        tr: Bu yalnızca bir tatbikat.
-        en: It is practice, not real danger.
-        note:
-          tr: Yalnızca tatbikat olduğu anons edildiyse söyleyin.
-          en: Say this only when a drill has been announced.
-      - id: p141
-        text: Be careful, the floor is wet.
-        tr: Dikkat edin, yer ıslak ve kaygan.
-        en: Walk slowly, or you may slip.
-      - id: p142
-        text: Watch your step, and hold the handrail.
-        tr: Basamağa dikkat edin, tırabzana tutunun.
-        en: Look where you walk, and keep a hand on the rail.
