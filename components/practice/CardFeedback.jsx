@@ -1,7 +1,7 @@
 import { useLocale } from "../../hooks/app/useLocale";
 import { useSound } from "../../hooks/audio/useSound";
-import SoundButton from "../audio/SoundButton";
 import AppText from "../ui/AppText";
+import Button from "../ui/Button";
 import Row from "../ui/Row";
 import StudyText from "../ui/StudyText";
 
@@ -18,7 +18,12 @@ export default function CardFeedback({ card, showsText, isSpoken, children }) {
 			)}
 			<Row wrap gap="xs" justify="center">
 				{isSpoken && sound.isReady && (
-					<SoundButton variant="link" sound={sound} label={t("audio.play")} />
+					<Button
+						variant="link"
+						icon="volume-medium"
+						label={t("audio.play")}
+						onPress={sound.play}
+					/>
 				)}
 				{children}
 			</Row>

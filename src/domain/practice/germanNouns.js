@@ -4,7 +4,7 @@ export const ARTICLES = ["der", "die", "das"];
 
 // Nouns that take more than one article with the same meaning, also at the end of a compound.
 const VARIABLE_GENDER_NOUN =
-	/(azubi|bonbon|cola|curry|dotter|e-mail|event|filter|flakon|gelee|gischt|gulasch|gummi|joghurt|keks|ketchup|laptop|liter|meter|pier|radler|safe|sakko|schlamassel|sellerie|service|teil|versäumnis|virus|vorgesetzte|angestellte|kundige)$/i;
+	/(azubi|bonbon|cola|curry|dotter|e-mail|event|filter|flakon|gelee|gischt|gulasch|gummi|joghurt|keks|ketchup|laptop|liter|meter|pier|radler|safe|sakko|schlamassel|schorle|sellerie|service|teil|versäumnis|virus|vorgesetzte|angestellte|kundige)$/i;
 
 /**
  * Splits a German noun that is taught with its article, such as "die Gabel".
