@@ -43,7 +43,7 @@ func TestInstances_PassAPITestsWithAlternatingRequests(t *testing.T) {
 	// This cluster never crashes, and each of its several hundred databases would cost a checkpoint.
 	postgres.runProgram("psql", "--command=ALTER SYSTEM SET fsync = off", "--command=SELECT pg_reload_conf()", postgres.url)
 	command := exec.CommandContext(t.Context(), "go", "test", "-count=1", "-p=1")
-	for _, name := range []string{"account", "assessment", "billing", "certificate", "httpapi", "progress", "realtime", "web"} {
+	for _, name := range []string{"account", "assessment", "billing", "certificate", "httpapi", "progress", "realtime", "support", "web"} {
 		command.Args = append(command.Args, "gangway/internal/"+name)
 	}
 	command.Env = append(os.Environ(), "DATABASE_URL="+postgres.url, apptest.InstanceCountVariable+"=2")
