@@ -1148,11 +1148,15 @@ components:
         - `phrase_deleted`: `phraseId` (last write wins; removes the card)
         - `problem_reported`: `itemId`, `reason`, `note` (may be empty). A learner can have 200 open reports.
         - `favorite_changed`: `itemId` (of an item or a phrase), `isFavorite` (last write wins)
+        - `interview_answer_saved`: `lessonId` (of an interview question), `answerText`, `blankValues`. The last write
+          wins, but a draft never replaces a complete answer that its device had not seen.
+        - `interview_answer_rehearsed`: `lessonId`, `rehearsalLevel` (last write wins)
+        - `interview_answer_checked`: `lessonId`, `passedChecks` (last write wins)
       type: object
       required: [id, type, occurredAt, localDate]
       properties:
         id: { type: string, minLength: 1, maxLength: 64 }
-        type: { type: string, enum: [lesson_step, lesson_finished, card_reviewed, review_finished, settings_changed, phrase_saved, phrase_deleted, favorite_changed, card_added, card_review_undone, practice_answered, problem_reported] }
+        type: { type: string, enum: [lesson_step, lesson_finished, card_reviewed, review_finished, settings_changed, phrase_saved, phrase_deleted, favorite_changed, card_added, card_review_undone, practice_answered, problem_reported, interview_answer_saved, interview_answer_rehearsed, interview_answer_checked] }
         occurredAt: { type: string, format: date-time, description: With the device's UTC offset. }
         localDate: { $ref: "#/components/schemas/LocalDate" }
         origin: { $ref: "#/components/schemas/EventOrigin" }
@@ -1175,6 +1179,10 @@ components:
         textTarget: { type: string, minLength: 1, maxLength: 200 }
         explanation: { type: string, minLength: 1, maxLength: 200 }
         isFavorite: { type: boolean }
+        answerText: { type: string, maxLength: 1500, description: Empty in a draft. }
+        blankValues: { $ref: "#/components/schemas/BlankValues" }
+        rehearsalLevel: { type: integer, minimum: 1, maximum: 4 }
+        passedChecks: { type: array, uniqueItems: true, maxItems: 3, items: { $ref: "#/components/schemas/SelfCheck" } }
     EventOrigin:
       description: |
         What the device had seen when it recorded the event. A write wins over those of its queue with a lower `sequence`
@@ -1189,7 +1197,7 @@ components:
     SyncResponse:
       description: The lists hold what changed since `cursor`. While `hasMore` is true, call again with the new `cursor`.
       type: object
-      required: [cursor, hasMore, rejectedEvents, user, lessonProgress, reviewCards, studyDates, phrases, favorites]
+      required: [cursor, hasMore, rejectedEvents, user, lessonProgress, reviewCards, studyDates, phrases, favorites, interviewAnswers]
       properties:
         cursor: { type: integer, format: int64 }
         hasMore: { type: boolean }
@@ -1207,6 +1215,7 @@ components:
           x-go-type-skip-optional-pointer: true
         phrases: { type: array, items: { $ref: "#/components/schemas/Phrase" } }
         favorites: { type: array, items: { $ref: "#/components/schemas/Favorite" } }
+        interviewAnswers: { type: array, items: { $ref: "#/components/schemas/InterviewAnswer" } }
     RejectedEvent:
       type: object
       required: [id, code]
@@ -1284,6 +1293,25 @@ components:
         itemId: { type: string }
         isFavorite: { type: boolean }
         item: { $ref: "#/components/schemas/ItemContent" }
+    InterviewAnswer:
+      description: The learner's own answer to the interview question `lessonId`.
+      type: object
+      required: [lessonId, text, blankValues, rehearsalLevel, passedChecks]
+      properties:
+        lessonId: { type: string }
+        text: { type: string, description: "The whole answer, so that it outlives a change to the frame. Empty in a draft." }
+        blankValues: { $ref: "#/components/schemas/BlankValues" }
+        savedAt: { type: string, format: date-time }
+        rehearsalLevel: { type: integer, description: The highest finished stage of rehearsal; 0 before the first. }
+        rehearsedAt: { type: string, format: date-time }
+        passedChecks: { type: array, items: { $ref: "#/components/schemas/SelfCheck" }, description: From the last mock interview that asked the question. }
+        checkedAt: { type: string, format: date-time }
+    BlankValues:
+      description: The text in the study language that fills each blank, by the blank's id.
+      type: object
+      maxProperties: 50
+      additionalProperties: { type: string, maxLength: 1500 }
+    SelfCheck: { type: string, enum: [understood, complete, fluent] }
     Question:
       description: Holds neither the key nor a listening transcript.
       type: object
