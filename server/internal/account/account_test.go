@@ -42,6 +42,9 @@ func TestDeleteMe_LeavesNoRowOfUser(t *testing.T) {
 	server.FinishLessons(client, "en-a1-lesson-1")
 	require.Empty(t, server.Sync(client,
 		apptest.NewEvent("favorite_changed", now, apptest.JSON{"itemId": "en-a1-lesson-1.w1", "isFavorite": true}),
+		apptest.NewEvent("interview_answer_saved", now, apptest.JSON{
+			"lessonId": "en-interview-questions-about-yourself", "answerText": "I am Deniz.", "blankValues": apptest.JSON{},
+		}),
 		apptest.NewEvent("phrase_saved", now, apptest.JSON{
 			"phraseId": "phrase-" + uuid.NewString(), "studyLang": "en", "textTarget": "Cheers", "explanation": "Şerefe",
 		}),

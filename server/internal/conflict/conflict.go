@@ -32,3 +32,8 @@ func (w Write) Supersedes(stored Stamp) bool {
 		return !stored.OccurredAt.After(w.OccurredAt)
 	}
 }
+
+// IsConcurrent reports whether stored is another device's write that w's device had not seen.
+func (w Write) IsConcurrent(stored Stamp) bool {
+	return stored.Revision > w.Cursor && stored.QueueID != w.QueueID
+}

@@ -11,7 +11,7 @@ import (
 )
 
 func buildEventsForEveryTable(now time.Time) []apptest.JSON {
-	return []apptest.JSON{newLessonFinished(now), newPhraseSaved(now, "Cheers"), newFavoriteChanged(now, syncWordID, true)}
+	return []apptest.JSON{newLessonFinished(now), newPhraseSaved(now, "Cheers"), newFavoriteChanged(now, syncWordID, true), newAnswerSaved(now, "Hello")}
 }
 
 func TestSync_KeepsLastWritePerSettingsField(t *testing.T) {
@@ -47,6 +47,7 @@ func TestSync_ReturnsNothingOfAnotherLearner(t *testing.T) {
 	assert.Empty(t, actual.ReviewCards)
 	assert.Empty(t, actual.Phrases)
 	assert.Empty(t, actual.Favorites)
+	assert.Empty(t, actual.InterviewAnswers)
 	assert.NotContains(t, actual.StudyDates, newJanuaryDate(8))
 }
 

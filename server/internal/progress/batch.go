@@ -27,11 +27,12 @@ type batch struct {
 	// revisions holds the revisions that the batch has used.
 	revisions revisionRange
 
-	lessonProgress *table[*lessonProgress]
-	cards          *table[*card]
-	studyDates     *table[*studyDate]
-	phrases        *table[*phrase]
-	favorites      *table[*favorite]
+	lessonProgress   *table[*lessonProgress]
+	cards            *table[*card]
+	studyDates       *table[*studyDate]
+	phrases          *table[*phrase]
+	favorites        *table[*favorite]
+	interviewAnswers *table[*interviewAnswer]
 
 	lessons        *lessonIndex
 	reports        *report.Batch
@@ -45,15 +46,16 @@ type batch struct {
 
 func newBatch(user *account.User, events []api.SyncEvent, cache *lessonCache, contentRevision int64) *batch {
 	return &batch{
-		user:           user,
-		events:         events,
-		baseRevision:   user.Revision,
-		revisions:      newRevisionRange(user),
-		lessonProgress: newTable[*lessonProgress](user.ID, "lesson_id"),
-		cards:          newTable[*card](user.ID, "item_id"),
-		studyDates:     newTable[*studyDate](user.ID, "study_date"),
-		phrases:        newTable[*phrase](user.ID, "id"),
-		favorites:      newTable[*favorite](user.ID, "item_id"),
+		user:             user,
+		events:           events,
+		baseRevision:     user.Revision,
+		revisions:        newRevisionRange(user),
+		lessonProgress:   newTable[*lessonProgress](user.ID, "lesson_id"),
+		cards:            newTable[*card](user.ID, "item_id"),
+		studyDates:       newTable[*studyDate](user.ID, "study_date"),
+		phrases:          newTable[*phrase](user.ID, "id"),
+		favorites:        newTable[*favorite](user.ID, "item_id"),
+		interviewAnswers: newTable[*interviewAnswer](user.ID, "lesson_id"),
 		// A request that held the lock earlier can have seen a newer content revision.
 		lessons:        newLessonIndex(cache, max(contentRevision, user.ContentRevision)),
 		isEventApplied: map[string]bool{},
@@ -61,7 +63,7 @@ func newBatch(user *account.User, events []api.SyncEvent, cache *lessonCache, co
 }
 
 func (b *batch) listTables() []syncedTable {
-	return []syncedTable{b.lessonProgress, b.cards, b.studyDates, b.phrases, b.favorites}
+	return []syncedTable{b.lessonProgress, b.cards, b.studyDates, b.phrases, b.favorites, b.interviewAnswers}
 }
 
 func (b *batch) loadRows(tx *gorm.DB, now time.Time) error {

@@ -80,4 +80,20 @@ var eventTypes = map[api.SyncEventType]eventType{
 		requestRows:    (*batch).requestFavoriteRows,
 		apply:          (*batch).changeFavorite,
 	},
+	api.SyncEventTypeInterviewAnswerSaved: {
+		requiredFields: []string{"lessonId", "answerText", "blankValues"},
+		normalize:      normalizeAnswer,
+		requestRows:    (*batch).requestInterviewAnswer,
+		apply:          (*batch).saveAnswerText,
+	},
+	api.SyncEventTypeInterviewAnswerRehearsed: {
+		requiredFields: []string{"lessonId", "rehearsalLevel"},
+		requestRows:    (*batch).requestInterviewAnswer,
+		apply:          (*batch).saveRehearsal,
+	},
+	api.SyncEventTypeInterviewAnswerChecked: {
+		requiredFields: []string{"lessonId", "passedChecks"},
+		requestRows:    (*batch).requestInterviewAnswer,
+		apply:          (*batch).saveSelfCheck,
+	},
 }

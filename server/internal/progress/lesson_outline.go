@@ -36,10 +36,11 @@ type item struct {
 // lessonOutline is what a sync needs to know of a lesson. Retired lessons and items count, since a
 // device can have played them offline.
 type lessonOutline struct {
-	studyLang   api.StudyLang
-	wasEverFree bool
-	stepCount   int
-	exerciseIDs []string
+	studyLang           api.StudyLang
+	wasEverFree         bool
+	isInterviewQuestion bool
+	stepCount           int
+	exerciseIDs         []string
 	// cardItemIDs lists the words and sentences that are not retired.
 	cardItemIDs []string
 	// contents holds every word and sentence, by item id.
@@ -48,10 +49,11 @@ type lessonOutline struct {
 
 func newLessonOutline(source lesson) *lessonOutline {
 	outline := &lessonOutline{
-		studyLang:   source.Course.StudyLang,
-		wasEverFree: source.WasFreeTier && source.Course.Kind != api.CourseKindInterview,
-		stepCount:   source.StepCount,
-		contents:    map[string]api.ItemContent{},
+		studyLang:           source.Course.StudyLang,
+		wasEverFree:         source.WasFreeTier && source.Course.Kind != api.CourseKindInterview,
+		isInterviewQuestion: source.Course.Kind == api.CourseKindInterviewQuestions,
+		stepCount:           source.StepCount,
+		contents:            map[string]api.ItemContent{},
 	}
 	for _, item := range source.Items {
 		switch item.Source.Type {

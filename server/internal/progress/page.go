@@ -15,14 +15,15 @@ const maxPageRowCount = 1000
 // newEmptyPage returns a response whose lists are not nil, which JSON would encode as null.
 func newEmptyPage(cursor int64) api.SyncResponse {
 	return api.SyncResponse{
-		Cursor:         cursor,
-		RejectedEvents: []api.RejectedEvent{},
-		LessonProgress: []api.LessonProgress{},
-		ReviewCards:    []api.ReviewCard{},
-		StudyDates:     []api.LocalDate{},
-		StudyTimes:     map[string]time.Time{},
-		Phrases:        []api.Phrase{},
-		Favorites:      []api.Favorite{},
+		Cursor:           cursor,
+		RejectedEvents:   []api.RejectedEvent{},
+		LessonProgress:   []api.LessonProgress{},
+		ReviewCards:      []api.ReviewCard{},
+		StudyDates:       []api.LocalDate{},
+		StudyTimes:       map[string]time.Time{},
+		Phrases:          []api.Phrase{},
+		Favorites:        []api.Favorite{},
+		InterviewAnswers: []api.InterviewAnswer{},
 	}
 }
 
@@ -75,5 +76,8 @@ func (b *batch) fillPage(page *api.SyncResponse, cursor int64, state cursorState
 	}
 	for _, row := range b.favorites.listRows(cursor, page.Cursor) {
 		page.Favorites = append(page.Favorites, b.convertFavorite(row))
+	}
+	for _, row := range b.interviewAnswers.listRows(cursor, page.Cursor) {
+		page.InterviewAnswers = append(page.InterviewAnswers, row.toAPI())
 	}
 }

@@ -38,6 +38,7 @@ func (f syncFixture) readVectorState() apptest.JSON {
 	return apptest.JSON{
 		"user": page["user"], "studyDates": page["studyDates"], "favoriteIds": favoriteIDs,
 		"lessons": indexRows("lessonProgress", "lessonId"), "cards": indexRows("reviewCards", "itemId"), "phrases": indexRows("phrases", "id"),
+		"interviewAnswers": indexRows("interviewAnswers", "lessonId"),
 	}
 }
 

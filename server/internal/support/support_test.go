@@ -27,6 +27,9 @@ func newActiveLearner(t *testing.T) (*apptest.Server, *apptest.Client) {
 		placement := apptest.Decode[api.Placement](client.Post("/placements", apptest.JSON{"studyLang": "en"}))
 		client.Post("/placements/"+placement.ID+"/submit", apptest.JSON{"answers": make([]int, 20)}).RequireStatus(http.StatusOK)
 		require.Empty(t, server.Sync(client,
+			apptest.NewEvent("interview_answer_saved", server.Clock.Now(), apptest.JSON{
+				"lessonId": "en-interview-questions-about-yourself", "answerText": "I am Deniz.", "blankValues": apptest.JSON{},
+			}),
 			apptest.NewEvent("phrase_saved", server.Clock.Now(), apptest.JSON{
 				"phraseId": "phrase-" + uuid.NewString(), "studyLang": "en", "textTarget": "Cheers", "explanation": "Şerefe",
 			}),
@@ -51,6 +54,7 @@ func TestExport_HoldsEveryKindOfOwnDataAndNoTestQuestions(t *testing.T) {
 	for name, list := range map[string]any{
 		"payments": actual.Account.Payments, "examAttempts": actual.Account.ExamAttempts, "certificates": actual.Account.Certificates,
 		"phrases": actual.Progress.Phrases, "placements": actual.Placements, "checkouts": actual.Checkouts, "reports": actual.Reports,
+		"interviewAnswers": actual.Progress.InterviewAnswers,
 	} {
 		require.Len(t, list, 1, name)
 	}

@@ -9,7 +9,10 @@ export function applyAnswerSaved(progress, { lessonId, answerText, blankValues, 
 }
 
 /** @type {EventReducer} */
-export function applyAnswerRehearsed(progress, { lessonId, rehearsalLevel, occurredAt }) {
+export function applyAnswerRehearsed(progress, event) {
+	const { lessonId, occurredAt } = event;
+	const previous = progress.interviewAnswers.get(lessonId, EMPTY_ANSWER);
+	const rehearsalLevel = Math.max(previous.rehearsalLevel, event.rehearsalLevel);
 	return updateAnswer(progress, { lessonId, rehearsalLevel, rehearsedAt: occurredAt });
 }
 
