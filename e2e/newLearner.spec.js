@@ -30,6 +30,7 @@ test("a new learner's lessons in both languages show after a restart and on a se
 	await app.getControl("radio", "Okyanus gemisi").click();
 	await app.getControl("radio", "Restoran").click();
 	await app.pressButton("onboarding.startAtA1");
+	await app.pressButton("goal.skip");
 	await finishNextLesson(page, app);
 
 	await app.getControl("tab", "Profil").click();

@@ -5,7 +5,6 @@ import { useIsCompact } from "../../hooks/ui/useIsCompact";
 import { useLocale } from "../../hooks/app/useLocale";
 import AppText from "../ui/AppText";
 import Button from "../ui/Button";
-import CountBar from "../ui/CountBar";
 import Gradient from "../ui/Gradient";
 import Label from "../ui/Label";
 import MediaTile from "../ui/MediaTile";
@@ -13,9 +12,10 @@ import Row from "../ui/Row";
 import Stack from "../ui/Stack";
 import WordFitText from "../ui/WordFitText";
 
-export default function ContinueCard({ next: { course, lesson, doneCount, isLocked }, onPress }) {
+export default function ContinueCard({ next: { course, lesson, isLocked }, onPress }) {
 	const { t, translateField } = useLocale();
 	const isCompact = useIsCompact();
+	const translatedTitle = translateField(lesson, "title");
 
 	return (
 		<Stack style={styles.card}>
@@ -34,13 +34,14 @@ export default function ContinueCard({ next: { course, lesson, doneCount, isLock
 						language={course.studyLang}
 						text={lesson.title}
 					/>
+					{translatedTitle !== lesson.title && (
+						<AppText variant="small" color="onPrimary">
+							{translatedTitle}
+						</AppText>
+					)}
 				</Stack>
 				{!isCompact && <MediaTile url={lesson.imageUrl} fallback={PICTURES.logo} size={64} />}
 			</Row>
-			<AppText variant="small" color="onPrimary">
-				{translateField(lesson, "objective")}
-			</AppText>
-			<CountBar value={doneCount} max={course.lessons.length} color="onPrimary" />
 			<Button
 				variant="dark"
 				icon={isLocked ? "lock-closed" : "play"}

@@ -27,7 +27,7 @@ export default function LessonSummary({ lesson, run }) {
 	const navigation = useNavigation();
 	const { t } = useLocale();
 	const isCompact = useIsCompact();
-	const next = useNextLesson();
+	const next = useNextLesson(lesson.courseId);
 	const mistakes = listMissedExercises(lesson, run);
 	const hasMistakes = mistakes.length > 0;
 	const correctCount = run.correctItemIds.length;

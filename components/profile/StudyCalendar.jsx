@@ -4,13 +4,13 @@ import { SPACING } from "../../constants/theme";
 import { useAppStore } from "../../hooks/app/useAppContext";
 import { useLocale } from "../../hooks/app/useLocale";
 import { useToday } from "../../hooks/app/useNow";
-import { addMonths, getDayOfMonth, getMonth, listMonthWeeks } from "../../src/domain/dates";
-import StudyDay from "../home/StudyDay";
+import { addMonths, getMonth, listMonthWeeks } from "../../src/domain/dates";
 import AppText from "../ui/AppText";
 import Card from "../ui/Card";
 import IconButton from "../ui/IconButton";
 import Row from "../ui/Row";
 import Stack from "../ui/Stack";
+import StudyDay from "./StudyDay";
 
 export default function StudyCalendar() {
 	const { t, formatMonth, formatWeekday } = useLocale();
@@ -52,13 +52,7 @@ export default function StudyCalendar() {
 				<Row key={dates[0]} gap="xs">
 					{dates.map((date) =>
 						getMonth(date) === month ? (
-							<StudyDay
-								key={date}
-								date={date}
-								today={today}
-								isStudied={studyDates.has(date)}
-								text={getDayOfMonth(date)}
-							/>
+							<StudyDay key={date} date={date} today={today} isStudied={studyDates.has(date)} />
 						) : (
 							<Stack key={date} fill />
 						),

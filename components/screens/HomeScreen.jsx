@@ -6,10 +6,11 @@ import { useStreakStat } from "../../hooks/home/useStreakStat";
 import OfflineReadinessCard from "../downloads/OfflineReadinessCard";
 import UnfinishedTests from "../exam/UnfinishedTests";
 import ContinueCard from "../home/ContinueCard";
-import ReviewShortcut from "../home/ReviewShortcut";
+import StudyPlanCard from "../home/StudyPlanCard";
 import SyncStatus from "../home/SyncStatus";
-import WeekCard from "../home/WeekCard";
+import TodayList from "../home/TodayList";
 import ReminderPermissionRequest from "../settings/ReminderPermissionRequest";
+import GoalSheet from "../studyPlan/GoalSheet";
 import AppText from "../ui/AppText";
 import LinkCard from "../ui/LinkCard";
 import LoadingView from "../ui/LoadingView";
@@ -21,7 +22,8 @@ import StatTiles from "../ui/StatTiles";
 
 export default function HomeScreen({ navigation }) {
 	const { t, formatNumber } = useLocale();
-	const { user, dayPeriod, catalog, dueCount, next, openNextLesson } = useHome();
+	const { user, dayPeriod, catalog, dueCount, studyPlan, tasks, next, openNextLesson, goalSheet } =
+		useHome();
 	// Under large text the figures move down, so that Continue stays on the first screenful.
 	const isCompact = useIsCompact();
 	const stats = [
@@ -54,7 +56,7 @@ export default function HomeScreen({ navigation }) {
 			</Stack>
 			<UnfinishedTests />
 			{!isCompact && <StatTiles stats={stats} />}
-			{!catalog.courses && <LoadingView resource={catalog} heights={[240]} />}
+			{!catalog.courses && <LoadingView resource={catalog} heights={[176]} />}
 			{next && <ContinueCard next={next} onPress={openNextLesson} />}
 			{catalog.courses && !next && (
 				<LinkCard
@@ -66,10 +68,11 @@ export default function HomeScreen({ navigation }) {
 				/>
 			)}
 			<OfflineReadinessCard />
-			<ReviewShortcut dueCount={dueCount} />
+			<TodayList tasks={tasks} onOpenLesson={openNextLesson} />
+			{catalog.courses && <StudyPlanCard studyPlan={studyPlan} onSetGoal={goalSheet.open} />}
 			{isCompact && <StatTiles stats={stats} />}
-			<WeekCard />
 			<ReminderPermissionRequest />
+			{goalSheet.isOpen && <GoalSheet onClose={goalSheet.close} />}
 		</Screen>
 	);
 }

@@ -17,7 +17,7 @@ import Stack from "../ui/Stack";
 
 const LINKS = [
 	{ routeName: "Certificates", icon: "ribbon", titleKey: "certificate.listTitle" },
-	{ routeName: "StudyPlan", icon: "calendar", titleKey: "plan.title" },
+	{ routeName: "StudyPlan", icon: "calendar", titleKey: "studyPlan.title" },
 	{ routeName: "Downloads", icon: "cloud-download", titleKey: "downloads.title" },
 	{ routeName: "Subscription", icon: "card", titleKey: "subscription.title" },
 	{ routeName: "Settings", icon: "settings", titleKey: "settings.title" },

@@ -1,24 +1,28 @@
-import { useNavigation, useRoute } from "@react-navigation/native";
+import { useIsFocused, useNavigation, useRoute } from "@react-navigation/native";
 import { useEffect, useEffectEvent } from "react";
-import { countDoneLessons } from "../../src/domain/courses";
 import { useAccess } from "../courses/useAccess";
 import { useCourses } from "../courses/useCourses";
 import { useNextLesson } from "../courses/useNextLesson";
-import { useDueCardCount } from "../review/useDueCards";
+import { useStudyPlan } from "../studyPlan/useStudyPlan";
 import { useNow } from "../app/useNow";
 import { useUser } from "../app/useUser";
+import { useDailyTasks } from "./useDailyTasks";
 
 /** Returns what Home shows. After a tap on the reminder it opens the review or the next lesson. */
 export function useHome() {
 	const navigation = useNavigation();
-	const isReminderTap = useRoute().params?.isReminderTap;
+	const isFocused = useIsFocused();
+	const { isReminderTap, asksForGoal } = useRoute().params ?? {};
 	const user = useUser();
 	const hour = new Date(useNow().wallMs).getHours();
 	const catalog = useCourses();
 	const { openLesson } = useAccess();
-	const dueCount = useDueCardCount();
+	const studyPlan = useStudyPlan();
+	const tasks = useDailyTasks(studyPlan);
+	const dueCount = tasks.find(({ kind }) => kind === "review").remainingCount;
 	const next = useNextLesson();
-	const openNextLesson = () => openLesson(next.lesson, next.course);
+	const openNextLesson = () =>
+		next ? openLesson(next.lesson, next.course) : navigation.navigate("Courses");
 
 	const handleReminderTap = useEffectEvent(() => {
 		navigation.setParams({ isReminderTap: false });
@@ -34,11 +38,16 @@ export function useHome() {
 		dayPeriod: getDayPeriod(hour),
 		catalog,
 		dueCount,
-		next: next && {
-			...next,
-			doneCount: countDoneLessons(next.course, catalog.lessonProgress),
-		},
+		studyPlan,
+		tasks,
+		next,
 		openNextLesson,
+		goalSheet: {
+			// After onboarding, Home may lie under the placement test, and the plan needs the courses.
+			isOpen: Boolean(asksForGoal && isFocused && catalog.courses),
+			open: () => navigation.setParams({ asksForGoal: true }),
+			close: () => navigation.setParams({ asksForGoal: false }),
+		},
 	};
 }
 

@@ -4,6 +4,9 @@ import { useAction } from "../ui/useAction";
 import { useLocale } from "../app/useLocale";
 import { useIsOnboarded, useUpdateUser, useUser } from "../app/useUser";
 
+const HOME_ROUTE = { name: "Tabs" };
+const GOAL_ROUTE = { name: "Tabs", params: { screen: "Home", params: { asksForGoal: true } } };
+
 /** Returns one onboarding step. Each step is a route, so the back button returns to the last one. */
 export function useOnboarding() {
 	const navigation = useNavigation();
@@ -13,7 +16,7 @@ export function useOnboarding() {
 	const user = useUser();
 	const isOnboarded = useIsOnboarded();
 	const updateUser = useUpdateUser();
-	const nextRoutes = useRef([{ name: "Tabs" }]);
+	const nextRoutes = useRef([HOME_ROUTE]);
 	const { stepIndex, studyLang = user.studyLang, track, position } = params;
 
 	// A sync can also complete onboarding, when another phone has done it.
@@ -22,7 +25,7 @@ export function useOnboarding() {
 	}, [isOnboarded, isFocused, navigation]);
 
 	const [finishOnboarding] = useAction(({ withPlacement }) => {
-		nextRoutes.current = [{ name: "Tabs" }, ...(withPlacement ? [{ name: "Placement" }] : [])];
+		nextRoutes.current = [GOAL_ROUTE, ...(withPlacement ? [{ name: "Placement" }] : [])];
 		return updateUser({ studyLang, explainLang, track, position });
 	});
 

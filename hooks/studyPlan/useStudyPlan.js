@@ -1,12 +1,9 @@
 import { computeStudyPlan } from "../../src/domain/studyPlan";
-import { useCourses } from "../courses/useCourses";
-import { useToday } from "../app/useNow";
-import { useUser } from "../app/useUser";
+import { useAccess } from "../courses/useAccess";
+import { usePathContext } from "./usePathContext";
 
-/** Returns the learner's study plan, or null. `draftSettings` previews other plan settings. */
-export function useStudyPlan(draftSettings) {
-	const user = { ...useUser(), ...draftSettings };
-	const today = useToday();
-	const { courses, lessonProgress } = useCourses();
-	return courses ? computeStudyPlan({ courses, user, lessonProgress, today }) : null;
+/** @returns {import("../../src/domain/studyPlan").StudyPlan} */
+export function useStudyPlan() {
+	const { canPlay } = useAccess();
+	return computeStudyPlan({ ...usePathContext(), canPlay });
 }

@@ -1,9 +1,9 @@
 import { listCollectionLessons } from "./collections";
 import { getStudyLang } from "./contentIds";
-import { isPlannedCourse } from "./courses";
-import { addDays } from "./dates";
+import { addDays, toLocalDate } from "./dates";
 import { canDownloadLesson } from "./downloadJobs";
 import { createLessonJob } from "./downloadQueue";
+import { listPathLessons } from "./learningPath";
 
 /** @import { Course } from "../../services/api/schema" */
 /** @import { DownloadJob } from "./downloadQueue" */
@@ -25,7 +25,7 @@ export function isJoiningSoon({ targetKind, targetDate }, today) {
 
 /**
  * Lists what the learner's job needs offline, in download order: the shift phrases, the interview
- * questions, the planned courses, and the media of the review cards that come from other lessons.
+ * questions, the learning path, and the media of the review cards that come from other lessons.
  *
  * @param {import("./downloadJobs").DownloadContext} context
  * @param {{lessonId: string, missingCount: number}[]} cardMedia
@@ -54,14 +54,12 @@ export function assessOfflineReadiness(context, cardMedia) {
 	return { parts, lockedCount: entries.length - openEntries.length };
 }
 
-function listJobLessons({ courses: allCourses, user }) {
+function listJobLessons({ courses: allCourses, user, lessonProgress, nowMs }) {
 	const courses = allCourses.filter(({ studyLang }) => studyLang === user.studyLang);
 	return [
 		...listCollectionLessons(courses, "phrasebook", user),
 		...listCollectionLessons(courses, "interview_questions", user),
-		...courses
-			.filter((course) => isPlannedCourse(course, user))
-			.flatMap((course) => course.lessons.map((lesson) => ({ course, lesson }))),
+		...listPathLessons({ courses, user, lessonProgress, today: toLocalDate(new Date(nowMs)) }),
 	];
 }
 

@@ -1,73 +1,105 @@
-import { computeStudyPlan } from "./studyPlan";
+import { createDoneDates, createPathContext } from "../../tests/support/pathFixtures";
+import { buildStudyPlanSettings, computeStudyPlan } from "./studyPlan";
 
-const createLessons = (prefix, length) =>
-	Array.from({ length }, (_, index) => ({ id: `${prefix}-${index}` }));
-const barLessons = createLessons("bar", 20);
-const courses = [
-	{ kind: "position", position: "bar", lessons: barLessons },
-	{ kind: "interview", lessons: createLessons("interview", 10) },
-];
+// One lesson a day for the 10 days from 1 March.
+const CHOICES = { goal: "joining", targetDate: "2027-03-11", dailyMinutes: 20 };
 
-/** Computes a plan that runs for the 10 days from 1 March, with lessons done on `doneDate`. */
-function computePlan({
-	today = "2027-03-01",
-	doneCount = 0,
-	doneDate = "2027-03-01",
-	...settings
-}) {
-	const user = {
-		track: "ocean",
-		position: "bar",
-		currentLevel: "A1",
-		planStartDate: "2027-03-01",
-		targetDate: "2027-03-11",
-		targetKind: "joining",
-		...settings,
-	};
-	const rows = barLessons
-		.slice(0, doneCount)
-		.map(({ id }) => [id, { completedAt: `${doneDate}T10:00:00Z` }]);
-	return computeStudyPlan({ courses, user, lessonProgress: new Map(rows), today });
+/** Returns the context of a learner who saved `choices` on 1 March. */
+function createContext({ choices, ...options } = {}) {
+	const settings = buildStudyPlanSettings({ ...CHOICES, ...choices }, createPathContext());
+	return createPathContext({ ...settings, ...options });
 }
 
-it("has no plan without a date", () => {
-	expect(computePlan({ targetDate: null })).toBeNull();
-});
+function getStudyPlan({ canPlay = () => true, ...options } = {}) {
+	return computeStudyPlan({ ...createContext(options), canPlay });
+}
 
-it("is on schedule on the first day, before any lesson", () => {
-	expect(computePlan({})).toMatchObject({ status: "on_schedule", lessonsPerDay: 2 });
-});
+it.each([
+	[20, 10, 10],
+	[30, 20, 0],
+])(
+	"at %i minutes a day holds %i lessons and omits %i",
+	(dailyMinutes, plannedCount, omittedCount) => {
+		const { plannedLessons, omittedLessons } = getStudyPlan({ choices: { dailyMinutes } });
+		expect([plannedLessons.length, omittedLessons.length]).toEqual([plannedCount, omittedCount]);
+	},
+);
 
-it("adds the interview course before an interview", () => {
-	expect(computePlan({ targetKind: "interview" }).lessonsPerDay).toBe(3);
-});
-
-it("keeps today's pace while today's lessons are being done", () => {
-	expect(computePlan({ doneCount: 12 }).lessonsPerDay).toBe(2);
-});
-
-it("reports the missed lessons and raises the pace", () => {
-	expect(computePlan({ today: "2027-03-06", doneCount: 4 })).toMatchObject({
-		status: "behind",
-		behindCount: 6,
-		lessonsPerDay: 4,
+it("omits nothing without a date", () => {
+	expect(getStudyPlan({ choices: { targetDate: null } })).toMatchObject({
+		status: "undated",
+		omittedLessons: [],
 	});
 });
 
-it("does not count lessons from before the plan as its progress", () => {
+it("omits the same lessons after today's lesson as before it", () => {
+	expect(getStudyPlan({ doneDates: createDoneDates("ocean", 1) }).omittedLessons).toEqual(
+		getStudyPlan().omittedLessons,
+	);
+});
+
+it.each([
+	["2027-03-01", "on_schedule"],
+	["2027-03-02", "behind"],
+	["2027-03-11", "date_today"],
+	["2027-03-12", "date_passed"],
+])("without a finished lesson, the status on %s is %s", (today, expectedStatus) => {
+	expect(getStudyPlan({ today }).status).toBe(expectedStatus);
+});
+
+it("counts the missed lessons", () => {
 	expect(
-		computePlan({ today: "2027-03-06", doneCount: 10, doneDate: "2027-02-01" }).behindCount,
-	).toBe(5);
+		getStudyPlan({ today: "2027-03-06", doneDates: createDoneDates("bar", 2) }).behindCount,
+	).toBe(3);
+});
+
+it("does not count earlier lessons as its progress", () => {
+	const doneDates = createDoneDates("bar", 2, "2027-02-01");
+	expect(getStudyPlan({ today: "2027-03-06", doneDates }).behindCount).toBe(5);
+});
+
+it.each([
+	["a new level", { currentLevel: "B1" }],
+	["a new position", { position: "cabin" }],
+	["a new track", { track: "river" }],
+	[
+		"a new level, with a date from version 1.0",
+		{ currentLevel: "B1", plannedLessonCount: undefined },
+	],
+])("stays on schedule after %s", (_, settings) => {
+	const doneDates = { ...createDoneDates("bar", 3), ...createDoneDates("ocean", 1) };
+	const choices = { targetDate: "2027-05-10" };
+	expect(getStudyPlan({ choices, today: "2027-03-15", doneDates, ...settings }).status).toBe(
+		"on_schedule",
+	);
+});
+
+it("does not put a learner behind with lessons that are locked", () => {
+	expect(getStudyPlan({ today: "2027-03-06", canPlay: () => false })).toMatchObject({
+		status: "locked",
+		behindCount: 0,
+	});
 });
 
 it("is complete when every lesson is done", () => {
-	expect(computePlan({ doneCount: 20 }).status).toBe("complete");
+	const doneDates = {
+		...createDoneDates("bar", 6),
+		...createDoneDates("ocean", 4),
+		...createDoneDates("a2", 10),
+	};
+	expect(getStudyPlan({ doneDates }).status).toBe("complete");
 });
 
-it("ends on the day after the date", () => {
-	expect(computePlan({ today: "2027-03-12" }).status).toBe("date_passed");
+it.each([
+	["keeps the schedule when the same date", CHOICES.targetDate, 5],
+	["starts a new schedule when another date", "2027-03-20", 0],
+])("%s is saved", (_, targetDate, expectedBehindCount) => {
+	const today = "2027-03-06";
+	const settings = buildStudyPlanSettings({ ...CHOICES, targetDate }, createContext({ today }));
+	expect(getStudyPlan({ today, ...settings }).behindCount).toBe(expectedBehindCount);
 });
 
-it("reports a date that leaves too little time for the lessons", () => {
-	expect(computePlan({ targetDate: "2027-03-02" }).status).toBe("too_short");
+it("saves no targetKind that version 1.0 does not know", () => {
+	const choices = { ...CHOICES, goal: "general", targetDate: null };
+	expect(buildStudyPlanSettings(choices, createContext())).not.toHaveProperty("targetKind");
 });

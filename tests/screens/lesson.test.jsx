@@ -20,13 +20,13 @@ import { neverReply, refuseConnection, routeRequests } from "../support/transpor
 const server = setUpServer();
 
 it("celebrates 4 correct exercises with 90 points, and leads to the next lesson", async () => {
-	const { lesson } = await startLesson(server);
+	const { device, lesson } = await startLesson(server);
 	await playLesson(lesson);
 	await expectText("Perfect lesson!");
 	await expectLabel("+90 points");
 	await pressButton("Next lesson");
-	await pressButton("Continue");
-	await expectText("table 2");
+	await expectText("NEW WORD");
+	expect(device.requestedPaths).toContain("/lessons/en-starter-lesson-1");
 });
 
 it("shows the same points, streak and tick on a second device", async () => {
@@ -202,7 +202,7 @@ it("awards the points once when the app is killed before the summary", async () 
 	await answerExercise(lesson.items.at(-1).exercise);
 	restartApp(device);
 	await expectLabel("90 points");
-	await expectText(/LESSON 2/);
+	await expectText("STARTER · LESSON 1");
 });
 
 it("stays on the step and says so when progress cannot be saved", async () => {
@@ -221,7 +221,7 @@ it("keeps the streak at 5 after a second lesson on the same date", async () => {
 	launchApp(device);
 	await expectLabel("4 day streak");
 
-	for (const lessonId of listLessonIds("en-restaurant", 2)) {
+	for (const lessonId of listLessonIds("en-starter", 2)) {
 		await pressButton("Continue");
 		await playLesson(await account.getLesson(lessonId));
 		await pressButton("Done");

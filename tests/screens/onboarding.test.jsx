@@ -35,6 +35,14 @@ it("keeps the track and the position after going back to the first step", async 
 	expect(screen.getByRole("radio", { name: "Bar" })).toBeChecked();
 });
 
+it("asks a new learner for a goal, which can be skipped", async () => {
+	await chooseJob();
+	await pressButton("Start at A1");
+	await pressButton("Not now");
+	expect(screen.queryByText("What is your goal?")).toBeNull();
+	await expectText("STARTER · LESSON 1");
+});
+
 it("returns to the phone's language when a learner signs out", async () => {
 	const { device } = await createLearner(server, { explainLang: "en" });
 	device.services.deviceLanguage = "tr";

@@ -36,6 +36,7 @@ it("marks B2 as current after 13 correct answers at the end of onboarding", asyn
 	await answerQuestions({ questionCount: 20, correctCount: 13 });
 	await expectText("Your level is B2");
 	await pressButton("Done");
+	await pressButton("Not now");
 	await openTab("Courses");
 	await expectLabel("B2, current level");
 });

@@ -75,7 +75,7 @@ it.each([
 	["the next lesson when no card is due", 0, "NEW WORD"],
 ])("opens %s on a tap", async (_, daysAgo, expectedText) => {
 	const { account, device } = await createLearner(server);
-	await account.finishLessons(["en-a1-lesson-1"], daysAgo);
+	await account.finishLessons(["en-starter-lesson-1"], daysAgo);
 	launchApp(device);
 	await screen.findByText(/LESSON 2/);
 	await openProfileLink("Settings");

@@ -111,7 +111,7 @@ describe("your turn", () => {
 		await pressButton("Next lesson");
 		await pressButton("Lesson options");
 		await pressButton(/^Go to the exercises/);
-		await playExercises(listExercises(await account.getLesson("en-restaurant-lesson-2")));
+		await playExercises(listExercises(await account.getLesson("en-starter-lesson-1")));
 		await expectLabel("+90 points");
 	});
 });
