@@ -12,7 +12,6 @@ import (
 
 	"gangway/api"
 	"gangway/internal/apperror"
-	"gangway/internal/streak"
 )
 
 const (
@@ -21,29 +20,32 @@ const (
 	maxRecentEventAge = 24 * time.Hour
 )
 
-// parseEvents returns the valid events, in server time and each with an Origin, and a rejection
-// for each other one.
-func parseEvents(rawEvents []jsonv1.RawMessage, cursor int64, correction clockCorrection) ([]api.SyncEvent, []api.RejectedEvent) {
+// parseEvents returns the valid events, and a rejection for each other one.
+func parseEvents(rawEvents []jsonv1.RawMessage) ([]api.SyncEvent, []api.RejectedEvent) {
 	var events []api.SyncEvent
 	rejections := []api.RejectedEvent{}
-	defaultQueueID := uuid.NewString()
-	for index, rawEvent := range rawEvents {
+	for _, rawEvent := range rawEvents {
 		event, err := parseEvent(rawEvent)
 		if fieldErr, isInvalid := errors.AsType[*apperror.Error](err); isInvalid {
 			rejections = append(rejections, api.RejectedEvent{ID: event.ID, Code: codeInvalidEvent, Field: &fieldErr.Field})
-			continue
+		} else {
+			events = append(events, event)
 		}
-		day := correction.correctDay(streak.Day{Date: event.LocalDate, Time: event.OccurredAt})
-		event.LocalDate, event.OccurredAt = day.Date, day.Time
-		if event.Origin == nil {
-			event.Origin = &api.EventOrigin{QueueID: defaultQueueID, Sequence: int64(index)}
-			if correction.now.Sub(event.OccurredAt) < maxRecentEventAge {
+	}
+	return events, rejections
+}
+
+// addMissingOrigins treats the events of version 1.0, which have no Origin, as one queue.
+func addMissingOrigins(events []api.SyncEvent, cursor int64, now time.Time) {
+	queueID := uuid.NewString()
+	for index := range events {
+		if event := &events[index]; event.Origin == nil {
+			event.Origin = &api.EventOrigin{QueueID: queueID, Sequence: int64(index)}
+			if now.Sub(event.OccurredAt) < maxRecentEventAge {
 				event.Origin.Cursor = cursor
 			}
 		}
-		events = append(events, event)
 	}
-	return events, rejections
 }
 
 // parseEvent fails only with an *apperror.Error, and then still returns the event's id if it has one.

@@ -41,7 +41,9 @@ func (s *Service) Sync(ctx context.Context, session *account.Session, request ap
 		cursor = *request.Cursor
 	}
 	correction := newClockCorrection(streak.Day{Date: request.LocalDate, Time: request.SentAt}, s.clock.Now())
-	events, rejections := parseEvents(request.Events, cursor, correction)
+	events, rejections := parseEvents(request.Events)
+	correction.correctEvents(events, session.User)
+	addMissingOrigins(events, cursor, correction.now)
 
 	user, response := session.User, newEmptyPage(cursor)
 	if len(events) > 0 || cursor != user.Revision || user.ContentRevision < session.ContentRevision {
