@@ -1,6 +1,6 @@
 import { computeRetryDelayMs } from "../../src/domain/backoff";
 
-const TOPICS = ["entitlement", "progress", "certificates"];
+const TOPICS = ["entitlement", "progress", "certificates", "exams"];
 const UNAUTHORIZED_CLOSE_CODE = 4401;
 
 /** Creates the subscription to the server's hints that something changed. */
@@ -11,7 +11,7 @@ export function createLiveUpdateService({ baseUrl, getToken, WebSocket }) {
 		/**
 		 * Connects, and reconnects with backoff, until the returned function is called.
 		 *
-		 * @param {(topic: "entitlement" | "progress" | "certificates") => void} onChange
+		 * @param {(topic: "entitlement" | "progress" | "certificates" | "exams") => void} onChange
 		 */
 		subscribe(onChange) {
 			let socket;
