@@ -93,6 +93,15 @@ it("sends own phrases, favourites and the dates of reviews again", async () => {
 	});
 });
 
+it("adds a requested card again", async () => {
+	const itemId = "en-a1-lesson-3.s1";
+	await phone.recordEvent("card_added", { itemId });
+	await phone.syncProgress();
+	await restoreBackup(phone);
+	await phone.syncProgress();
+	expect(phone.getProgress().cards.has(itemId)).toBe(true);
+});
+
 it("keeps an unsynced edit of a lost phrase", async () => {
 	await phone.savePhrase("Mind the step");
 	await phone.syncProgress();

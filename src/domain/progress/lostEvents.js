@@ -1,4 +1,5 @@
 import { getLessonId } from "../contentIds";
+import { isLessonDone } from "../courses";
 
 /** @import { Progress } from "../progressState" */
 
@@ -13,6 +14,7 @@ import { getLessonId } from "../contentIds";
 export function listLostEvents(held, restored, getLocalDate) {
 	const events = [
 		...listLostLessons(held, restored),
+		...listLostRequestedCards(held, restored),
 		...listLostPhrases(held, restored),
 		...listLostFavorites(held, restored),
 		...listLostInterviewAnswers(held, restored),
@@ -34,7 +36,7 @@ export function listLostEvents(held, restored, getLocalDate) {
 function listLostLessons(held, restored) {
 	const itemIdsByLessonId = held.cards.keySeq().groupBy(getLessonId);
 	return [...held.lessons.values()]
-		.filter((row) => row.status === "done" && restored.lessons.get(row.lessonId)?.status !== "done")
+		.filter((row) => row.status === "done" && !isLessonDone(restored.lessons, row.lessonId))
 		.map(({ lessonId, score, mistakeItemIds, completedAt }) => ({
 			type: "lesson_finished",
 			lessonId,
@@ -43,6 +45,14 @@ function listLostLessons(held, restored) {
 			cardItemIds: [...itemIdsByLessonId.get(lessonId, [])].sort(),
 			occurredAt: completedAt,
 		}));
+}
+
+/** The other cards return with their finished lesson or their own phrase. */
+function listLostRequestedCards(held, restored) {
+	return [...held.cards.values()]
+		.filter(({ itemId }) => !restored.cards.has(itemId) && !held.phrases.has(itemId))
+		.filter(({ itemId }) => !isLessonDone(held.lessons, getLessonId(itemId)))
+		.map(({ itemId, addedAt }) => ({ type: "card_added", itemId, occurredAt: addedAt }));
 }
 
 /** The server's conflict rule keeps a version that was written after the restore. */
