@@ -1,7 +1,7 @@
 import { phraseSchema } from "./formSchemas";
 import { listSenses } from "./meanings";
 import { foldTypedText } from "./text";
-import { parseWordList } from "./wordListParser";
+import { hasLetter, parseWordList } from "./wordListParser";
 
 /** @import { WordListRow } from "./wordListParser" */
 /** @typedef {{textTarget: string, explanation: string}} PhraseTexts */
@@ -16,7 +16,6 @@ const MEANING_HEADER =
 	/^(turkish|t[uü]rk[cç]e(si)?|türkisch|tr|meaning|anlami?|bedeutung|translation|übersetzung|çeviri(si)?|karşiliği|definition|back)( |$)/;
 const TURKISH_SPELLING = /[çğışİÇĞŞ]|m[ae]k\b/g;
 const FOREIGN_SPELLING = /[qwxäß]|th|ch|ck|sh|ee|oo|ou|ea|ie|ei|^(to|the|der|das) /gim;
-const HAS_LETTER = /[a-z\u00c0-\u1fff]/i;
 
 const countMatches = (text, pattern) => text.match(pattern)?.length ?? 0;
 
@@ -39,9 +38,7 @@ function isHeader({ cells }) {
 /** Returns the columns that hold text, and not only row numbers. */
 function listTextColumns(rows) {
 	return Array.from({ length: Math.min(countColumns(rows), MAX_COLUMN_COUNT) }, (_, index) => {
-		const texts = rows
-			.map(({ cells }) => cells[index] ?? "")
-			.filter((cell) => HAS_LETTER.test(cell));
+		const texts = rows.map(({ cells }) => cells[index] ?? "").filter(hasLetter);
 		return { index, texts };
 	}).filter(({ texts }) => texts.length > 0);
 }
@@ -92,9 +89,20 @@ export function readWordList(text) {
 
 /** Two phrases are duplicates when they have the same text and a sense in common. */
 function listDuplicateKeys({ textTarget, explanation }) {
-	return [explanation, ...listSenses(explanation)].map((sense) =>
-		foldTypedText(`${textTarget}=${sense}`),
-	);
+	const [text, meaning] = [textTarget, explanation].map(foldTypedText);
+	return [meaning, ...listSenses(meaning)].map((sense) => `${text}=${sense}`);
+}
+
+function removeDuplicates(phrases, existingPhrases) {
+	const knownKeys = new Set(existingPhrases.flatMap(listDuplicateKeys));
+	const newPhrases = [];
+	for (const phrase of phrases) {
+		const keys = listDuplicateKeys(phrase);
+		if (keys.some((key) => knownKeys.has(key))) continue;
+		keys.forEach((key) => knownKeys.add(key));
+		newPhrases.push(phrase);
+	}
+	return newPhrases;
 }
 
 /**
@@ -106,11 +114,11 @@ function listDuplicateKeys({ textTarget, explanation }) {
  * @returns {{phrases: PhraseTexts[], duplicateCount: number, badRows: (WordListRow & {reason: "incomplete" | "tooLong" | "ambiguous"})[]}}
  */
 export function collectPhrases(rows, { textColumn, meaningColumn, hasHeader }, existingPhrases) {
-	const knownKeys = new Set(existingPhrases.flatMap(listDuplicateKeys));
 	const headerRow = hasHeader && rows.find(isTableRow);
 	const dataRows = rows.filter((row) => row !== headerRow);
 	const columnCount = countColumns(dataRows);
-	const result = { phrases: [], duplicateCount: 0, badRows: [] };
+	const validPhrases = [];
+	const badRows = [];
 
 	for (const row of dataRows) {
 		const texts = {
@@ -120,15 +128,13 @@ export function collectPhrases(rows, { textColumn, meaningColumn, hasHeader }, e
 		const { value: phrase, error } = phraseSchema.validate(texts);
 		if (error) {
 			const reason = texts.textTarget && texts.explanation ? "tooLong" : "incomplete";
-			result.badRows.push({ ...row, reason });
+			badRows.push({ ...row, reason });
 		} else if (row.cells.slice(columnCount).some(Boolean)) {
-			result.badRows.push({ ...row, reason: "ambiguous" });
-		} else if (listDuplicateKeys(phrase).some((key) => knownKeys.has(key))) {
-			result.duplicateCount += 1;
+			badRows.push({ ...row, reason: "ambiguous" });
 		} else {
-			listDuplicateKeys(phrase).forEach((key) => knownKeys.add(key));
-			result.phrases.push(phrase);
+			validPhrases.push(phrase);
 		}
 	}
-	return result;
+	const phrases = removeDuplicates(validPhrases, existingPhrases);
+	return { phrases, duplicateCount: validPhrases.length - phrases.length, badRows };
 }

@@ -15,7 +15,11 @@ const listPairs = (text) =>
 const createRows = (rowCount) =>
 	Array.from({ length: rowCount }, (_, index) => `item ${index}\tşey ${index}`).join("\n");
 
-it.each(["\t", ";", "; ", ",", ", ", "|", " | ", " - ", " – ", " = ", ": "])(
+const EXPORTED_DELIMITERS = ["\t", ";", "; ", ",", ", ", "|", " | "];
+const DASHES = [" - ", " – ", "\u00a0-\u00a0", "- ", "-", "–"];
+const OTHER_TYPED_DELIMITERS = [" = ", ": ", ":", " → ", " -> ", " => ", " / ", "       "];
+
+it.each([...EXPORTED_DELIMITERS, ...DASHES, ...OTHER_TYPED_DELIMITERS])(
 	"splits rows at %j",
 	(delimiter) => {
 		expect(listPairs(PAIRS.map((pair) => pair.join(delimiter)).join("\n"))).toEqual(PAIRS);
@@ -29,6 +33,13 @@ it.each([
 	["a header over a numbering column", "No,Word,Meaning\n1,towel,havlu\n2,pillow,yastık"],
 	["numbered lines", "1. towel - havlu\n2) pillow - yastık"],
 	["bullets", "- towel - havlu\n• pillow - yastık"],
+	["a word processor's numbering", "1.\ttowel - havlu\n2.\tpillow - yastık"],
+	["a word processor's bullets", "\uf0b7\ttowel: havlu\n•\tpillow: yastık"],
+	["dashes after its numbers", "1 - towel: havlu\n2-) pillow: yastık"],
+	["a chat's bold marks", "*towel* - havlu\n**pillow** - yastık"],
+	["bold marks after numbers", "1. **towel** - havlu\n2. **pillow** - yastık"],
+	["tabs for alignment", "towel\t\thavlu\npillow\tyastık"],
+	["uneven spaces around its dashes", "towel- havlu\npillow -yastık"],
 	["Turkish first", "havlu;towel\nyastık;pillow"],
 	["empty rows", "\n\ntowel;havlu\n;\n  \npillow;yastık\n"],
 	["a byte order mark and mixed line ends", "\ufefftowel,havlu\r\npillow,yastık\r"],
@@ -46,10 +57,19 @@ it.each([
 	['"Yes; of course",Tabii', ["Yes; of course", "Tabii"]],
 	['"Yes, of course", "Evet, tabii"', ["Yes, of course", "Evet, tabii"]],
 	["check-in - giriş, kayıt, varış", ["check-in", "giriş, kayıt, varış"]],
+	["tip: bahşiş; ipucu", ["tip", "bahşiş; ipucu"]],
+	["Vor- und Nachname - ad soyad", ["Vor- und Nachname", "ad soyad"]],
 	['"Do not disturb" sign - kapı kartı', ['"Do not disturb" sign', "kapı kartı"]],
 	['"bath\ntowel"\tbanyo havlusu', ["bath towel", "banyo havlusu"]],
 ])("keeps the punctuation inside %j", (text, expected) => {
 	expect(listPairs(text)).toEqual([expected]);
+});
+
+it("splits no sentence at its comma when the rows have different dashes", () => {
+	expect(listPairs("Yes, please - Evet, lütfen\nNo, thanks – Hayır, sağ olun")).toEqual([
+		["Yes, please", "Evet, lütfen"],
+		["No, thanks", "Hayır, sağ olun"],
+	]);
 });
 
 it("reads the rows after an unclosed quote", () => {
