@@ -10,13 +10,15 @@ const TRANSFORMED_PACKAGES = [
 ];
 const transformIgnorePatterns = [`/node_modules/(?!${TRANSFORMED_PACKAGES.join("|")})`];
 
-function createProject(platform) {
+const PLATFORM_DIRECTORIES = ["components", "services", "tests/screens"];
+// Nothing in these depends on the platform, so they run under one preset.
+const COMMON_DIRECTORIES = ["constants", "src", "tests/stores"];
+
+function createProject(platform, directories) {
 	return {
 		displayName: platform,
 		preset: `jest-expo/${platform}`,
-		roots: ["components", "constants", "services", "src", "tests/screens", "tests/stores"].map(
-			(name) => `<rootDir>/${name}`,
-		),
+		roots: directories.map((name) => `<rootDir>/${name}`),
 		testMatch: ["**/*.test.{js,jsx}"],
 		testEnvironment: "<rootDir>/tests/support/environment.js",
 		setupFilesAfterEnv: ["<rootDir>/tests/support/setup.js"],
@@ -27,8 +29,8 @@ function createProject(platform) {
 module.exports = {
 	globalSetup: "<rootDir>/tests/support/buildServer.js",
 	projects: [
-		createProject("ios"),
-		createProject("android"),
+		createProject("ios", PLATFORM_DIRECTORIES),
+		createProject("android", [...PLATFORM_DIRECTORIES, ...COMMON_DIRECTORIES]),
 		{ displayName: "content", roots: ["<rootDir>/tests/content"], transformIgnorePatterns },
 	],
 	maxWorkers: "100%",

@@ -27,6 +27,8 @@ describe("canPlayLesson", () => {
 	function canPlayPaidLesson({ entitlement = premium, ageHours, isOnDevice = false }) {
 		return canPlayLesson({
 			lesson: { freeTier: false },
+			course: { kind: "level", level: "A1" },
+			user: { currentLevel: "A1" },
 			cached: { entitlement, refreshedAtMs },
 			isOnDevice,
 			nowMs: refreshedAtMs + ageHours * HOUR_MS,
