@@ -30,7 +30,7 @@ export function createSyncService(sendRequest) {
 	};
 }
 
-// Events leave the queue on the strength of this check.
+// Events leave the queue only after a response that passes this check.
 function isSyncResponse({ data }) {
 	return (
 		Number.isInteger(data?.cursor) &&

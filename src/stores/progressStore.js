@@ -6,7 +6,7 @@ import { readSnapshot, SNAPSHOT_VERSION, writeSnapshot } from "../../services/st
 import { AppError } from "../domain/appError";
 import { listLostEvents } from "../domain/progress/lostEvents";
 import { exceedsPhraseLimit, MAX_PHRASE_COUNT } from "../domain/progress/phraseEvents";
-import { buildSyncRequest } from "../domain/progress/syncRequest";
+import { buildSyncRequest, takeBatch } from "../domain/progress/syncRequest";
 import { updateUser } from "../domain/progress/userEvents";
 import { applyEvent } from "../domain/progressReducer";
 import { createProgress } from "../domain/progressState";
@@ -15,8 +15,6 @@ import { createMutex } from "./mutex";
 
 /** @import { QueuedEvent } from "../domain/progressReducer" */
 
-// Below the server's limit of 500, so that a batch fits the timeout on a slow connection.
-const SYNC_BATCH_SIZE = 200;
 // These occur in the middle of a lesson, a review or a practice round, whose end requests the sync.
 const DEFERRED_EVENT_TYPES = [
 	"lesson_step",
@@ -124,7 +122,8 @@ export async function openProgressStore(dependencies) {
 		let wasReset = false;
 		let hasMore = true;
 		while (hasMore) {
-			const batch = queue.listEvents().filter(isSettled).slice(0, SYNC_BATCH_SIZE);
+			const unsentEvents = queue.listEvents().filter(isSettled);
+			const batch = takeBatch(unsentEvents);
 			const { rejectedEvents, ...changes } = await fetchChanges(batch, snapshot);
 			wasReset ||= changes.isReset;
 			// A later server may know the event's type, and a restored one gets the lost rows first.
@@ -136,7 +135,7 @@ export async function openProgressStore(dependencies) {
 				rejectedEvents.filter(isSettled).forEach(addRejection);
 				await queue.removeEvents(settledIds);
 			});
-			hasMore = batch.length === SYNC_BATCH_SIZE || changes.isReset;
+			hasMore = batch.length < unsentEvents.length || changes.isReset;
 		}
 		return wasReset;
 	}

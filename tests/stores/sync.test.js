@@ -184,6 +184,20 @@ describe("recording many events", () => {
 		expect((await addPhone(server, account)).getProgress().phrases.size).toBe(2000);
 	});
 
+	it("sends 200 events that together exceed the server's body limit", async () => {
+		const { stores } = await openLearner();
+		const text = "ş".repeat(1500);
+		const event = {
+			type: "interview_answer_saved",
+			lessonId: "en-interview-questions-about-yourself",
+			answerText: text,
+			blankValues: { story: text },
+		};
+		await stores.progress.getState().recordEvents(Array(200).fill(event));
+		await syncProgress(stores);
+		expect(stores.progress.getState()).toMatchObject({ pendingCount: 0, rejectionCodes: [] });
+	});
+
 	it("shows none of them when storage fails", async () => {
 		const { device, stores } = await openLearner();
 		jest.spyOn(device.services.keyValue, "multiSet").mockRejectedValueOnce(new Error("ENOSPC"));
