@@ -1,3 +1,4 @@
+import { isShiftPhraseId } from "./contentIds";
 import { compareTimestamps } from "./dates";
 import { listSenseKeys } from "./meanings";
 
@@ -41,7 +42,7 @@ export function groupCards(cards, { studyLang, user }) {
  * @param {ReviewCard} card
  */
 export function isChosenCard({ itemId }) {
-	return !itemId.includes(".") || itemId.startsWith("-phrasebook-", 2);
+	return !itemId.includes(".") || isShiftPhraseId(itemId);
 }
 
 function mergeDuplicates(sameTextCards) {

@@ -1,3 +1,4 @@
+import { isShiftPhraseId } from "./contentIds";
 import { compareTimestamps } from "./dates";
 import { shareSense } from "./meanings";
 
@@ -18,8 +19,8 @@ import { shareSense } from "./meanings";
  */
 
 /** @param {PhraseEntry} entry */
-export function isShiftPhrase({ id }) {
-	return Boolean(id?.startsWith("-phrasebook-", 2));
+export function isShiftPhrase({ id = "" }) {
+	return isShiftPhraseId(id);
 }
 
 /**
@@ -48,12 +49,12 @@ export function listOwnPhrases(phrases, studyLang) {
 }
 
 function isDuplicate(first, second) {
-	if (first.isOwn || second.isOwn) return false;
 	return Boolean(first.speaker && second.speaker) || shareSense(first, second);
 }
 
 /**
- * Keeps the first of the equal sentences, and of the equal words with the same meaning.
+ * Keeps the first of the equal sentences, and of the equal words with the same meaning. Own phrases
+ * are all kept.
  *
  * @param {PhraseEntry[]} entries
  * @returns {PhraseEntry[]}
@@ -62,6 +63,10 @@ export function mergeDuplicates(entries) {
 	const mergedEntries = [];
 	const indexesByText = new Map();
 	for (const entry of entries) {
+		if (entry.isOwn) {
+			mergedEntries.push(entry);
+			continue;
+		}
 		const text = entry.textTarget.replace(/[.!]$/, "");
 		const indexes = indexesByText.get(text) ?? [];
 		const keptIndex = indexes.find((index) => isDuplicate(mergedEntries[index], entry));
