@@ -55,4 +55,36 @@ ALTER TABLE certificates
     DROP COLUMN level,
     ADD UNIQUE (user_id, bank_id);
 
--- There is no Down migration, since the previous schema cannot hold a position certificate.
+-- +goose Down
+
+-- The previous schema cannot hold a position exam. Its level stays NULL, so the migration fails and
+-- changes nothing.
+
+ALTER TABLE certificates ADD COLUMN study_lang text, ADD COLUMN level text;
+UPDATE certificates SET
+    study_lang = split_part(bank_id, '-', 1),
+    level = upper(substring(bank_id FROM '-([abc][12])-exam$'));
+ALTER TABLE certificates
+    ALTER COLUMN study_lang SET NOT NULL,
+    ALTER COLUMN level SET NOT NULL,
+    DROP COLUMN bank_id,
+    DROP COLUMN issue_date,
+    ADD UNIQUE (user_id, study_lang, level);
+
+ALTER TABLE exam_attempts ADD COLUMN kind text, ADD COLUMN study_lang text, ADD COLUMN level text;
+UPDATE exam_attempts SET
+    kind = 'level',
+    study_lang = split_part(bank_id, '-', 1),
+    level = upper(substring(bank_id FROM '-([abc][12])-exam$'));
+UPDATE exam_attempts SET kind = 'screening', level = '' WHERE bank_id LIKE '%-screening';
+ALTER TABLE exam_attempts
+    ALTER COLUMN kind SET NOT NULL,
+    ALTER COLUMN study_lang SET NOT NULL,
+    ALTER COLUMN level SET NOT NULL,
+    DROP COLUMN bank_id,
+    DROP COLUMN answer_times_ms,
+    DROP COLUMN late_answer_count,
+    DROP COLUMN skill_scores,
+    DROP COLUMN utc_offset_minutes;
+CREATE INDEX exam_attempts_user_id_idx ON exam_attempts (user_id, study_lang, level, sequence_number);
+CREATE UNIQUE INDEX exam_attempts_open_idx ON exam_attempts (user_id, study_lang, level) WHERE submitted_at IS NULL;

@@ -33,4 +33,17 @@ ALTER TABLE certificates ADD COLUMN is_withdrawn boolean NOT NULL DEFAULT false;
 -- A code either signs in or deletes the account.
 ALTER TABLE sign_in_codes ADD COLUMN purpose text NOT NULL DEFAULT 'sign-in-code';
 
--- There is no Down migration, since the previous schema cannot hold the payment of a deleted account.
+-- +goose Down
+DELETE FROM sign_in_codes WHERE purpose <> 'sign-in-code';
+ALTER TABLE sign_in_codes DROP COLUMN purpose;
+ALTER TABLE certificates DROP COLUMN is_withdrawn;
+DROP TABLE pending_grants;
+
+-- The previous schema cannot hold the payment of a deleted account, so with one the migration fails
+-- and changes nothing.
+ALTER TABLE payments
+    ALTER COLUMN user_id SET NOT NULL,
+    DROP CONSTRAINT payments_user_id_fkey,
+    ADD FOREIGN KEY (user_id) REFERENCES users ON DELETE CASCADE,
+    DROP COLUMN price_minor_units,
+    DROP COLUMN currency;
