@@ -6,7 +6,7 @@
 		<h2>In short</h2>
 		<ul>
 			<li>There is no advertising and no tracking, and we sell no data. These pages set no cookies.
-			<li>Your voice never leaves your phone.
+			<li>The app never sends your voice anywhere.
 			<li>You can export your data or delete your account at any time.
 		</ul>
 	</section>
@@ -14,7 +14,7 @@
 	<h2>What we store, why, and for how long</h2>
 	<section>
 		<h3>Your account</h3>
-		<p>Your e-mail address, the date you signed up, your Google account number if you signed up with Google, and the names you enter. Your settings too: languages, track, position, goal, target date and reminder time. We need them to sign you in and to show the right courses.</p>
+		<p>Your e-mail address, the date you signed up, your Google account number if you signed up with Google, and the names you enter. Your settings too: languages, levels, track, position, reminder time, and your study plan with its goal, dates and daily minutes. We need them to sign you in and to show the right courses.</p>
 		<p><b>Kept until you delete the account.</b></p>
 	</section>
 	<section>
@@ -24,7 +24,7 @@
 	</section>
 	<section>
 		<h3>Tests and certificates</h3>
-		<p>The questions you got, your answers, their times and your results, so that we can score tests and issue certificates. Tests are scored automatically. Anyone who has a certificate’s code can see the name on it, its language, its level or position, and its date. Certificates cannot be searched by name on this site.</p>
+		<p>The questions you got, your answers, their times, your results and your phone’s time zone offset, so that we can score tests and issue and date certificates. Tests are scored automatically. Anyone who has a certificate’s code can see the name on it, its language, its level or position, and its date. Certificates cannot be searched by name on this site.</p>
 		<p><b>Kept until you delete the account.</b> The code then shows as revoked, and your name is erased.</p>
 	</section>
 	<section>
@@ -49,7 +49,7 @@
 	</section>
 
 	<h2>On your phone</h2>
-	<p>The app keeps your progress and downloads on the phone, so that it works offline. It uses the microphone only when you start a speaking exercise. Recordings and speech recognition stay on the phone. Text without a recording is read aloud by your phone’s own speech service.</p>
+	<p>The app keeps your progress, downloads and recorded interview answers on the phone, so that it works offline. An iPhone includes these files in its own backup, if you have turned that on. The app uses the microphone only when you start a speaking exercise. It uploads no recording, and speech recognition runs on the phone. Text without a recording is read aloud by your phone’s own speech service.</p>
 
 	<h2>Who else handles it</h2>
 	<p>Our hosting and e-mail providers process data for us, and may be in another country. The payment provider handles your payment under its own privacy terms. If you continue with Google, Google learns that you signed in to Gangway. We give data to authorities only when the law requires it.</p>

@@ -6,7 +6,7 @@
 		<h2>Kısaca</h2>
 		<ul>
 			<li>Reklam ve izleme yoktur; verilerinizi satmayız. Bu sayfalar çerez kullanmaz.
-			<li>Sesiniz telefonunuzdan çıkmaz.
+			<li>Uygulama sesinizi hiçbir yere göndermez.
 			<li>İstediğiniz zaman verilerinizi dışa aktarabilir veya hesabınızı silebilirsiniz.
 		</ul>
 	</section>
@@ -14,7 +14,7 @@
 	<h2>Neyi, neden ve ne kadar süre saklıyoruz?</h2>
 	<section>
 		<h3>Hesabınız</h3>
-		<p>E-posta adresiniz, kayıt tarihiniz, Google ile kaydolduysanız Google hesap numaranız ve girdiğiniz adlar. Ayrıca ayarlarınız: diller, çalışma alanı, pozisyon, hedef, hedef tarihi ve hatırlatma saati. Bunlar giriş yapabilmeniz ve doğru kursları görmeniz için gerekir.</p>
+		<p>E-posta adresiniz, kayıt tarihiniz, Google ile kaydolduysanız Google hesap numaranız ve girdiğiniz adlar. Ayrıca ayarlarınız: diller, seviyeler, çalışma alanı, pozisyon, hatırlatma saati ve çalışma planınızın hedefi, tarihleri ve günlük süresi. Bunlar giriş yapabilmeniz ve doğru kursları görmeniz için gerekir.</p>
 		<p><b>Hesabınızı silene kadar saklanır.</b></p>
 	</section>
 	<section>
@@ -24,7 +24,7 @@
 	</section>
 	<section>
 		<h3>Sınavlar ve sertifikalar</h3>
-		<p>Sınavları puanlamak ve sertifika vermek için size çıkan sorular, yanıtlarınız, yanıt zamanları ve sonuçlarınız. Sınavlar otomatik puanlanır. Sertifika kodunu bilen herkes sertifikadaki adı, dili, seviyeyi veya pozisyonu ve tarihi görebilir. Bu sitede adla sertifika aranamaz.</p>
+		<p>Sınavları puanlamak ve sertifikayı doğru tarihle vermek için size çıkan sorular, yanıtlarınız, yanıt zamanları, sonuçlarınız ve telefonunuzun saat dilimi farkı. Sınavlar otomatik puanlanır. Sertifika kodunu bilen herkes sertifikadaki adı, dili, seviyeyi veya pozisyonu ve tarihi görebilir. Bu sitede adla sertifika aranamaz.</p>
 		<p><b>Hesabınızı silene kadar saklanır.</b> Sonrasında kod iptal edilmiş görünür ve adınız silinir.</p>
 	</section>
 	<section>
@@ -49,7 +49,7 @@
 	</section>
 
 	<h2>Telefonunuzda</h2>
-	<p>Uygulama, internetsiz çalışabilmek için ilerlemenizi ve indirdiklerinizi telefonda tutar. Mikrofonu yalnızca siz bir konuşma alıştırması başlattığınızda kullanır. Ses kayıtları ve konuşma tanıma telefonda kalır. Ses kaydı olmayan metinleri telefonunuzun kendi seslendirme hizmeti okur.</p>
+	<p>Uygulama, internetsiz çalışabilmek için ilerlemenizi, indirdiklerinizi ve kaydettiğiniz mülakat yanıtlarını telefonda tutar. Yedeklemeyi açtıysanız iPhone bu dosyaları kendi yedeğine dahil eder. Uygulama, mikrofonu yalnızca siz bir konuşma alıştırması başlattığınızda kullanır. Ses kayıtlarını hiçbir yere göndermez; konuşma tanıma telefonda çalışır. Ses kaydı olmayan metinleri telefonunuzun kendi seslendirme hizmeti okur.</p>
 
 	<h2>Verileri başka kimler işler?</h2>
 	<p>Barındırma ve e-posta sağlayıcılarımız verileri bizim adımıza işler; bu sağlayıcılar yurt dışında olabilir. Ödemenizi ödeme kuruluşu kendi gizlilik koşullarına göre alır. Google ile devam ederseniz Google, Gangway’e giriş yaptığınızı öğrenir. Resmî makamlara yalnızca yasa gerektirdiğinde veri veririz.</p>
