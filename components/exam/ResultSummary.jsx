@@ -44,8 +44,9 @@ function getOutcome({ kind, isVoid, passed }) {
 	return passed ? "passed" : "failed";
 }
 
-function Scores({ attempt: { passed, scorePct, correctCount, questionCount, skillScores } }) {
+function Scores({ attempt }) {
 	const { t } = useLocale();
+	const { kind, passed, scorePct, correctCount, questionCount, skillScores } = attempt;
 	const skillRows = skillScores.map((score) => ({
 		label: t(`skills.${score.skill}`),
 		value: score.correctCount,
@@ -66,7 +67,7 @@ function Scores({ attempt: { passed, scorePct, correctCount, questionCount, skil
 				<CountBarList rows={skillRows} />
 			) : (
 				<AppText variant="small" color="secondaryText" align="center">
-					{t("exam.noSkillScores")}
+					{t("exam.noSkillScores", { context: kind })}
 				</AppText>
 			)}
 		</>

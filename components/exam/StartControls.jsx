@@ -26,12 +26,11 @@ export default function StartControls({ bankKey }) {
 		}
 	});
 
+	const limitText = t("exam.startLimit", { context: bankKey.kind });
 	return (
 		<>
 			{!isOnline && <Notice icon="cloud-offline" message={t("errors.offline")} />}
-			{limitError && (
-				<Notice icon="time" message={`${translateError(limitError)} ${t("exam.startLimit")}`} />
-			)}
+			{limitError && <Notice icon="time" message={`${translateError(limitError)} ${limitText}`} />}
 			<Button label={t("exam.start")} isPending={isStarting} onPress={startTest} />
 		</>
 	);
