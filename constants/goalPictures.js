@@ -3,5 +3,5 @@ import { PICTURES } from "./pictures";
 export const GOAL_PICTURES = {
 	interview: PICTURES.handshake,
 	joining: PICTURES.luggage,
-	general: PICTURES.lesson,
+	general: PICTURES.placement,
 };

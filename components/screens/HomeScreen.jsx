@@ -68,7 +68,11 @@ export default function HomeScreen({ navigation }) {
 				/>
 			)}
 			<OfflineReadinessCard />
-			<TodayList tasks={tasks} onOpenLesson={openNextLesson} />
+			<TodayList
+				tasks={tasks}
+				hasCourses={Boolean(catalog.courses)}
+				onOpenLesson={openNextLesson}
+			/>
 			{catalog.courses && <StudyPlanCard studyPlan={studyPlan} onSetGoal={goalSheet.open} />}
 			{isCompact && <StatTiles stats={stats} />}
 			<ReminderPermissionRequest />

@@ -4,6 +4,7 @@ import { useIsCompact } from "../../hooks/ui/useIsCompact";
 import AppText from "./AppText";
 import Card from "./Card";
 import Icon from "./Icon";
+import Row from "./Row";
 import Stack from "./Stack";
 
 /** Figures of `{icon, color, value, label}`, side by side or, under large text, one a row. */
@@ -18,10 +19,12 @@ export default function StatTiles({ stats }) {
 					aria-label={`${value} ${label}`}
 					style={isCompact ? styles.row : styles.tile}
 				>
-					<Icon name={icon} color={color} />
-					<AppText variant="heading" style={styles.value}>
-						{value}
-					</AppText>
+					<Row wrap gap="xs">
+						<Icon name={icon} size={20} color={color} />
+						<AppText variant="heading" style={styles.value}>
+							{value}
+						</AppText>
+					</Row>
 					<AppText variant="caption" color="secondaryText">
 						{label}
 					</AppText>

@@ -2,7 +2,20 @@ import { useNavigation } from "@react-navigation/native";
 import { useEffect } from "react";
 import { useAppContext } from "../app/useAppContext";
 
-const UNINTERRUPTED_ROUTES = ["Lesson", "Review", "Placement", "Exam", "PhraseEditor", "Paywall"];
+const UNINTERRUPTED_ROUTES = [
+	"Lesson",
+	"RolePlay",
+	"Review",
+	"PracticeRound",
+	"Placement",
+	"Exam",
+	"InterviewQuestion",
+	"InterviewRehearsal",
+	"MockInterview",
+	"PhraseEditor",
+	"WordList",
+	"Paywall",
+];
 
 /** Sends a tap on the reminder to Home, which opens what is next, unless the learner is busy. */
 export function useReminderTaps() {
