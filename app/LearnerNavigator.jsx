@@ -10,7 +10,12 @@ import ExamResultScreen from "../components/screens/ExamResultScreen";
 import ExamScreen from "../components/screens/ExamScreen";
 import GrammarCardScreen from "../components/screens/GrammarCardScreen";
 import GrammarScreen from "../components/screens/GrammarScreen";
+import InterviewAnswerEditorScreen from "../components/screens/InterviewAnswerEditorScreen";
+import InterviewQuestionScreen from "../components/screens/InterviewQuestionScreen";
+import InterviewRehearsalScreen from "../components/screens/InterviewRehearsalScreen";
 import LessonScreen from "../components/screens/LessonScreen";
+import MockInterviewScreen from "../components/screens/MockInterviewScreen";
+import MyInterviewScreen from "../components/screens/MyInterviewScreen";
 import OnboardingScreen from "../components/screens/OnboardingScreen";
 import PaywallScreen from "../components/screens/PaywallScreen";
 import PhraseDisplayScreen from "../components/screens/PhraseDisplayScreen";
@@ -65,6 +70,9 @@ export default function LearnerNavigator() {
 			<Stack.Screen name="Course" component={CourseScreen} />
 			<Stack.Screen name="Grammar" component={GrammarScreen} />
 			<Stack.Screen name="GrammarCard" component={GrammarCardScreen} />
+			<Stack.Screen name="MyInterview" component={MyInterviewScreen} />
+			<Stack.Screen name="InterviewQuestion" component={InterviewQuestionScreen} />
+			<Stack.Screen name="InterviewAnswerEditor" component={InterviewAnswerEditorScreen} />
 			<Stack.Screen name="PlacementIntro" component={PlacementIntroScreen} />
 			<Stack.Screen name="ExamIntro" component={ExamIntroScreen} />
 			<Stack.Screen name="ExamResult" component={ExamResultScreen} />
@@ -84,6 +92,8 @@ export default function LearnerNavigator() {
 				<Stack.Screen name="RolePlay" component={RolePlayScreen} />
 				<Stack.Screen name="Review" component={ReviewScreen} />
 				<Stack.Screen name="PracticeRound" component={PracticeRoundScreen} />
+				<Stack.Screen name="InterviewRehearsal" component={InterviewRehearsalScreen} />
+				<Stack.Screen name="MockInterview" component={MockInterviewScreen} />
 				<Stack.Screen name="Placement" component={PlacementScreen} />
 				<Stack.Screen name="Exam" component={ExamScreen} />
 				<Stack.Screen name="Paywall" component={PaywallScreen} />

@@ -7,6 +7,7 @@ export function createFakeFiles(contentsByPath) {
 		findUri: (path) => (contentsByPath.has(path) ? `file:///documents/${path}` : null),
 		getSize: (path) => contentsByPath.get(path)?.length ?? 0,
 		readText: async (path) => contentsByPath.get(path) ?? null,
+		readBytes: async (uri) => new TextEncoder().encode(`content of ${uri}`),
 		write: async (path, content) => contentsByPath.set(path, content),
 		remove: async (path) => contentsByPath.delete(path),
 		listNames: async (directory) => listPaths(directory).map((path) => path.split("/").at(-1)),

@@ -12,9 +12,9 @@ import WordFitText from "../ui/WordFitText";
 
 /**
  * A bottom sheet, open while it is mounted. `isPersistent` ignores taps on the backdrop, which
- * would discard typed text.
+ * would discard typed text. A new `scrollKey` starts the content at the top.
  */
-export default function Sheet({ title, footer, isPersistent, onClose, children }) {
+export default function Sheet({ title, footer, isPersistent, scrollKey, onClose, children }) {
 	const styles = useStyles(createStyles);
 	const { t } = useLocale();
 	const { top, bottom } = useSafeAreaInsets();
@@ -40,7 +40,7 @@ export default function Sheet({ title, footer, isPersistent, onClose, children }
 							onPress={onClose}
 						/>
 					</Row>
-					<ScrollArea showsOverflow contentStyle={styles.content}>
+					<ScrollArea key={scrollKey} showsOverflow contentStyle={styles.content}>
 						{children}
 					</ScrollArea>
 					<Stack gap="sm" style={styles.footer}>

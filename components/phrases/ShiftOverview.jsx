@@ -2,14 +2,14 @@ import { useNavigation } from "@react-navigation/native";
 import { PICTURES } from "../../constants/pictures";
 import { useLocale } from "../../hooks/app/useLocale";
 import { useUser } from "../../hooks/app/useUser";
-import { usePhrasebookDownload } from "../../hooks/phrases/usePhrasebookDownload";
+import { useCollectionDownload } from "../../hooks/downloads/useCollectionDownload";
 import ErrorView from "../ui/ErrorView";
 import LinkCard from "../ui/LinkCard";
 import Notice from "../ui/Notice";
 import PictureTile from "../ui/PictureTile";
 import Skeleton from "../ui/Skeleton";
 import Stack from "../ui/Stack";
-import ClipDownload from "./ClipDownload";
+import ClipDownload from "../downloads/ClipDownload";
 import EmptyPhrases from "./EmptyPhrases";
 import SituationGrid from "./SituationGrid";
 import SituationPreview from "./SituationPreview";
@@ -20,7 +20,7 @@ export default function ShiftOverview({ situations, phrasebookState, onSelect })
 	const { t } = useLocale();
 	const { position } = useUser();
 	const { phrasebooks, positionId, isPositionLocked, isTextMissing } = phrasebookState;
-	const download = usePhrasebookDownload(phrasebooks);
+	const download = useCollectionDownload(phrasebooks);
 
 	if (situations.length === 0) {
 		if (!isTextMissing && phrasebooks.length === 0) return <EmptyPhrases view="shift" />;

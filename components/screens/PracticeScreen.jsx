@@ -3,6 +3,7 @@ import { useUser } from "../../hooks/app/useUser";
 import { useFinishedLessons } from "../../hooks/practice/useGrammarCards";
 import { useMistakeCount } from "../../hooks/practice/useMistakeCount";
 import { useSheet } from "../../hooks/ui/useSheet";
+import InterviewCard from "../interview/InterviewCard";
 import ScreeningRow from "../practice/ScreeningRow";
 import DictationSheet from "../practice/DictationSheet";
 import StrengthenCard from "../practice/StrengthenCard";
@@ -44,6 +45,7 @@ export default function PracticeScreen({ navigation }) {
 				/>
 			</ListGroup>
 			<Section title={t("courses.getHired")}>
+				<InterviewCard />
 				<ScreeningRow />
 			</Section>
 			{dictationSheet.isOpen && <DictationSheet onClose={dictationSheet.close} />}

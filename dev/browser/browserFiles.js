@@ -16,6 +16,7 @@ export function createBrowserFiles() {
 			files.findUri(path) && URL.createObjectURL(new Blob([contentsByPath.get(path)])),
 		// The app's first file operation is a read, so only reads wait for the stored copy.
 		readText: (path) => loaded.then(() => files.readText(path)),
+		readBytes: async (uri) => (await fetch(uri)).bytes(),
 		write: (path, content) => Promise.all([files.write(path, content), set(path, content)]),
 		remove: (path) => Promise.all([files.remove(path), del(path)]),
 		async removeDirectory(directory) {

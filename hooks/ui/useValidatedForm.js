@@ -6,7 +6,7 @@ import { useForm } from "react-hook-form";
  * and the error appears beside the last field.
  */
 export function useValidatedForm({ schema, defaultValues, onSubmit }) {
-	const { control, handleSubmit, setError, clearErrors, formState } = useForm({
+	const { control, handleSubmit, setError, clearErrors, reset, formState } = useForm({
 		defaultValues,
 		resolver: joiResolver(schema),
 	});
@@ -24,5 +24,5 @@ export function useValidatedForm({ schema, defaultValues, onSubmit }) {
 		if (!isSubmitting) validateAndSubmit();
 	}
 
-	return { control, submitForm, clearErrors, isSubmitting, isDirty };
+	return { control, submitForm, resetForm: reset, clearErrors, isSubmitting, isDirty };
 }

@@ -17,6 +17,9 @@ export const files = {
 		return file.exists ? file.text() : null;
 	},
 
+	/** Reads any local `uri`. The read is synchronous, since the file's owner may delete it next. */
+	readBytes: async (uri) => new File(uri).bytesSync(),
+
 	/** Writes through a temporary file, so that a full disk leaves the previous content whole. */
 	async write(path, content) {
 		const temporaryFile = new File(Paths.document, `${path}.tmp`);

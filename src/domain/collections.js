@@ -1,6 +1,8 @@
 import { listOwnLessons } from "./courses";
 
-/** @import { Course, LessonSummary, User } from "../../services/api/schema" */
+import { listSituationImageUrls } from "./shiftPhrases";
+
+/** @import { Course, Lesson, LessonSummary, User } from "../../services/api/schema" */
 
 /**
  * Reports whether `course` holds shift phrases or interview questions, and not lessons to play.
@@ -25,4 +27,18 @@ export function listCollectionLessons(courses, kind, user) {
 		courses.filter((course) => course.kind === kind),
 		user,
 	);
+}
+
+/**
+ * Returns the small files that arrive and stay with a collection's text: the pictures of situations,
+ * and the clip of an interview question, which a mock interview needs.
+ *
+ * @param {Lesson} lesson
+ */
+export function listEssentialMediaUrls(lesson) {
+	const questions = lesson.items.filter(({ type }) => type === "interview_question");
+	return [
+		...listSituationImageUrls(lesson),
+		...questions.flatMap(({ audioUrl }) => audioUrl ?? []),
+	];
 }

@@ -65,16 +65,20 @@ export function listSmallUpdateJobs(context) {
 }
 
 /**
- * Returns a job for each of the learner's phrasebooks whose text is missing or outdated. One that
- * is downloaded with its clips is updated like any lesson.
+ * Returns a job for each of the learner's phrasebooks, and interview questions in the study language,
+ * whose text is missing or outdated. One that is downloaded with its clips is updated like any lesson.
  *
  * @param {DownloadContext} context
  * @returns {DownloadJob[]}
  */
-export function listPhrasebookJobs(context) {
+export function listCollectionJobs(context) {
 	const { courses, index, user } = context;
 	const lacksText = ({ id, version }) => !index[id]?.hasMedia && index[id]?.version !== version;
-	return listCollectionLessons(courses, "phrasebook", user)
+	const studiedCourses = courses.filter(({ studyLang }) => studyLang === user.studyLang);
+	return [
+		...listCollectionLessons(courses, "phrasebook", user),
+		...listCollectionLessons(studiedCourses, "interview_questions", user),
+	]
 		.filter((entry) => lacksText(entry.lesson) && canDownloadLesson(entry, context))
 		.map(({ lesson }) => ({ lessonId: lesson.id, kind: "text" }));
 }

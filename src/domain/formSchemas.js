@@ -1,4 +1,5 @@
 import Joi from "joi";
+import { MAX_ANSWER_LENGTH, MAX_BLANK_LENGTH } from "./interview/answerFrame";
 
 // Each message is a translation key.
 
@@ -7,12 +8,15 @@ const DIRECTION_MARKS = /[\u061C\u200E\u200F\u202A-\u202E\u2066-\u2069]/g;
 const INVISIBLE_CHARACTERS = /[\p{Cf}\p{Default_Ignorable_Code_Point}]/gu;
 const UNDECODABLE_CHARACTERS = /[\uFFFD\p{Cs}]/u;
 
-/** Builds a rule for one line of text, counted in code points as the server counts it. */
-function createTextRule({ minLength, maxLength, messageKey }) {
+/**
+ * Builds a rule for text, counted in code points as the server counts it. Each match of
+ * `spacePattern` becomes one space, which by default gives one line.
+ */
+function createTextRule({ minLength, maxLength, messageKey, spacePattern = /[\s\p{Cc}]+/gu }) {
 	return Joi.string()
 		.normalize("NFC")
 		.replace(DIRECTION_MARKS, "")
-		.replace(/[\s\p{Cc}]+/gu, " ")
+		.replace(spacePattern, " ")
 		.custom((text, { error }) => {
 			const trimmed = text.trim();
 			const length = [...trimmed].length;
@@ -74,4 +78,25 @@ export const reportSchema = Joi.object({
 	note: createTextRule({ minLength: 0, maxLength: 500, messageKey: "report.noteTooLong" }).allow(
 		"",
 	),
+});
+
+// The server would refuse undecodable characters, and with them the whole answer.
+export const blankSchema = Joi.object({
+	value: createTextRule({
+		minLength: 0,
+		maxLength: MAX_BLANK_LENGTH,
+		messageKey: "interview.blank.tooLong",
+		spacePattern: /[\s\p{Cc}\p{Cs}\uFFFD]+/gu,
+	}).allow(""),
+});
+
+export const interviewAnswerSchema = Joi.object({
+	answerText: createTextRule({
+		minLength: 1,
+		maxLength: MAX_ANSWER_LENGTH,
+		messageKey: "interview.editor.invalidLength",
+		spacePattern: /(?:(?!\n)[\s\p{Cc}\p{Cs}\uFFFD])+/gu,
+	})
+		.pattern(/\[[^[\]]+\]/, { invert: true })
+		.message("interview.editor.openBlank"),
 });

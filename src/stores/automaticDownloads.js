@@ -1,7 +1,7 @@
-import { listPhrasebookJobs, listSmallUpdateJobs } from "../domain/downloadJobs";
+import { listCollectionJobs, listSmallUpdateJobs } from "../domain/downloadJobs";
 import { listAllCourses } from "./catalogStore";
 
-/** Queues what arrives without being asked for: the shift phrases' text, and small updates. */
+/** Queues what arrives without being asked for: the collections' text, and small updates. */
 export function enqueueAutomaticDownloads(stores, clock) {
 	const { user, lessons: lessonProgress } = stores.progress.getState().progress;
 	const context = {
@@ -12,6 +12,6 @@ export function enqueueAutomaticDownloads(stores, clock) {
 		entitlement: stores.entitlement.getState().cached.entitlement,
 		nowMs: clock.now().getTime(),
 	};
-	const jobs = [...listPhrasebookJobs(context), ...listSmallUpdateJobs(context)];
+	const jobs = [...listCollectionJobs(context), ...listSmallUpdateJobs(context)];
 	return stores.downloads.getState().enqueueOnce(jobs);
 }

@@ -1,8 +1,7 @@
 import { groupCardMediaUrls } from "../domain/cardMedia";
-import { isCollection } from "../domain/collections";
+import { isCollection, listEssentialMediaUrls } from "../domain/collections";
 import { getLessonId } from "../domain/contentIds";
 import { isLessonDone } from "../domain/courses";
-import { listSituationImageUrls } from "../domain/shiftPhrases";
 import { listAllCourses } from "./catalogStore";
 
 /**
@@ -39,7 +38,7 @@ export function createContentRetention({
 		const downloadedIds = Object.keys(index).filter((id) => index[id].hasMedia);
 		return new Set([
 			...(await lessonFiles.collectMediaUrls([...downloadedIds, ...queuedIds])),
-			...(await lessonFiles.collectMediaUrls(listCollectionLessonIds(), listSituationImageUrls)),
+			...(await lessonFiles.collectMediaUrls(listCollectionLessonIds(), listEssentialMediaUrls)),
 			...listCourses().map(({ imageUrl }) => imageUrl),
 			...listReservedUrls(),
 		]);

@@ -12,6 +12,7 @@ import { openLessonStore } from "./lessonStore";
 import { createPhraseStore } from "./phraseStore";
 import { openPlacementStore } from "./placementStore";
 import { openProgressStore } from "./progressStore";
+import { openRecordingStore } from "./recordingStore";
 
 /** Loads one learner's stores from the device. A session gets new ones, so none outlives its user. */
 export async function openLearnerStores({ services, api, user, saveToken }) {
@@ -24,11 +25,12 @@ export async function openLearnerStores({ services, api, user, saveToken }) {
 	const requestSync = () => backgroundSync.requestRun("progress");
 	const requestDownload = () => backgroundSync.requestRun("downloads");
 
-	const [progress, catalog, entitlement, certificates] = await Promise.all([
+	const [progress, catalog, entitlement, certificates, recordings] = await Promise.all([
 		openProgressStore({ storage, lessonFiles, api, clock, crypto, user, saveToken, requestSync }),
 		openCatalogStore({ storage, api }),
 		openEntitlementStore({ storage, billing, clock }),
 		openCertificateStore({ storage, api, clock }),
+		openRecordingStore({ storage, files: services.files }),
 	]);
 	const { requestRun } = backgroundSync;
 	const exams = await openExamStore({ storage, api, media, clock, progress, requestRun });
@@ -68,6 +70,7 @@ export async function openLearnerStores({ services, api, user, saveToken }) {
 			lessons,
 			downloads,
 			phrases,
+			recordings,
 		},
 	};
 }

@@ -1,8 +1,8 @@
 import { createStore } from "zustand/vanilla";
 import { ignoreAppError } from "../domain/appError";
 import { groupCardMediaUrls } from "../domain/cardMedia";
+import { listEssentialMediaUrls } from "../domain/collections";
 import { listMediaUrls } from "../domain/lessonItems";
-import { listSituationImageUrls } from "../domain/shiftPhrases";
 import { createMutex } from "./mutex";
 
 /** @import { Lesson } from "../../services/api/schema" */
@@ -113,11 +113,11 @@ export async function openLessonStore({
 				await installFiles(await loadLesson(lessonId, signal), signal);
 			},
 
-			/** Installs the current text of a phrasebook and, if they arrive, its situations' pictures. */
+			/** Installs the current text of a collection's lesson and, if it arrives, its essential media. */
 			async installText(lessonId, signal) {
 				const lesson = await fetchLesson(lessonId, signal);
 				await saveLesson(lesson, { hasMedia: false });
-				await media.fetchAll(listSituationImageUrls(lesson), signal).catch(ignoreAppError);
+				await media.fetchAll(listEssentialMediaUrls(lesson), signal).catch(ignoreAppError);
 			},
 
 			installCardMedia(lessonId, signal) {

@@ -6,6 +6,7 @@ import downloads from "./downloads.json";
 import errors from "./errors.json";
 import exam from "./exam.json";
 import home from "./home.json";
+import interview from "./interview.json";
 import lesson from "./lesson.json";
 import onboarding from "./onboarding.json";
 import paywall from "./paywall.json";
@@ -27,6 +28,7 @@ export default {
 	...errors,
 	...exam,
 	...home,
+	...interview,
 	...lesson,
 	...onboarding,
 	...paywall,

@@ -1,29 +1,29 @@
 import { sumPackBytes } from "../../src/domain/courses";
 import { useAppStore } from "../app/useAppContext";
 import { useCourses } from "../courses/useCourses";
-import { useQueueStatus } from "../downloads/useQueueStatus";
+import { useQueueStatus } from "./useQueueStatus";
 import { useAction } from "../ui/useAction";
 
 /**
- * Returns what keeps the text of `phrasebooks` from arriving, and the download of their clips.
+ * Returns what keeps the text of a collection's `lessons` from arriving, and the download of their clips.
  *
- * @param {import("../../services/api/schema").LessonSummary[]} phrasebooks
+ * @param {import("../../services/api/schema").LessonSummary[]} lessons
  */
-export function usePhrasebookDownload(phrasebooks) {
+export function useCollectionDownload(lessons) {
 	const catalog = useCourses();
 	const lessonIndex = useAppStore("lessons", (state) => state.index);
 	const enqueue = useAppStore("downloads", (state) => state.enqueue);
-	const queueStatus = useQueueStatus(phrasebooks.map(({ id }) => id));
+	const queueStatus = useQueueStatus(lessons.map(({ id }) => id));
 
-	const silentPhrasebooks = phrasebooks.filter(({ id }) => !lessonIndex[id]?.hasMedia);
-	const [downloadClips] = useAction(() => enqueue(silentPhrasebooks.map(({ id }) => id)));
+	const silentLessons = lessons.filter(({ id }) => !lessonIndex[id]?.hasMedia);
+	const [downloadClips] = useAction(() => enqueue(silentLessons.map(({ id }) => id)));
 
 	const errorCode = queueStatus.isWaiting ? "offline" : queueStatus.errorCode;
 	return {
 		queueStatus,
 		textError: queueStatus.storageError ?? (errorCode ? { code: errorCode } : catalog.error),
 		retryText: () => Promise.all([catalog.reload(), queueStatus.retryDownloads()]),
-		missingClipBytes: sumPackBytes(silentPhrasebooks),
+		missingClipBytes: sumPackBytes(silentLessons),
 		downloadClips,
 	};
 }

@@ -1,9 +1,9 @@
 import { useLocale } from "../../hooks/app/useLocale";
-import DownloadFailure from "../downloads/DownloadFailure";
-import DownloadProgress from "../downloads/DownloadProgress";
+import DownloadFailure from "./DownloadFailure";
+import DownloadProgress from "./DownloadProgress";
 import Button from "../ui/Button";
 
-/** Offers the clips of the shift phrases, for a `download` from `usePhrasebookDownload`. */
+/** Offers the clips of a collection, for a `download` from `useCollectionDownload`. */
 export default function ClipDownload({ download }) {
 	const { t, formatBytes } = useLocale();
 	const { queueStatus, missingClipBytes, downloadClips } = download;
