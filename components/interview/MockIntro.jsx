@@ -10,13 +10,13 @@ import StatusView from "../ui/StatusView";
 const ICONS_BY_RULE = { listen: "ear", speak: "mic", check: "checkbox", privacy: "lock-closed" };
 const RULE_VALUES = { questionCount: MOCK_QUESTION_COUNT, seconds: MAX_ANSWER_SECONDS };
 
-export default function MockIntro({ onStart }) {
+export default function MockIntro({ isStarting, onStart }) {
 	const { t } = useLocale();
 	return (
 		<Screen
 			showsOverflow
 			header={<ScreenHeader isClosable />}
-			footer={<Button label={t("interview.mock.start")} onPress={onStart} />}
+			footer={<Button label={t("interview.mock.start")} isPending={isStarting} onPress={onStart} />}
 		>
 			<StatusView
 				picture="dialogue"

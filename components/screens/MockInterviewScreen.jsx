@@ -13,7 +13,8 @@ export default function MockInterviewScreen() {
 	const mock = useMockInterview();
 	const { phase, turns, turnIndex } = mock;
 
-	if (phase === "intro") return <MockIntro onStart={mock.startInterview} />;
+	if (phase === "intro")
+		return <MockIntro isStarting={mock.isStarting} onStart={mock.startInterview} />;
 	if (phase === "summary") return <MockSummary turns={turns} />;
 
 	const Step = phase === "answering" ? MockQuestion : MockSelfCheck;

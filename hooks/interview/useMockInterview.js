@@ -1,4 +1,5 @@
 import { useState } from "react";
+import { ignoreAppError } from "../../src/domain/appError";
 import { pickMockQuestions } from "../../src/domain/interview/mockInterview";
 import { getQuestionItems } from "../../src/domain/interview/questionItems";
 import { useAppStore } from "../app/useAppContext";
@@ -21,14 +22,16 @@ import { useInterviewQuestions } from "./useInterviewQuestions";
 export function useMockInterview() {
 	const { questions } = useInterviewQuestions();
 	const readLesson = useAppStore("lessons", (state) => state.readLesson);
+	const openLesson = useAppStore("lessons", (state) => state.openLesson);
 	const recordEvent = useAppStore("progress", (state) => state.recordEvent);
 	const [turns, setTurns] = useState(/** @type {MockTurn[]} */ ([]));
 	const [{ phase, turnIndex }, setPosition] = useState({ phase: "intro", turnIndex: 0 });
 	const turn = turns[turnIndex];
 
 	async function loadTurn({ lesson: summary, answer }) {
-		const lesson = await readLesson(summary.id);
-		// The catalog has the text of a question that has not been downloaded.
+		const lesson =
+			(await readLesson(summary.id)) ?? (await openLesson(summary.id).catch(ignoreAppError));
+		// The catalog has the text of a question that cannot be downloaded.
 		const { title: textTarget, titleTr: explanationTr, titleEn: explanationEn } = summary;
 		return {
 			question: { textTarget, explanationTr, explanationEn },
@@ -51,7 +54,7 @@ export function useMockInterview() {
 		setPosition(isLast ? { phase: nextPhase, turnIndex: 0 } : { phase, turnIndex: turnIndex + 1 });
 	}
 
-	const [startInterview] = useAction(async () => {
+	const [startInterview, isStarting] = useAction(async () => {
 		const openQuestions = questions.filter(({ isLocked }) => !isLocked);
 		setTurns(await Promise.all(pickMockQuestions(openQuestions).map(loadTurn)));
 		setPosition({ phase: "answering", turnIndex: 0 });
@@ -68,6 +71,7 @@ export function useMockInterview() {
 		turn,
 		turnIndex,
 		startInterview,
+		isStarting,
 		markRecorded: () => updateTurn({ isRecorded: true }),
 		finishAnswer: () => advanceTurn("checking"),
 		setPassedChecks: (passedChecks) => updateTurn({ passedChecks }),
