@@ -1,6 +1,8 @@
 package progress
 
 import (
+	"maps"
+	"slices"
 	"time"
 
 	"gorm.io/gorm"
@@ -55,6 +57,25 @@ func (b *batch) markRowsOfEditedItems(tx *gorm.DB) error {
 	}
 	for _, favorite := range favorites {
 		b.markChanged(&favorite.SyncedRow)
+	}
+	return b.removeRetiredMistakes(tx)
+}
+
+// removeRetiredMistakes drops the mistakes that the learner could never put right.
+func (b *batch) removeRetiredMistakes(tx *gorm.DB) error {
+	rows, err := b.lessonProgress.loadRows(tx.Where("mistake_item_ids <> '[]'"))
+	if err != nil {
+		return err
+	}
+	if err := b.lessons.loadLessons(tx, slices.Collect(maps.Keys(b.lessonProgress.rows))); err != nil {
+		return err
+	}
+	for _, progress := range rows {
+		mistakeCount := len(progress.MistakeItemIDs)
+		progress.removeMistakes(b.lessons.outlines[progress.LessonID].retiredExerciseIDs...)
+		if len(progress.MistakeItemIDs) < mistakeCount {
+			b.markChanged(&progress.SyncedRow)
+		}
 	}
 	return nil
 }

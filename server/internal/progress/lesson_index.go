@@ -51,7 +51,7 @@ func (l *lessonIndex) loadLessons(tx *gorm.DB, lessonIDs []string) error {
 	}
 
 	var lessons []lesson
-	err := tx.Select("id", "course_id", "was_free_tier", "step_count").
+	err := tx.Select("id", "course_id", "was_free_tier", "is_retired", "step_count").
 		Preload("Course").
 		Preload("Items", func(items *gorm.DB) *gorm.DB { return items.Order("sort_order") }).
 		Find(&lessons, "id IN ?", missingIDs).Error

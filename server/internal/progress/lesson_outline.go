@@ -19,6 +19,7 @@ type lesson struct {
 	CourseID    string
 	Course      course
 	WasFreeTier bool
+	IsRetired   bool
 	StepCount   int
 	Items       []item
 }
@@ -41,6 +42,8 @@ type lessonOutline struct {
 	isInterviewQuestion bool
 	stepCount           int
 	exerciseIDs         []string
+	// retiredExerciseIDs lists those of exerciseIDs that no device can download any more.
+	retiredExerciseIDs []string
 	// cardItemIDs lists the words and sentences that are not retired.
 	cardItemIDs []string
 	// contents holds every word and sentence, by item id.
@@ -59,6 +62,9 @@ func newLessonOutline(source lesson) *lessonOutline {
 		switch item.Source.Type {
 		case api.ItemTypeExercise:
 			outline.exerciseIDs = append(outline.exerciseIDs, item.ID)
+			if item.IsRetired || source.IsRetired {
+				outline.retiredExerciseIDs = append(outline.retiredExerciseIDs, item.ID)
+			}
 		case api.ItemTypeWord, api.ItemTypeSentence:
 			outline.addCardItem(item)
 		default:

@@ -106,6 +106,7 @@ func (b *batch) finishLesson(event api.SyncEvent) *apperror.Error {
 	if write.Supersedes(progress.ScoreWrite) {
 		progress.removeMistakes(slices.Concat(correctIDs, missedIDs)...)
 		progress.MistakeItemIDs = append(progress.MistakeItemIDs, missedIDs...)
+		progress.removeMistakes(lesson.retiredExerciseIDs...)
 		progress.Score, progress.ScoreWrite = score, write.Stamp
 	}
 	if progress.CompletedAt == nil || write.OccurredAt.Before(*progress.CompletedAt) {
