@@ -40,7 +40,9 @@ export default function ContinueCard({ next: { course, lesson, isLocked }, onPre
 						</AppText>
 					)}
 				</Stack>
-				{!isCompact && <MediaTile url={lesson.imageUrl} fallback={PICTURES.logo} size={64} />}
+				{!isCompact && (
+					<MediaTile url={lesson.imageUrl ?? course.imageUrl} fallback={PICTURES.logo} size={64} />
+				)}
 			</Row>
 			<Button
 				variant="dark"

@@ -8,7 +8,6 @@ import PlannedLessons from "../studyPlan/PlannedLessons";
 import Readiness from "../studyPlan/Readiness";
 import AppText from "../ui/AppText";
 import LoadingView from "../ui/LoadingView";
-import PageTitle from "../ui/PageTitle";
 import Screen from "../ui/Screen";
 import ScreenHeader from "../ui/ScreenHeader";
 
@@ -18,24 +17,24 @@ export default function StudyPlanScreen() {
 	const studyPlan = useStudyPlan();
 	const goalSheet = useSheet();
 	const { targetDate, dailyMinutes } = studyPlan.choices;
+	const details = [
+		targetDate && formatDate(targetDate),
+		t("studyPlan.minutesPerDay", { minutes: dailyMinutes }),
+	];
 
 	return (
-		<Screen header={<ScreenHeader />}>
-			<PageTitle title={t("studyPlan.title")} />
+		<Screen header={<ScreenHeader title={t("studyPlan.title")} />}>
 			{catalog.courses ? (
 				<>
 					<GoalCard
 						studyPlan={studyPlan}
-						detail={t("studyPlan.minutesPerDay", { minutes: dailyMinutes })}
 						tone="accent"
 						icon="create-outline"
 						onPress={goalSheet.open}
 					>
-						{targetDate && (
-							<AppText variant="small" color="secondaryText">
-								{formatDate(targetDate)}
-							</AppText>
-						)}
+						<AppText variant="small" color="secondaryText">
+							{details.filter(Boolean).join(" · ")}
+						</AppText>
 					</GoalCard>
 					{studyPlan.status !== "date_today" && <PlannedLessons studyPlan={studyPlan} />}
 					<Readiness studyPlan={studyPlan} />

@@ -191,3 +191,19 @@ func TestImportCourse_KeepsAnUploadedPicture(t *testing.T) {
 
 	assert.Equal(t, expected, f.getLesson(lessonID).Items[0].ImageURL)
 }
+
+func TestGetCourseList_HasThePathKeysOfALesson(t *testing.T) {
+	f := newFixture(t)
+	f.importEdit(lessonFile, "roles:", "position: bar\ntrack: river\ntopic: safety\nroles:")
+
+	list, err := f.service.GetCourseList(t.Context(), f.getRevision(), api.StudyLangEn, true)
+
+	require.NoError(t, err)
+	body, err := list.Body.Decompress()
+	require.NoError(t, err)
+	var actual struct {
+		Courses []struct{ Lessons []map[string]any }
+	}
+	require.NoError(t, json.Unmarshal(body, &actual))
+	assert.Subset(t, actual.Courses[0].Lessons[0], map[string]any{"position": "bar", "track": "river", "topic": "safety"})
+}

@@ -91,6 +91,7 @@ func convertLesson(course *seed.Course, index int, source *seed.Lesson, names Me
 		FreeTier:      course.IsFreeLesson(source, index),
 		Position:      toOptional(api.Position(source.Position)),
 		Track:         toOptional(api.Track(source.Track)),
+		Topic:         toOptional(api.LessonTopic(source.Topic)),
 		Title:         source.Title.Text,
 		TitleTr:       source.Title.Tr,
 		TitleEn:       getEnglishText(source.Title),
