@@ -1,12 +1,8 @@
 import { waitFor } from "@testing-library/react-native";
-import recordedPhone from "../fixtures/version1Phone.json";
 import { getQueueSummary, listInstalledIds, listMissingUrls } from "../support/downloadDriver";
-import { createLearner } from "../support/fakeDevice";
 import { addPhone, openPhone } from "../support/progressDriver";
 import { setUpServer } from "../support/testServer";
-
-// The fixture holds all that version 1.0.0 had stored on a phone after two synced days and one
-// offline day, and the request with which it had synced.
+import { createVersion1Learner } from "../support/version1Phone";
 
 const server = setUpServer();
 const HALF_PLAYED_LESSON_ID = "en-a1-lesson-3";
@@ -14,31 +10,11 @@ let account;
 let attemptId;
 let phone;
 
-/** Gives the server what the phone had sent, and the phone the ids and the cursor of this server. */
 beforeEach(async () => {
-	await server.setClock(recordedPhone.recordedAt);
-	const learner = await createLearner(server, { tier: "premium" });
-	account = learner.account;
-	const syncRequest = { ...recordedPhone.syncRequest, sentAt: recordedPhone.recordedAt };
-	const { cursor } = await account.callApi("POST", "/sync", syncRequest);
-	attemptId = (await account.callApi("POST", "/screenings", { studyLang: "en" })).id;
-
-	const storedText = JSON.stringify(recordedPhone)
-		.replaceAll(recordedPhone.user.id, learner.device.session.user.id)
-		.replaceAll(recordedPhone.attemptId, attemptId)
-		.replace(/"cursor":\d+/, `"cursor":${cursor}`);
-	await writeStorage(learner.device.services, JSON.parse(storedText));
+	const learner = await createVersion1Learner(server);
+	({ account, attemptId } = learner);
 	phone = await openPhone(learner.device);
 });
-
-async function writeStorage({ keyValue, files }, { values, jsonFiles, base64Files }) {
-	for (const [key, value] of Object.entries(values))
-		await keyValue.setItem(key, JSON.stringify(value));
-	for (const [path, value] of Object.entries(jsonFiles))
-		await files.write(path, JSON.stringify(value));
-	for (const [path, text] of Object.entries(base64Files))
-		await files.write(path, Buffer.from(text, "base64"));
-}
 
 function expectAllProgress({ user, lessons, cards, phrases, studyDates, favoriteIds }) {
 	expect(user.points).toBe(210);
