@@ -1,4 +1,9 @@
-import { RecordingPresets, requestRecordingPermissionsAsync, useAudioRecorder } from "expo-audio";
+import {
+	getRecordingPermissionsAsync,
+	RecordingPresets,
+	requestRecordingPermissionsAsync,
+	useAudioRecorder,
+} from "expo-audio";
 import { useEffect, useRef } from "react";
 import { setAudioMode } from "./audioMode";
 import { deleteRecording } from "./recordingFiles";
@@ -21,7 +26,11 @@ export function useRecorder() {
 	}, []);
 
 	return {
-		requestPermission: async () => (await requestRecordingPermissionsAsync()).granted,
+		async requestPermission() {
+			// Android pauses the app for a request even if it is granted, which restarts every sync task.
+			if ((await getRecordingPermissionsAsync()).granted) return true;
+			return (await requestRecordingPermissionsAsync()).granted;
+		},
 
 		async start() {
 			await setAudioMode({ allowsRecording: true });

@@ -11,11 +11,18 @@ async function recordOnce({ current: recorder }) {
 	return new File(await recorder.stop());
 }
 
-beforeEach(() => nativeModule.setAudioModeAsync.mockClear());
+beforeEach(() => jest.clearAllMocks());
 
 it("reports a denied microphone", async () => {
+	nativeModule.getRecordingPermissionsAsync.mockResolvedValue({ granted: false });
 	nativeModule.requestRecordingPermissionsAsync.mockResolvedValue({ granted: false });
 	expect(await renderHook(useRecorder).result.current.requestPermission()).toBe(false);
+});
+
+it("does not request a permission that it has", async () => {
+	nativeModule.getRecordingPermissionsAsync.mockResolvedValue({ granted: true });
+	expect(await renderHook(useRecorder).result.current.requestPermission()).toBe(true);
+	expect(nativeModule.requestRecordingPermissionsAsync).not.toHaveBeenCalled();
 });
 
 it("keeps each recording in a file of its own", async () => {

@@ -47,6 +47,7 @@ export function installFakeAudioModule() {
 		players: [],
 		playbackStatus: { didJustFinish: true },
 		setAudioModeAsync: jest.fn(),
+		getRecordingPermissionsAsync: jest.fn(),
 		requestRecordingPermissionsAsync: jest.fn(),
 	});
 	return nativeModule;
