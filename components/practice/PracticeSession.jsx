@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useNavigation, useRoute } from "@react-navigation/native";
 import { useLocale } from "../../hooks/app/useLocale";
 import { usePracticeSession } from "../../hooks/practice/usePracticeSession";
 import ReportButton from "../report/ReportButton";
@@ -10,9 +10,11 @@ import PracticeStep from "./PracticeStep";
 import PracticeSummary from "./PracticeSummary";
 
 export default function PracticeSession({ questions }) {
+	const navigation = useNavigation();
 	const { t } = useLocale();
 	const session = usePracticeSession(questions);
-	const [isSilent, setIsSilent] = useState(false);
+	// A route parameter, which the next round inherits.
+	const { isSilent = false } = useRoute().params;
 	if (!session.step) return <PracticeSummary session={session} />;
 
 	const isCourseItem = session.step.id && !session.step.card?.isOwn;
@@ -26,7 +28,7 @@ export default function PracticeSession({ questions }) {
 						icon={isSilent ? "volume-mute" : "volume-high-outline"}
 						color={isSilent ? "accent" : "secondaryText"}
 						label={t("practice.cannotListen")}
-						onPress={() => setIsSilent(!isSilent)}
+						onPress={() => navigation.setParams({ isSilent: !isSilent })}
 					/>
 				)}
 				<ReportButton items={isCourseItem ? [session.step] : []} />

@@ -11,7 +11,7 @@ const MIN_GOOD_SHARE = 0.6;
 
 export default function PracticeSummary({ session: { correctCount, stepCount, missedSteps } }) {
 	const navigation = useNavigation();
-	const { kind, topic } = useRoute().params;
+	const { kind, topic, isSilent } = useRoute().params;
 	const { t } = useLocale();
 	const hasNextRound = useMistakeCount() > 0 || kind !== "mistakes";
 	const result = rateRound(correctCount / stepCount);
@@ -21,7 +21,7 @@ export default function PracticeSummary({ session: { correctCount, stepCount, mi
 			variant="secondary"
 			icon="refresh"
 			label={t("practice.again")}
-			onPress={() => navigation.replace("PracticeRound", { kind, topic })}
+			onPress={() => navigation.replace("PracticeRound", { kind, topic, isSilent })}
 		/>
 	);
 	return (

@@ -1,17 +1,22 @@
-import { screen, waitFor } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 import { randomUUID } from "node:crypto";
+import { NO_ANSWER } from "../../src/domain/assessments";
 import { listExercises } from "../../src/domain/lessonItems";
 import {
+	answerExercise,
 	expectLabel,
 	expectText,
 	launchApp,
+	openProfileLink,
 	openTab,
 	pressButton,
+	pressControl,
 	typeText,
 } from "../support/appDriver";
+import { downloadLessons, openLearnerWithCatalog } from "../support/downloadDriver";
 import { takeScreening } from "../support/examSetup";
 import { createLearner } from "../support/fakeDevice";
-import { playExercises } from "../support/lessonDriver";
+import { playExercises, startLesson } from "../support/lessonDriver";
 import { openStores } from "../support/storeDriver";
 import { setUpServer } from "../support/testServer";
 
@@ -34,14 +39,18 @@ async function submitText(text) {
 	await pressButton("Check");
 }
 
-it("scores an overruled answer as right, and leaves its card without a lapse", async () => {
-	const phrase = {
+function createPhraseEvent() {
+	return {
+		type: "phrase_saved",
 		phraseId: `phrase-${randomUUID()}`,
 		studyLang: "en",
 		textTarget: "towel",
 		explanation: "havlu",
 	};
-	const { account } = await openPractice([{ type: "phrase_saved", ...phrase }]);
+}
+
+it("scores an overruled answer as right, and leaves its card without a lapse", async () => {
+	const { account } = await openPractice([createPhraseEvent()]);
 	await pressButton("1 question · 1 min");
 	await submitText("hand towel");
 	await pressButton("Mine is right too");
@@ -65,6 +74,30 @@ it("drops a mistake that is answered right", async () => {
 	await pressButton("Done");
 
 	await expectText("Nothing to put right");
+});
+
+it("leads from a lesson's summary to its mistakes, offline", async () => {
+	const { device, lesson, item } = await startLesson(server, { step: "multiple_choice" });
+	await answerExercise(item.exercise, "bread");
+	await act(async () => device.setConnected(false));
+	await pressButton("Continue");
+	await playExercises([...listExercises(lesson).slice(1), item]);
+	await pressButton("I can't speak now");
+	await pressButton("Practise my mistakes");
+	await playExercises([item]);
+
+	await expectText("All correct!");
+});
+
+it("stays muted in the next round", async () => {
+	await openPractice([createPhraseEvent()]);
+	await pressButton("1 question · 1 min");
+	await pressControl("switch", "I can't listen now");
+	await submitText("towel");
+	await pressButton("Continue");
+	await pressButton("Another round");
+
+	expect(await screen.findByRole("switch", { name: "I can't listen now" })).toBeChecked();
 });
 
 it("dictates offline on a phone without a voice", async () => {
@@ -101,4 +134,23 @@ it("shows the last result of the screening test", async () => {
 	await openTab("Practice");
 
 	await expectText("Last results: 98%");
+});
+
+it("practises listening after a screening test, and shows the text when it is muted", async () => {
+	const { account, device, stores } = await openLearnerWithCatalog(server, { tier: "premium" });
+	const { id } = await account.callApi("POST", "/screenings", { studyLang: "en" });
+	const [, ...laterAnswers] = await server.getAnswerKey(id);
+	await account.callApi("POST", `/exams/${id}/submit`, { answers: [NO_ANSWER, ...laterAnswers] });
+	// The phrase is the second distractor for the lesson's two words.
+	await account.sendEvents([FINISHED_LESSON, createPhraseEvent()]);
+	await stores.progress.getState().sync();
+	await downloadLessons(stores, [LESSON_ID]);
+	launchApp(device);
+	await openProfileLink("Study plan");
+	await pressButton(/^Practise: Listening/);
+
+	await waitFor(() => expect(device.services.audio.play).toHaveBeenCalled());
+	expect(screen.queryByText(/^(wine|table 1)$/)).toBeNull();
+	await pressControl("switch", "I can't listen now");
+	await expectText(/^(wine|table 1)$/);
 });
