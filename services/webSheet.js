@@ -5,6 +5,8 @@ import { listAppUrls } from "../src/domain/appUrls";
 /**
  * Creates the promise interface of the web sheet that `WebSheet.jsx` renders. A payment may return
  * through a bank's app, so a URL from outside the app closes the sheet too.
+ *
+ * @param {typeof import("./device/links").links} links
  */
 export function createWebSheet(links) {
 	const store = createStore(() => ({ page: null }));

@@ -7,6 +7,7 @@ import { useStudyLang } from "../app/useStudyLang";
  * Returns the phone's voices for the study language, best first, or null while they are being
  * listed. Listing starts the speech engine, so it happens only when `isNeeded`.
  *
+ * @param {boolean} [isNeeded]
  * @returns {import("../../src/domain/voices").PhoneVoice[] | null}
  */
 export function usePhoneVoices(isNeeded = true) {

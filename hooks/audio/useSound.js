@@ -46,7 +46,11 @@ export function useSound(item, { autoPlay, voiceId: overridingVoiceId, loadsClip
 	return { isReady, isUnavailable, playingRate, play, stop: stopSound };
 }
 
-/** A `useSound` for long lists: a clip that the device lacks is downloaded only when it is played. */
+/**
+ * A `useSound` for long lists: a clip that the device lacks is downloaded only when it is played.
+ *
+ * @param {Parameters<typeof useSound>[0]} item
+ */
 export function useSoundOnDemand(item) {
 	const { media } = useAppContext().learner;
 	const isOnline = useAppStore("connection", selectIsOnline);

@@ -11,7 +11,11 @@ import { useAppContext } from "../app/useAppContext";
 // Employers abroad read the PDF, whatever the learner's interface language is.
 const PDF_LANGUAGE = "en";
 
-/** Returns the wording of `certificate` and the actions that share it. */
+/**
+ * Returns the wording of `certificate` and the actions that share it.
+ *
+ * @param {import("../../services/api/schema").Certificate} certificate
+ */
 export function useCertificate(certificate) {
 	const navigation = useNavigation();
 	const { links, pdf } = useAppContext().services;

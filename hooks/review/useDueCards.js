@@ -43,6 +43,10 @@ export function useReviewCards() {
 /**
  * Returns `query(cards, filter)` for the learner's cards. It follows their changes only while the
  * screen is focused, so an answer in a session does not rerun it for the screen below.
+ *
+ * @template Result
+ * @param {(cards: import("../../src/domain/cardEntries").CardEntry[], filter: import("../../src/domain/reviewQueue").CardFilter) => Result} query
+ * @returns {Result}
  */
 export function useCardQuery(query) {
 	const today = useToday();

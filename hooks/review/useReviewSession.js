@@ -7,6 +7,8 @@ import { useAnswerRecorder } from "./useAnswerRecorder";
 /**
  * Steps through `cards`, and records each rating before the next card appears. Forgotten cards
  * repeat at the end without a rating.
+ *
+ * @param {import("../../src/domain/cardEntries").CardEntry[]} cards
  */
 export function useReviewSession(cards) {
 	const { services, stores } = useAppContext();

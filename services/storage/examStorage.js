@@ -10,7 +10,11 @@ const DETAILS_DIRECTORY = "exams";
 const getFileName = (attemptId) => `${attemptId}.json`;
 const getPath = (fileName) => `${DETAILS_DIRECTORY}/${fileName}`;
 
-/** Creates the device's copy of exam and screening attempts. Questions and mistakes go into files. */
+/**
+ * Creates the device's copy of exam and screening attempts. Questions and mistakes go into files.
+ *
+ * @param {ReturnType<typeof import("./userStorage").createUserStorage>} storage
+ */
 export function createExamStorage(storage) {
 	/** Version 1.0.0 kept only the identity and the countdown of the attempt that it had started last. */
 	async function readVersion1Attempts() {

@@ -13,7 +13,13 @@ const VOICE_START_TIMEOUT_MS = 2_000;
 const VOICE_START_TIMEOUT_WITHOUT_CLIP_MS = 6_000;
 const MAX_CONSECUTIVE_VOICE_FAILURES = 2;
 
-/** Creates the store that plays one sound at a time, and none in the background or into an open microphone. */
+/**
+ * Creates the store that plays one sound at a time, and none in the background or into an open microphone.
+ *
+ * @param {object} services
+ * @param {ReturnType<typeof import("../../services/device/audio").createAudio>} services.audio
+ * @param {ReturnType<typeof import("../../services/device/speech").createSpeech>} services.speech
+ */
 export function createPlaybackStore({ audio, speech }) {
 	const failureCountsByVoiceId = new Map();
 	let voiceListRequest = null;
