@@ -2,7 +2,7 @@
 
 /**
  * @typedef {object} Billing
- * @property {() => Promise<PlanList>} getPlans
+ * @property {() => Promise<PlanList>} getPriceList
  * @property {(tier: string, months: number) => Promise<"completed" | "canceled" | "failed">} startCheckout
  *   The outcome is only a hint: the entitlement changes when the provider tells the server.
  * @property {() => Promise<Entitlement>} restore
@@ -12,7 +12,7 @@
 /** @returns {Billing} */
 export function createBilling({ api, webSheet }) {
 	return {
-		getPlans: api.billing.listPlans,
+		getPriceList: api.billing.listPlans,
 		getEntitlement: api.billing.getEntitlement,
 		// Purchases belong to the account, so restoring them is reading the server's record.
 		restore: api.billing.getEntitlement,

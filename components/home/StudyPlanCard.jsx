@@ -5,7 +5,7 @@ import GoalCard from "../studyPlan/GoalCard";
 import ProgressBar from "../ui/ProgressBar";
 import Row from "../ui/Row";
 
-/** The goal at a glance. Its bar counts answers before an interview, and lessons otherwise. */
+/** A summary of the goal. Its bar counts answers before an interview, and lessons otherwise. */
 export default function StudyPlanCard({ studyPlan, onSetGoal }) {
 	const navigation = useNavigation();
 	const { t } = useLocale();

@@ -2,7 +2,7 @@ import { useAction } from "../../hooks/ui/useAction";
 import { useAppContext } from "../../hooks/app/useAppContext";
 import { useLocale } from "../../hooks/app/useLocale";
 import { useToast } from "../../hooks/ui/useToast";
-import { hasPlan } from "../../src/domain/access";
+import { hasSubscription } from "../../src/domain/access";
 import Button from "../ui/Button";
 
 export default function RestoreButton() {
@@ -12,7 +12,7 @@ export default function RestoreButton() {
 	const [restorePurchases, isPending] = useAction(async () => {
 		await entitlement.getState().restore();
 		const { cached } = entitlement.getState();
-		if (hasPlan(cached.entitlement, cached.refreshedAtMs))
+		if (hasSubscription(cached.entitlement, cached.refreshedAtMs))
 			showToast("correct", t("paywall.outcomes.confirmed"));
 		else showToast("information", t("paywall.nothingToRestore"));
 	});

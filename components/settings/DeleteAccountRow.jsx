@@ -1,7 +1,7 @@
 import { useAppStore } from "../../hooks/app/useAppContext";
 import { useLocale } from "../../hooks/app/useLocale";
 import { useSheet } from "../../hooks/ui/useSheet";
-import { hasPlan } from "../../src/domain/access";
+import { hasSubscription } from "../../src/domain/access";
 import ConfirmSheet from "../modals/ConfirmSheet";
 import IconText from "../ui/IconText";
 import ListRow from "../ui/ListRow";
@@ -16,7 +16,7 @@ export default function DeleteAccountRow() {
 	);
 	const sheet = useSheet();
 
-	const paidPeriods = hasPlan(entitlement, refreshedAtMs)
+	const paidPeriods = hasSubscription(entitlement, refreshedAtMs)
 		? [{ tier: entitlement.tier, endsAt: entitlement.periodEnd }, ...entitlement.upcomingPeriods]
 		: [];
 	const losses = [

@@ -43,7 +43,7 @@ export function useHome() {
 		next,
 		openNextLesson,
 		goalSheet: {
-			// After onboarding, Home may lie under the placement test, and the plan needs the courses.
+			// After onboarding, Home may lie under the placement test, and the study plan needs the courses.
 			isOpen: Boolean(asksForGoal && isFocused && catalog.courses),
 			open: () => navigation.setParams({ asksForGoal: true }),
 			close: () => navigation.setParams({ asksForGoal: false }),

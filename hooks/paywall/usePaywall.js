@@ -27,7 +27,7 @@ export function usePaywall(reason) {
 	const navigation = useNavigation();
 	const { t } = useLocale();
 	const { showToast } = useToast();
-	const priceList = useResource(useAppContext().learner.billing.getPlans);
+	const priceList = useResource(useAppContext().learner.billing.getPriceList);
 	const purchaseSubscription = useAppStore("entitlement", (state) => state.purchaseSubscription);
 	const entitlement = useAppStore("entitlement", (state) => state.cached.entitlement);
 	const ownTier = useSubscription().entitlement.tier;

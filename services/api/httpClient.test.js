@@ -33,6 +33,9 @@ it("treats an empty 200 as offline when a 204 is expected", async () => {
 });
 
 it("rejects with the API's error code", async () => {
-	const reply = Response.json({ code: "plan_required", message: "no plan" }, { status: 403 });
+	const reply = Response.json(
+		{ code: "plan_required", message: "no subscription" },
+		{ status: 403 },
+	);
 	await expect(sendThrough(async () => reply)).rejects.toMatchObject({ code: "plan_required" });
 });

@@ -23,7 +23,7 @@ export const FREE_ENTITLEMENT = {
  * @param {Entitlement} entitlement
  * @param {number} nowMs
  */
-export function hasPlan({ tier, status, periodEnd }, nowMs) {
+export function hasSubscription({ tier, status, periodEnd }, nowMs) {
 	const isPaid = status === "active" || status === "canceled";
 	return tier !== "free" && isPaid && Date.parse(periodEnd) > nowMs;
 }
@@ -38,7 +38,7 @@ export function canOpenLesson({ lesson, course, user, entitlement, isFinished = 
 		COMMON_COURSE_KINDS.includes(course.kind) ||
 		isOwnCourse(course, user) ||
 		(isFinished && course.kind !== "interview");
-	return (lesson.freeTier && hasFreeTier) || hasPlan(entitlement, nowMs);
+	return (lesson.freeTier && hasFreeTier) || hasSubscription(entitlement, nowMs);
 }
 
 /**
@@ -56,7 +56,7 @@ export function isOwnCourse(course, user) {
 }
 
 /**
- * Returns the plan that the device acts on at `nowMs`: the free one once the cache is too old or
+ * Returns the entitlement that the device acts on at `nowMs`: the free one once the cache is too old or
  * no paid period is running.
  *
  * @param {CachedEntitlement} cached
@@ -70,14 +70,14 @@ export function getEffectiveEntitlement({ entitlement, refreshedAtMs }, nowMs) {
 }
 
 /**
- * Returns the plan that `entitlement` gives at `nowMs`, which may be one of its upcoming periods.
+ * Returns the period that `entitlement` gives at `nowMs`, which may be one of its upcoming periods.
  *
  * @param {Entitlement} entitlement
  * @param {number} nowMs
  * @returns {Entitlement}
  */
 export function getEntitlementAt(entitlement, nowMs) {
-	if (hasPlan(entitlement, nowMs)) return entitlement;
+	if (hasSubscription(entitlement, nowMs)) return entitlement;
 
 	const period = entitlement.upcomingPeriods.find(
 		({ startsAt, endsAt }) => Date.parse(startsAt) <= nowMs && nowMs < Date.parse(endsAt),

@@ -39,11 +39,11 @@ describe("canPlayLesson", () => {
 		expect(canPlayPaidLesson({ ageHours: 72 })).toBe(true);
 	});
 
-	it("treats the plan as free after 72 hours", () => {
+	it("treats the entitlement as free after 72 hours", () => {
 		expect(canPlayPaidLesson({ ageHours: 73 })).toBe(false);
 	});
 
-	it("treats the plan as free when the clock is set back by more than 72 hours", () => {
+	it("treats the entitlement as free when the clock is set back by more than 72 hours", () => {
 		expect(canPlayPaidLesson({ ageHours: -73 })).toBe(false);
 	});
 

@@ -5,7 +5,7 @@ import { listSenseKeys } from "./meanings";
 /** @import { ReviewCard, User } from "../../services/api/schema" */
 /** @typedef {{card: ReviewCard, group: number}} GroupedCard */
 
-/** What a card is worth to the learner, most first. `job` includes the learner's own phrases. */
+/** The priority of a card, highest first. `job` includes the learner's own phrases. */
 export const CARD_GROUPS = { job: 0, general: 1, partner: 2 };
 
 /**

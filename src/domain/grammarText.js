@@ -24,7 +24,7 @@ const HOMOGRAPHS = {
  * study text has it, or when both translations of the explanation do.
  *
  * @param {Item} card
- * @param {Item[]} lessonItems The items of the card's lesson, as far as they are at hand.
+ * @param {Item[]} lessonItems The items of the card's lesson, if the device has them.
  * @param {"tr" | "en"} explainLang
  * @returns {import("./textSegments").TextSegment[][]}
  */

@@ -1,4 +1,4 @@
-import { hasPlan } from "./access";
+import { hasSubscription } from "./access";
 import { addMonths, getMonth } from "./dates";
 
 /** @import { Entitlement } from "../../services/api/schema" */
@@ -16,7 +16,7 @@ const GOLD_REASONS = ["pdf", "retry"];
 export function getPaidUntilMs(entitlement, nowMs) {
 	const lastPeriod = entitlement.upcomingPeriods.at(-1);
 	if (lastPeriod) return Math.max(Date.parse(lastPeriod.endsAt), nowMs);
-	return hasPlan(entitlement, nowMs) ? Date.parse(entitlement.periodEnd) : nowMs;
+	return hasSubscription(entitlement, nowMs) ? Date.parse(entitlement.periodEnd) : nowMs;
 }
 
 /**

@@ -48,7 +48,7 @@ export async function openExamStore({ storage, api, media, clock, progress, requ
 
 		/** Merges the attempts that `sendRequest` resolves to, and resolves to them. */
 		async function receiveAttempts(sendRequest) {
-			// Taken first, since the app can be suspended while the response is on its way.
+			// Taken first, since the app can be suspended while the response is in flight.
 			const reading = clock.takeReading();
 			const received = [await sendRequest()].flat().map((attempt) => ({ ...attempt, reading }));
 			for (const attempt of received.filter(({ questions }) => questions)) {

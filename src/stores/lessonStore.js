@@ -78,7 +78,7 @@ export async function openLessonStore({
 				await saveLesson(await requestWithCurrentSettings(extractPack), { hasMedia: true });
 			} catch (error) {
 				if (error.code !== "not_found") throw error;
-				// The server has no pack while it lacks one of the files. The others are still of use.
+				// The server has no pack while it lacks one of the files. The others are fetched one by one.
 				await get().installMedia(lessonId, signal);
 			}
 		}

@@ -25,7 +25,7 @@ async function openDeletionWithCertificate() {
 	return { device, certificate };
 }
 
-it("names the plan and the certificate before deleting the account", async () => {
+it("names the subscription and the certificate before deleting the account", async () => {
 	await openDeletionWithCertificate();
 	await expectText(/^Your Premium plan, paid until/);
 	await expectText(/^Your certificate: employers will see it as revoked/);

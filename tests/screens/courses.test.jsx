@@ -13,7 +13,7 @@ import { setUpServer } from "../support/testServer";
 
 const server = setUpServer();
 
-it("opens the Paywall for lesson 4 of A1 without a plan", async () => {
+it("opens the Paywall for lesson 4 of A1 without a subscription", async () => {
 	launchApp((await createLearner(server)).device);
 	await openCourse("A1, current level");
 	await pressButton(/^Lesson 4, locked/);
@@ -28,7 +28,7 @@ it("offers to unlock the next lesson when it is locked", async () => {
 	await expectText("Unlock lesson 4");
 });
 
-it.each([1, 2, 3])("opens lesson %i of A1 without a plan", async (order) => {
+it.each([1, 2, 3])("opens lesson %i of A1 without a subscription", async (order) => {
 	launchApp((await createLearner(server)).device);
 	await openCourse("A1, current level");
 	await pressButton(new RegExp(`^Lesson ${order},`));

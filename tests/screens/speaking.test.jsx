@@ -80,7 +80,7 @@ describe("your turn", () => {
 		await expectText("THE PHONE HEARD 4 OF 4 WORDS");
 	});
 
-	it("goes on with the recorder when the recogniser fails", async () => {
+	it("continues with the recorder when the recogniser fails", async () => {
 		const { device } = await startYourTurn();
 		const { onFailure } = await speakToRecognizer(device, OWN_LINE);
 		await act(onFailure);

@@ -55,7 +55,7 @@ describe("sync", () => {
 		["a page", replyWithPortalPage],
 		["a redirect", replyWithRedirect],
 	])(
-		"keeps the queue, the session and the plan when a captive portal sends %s",
+		"keeps the queue, the session and the entitlement when a captive portal sends %s",
 		async (_, transport) => {
 			const { device, stores } = await openLearner({ tier: "gold" });
 			await stores.entitlement.getState().refresh();

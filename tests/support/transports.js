@@ -1,4 +1,4 @@
-// A transport stands between a fake device and the server, in the place of `fetch`.
+// A transport stands between a fake device and the server, instead of `fetch`.
 
 export async function refuseConnection() {
 	throw new TypeError("Network request failed");

@@ -38,7 +38,7 @@ func runPublish(ctx context.Context, command *cli.Command, client *publish.Clien
 	if err != nil {
 		return err
 	}
-	printPlan(command.Writer, publishPlan)
+	printPublishPlan(command.Writer, publishPlan)
 	result := "Published."
 	switch {
 	case publishPlan.CountSteps() == 0:
@@ -55,7 +55,7 @@ func runPublish(ctx context.Context, command *cli.Command, client *publish.Clien
 	return err
 }
 
-func printPlan(output io.Writer, publishPlan *publish.Plan) {
+func printPublishPlan(output io.Writer, publishPlan *publish.Plan) {
 	for _, change := range publishPlan.Changes {
 		fmt.Fprintf(output, "%-6s %-6s %s", change.Action, change.Kind, change.ID)
 		if change.Detail != "" {

@@ -49,7 +49,7 @@ func TestDeleteMe_LeavesNoRowOfUser(t *testing.T) {
 			"phraseId": "phrase-" + uuid.NewString(), "studyLang": "en", "textTarget": "Cheers", "explanation": "Şerefe",
 		}),
 	).RejectedEvents)
-	server.GrantPlan(client, api.PaidTierGold, 1)
+	server.GrantSubscription(client, api.PaidTierGold, 1)
 	requestCode(server)
 	submitCode(server, "wrong")
 

@@ -48,8 +48,8 @@ type User struct {
 	Revision        int64
 	ContentRevision int64
 
-	PlanSchedule entitlement.Schedule `gorm:"serializer:json"`
-	PeriodEndsAt *time.Time
+	SubscriptionSchedule entitlement.Schedule `gorm:"column:plan_schedule;serializer:json"`
+	PeriodEndsAt         *time.Time
 }
 
 // LockUser loads a user and locks the row until tx ends. Every transaction that writes a user's
@@ -99,7 +99,7 @@ func (u *User) SetPlacementRetryAt(studyLang api.StudyLang, retryAt time.Time) {
 
 // GetEntitlement returns the user's subscription at now.
 func (u *User) GetEntitlement(now time.Time) entitlement.Entitlement {
-	return u.PlanSchedule.GetEntitlement(now)
+	return u.SubscriptionSchedule.GetEntitlement(now)
 }
 
 // CanOpenLesson applies the access rule to the user.

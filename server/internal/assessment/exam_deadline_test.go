@@ -63,7 +63,7 @@ func TestGetMe_ReflectsAnAbandonedPassWithoutTheBackgroundJob(t *testing.T) {
 func TestStartExam_ReturnsThePassThatTimedOut(t *testing.T) {
 	t.Parallel()
 	candidate := apptest.NewExamCandidate(t, "")
-	candidate.Server.GrantPlan(candidate.Client, api.PaidTierPremium, 1)
+	candidate.Server.GrantSubscription(candidate.Client, api.PaidTierPremium, 1)
 	expected := candidate.StartExamWithAnswers(25)
 	candidate.Server.Clock.Advance(assessment.ExamDuration)
 

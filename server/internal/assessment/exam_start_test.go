@@ -17,7 +17,7 @@ func TestStartExam_IsLockedAt39Of40Lessons(t *testing.T) {
 	t.Parallel()
 	server := apptest.NewWithSubset(t, "en/a1")
 	client := server.SignIn(apptest.CandidateEmail)
-	server.GrantPlan(client, api.PaidTierPremium, 1)
+	server.GrantSubscription(client, api.PaidTierPremium, 1)
 	server.FinishLessons(client, apptest.ListLessonIDs("en-a1", 39)...)
 
 	client.Post("/exams", apptest.A1Exam).RequireError(http.StatusForbidden, "lessons_incomplete")
@@ -60,7 +60,7 @@ func TestStartExam_ResumesWithSavedAnswersAndRemainingTime(t *testing.T) {
 func TestStartExam_Waits24HoursAfterAFailWithPremium(t *testing.T) {
 	t.Parallel()
 	candidate := apptest.NewExamCandidate(t, "")
-	candidate.Server.GrantPlan(candidate.Client, api.PaidTierPremium, 1)
+	candidate.Server.GrantSubscription(candidate.Client, api.PaidTierPremium, 1)
 
 	result := candidate.TakeExam(apptest.A1Exam, 18)
 
@@ -74,7 +74,7 @@ func TestStartExam_Waits24HoursAfterAFailWithPremium(t *testing.T) {
 func TestStartExam_GivesGoldThreeImmediateAttemptsWithoutARepeatedQuestion(t *testing.T) {
 	t.Parallel()
 	candidate := apptest.NewExamCandidate(t, "")
-	candidate.Server.GrantPlan(candidate.Client, api.PaidTierGold, 1)
+	candidate.Server.GrantSubscription(candidate.Client, api.PaidTierGold, 1)
 
 	prompts := map[string]bool{}
 	for range 3 {
@@ -89,7 +89,7 @@ func TestStartExam_GivesGoldThreeImmediateAttemptsWithoutARepeatedQuestion(t *te
 func TestStartExam_LimitsGoldTo10StartsAnHour(t *testing.T) {
 	t.Parallel()
 	candidate := apptest.NewExamCandidate(t, "")
-	candidate.Server.GrantPlan(candidate.Client, api.PaidTierGold, 1)
+	candidate.Server.GrantSubscription(candidate.Client, api.PaidTierGold, 1)
 	expectedRetryAt := candidate.Server.Clock.Now().Add(time.Hour)
 	for range 10 {
 		candidate.TakeExam(apptest.A1Exam, 15)
@@ -106,7 +106,7 @@ func TestStartExam_LimitsGoldTo10StartsAnHour(t *testing.T) {
 // newCandidateWithResults returns a Gold learner who took the exam every hour, last an hour ago.
 func newCandidateWithResults(t *testing.T, correctCounts []int) apptest.ExamCandidate {
 	candidate := apptest.NewExamCandidate(t, "")
-	candidate.Server.GrantPlan(candidate.Client, api.PaidTierGold, 1)
+	candidate.Server.GrantSubscription(candidate.Client, api.PaidTierGold, 1)
 	for _, correctCount := range correctCounts {
 		candidate.TakeExam(apptest.A1Exam, correctCount)
 		candidate.Server.Clock.Advance(time.Hour)

@@ -42,7 +42,7 @@ func TestSubmitExam_FailsAt20CorrectWithScoresBySkill(t *testing.T) {
 func TestSubmitExam_KeepsTheLevelAfterPassingAnotherLevel(t *testing.T) {
 	t.Parallel()
 	candidate := apptest.NewExamCandidate(t, "")
-	candidate.Server.GrantPlan(candidate.Client, api.PaidTierPremium, 1)
+	candidate.Server.GrantSubscription(candidate.Client, api.PaidTierPremium, 1)
 	candidate.Server.FinishLessons(candidate.Client, "en-c2-lesson-1", "en-c2-lesson-2", "en-c2-lesson-3", "en-c2-lesson-4")
 	attempt := apptest.Decode[api.ExamAttempt](candidate.Post("/exams", apptest.JSON{"studyLang": "en", "level": "C2"}))
 

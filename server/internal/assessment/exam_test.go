@@ -45,7 +45,7 @@ func TestExamEndpoints_HideAnotherLearnersAttempt(t *testing.T) {
 func TestListExams_ReturnsTheNewestAttemptWithoutQuestions(t *testing.T) {
 	t.Parallel()
 	candidate := apptest.NewExamCandidate(t, "Deniz Kaya")
-	candidate.Server.GrantPlan(candidate.Client, api.PaidTierGold, 1)
+	candidate.Server.GrantSubscription(candidate.Client, api.PaidTierGold, 1)
 	candidate.TakeExam(apptest.A1Exam, 0)
 	expected := candidate.TakeExam(apptest.A1Exam, 23)
 	expected.Questions, expected.Answers = nil, nil

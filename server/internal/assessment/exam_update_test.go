@@ -89,7 +89,7 @@ func TestUpdateExam_ReportsNoLateAnswersForARepeatedSubmission(t *testing.T) {
 func TestUpdateExam_ShowsAnExamsSkillScoresOnlyWhenHalfIsCorrect(t *testing.T) {
 	t.Parallel()
 	candidate := apptest.NewExamCandidate(t, "")
-	candidate.Server.GrantPlan(candidate.Client, api.PaidTierGold, 1)
+	candidate.Server.GrantSubscription(candidate.Client, api.PaidTierGold, 1)
 
 	for correctCount, expectedScoreCount := range map[int]int{14: 0, 15: 4} {
 		actual := candidate.TakeExam(apptest.A1Exam, correctCount)

@@ -38,7 +38,7 @@ func TestPositionExam_IsLockedUntilEveryLessonIsFinished(t *testing.T) {
 	t.Parallel()
 	server := apptest.NewWithSubset(t, "en/restaurant")
 	client := server.SignIn(apptest.CandidateEmail)
-	server.GrantPlan(client, api.PaidTierPremium, 1)
+	server.GrantSubscription(client, api.PaidTierPremium, 1)
 	server.FinishLessons(client, apptest.ListLessonIDs("en-restaurant", 3)...)
 
 	client.Post("/exams", apptest.RestaurantExam).RequireError(http.StatusForbidden, "lessons_incomplete")

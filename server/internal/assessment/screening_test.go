@@ -24,7 +24,7 @@ func TestStartScreening_RequiresASubscription(t *testing.T) {
 func startScreening(t *testing.T) (apptest.ExamCandidate, api.ExamAttempt) {
 	server := apptest.NewWithSubset(t, "en/screening")
 	client := server.SignIn(apptest.CandidateEmail)
-	server.GrantPlan(client, api.PaidTierPremium, 1)
+	server.GrantSubscription(client, api.PaidTierPremium, 1)
 	return apptest.ExamCandidate{Client: client, Server: server}, apptest.Decode[api.ExamAttempt](client.Post("/screenings", englishTestBody))
 }
 

@@ -117,7 +117,7 @@ func TestCreateCheckout_RejectsUnlistedDuration(t *testing.T) {
 func TestGetEntitlement_ExpiresAtPeriodEndWithoutJob(t *testing.T) {
 	t.Parallel()
 	server, client := newBillingServer(t)
-	periodEnd := server.GrantPlan(client, api.PaidTierGold, 1).Entitlement.PeriodEnd
+	periodEnd := server.GrantSubscription(client, api.PaidTierGold, 1).Entitlement.PeriodEnd
 
 	server.Clock.Set(*periodEnd)
 
@@ -130,7 +130,7 @@ func TestExpirePeriods_HintsDevicesAtEndOfEachPeriod(t *testing.T) {
 	server, client := newBillingServer(t)
 	socket := client.Subscribe()
 	for _, tier := range []api.PaidTier{api.PaidTierPremium, api.PaidTierGold} {
-		server.GrantPlan(client, tier, 1)
+		server.GrantSubscription(client, tier, 1)
 		socket.WaitForHint("entitlement")
 	}
 
@@ -164,7 +164,7 @@ func TestGrantPlan_RejectsUnknownAddress(t *testing.T) {
 func TestRevokeGrant_EndsSubscription(t *testing.T) {
 	t.Parallel()
 	server, client := newBillingServer(t)
-	grant := server.GrantPlan(client, api.PaidTierGold, 6)
+	grant := server.GrantSubscription(client, api.PaidTierGold, 6)
 	server.Clock.Advance(time.Hour)
 
 	server.NewAdminClient().Delete("/admin/entitlements/" + grant.GrantID).RequireStatus(http.StatusNoContent)

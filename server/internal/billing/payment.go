@@ -56,7 +56,7 @@ func (s *Service) recordPayment(ctx context.Context, update payment) (entitlemen
 			return ErrPaymentConflict
 		}
 		now := s.Clock.Now()
-		user.PlanSchedule = stored.applyUpdate(update, user.PlanSchedule, now)
+		user.SubscriptionSchedule = stored.applyUpdate(update, user.SubscriptionSchedule, now)
 		result = user.GetEntitlement(now)
 		if err := tx.Save(&stored).Error; err != nil {
 			return err
@@ -107,6 +107,6 @@ func (p *payment) supersedes(stored payment) bool {
 }
 
 func saveSchedule(tx *gorm.DB, user *account.User, now time.Time) error {
-	user.PeriodEndsAt = user.PlanSchedule.GetNextChange(now)
-	return tx.Select("PlanSchedule", "PeriodEndsAt").Updates(user).Error
+	user.PeriodEndsAt = user.SubscriptionSchedule.GetNextChange(now)
+	return tx.Select("SubscriptionSchedule", "PeriodEndsAt").Updates(user).Error
 }

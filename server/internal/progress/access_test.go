@@ -34,7 +34,7 @@ func TestSync_RejectsFirstInterviewLessonOfLearnerWhoNeverSubscribed(t *testing.
 }
 
 func (f syncFixture) grantAndRefundSubscription() {
-	grant := f.server.GrantPlan(f.client, api.PaidTierPremium, 1)
+	grant := f.server.GrantSubscription(f.client, api.PaidTierPremium, 1)
 	f.server.Clock.Advance(time.Hour)
 	f.server.NewAdminClient().Delete("/admin/entitlements/" + grant.GrantID).RequireStatus(http.StatusNoContent)
 }
@@ -52,7 +52,7 @@ func TestSync_RejectsPaidLessonAfterRefund(t *testing.T) {
 func TestSync_AcceptsPaidLessonWhenOnlyLaterPaymentWasRefunded(t *testing.T) {
 	t.Parallel()
 	f := newSyncFixture(t)
-	f.server.GrantPlan(f.client, api.PaidTierPremium, 1)
+	f.server.GrantSubscription(f.client, api.PaidTierPremium, 1)
 	f.server.Clock.Advance(60 * oneDay)
 
 	f.grantAndRefundSubscription()
@@ -63,7 +63,7 @@ func TestSync_AcceptsPaidLessonWhenOnlyLaterPaymentWasRefunded(t *testing.T) {
 func TestSync_AcceptsPaidLessonLongAfterSubscriptionEnded(t *testing.T) {
 	t.Parallel()
 	f := newSyncFixture(t)
-	f.server.GrantPlan(f.client, api.PaidTierPremium, 1)
+	f.server.GrantSubscription(f.client, api.PaidTierPremium, 1)
 
 	f.server.Clock.Advance(210 * oneDay)
 

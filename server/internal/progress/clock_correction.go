@@ -11,7 +11,7 @@ import (
 	"gangway/internal/streak"
 )
 
-// A clock that was set by hand to a ship's time stays within this. One with a wrong date does not.
+// A clock that was set manually to a ship's time stays within this. One with a wrong date does not.
 const maxClockSkew = 23 * time.Hour
 
 // No time zone has a later date than this one.

@@ -25,7 +25,7 @@ func TestSync_TransfersAtMost8KBForOneDay(t *testing.T) {
 	t.Parallel()
 	f := newSyncFixture(t)
 	require.NoError(t, f.server.DB.Exec(makeItemsDistinctQuery).Error)
-	f.server.GrantPlan(f.client, api.PaidTierPremium, 1)
+	f.server.GrantSubscription(f.client, api.PaidTierPremium, 1)
 	var lessonIDs []string
 	for index := range 40 {
 		lessonIDs = append(lessonIDs, fmt.Sprintf("en-a1-lesson-%d", index+1))

@@ -59,7 +59,7 @@ func (h *Hub) ServeWebSocket(writer http.ResponseWriter, request *http.Request, 
 }
 
 func buildCloseMessage(err error) []byte {
-	if appErr, ok := asUnauthorized(err); ok {
+	if appErr, ok := findUnauthorizedError(err); ok {
 		return websocket.FormatCloseMessage(CloseUnauthorized, appErr.Code)
 	}
 	if errors.Is(err, apperror.ErrRateLimited) {
@@ -147,7 +147,7 @@ func (c *connection) checkSession(ctx context.Context) (Subscriber, error) {
 // detectRevocation ignores a database outage, which says nothing about the session.
 func (c *connection) detectRevocation(ctx context.Context) error {
 	_, err := c.checkSession(ctx)
-	if _, ok := asUnauthorized(err); ok {
+	if _, ok := findUnauthorizedError(err); ok {
 		return err
 	}
 	return nil
@@ -169,7 +169,7 @@ func (c *connection) writeMessage(messageType string) error {
 	return c.socket.WriteJSON(map[string]string{"type": messageType})
 }
 
-func asUnauthorized(err error) (*apperror.Error, bool) {
+func findUnauthorizedError(err error) (*apperror.Error, bool) {
 	appErr, ok := errors.AsType[*apperror.Error](err)
 	return appErr, ok && appErr.Kind == apperror.KindUnauthenticated
 }

@@ -34,7 +34,7 @@ func TestWebSocket_SendsNoHintForOwnSyncOrAnotherLearner(t *testing.T) {
 
 	syncSettingsChange(server, client)
 	syncSettingsChange(server, server.SignIn("other@example.com"))
-	server.GrantPlan(client, api.PaidTierGold, 1)
+	server.GrantSubscription(client, api.PaidTierGold, 1)
 
 	assert.Equal(t, "entitlement", socket.ReadHint().Type)
 }
@@ -55,7 +55,7 @@ func TestWebSocket_ClosesOnlyRevokedSession(t *testing.T) {
 	revoked.Delete("/auth/session").RequireStatus(http.StatusNoContent)
 
 	assert.Equal(t, &websocket.CloseError{Code: 4401, Text: "unauthorized"}, revokedSocket.ReadClose())
-	server.GrantPlan(otherDevice, api.PaidTierGold, 1)
+	server.GrantSubscription(otherDevice, api.PaidTierGold, 1)
 	assert.Equal(t, "entitlement", otherSocket.ReadHint().Type)
 }
 

@@ -9,7 +9,7 @@ import { createVocabulary } from "./vocabulary";
 
 const TOPIC_WEIGHT = 0.5;
 const MIN_FRAGMENT_LENGTH = 4;
-// A fragment of this length is as good as a whole word. A shorter one may be a coincidence.
+// A fragment of this length scores as a whole word. A shorter one may be a coincidence.
 const CERTAIN_FRAGMENT_LENGTH = 10;
 const MIN_PART_LENGTH = 2;
 const MAX_CACHED_WORD_COUNT = 100;

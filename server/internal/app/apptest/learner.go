@@ -51,8 +51,8 @@ func (s *Server) FinishLessons(client *Client, lessonIDs ...string) api.SyncResp
 	return response
 }
 
-// GrantPlan gives the client's learner a subscription through the admin endpoint.
-func (s *Server) GrantPlan(client *Client, tier api.PaidTier, planMonths int) api.Grant {
+// GrantSubscription gives the client's learner a subscription through the admin endpoint.
+func (s *Server) GrantSubscription(client *Client, tier api.PaidTier, planMonths int) api.Grant {
 	s.t.Helper()
 	return client.grantPlan(tier, planMonths)
 }
