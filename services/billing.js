@@ -1,4 +1,6 @@
 /** @import { Entitlement, PlanList } from "./api/schema" */
+/** @import { Api } from "./api/createApi" */
+/** @import { Services } from "./createServices" */
 
 /**
  * @typedef {object} Billing
@@ -9,7 +11,10 @@
  * @property {() => Promise<Entitlement>} getEntitlement
  */
 
-/** @returns {Billing} */
+/**
+ * @param {{api: Api, webSheet: Services["webSheet"]}} dependencies
+ * @returns {Billing}
+ */
 export function createBilling({ api, webSheet }) {
 	return {
 		getPriceList: api.billing.listPlans,

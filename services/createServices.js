@@ -21,6 +21,8 @@ import { createSpeech } from "./device/speech";
 import { useRecorder } from "./device/useRecorder";
 import { createWebSheet } from "./webSheet";
 
+/** @typedef {ReturnType<typeof createServices>} Services */
+
 const DOUBLE_TAP_INTERVAL_MS = 300;
 
 /**

@@ -13,6 +13,9 @@ export function useAppContext() {
  * Subscribes to the part that `selector` picks from the store named `storeName`. A covered screen
  * sees a change only when it is focused again: `freezeOnBlur` does not freeze the screen directly
  * below the top one.
+ *
+ * @param {string} storeName
+ * @param {(state: object) => unknown} [selector]
  */
 export function useAppStore(storeName, selector) {
 	const store = useAppContext().stores[storeName];

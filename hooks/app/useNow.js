@@ -6,6 +6,7 @@ const MINUTE_MS = 60_000;
 /**
  * Returns a clock reading that is renewed every `intervalMs` and on return to the foreground.
  *
+ * @param {number} [intervalMs]
  * @returns {import("../../src/domain/assessments").ClockReading}
  */
 export function useNow(intervalMs = MINUTE_MS) {

@@ -6,7 +6,13 @@ import { useAction } from "../ui/useAction";
 import { useDownloadContext } from "./useDownloadContext";
 import { useQueueStatus } from "./useQueueStatus";
 
-/** Returns the download state and actions of the lessons of `course` that the learner may fetch. */
+/** @import { Course } from "../../services/api/schema" */
+
+/**
+ * Returns the download state and actions of the lessons of `course` that the learner may fetch.
+ *
+ * @param {Course} course
+ */
 export function useCourseDownload(course) {
 	const { canPlay } = useAccess();
 	const context = useDownloadContext();

@@ -8,6 +8,7 @@ const SLOW_DOWNLOAD_MS = 4_000;
 /**
  * Returns the local URI of a media `url`, and downloads the file when the device lacks it.
  *
+ * @param {string} [url]
  * @returns {{uri: string | null, isUnavailable: boolean}} `isUnavailable` is true when there is no
  *   `url`, or its download has failed or is slow.
  */

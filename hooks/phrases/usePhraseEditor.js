@@ -7,7 +7,11 @@ import { useToast } from "../ui/useToast";
 import { useUser } from "../app/useUser";
 import { useValidatedForm } from "../ui/useValidatedForm";
 
-/** Returns the form of the learner's own phrase with `phraseId`, or of a new one. */
+/**
+ * Returns the form of the learner's own phrase with `phraseId`, or of a new one.
+ *
+ * @param {string} [phraseId]
+ */
 export function usePhraseEditor(phraseId) {
 	const navigation = useNavigation();
 	const { crypto } = useAppContext().services;

@@ -5,6 +5,7 @@ import { useToast } from "./useToast";
  * Wraps an asynchronous event handler. Calls are ignored while one is pending, and a failure is
  * shown as a toast.
  *
+ * @param {(...args: unknown[]) => unknown} action
  * @returns {[(...args: unknown[]) => Promise<void>, boolean]} The handler, and whether it is pending.
  */
 export function useAction(action) {

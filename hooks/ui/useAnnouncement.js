@@ -1,7 +1,11 @@
 import { useEffect } from "react";
 import { AccessibilityInfo } from "react-native";
 
-/** Has the screen reader speak `message` whenever it appears or changes. */
+/**
+ * Has the screen reader speak `message` whenever it appears or changes.
+ *
+ * @param {string} [message]
+ */
 export function useAnnouncement(message) {
 	useEffect(() => {
 		if (message) AccessibilityInfo.announceForAccessibility(message);

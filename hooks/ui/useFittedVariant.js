@@ -6,6 +6,9 @@ const AVERAGE_GLYPH_WIDTH = 0.58;
 /**
  * Returns the first of `variants` in which `text` splits no word and keeps to `maxLineCount`, or
  * else the last. `reservedWidth` is the screen width that the text cannot use.
+ *
+ * @param {string} text
+ * @param {{variants: string[], reservedWidth: number, maxLineCount?: number}} options
  */
 export function useFittedVariant(text, { variants, reservedWidth, maxLineCount = 3 }) {
 	const { width, fontScale } = useWindowDimensions();

@@ -9,7 +9,11 @@ export function useTheme() {
 	return useContext(ThemeContext);
 }
 
-/** Returns `createStyles(theme)`, computed once for all instances of a component. */
+/**
+ * Returns `createStyles(theme)`, computed once for all instances of a component.
+ *
+ * @param {(theme: ReturnType<typeof useTheme>) => object} createStyles
+ */
 export function useStyles(createStyles) {
 	return getStyleSheet(createStyles, useTheme());
 }

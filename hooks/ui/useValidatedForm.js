@@ -4,6 +4,8 @@ import { useForm } from "react-hook-form";
 /**
  * Sets up a form whose rules come from a joi `schema`. When `onSubmit` fails, the typed text stays
  * and the error appears beside the last field.
+ *
+ * @param {{schema: import("joi").Schema, defaultValues: object, onSubmit: (values: object) => Promise<void>}} options
  */
 export function useValidatedForm({ schema, defaultValues, onSubmit }) {
 	const { control, handleSubmit, setError, clearErrors, reset, formState } = useForm({

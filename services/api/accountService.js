@@ -1,8 +1,13 @@
 import { DOWNLOAD_TIMEOUT_MS, hasField } from "./httpClient";
 
 /** @import { DataExport, Session } from "./schema" */
+/** @import { SendRequest } from "./httpClient" */
 
-/** Creates the calls that open and close sessions, and export and delete accounts. */
+/**
+ * Creates the calls that open and close sessions, and export and delete accounts.
+ *
+ * @param {SendRequest} sendRequest
+ */
 export function createAccountService(sendRequest) {
 	async function createSession(path, body) {
 		return (await sendRequest("POST", path, { body, isExpected: hasField("token") })).data;

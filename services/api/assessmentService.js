@@ -1,8 +1,13 @@
 import { hasField } from "./httpClient";
 
 /** @import { ExamAttempt, ExamUpdate, Placement, PlacementResult } from "./schema" */
+/** @import { SendRequest } from "./httpClient" */
 
-/** Creates the calls for the placement test, exams and the screening test. */
+/**
+ * Creates the calls for the placement test, exams and the screening test.
+ *
+ * @param {SendRequest} sendRequest
+ */
 export function createAssessmentService(sendRequest) {
 	async function requestAttempt(method, path, options) {
 		const isExpected = hasField("remainingSeconds");

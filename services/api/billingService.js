@@ -1,6 +1,12 @@
 import { hasField } from "./httpClient";
 
-/** Creates the calls behind the Billing interface. */
+/** @import { SendRequest } from "./httpClient" */
+
+/**
+ * Creates the calls behind the Billing interface.
+ *
+ * @param {SendRequest} sendRequest
+ */
 export function createBillingService(sendRequest) {
 	return {
 		/** @returns {Promise<import("./schema").PlanList>} */

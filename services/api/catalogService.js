@@ -1,10 +1,15 @@
 import { DOWNLOAD_TIMEOUT_MS, hasField } from "./httpClient";
 
 /** @import { Course, Lesson } from "./schema" */
+/** @import { SendRequest } from "./httpClient" */
 
 const BINARY_CONTENT_TYPE = /^(application\/zip|audio\/|image\/)/;
 
-/** Creates the calls that read courses, lessons and media. */
+/**
+ * Creates the calls that read courses, lessons and media.
+ *
+ * @param {SendRequest} sendRequest
+ */
 export function createCatalogService(sendRequest) {
 	async function downloadBytes(path, options) {
 		const { data, response } = await sendRequest("GET", path, {

@@ -1,6 +1,12 @@
 import { hasField } from "./httpClient";
 
-/** Creates the calls that list and issue certificates. */
+/** @import { SendRequest } from "./httpClient" */
+
+/**
+ * Creates the calls that list and issue certificates.
+ *
+ * @param {SendRequest} sendRequest
+ */
 export function createCertificateService(sendRequest) {
 	return {
 		/** @returns {Promise<import("./schema").CertificateList>} */

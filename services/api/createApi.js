@@ -7,6 +7,8 @@ import { createHttpClient } from "./httpClient";
 import { createLiveUpdateService } from "./liveUpdateService";
 import { createSyncService } from "./syncService";
 
+/** @typedef {ReturnType<typeof createApi>} Api */
+
 /**
  * Creates the API for one session, so that a late request can never carry another user's token.
  *

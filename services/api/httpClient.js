@@ -1,10 +1,16 @@
 import createClient from "openapi-fetch";
 import { AppError } from "../../src/domain/appError";
 
+/** @typedef {ReturnType<typeof createHttpClient>} SendRequest */
+
 const DEFAULT_TIMEOUT_MS = 25_000;
 export const DOWNLOAD_TIMEOUT_MS = 120_000;
 
-/** Returns an `isExpected` predicate for a JSON object that has `fieldName`. */
+/**
+ * Returns an `isExpected` predicate for a JSON object that has `fieldName`.
+ *
+ * @param {string} fieldName
+ */
 export function hasField(fieldName) {
 	return ({ data }) => data?.[fieldName] !== undefined;
 }

@@ -3,7 +3,11 @@ import { computeRetryDelayMs } from "../../src/domain/backoff";
 const TOPICS = ["entitlement", "progress", "certificates", "exams"];
 const UNAUTHORIZED_CLOSE_CODE = 4401;
 
-/** Creates the subscription to the server's hints that something changed. */
+/**
+ * Creates the subscription to the server's hints that something changed.
+ *
+ * @param {{baseUrl: string, getToken: () => string, WebSocket: typeof WebSocket}} dependencies
+ */
 export function createLiveUpdateService({ baseUrl, getToken, WebSocket }) {
 	const socketUrl = `${baseUrl.replace(/^http/, "ws")}/ws`;
 

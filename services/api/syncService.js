@@ -1,5 +1,7 @@
 import { gzipSync, strToU8 } from "fflate";
 
+/** @import { SendRequest } from "./httpClient" */
+
 const SYNC_TIMEOUT_MS = 60_000;
 const LIST_FIELDS = [
 	"rejectedEvents",
@@ -10,7 +12,11 @@ const LIST_FIELDS = [
 	"favorites",
 ];
 
-/** Creates the call that exchanges queued events for the server's changes. */
+/**
+ * Creates the call that exchanges queued events for the server's changes.
+ *
+ * @param {SendRequest} sendRequest
+ */
 export function createSyncService(sendRequest) {
 	return {
 		/**

@@ -3,10 +3,13 @@ import { getLessonId } from "../../src/domain/contentIds";
 import { buildCardContents } from "../../src/domain/progress/cardContent";
 
 /** @import { QueuedEvent } from "../../src/domain/progressReducer" */
+/** @import { LessonFiles } from "./lessonFiles" */
 
 /**
  * Gives the cards that queued events add their content, from the lesson files. Months of it would
  * not fit into the queue.
+ *
+ * @param {LessonFiles} lessonFiles
  */
 export function createCardContentCache(lessonFiles) {
 	const contentsByLessonId = new Map();

@@ -1,6 +1,8 @@
 import { ignoreAppError } from "../../src/domain/appError";
 
 /** @import { QueuedEvent } from "../../src/domain/progressReducer" */
+/** @import { Services } from "../createServices" */
+/** @import { UserStorage } from "./userStorage" */
 
 const KEY_PREFIX = "event:";
 const SEQUENCE_DIGITS = 10;
@@ -10,6 +12,8 @@ const QUEUE_ID_LENGTH = 12;
 /**
  * Loads the durable queue of unsynced events. Each event has its own key, so appending costs the
  * same at any length. There is no queue to write to unless the load succeeded.
+ *
+ * @param {{storage: UserStorage, crypto: Services["crypto"]}} dependencies
  */
 export async function openEventQueue({ storage, crypto }) {
 	const entriesByEventId = new Map();

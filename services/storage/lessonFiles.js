@@ -4,10 +4,19 @@ import { listMediaUrls } from "../../src/domain/lessonItems";
 import { getMediaPath } from "./mediaCache";
 
 /** @import { Lesson } from "../api/schema" */
+/** @import { Api } from "../api/createApi" */
+/** @import { MediaCache } from "./mediaCache" */
+/** @import { Services } from "../createServices" */
+/** @import { UserStorage } from "./userStorage" */
+/** @typedef {ReturnType<typeof createLessonFiles>} LessonFiles */
 
 const LESSON_DIRECTORY = "lessons";
 
-/** Creates the device's copy of lesson bodies, and the extractor of lesson packs. */
+/**
+ * Creates the device's copy of lesson bodies, and the extractor of lesson packs.
+ *
+ * @param {{storage: UserStorage, media: MediaCache, api: Api, crypto: Services["crypto"]}} dependencies
+ */
 export function createLessonFiles({ storage, media, api, crypto }) {
 	const getPath = (lessonId) => `${LESSON_DIRECTORY}/${lessonId}.json`;
 

@@ -1,5 +1,10 @@
 import { AppError } from "../../src/domain/appError";
 
+/** @import { Api } from "../api/createApi" */
+/** @import { Services } from "../createServices" */
+/** @import { UserStorage } from "./userStorage" */
+/** @typedef {ReturnType<typeof createMediaCache>} MediaCache */
+
 const MEDIA_DIRECTORY = "media";
 const PARALLEL_DOWNLOAD_COUNT = 4;
 // These concern one file. Any other error is likely to fail the following files too.
@@ -7,12 +12,20 @@ const FILE_ERROR_CODES = ["not_found", "corrupt_download"];
 
 const isGeneralError = ({ code }) => !FILE_ERROR_CODES.includes(code);
 
-/** Returns the path of `/media/<sha256>.<extension>`, both in a pack and on the device. */
+/**
+ * Returns the path of `/media/<sha256>.<extension>`, both in a pack and on the device.
+ *
+ * @param {string} url
+ */
 export function getMediaPath(url) {
 	return url.slice(1);
 }
 
-/** Creates the device's copy of pictures and clips. A file is stored only if it matches its digest. */
+/**
+ * Creates the device's copy of pictures and clips. A file is stored only if it matches its digest.
+ *
+ * @param {{storage: UserStorage, api: Api, crypto: Services["crypto"]}} dependencies
+ */
 export function createMediaCache({ storage, api, crypto }) {
 	const downloadsByUrl = new Map();
 

@@ -1,5 +1,7 @@
 import { createProgress, mergeChanges, serializeProgress } from "../../src/domain/progressState";
 
+/** @import { UserStorage } from "./userStorage" */
+
 /**
  * The server's state as of `cursor`.
  *
@@ -36,7 +38,11 @@ export function writeSnapshot(storage, snapshot) {
 	return storage.writeFile(SNAPSHOT_PATH, JSON.stringify(stored));
 }
 
-/** Makes the next session load everything from the server. */
+/**
+ * Makes the next session load everything from the server.
+ *
+ * @param {UserStorage} storage
+ */
 export function removeSnapshot(storage) {
 	return storage.removeFile(SNAPSHOT_PATH);
 }

@@ -1,11 +1,17 @@
 import { AppError } from "../../src/domain/appError";
 
+/** @import { Services } from "../createServices" */
+/** @typedef {ReturnType<typeof createUserStorage>} UserStorage */
+
 // Part of every key and path. A change to a stored shape needs a new version and a migration.
 const FORMAT_VERSION = "v1";
 
 /**
  * Scopes the key-value store and the document directory to one user, and turns every failure into
  * the AppError `storage_failed`.
+ *
+ * @param {Services} services
+ * @param {string} userId
  */
 export function createUserStorage({ keyValue, files }, userId) {
 	const keyPrefix = `${FORMAT_VERSION}:${userId}:`;

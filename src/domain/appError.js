@@ -13,7 +13,11 @@ export class AppError extends Error {
 	}
 }
 
-/** A rejection handler for work whose failure needs no action. Programming errors still surface. */
+/**
+ * A rejection handler for work whose failure needs no action. Programming errors still surface.
+ *
+ * @param {unknown} error
+ */
 export function ignoreAppError(error) {
 	if (!(error instanceof AppError)) throw error;
 }

@@ -4,7 +4,12 @@ import { isOwnCourse } from "./access";
 /** @typedef {import("./progressState").Progress["lessons"]} LessonProgressById */
 /** @typedef {{course: Course, lesson: LessonSummary}} CourseLesson */
 
-/** Reports whether the lesson with `lessonId` was finished at least once. */
+/**
+ * Reports whether the lesson with `lessonId` was finished at least once.
+ *
+ * @param {LessonProgressById} lessonProgress
+ * @param {string} lessonId
+ */
 export function isLessonDone(lessonProgress, lessonId) {
 	return lessonProgress.get(lessonId)?.status === "done";
 }

@@ -2,7 +2,7 @@ import { Map as ImmutableMap, Set as ImmutableSet } from "immutable";
 import { getStudyLang } from "./contentIds";
 import { pickContent } from "./progress/cardContent";
 
-/** @import { InterviewAnswer, ItemContent, LessonProgress, Phrase, ReviewCard, SyncResponse, User } from "../../services/api/schema" */
+/** @import { Favorite, InterviewAnswer, ItemContent, LessonProgress, Phrase, ReviewCard, SyncResponse, User } from "../../services/api/schema" */
 
 /**
  * Persistent collections keep the cost of applying one event independent of the history's size.
@@ -93,7 +93,12 @@ export function serializeProgress(progress) {
 	};
 }
 
-/** Adds `itemId` to `favoriteIds`, or removes it. */
+/**
+ * Adds `itemId` to `favoriteIds`, or removes it.
+ *
+ * @param {Progress["favoriteIds"]} favoriteIds
+ * @param {Favorite} favorite
+ */
 export function applyFavorite(favoriteIds, { itemId, isFavorite }) {
 	return isFavorite ? favoriteIds.add(itemId) : favoriteIds.delete(itemId);
 }

@@ -12,6 +12,7 @@ const FORGOT_PENALTY_TENTHS = 2;
 /**
  * Creates a card that is due on the day after `localDate`.
  *
+ * @param {{itemId: string, studyLang: string, occurredAt: string, localDate: string}} source
  * @returns {ReviewCard}
  */
 export function createCard({ itemId, studyLang, occurredAt, localDate }) {

@@ -12,7 +12,11 @@ export function formatTimestamp(instant, offsetMinutes) {
 	return localTime.replace("Z", `${offsetMinutes < 0 ? "-" : "+"}${offset}`);
 }
 
-/** Returns the UTC offset of an RFC 3339 `timestamp`, positive in the east. */
+/**
+ * Returns the UTC offset of an RFC 3339 `timestamp`, positive in the east.
+ *
+ * @param {string} timestamp
+ */
 export function getUtcOffsetMs(timestamp) {
 	return Date.parse(timestamp.replace(/[+-]\d\d:\d\d$/, "Z")) - Date.parse(timestamp);
 }

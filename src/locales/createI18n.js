@@ -2,7 +2,11 @@ import { createInstance } from "i18next";
 import en from "./en";
 import tr from "./tr";
 
-/** Creates the translator of the interface text, starting in `language`. */
+/**
+ * Creates the translator of the interface text, starting in `language`.
+ *
+ * @param {string} language
+ */
 export function createI18n(language) {
 	const i18n = createInstance();
 	i18n.init({

@@ -1,6 +1,10 @@
 const LOCALES = { tr: "tr-TR", en: "en-GB" };
 
-/** Creates the number and date formatters of an interface language. */
+/**
+ * Creates the number and date formatters of an interface language.
+ *
+ * @param {string} language
+ */
 export function createFormatters(language) {
 	const locale = LOCALES[language];
 	const formatUtcDate = (value, options) =>
@@ -35,12 +39,20 @@ export function createFormatters(language) {
 	};
 }
 
-/** Formats `value` with at least two digits. */
+/**
+ * Formats `value` with at least two digits.
+ *
+ * @param {number} value
+ */
 export function padTwoDigits(value) {
 	return String(value).padStart(2, "0");
 }
 
-/** Formats a duration as MM:SS, or as HH:MM:SS from one hour up. */
+/**
+ * Formats a duration as MM:SS, or as HH:MM:SS from one hour up.
+ *
+ * @param {number} totalSeconds
+ */
 export function formatCountdown(totalSeconds) {
 	const hours = Math.floor(totalSeconds / 3600);
 	const parts = [Math.floor(totalSeconds / 60) % 60, totalSeconds % 60];

@@ -1,7 +1,15 @@
 import { listCollectionJobs, listSmallUpdateJobs } from "../domain/downloadJobs";
 import { listAllCourses } from "./catalogStore";
 
-/** Queues what arrives without being asked for: the collections' text, and small updates. */
+/** @import { LearnerStores } from "./dependencies" */
+/** @import { Services } from "../../services/createServices" */
+
+/**
+ * Queues what arrives without being asked for: the collections' text, and small updates.
+ *
+ * @param {LearnerStores} stores
+ * @param {Services["clock"]} clock
+ */
 export function enqueueAutomaticDownloads(stores, clock) {
 	const { user, lessons: lessonProgress } = stores.progress.getState().progress;
 	const context = {

@@ -3,6 +3,8 @@ import { enqueueAutomaticDownloads } from "./automaticDownloads";
 import { getCatalogScope, refreshCatalogs } from "./catalogRefresh";
 import { createRetryingTask } from "./retryingTask";
 
+/** @import { StoreDependencies } from "./dependencies" */
+
 // A request that always fails while the probe succeeds would otherwise retry without backoff.
 const MIN_RECOVERY_INTERVAL_MS = 30_000;
 
@@ -31,7 +33,11 @@ function createTasks(stores, clock) {
 	};
 }
 
-/** Creates the runner of the tasks that synchronize one learner's stores with the server. */
+/**
+ * Creates the runner of the tasks that synchronize one learner's stores with the server.
+ *
+ * @param {Pick<StoreDependencies, "api" | "clock">} dependencies
+ */
 export function createBackgroundSync({ api, clock }) {
 	let tasks = {};
 

@@ -1,3 +1,5 @@
+/** @import { LearnerStores } from "./dependencies" */
+
 /**
  * Returns which catalogs the device needs. Until a first lesson is finished, that is only the
  * outline of the study language, so that a slow connection is free for that lesson.
@@ -10,7 +12,11 @@ export function getCatalogScope({ user, lessons }) {
 	return user.position ? user.studyLang : null;
 }
 
-/** Refreshes the catalogs of `getCatalogScope`. */
+/**
+ * Refreshes the catalogs of `getCatalogScope`.
+ *
+ * @param {LearnerStores} stores
+ */
 export async function refreshCatalogs({ progress, catalog }) {
 	const scope = getCatalogScope(progress.getState().progress);
 	if (scope === "all") await catalog.getState().refresh();

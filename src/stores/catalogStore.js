@@ -1,12 +1,22 @@
 import { createStore } from "zustand/vanilla";
 import { STUDY_LANGS } from "../domain/options";
 
-/** @returns {import("../../services/api/schema").Course[]} The courses of every study language. */
+/** @import { Course } from "../../services/api/schema" */
+/** @import { StoreDependencies } from "./dependencies" */
+
+/**
+ * @param {Record<string, {courses: Course[]} | null>} catalogs
+ * @returns {import("../../services/api/schema").Course[]} The courses of every study language.
+ */
 export function listAllCourses(catalogs) {
 	return STUDY_LANGS.flatMap((studyLang) => catalogs[studyLang]?.courses ?? []);
 }
 
-/** @returns {import("../../services/api/schema").LessonSummary | undefined} */
+/**
+ * @param {Record<string, {courses: Course[]} | null>} catalogs
+ * @param {string} lessonId
+ * @returns {import("../../services/api/schema").LessonSummary | undefined}
+ */
 export function findLessonSummary(catalogs, lessonId) {
 	return listAllCourses(catalogs)
 		.filter((course) => lessonId.startsWith(course.id))
@@ -14,7 +24,11 @@ export function findLessonSummary(catalogs, lessonId) {
 		.find(({ id }) => id === lessonId);
 }
 
-/** Loads the store of course lists. It keeps every language, so that switching works offline. */
+/**
+ * Loads the store of course lists. It keeps every language, so that switching works offline.
+ *
+ * @param {Pick<StoreDependencies, "storage" | "api">} dependencies
+ */
 export async function openCatalogStore({ storage, api }) {
 	const getPath = (studyLang) => `catalog-${studyLang}.json`;
 	const storedCatalogs = {};

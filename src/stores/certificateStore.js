@@ -4,10 +4,15 @@ import { filterByBank, getBankKey } from "../domain/assessments";
 import { createMutex } from "./mutex";
 
 /** @import { Certificate, CertificateList } from "../../services/api/schema" */
+/** @import { StoreDependencies } from "./dependencies" */
 
 const CERTIFICATES_PATH = "certificates.json";
 
-/** Loads the store of the learner's certificates, which stay readable offline. */
+/**
+ * Loads the store of the learner's certificates, which stay readable offline.
+ *
+ * @param {Pick<StoreDependencies, "storage" | "api" | "clock">} dependencies
+ */
 export async function openCertificateStore({ storage, api, clock }) {
 	const stored = await storage.readJsonFile(CERTIFICATES_PATH);
 	// Keeps an older response from replacing a newer one.

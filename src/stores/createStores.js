@@ -6,7 +6,13 @@ import { createSettingsStore } from "./settingsStore";
 import { createSignInStore } from "./signInStore";
 import { createToastStore } from "./toastStore";
 
-/** Builds the stores that exist without a session. `session` opens the learner's own stores. */
+/** @import { Services } from "../../services/createServices" */
+
+/**
+ * Builds the stores that exist without a session. `session` opens the learner's own stores.
+ *
+ * @param {Services} services
+ */
 export function createStores(services) {
 	const connection = createConnectionStore(services);
 	const session = createSessionStore(services, connection);

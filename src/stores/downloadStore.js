@@ -15,12 +15,17 @@ import { findLessonSummary } from "./catalogStore";
 import { createMutex } from "./mutex";
 
 /** @import { DownloadJob, DownloadQueue } from "../domain/downloadQueue" */
+/** @import { StoreDependencies } from "./dependencies" */
 
 const QUEUE_KEY = "downloads";
 // These end without the learner's action, so background sync retries them.
 const TRANSIENT_ERROR_CODES = ["offline", "unavailable", "rate_limited"];
 
-/** Loads the store of the download queue. Its jobs and removals continue after a restart. */
+/**
+ * Loads the store of the download queue. Its jobs and removals continue after a restart.
+ *
+ * @param {Pick<StoreDependencies, "storage" | "lessons" | "catalog" | "requestDownload">} dependencies
+ */
 export async function openDownloadStore({ storage, lessons, catalog, requestDownload }) {
 	const findSummary = (lessonId) => findLessonSummary(catalog.getState().catalogs, lessonId);
 	const toLessonJob = (id) => createLessonJob(findSummary(id) ?? { id });

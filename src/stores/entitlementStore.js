@@ -4,11 +4,17 @@ import { ignoreAppError } from "../domain/appError";
 import { getPaidUntilMs } from "../domain/paywall";
 import { createMutex } from "./mutex";
 
+/** @import { StoreDependencies } from "./dependencies" */
+
 const ENTITLEMENT_KEY = "entitlement";
 const CONFIRMATION_POLL_COUNT = 10;
 const CONFIRMATION_POLL_INTERVAL_MS = 1_000;
 
-/** Loads the store of the last known entitlement and the time of its refresh. */
+/**
+ * Loads the store of the last known entitlement and the time of its refresh.
+ *
+ * @param {Pick<StoreDependencies, "storage" | "billing" | "clock">} dependencies
+ */
 export async function openEntitlementStore({ storage, billing, clock }) {
 	const stored = await storage.readValue(ENTITLEMENT_KEY);
 	// Keeps a slow, older response from replacing a newer one.

@@ -14,7 +14,15 @@ import { openPlacementStore } from "./placementStore";
 import { openProgressStore } from "./progressStore";
 import { openRecordingStore } from "./recordingStore";
 
-/** Loads one learner's stores from the device. A session gets new ones, so none outlives its user. */
+/** @import { Api } from "../../services/api/createApi" */
+/** @import { Services } from "../../services/createServices" */
+/** @import { User } from "../../services/api/schema" */
+
+/**
+ * Loads one learner's stores from the device. A session gets new ones, so none outlives its user.
+ *
+ * @param {{services: Services, api: Api, user: User, saveToken: (token: string) => Promise<void>}} session
+ */
 export async function openLearnerStores({ services, api, user, saveToken }) {
 	const { clock, crypto } = services;
 	const storage = createUserStorage(services, user.id);

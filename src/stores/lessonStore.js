@@ -6,12 +6,15 @@ import { listMediaUrls } from "../domain/lessonItems";
 import { createMutex } from "./mutex";
 
 /** @import { Lesson } from "../../services/api/schema" */
+/** @import { StoreDependencies } from "./dependencies" */
 
 const INDEX_KEY = "lessons";
 
 /**
  * Loads the store of the lessons that the device holds. Only the download queue calls
  * the `install…` functions and `evictLessons`, one at a time.
+ *
+ * @param {Pick<StoreDependencies, "storage" | "api" | "media" | "lessonFiles" | "retention" | "progress" | "requestMedia">} dependencies
  */
 export async function openLessonStore({
 	storage,

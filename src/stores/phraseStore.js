@@ -7,6 +7,8 @@ import { indexEntry, toPhraseEntry } from "../domain/phraseSearch";
 import { listSituations } from "../domain/shiftPhrases";
 import { createMutex } from "./mutex";
 
+/** @import { StoreDependencies } from "./dependencies" */
+
 function indexLesson(lesson) {
 	const addRole = (item) =>
 		item.speaker === "partner" ? { ...item, role: lesson.roles.partner } : item;
@@ -25,7 +27,11 @@ function listSyncedItems({ cards, favoriteItems }, studyLang) {
 		.map(([id, item]) => ({ ...item, id }));
 }
 
-/** Creates the store of what Phrases lists and searches. */
+/**
+ * Creates the store of what Phrases lists and searches.
+ *
+ * @param {Pick<StoreDependencies, "lessonFiles">} dependencies
+ */
 export function createPhraseStore({ lessonFiles }) {
 	const indexedLessons = new Map();
 	const indexedEntries = new Map();

@@ -1,5 +1,7 @@
 import { createStore } from "zustand/vanilla";
 
+/** @import { StoreDependencies } from "./dependencies" */
+
 const DRAFTS_KEY = "placementDrafts";
 // After one of these the draft can never be submitted.
 const FINAL_ERROR_CODES = ["retry_not_available", "test_unavailable", "not_found"];
@@ -25,7 +27,11 @@ export function selectPlacementDraft({ drafts }, { studyLang, placementRetryAt }
 	return draft?.previousRetryAt === placementRetryAt[studyLang] ? draft : undefined;
 }
 
-/** Loads the store of unfinished placement tests, whose answers the server receives only at the end. */
+/**
+ * Loads the store of unfinished placement tests, whose answers the server receives only at the end.
+ *
+ * @param {Pick<StoreDependencies, "storage" | "api" | "progress">} dependencies
+ */
 export async function openPlacementStore({ storage, api, progress }) {
 	const storedDrafts = await storage.readValue(DRAFTS_KEY);
 

@@ -14,6 +14,7 @@ import { createChangeFetcher } from "./changeFetcher";
 import { createMutex } from "./mutex";
 
 /** @import { QueuedEvent } from "../domain/progressReducer" */
+/** @import { StoreDependencies } from "./dependencies" */
 
 // These occur in the middle of a lesson, a review or a practice round, whose end requests the sync.
 const DEFERRED_EVENT_TYPES = [
@@ -23,7 +24,11 @@ const DEFERRED_EVENT_TYPES = [
 	"practice_answered",
 ];
 
-/** Loads the store whose `progress` is the server's snapshot with the queued events applied. */
+/**
+ * Loads the store whose `progress` is the server's snapshot with the queued events applied.
+ *
+ * @param {StoreDependencies} dependencies
+ */
 export async function openProgressStore(dependencies) {
 	const { storage, lessonFiles, api, clock, crypto, user, saveToken, requestSync } = dependencies;
 	const queue = await openEventQueue({ storage, crypto });

@@ -1,9 +1,15 @@
 import { createStore } from "zustand/vanilla";
 
+/** @import { StoreDependencies } from "./dependencies" */
+
 const RECORDING_DIRECTORY = "recordings";
 const RECORDING_EXTENSION = ".m4a";
 
-/** Loads the store of the last recording of each interview answer. Nothing in it is uploaded. */
+/**
+ * Loads the store of the last recording of each interview answer. Nothing in it is uploaded.
+ *
+ * @param {Pick<StoreDependencies, "storage" | "files">} dependencies
+ */
 export async function openRecordingStore({ storage, files }) {
 	const getPath = (lessonId) => `${RECORDING_DIRECTORY}/${lessonId}${RECORDING_EXTENSION}`;
 	const findUri = (lessonId) => storage.findFileUri(getPath(lessonId));

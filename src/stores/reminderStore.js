@@ -1,6 +1,12 @@
 import { createStore } from "zustand/vanilla";
 
-/** Creates the store of the permission to show the daily reminder. */
+/** @import { Services } from "../../services/createServices" */
+
+/**
+ * Creates the store of the permission to show the daily reminder.
+ *
+ * @param {Services} services
+ */
 export function createReminderStore({ reminders }) {
 	return createStore((set, get) => ({
 		/** @type {"granted" | "requestable" | "denied" | null} Null until it has been checked. */

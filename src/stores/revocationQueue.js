@@ -2,9 +2,15 @@ import { isSessionEndCode } from "../../services/api/httpClient";
 import { selectIsActive } from "./connectionStore";
 import { createRetryingTask } from "./retryingTask";
 
+/** @import { Services } from "../../services/createServices" */
+/** @import { StoreDependencies } from "./dependencies" */
+
 /**
  * Creates the queue of signed-out tokens that the server has yet to revoke. A failure of secure
  * storage blocks neither the app's start nor a sign-out: the queue then lasts until the app closes.
+ *
+ * @param {Services} services
+ * @param {StoreDependencies["connection"]} connection
  */
 export function createRevocationQueue({ credentials, createApi }, connection) {
 	let tokens = [];

@@ -3,7 +3,15 @@ import { removeSnapshot } from "../../services/storage/snapshotFile";
 import { openLearnerStores } from "./learnerStores";
 import { createRevocationQueue } from "./revocationQueue";
 
-/** Creates the store that signs in and out, and holds the signed-in learner's stores. */
+/** @import { Services } from "../../services/createServices" */
+/** @import { StoreDependencies } from "./dependencies" */
+
+/**
+ * Creates the store that signs in and out, and holds the signed-in learner's stores.
+ *
+ * @param {Services} services
+ * @param {StoreDependencies["connection"]} connection
+ */
 export function createSessionStore(services, connection) {
 	const onReachabilityChange = connection.getState().setReachable;
 	const { account } = services.createApi({ onReachabilityChange });

@@ -1,9 +1,15 @@
 import { createStore } from "zustand/vanilla";
 import { BEST_VOICE_ID } from "../domain/voices";
 
+/** @import { Services } from "../../services/createServices" */
+
 const SETTINGS_KEY = "v1:settings";
 
-/** Creates the store of the settings that belong to the phone. Account settings are in `progress`. */
+/**
+ * Creates the store of the settings that belong to the phone. Account settings are in `progress`.
+ *
+ * @param {Services} services
+ */
 export function createSettingsStore({ keyValue, deviceLanguage }) {
 	const defaultLanguage = deviceLanguage === "tr" ? "tr" : "en";
 	return createStore((set, get) => ({

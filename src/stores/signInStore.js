@@ -1,6 +1,9 @@
 import { createStore } from "zustand/vanilla";
 import { HOUR_MS } from "../domain/dates";
 
+/** @import { Services } from "../../services/createServices" */
+/** @import { StoreDependencies } from "./dependencies" */
+
 const CODE_REQUEST_KEY = "v1:codeRequest";
 const CODE_REQUEST_LIFETIME_MS = HOUR_MS;
 
@@ -12,7 +15,12 @@ const CODE_REQUEST_LIFETIME_MS = HOUR_MS;
  * @property {number} [retryAtMs] When the rate limit ends, by the device's clock.
  */
 
-/** Creates the store of the last request for a sign-in code, which survives a restart of the app. */
+/**
+ * Creates the store of the last request for a sign-in code, which survives a restart of the app.
+ *
+ * @param {Services} services
+ * @param {Pick<StoreDependencies, "connection" | "session">} stores
+ */
 export function createSignInStore({ keyValue, clock }, { connection, session }) {
 	// Sign-in also works on a full phone, where the request then lasts until the app closes.
 	const writeRequest = (request) =>

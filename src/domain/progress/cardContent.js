@@ -1,6 +1,6 @@
 import { listCardItems } from "../lessonItems";
 
-/** @import { ItemContent, Lesson } from "../../../services/api/schema" */
+/** @import { Item, ItemContent, Lesson, ReviewCard } from "../../../services/api/schema" */
 
 const CONTENT_FIELDS = [
 	"textTarget",
@@ -17,6 +17,7 @@ const CONTENT_FIELDS = [
 /**
  * Returns the content fields that a card or a lesson's item has.
  *
+ * @param {ReviewCard | Item} source
  * @returns {ItemContent}
  */
 export function pickContent(source) {

@@ -3,11 +3,16 @@ import { EXERCISE_POINTS, REVIEW_POINTS } from "../points";
 import { createCard, scheduleCard } from "../reviewSchedule";
 import { addPoints, addStudyDate } from "./userEvents";
 
-/** @import { EventReducer } from "../progressReducer" */
+/** @import { EventReducer, QueuedEvent } from "../progressReducer" */
+/** @import { Progress } from "../progressState" */
 
 /**
  * Adds the cards of `itemIds` as of `event`. An existing card stays, unless it is unanswered and
  * `event` makes it due sooner.
+ *
+ * @param {Progress["cards"]} cards
+ * @param {string[]} itemIds
+ * @param {QueuedEvent} event
  */
 export function addCards(cards, itemIds, event) {
 	const { occurredAt, localDate, cardContents } = event;

@@ -2,6 +2,7 @@ import { applyFavorite } from "../progressState";
 import { addCards } from "./cardEvents";
 
 /** @import { EventReducer } from "../progressReducer" */
+/** @import { Progress } from "../progressState" */
 
 /** The server's limit of own phrases for one learner. */
 export const MAX_PHRASE_COUNT = 5000;
@@ -37,7 +38,12 @@ export function applyFavoriteChanged({ favoriteIds }, event) {
 	return { favoriteIds: applyFavorite(favoriteIds, event) };
 }
 
-/** Reports whether the change from `previous` to `next` progress adds phrases beyond the limit. */
+/**
+ * Reports whether the change from `previous` to `next` progress adds phrases beyond the limit.
+ *
+ * @param {Progress} previous
+ * @param {Progress} next
+ */
 export function exceedsPhraseLimit(previous, next) {
 	if (next.phrases === previous.phrases) return false;
 	const countPhrases = ({ phrases }) => phrases.count(({ isDeleted }) => !isDeleted);

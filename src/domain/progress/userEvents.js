@@ -1,17 +1,28 @@
 /** @import { EventReducer } from "../progressReducer" */
+/** @import { User } from "../../../services/api/schema" */
 
 /** @type {EventReducer} */
 export function applySettingsChanged({ user }, { settings }) {
 	return { user: updateUser(user, settings) };
 }
 
-/** Returns `user` with `fields`, and with the current level that follows from them. */
+/**
+ * Returns `user` with `fields`, and with the current level that follows from them.
+ *
+ * @param {User} user
+ * @param {Partial<User>} fields
+ */
 export function updateUser(user, fields) {
 	const changedUser = { ...user, ...fields };
 	return { ...changedUser, currentLevel: changedUser.levels[changedUser.studyLang] };
 }
 
-/** Returns `user` with `points` more. */
+/**
+ * Returns `user` with `points` more.
+ *
+ * @param {User} user
+ * @param {number} points
+ */
 export function addPoints(user, points) {
 	return { ...user, points: user.points + points };
 }

@@ -66,12 +66,20 @@ const SYNONYM_GROUPS = `
 	.split("\n")
 	.map((line) => line.trim().split(" "));
 
-/** Reports whether `word` says little about which phrase is meant: a particle, pronoun or filler. */
+/**
+ * Reports whether `word` says little about which phrase is meant: a particle, pronoun or filler.
+ *
+ * @param {string} word
+ */
 export function isFunctionWord(word) {
 	return FUNCTION_WORDS.has(word) || PARTICLE_PATTERN.test(word);
 }
 
-/** Returns how much `word` counts in a query, from 0 to 1. */
+/**
+ * Returns how much `word` counts in a query, from 0 to 1.
+ *
+ * @param {string} word
+ */
 export function getWordWeight(word) {
 	if (isFunctionWord(word)) return FUNCTION_WORD_WEIGHT;
 	return GENERIC_WORDS.has(word) ? GENERIC_WORD_WEIGHT : 1;
