@@ -4,7 +4,7 @@ import { test } from "./fixtures";
 
 test("a passed exam's certificate links to its public page", async ({ page, app, server }) => {
 	const account = await server.createAccount({ certificateName: "A & B <C>" });
-	await account.grantPlan("gold");
+	await account.grantSubscription("gold");
 	await account.finishLessons(listLessonIds("en-a1", 40));
 	await app.signIn(account.email);
 	await app.getControl("tab", "Courses").click();

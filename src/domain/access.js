@@ -56,8 +56,8 @@ export function isOwnCourse(course, user) {
 }
 
 /**
- * Returns the entitlement that the device acts on at `nowMs`: the free one once the cache is too old or
- * no paid period is running.
+ * Returns the entitlement that the device acts on at `nowMs`: the free one once the cache is too
+ * old or no paid period is running.
  *
  * @param {CachedEntitlement} cached
  * @param {number} nowMs
@@ -70,7 +70,7 @@ export function getEffectiveEntitlement({ entitlement, refreshedAtMs }, nowMs) {
 }
 
 /**
- * Returns the period that `entitlement` gives at `nowMs`, which may be one of its upcoming periods.
+ * Returns `entitlement` as of `nowMs`, when one of its upcoming periods may have started.
  *
  * @param {Entitlement} entitlement
  * @param {number} nowMs

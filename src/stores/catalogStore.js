@@ -1,12 +1,12 @@
 import { createStore } from "zustand/vanilla";
 import { STUDY_LANGS } from "../domain/options";
 
-/** @import { Course } from "../../services/api/schema" */
+/** @import { Course, LessonSummary } from "../../services/api/schema" */
 /** @import { StoreDependencies } from "./dependencies" */
 
 /**
  * @param {Record<string, {courses: Course[]} | null>} catalogs
- * @returns {import("../../services/api/schema").Course[]} The courses of every study language.
+ * @returns {Course[]} The courses of every study language.
  */
 export function listAllCourses(catalogs) {
 	return STUDY_LANGS.flatMap((studyLang) => catalogs[studyLang]?.courses ?? []);
@@ -15,7 +15,7 @@ export function listAllCourses(catalogs) {
 /**
  * @param {Record<string, {courses: Course[]} | null>} catalogs
  * @param {string} lessonId
- * @returns {import("../../services/api/schema").LessonSummary | undefined}
+ * @returns {LessonSummary | undefined}
  */
 export function findLessonSummary(catalogs, lessonId) {
 	return listAllCourses(catalogs)

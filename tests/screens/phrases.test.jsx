@@ -53,7 +53,7 @@ it.each([
 it("adds the situations of the learner's position when a subscription starts", async () => {
 	const { account } = await launchAtPhrases();
 	await expectText("Restaurant phrases");
-	await account.grantPlan("premium");
+	await account.grantSubscription("premium");
 	await expectText("AT BREAKFAST");
 });
 

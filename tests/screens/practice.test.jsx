@@ -128,7 +128,7 @@ it("opens the grammar card of a lesson that was finished on another phone", asyn
 
 it("shows the last result of the screening test", async () => {
 	const { account, device } = await createLearner(server);
-	await account.grantPlan("premium");
+	await account.grantSubscription("premium");
 	await takeScreening(server, account);
 	launchApp(device);
 	await openTab("Practice");

@@ -276,7 +276,7 @@ describe("the queue", () => {
 	it("runs a failed job again on retry", async () => {
 		const { account, stores } = await openLearner();
 		await downloadLessons(stores, [PAID_ID]);
-		await account.grantPlan("premium");
+		await account.grantSubscription("premium");
 		await stores.downloads.getState().retry();
 		await processQueue(stores);
 		expect(listInstalledIds(stores)).toEqual([PAID_ID]);
@@ -285,7 +285,7 @@ describe("the queue", () => {
 	it("runs a failed job again after a restart", async () => {
 		const { account, device, stores } = await openLearner();
 		await downloadLessons(stores, [PAID_ID]);
-		await account.grantPlan("premium");
+		await account.grantSubscription("premium");
 		const restarted = await openStores(device);
 		await processQueue(restarted);
 		expect(listInstalledIds(restarted)).toEqual([PAID_ID]);

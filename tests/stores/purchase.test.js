@@ -21,11 +21,11 @@ it("reports the failure when the old subscription expires during the checkout", 
 
 it("reports the failure when Gold gives way to Premium during the checkout", async () => {
 	const { account, device } = await createLearner(server, { tier: "gold" });
-	await account.grantPlan("premium", 6);
+	await account.grantSubscription("premium", 6);
 	expect(await failCheckout(device, () => server.advanceClock(40 * DAY_MS))).toBe("failed");
 });
 
 it("confirms a payment that extends a running subscription", async () => {
 	const { account, device } = await createLearner(server, { tier: "gold" });
-	expect(await failCheckout(device, () => account.grantPlan("premium"))).toBe("confirmed");
+	expect(await failCheckout(device, () => account.grantSubscription("premium"))).toBe("confirmed");
 });

@@ -176,7 +176,7 @@ it.each(Array.from({ length: SEED_COUNT }, (_, index) => index + 1))(
 	"converges after 210 days of faults and clock changes on two phones (seed %i)",
 	async (seed) => {
 		const account = await server.createAccount();
-		await account.grantPlan("premium");
+		await account.grantSubscription("premium");
 		const phones = [await createPhone(account.email), await createPhone(account.email)];
 		const days = fc.sample(dayArbitrary, { seed, numRuns: DAY_COUNT, unbiased: true });
 		const expected = { points: 0, doneLessonIds: new Set(), answers: [] };

@@ -12,7 +12,7 @@ let phone;
 
 beforeEach(async () => {
 	account = await server.createAccount();
-	await account.grantPlan("premium");
+	await account.grantSubscription("premium");
 	phone = await addPhone(server, account);
 });
 

@@ -118,6 +118,6 @@ export function createFakeDevice(server, session = null) {
 /** Creates an onboarded account with `settings` and an optional `tier`, and a phone signed in to it. */
 export async function createLearner(server, { tier, ...settings } = {}) {
 	const account = await server.createAccount(settings);
-	if (tier) await account.grantPlan(tier);
+	if (tier) await account.grantSubscription(tier);
 	return { account, device: createFakeDevice(server, await account.createSession()) };
 }

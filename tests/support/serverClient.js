@@ -70,7 +70,7 @@ export function createServerClient(url) {
 						daysAgo,
 					})),
 				),
-			grantPlan: (tier, planMonths = 1) =>
+			grantSubscription: (tier, planMonths = 1) =>
 				sendRequest("POST", "/dev/entitlements", { body: { email, tier, planMonths } }),
 		};
 	}
