@@ -49,7 +49,7 @@ export default function AnswerCard({ editor }) {
 					<Button variant="link" label={t("interview.discard.link")} onPress={discardSheet.open} />
 				)}
 			</Row>
-			{editor.selectedBlank && <BlankSheet editor={editor} />}
+			{editor.selectedBlank && !isCustom && <BlankSheet editor={editor} />}
 			{discardSheet.isOpen && (
 				<ConfirmSheet
 					isDestructive

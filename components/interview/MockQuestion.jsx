@@ -1,7 +1,9 @@
 import { StyleSheet } from "react-native";
+import { PICTURES } from "../../constants/pictures";
 import { useLocale } from "../../hooks/app/useLocale";
 import { useAnswerRecording } from "../../hooks/interview/useAnswerRecording";
 import { useSoundWithFallback } from "../../hooks/interview/useSoundWithFallback";
+import { useIsCompact } from "../../hooks/ui/useIsCompact";
 import SoundControls from "../audio/SoundControls";
 import StopControls from "../audio/StopControls";
 import AppText from "../ui/AppText";
@@ -9,6 +11,7 @@ import Button from "../ui/Button";
 import Label from "../ui/Label";
 import Notice from "../ui/Notice";
 import PermissionNotice from "../ui/PermissionNotice";
+import PictureTile from "../ui/PictureTile";
 import ScreenBody from "../ui/ScreenBody";
 import Stack from "../ui/Stack";
 import StudyText from "../ui/StudyText";
@@ -17,6 +20,7 @@ import AnswerTimer from "./AnswerTimer";
 /** Asks the current question of a `mock` by sound alone, or as text if it cannot be heard. */
 export default function MockQuestion({ mock }) {
 	const { t } = useLocale();
+	const isCompact = useIsCompact();
 	const { lessonId, question, isRecorded } = mock.turn;
 	const sound = useSoundWithFallback(question, { autoPlay: true });
 	const recording = useAnswerRecording(lessonId, mock.markRecorded);
@@ -49,6 +53,13 @@ export default function MockQuestion({ mock }) {
 	return (
 		<ScreenBody showsOverflow footer={renderFooter()}>
 			<Stack gap="lg" style={styles.question}>
+				{!isCompact && (
+					<PictureTile
+						source={status === "recording" ? PICTURES.dialogue : PICTURES.listening}
+						size={96}
+						style={styles.picture}
+					/>
+				)}
 				<Label align="center">{t("interview.mock.question", { number: mock.turnIndex + 1 })}</Label>
 				{sound.isUnavailable ? (
 					<>
@@ -77,4 +88,7 @@ export default function MockQuestion({ mock }) {
 	);
 }
 
-const styles = StyleSheet.create({ question: { flexGrow: 1, justifyContent: "center" } });
+const styles = StyleSheet.create({
+	question: { flexGrow: 1, justifyContent: "center" },
+	picture: { alignSelf: "center" },
+});

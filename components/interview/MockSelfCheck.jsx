@@ -14,6 +14,7 @@ import QuestionCard from "./QuestionCard";
 export default function MockSelfCheck({ mock }) {
 	const { t } = useLocale();
 	const { lessonId, question, modelAnswer, preparedText, isRecorded, passedChecks } = mock.turn;
+	const hasPassedCheck = passedChecks.length > 0;
 	const reference = preparedText ? { textTarget: preparedText } : modelAnswer;
 
 	function toggleCheck(check) {
@@ -24,8 +25,15 @@ export default function MockSelfCheck({ mock }) {
 	return (
 		<ScreenBody
 			showsOverflow
-			footer={<Button label={t("common.continue")} onPress={mock.saveSelfCheck} />}
+			footer={
+				<Button
+					variant={hasPassedCheck ? "primary" : "secondary"}
+					label={t(hasPassedCheck ? "common.continue" : "interview.mock.noCheck")}
+					onPress={mock.saveSelfCheck}
+				/>
+			}
 		>
+			<Label role="heading">{t("interview.mock.checkPrompt")}</Label>
 			<QuestionCard item={question} variant="strong" />
 			<AnswerSounds lessonId={lessonId} item={reference ?? {}} hasRecording={isRecorded} />
 			{reference && (

@@ -4,8 +4,10 @@ import { useFrameEditor } from "../../hooks/interview/useFrameEditor";
 import { useQuestionNavigation } from "../../hooks/interview/useInterviewQuestion";
 import { getQuestionItems } from "../../src/domain/interview/questionItems";
 import MissingVoiceNotice from "../phrases/MissingVoiceNotice";
+import ReportButton from "../report/ReportButton";
 import AppText from "../ui/AppText";
 import Button from "../ui/Button";
+import HeaderActions from "../ui/HeaderActions";
 import IconButton from "../ui/IconButton";
 import Row from "../ui/Row";
 import Screen from "../ui/Screen";
@@ -44,7 +46,13 @@ export default function QuestionDetail({ lesson }) {
 	const [mainAction, otherAction] = listActions();
 	return (
 		<Screen
-			header={<ScreenHeader title={t("interview.position", { questionNumber, questionCount })} />}
+			header={
+				<ScreenHeader title={t("interview.position", { questionNumber, questionCount })}>
+					<HeaderActions>
+						<ReportButton items={[question, modelAnswer, followUp]} />
+					</HeaderActions>
+				</ScreenHeader>
+			}
 			footer={
 				<Row gap="sm">
 					<IconButton isFilled {...otherAction} />

@@ -5,6 +5,7 @@ import Badge from "../ui/Badge";
 import LinkCard from "../ui/LinkCard";
 import Pill from "../ui/Pill";
 import Row from "../ui/Row";
+import StudyText from "../ui/StudyText";
 
 const PILLS_BY_STATUS = {
 	draft: { icon: "create", tone: "information" },
@@ -14,7 +15,7 @@ const PILLS_BY_STATUS = {
 	memorized: { icon: "checkmark-circle", tone: "correct" },
 };
 
-/** One of the learner's questions, with the state of its answer. */
+/** One of the learner's questions, with the state of its answer. A locked one still shows the answer. */
 export default function QuestionRow({ question: { lesson, answer, isLocked }, number, onPress }) {
 	const { t, translateField } = useLocale();
 	const status = getAnswerStatus(answer);
@@ -28,7 +29,8 @@ export default function QuestionRow({ question: { lesson, answer, isLocked }, nu
 			isLocked={isLocked}
 			onPress={onPress}
 		>
-			{status !== "new" && (
+			{isLocked && Boolean(answer.text) && <StudyText variant="small">{answer.text}</StudyText>}
+			{!isLocked && status !== "new" && (
 				<Row>
 					<Pill label={t(`interview.status.${status}`, levels)} {...PILLS_BY_STATUS[status]} />
 				</Row>

@@ -1,4 +1,5 @@
 import { useLocale } from "../../hooks/app/useLocale";
+import OptionalPlayButton from "../audio/OptionalPlayButton";
 import StopControls from "../audio/StopControls";
 import AppText from "../ui/AppText";
 import Button from "../ui/Button";
@@ -34,6 +35,9 @@ export default function RehearsalRound({ question, rehearsal }) {
 				<AppText role="heading" variant="strong">
 					{t(`interview.rehearsal.stages.${stage}`)}
 				</AppText>
+				{stage === "full" && !isRecording && (
+					<OptionalPlayButton item={{ textTarget: answer.text }} />
+				)}
 				{stage !== "full" && (
 					<IconButton
 						icon={isRevealed ? "eye-off" : "eye"}

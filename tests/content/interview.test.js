@@ -15,7 +15,7 @@ import { readSeedFile } from "./seedFiles";
 const EXPLAIN_LANGS = { en: ["tr"], de: ["tr", "en"] };
 const SENTENCES_PATTERN = /^["„]?\p{Lu}.*[.!?]["“”]?$/u;
 // An unfilled blank, a double space, misplaced punctuation, or a sentence that starts in lower case.
-const DEFECT_PATTERN = /[{}…]| {2}| [.,!?]|[.,!?][.,]|[.!?] \p{Ll}/u;
+const DEFECT_PATTERN = /[{}_]| {2}| [.,!?]|[.,!?][.,]|[.!?] \p{Ll}/u;
 
 /** Fills the blanks in the order in which the app asks for them. */
 function fillAllBlanks(frame, getValue) {

@@ -105,7 +105,8 @@ it("asks six questions without text, and lists the answers that failed the self-
 
 	await pressButton("My recording");
 	for (const name of [/understood/, /main points/, /pauses/]) await pressControl("checkbox", name);
-	for (let index = 0; index < 6; index += 1) await pressButton("Continue");
+	await pressButton("Continue");
+	for (let index = 1; index < 6; index += 1) await pressButton("None of these is true");
 
 	await expectText("By your own check, 1 of 6 answers went well.");
 	expect(screen.getAllByText("Listen to the question a few more times.")).toHaveLength(5);

@@ -7,6 +7,7 @@ export const MAX_ANSWER_LENGTH = 1500;
 /** The limit for the learner's own words in one blank. */
 export const MAX_BLANK_LENGTH = 150;
 
+const BLANK_MARKER = "____";
 const BLANK_PATTERN = /\{([^{}]+)\}/g;
 // The translation of a choice can end in a remark such as "(woman)".
 const TRAILING_REMARK_PATTERN = /\s*\([^)]*\)$/;
@@ -74,7 +75,9 @@ export function formatDraft(frame, blankValues, explainLang) {
 export function translateFrame(frame, blankValues, explainLang) {
 	return replaceBlanks(frame, frame.template[explainLang] ?? "", ({ id, choices }) => {
 		const choice = choices.find(({ text }) => text === blankValues[id]);
-		return choice?.[explainLang].replace(TRAILING_REMARK_PATTERN, "") ?? blankValues[id] ?? "…";
+		return (
+			choice?.[explainLang].replace(TRAILING_REMARK_PATTERN, "") ?? blankValues[id] ?? BLANK_MARKER
+		);
 	});
 }
 
@@ -113,13 +116,14 @@ export function splitFrame(frame) {
  * @returns {string} Empty for a blank that is a whole sentence.
  */
 export function getBlankContext(frame, blankValues, blankId) {
-	const marker = "____";
 	const text = replaceBlanks(frame, frame.template.text, ({ id, choices: [choice] }) => {
 		const endMark = choice?.text.match(/[.!?]$/)?.[0] ?? "";
-		return id === blankId ? marker + endMark : (blankValues[id] ?? `…${endMark}`);
+		return id === blankId ? BLANK_MARKER + endMark : (blankValues[id] ?? `…${endMark}`);
 	});
-	const sentence = text.match(/\S.*?(?:[.!?]\S*(?= )|$)/g).find((part) => part.includes(marker));
-	return /\p{L}/u.test(sentence) ? sentence : "";
+	const sentence = text
+		.match(/\S.*?(?:[.!?]\S*(?= )|$)/g)
+		.find((part) => part.includes(BLANK_MARKER));
+	return /\p{L}/u.test(sentence) ? sentence.replace("….", "…") : "";
 }
 
 function findBlank({ blanks }, blankId) {
