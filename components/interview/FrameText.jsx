@@ -7,6 +7,9 @@ import { formatDraft, splitFrame } from "../../src/domain/interview/answerFrame"
 import AppText from "../ui/AppText";
 import Touchable from "../ui/Touchable";
 
+// Of the font size.
+const SPACE_WIDTH = 0.3;
+
 /** A frame's text, in which each blank is a button. */
 export default function FrameText({ frame, blankValues, onSelectBlank }) {
 	const styles = useStyles(createStyles);
@@ -55,9 +58,14 @@ export default function FrameText({ frame, blankValues, onSelectBlank }) {
 	);
 }
 
-function createStyles({ colors, radius, spacing }) {
+function createStyles({ colors, radius, spacing, text }) {
 	return StyleSheet.create({
-		words: { flexDirection: "row", flexWrap: "wrap", gap: spacing.xs },
+		words: {
+			flexDirection: "row",
+			flexWrap: "wrap",
+			rowGap: spacing.xs,
+			columnGap: text.body.fontSize * SPACE_WIDTH,
+		},
 		summary: { position: "absolute", inset: 0, pointerEvents: "none" },
 		word: { maxWidth: "100%", flexDirection: "row", alignItems: "flex-end" },
 		text: { flexShrink: 0, maxWidth: "100%", paddingVertical: spacing.sm + 1 },

@@ -46,6 +46,7 @@ export default function QuestionDetail({ lesson }) {
 	const [mainAction, otherAction] = listActions();
 	return (
 		<Screen
+			showsOverflow
 			header={
 				<ScreenHeader title={t("interview.position", { questionNumber, questionCount })}>
 					<HeaderActions>

@@ -57,7 +57,9 @@ export default function MyInterviewScreen() {
 			{preparedCount > 0 ? (
 				<StatTiles stats={stats} />
 			) : (
-				<AppText color="secondaryText">{t("interview.intro")}</AppText>
+				<AppText variant="small" color="secondaryText">
+					{t("interview.intro")}
+				</AppText>
 			)}
 			<LinkCard
 				leading={<PictureTile source={PICTURES.dialogue} size={44} />}
