@@ -20,7 +20,8 @@ export default function AnswerCard({ editor }) {
 	const { t, language } = useLocale();
 	const discardSheet = useSheet();
 	const { lessonId, frame, answer, isCustom } = editor;
-	const meaning = isCustom ? "" : translateFrame(frame, answer.blankValues, language);
+	const meaning =
+		isCustom || !answer.text ? "" : translateFrame(frame, answer.blankValues, language);
 
 	function openTextEditor() {
 		const initialText = answer.text || formatDraft(frame, answer.blankValues, language);

@@ -36,12 +36,6 @@ export default function MockSelfCheck({ mock }) {
 			<Label role="heading">{t("interview.mock.checkPrompt")}</Label>
 			<QuestionCard item={question} variant="strong" />
 			<AnswerSounds lessonId={lessonId} item={reference ?? {}} hasRecording={isRecorded} />
-			{reference && (
-				<Card>
-					<Label>{t(preparedText ? "interview.mock.prepared" : "interview.model.title")}</Label>
-					<StudyText variant="small">{reference.textTarget}</StudyText>
-				</Card>
-			)}
 			<Section title={t("interview.mock.checkTitle")}>
 				{SELF_CHECKS.map((check) => (
 					<ChoiceCard
@@ -54,6 +48,12 @@ export default function MockSelfCheck({ mock }) {
 					/>
 				))}
 			</Section>
+			{reference && (
+				<Card>
+					<Label>{t(preparedText ? "interview.mock.prepared" : "interview.model.title")}</Label>
+					<StudyText variant="small">{reference.textTarget}</StudyText>
+				</Card>
+			)}
 		</ScreenBody>
 	);
 }

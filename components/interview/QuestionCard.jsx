@@ -10,10 +10,15 @@ import Stack from "../ui/Stack";
 import WordFitText from "../ui/WordFitText";
 
 /** An interviewer's question with its meaning and its sound. */
-export default function QuestionCard({ item, variant = "smallTitle", autoPlay }) {
+export default function QuestionCard({
+	item,
+	variant = "smallTitle",
+	showsMeaning = true,
+	autoPlay,
+}) {
 	const { t, translateField } = useLocale();
 	const sound = useSoundWithFallback(item, { autoPlay });
-	const meaning = translateField(item, "explanation");
+	const meaning = showsMeaning && translateField(item, "explanation");
 
 	return (
 		<Card style={styles.card}>

@@ -1,4 +1,5 @@
 import { useLocale } from "../../hooks/app/useLocale";
+import { useIsCompact } from "../../hooks/ui/useIsCompact";
 import OptionalPlayButton from "../audio/OptionalPlayButton";
 import StopControls from "../audio/StopControls";
 import AppText from "../ui/AppText";
@@ -14,6 +15,7 @@ import QuestionCard from "./QuestionCard";
 /** Asks `question`, and records the answer with as much text as the `rehearsal`'s stage shows. */
 export default function RehearsalRound({ question, rehearsal }) {
 	const { t } = useLocale();
+	const isCompact = useIsCompact();
 	const { answer, recording, stage, isRevealed } = rehearsal;
 	const isRecording = recording.status === "recording";
 
@@ -30,9 +32,16 @@ export default function RehearsalRound({ question, rehearsal }) {
 	return (
 		<ScreenBody showsOverflow scrollKey={String(isRecording)} footer={footer}>
 			{recording.status === "denied" && <PermissionNotice message={t("interview.denied")} />}
-			{!isRecording && <QuestionCard item={question} autoPlay={recording.status === "idle"} />}
+			{!isRecording && (
+				<QuestionCard
+					item={question}
+					variant={isCompact ? "smallStrong" : "smallTitle"}
+					showsMeaning={!isCompact}
+					autoPlay={recording.status === "idle"}
+				/>
+			)}
 			<Row justify="space-between">
-				<AppText role="heading" variant="strong">
+				<AppText role="heading" variant={isCompact ? "label" : "strong"}>
 					{t(`interview.rehearsal.stages.${stage}`)}
 				</AppText>
 				{stage === "full" && !isRecording && (

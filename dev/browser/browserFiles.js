@@ -10,12 +10,12 @@ export function createBrowserFiles() {
 	);
 
 	return {
-		listNames: files.listNames,
 		getSize: files.getSize,
 		findUri: (path) =>
 			files.findUri(path) && URL.createObjectURL(new Blob([contentsByPath.get(path)])),
 		// The app's first file operation is a read, so only reads wait for the stored copy.
 		readText: (path) => loaded.then(() => files.readText(path)),
+		listNames: (directory) => loaded.then(() => files.listNames(directory)),
 		readBytes: async (uri) => (await fetch(uri)).bytes(),
 		write: (path, content) => Promise.all([files.write(path, content), set(path, content)]),
 		remove: (path) => Promise.all([files.remove(path), del(path)]),

@@ -23,6 +23,14 @@ it("keeps the previous content when a write fails", async () => {
 	expect(await files.readText("full/lesson.json")).toBe("first");
 });
 
+it("reads the bytes of a file outside the document directory", async () => {
+	const recording = new File(Paths.cache, "recording.m4a");
+	recording.create();
+	recording.write(Uint8Array.of(1, 2, 3));
+
+	expect([...(await files.readBytes(recording.uri))]).toEqual([1, 2, 3]);
+});
+
 it("reads a removed file as null", async () => {
 	await files.write("removed/lesson.json", "first");
 

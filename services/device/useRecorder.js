@@ -4,9 +4,12 @@ import {
 	requestRecordingPermissionsAsync,
 	useAudioRecorder,
 } from "expo-audio";
+import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
 import { useEffect, useRef } from "react";
 import { setAudioMode } from "./audioMode";
 import { deleteRecording } from "./recordingFiles";
+
+const KEEP_AWAKE_TAG = "recording";
 
 /**
  * The microphone service. It is a hook because expo-audio offers its recorder only as one. Each
@@ -21,6 +24,7 @@ export function useRecorder() {
 		return () => {
 			if (uris.length === 0) return;
 			uris.forEach(deleteRecording);
+			deactivateKeepAwake(KEEP_AWAKE_TAG);
 			setAudioMode({ allowsRecording: false });
 		};
 	}, []);
@@ -38,10 +42,13 @@ export function useRecorder() {
 			await recorder.prepareToRecordAsync(RecordingPresets.HIGH_QUALITY);
 			recordingUris.current.push(recorder.uri);
 			recorder.record();
+			// A screen that locks during a long answer would end the recording.
+			await activateKeepAwakeAsync(KEEP_AWAKE_TAG);
 		},
 
 		/** @returns {Promise<string>} The URI of the recording. */
 		async stop() {
+			deactivateKeepAwake(KEEP_AWAKE_TAG);
 			await recorder.stop();
 			await setAudioMode({ allowsRecording: false });
 			return recordingUris.current.at(-1);

@@ -1,7 +1,10 @@
 import { renderHook } from "@testing-library/react-native";
 import { File } from "expo-file-system";
+import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
 import { Platform } from "react-native";
 import { installFakeAudioModule } from "../../tests/support/fakeAudioModule";
+
+jest.mock("expo-keep-awake");
 
 const nativeModule = installFakeAudioModule();
 const { useRecorder } = jest.requireActual("./useRecorder");
@@ -30,6 +33,18 @@ it("keeps each recording in a file of its own", async () => {
 	const [first, second] = [await recordOnce(result), await recordOnce(result)];
 	expect(first.uri).not.toBe(second.uri);
 	expect([first.exists, second.exists]).toEqual([true, true]);
+});
+
+it("keeps the screen on only while it records", async () => {
+	const recorder = renderHook(useRecorder).result.current;
+	jest.clearAllMocks();
+
+	await recorder.start();
+	expect(activateKeepAwakeAsync).toHaveBeenCalledTimes(1);
+	expect(deactivateKeepAwake).not.toHaveBeenCalled();
+
+	await recorder.stop();
+	expect(deactivateKeepAwake.mock.calls).toEqual(activateKeepAwakeAsync.mock.calls);
 });
 
 it("deletes its recordings on unmount", async () => {

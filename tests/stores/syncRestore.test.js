@@ -93,6 +93,26 @@ it("sends own phrases, favourites and the dates of reviews again", async () => {
 	});
 });
 
+it("sends an interview answer with its rehearsal and self-check again", async () => {
+	const lessonId = "en-interview-questions-about-yourself";
+	await phone.getState().recordEvents([
+		{
+			type: "interview_answer_saved",
+			lessonId,
+			answerText: "I am Ece.",
+			blankValues: { name: "Ece" },
+		},
+		{ type: "interview_answer_rehearsed", lessonId, rehearsalLevel: 2 },
+		{ type: "interview_answer_checked", lessonId, passedChecks: ["fluent"] },
+	]);
+	await phone.syncProgress();
+	const expected = phone.getProgress().interviewAnswers.get(lessonId);
+
+	const restoredAccount = await restoreBackup(phone);
+	await phone.syncProgress();
+	expect((await restoredAccount.getState()).interviewAnswers).toEqual([expected]);
+});
+
 it("adds a requested card again", async () => {
 	const itemId = "en-a1-lesson-3.s1";
 	await phone.recordEvent("card_added", { itemId });

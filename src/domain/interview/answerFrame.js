@@ -75,9 +75,7 @@ export function formatDraft(frame, blankValues, explainLang) {
 export function translateFrame(frame, blankValues, explainLang) {
 	return replaceBlanks(frame, frame.template[explainLang] ?? "", ({ id, choices }) => {
 		const choice = choices.find(({ text }) => text === blankValues[id]);
-		return (
-			choice?.[explainLang].replace(TRAILING_REMARK_PATTERN, "") ?? blankValues[id] ?? BLANK_MARKER
-		);
+		return choice?.[explainLang].replace(TRAILING_REMARK_PATTERN, "") ?? blankValues[id];
 	});
 }
 
