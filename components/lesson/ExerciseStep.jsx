@@ -34,6 +34,7 @@ const EXERCISES_BY_FORMAT = {
  * @param {boolean} [props.isScored] A correct answer shows its points.
  * @param {object} [props.inputProps] For the text field of a gap.
  * @param {(answer: {grade: object, response: string}) => import("react").ReactNode} [props.renderFeedback]
+ * @param {import("react").ReactNode} [props.mistakeHelp] Shows below the question after a wrong answer.
  * @param {(grade: {isCorrect: boolean}, response: string) => Promise<void> | void} props.onAnswer
  */
 export default function ExerciseStep({
@@ -44,6 +45,7 @@ export default function ExerciseStep({
 	inputProps,
 	gradeResponse = gradeLessonResponse,
 	renderFeedback,
+	mistakeHelp,
 	onAnswer,
 	onContinue,
 	children,
@@ -55,6 +57,7 @@ export default function ExerciseStep({
 	});
 	const { format, audioText } = item.exercise;
 	const Exercise = parseGapChoices(item) ? GapChoiceExercise : EXERCISES_BY_FORMAT[format];
+	const visibleHelp = grade?.isCorrect === false && mistakeHelp;
 
 	const footer = grade ? (
 		<Feedback item={item} grade={grade} isScored={isScored} onContinue={onContinue}>
@@ -66,7 +69,7 @@ export default function ExerciseStep({
 	return (
 		<ScreenBody
 			showsOverflow
-			followsEnd={format === "word_order" && Boolean(grade)}
+			followsEnd={format === "word_order" && Boolean(grade) && !visibleHelp}
 			footer={footer}
 			footerTone={grade && getGradeTone(grade)}
 		>
@@ -85,6 +88,7 @@ export default function ExerciseStep({
 				onChange={setResponse}
 				onSubmit={checkResponse}
 			/>
+			{visibleHelp}
 		</ScreenBody>
 	);
 }

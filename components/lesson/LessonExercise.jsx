@@ -1,8 +1,11 @@
 import { useState } from "react";
 import { useLocale } from "../../hooks/app/useLocale";
+import { useIsCompact } from "../../hooks/ui/useIsCompact";
+import { findGrammarItem } from "../../src/domain/lessonItems";
 import Pill from "../ui/Pill";
 import ExerciseStep from "./ExerciseStep";
 import GrammarButton from "./GrammarButton";
+import GrammarCard from "./GrammarCard";
 
 const GRAMMAR_FORMATS = ["word_order", "fill_in"];
 
@@ -14,15 +17,23 @@ export default function LessonExercise({ lesson, player }) {
 	const [item] = step.items;
 	// The count includes this exercise, also while its feedback shows.
 	const [retryCount] = useState(run.retryItemIds.length);
-	const testsGrammar = GRAMMAR_FORMATS.includes(item.exercise.format);
+	const isCompact = useIsCompact();
+	const { format } = item.exercise;
+	const grammarItem = GRAMMAR_FORMATS.includes(format) && findGrammarItem(lesson);
+	const grammarCard = grammarItem && <GrammarCard item={grammarItem} lessonItems={lesson.items} />;
+	// Under large text the tiles and the feedback fill the screen, so the card opens in a sheet.
+	const isCardInline = format === "word_order" && !isCompact;
 
 	return (
 		<ExerciseStep
 			item={item}
 			isScored={!isRetry}
 			badge={isRetry && <Pill icon="refresh" label={t("lesson.retry", { count: retryCount })} />}
+			mistakeHelp={isCardInline && grammarCard}
 			renderFeedback={({ grade }) =>
-				!grade.isCorrect && testsGrammar && <GrammarButton lesson={lesson} />
+				!grade.isCorrect &&
+				!isCardInline &&
+				grammarCard && <GrammarButton>{grammarCard}</GrammarButton>
 			}
 			onAnswer={saveAnswer}
 			onContinue={showNextStep}

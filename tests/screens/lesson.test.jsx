@@ -76,6 +76,12 @@ it("shows a wrong word order's sentence and misplaced tile, and opens the gramma
 	await answerExercise(item.exercise, "day the soup of the");
 	await expectText("Answer: The soup of the day.");
 	await expectLabel("day, in the wrong place");
+	await expectText("Polite requests");
+});
+
+it("links a wrong gap to the grammar card", async () => {
+	const { item } = await startLesson(server, { step: "fill_in" });
+	await answerExercise(item.exercise, "wrong");
 	await pressButton("Open the grammar card");
 	await expectText("Polite requests");
 });
