@@ -1,11 +1,14 @@
 import { useLocale } from "../../hooks/app/useLocale";
+import { useIsCompact } from "../../hooks/ui/useIsCompact";
 import AppText from "../ui/AppText";
+import Row from "../ui/Row";
 import Stack from "../ui/Stack";
 import OfferChoices from "./OfferChoices";
 
 /** The lengths of the selected tier with their prices, and what the selected length covers. */
 export default function LengthChoices({ priceList, selection, target, onChange }) {
 	const { t, formatDate, formatPrice } = useLocale();
+	const isCompact = useIsCompact();
 	const pricesByMonths = new Map(
 		priceList.plans
 			.filter(({ tier }) => tier === selection.tier)
@@ -14,7 +17,7 @@ export default function LengthChoices({ priceList, selection, target, onChange }
 
 	function renderLength(monthCount, isSelected) {
 		const price = pricesByMonths.get(monthCount);
-		return (
+		const texts = (
 			<>
 				<AppText variant="label" color={isSelected ? "accent" : "secondaryText"}>
 					{t("paywall.months", { count: monthCount })}
@@ -24,6 +27,13 @@ export default function LengthChoices({ priceList, selection, target, onChange }
 					{t("paywall.perMonth", { price: formatPrice(price / monthCount, priceList.currency) })}
 				</AppText>
 			</>
+		);
+		return isCompact ? (
+			<Row wrap gap="sm" justify="space-between">
+				{texts}
+			</Row>
+		) : (
+			texts
 		);
 	}
 

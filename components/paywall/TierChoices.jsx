@@ -1,20 +1,22 @@
 import { useLocale } from "../../hooks/app/useLocale";
+import { useIsCompact } from "../../hooks/ui/useIsCompact";
 import { PAID_TIERS } from "../../src/domain/options";
 import AppText from "../ui/AppText";
+import Card from "../ui/Card";
 import Icon from "../ui/Icon";
 import Row from "../ui/Row";
+import SegmentedControl from "../ui/SegmentedControl";
+import Stack from "../ui/Stack";
 import OfferChoices from "./OfferChoices";
+import TierFeatures from "./TierFeatures";
 
-const INCLUDED = { name: "checkmark", color: "correct" };
-const ADDED = { name: "add", color: "accent" };
-const FEATURE_ICONS = {
-	premium: { courses: INCLUDED, interview: INCLUDED, certificates: INCLUDED },
-	gold: { premium: INCLUDED, pdf: ADDED, retries: ADDED },
-};
-
-/** The two tiers, each with what it gives. Without `onChange` they are only compared. */
+/**
+ * The two tiers, each with what it gives. Without `onChange` they are only compared. Under large
+ * text two cards exceed the screen, so a switch shows one at a time.
+ */
 export default function TierChoices({ selectedTier, onChange }) {
 	const { t } = useLocale();
+	const isCompact = useIsCompact();
 
 	function renderTier(tier, isSelected) {
 		return (
@@ -28,16 +30,27 @@ export default function TierChoices({ selectedTier, onChange }) {
 						/>
 					)}
 				</Row>
-				{Object.entries(FEATURE_ICONS[tier]).map(([feature, icon]) => (
-					<Row key={feature} gap="xs" align="flex-start">
-						<Icon size={16} {...icon} />
-						<AppText variant="caption">{t(`paywall.features.${feature}`)}</AppText>
-					</Row>
-				))}
+				<TierFeatures tier={tier} />
 			</>
 		);
 	}
 
+	if (isCompact && onChange) {
+		return (
+			<Stack gap="sm">
+				<SegmentedControl
+					label={t("paywall.tier")}
+					values={PAID_TIERS}
+					getLabel={(tier) => t(`tiers.${tier}`)}
+					selectedValue={selectedTier}
+					onChange={onChange}
+				/>
+				<Card>
+					<TierFeatures tier={selectedTier} />
+				</Card>
+			</Stack>
+		);
+	}
 	return (
 		<OfferChoices
 			label={t("paywall.tier")}

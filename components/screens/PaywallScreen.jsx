@@ -21,7 +21,7 @@ import Stack from "../ui/Stack";
  * `reason` that is a key of `paywall.reasons` in the locales.
  */
 export default function PaywallScreen({ route }) {
-	const { t, translateError } = useLocale();
+	const { t, translateError, formatPrice } = useLocale();
 	const { reason = "general", courseId } = route.params ?? {};
 	const { priceList, selection, target, changeSelection, startCheckout, isCheckingOut } =
 		usePaywall(reason);
@@ -31,11 +31,16 @@ export default function PaywallScreen({ route }) {
 		duration: t("paywall.months", { count: selection.planMonths }),
 	});
 	const hasNoProvider = priceList.data?.purchasesAvailable === false;
-	const checkoutControls = priceList.data?.purchasesAvailable && (
+	const selectedPlan = priceList.data?.plans.find(
+		({ tier, planMonths }) => tier === selection.tier && planMonths === selection.planMonths,
+	);
+	const checkoutControls = selectedPlan && (
 		<>
 			<Button label={checkoutLabel} isPending={isCheckingOut} onPress={startCheckout} />
 			<AppText variant="caption" color="secondaryText" align="center">
-				{t("paywall.prepaid")}
+				{t("paywall.total", {
+					price: formatPrice(selectedPlan.priceMinorUnits, priceList.data.currency),
+				})}
 			</AppText>
 		</>
 	);
@@ -45,32 +50,33 @@ export default function PaywallScreen({ route }) {
 		checkoutControls
 	);
 	return (
-		<Screen header={<ScreenHeader isClosable />} footer={footer}>
+		<Screen showsOverflow header={<ScreenHeader isClosable />} footer={footer}>
 			<Stack>
-				<PaywallReason reason={reason} courseId={courseId} />
-				<SubscriptionNotices />
-				{hasNoProvider ? (
-					<TierChoices />
-				) : (
-					<TierChoices
-						selectedTier={selection.tier}
-						onChange={(tier) => changeSelection({ tier })}
-					/>
-				)}
-				{priceList.isLoading && <Skeleton heights={[92]} />}
-				{priceList.error && (
-					<Notice icon="cloud-offline" message={translateError(priceList.error)}>
-						<Button variant="link" label={t("common.retry")} onPress={priceList.reload} />
-					</Notice>
-				)}
-				{priceList.data?.purchasesAvailable && (
-					<LengthChoices
-						priceList={priceList.data}
-						selection={selection}
-						target={target}
-						onChange={(planMonths) => changeSelection({ planMonths })}
-					/>
-				)}
+				<PaywallReason reason={reason} courseId={courseId}>
+					<SubscriptionNotices />
+					{hasNoProvider ? (
+						<TierChoices />
+					) : (
+						<TierChoices
+							selectedTier={selection.tier}
+							onChange={(tier) => changeSelection({ tier })}
+						/>
+					)}
+					{priceList.isLoading && <Skeleton heights={[92]} />}
+					{priceList.error && (
+						<Notice icon="cloud-offline" message={translateError(priceList.error)}>
+							<Button variant="link" label={t("common.retry")} onPress={priceList.reload} />
+						</Notice>
+					)}
+					{priceList.data?.purchasesAvailable && (
+						<LengthChoices
+							priceList={priceList.data}
+							selection={selection}
+							target={target}
+							onChange={(planMonths) => changeSelection({ planMonths })}
+						/>
+					)}
+				</PaywallReason>
 				<AppText variant="caption" color="secondaryText">
 					{t("paywall.certificateCondition")}
 				</AppText>

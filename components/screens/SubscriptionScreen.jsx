@@ -45,14 +45,16 @@ export default function SubscriptionScreen({ navigation }) {
 						})}
 					/>
 				))}
-				<Card>
-					<IconText icon="card" color="accent">
-						{t("paywall.prepaid")}
-					</IconText>
-					<IconText icon="add-circle" color="accent">
-						{t("subscription.extensionRule")}
-					</IconText>
-				</Card>
+				{isPaid && (
+					<Card>
+						<IconText icon="card" color="accent">
+							{t("paywall.prepaid")}
+						</IconText>
+						<IconText icon="add-circle" color="accent">
+							{t("subscription.extensionRule")}
+						</IconText>
+					</Card>
+				)}
 			</StatusView>
 		</Screen>
 	);

@@ -110,6 +110,13 @@ it("preselects the length that covers the learner's interview", async () => {
 	await expectText(/^Covers your interview on/);
 });
 
+it("states the total under the buy button", async () => {
+	launchApp((await createLearner(server)).device);
+	await openCourse("C2, locked");
+	await chooseOption(/^Gold/);
+	await expectText(/^You pay €59.99 once/);
+});
+
 it("preselects Gold for a learner who has Gold", async () => {
 	launchApp((await createLearner(server, { tier: "gold" })).device);
 	await openProfileLink("Manage subscription");
