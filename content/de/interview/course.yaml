@@ -1,7 +1,7 @@
 kind: interview
 title:
   text: Vorstellungsgespräch
-  tr: İş Görüşmesi
+  tr: İş Mülakatı
   en: Job Interview
 description:
   tr: Kendinizi tanıtmaktan sözleşmeye kadar

@@ -1,9 +1,9 @@
 kind: interview
 title:
   text: Job Interview
-  tr: İş Görüşmesi
+  tr: İş Mülakatı
 description:
-  tr: Kendini tanıtmaktan sözleşmeye kadar
+  tr: Kendinizi tanıtmaktan sözleşmeye kadar
   en: From introductions to the contract
 image: fluent-emoji-flat:handshake
 order: 9

@@ -20,7 +20,7 @@ var collectionTypes = []CollectionType{
 		directory:   phrasebookDirectory,
 		kind:        KindPhrasebook,
 		titles:      map[string]string{English: "Shift phrases", German: "Sätze für die Schicht"},
-		titleTr:     "Vardiya cümleleri",
+		titleTr:     "Vardiya ifadeleri",
 		order:       100,
 		loadLessons: (*loader).loadPhrasebooks,
 	},
