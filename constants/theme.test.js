@@ -10,6 +10,7 @@ const TEXT_ON_SURFACE_PAIRS = [
 		["secondaryText", surface],
 	]),
 	...TONES.flatMap((tone) => [...SURFACES, `${tone}Surface`].map((surface) => [tone, surface])),
+	["placeholder", "card"],
 	["onStatus", "correct"],
 	["onStatus", "wrong"],
 	["paperAccent", "paper"],
@@ -24,3 +25,11 @@ it.each(["dark", "light"])("keeps text contrast at 4.5 or more in the %s theme",
 		),
 	).toEqual([]);
 });
+
+it.each(["dark", "light"])(
+	"outlines a text field at a contrast of 3 or more in the %s theme",
+	(scheme) => {
+		const { colors } = createTheme(scheme, 1);
+		expect(getContrastRatio(colors.fieldBorder, colors.background)).toBeGreaterThanOrEqual(3);
+	},
+);

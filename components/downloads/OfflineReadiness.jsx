@@ -66,7 +66,7 @@ function PartRow({ course, jobs }) {
 	return (
 		<Row accessible gap="sm">
 			<Icon
-				name={isComplete ? "checkmark-circle" : "ellipse-outline"}
+				name={isComplete ? "checkmark-circle" : "cloud-download-outline"}
 				size={20}
 				color={isComplete ? "correct" : "secondaryText"}
 			/>

@@ -63,7 +63,7 @@ export default function ExamSession({ attempt, questions }) {
 	);
 	return (
 		<>
-			<Screen header={header} footer={footer} scrollKey={questionIndex}>
+			<Screen showsOverflow header={header} footer={footer} scrollKey={questionIndex}>
 				{!isOnline && <Notice icon="cloud-offline" message={t("exam.offline")} />}
 				<QuestionView
 					question={questions[questionIndex]}

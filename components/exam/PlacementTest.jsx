@@ -65,6 +65,7 @@ export default function PlacementTest({ placement }) {
 	return (
 		<>
 			<Screen
+				showsOverflow
 				header={<StepHeader stepNumber={questionIndex + 1} stepCount={questionCount} />}
 				footer={footer}
 				scrollKey={questionIndex}

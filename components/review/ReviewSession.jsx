@@ -38,6 +38,8 @@ export default function ReviewSession({ cards }) {
 			<HeaderActions>
 				<IconButton
 					icon="arrow-undo"
+					size={22}
+					color="secondaryText"
 					label={t("review.undo")}
 					disabled={!undoRating}
 					onPress={undoRating}

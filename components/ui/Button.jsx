@@ -1,6 +1,7 @@
 import { ActivityIndicator, StyleSheet } from "react-native";
 import { useDoubleTapGuard } from "../../hooks/ui/useDoubleTapGuard";
 import { useStyles, useTheme } from "../../hooks/ui/useTheme";
+import { useIsCompact } from "../../hooks/ui/useIsCompact";
 import AppText from "./AppText";
 import Gradient from "./Gradient";
 import Icon from "./Icon";
@@ -30,6 +31,8 @@ export default function Button({
 	const { colors } = useTheme();
 	const appearance = disabled ? "disabled" : variant;
 	const color = CONTENT_COLORS[appearance];
+	const isCompact = useIsCompact();
+	const textVariant = variant === "link" || isCompact ? "smallStrong" : "strong";
 	const { isBlocked, blockTaps } = useDoubleTapGuard();
 
 	function handlePress() {
@@ -48,7 +51,7 @@ export default function Button({
 			{appearance === "primary" && <Gradient name="primary" />}
 			{isPending && <ActivityIndicator color={colors[color]} />}
 			{icon && !isPending && <Icon name={icon} size={20} color={color} />}
-			<AppText variant={variant === "link" ? "smallStrong" : "strong"} color={color} align="center">
+			<AppText variant={textVariant} color={color} align="center">
 				{label}
 			</AppText>
 		</Touchable>

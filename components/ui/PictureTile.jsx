@@ -17,5 +17,11 @@ export default function PictureTile({ source, size = 52, style }) {
 }
 
 const styles = StyleSheet.create({
-	tile: { alignItems: "center", justifyContent: "center", backgroundColor: BRAND_COLORS.paper },
+	tile: {
+		alignItems: "center",
+		justifyContent: "center",
+		borderWidth: 1,
+		borderColor: BRAND_COLORS.paperEdge,
+		backgroundColor: BRAND_COLORS.paper,
+	},
 });

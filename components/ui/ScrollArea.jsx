@@ -81,10 +81,10 @@ function createStyles({ colors, radius, spacing }) {
 		area: { flexGrow: 1, flexShrink: 1 },
 		arrow: {
 			position: "absolute",
-			bottom: 0,
-			alignSelf: "center",
-			paddingHorizontal: spacing.md,
-			paddingVertical: 1,
+			// In the content's margin, where it covers no text.
+			right: 2,
+			bottom: spacing.xs,
+			padding: spacing.xs,
 			borderRadius: radius.round,
 			borderWidth: 1,
 			borderColor: colors.accent,

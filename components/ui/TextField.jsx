@@ -16,7 +16,7 @@ export default function TextField({ label, icon, tone, height, children, ...inpu
 	const styles = useStyles(createStyles);
 	const { colors, scheme } = useTheme();
 	const [isFocused, setIsFocused] = useState(false);
-	const borderColor = colors[tone ?? (isFocused ? "accent" : "track")];
+	const borderColor = colors[tone ?? (isFocused ? "accent" : "fieldBorder")];
 
 	return (
 		<Row gap="sm" style={[styles.box, { borderColor }]}>
@@ -24,7 +24,7 @@ export default function TextField({ label, icon, tone, height, children, ...inpu
 			<TextInput
 				aria-label={label}
 				keyboardAppearance={scheme}
-				placeholderTextColor={colors.secondaryText}
+				placeholderTextColor={colors.placeholder}
 				cursorColor={colors.accent}
 				onFocus={() => setIsFocused(true)}
 				onBlur={() => setIsFocused(false)}
