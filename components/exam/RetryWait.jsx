@@ -7,6 +7,9 @@ import { formatCountdown } from "../../src/locales/formatters";
 import Button from "../ui/Button";
 import Notice from "../ui/Notice";
 
+// Repeated scores below this wait on every tier, so Gold cannot promise a retry after one.
+const LOW_SCORE_PCT = 50;
+
 /** Shows the wait that follows `attempt`, and `children` once there is none. Gold never waits. */
 export default function RetryWait({ attempt, children }) {
 	const navigation = useNavigation();
@@ -18,11 +21,13 @@ export default function RetryWait({ attempt, children }) {
 	return (
 		<>
 			<Notice icon="time" message={t("exam.retryIn", { time: formatCountdown(retrySeconds) })} />
-			<Button
-				variant="secondary"
-				label={t("exam.retryWithGold")}
-				onPress={() => navigation.navigate("Paywall", { reason: "retry" })}
-			/>
+			{attempt.scorePct >= LOW_SCORE_PCT && (
+				<Button
+					variant="secondary"
+					label={t("exam.retryWithGold")}
+					onPress={() => navigation.navigate("Paywall", { reason: "retry" })}
+				/>
+			)}
 		</>
 	);
 }

@@ -89,6 +89,23 @@ it("shows Premium a 24-hour wait after a score of 60%", async () => {
 	expect(screen.queryByRole("button", { name: "Start" })).toBeNull();
 });
 
+it.each([
+	[15, 1],
+	[14, 0],
+])(
+	"offers a retry with Gold only from half correct (%i of 30)",
+	async (correctCount, offerCount) => {
+		const { account, device } = await createExamCandidate(server);
+		await takeExam(server, account, correctCount);
+		launchApp(device);
+		await openExamIntroduction();
+		await expectText(/You can try again in/);
+		expect(screen.queryAllByRole("button", { name: "Retry now with Gold" })).toHaveLength(
+			offerCount,
+		);
+	},
+);
+
 it("lets Gold retry at once", async () => {
 	const { account, device } = await createExamCandidate(server, { tier: "gold" });
 	await takeExam(server, account, 18);
