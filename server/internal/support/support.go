@@ -8,6 +8,7 @@ import (
 	"strings"
 
 	"cloud.google.com/go/civil"
+	"github.com/google/uuid"
 	"gorm.io/gorm"
 
 	"gangway/api"
@@ -46,10 +47,14 @@ func (s *Service) FindLearners(ctx context.Context, query string) (api.LearnerLi
 	}
 	db := s.DB.WithContext(ctx)
 	var users []*account.User
-	err := db.Where("? IN (email, id::text)", strings.ToLower(query)).
-		Or("lower(?) IN (lower(display_name), lower(certificate_name))", query).
-		Or("id IN (?)", db.Table("certificates").Select("user_id").Where("code = ?", certificate.NormalizeCode(query))).
-		Or("id IN (?)", db.Table("payments").Select("user_id").Where("id = ?", query)).
+	userID, _ := uuid.Parse(query) // No account has the id that an invalid UUID gives.
+	// Each condition can use an index.
+	err := db.Where("email = ?", strings.ToLower(query)).
+		Or("id = ?", userID).
+		Or("lower(display_name) = lower(?)", query).
+		Or("lower(certificate_name) = lower(?)", query).
+		Or("id = (?)", db.Table("certificates").Select("user_id").Where("code = ?", certificate.NormalizeCode(query))).
+		Or("id = (?)", db.Table("payments").Select("user_id").Where("id = ?", query)).
 		Order("created_at DESC").Limit(maxMatchCount).Find(&users).Error
 	if err != nil {
 		return api.LearnerList{}, fmt.Errorf("find learners: %w", err)

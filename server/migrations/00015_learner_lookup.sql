@@ -1,0 +1,8 @@
+-- +goose Up
+
+-- Support looks learners up by name.
+CREATE INDEX users_display_name_idx ON users (lower(display_name));
+CREATE INDEX users_certificate_name_idx ON users (lower(certificate_name));
+
+-- +goose Down
+DROP INDEX users_display_name_idx, users_certificate_name_idx;
