@@ -44,9 +44,8 @@ function getOutcome({ kind, isVoid, passed }) {
 	return passed ? "passed" : "failed";
 }
 
-function Scores({ attempt }) {
+function Scores({ attempt: { passed, scorePct, correctCount, questionCount, skillScores } }) {
 	const { t } = useLocale();
-	const { kind, passed, scorePct, correctCount, questionCount, skillScores } = attempt;
 	const skillRows = skillScores.map((score) => ({
 		label: t(`skills.${score.skill}`),
 		value: score.correctCount,
@@ -67,7 +66,7 @@ function Scores({ attempt }) {
 				<CountBarList rows={skillRows} />
 			) : (
 				<AppText variant="small" color="secondaryText" align="center">
-					{t("exam.noSkillScores", { context: kind })}
+					{t("exam.noSkillScores")}
 				</AppText>
 			)}
 		</>

@@ -26,11 +26,12 @@ export default function StartControls({ bankKey }) {
 		}
 	});
 
-	const limitText = t("exam.startLimit", { context: bankKey.kind });
 	return (
 		<>
 			{!isOnline && <Notice icon="cloud-offline" message={t("errors.offline")} />}
-			{limitError && <Notice icon="time" message={`${translateError(limitError)} ${limitText}`} />}
+			{limitError && (
+				<Notice icon="time" message={`${translateError(limitError)} ${t("exam.startLimit")}`} />
+			)}
 			<Button label={t("exam.start")} isPending={isStarting} onPress={startTest} />
 		</>
 	);

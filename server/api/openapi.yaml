@@ -253,8 +253,7 @@ paths:
       description: |
         Returns the exam's open or passed attempt if there is one. Errors: 403 `lessons_incomplete` or
         `plan_required`, 409 `retry_not_available` with `retryAt`, 404 `test_unavailable`, and 429 `rate_limited`
-        with `retryAt` after 10 starts of one test in an hour or 30 in 24 hours, and for 5 days after the tenth
-        and each later result with fewer than half of the questions correct.
+        with `retryAt` after 10 starts of one test in an hour or 30 in 24 hours.
       requestBody:
         required: true
         content:
@@ -1386,7 +1385,7 @@ components:
         correctCount: { type: integer }
         passed: { type: boolean }
         skillScores:
-          description: Empty when fewer than half of the questions are answered or, in an exam, correct.
+          description: Empty when fewer than half of the questions are answered.
           type: array
           items: { $ref: "#/components/schemas/SkillScore" }
         isTimedOut: { type: boolean }

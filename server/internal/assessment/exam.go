@@ -63,11 +63,6 @@ func (a *examAttempt) isVoid() bool {
 	return a.isTimedOut() && a.countAnswered() == 0
 }
 
-// isLowScore is true for a scored exam that has answers, and fewer than half of its questions correct.
-func (a *examAttempt) isLowScore() bool {
-	return a.BankID.IsExam() && a.countAnswered() > 0 && 2*a.countCorrect() < len(a.Answers)
-}
-
 func (a *examAttempt) countAnswered() (count int) {
 	for _, answer := range a.Answers {
 		if answer != noAnswer {

@@ -9,7 +9,26 @@ import (
 	"gangway/internal/access"
 	"gangway/internal/account"
 	"gangway/internal/bank"
+	"gangway/internal/ratelimit"
 )
+
+// startLimits applies to each learner and bank. It bounds what a script can store, and learn of the
+// key from scores. The longest window is first, since its retry time is the latest.
+var startLimits = []ratelimit.Window{{MaxCount: 30, Duration: 24 * time.Hour}, {MaxCount: 10, Duration: time.Hour}}
+
+func checkStartLimits(previousAttempts *gorm.DB, now time.Time) error {
+	var startTimes []time.Time
+	err := previousAttempts.Order("sequence_number DESC").Limit(startLimits[0].MaxCount).Pluck("started_at", &startTimes).Error
+	if err != nil {
+		return fmt.Errorf("read previous start times: %w", err)
+	}
+	for _, limit := range startLimits {
+		if err := limit.Check(startTimes, now); err != nil {
+			return err
+		}
+	}
+	return nil
+}
 
 // checkEligibility requires a subscription, except for the exams of the learner's own level and
 // position, and for an exam every lesson of its course.

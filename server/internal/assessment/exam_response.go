@@ -42,10 +42,10 @@ func (a *examAttempt) toSummary(user *account.User, now time.Time) api.ExamAttem
 	return summary
 }
 
-// listVisibleSkillScores hides the scores of a mostly blank or guessed attempt, from which a script
-// would learn the key.
+// listVisibleSkillScores hides the scores of a mostly blank attempt, since with few answers to a
+// skill they reveal the key.
 func (a *examAttempt) listVisibleSkillScores() []api.SkillScore {
-	if 2*a.countAnswered() < len(a.Answers) || a.isLowScore() {
+	if 2*a.countAnswered() < len(a.Answers) {
 		return []api.SkillScore{}
 	}
 	return a.SkillScores

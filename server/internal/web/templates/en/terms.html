@@ -20,7 +20,6 @@
 
 	<h2>Certificates</h2>
 	<p>A certificate shows that you passed one of Gangway’s online exams. The exam is unsupervised, tests neither speaking nor writing, and is not an official CEFR exam. Take it yourself, under your real name. We may revoke a certificate that was obtained otherwise.</p>
-	<p>To stop automated guessing, an exam can be started 10 times an hour and 30 times a day on every plan. From your tenth result under 50% in one exam, each such result means a wait of 5 days.</p>
 
 	<h2>Fair use</h2>
 	<p>Use Gangway for your own study. Do not resell access, publish test questions, or disrupt the service.</p>

@@ -20,7 +20,6 @@
 
 	<h2>Sertifikalar</h2>
 	<p>Sertifika, Gangway’in çevrim içi sınavlarından birini geçtiğinizi gösterir. Sınav gözetimsizdir, konuşma ve yazmayı ölçmez; resmî bir CEFR sınavı değildir. Sınava kendiniz, gerçek adınızla girin. Başka türlü alınan sertifikaları iptal edebiliriz.</p>
-	<p>Otomatik tahminleri önlemek için bir sınav, her pakette saatte en fazla 10, günde en fazla 30 kez başlatılabilir. Aynı sınavda %50’nin altındaki onuncu sonuçtan itibaren, böyle her sonuçtan sonra 5 gün beklenir.</p>
 
 	<h2>Adil kullanım</h2>
 	<p>Gangway’i kendi çalışmanız için kullanın. Erişiminizi satmayın, sınav sorularını yayımlamayın ve hizmeti aksatmayın.</p>
