@@ -138,7 +138,7 @@ it("pauses a download on a full disk and finishes it on retry", async () => {
 	await expectText("This course works offline.");
 });
 
-it("deletes the clips when downloads are removed", async () => {
+it("keeps only the interview questions' clips when downloads are removed", async () => {
 	const { device } = await launchAtRestaurantCourse({ tier: "premium" });
 	await downloadCourse();
 	await pressButton("Back");
@@ -147,7 +147,12 @@ it("deletes the clips when downloads are removed", async () => {
 	await pressButton("Remove");
 
 	await expectText("Nothing downloaded yet");
-	expect([...device.fileContents.keys()].filter((path) => path.endsWith(".mp3"))).toEqual([]);
+	const files = [...device.fileContents];
+	const questionClipUrls = files
+		.filter(([path]) => path.includes("interview-questions"))
+		.map(([, json]) => JSON.parse(json).items[0].audioUrl);
+	const clipUrls = files.flatMap(([path]) => path.match(/\/media\/.*\.mp3$/) ?? []);
+	expect(clipUrls.sort()).toEqual(questionClipUrls.sort());
 });
 
 it("shows another phone's progress through a live update", async () => {
