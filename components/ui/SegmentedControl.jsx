@@ -28,4 +28,5 @@ export default function SegmentedControl({ label, values, getLabel, selectedValu
 	);
 }
 
-const styles = StyleSheet.create({ segment: { flexGrow: 1 } });
+// The padding lets four labels share a row at 360 dp.
+const styles = StyleSheet.create({ segment: { flexGrow: 1, paddingHorizontal: 6 } });
