@@ -61,7 +61,8 @@ it("finds and plays a shift phrase offline once its sound is downloaded", async 
 	const { device } = await launchAtPhrases({ studyLang: "de", tier: "premium" });
 	await expectText("AT BREAKFAST");
 	await pressButton(/^Download the sound/);
-	await waitFor(() => expect(screen.queryByText(/^Download/)).toBeNull());
+	// A failed assertion on an element would format its whole tree in each poll, and stall the app.
+	await waitFor(() => expect(screen.queryAllByText(/^Download/).length).toBe(0));
 
 	await restartOffline(device);
 	await typeText("Search phrases", "Fruehstueck");
