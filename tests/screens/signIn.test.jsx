@@ -125,7 +125,7 @@ it("says that the tries are used up, until a new code is sent", async () => {
 	await expectText(/You have used all 5 tries/);
 
 	await pressButton("Send a new code");
-	await waitFor(() => expect(screen.queryByText(/You have used all 5 tries/)).toBeNull());
+	await waitFor(() => expect(screen.queryAllByText(/You have used all 5 tries/).length).toBe(0));
 });
 
 it("revokes a signed-out token when the connection returns", async () => {
