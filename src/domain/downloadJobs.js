@@ -80,5 +80,13 @@ export function listCollectionJobs(context) {
 		...listCollectionLessons(studiedCourses, "interview_questions", user),
 	]
 		.filter((entry) => lacksText(entry.lesson) && canDownloadLesson(entry, context))
-		.map(({ lesson }) => ({ lessonId: lesson.id, kind: "text" }));
+		.map(({ lesson }) => createTextJob(lesson));
+}
+
+/**
+ * @param {LessonSummary} lesson
+ * @returns {DownloadJob}
+ */
+export function createTextJob({ id }) {
+	return { lessonId: id, kind: "text" };
 }

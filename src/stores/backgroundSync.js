@@ -11,11 +11,15 @@ const MIN_RECOVERY_INTERVAL_MS = 30_000;
 function createTasks(stores, clock) {
 	const { progress, exams, entitlement, certificates, downloads } = stores;
 
+	// Right after onboarding, a slow connection is kept free for the first lesson.
+	const wasOnboarded = Boolean(progress.getState().progress.user.position);
+	const isConnectionFree = () => wasOnboarded || progress.getState().progress.lessons.size > 0;
+
 	// The automatic downloads depend on the learner's settings, the entitlement and the catalog.
 	function createRefreshTask(refresh) {
 		return createRetryingTask(async () => {
 			await refresh();
-			await enqueueAutomaticDownloads(stores, clock);
+			if (isConnectionFree()) await enqueueAutomaticDownloads(stores, clock);
 		});
 	}
 

@@ -4,6 +4,7 @@ import {
 	expectText,
 	launchApp,
 	openProfileLink,
+	openTab,
 	pressButton,
 } from "../support/appDriver";
 import { createLearner } from "../support/fakeDevice";
@@ -41,6 +42,26 @@ it("asks a new learner for a goal, which can be skipped", async () => {
 	await pressButton("Not now");
 	expect(screen.queryByText("What is your goal?")).toBeNull();
 	await expectText("STARTER · LESSON 1");
+});
+
+async function finishOnboarding() {
+	const learner = await chooseJob();
+	await pressButton("Start at A1");
+	await pressButton("Not now");
+	await expectText("STARTER · LESSON 1");
+	return learner;
+}
+
+it("downloads nothing unasked before a new learner's first lesson", async () => {
+	const { device } = await finishOnboarding();
+	await openTab("Courses");
+	expect(device.requestedPaths.filter((path) => path.startsWith("/lessons/"))).toEqual([]);
+});
+
+it("fetches the shift phrases for a new learner who opens them first", async () => {
+	await finishOnboarding();
+	await openTab("Phrases");
+	await expectText("Courtesies");
 });
 
 it("returns to the phone's language when a learner signs out", async () => {
