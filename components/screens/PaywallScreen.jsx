@@ -31,15 +31,15 @@ export default function PaywallScreen({ route }) {
 		duration: t("paywall.months", { count: selection.planMonths }),
 	});
 	const hasNoProvider = priceList.data?.purchasesAvailable === false;
-	const selectedPlan = priceList.data?.plans.find(
+	const selectedPrice = priceList.data?.plans.find(
 		({ tier, planMonths }) => tier === selection.tier && planMonths === selection.planMonths,
 	);
-	const checkoutControls = selectedPlan && (
+	const checkoutControls = selectedPrice && (
 		<>
 			<Button label={checkoutLabel} isPending={isCheckingOut} onPress={startCheckout} />
 			<AppText variant="caption" color="secondaryText" align="center">
 				{t("paywall.total", {
-					price: formatPrice(selectedPlan.priceMinorUnits, priceList.data.currency),
+					price: formatPrice(selectedPrice.priceMinorUnits, priceList.data.currency),
 				})}
 			</AppText>
 		</>
