@@ -51,8 +51,8 @@ func (s *Service) FindLearners(ctx context.Context, query string) (api.LearnerLi
 	// Each condition can use an index.
 	err := db.Where("email = ?", strings.ToLower(query)).
 		Or("id = ?", userID).
-		Or("lower(display_name) = lower(?)", query).
-		Or("lower(certificate_name) = lower(?)", query).
+		Or("display_name <> '' AND lower(display_name) = lower(?)", query).
+		Or("certificate_name <> '' AND lower(certificate_name) = lower(?)", query).
 		Or("id = (?)", db.Table("certificates").Select("user_id").Where("code = ?", certificate.NormalizeCode(query))).
 		Or("id = (?)", db.Table("payments").Select("user_id").Where("id = ?", query)).
 		Order("created_at DESC").Limit(maxMatchCount).Find(&users).Error
