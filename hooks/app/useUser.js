@@ -1,3 +1,4 @@
+import { isOnboarded } from "../../src/domain/onboarding";
 import { useAppStore } from "./useAppContext";
 
 /** @returns {import("../../services/api/schema").User} The learner, with unsynced changes applied. */
@@ -7,7 +8,7 @@ export function useUser() {
 
 /** Reports whether the learner has chosen a track and a position. */
 export function useIsOnboarded() {
-	return useAppStore("progress", ({ progress: { user } }) => Boolean(user.track && user.position));
+	return useAppStore("progress", (state) => isOnboarded(state.progress.user));
 }
 
 /** Returns a function that changes fields of the User. It works offline. */

@@ -1,4 +1,5 @@
 import { TEST_RETRY_OPTIONS } from "../domain/assessments";
+import { isOnboarded } from "../domain/onboarding";
 import { enqueueAutomaticDownloads } from "./automaticDownloads";
 import { getCatalogScope, refreshCatalogs } from "./catalogRefresh";
 import { createRetryingTask } from "./retryingTask";
@@ -12,7 +13,7 @@ function createTasks(stores, clock) {
 	const { progress, exams, entitlement, certificates, downloads } = stores;
 
 	// Right after onboarding, a slow connection is kept free for the first lesson.
-	const wasOnboarded = Boolean(progress.getState().progress.user.position);
+	const wasOnboarded = isOnboarded(progress.getState().progress.user);
 	const isConnectionFree = () => wasOnboarded || progress.getState().progress.lessons.size > 0;
 
 	// The automatic downloads depend on the learner's settings, the entitlement and the catalog.

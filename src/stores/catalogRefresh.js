@@ -1,3 +1,5 @@
+import { isOnboarded } from "../domain/onboarding";
+
 /** @import { LearnerStores } from "./dependencies" */
 
 /**
@@ -9,7 +11,7 @@
  */
 export function getCatalogScope({ user, lessons }) {
 	if (lessons.some(({ status }) => status === "done")) return "all";
-	return user.position ? user.studyLang : null;
+	return isOnboarded(user) ? user.studyLang : null;
 }
 
 /**
